@@ -1,0 +1,90 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+
+const NATIVE_ONLY_LIBRARIES = [
+  '@dr.pogodin/react-native-fs',
+  '@kingstinct/react-native-healthkit',
+  '@mhpdev/react-native-speech',
+  '@op-engineering/op-sqlite',
+  '@react-native-async-storage/async-storage',
+  '@react-native-clipboard/clipboard',
+  '@react-native-community/netinfo',
+  '@react-native-documents/picker',
+  '@sayem314/react-native-keep-awake',
+  'react-native-background-fetch',
+  'react-native-ble-manager',
+  'react-native-bootsplash',
+  'react-native-date-picker',
+  'react-native-device-info',
+  'react-native-geolocation-service',
+  'react-native-haptic-feedback',
+  'react-native-health-connect',
+  'react-native-linear-gradient',
+  'react-native-maps',
+  'react-native-notify-kit',
+  'react-native-permissions',
+  'react-native-share',
+];
+
+const DEV_CODE = {
+  group: ['**/dev/**', '**/test/**'],
+  message: 'src/ ships without dev/ and test/.',
+};
+const NATIVE_CODE = {
+  group: [...NATIVE_ONLY_LIBRARIES, '**/platform/native/**'],
+  message: 'Use the capability through PlatformAdapters.',
+};
+
+function restrictImports(files, forbiddenImports) {
+  const layerPattern = {
+    group: forbiddenImports,
+    allowTypeImports: true,
+    message: 'Imports run one way: navigation, screens, hooks and components, services, domain.',
+  };
+  return {
+    files,
+    rules: {'no-restricted-imports': ['error', {patterns: [DEV_CODE, NATIVE_CODE, layerPattern]}]},
+  };
+}
+
+const SCREEN_LAYERS = ['**/navigation/**', '**/screens/**'];
+const REACT_LAYERS = [...SCREEN_LAYERS, '**/components/**', '**/hooks/**', 'react'];
+
+module.exports = [
+  {
+    ignores: [
+      '.cache/',
+      'android/',
+      'ios/',
+      'server/.venv/',
+      'server/var/',
+      'vendor/',
+      'src/services/api/schema.generated.ts',
+    ],
+  },
+  ...reactNativeConfig,
+  {
+    rules: {
+      'react/react-in-jsx-scope': 'off',
+      'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
+    },
+  },
+  {files: ['**/*.ts', '**/*.tsx'], rules: {'@typescript-eslint/no-explicit-any': 'error'}},
+  {
+    files: ['src/**'],
+    rules: {
+      'no-console': 'error',
+      'no-restricted-imports': ['error', {patterns: [DEV_CODE, NATIVE_CODE]}],
+    },
+  },
+  {
+    files: ['src/platform/native/**'],
+    rules: {'no-restricted-imports': ['error', {patterns: [DEV_CODE]}]},
+  },
+  restrictImports(['src/screens/**'], ['**/navigation/**']),
+  restrictImports(['src/components/**', 'src/hooks/**'], SCREEN_LAYERS),
+  restrictImports(['src/services/**'], REACT_LAYERS),
+  restrictImports(
+    ['src/domain/**'],
+    [...REACT_LAYERS, '**/services/**', '**/core/**', '**/platform/**', 'react-native'],
+  ),
+];

@@ -1,0 +1,11 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/dev'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    'node_modules/(?!(.*react-native.*|@react-navigation|standard-navigation|uuid|d3-.*|internmap)/)',
+  ],
+  testTimeout: 60000,
+};
