@@ -1,0 +1,12 @@
+"""The development entry point of the scheduler."""
+
+from pathlib import Path
+from tempfile import TemporaryDirectory
+
+from dev.settings import DevSettings
+from waypace.jobs.worker_app import create_worker_app
+
+if __name__ == "__main__":
+    with TemporaryDirectory() as state_directory:
+        schedule_path = Path(state_directory) / "schedule"
+        create_worker_app(DevSettings()).start(["--quiet", "beat", f"--schedule={schedule_path}"])

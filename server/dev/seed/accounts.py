@@ -1,0 +1,38 @@
+"""The test logins. The preview's control panel reads the same JSON file."""
+
+import json
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from pathlib import Path
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.auth.passwords import hash_password
+from waypace.users.models import User
+from waypace.users.schemas import UserUpdate
+
+TEST_LOGINS = json.loads((Path(__file__).parents[3] / "dev" / "testLogins.json").read_text())
+
+
+@dataclass(frozen=True)
+class SeedAccounts:
+    premium_user: User
+    free_user: User
+
+
+async def _create_account(db_session: AsyncSession, login_name: str) -> User:
+    login = TEST_LOGINS[login_name]
+    user = User(
+        email=login["email"],
+        password_hash=await hash_password(login["password"]),
+        **UserUpdate.model_validate(login["profile"]).model_dump(exclude_unset=True),
+    )
+    db_session.add(user)
+    await db_session.flush()
+    return user
+
+
+async def seed_accounts(db_session: AsyncSession) -> SeedAccounts:
+    premium_user = await _create_account(db_session, "premium")
+    premium_user.premium_until = datetime.now(UTC) + timedelta(days=365)
+    return SeedAccounts(premium_user, free_user=await _create_account(db_session, "free"))

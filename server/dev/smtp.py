@@ -1,0 +1,1 @@
+# SLOT: the feature owner replaces this file.

@@ -1,0 +1,9 @@
+"""The development entry point of the worker."""
+
+from dev.settings import DevSettings
+from waypace.jobs.worker_app import create_worker_app
+
+if __name__ == "__main__":
+    create_worker_app(DevSettings()).start(
+        ["--quiet", "worker", "--concurrency=2", "--without-mingle", "--without-gossip"]
+    )

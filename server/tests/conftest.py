@@ -1,0 +1,110 @@
+from uuid import uuid4
+
+import pytest
+from httpx import ASGITransport, AsyncClient
+from redis import Redis
+from sqlalchemy.ext.asyncio import async_sessionmaker
+
+from dev.databases import create_temporary_database
+from dev.fake_purchase_verifier import FakePurchaseVerifier
+from dev.settings import DevSettings
+from tests.factories import create_user
+from waypace.auth.tokens import create_access_token
+from waypace.database import create_database_engine
+from waypace.jobs.job import JobContext
+from waypace.main import create_app
+from waypace.migration import migrate_database
+from waypace.rate_limit import RateLimiter
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    with create_temporary_database() as url:
+        migrate_database(url)
+        yield url
+
+
+@pytest.fixture(scope="session")
+async def engine(database_url):
+    engine = create_database_engine(database_url)
+    yield engine
+    await engine.dispose()
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return DevSettings(
+        database_url=database_url,
+        redis_key_prefix=f"waypace-test-{uuid4().hex}",
+        public_url="http://localhost:8000",
+        upload_directory=tmp_path / "uploads",
+        map_data_directory=tmp_path / "maps",
+    )
+
+
+@pytest.fixture
+async def session_factory(engine):
+    """Sessions share one outer transaction, which is rolled back after the test."""
+    async with engine.connect() as connection, connection.begin() as transaction:
+        yield async_sessionmaker(
+            connection, expire_on_commit=False, join_transaction_mode="create_savepoint"
+        )
+        await transaction.rollback()
+
+
+@pytest.fixture
+async def db_session(session_factory):
+    async with session_factory() as db_session:
+        yield db_session
+
+
+@pytest.fixture(scope="session")
+def shared_app(database_url):
+    settings = DevSettings(
+        database_url=database_url, redis_key_prefix=f"waypace-test-{uuid4().hex}"
+    )
+    yield create_app(settings)
+    redis_client = Redis.from_url(settings.redis_url)
+    for key in redis_client.scan_iter(f"{settings.redis_key_prefix}*"):
+        redis_client.delete(key)
+
+
+@pytest.fixture
+def app(shared_app, settings, session_factory):
+    """The routes are built once per test run; the state is new for each test."""
+    shared_app.state.settings = settings
+    shared_app.state.session_factory = session_factory
+    shared_app.state.rate_limiter = RateLimiter(settings)
+    shared_app.state.purchase_verifier = FakePurchaseVerifier()
+    return shared_app
+
+
+@pytest.fixture
+def create_client(app, settings):
+    """Return a function that builds an HTTP client, signed in as `user` if one is given."""
+
+    def build_client(user=None):
+        headers = {"Authorization": f"Bearer {create_access_token(user, settings)}"} if user else {}
+        return AsyncClient(transport=ASGITransport(app), base_url="http://test", headers=headers)
+
+    return build_client
+
+
+@pytest.fixture
+def job_context(settings, session_factory):
+    return JobContext(settings, session_factory)
+
+
+@pytest.fixture
+async def user(db_session):
+    return await create_user(db_session)
+
+
+@pytest.fixture
+def client(create_client, user):
+    return create_client(user)
+
+
+@pytest.fixture
+def anonymous_client(create_client):
+    return create_client()

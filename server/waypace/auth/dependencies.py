@@ -1,0 +1,30 @@
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
+
+from waypace.auth.tokens import authenticate_access_token
+from waypace.database import DbSession
+from waypace.errors import ForbiddenError
+from waypace.settings import AppSettings
+from waypace.users.models import User
+
+BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]
+
+
+async def get_current_user(
+    credentials: BearerCredentials, db_session: DbSession, settings: AppSettings
+) -> User:
+    return await authenticate_access_token(db_session, credentials.credentials, settings)
+
+
+CurrentUser = Annotated[User, Depends(get_current_user)]
+
+
+async def require_premium(user: CurrentUser) -> User:
+    if not user.has_premium():
+        raise ForbiddenError("premium_until must be in the future", code="premium_required")
+    return user
+
+
+PremiumUser = Annotated[User, Depends(require_premium)]

@@ -1,0 +1,32 @@
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.auth.passwords import hash_password, verify_password
+from waypace.errors import InvalidFieldError, UnauthorizedError
+from waypace.users.models import User
+
+
+async def register_user(db_session: AsyncSession, *, email: str, password: str) -> User:
+    user = await db_session.scalar(
+        insert(User)
+        .values(email=email, password_hash=await hash_password(password))
+        .on_conflict_do_nothing(index_elements=[User.email])
+        .returning(User)
+    )
+    if user is None:
+        raise InvalidFieldError("email", "email is already registered", code="email_taken")
+    return user
+
+
+async def find_active_user(db_session: AsyncSession, email: str) -> User | None:
+    query = select(User).where(User.email == email, User.deleted_at.is_(None))
+    return (await db_session.scalars(query)).one_or_none()
+
+
+async def authenticate_user(db_session: AsyncSession, *, email: str, password: str) -> User:
+    user = await find_active_user(db_session, email)
+    is_valid = await verify_password(password, user.password_hash if user else None)
+    if user is None or not is_valid:
+        raise UnauthorizedError("email or password is wrong", code="invalid_credentials")
+    return user

@@ -1,0 +1,91 @@
+"""Short-lived signed access tokens and stored, revocable refresh tokens."""
+
+import hashlib
+import secrets
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import delete
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.auth.models import RefreshToken
+from waypace.auth.schemas import TokenResponse
+from waypace.errors import UnauthorizedError
+from waypace.settings import Settings
+from waypace.users.models import User
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+REFRESH_TOKEN_LIFETIME = timedelta(days=180)
+SIGNING_ALGORITHM = "HS256"
+
+
+def hash_token(token: str) -> str:
+    return hashlib.sha256(token.encode()).hexdigest()
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.signing_secret.get_secret_value(), SIGNING_ALGORITHM)
+
+
+def create_access_token(user: User, settings: Settings) -> str:
+    claims = {
+        "sub": str(user.id),
+        "ver": user.token_version,
+        "exp": datetime.now(UTC) + ACCESS_TOKEN_LIFETIME,
+    }
+    return jwt.encode(claims, _load_signing_key(settings), SIGNING_ALGORITHM)
+
+
+async def authenticate_access_token(
+    db_session: AsyncSession, access_token: str, settings: Settings
+) -> User:
+    try:
+        claims = jwt.decode(access_token, _load_signing_key(settings), [SIGNING_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("access_token is invalid or expired") from error
+    user = await db_session.get(User, UUID(claims["sub"]))
+    if user is None or user.deleted_at is not None or user.token_version != claims["ver"]:
+        raise UnauthorizedError("access_token was revoked")
+    return user
+
+
+async def issue_tokens(db_session: AsyncSession, user: User, settings: Settings) -> TokenResponse:
+    refresh_token = secrets.token_urlsafe(32)
+    db_session.add(
+        RefreshToken(
+            token_hash=hash_token(refresh_token),
+            user_id=user.id,
+            expires_at=datetime.now(UTC) + REFRESH_TOKEN_LIFETIME,
+        )
+    )
+    return TokenResponse(
+        access_token=create_access_token(user, settings), refresh_token=refresh_token
+    )
+
+
+async def refresh_access_token(
+    db_session: AsyncSession, refresh_token: str, settings: Settings
+) -> TokenResponse:
+    """Extend `refresh_token` instead of rotating it, so a lost response signs nobody out."""
+    now = datetime.now(UTC)
+    stored_token = await db_session.get(
+        RefreshToken, hash_token(refresh_token), with_for_update=True
+    )
+    if stored_token is None or stored_token.expires_at <= now:
+        raise UnauthorizedError("refresh_token is unknown or expired")
+    stored_token.expires_at = now + REFRESH_TOKEN_LIFETIME
+    user = await db_session.get_one(User, stored_token.user_id)
+    return TokenResponse(
+        access_token=create_access_token(user, settings), refresh_token=refresh_token
+    )
+
+
+async def revoke_refresh_token(db_session: AsyncSession, refresh_token: str) -> None:
+    token_hash = hash_token(refresh_token)
+    await db_session.execute(delete(RefreshToken).where(RefreshToken.token_hash == token_hash))
+
+
+async def revoke_all_tokens(db_session: AsyncSession, user: User) -> None:
+    user.token_version += 1
+    await db_session.execute(delete(RefreshToken).where(RefreshToken.user_id == user.id))

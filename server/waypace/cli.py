@@ -1,0 +1,22 @@
+"""The `waypace` operator command."""
+
+import typer
+
+from waypace.community.commands import app as community_commands
+from waypace.imports.commands import app as imports_commands
+from waypace.maps.commands import app as maps_commands
+from waypace.migration import migrate_database
+from waypace.premium.commands import app as premium_commands
+from waypace.settings import DatabaseSettings
+
+app = typer.Typer(help="Operate a Waypace server.", no_args_is_help=True, add_completion=False)
+app.add_typer(community_commands)
+app.add_typer(imports_commands)
+app.add_typer(maps_commands)
+app.add_typer(premium_commands)
+
+
+@app.command("migrate")
+def run_migrations() -> None:
+    """Bring the database at DATABASE_URL to the current schema."""
+    migrate_database(DatabaseSettings().database_url)

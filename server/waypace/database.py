@@ -1,0 +1,65 @@
+"""The engine, the declarative base and the per-request transaction."""
+
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated, Literal
+
+from fastapi import Depends, Request
+from sqlalchemy import URL, DateTime, Double, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, registry
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "ck": "ck_%(table_name)s_%(constraint_name)s",
+            }
+        ),
+        type_annotation_map={
+            datetime: DateTime(timezone=True),
+            float: Double,
+            str: Text,
+            Literal: Text,
+        },
+    )
+
+
+def build_psycopg_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: str) -> AsyncEngine:
+    return create_async_engine(
+        build_psycopg_url(database_url),
+        pool_size=10,
+        # Statement parameters hold positions and hashes, which must stay out of logged errors.
+        hide_parameters=True,
+        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+async def get_db_session(request: Request) -> AsyncIterator[AsyncSession]:
+    session_factory: SessionFactory = request.app.state.session_factory
+    async with session_factory.begin() as db_session:
+        yield db_session
+
+
+# scope="function" commits before the response is sent, so a failed commit is not reported as 200.
+DbSession = Annotated[AsyncSession, Depends(get_db_session, scope="function")]

@@ -1,0 +1,4 @@
+# SLOT: the feature owner replaces this file.
+from fastapi import APIRouter
+
+router = APIRouter(tags=["health"])

@@ -1,0 +1,4 @@
+# SLOT: the feature owner replaces this file.
+import typer
+
+app = typer.Typer()

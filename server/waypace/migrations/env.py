@@ -1,0 +1,12 @@
+from alembic import context
+from sqlalchemy import NullPool, create_engine
+
+from waypace.database import build_psycopg_url
+from waypace.models import load_metadata
+from waypace.settings import DatabaseSettings
+
+database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
+
+with create_engine(build_psycopg_url(database_url), poolclass=NullPool).begin() as connection:
+    context.configure(connection=connection, target_metadata=load_metadata())
+    context.run_migrations()

@@ -1,0 +1,8 @@
+"""Routes and privacy zones."""
+
+revision = "0004"
+down_revision = "0003"
+
+
+def upgrade() -> None:
+    pass  # SLOT

@@ -1,0 +1,44 @@
+"""Settings, read from environment variables with the same names in upper case."""
+
+from pathlib import Path
+from typing import Annotated
+
+from fastapi import Depends, Request
+from pydantic import Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset that migrations and database commands need."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: str
+
+
+class Settings(DatabaseSettings):
+    redis_url: str
+    # Prefixes every Redis key, queue and channel, so that deployments can share one Redis.
+    redis_key_prefix: str = "waypace"
+    signing_secret: SecretStr = Field(min_length=32)
+    # The origin under which browsers reach this server; share links start with it.
+    public_url: str = "http://localhost:8000"
+    cors_origins: list[str] = []
+    upload_directory: Path = Path("var/uploads")
+    map_data_directory: Path = Path("var/maps")
+    smtp_host: str = "localhost"
+    smtp_port: int = 25
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: str = "Waypace <no-reply@localhost>"
+    support_email: str = "support@localhost"
+    # Unauthenticated account requests per client address, in the notation of `limits`.
+    address_rate_limit: str = "60/minute"
+
+
+async def get_settings(request: Request) -> Settings:
+    settings: Settings = request.app.state.settings
+    return settings
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]

@@ -1,0 +1,18 @@
+from fastapi import APIRouter
+
+from waypace.auth.dependencies import CurrentUser
+from waypace.users.schemas import UserResponse, UserUpdate
+
+router = APIRouter(prefix="/me", tags=["users"])
+
+
+@router.get("")
+async def get_me(user: CurrentUser) -> UserResponse:
+    return UserResponse.model_validate(user)
+
+
+@router.put("")
+async def update_me(update: UserUpdate, user: CurrentUser) -> UserResponse:
+    for field_name, value in update.model_dump(exclude_unset=True).items():
+        setattr(user, field_name, value)
+    return UserResponse.model_validate(user)

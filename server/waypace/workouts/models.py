@@ -1,0 +1,92 @@
+from datetime import UTC, date, datetime, timedelta
+from typing import Any, Literal
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index, false
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waypace.database import Base
+from waypace.schemas import Privacy
+
+WorkoutSource = Literal["gps", "manual", "import"]
+
+
+class Workout(Base):
+    """A saved workout. A recording in progress exists only on the phone."""
+
+    __tablename__ = "workouts"
+    __table_args__ = (Index(None, "user_id", "revision"), Index(None, "user_id", "start_at"))
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    revision: Mapped[int] = mapped_column(BigInteger)
+    updated_at: Mapped[datetime]
+
+    activity_type_id: Mapped[int]
+    source: Mapped[WorkoutSource]
+    start_at: Mapped[datetime]
+    utc_offset_min: Mapped[int]
+    title: Mapped[str]
+    notes: Mapped[str] = mapped_column(server_default="")
+    effort: Mapped[int | None]
+    privacy: Mapped[Privacy] = mapped_column(server_default="private")
+    is_map_hidden: Mapped[bool] = mapped_column(server_default=false())
+
+    duration_s: Mapped[int]
+    moving_s: Mapped[int]
+    distance_m: Mapped[float | None]
+    elev_gain_m: Mapped[float | None]
+    calories: Mapped[int | None]
+    avg_hr: Mapped[int | None]
+    avg_cadence: Mapped[int | None]
+    avg_stride_m: Mapped[float | None]
+    has_track: Mapped[bool] = mapped_column(server_default=false())
+    summary_polyline: Mapped[str | None]
+    hr_histogram: Mapped[dict[str, int] | None] = mapped_column(JSONB(none_as_null=True))
+    trim: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    goal: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+
+    # Not foreign keys: a workout recorded offline must sync even if its route or device has been
+    # deleted since. They are client input, so a reader checks the referenced row's owner.
+    route_id: Mapped[UUID | None]
+    device_id: Mapped[UUID | None]
+    shoe_id: Mapped[UUID | None]
+    device_name: Mapped[str | None]
+
+    @property
+    def local_date(self) -> date:
+        return (self.start_at.astimezone(UTC) + timedelta(minutes=self.utc_offset_min)).date()
+
+
+class WorkoutTombstone(Base):
+    """Tells the owner's other phones that a workout was deleted or merged into another."""
+
+    __tablename__ = "workout_tombstones"
+    __table_args__ = (Index(None, "user_id", "revision"),)
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    workout_id: Mapped[UUID] = mapped_column(primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger)
+    merged_into_id: Mapped[UUID | None]
+
+
+class AppliedMutation(Base):
+    """Makes a repeated mutation a no-op, even after later edits from another phone."""
+
+    __tablename__ = "applied_mutations"
+
+    workout_id: Mapped[UUID] = mapped_column(
+        ForeignKey("workouts.id", ondelete="CASCADE"), primary_key=True
+    )
+    mutation_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class SyncState(Base):
+    """One row. A new `sync_epoch` tells phones that the database was restored from a backup."""
+
+    __tablename__ = "sync_state"
+
+    sync_epoch: Mapped[UUID] = mapped_column(primary_key=True)

@@ -1,0 +1,58 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from waypace.auth.dependencies import CurrentUser
+from waypace.database import DbSession
+from waypace.errors import NotFoundError
+from waypace.tracks.schemas import Track
+from waypace.tracks.storage import load_track
+from waypace.workouts import service, sync_pull, sync_push
+from waypace.workouts.schemas import WorkoutResponse
+from waypace.workouts.sync_schemas import SyncRequest, SyncResponse, WorkoutChanges
+
+PageSize = Annotated[int, Query(ge=1, le=500)]
+
+router = APIRouter(prefix="/workouts", tags=["workouts"])
+
+
+@router.post("/sync")
+async def sync_workouts(
+    body: SyncRequest, user: CurrentUser, db_session: DbSession
+) -> SyncResponse:
+    await service.lock_user_workouts(db_session, user.id)
+    results = [
+        await sync_push.push_mutation(db_session, user, mutation) for mutation in body.mutations
+    ]
+    return SyncResponse(results=results)
+
+
+@router.get("/changes")
+async def list_workout_changes(
+    user: CurrentUser,
+    db_session: DbSession,
+    after_revision: Annotated[int, Query(alias="afterRevision", ge=0, le=2**53)] = 0,
+    limit: PageSize = 200,
+) -> WorkoutChanges:
+    return await sync_pull.list_changes(
+        db_session, user, after_revision=after_revision, limit=limit
+    )
+
+
+@router.get("/newest")
+async def list_newest_workouts(
+    user: CurrentUser, db_session: DbSession, limit: PageSize = 50
+) -> list[WorkoutResponse]:
+    """What a new phone shows while the rest of the history downloads."""
+    workouts = await sync_pull.list_newest_workouts(db_session, user.id, limit=limit)
+    return [WorkoutResponse.model_validate(workout) for workout in workouts]
+
+
+@router.get("/{workout_id}/track")
+async def get_workout_track(workout_id: UUID, user: CurrentUser, db_session: DbSession) -> Track:
+    workout = await service.get_own_workout(db_session, workout_id=workout_id, user_id=user.id)
+    track = await load_track(db_session, workout.id)
+    if track is None:
+        raise NotFoundError(f"workout {workout_id} has no track")
+    return track

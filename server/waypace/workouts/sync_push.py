@@ -1,0 +1,107 @@
+"""Applies the mutations that a phone uploads."""
+
+from datetime import UTC, datetime
+
+from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.deduplication.service import merge_into_duplicate
+from waypace.errors import InvalidFieldError, InvalidRequestError, build_field_errors
+from waypace.users.models import User
+from waypace.workouts import service
+from waypace.workouts.models import AppliedMutation, Workout, WorkoutTombstone
+from waypace.workouts.schemas import EditableWorkoutFields, WorkoutResponse
+from waypace.workouts.sync_schemas import (
+    MUTATION_ADAPTER,
+    CreateMutation,
+    DeletedResult,
+    EditMutation,
+    MutationResult,
+    RejectedResult,
+    StoredResult,
+    Tombstone,
+    WorkoutMutation,
+)
+from waypace.workouts.validation import validate_workout
+
+
+async def push_mutation(
+    db_session: AsyncSession, user: User, raw_mutation: object
+) -> MutationResult:
+    """Validate and apply one mutation in its own savepoint."""
+    try:
+        mutation = MUTATION_ADAPTER.validate_python(raw_mutation)
+    except ValidationError as error:
+        return RejectedResult(status="rejected", field_errors=build_field_errors(error.errors()))
+    # Without the clamp, an edit from a phone whose clock is ahead would beat every later edit.
+    mutation.updated_at = min(mutation.updated_at, datetime.now(UTC))
+    try:
+        async with db_session.begin_nested():
+            row = await _apply_mutation(db_session, user, mutation)
+    except InvalidRequestError as error:
+        return RejectedResult(status="rejected", field_errors=list(error.field_errors))
+    if isinstance(row, WorkoutTombstone):
+        return DeletedResult(status="deleted", **dict(Tombstone.model_validate(row)))
+    return StoredResult(status="stored", workout=WorkoutResponse.model_validate(row))
+
+
+async def _apply_mutation(
+    db_session: AsyncSession, user: User, mutation: WorkoutMutation
+) -> Workout | WorkoutTombstone:
+    workout_id = mutation.workout_id
+    workout = await db_session.get(Workout, workout_id)
+    if workout is not None and workout.user_id == user.id:
+        if mutation.kind == "delete":
+            return await service.delete_workout(db_session, user, workout)
+        return await _apply_edit(db_session, user, workout, mutation)
+
+    tombstone = await db_session.get(WorkoutTombstone, (user.id, workout_id))
+    if tombstone is not None:
+        return tombstone
+    if mutation.kind == "delete":
+        return await service.create_tombstone(db_session, user_id=user.id, workout_id=workout_id)
+    if mutation.kind == "edit" or workout is not None:
+        raise InvalidFieldError(
+            "workoutId", f"workout {workout_id} is not in this account", code="unknown_workout"
+        )
+    return await _apply_create(db_session, user, mutation)
+
+
+async def _apply_create(
+    db_session: AsyncSession, user: User, mutation: CreateMutation
+) -> Workout | WorkoutTombstone:
+    validate_workout(mutation.workout, mutation.workout.source)
+    merged_into_id = await merge_into_duplicate(db_session, user, mutation.workout, mutation.track)
+    if merged_into_id is not None:
+        return await service.create_tombstone(
+            db_session,
+            user_id=user.id,
+            workout_id=mutation.workout_id,
+            merged_into_id=merged_into_id,
+        )
+    workout = await service.create_workout(
+        db_session,
+        user,
+        workout_id=mutation.workout_id,
+        fields=mutation.workout,
+        track=mutation.track,
+        updated_at=mutation.updated_at,
+    )
+    db_session.add(AppliedMutation(workout_id=workout.id, mutation_id=mutation.mutation_id))
+    return workout
+
+
+async def _apply_edit(
+    db_session: AsyncSession, user: User, workout: Workout, mutation: CreateMutation | EditMutation
+) -> Workout:
+    """A create for a known id is an edit: the phone missed the first response and edited since."""
+    if await db_session.get(AppliedMutation, (workout.id, mutation.mutation_id)) is not None:
+        return workout
+    validate_workout(mutation.workout, workout.source)
+    db_session.add(AppliedMutation(workout_id=workout.id, mutation_id=mutation.mutation_id))
+    if mutation.updated_at > workout.updated_at:
+        values = mutation.workout.model_dump(include=set(EditableWorkoutFields.model_fields))
+        await service.update_workout(
+            db_session, user, workout, values=values, updated_at=mutation.updated_at
+        )
+    return workout
