@@ -1,0 +1,17 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+
+import {createInstance} from 'i18next';
+import {initReactI18next} from 'react-i18next';
+
+import {en} from '../locales/en';
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: {en: {translation: en}},
+  initAsync: false,
+  // React Native renders text, not HTML, so escaping would show entities.
+  interpolation: {escapeValue: false},
+});

@@ -1,0 +1,45 @@
+import catalog from '../../server/waypace/activities/catalog.json';
+
+export interface ActivityCategory {
+  id: string;
+  name: string;
+  icon: string;
+  maxSpeedMps: number;
+  isOnFoot: boolean;
+}
+
+export interface ActivityType {
+  id: number;
+  name: string;
+  category: string;
+  activityFamily: string;
+  met: number;
+  usesGps: boolean;
+  /** Ascending [minimum speed, MET] pairs, in the compendium's own unit. */
+  metBySpeedMph?: number[][];
+}
+
+export const RUN_ACTIVITY_TYPE_ID = 1;
+export const ACTIVITY_CATEGORIES: ActivityCategory[] = catalog.categories;
+export const ACTIVITY_TYPES: ActivityType[] = catalog.activityTypes;
+
+const activityTypesById = new Map(ACTIVITY_TYPES.map(type => [type.id, type]));
+const categoriesById = new Map(ACTIVITY_CATEGORIES.map(category => [category.id, category]));
+
+export function getActivityType(activityTypeId: number): ActivityType {
+  const activityType = activityTypesById.get(activityTypeId);
+  if (!activityType) {
+    throw new Error(`activityTypeId must be in the catalog, got ${activityTypeId}`);
+  }
+  return activityType;
+}
+
+export function getActivityCategory(activityTypeId: number): ActivityCategory {
+  return categoriesById.get(getActivityType(activityTypeId).category)!;
+}
+
+/** Whether a workout of this type can have a distance, measured or typed. */
+export function hasDistance(activityTypeId: number): boolean {
+  const {usesGps, activityFamily} = getActivityType(activityTypeId);
+  return usesGps || ['run', 'walk', 'ride', 'swim', 'row'].includes(activityFamily);
+}

@@ -1,0 +1,4 @@
+// SLOT: the feature owner replaces this file.
+export interface CoachedSession {
+  id: string;
+}

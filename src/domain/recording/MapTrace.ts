@@ -1,0 +1,23 @@
+import {sumBy} from 'lodash';
+
+import type {Coordinate} from '../geo';
+import {simplifySegments} from '../polyline';
+
+const MAX_POINT_COUNT = 600;
+const SIMPLIFIED_POINT_COUNT = 400;
+
+/** The line on the Recording map. Its size is bounded, so that drawing it does not slow down. */
+export class MapTrace {
+  /** Replaced, never mutated, so that React can compare it by reference. */
+  polylines: Coordinate[][] = [];
+
+  addCoordinate(coordinate: Coordinate, isPolylineStart: boolean): void {
+    this.polylines = isPolylineStart
+      ? [...this.polylines, [coordinate]]
+      : [...this.polylines.slice(0, -1), [...this.polylines.at(-1)!, coordinate]];
+    // Simplification drops a one-point polyline, so it waits until the newest has two points.
+    if (!isPolylineStart && sumBy(this.polylines, 'length') > MAX_POINT_COUNT) {
+      this.polylines = simplifySegments(this.polylines, SIMPLIFIED_POINT_COUNT);
+    }
+  }
+}

@@ -1,0 +1,30 @@
+import type {VoiceSettings} from '../athlete';
+import type {TrackTotals} from '../track/TrackAccumulator';
+import {METERS_PER_DISTANCE_UNIT, type Units} from '../units';
+
+type Progress = Pick<TrackTotals, 'distanceM' | 'movingS'>;
+
+/**
+ * Returns the progress at the last cue boundary between `previous` and `current`, or null.
+ * Totals never decrease, so each boundary is crossed exactly once.
+ */
+export function findCueBoundary(
+  previous: Progress,
+  current: Progress,
+  {intervalKind, intervalValue}: VoiceSettings,
+  units: Units,
+): Progress | null {
+  const field = intervalKind === 'distance' ? 'distanceM' : 'movingS';
+  const interval =
+    intervalValue * (intervalKind === 'distance' ? METERS_PER_DISTANCE_UNIT[units] : 60);
+  const boundaryCount = Math.floor(current[field] / interval);
+  if (boundaryCount <= Math.floor(previous[field] / interval)) {
+    return null;
+  }
+  const fraction =
+    (boundaryCount * interval - previous[field]) / (current[field] - previous[field]);
+  return {
+    distanceM: previous.distanceM + fraction * (current.distanceM - previous.distanceM),
+    movingS: previous.movingS + fraction * (current.movingS - previous.movingS),
+  };
+}

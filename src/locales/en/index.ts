@@ -1,0 +1,44 @@
+import {merge} from 'lodash';
+
+import account from './account.json';
+import common from './common.json';
+import community from './community.json';
+import connections from './connections.json';
+import imports from './imports.json';
+import onboarding from './onboarding.json';
+import plans from './plans.json';
+import premium from './premium.json';
+import recording from './recording.json';
+import routes from './routes.json';
+import watch from './watch.json';
+import workoutLog from './workoutLog.json';
+
+type Translations = typeof account &
+  typeof common &
+  typeof community &
+  typeof connections &
+  typeof imports &
+  typeof onboarding &
+  typeof plans &
+  typeof premium &
+  typeof recording &
+  typeof routes &
+  typeof watch &
+  typeof workoutLog;
+
+/** One file per feature. Each may add to `errorCodes`. */
+export const en: Translations = merge(
+  {},
+  account,
+  common,
+  community,
+  connections,
+  imports,
+  onboarding,
+  plans,
+  premium,
+  recording,
+  routes,
+  watch,
+  workoutLog,
+);

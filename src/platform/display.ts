@@ -1,0 +1,4 @@
+export interface Display {
+  hideLaunchScreen(): void;
+  setKeepAwake(isEnabled: boolean): void;
+}

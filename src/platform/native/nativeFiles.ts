@@ -1,0 +1,7 @@
+// SLOT: the feature owner replaces this file.
+
+import type {Files} from '../files';
+
+export function createNativeFiles(): Files {
+  return {};
+}

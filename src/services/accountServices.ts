@@ -1,0 +1,66 @@
+import {startQueryClient} from '../core/queryClient';
+import type {PlatformAdapters} from '../platform/adapters';
+import {combineSubscriptions, type Unsubscribe} from '../platform/subscription';
+import type {AccessTokenSource} from './api/apiClient';
+import {resumeRequestQueue} from './api/requestQueue';
+import {GoalCoach} from './coaching/GoalCoach';
+import {ConnectionService} from './connections/ConnectionService';
+import {type CoreServices, createCoreServices} from './coreServices';
+import {RecordingAnnouncer} from './cues/RecordingAnnouncer';
+import {createDatabaseKeyValueStore} from './database/keyValueQueries';
+import {LiveTrackingService} from './live/LiveTrackingService';
+import {StepCoach} from './plans/StepCoach';
+import {SubscriptionService} from './premium/SubscriptionService';
+import {RouteGuide} from './routes/RouteGuide';
+import {SensorService} from './sensors/SensorService';
+import {WatchService} from './watch/WatchService';
+
+/** Each has `startService()`, which runs at sign-in and returns the function that stops it. */
+interface FeatureServices {
+  recordingAnnouncer: RecordingAnnouncer;
+  routeGuide: RouteGuide;
+  goalCoach: GoalCoach;
+  stepCoach: StepCoach;
+  liveTracking: LiveTrackingService;
+  subscription: SubscriptionService;
+  sensors: SensorService;
+  connections: ConnectionService;
+  watch: WatchService;
+}
+
+export interface AccountServices extends CoreServices, FeatureServices {
+  stopServices: Unsubscribe;
+}
+
+function createFeatureServices(core: CoreServices): FeatureServices {
+  return {
+    recordingAnnouncer: new RecordingAnnouncer(core),
+    routeGuide: new RouteGuide(core),
+    goalCoach: new GoalCoach(core),
+    stepCoach: new StepCoach(core),
+    liveTracking: new LiveTrackingService(core),
+    subscription: new SubscriptionService(core),
+    sensors: new SensorService(core),
+    connections: new ConnectionService(core),
+    watch: new WatchService(core),
+  };
+}
+
+export async function startAccountServices(
+  adapters: PlatformAdapters,
+  userId: string,
+  tokens: AccessTokenSource,
+): Promise<AccountServices> {
+  const core = await createCoreServices(adapters, userId, tokens);
+  const features = createFeatureServices(core);
+  const stopServices = combineSubscriptions([
+    ...Object.values(features).map(feature => feature.startService()),
+    core.workoutSync.startService(),
+    core.recorder.startService(),
+    startQueryClient(core.queryClient, createDatabaseKeyValueStore(core.database)),
+  ]);
+  resumeRequestQueue(core.queryClient);
+  // Features have subscribed by now, so they see a recovered recording like any other update.
+  await core.recorder.recoverRecording();
+  return {...core, ...features, stopServices};
+}

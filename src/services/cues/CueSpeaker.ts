@@ -1,0 +1,43 @@
+import {Mutex} from 'async-mutex';
+import mitt from 'mitt';
+
+import {type Athlete, getVoiceSettings} from '../../domain/athlete';
+import type {Clock} from '../../platform/clock';
+import type {Speech} from '../../platform/speech';
+
+/** A cue that has waited longer, for example behind a phone call, is no longer true. */
+const MAX_CUE_DELAY_MS = 20_000;
+
+interface Dependencies {
+  clock: Clock;
+  speech: Speech;
+  getAthlete(): Athlete;
+}
+
+/** Speaks cues one after another, in the user's voice. */
+export class CueSpeaker {
+  /** `cue` is also emitted while the voice is off, for the watch's haptic pulse. */
+  readonly events = mitt<{cue: string}>();
+  private readonly mutex = new Mutex();
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  speakCue(text: string): void {
+    const {clock, speech, getAthlete} = this.dependencies;
+    const {enabled, voiceId} = getVoiceSettings(getAthlete());
+    this.events.emit('cue', text);
+    if (!enabled) {
+      return;
+    }
+    const deadlineMs = clock.getMonotonicMs() + MAX_CUE_DELAY_MS;
+    this.mutex
+      .runExclusive(async () => {
+        if (clock.getMonotonicMs() <= deadlineMs) {
+          await speech.speakText(text, voiceId);
+        }
+      })
+      .catch(() => {
+        // A speech failure costs one cue and must not disturb the recording.
+      });
+  }
+}

@@ -1,0 +1,77 @@
+import {compact} from 'lodash';
+
+import {i18n} from '../../core/i18n';
+import {getVoiceSettings} from '../../domain/athlete';
+import {findCueBoundary} from '../../domain/recording/cueSchedule';
+import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
+import type {Unsubscribe} from '../../platform/subscription';
+import {buildGoalStatusCue} from '../coaching/goalCues';
+import type {CoreServices} from '../coreServices';
+import {buildIntervalCue} from './intervalCue';
+
+function buildStatusCue(current: RecordingSnapshot, previous: RecordingSnapshot): string | null {
+  if (current.status === previous.status) {
+    if (current.isAutoPaused === previous.isAutoPaused) {
+      return null;
+    }
+    return i18n.t(current.isAutoPaused ? 'cues.autoPaused' : 'cues.resumed');
+  }
+  if (current.status === 'finished') {
+    return isActiveStatus(previous.status) ? i18n.t('cues.finished') : null;
+  }
+  return i18n.t(current.status === 'paused' ? 'cues.paused' : 'cues.resumed');
+}
+
+/** Speaks status changes, warnings and the cue at each interval. */
+export class RecordingAnnouncer {
+  private hasWarnedAboutGps = false;
+
+  constructor(private readonly services: CoreServices) {}
+
+  startService(): Unsubscribe {
+    const {recorder, cueSpeaker} = this.services;
+    return recorder.store.subscribe((current, previous) => {
+      if (current) {
+        this.buildCues(current, previous).forEach(cue => cueSpeaker.speakCue(cue));
+      }
+    });
+  }
+
+  private buildCues(current: RecordingSnapshot, previous: RecordingSnapshot | null): string[] {
+    if (!previous) {
+      this.hasWarnedAboutGps = false;
+      return current.status === 'recording' ? [i18n.t('cues.started')] : [];
+    }
+    return compact([
+      buildStatusCue(current, previous),
+      this.buildGpsCue(current),
+      current.hasStorageError && !previous.hasStorageError && i18n.t('cues.storageFull'),
+      this.buildBoundaryCue(current, previous),
+    ]);
+  }
+
+  private buildGpsCue({status, gpsStatus}: RecordingSnapshot): string | null {
+    if (status === 'recording' && gpsStatus === 'lost' && !this.hasWarnedAboutGps) {
+      this.hasWarnedAboutGps = true;
+      return i18n.t('cues.gpsLost');
+    }
+    if (gpsStatus === 'ready' && this.hasWarnedAboutGps) {
+      this.hasWarnedAboutGps = false;
+      return i18n.t('cues.gpsFound');
+    }
+    return null;
+  }
+
+  private buildBoundaryCue(current: RecordingSnapshot, previous: RecordingSnapshot): string | null {
+    const athlete = this.services.getAthlete();
+    const boundary = findCueBoundary(previous, current, getVoiceSettings(athlete), athlete.units);
+    if (!boundary) {
+      return null;
+    }
+    const snapshot = {...current, ...boundary};
+    return compact([
+      buildIntervalCue(snapshot, athlete),
+      buildGoalStatusCue(snapshot, athlete),
+    ]).join(' ');
+  }
+}

@@ -1,0 +1,75 @@
+import {compact} from 'lodash';
+
+import {i18n} from '../../core/i18n';
+import {getActivityCategory} from '../../domain/activityCatalog';
+import {type Athlete, type CueStat, getVoiceSettings} from '../../domain/athlete';
+import type {RecordingSnapshot} from '../../domain/recording/recording';
+import {calculateAverageSpeedMps, calculateWorkoutCalories} from '../../domain/workout';
+import {
+  formatSpokenDistance,
+  formatSpokenDuration,
+  formatSpokenElevation,
+  formatSpokenPace,
+  formatSpokenSpeed,
+} from './spokenText';
+
+/** In the order in which they are spoken. */
+export const CUE_STATS: CueStat[] = [
+  'distance',
+  'duration',
+  'pace',
+  'elevation',
+  'heartRate',
+  'cadence',
+  'calories',
+];
+
+function buildPaceSentence(snapshot: RecordingSnapshot, {units}: Athlete): string | null {
+  const speedMps = calculateAverageSpeedMps(snapshot);
+  if (speedMps === null) {
+    return null;
+  }
+  return getActivityCategory(snapshot.options.activityTypeId).isOnFoot
+    ? i18n.t('cues.pace', {pace: formatSpokenPace(speedMps, units)})
+    : i18n.t('cues.speed', {speed: formatSpokenSpeed(speedMps, units)});
+}
+
+/** Null when the recording has no value for `stat`. */
+function buildStatSentence(
+  stat: CueStat,
+  snapshot: RecordingSnapshot,
+  athlete: Athlete,
+): string | null {
+  const {distanceM, movingS, elevGainM, hr, cadence, options} = snapshot;
+  const {units} = athlete;
+  switch (stat) {
+    case 'distance':
+      return distanceM
+        ? i18n.t('cues.distance', {distance: formatSpokenDistance(distanceM, units)})
+        : null;
+    case 'duration':
+      return i18n.t('cues.duration', {duration: formatSpokenDuration(movingS)});
+    case 'pace':
+      return buildPaceSentence(snapshot, athlete);
+    case 'elevation':
+      return elevGainM
+        ? i18n.t('cues.elevation', {elevation: formatSpokenElevation(elevGainM, units)})
+        : null;
+    case 'heartRate':
+      return hr ? i18n.t('cues.heartRate', {hr}) : null;
+    case 'cadence':
+      return cadence ? i18n.t('cues.cadence', {cadence}) : null;
+    case 'calories':
+      return i18n.t('cues.calories', {
+        count: calculateWorkoutCalories(
+          {...snapshot, activityTypeId: options.activityTypeId},
+          athlete,
+        ),
+      });
+  }
+}
+
+export function buildIntervalCue(snapshot: RecordingSnapshot, athlete: Athlete): string {
+  const enabledStats = CUE_STATS.filter(stat => getVoiceSettings(athlete).stats.includes(stat));
+  return compact(enabledStats.map(stat => buildStatSentence(stat, snapshot, athlete))).join(' ');
+}

@@ -1,0 +1,64 @@
+import {between, desc, eq, isNotNull, sql} from 'drizzle-orm';
+
+import type {ColumnarTrack} from '../../domain/track/trackPoint';
+import type {Workout} from '../../domain/workout';
+import type {QueryRunner} from './database';
+import {tombstones, tracks, workouts} from './schema';
+import {convertRowToWorkout} from './workoutRows';
+
+export type WorkoutCursor = Pick<Workout, 'startAt' | 'id'>;
+
+/** Follows a merge, so the id of a duplicate finds the workout that it became part of. */
+export async function findWorkout(runner: QueryRunner, workoutId: string): Promise<Workout | null> {
+  const tombstone = await runner
+    .select()
+    .from(tombstones)
+    .where(eq(tombstones.workoutId, workoutId))
+    .get();
+  const currentId = tombstone?.mergedIntoId ?? workoutId;
+  const row = await runner.select().from(workouts).where(eq(workouts.id, currentId)).get();
+  return row ? convertRowToWorkout(row) : null;
+}
+
+/** Newest first, starting after `cursor`. */
+export async function listWorkouts(
+  runner: QueryRunner,
+  {limit, cursor}: {limit: number; cursor?: WorkoutCursor},
+): Promise<Workout[]> {
+  const isAfterCursor =
+    cursor &&
+    sql`(${workouts.startAtMs}, ${workouts.id}) < (${Date.parse(cursor.startAt)}, ${cursor.id})`;
+  const rows = await runner
+    .select()
+    .from(workouts)
+    .where(isAfterCursor)
+    .orderBy(desc(workouts.startAtMs), desc(workouts.id))
+    .limit(limit);
+  return rows.map(convertRowToWorkout);
+}
+
+/** Newest first. Both local dates are inclusive. */
+export async function listWorkoutsBetween(
+  runner: QueryRunner,
+  firstDate: string,
+  lastDate: string,
+): Promise<Workout[]> {
+  const rows = await runner
+    .select()
+    .from(workouts)
+    .where(between(workouts.localDate, firstDate, lastDate))
+    .orderBy(desc(workouts.startAtMs));
+  return rows.map(convertRowToWorkout);
+}
+
+export async function countUnsyncedWorkouts(runner: QueryRunner): Promise<number> {
+  return runner.$count(workouts, isNotNull(workouts.mutationId));
+}
+
+export async function findTrack(
+  runner: QueryRunner,
+  workoutId: string,
+): Promise<ColumnarTrack | null> {
+  const row = await runner.select().from(tracks).where(eq(tracks.workoutId, workoutId)).get();
+  return row?.track ?? null;
+}

@@ -1,0 +1,201 @@
+import {Mutex} from 'async-mutex';
+import moment from 'moment';
+import {v4 as generateUuid} from 'uuid';
+import {createStore} from 'zustand/vanilla';
+
+import {i18n} from '../../core/i18n';
+import {showErrorMessage} from '../../core/toast';
+import {getActivityType} from '../../domain/activityCatalog';
+import type {Athlete} from '../../domain/athlete';
+import {
+  isActiveStatus,
+  type RecordingOptions,
+  type RecordingSnapshot,
+} from '../../domain/recording/recording';
+import type {ForegroundService} from '../../platform/foregroundService';
+import type {LocationProvider} from '../../platform/location';
+import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
+import {
+  deleteRecording,
+  findRecording,
+  insertRecording,
+  listRecordedPoints,
+  updateRecording,
+} from '../database/recordingQueries';
+import type {RecordingRow} from '../database/schema';
+import type {WorkoutService} from '../workouts/WorkoutService';
+import {buildRecordedWorkout, type WorkoutDetails} from './recordedWorkout';
+import {Recording, type RecordingDependencies} from './Recording';
+
+const TICK_INTERVAL_MS = 1000;
+/** A cached fix from before Start arrives at once. Later, an old timestamp is only clock skew. */
+const CACHED_FIX_WINDOW_MS = 5000;
+
+interface Dependencies extends RecordingDependencies {
+  foregroundService: ForegroundService;
+  location: LocationProvider;
+  workouts: WorkoutService;
+  getAthlete(): Athlete;
+}
+
+/**
+ * Runs the recording, with or without a mounted screen. Commands, fixes and ticks are handled one
+ * at a time; a command that does not apply to the current status does nothing.
+ */
+export class RecordingService {
+  /** Screens, cues and coaches subscribe here. The state is null when there is no recording. */
+  readonly store = createStore<RecordingSnapshot | null>(() => null);
+  private readonly mutex = new Mutex();
+  private recording: Recording | null = null;
+  private stopUpdates: Unsubscribe | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Returns the function that stops location updates; the stored recording stays. */
+  startService(): Unsubscribe {
+    return () => this.setRecording(null);
+  }
+
+  /** Loads the recording that was in progress when the app was killed, as `interrupted`. */
+  async recoverRecording(): Promise<void> {
+    const {database} = this.dependencies;
+    const row = await findRecording(database);
+    if (row) {
+      this.setRecording(new Recording(row, await listRecordedPoints(database), this.dependencies));
+    }
+  }
+
+  startRecording(options: RecordingOptions, workoutId: string = generateUuid()): Promise<void> {
+    const {clock, database, sensorReadings} = this.dependencies;
+    return this.mutex.runExclusive(async () => {
+      if (this.recording) {
+        return;
+      }
+      const startAtMs = clock.getTimeMs();
+      const row: RecordingRow = {
+        workoutId,
+        startAtMs,
+        utcOffsetMin: moment(startAtMs).utcOffset(),
+        altitudeSource: sensorReadings.getValue('barometricAltM') === null ? 'gps' : 'barometer',
+        options,
+      };
+      await insertRecording(database, row);
+      const recording = new Recording(row, [], this.dependencies);
+      await recording.startSegment(startAtMs);
+      this.setRecording(recording);
+    });
+  }
+
+  pauseRecording(): Promise<void> {
+    return this.runOperation(async (recording, timeMs) => {
+      if (recording.status === 'recording') {
+        await recording.endSegment(timeMs, 'paused');
+      }
+    });
+  }
+
+  resumeRecording(): Promise<void> {
+    return this.runOperation(async (recording, timeMs) => {
+      if (recording.canResume) {
+        await recording.startSegment(timeMs);
+      }
+    });
+  }
+
+  finishRecording(): Promise<void> {
+    return this.runOperation((recording, timeMs) => recording.endSegment(timeMs, 'finished'));
+  }
+
+  updateOptions(changes: Partial<Omit<RecordingOptions, 'activityTypeId'>>): Promise<void> {
+    return this.runOperation(async ({row}) => {
+      row.options = {...row.options, ...changes};
+      await updateRecording(this.dependencies.database, {options: row.options});
+    });
+  }
+
+  /** For timed steps of a plan session, whose clock must run while the runner stands still. */
+  setAutoPauseSuspended(isSuspended: boolean): void {
+    if (this.recording) {
+      this.recording.isAutoPauseSuspended = isSuspended;
+    }
+  }
+
+  /** Turns the finished recording into a workout with the same id. */
+  saveRecording(details: WorkoutDetails): Promise<void> {
+    const {workouts, getAthlete} = this.dependencies;
+    return this.runOperation(async recording => {
+      if (recording.status === 'finished') {
+        const workout = buildRecordedWorkout(recording, details, getAthlete());
+        await workouts.createWorkout(workout, deleteRecording);
+        this.recording = null;
+      }
+    });
+  }
+
+  /** The tombstone that this leaves tells the server to end the recording's live session. */
+  discardRecording(): Promise<void> {
+    return this.runOperation(async ({row}) => {
+      await this.dependencies.workouts.deleteWorkout(row.workoutId, deleteRecording);
+      this.recording = null;
+    });
+  }
+
+  private runOperation(
+    operation: (recording: Recording, timeMs: number) => Promise<void> | void,
+  ): Promise<void> {
+    const eventTimeMs = this.recording?.getTimeMs();
+    return this.mutex.runExclusive(async () => {
+      if (this.recording) {
+        const timeMs = eventTimeMs ?? this.recording.getTimeMs();
+        await operation(this.recording, timeMs);
+        this.setRecording(this.recording, timeMs);
+      }
+    });
+  }
+
+  private setRecording(recording: Recording | null, timeMs?: number): void {
+    this.recording = recording;
+    if (recording && isActiveStatus(recording.status)) {
+      this.stopUpdates ??= this.startUpdates(recording);
+    } else {
+      this.stopUpdates?.();
+      this.stopUpdates = null;
+    }
+    this.store.setState(
+      recording && recording.buildSnapshot(timeMs ?? recording.getTimeMs()),
+      true,
+    );
+  }
+
+  private startUpdates(recording: Recording): Unsubscribe {
+    const {clock, foregroundService} = this.dependencies;
+    const {name, usesGps} = getActivityType(recording.row.options.activityTypeId);
+    const reportFailure = (): void => showErrorMessage(i18n.t('recording.backgroundFailed'));
+    foregroundService
+      .startService({title: name, body: i18n.t('recording.notification'), usesLocation: usesGps})
+      .catch(reportFailure);
+    const handleTick = (): Promise<void> =>
+      this.runOperation((_, timeMs) => recording.handleTick(timeMs));
+    return combineSubscriptions([
+      clock.startInterval(handleTick, TICK_INTERVAL_MS),
+      ...(usesGps ? [this.watchLocation(recording)] : []),
+      () => foregroundService.stopService(),
+    ]);
+  }
+
+  private watchLocation(recording: Recording): Unsubscribe {
+    const {clock, location} = this.dependencies;
+    const startTimeMs = clock.getTimeMs();
+    const cacheDeadlineMs = clock.getMonotonicMs() + CACHED_FIX_WINDOW_MS;
+    return location.watchLocation({
+      onFix: fix => {
+        if (fix.t < startTimeMs && clock.getMonotonicMs() < cacheDeadlineMs) {
+          return;
+        }
+        const fixTimeMs = recording.getFixTimeMs(fix);
+        this.runOperation((_, timeMs) => recording.handleFix(fix, fixTimeMs, timeMs));
+      },
+      onUnavailable: () => this.runOperation(() => recording.gpsMonitor.reportUnavailable()),
+    });
+  }
+}

@@ -1,0 +1,46 @@
+import type {Athlete} from '../../domain/athlete';
+import {
+  calculateWorkoutCalories,
+  calculateWorkoutMetrics,
+  WORKOUT_DEFAULTS,
+  type WorkoutFields,
+} from '../../domain/workout';
+import type {NewWorkout} from '../database/workoutWrites';
+import type {Recording} from './Recording';
+
+/** What the user enters on the Save screen. `distanceM` is for activities without GPS. */
+export type WorkoutDetails = Pick<WorkoutFields, 'title'> &
+  Partial<
+    Pick<WorkoutFields, 'notes' | 'effort' | 'privacy' | 'isMapHidden' | 'shoeId' | 'distanceM'>
+  >;
+
+export function buildRecordedWorkout(
+  recording: Recording,
+  details: WorkoutDetails,
+  athlete: Athlete,
+): NewWorkout {
+  const {workoutId, startAt, durationS, options} = recording.buildSnapshot(recording.getTimeMs());
+  const track = recording.track.getTrack();
+  const summary = {
+    activityTypeId: options.activityTypeId,
+    startAt,
+    durationS: Math.round(durationS),
+  };
+  const fields: WorkoutFields = {
+    ...WORKOUT_DEFAULTS,
+    ...summary,
+    ...calculateWorkoutMetrics(track, summary, athlete),
+    source: 'gps',
+    utcOffsetMin: recording.row.utcOffsetMin,
+    routeId: options.route?.id ?? null,
+    goal: options.goal,
+    shoeId: options.shoeId,
+    ...details,
+  };
+  // A typed distance changes the speed, and with it the MET value.
+  return {
+    id: workoutId,
+    fields: {...fields, calories: calculateWorkoutCalories(fields, athlete)},
+    track,
+  };
+}

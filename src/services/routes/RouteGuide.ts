@@ -1,0 +1,11 @@
+// SLOT: the feature owner replaces this file.
+import type {CoreServices} from '../coreServices';
+import type {Unsubscribe} from '../../platform/subscription';
+
+export class RouteGuide {
+  constructor(private readonly services: CoreServices) {}
+
+  startService(): Unsubscribe {
+    return () => {};
+  }
+}

@@ -1,0 +1,173 @@
+import {focusManager, onlineManager, type QueryClient} from '@tanstack/react-query';
+import {Mutex} from 'async-mutex';
+import {createStore} from 'zustand/vanilla';
+
+import {invalidateServerQueries, invalidateWorkoutQueries} from '../../core/queryClient';
+import type {Clock} from '../../platform/clock';
+import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
+import type {ApiClient} from '../api/apiClient';
+import {
+  fetchChanges,
+  fetchNewestWorkouts,
+  pushMutations,
+  type WorkoutChanges,
+} from '../api/workouts.api';
+import type {Database} from '../database/database';
+import {readJsonValue, writeJsonValue} from '../database/keyValueQueries';
+import {buildNextBatch} from './pendingMutations';
+import {
+  applyMutationResult,
+  applyServerTombstone,
+  applyServerWorkout,
+  markEverythingUnsynced,
+} from './serverChanges';
+
+const RETRY_INTERVAL_MS = 30_000;
+const CURSOR_KEY = 'syncCursor';
+
+interface SyncCursor {
+  syncEpoch: string;
+  revision: number;
+}
+
+export interface SyncState {
+  /** A new phone is fetching its first workouts, so an empty database is not an empty history. */
+  isInitialDownload: boolean;
+  /** Why the last attempt failed. */
+  error: unknown;
+}
+
+interface Dependencies {
+  api: ApiClient;
+  clock: Clock;
+  database: Database;
+  queryClient: QueryClient;
+}
+
+/** Keeps the workouts in SQLite and on the server equal. docs/sync.md describes the protocol. */
+export class WorkoutSync {
+  readonly store = createStore<SyncState>(() => ({isInitialDownload: false, error: null}));
+  private readonly mutex = new Mutex();
+  private queuedSync: Promise<void> | null = null;
+
+  constructor(private readonly dependencies: Dependencies) {}
+
+  /** Syncs now, on reconnection, on return to the foreground, and periodically after a failure. */
+  startService(): Unsubscribe {
+    this.syncWorkouts();
+    return combineSubscriptions([
+      onlineManager.subscribe(() => this.syncWorkouts()),
+      focusManager.subscribe(isFocused => isFocused && this.syncWorkouts()),
+      this.dependencies.clock.startInterval(
+        () => this.store.getState().error && this.syncWorkouts(),
+        RETRY_INTERVAL_MS,
+      ),
+    ]);
+  }
+
+  /** Never rejects: a failure is put in `store`. Calls made during a sync share the next one. */
+  syncWorkouts(): Promise<void> {
+    this.queuedSync ??= this.mutex.runExclusive(async () => {
+      this.queuedSync = null;
+      if (!onlineManager.isOnline()) {
+        return;
+      }
+      try {
+        await this.exchangeChanges();
+        this.store.setState({error: null});
+      } catch (error) {
+        this.store.setState({error, isInitialDownload: false});
+      }
+    });
+    return this.queuedSync;
+  }
+
+  private async exchangeChanges(): Promise<void> {
+    // The first pull detects a restored server before anything is pushed to it.
+    const hasPulledChanges = await this.pullChanges();
+    const hasPushedChanges = await this.pushChanges();
+    if (hasPushedChanges) {
+      await this.pullChanges();
+    }
+    if (hasPulledChanges || hasPushedChanges) {
+      // Records, plans and the feed are derived from workouts.
+      invalidateServerQueries(this.dependencies.queryClient);
+    }
+  }
+
+  private async pushChanges(): Promise<boolean> {
+    const {api, clock, database, queryClient} = this.dependencies;
+    const mutations = await buildNextBatch(database, clock.getTimeMs());
+    if (mutations.length === 0) {
+      return false;
+    }
+    const results = await pushMutations(api, mutations);
+    await database.runTransaction(async transaction => {
+      for (const [index, mutation] of mutations.entries()) {
+        await applyMutationResult(transaction, mutation, results[index]!);
+      }
+    });
+    invalidateWorkoutQueries(queryClient);
+    await this.pushChanges();
+    return true;
+  }
+
+  private async pullChanges(): Promise<boolean> {
+    const {api, database} = this.dependencies;
+    const cursor = await readJsonValue<SyncCursor>(database, CURSOR_KEY);
+    if (!cursor) {
+      await this.pullNewestWorkouts();
+    }
+    const changes = await fetchChanges(api, cursor?.revision ?? 0);
+    if (
+      cursor &&
+      (cursor.syncEpoch !== changes.syncEpoch || cursor.revision > changes.lastRevision)
+    ) {
+      await this.restartFromEpoch(changes.syncEpoch);
+      return this.pullChanges();
+    }
+    if (cursor?.revision === changes.lastRevision) {
+      return false;
+    }
+    await this.storeChanges(changes);
+    if (changes.hasMore) {
+      await this.pullChanges();
+    }
+    return changes.lastRevision > 0;
+  }
+
+  private async pullNewestWorkouts(): Promise<void> {
+    const {api, database, queryClient} = this.dependencies;
+    this.store.setState({isInitialDownload: true});
+    const newestWorkouts = await fetchNewestWorkouts(api);
+    await database.runTransaction(async transaction => {
+      for (const workout of newestWorkouts) {
+        await applyServerWorkout(transaction, workout);
+      }
+    });
+    await invalidateWorkoutQueries(queryClient);
+    this.store.setState({isInitialDownload: false});
+  }
+
+  private async storeChanges(changes: WorkoutChanges): Promise<void> {
+    const cursor: SyncCursor = {syncEpoch: changes.syncEpoch, revision: changes.lastRevision};
+    await this.dependencies.database.runTransaction(async transaction => {
+      for (const workout of changes.workouts) {
+        await applyServerWorkout(transaction, workout);
+      }
+      for (const tombstone of changes.tombstones) {
+        await applyServerTombstone(transaction, tombstone);
+      }
+      await writeJsonValue(transaction, CURSOR_KEY, cursor);
+    });
+    invalidateWorkoutQueries(this.dependencies.queryClient);
+  }
+
+  private async restartFromEpoch(syncEpoch: string): Promise<void> {
+    const cursor: SyncCursor = {syncEpoch, revision: 0};
+    await this.dependencies.database.runTransaction(async transaction => {
+      await markEverythingUnsynced(transaction);
+      await writeJsonValue(transaction, CURSOR_KEY, cursor);
+    });
+  }
+}

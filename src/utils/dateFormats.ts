@@ -1,0 +1,29 @@
+import moment from 'moment';
+
+import {i18n} from '../core/i18n';
+
+export const DATE_FORMATS = {
+  time: 'HH:mm',
+  weekday: 'dddd',
+  shortWeekday: 'ddd',
+  dayOfMonth: 'D',
+  dayAndMonth: 'D MMM',
+  weekdayAndDate: 'ddd D MMM',
+  fullDate: 'D MMM YYYY',
+  fullDateAndTime: 'ddd D MMM YYYY, HH:mm',
+  shortMonth: 'MMM',
+  monthAndYear: 'MMMM YYYY',
+};
+
+/** "Today", "Yesterday", a weekday within the last week, or a date. Both are YYYY-MM-DD. */
+export function formatRelativeDate(date: string, today: string): string {
+  const ageDays = moment(today).diff(date, 'days');
+  if (ageDays === 0 || ageDays === 1) {
+    return i18n.t(ageDays === 0 ? 'common.today' : 'common.yesterday');
+  }
+  if (ageDays > 1 && ageDays < 7) {
+    return moment(date).format(DATE_FORMATS.weekday);
+  }
+  const isThisYear = moment(date).isSame(today, 'year');
+  return moment(date).format(isThisYear ? DATE_FORMATS.weekdayAndDate : DATE_FORMATS.fullDate);
+}
