@@ -1,0 +1,40 @@
+import {focusManager} from '@tanstack/react-query';
+import {StyleSheet} from 'react-native';
+import useAppState from 'react-native-appstate-hook';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {ConfirmationProvider} from './components/ConfirmDialog';
+import {ErrorBoundary} from './components/ErrorBoundary';
+import {ToastHost} from './components/ToastHost';
+import {RuntimeContext} from './core/contexts';
+import {RootNavigator} from './navigation/RootNavigator';
+import type {PlatformAdapters} from './platform/adapters';
+import {getAppRuntime} from './services/AppRuntime';
+import {BRAND_COLORS} from './theme/colors';
+
+export function App({adapters}: {adapters: PlatformAdapters}) {
+  useAppState({
+    onForeground: () => focusManager.setFocused(true),
+    onBackground: () => focusManager.setFocused(false),
+  });
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider>
+        <RuntimeContext value={getAppRuntime(adapters)}>
+          <ErrorBoundary>
+            <ConfirmationProvider>
+              <RootNavigator />
+            </ConfirmationProvider>
+          </ErrorBoundary>
+          <ToastHost />
+        </RuntimeContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1, backgroundColor: BRAND_COLORS.ink},
+});

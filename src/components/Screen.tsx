@@ -1,0 +1,132 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {type ReactNode, useContext, useState} from 'react';
+import {
+  FlatList,
+  type FlatListProps,
+  KeyboardAvoidingView,
+  RefreshControl,
+  ScrollView,
+  type ScrollViewProps,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {useAdapters} from '../core/contexts';
+import {BRAND_COLORS, DARK_GRADIENT, LIGHT_GRADIENT} from '../theme/colors';
+import {SIZES} from '../theme/sizes';
+import {createThemedStyles, useTheme} from '../theme/useTheme';
+import {Header, type HeaderProps} from './Header';
+import {StatusBars} from './StatusBars';
+
+/** Content extends this far under the rounded corners of the header and the tab bar. */
+export const CORNER_OVERLAP = SIZES.cardRadius;
+
+interface ScreenFrameProps extends HeaderProps {
+  /** Stays above the keyboard and the home indicator. */
+  footer?: ReactNode;
+}
+
+interface ScreenProps extends ScreenFrameProps {
+  onRefresh?(): Promise<unknown>;
+}
+
+/** Header, gradient and status bars around a body that does its own scrolling, such as a map. */
+export function ScreenFrame({
+  footer,
+  children,
+  ...headerProps
+}: ScreenFrameProps & {children: ReactNode}) {
+  const {Gradient} = useAdapters();
+  const {isDark} = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isInTabs ? CORNER_OVERLAP : insets.bottom;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Gradient {...(isDark ? DARK_GRADIENT : LIGHT_GRADIENT)} style={styles.gradient} />
+      <Header {...headerProps} />
+      <View style={styles.body}>{children}</View>
+      <StatusBars bottomInset={footer ? 0 : bottomInset} />
+      {footer ? (
+        <View style={[styles.footer, {paddingBottom: bottomInset + 12}]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+function useScrollProps(onRefresh: ScreenProps['onRefresh']): ScrollViewProps {
+  const styles = useStyles();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function handleRefresh(): void {
+    setIsRefreshing(true);
+    onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return {
+    contentContainerStyle: styles.content,
+    keyboardShouldPersistTaps: 'handled',
+    showsVerticalScrollIndicator: false,
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={handleRefresh}
+        tintColor={BRAND_COLORS.white}
+        progressViewOffset={CORNER_OVERLAP}
+      />
+    ),
+  };
+}
+
+/** A scrolling column of cards. */
+export function Screen({onRefresh, children, ...frameProps}: ScreenProps & {children: ReactNode}) {
+  const scrollProps = useScrollProps(onRefresh);
+  return (
+    <ScreenFrame {...frameProps}>
+      <ScrollView {...scrollProps}>{children}</ScrollView>
+    </ScreenFrame>
+  );
+}
+
+/** A virtualized list. Items are spaced like cards unless `contentContainerStyle` sets `gap`. */
+export function ListScreen<Item>({
+  title,
+  kind,
+  actions,
+  footer,
+  onRefresh,
+  contentContainerStyle,
+  ...listProps
+}: ScreenProps & Omit<FlatListProps<Item>, 'onRefresh'>) {
+  const scrollProps = useScrollProps(onRefresh);
+  return (
+    <ScreenFrame title={title} kind={kind} actions={actions} footer={footer}>
+      <FlatList
+        {...scrollProps}
+        {...listProps}
+        contentContainerStyle={[scrollProps.contentContainerStyle, contentContainerStyle]}
+      />
+    </ScreenFrame>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  gradient: {position: 'absolute', top: 0, left: 0, right: 0, height: 520},
+  body: {flex: 1, marginTop: -CORNER_OVERLAP},
+  content: {
+    gap: SIZES.cardMargin,
+    paddingHorizontal: SIZES.cardMargin,
+    paddingTop: CORNER_OVERLAP + SIZES.cardMargin,
+    paddingBottom: 56,
+  },
+  footer: {
+    gap: 4,
+    paddingTop: 12,
+    paddingHorizontal: SIZES.cardPadding,
+    borderTopLeftRadius: SIZES.cardRadius,
+    borderTopRightRadius: SIZES.cardRadius,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,78 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {useIsOnline} from '../hooks/useIsOnline';
+import {useRecording} from '../hooks/useRecording';
+import {SIZES} from '../theme/sizes';
+import {createThemedStyles} from '../theme/useTheme';
+import {formatDuration} from '../utils/format';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Column, Row} from './Layout';
+import {Touchable} from './Touchable';
+
+function RecordingBar() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles();
+  const status = useRecording(snapshot => (snapshot.isAutoPaused ? 'paused' : snapshot.status));
+  const timerS = useRecording(snapshot => Math.floor(snapshot.timerS));
+  return (
+    <Touchable
+      aria-label={t('recording.returnToRecording')}
+      onPress={() => navigation.navigate(status === 'finished' ? 'SaveWorkout' : 'Recording')}
+      style={[styles.bar, styles.recordingBar]}>
+      <Icon
+        name={status === 'recording' ? 'record-circle-outline' : 'pause-circle-outline'}
+        color="ink"
+      />
+      <AppText variant="bodyStrong" color="ink" style={styles.text}>
+        {t(`recording.status.${status ?? 'finished'}`)}
+      </AppText>
+      <AppText variant="bodyStrong" color="ink">
+        {formatDuration(timerS ?? 0)}
+      </AppText>
+      <Icon name="chevron-right" color="ink" />
+    </Touchable>
+  );
+}
+
+/** The offline bar, and the bar that returns to a recording. */
+export function StatusBars({bottomInset}: {bottomInset: number}) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const isSaveScreen = useRoute().name === 'SaveWorkout';
+  const hasRecordingBar = useRecording(() => !isSaveScreen) ?? false;
+  if (isOnline && !hasRecordingBar) {
+    return null;
+  }
+  return (
+    <Column gap={8} style={[styles.bars, {paddingBottom: bottomInset + 8}]}>
+      {!isOnline && (
+        <Row role="status" style={styles.bar}>
+          <Icon name="cloud-off-outline" size={18} color="surface" />
+          <AppText variant="captionStrong" color="surface" style={styles.text}>
+            {t('common.offline')}
+          </AppText>
+        </Row>
+      )}
+      {hasRecordingBar && <RecordingBar />}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bars: {paddingTop: 8, paddingHorizontal: 20},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: SIZES.minTouchTarget,
+    paddingHorizontal: 16,
+    borderRadius: SIZES.pillRadius,
+    backgroundColor: colors.text,
+  },
+  recordingBar: {backgroundColor: colors.success},
+  text: {flex: 1},
+}));

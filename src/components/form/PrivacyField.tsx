@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Privacy} from '../../domain/workout';
+import {SegmentedControl} from '../SegmentedControl';
+import {Field} from './Field';
+
+const PRIVACY_VALUES: Privacy[] = ['private', 'friends', 'public'];
+
+export function PrivacyField({value, onChange}: {value: Privacy; onChange(value: Privacy): void}) {
+  const {t} = useTranslation();
+  return (
+    <Field label={t('privacy.label')} hint={t(`privacy.hint.${value}`)}>
+      <SegmentedControl
+        label={t('privacy.label')}
+        options={PRIVACY_VALUES.map(privacy => ({value: privacy, label: t(`privacy.${privacy}`)}))}
+        value={value}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+
+import {useConfirmation} from '../components/ConfirmDialog';
+import {useServices} from '../core/contexts';
+import {showErrorToast} from '../core/toast';
+
+/** Returns a function that asks first, and then discards the recording. */
+export function useDiscardRecording(): () => Promise<void> {
+  const {t} = useTranslation();
+  const {recorder} = useServices();
+  const requestConfirmation = useConfirmation();
+
+  return async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('saveWorkout.discardTitle'),
+      message: t('saveWorkout.discardMessage'),
+      confirmLabel: t('saveWorkout.discard'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await recorder.discardRecording().catch(showErrorToast);
+    }
+  };
+}

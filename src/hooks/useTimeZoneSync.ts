@@ -1,0 +1,16 @@
+import {useEffect, useEffectEvent} from 'react';
+
+import {useAthlete, useUpdateUser} from './useAthlete';
+
+/** Sends the phone's time zone once per launch; the server ends days and weeks by it. */
+export function useTimeZoneSync(): void {
+  const athlete = useAthlete();
+  const updateUser = useUpdateUser();
+  const sendTimeZone = useEffectEvent(() => {
+    const {timeZone} = Intl.DateTimeFormat().resolvedOptions();
+    if (timeZone !== athlete.timeZone) {
+      updateUser({timeZone});
+    }
+  });
+  useEffect(() => sendTimeZone(), []);
+}

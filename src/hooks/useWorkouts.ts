@@ -1,0 +1,58 @@
+import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+
+import {useServices} from '../core/contexts';
+import {LOCAL_QUERY_KEY, WORKOUTS_QUERY_KEY} from '../core/queryClient';
+import type {Track} from '../domain/track/trackPoint';
+import type {Workout} from '../domain/workout';
+import {findWorkout, listWorkouts, listWorkoutsBetween} from '../services/database/workoutQueries';
+
+/** The data is null for a workout that was deleted. */
+export function useWorkoutQuery(workoutId: string): UseQueryResult<Workout | null> {
+  const {database} = useServices();
+  return useQuery({
+    queryKey: [...WORKOUTS_QUERY_KEY, 'detail', workoutId],
+    queryFn: () => findWorkout(database, workoutId),
+  });
+}
+
+export function useRecentWorkoutsQuery(limit: number): UseQueryResult<Workout[]> {
+  const {database} = useServices();
+  return useQuery({
+    queryKey: [...WORKOUTS_QUERY_KEY, 'recent', limit],
+    queryFn: () => listWorkouts(database, {limit}),
+  });
+}
+
+export function useWorkoutsBetweenQuery(
+  firstDate: string,
+  lastDate: string,
+): UseQueryResult<Workout[]> {
+  const {database} = useServices();
+  return useQuery({
+    queryKey: [...WORKOUTS_QUERY_KEY, 'between', firstDate, lastDate],
+    queryFn: () => listWorkoutsBetween(database, firstDate, lastDate),
+  });
+}
+
+/** The untrimmed track. The data is null for a workout without one. */
+export function useTrackQuery({id, hasTrack}: Workout): UseQueryResult<Track | null> {
+  const {workouts} = useServices();
+  return useQuery({
+    queryKey: [LOCAL_QUERY_KEY, 'tracks', id, hasTrack],
+    queryFn: () => (hasTrack ? workouts.loadTrack(id) : null),
+    // A stored track loads offline. A download that fails offline pauses until reconnection.
+    networkMode: 'offlineFirst',
+    retry: 1,
+    staleTime: Infinity,
+    structuralSharing: false,
+  });
+}
+
+/** For pull to refresh on a screen that shows workouts. */
+export function useRefreshAll(): () => Promise<void> {
+  const {workoutSync, queryClient} = useServices();
+  return async () => {
+    await workoutSync.syncWorkouts();
+    await queryClient.invalidateQueries();
+  };
+}

@@ -1,0 +1,63 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import {Card} from '../../components/Card';
+import {List} from '../../components/ListRow';
+import {Logo} from '../../components/Logo';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen} from '../../components/Screen';
+import {ListSkeleton} from '../../components/Skeleton';
+import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
+import {WorkoutRow} from '../../components/workout/WorkoutRow';
+import {useServices} from '../../core/contexts';
+import type {Workout} from '../../domain/workout';
+import {useRecentWorkoutsQuery, useRefreshAll} from '../../hooks/useWorkouts';
+import {NotificationBell} from '../Notifications/NotificationBell';
+import {CoachingTipCard} from '../Plans/CoachingTipCard';
+import {TodaySessionCard} from '../Plans/TodaySessionCard';
+import {StartCard} from './StartCard';
+import {WeekCard} from './WeekCard';
+
+const RECENT_WORKOUT_COUNT = 5;
+
+function RecentWorkouts({workouts}: {workouts: Workout[]}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const isInitialDownload = useStore(
+    useServices().workoutSync.store,
+    state => state.isInitialDownload,
+  );
+  if (workouts.length === 0) {
+    return isInitialDownload ? <ListSkeleton /> : <NoWorkoutsState />;
+  }
+  return (
+    <Card
+      title={t('home.recentWorkouts')}
+      action={{
+        label: t('common.seeAll'),
+        onPress: () => navigation.navigate('Tabs', {screen: 'HistoryTab'}),
+      }}>
+      <List>
+        {workouts.map(workout => (
+          <WorkoutRow key={workout.id} workout={workout} />
+        ))}
+      </List>
+    </Card>
+  );
+}
+
+export function HomeScreen() {
+  const workoutsQuery = useRecentWorkoutsQuery(RECENT_WORKOUT_COUNT);
+  const refreshAll = useRefreshAll();
+  return (
+    <Screen kind="tab" title={<Logo />} actions={<NotificationBell />} onRefresh={refreshAll}>
+      <WeekCard />
+      <TodaySessionCard fallback={workoutsQuery.data?.length ? <StartCard /> : null} />
+      <CoachingTipCard />
+      <QueryBoundary query={workoutsQuery} skeleton={<ListSkeleton />}>
+        {workouts => <RecentWorkouts workouts={workouts} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,6 @@
+// SLOT: the feature owner replaces this file.
+import type {ReactNode} from 'react';
+
+export function LiveIndicator(): ReactNode {
+  return null;
+}

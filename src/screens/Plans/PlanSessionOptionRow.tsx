@@ -1,0 +1,7 @@
+// SLOT: the feature owner replaces this file.
+import type {ReactNode} from 'react';
+import type {RecordingOptionProps} from '../PreRecord/optionProps';
+
+export function PlanSessionOptionRow(_props: RecordingOptionProps): ReactNode {
+  return null;
+}

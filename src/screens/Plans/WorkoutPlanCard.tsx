@@ -1,0 +1,7 @@
+// SLOT: the feature owner replaces this file.
+import type {ReactNode} from 'react';
+import type {Workout} from '../../domain/workout';
+
+export function WorkoutPlanCard(_props: {workout: Workout}): ReactNode {
+  return null;
+}

@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+
+import {BatteryRestrictionNotice} from '../../components/BatteryRestrictionNotice';
+import {Notice} from '../../components/Notice';
+import {usePermission} from '../../hooks/usePermission';
+
+/** The most serious reason why a GPS recording could fail, if there is one. */
+export function LocationWarnings() {
+  const {t} = useTranslation();
+  const permissions = {
+    location: usePermission('location'),
+    backgroundLocation: usePermission('backgroundLocation'),
+  };
+  const missingName = (['location', 'backgroundLocation'] as const).find(name =>
+    ['denied', 'blocked'].includes(permissions[name].status ?? 'granted'),
+  );
+  if (!missingName) {
+    return <BatteryRestrictionNotice />;
+  }
+  return (
+    <Notice
+      icon="map-marker-alert-outline"
+      tone="warning"
+      message={t(`preRecord.missing.${missingName}.message`)}
+      action={{
+        label: t(`preRecord.missing.${missingName}.action`),
+        onPress: permissions[missingName].requestPermission,
+      }}
+    />
+  );
+}

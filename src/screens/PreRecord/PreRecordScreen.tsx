@@ -1,0 +1,103 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Button} from '../../components/Button';
+import {FocusedStatusBar} from '../../components/FocusedStatusBar';
+import {useServices} from '../../core/contexts';
+import {buildDefaultRecordingOptions} from '../../core/preferences';
+import {showErrorMessage} from '../../core/toast';
+import {getActivityType} from '../../domain/activityCatalog';
+import {usePreferences} from '../../hooks/usePreferences';
+import {useRecording} from '../../hooks/useRecording';
+import type {RootScreenProps} from '../../navigation/types';
+import {FLOATING_SHADOW, SIZES} from '../../theme/sizes';
+import {createThemedStyles, useTheme} from '../../theme/useTheme';
+import {formatInlineActivityName} from '../../utils/workoutTitle';
+import {SensorChips} from '../Connections/SensorChips';
+import {Countdown} from './Countdown';
+import {LocationDeniedSheet} from './LocationDeniedSheet';
+import {LocationWarnings} from './LocationWarnings';
+import {OptionRows} from './OptionRows';
+import {PreRecordMap} from './PreRecordMap';
+
+export function PreRecordScreen({route, navigation}: RootScreenProps<'PreRecord'>) {
+  const {t} = useTranslation();
+  const {isDark} = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {recorder, adapters} = useServices();
+  const [preferences, updatePreferences] = usePreferences();
+  const [step, setStep] = useState<'options' | 'locationDenied' | 'countdown'>('options');
+  const hasRecording = useRecording(() => true);
+  const options = {...buildDefaultRecordingOptions(preferences), ...route.params};
+  const optionProps = {options, onChange: navigation.setParams};
+  const {usesGps} = getActivityType(options.activityTypeId);
+
+  // Also true when a recording was already running, or was started from the watch.
+  useEffect(() => {
+    if (hasRecording) {
+      navigation.replace('Recording');
+    }
+  }, [navigation, hasRecording]);
+
+  async function handleStart(): Promise<void> {
+    const isAllowed =
+      !usesGps || (await adapters.permissions.requestPermission('location')) === 'granted';
+    setStep(isAllowed ? 'countdown' : 'locationDenied');
+  }
+
+  function startRecording(): void {
+    updatePreferences({lastActivityTypeId: options.activityTypeId});
+    recorder.startRecording(options).catch(() => {
+      showErrorMessage(t('preRecord.startFailed'));
+      setStep('options');
+    });
+  }
+
+  return (
+    <View style={styles.screen}>
+      <FocusedStatusBar isOnDark={isDark || !usesGps || step === 'countdown'} />
+      <PreRecordMap {...optionProps} />
+      <View style={[styles.panel, {paddingBottom: insets.bottom + 12}]}>
+        <ScrollView contentContainerStyle={styles.options}>
+          {usesGps && <LocationWarnings />}
+          <SensorChips {...optionProps} />
+          <OptionRows {...optionProps} />
+        </ScrollView>
+        <Button
+          label={t('preRecord.start', {activity: formatInlineActivityName(options.activityTypeId)})}
+          icon="play"
+          onPress={handleStart}
+          style={styles.startButton}
+        />
+      </View>
+      <LocationDeniedSheet
+        isVisible={step === 'locationDenied'}
+        onClose={() => setStep('options')}
+        onManualEntry={() =>
+          navigation.replace('ManualEntry', {activityTypeId: options.activityTypeId})
+        }
+      />
+      {step === 'countdown' && (
+        <Countdown onFinish={startRecording} onCancel={() => setStep('options')} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.background},
+  panel: {
+    ...FLOATING_SHADOW,
+    maxHeight: '68%',
+    marginTop: -SIZES.cardRadius,
+    paddingTop: 8,
+    borderTopLeftRadius: SIZES.cardRadius,
+    borderTopRightRadius: SIZES.cardRadius,
+    backgroundColor: colors.surface,
+  },
+  options: {gap: 12, paddingHorizontal: 20, paddingVertical: 12},
+  startButton: {minHeight: 64, marginHorizontal: 20, marginTop: 4},
+}));

@@ -1,0 +1,167 @@
+import type {ComponentProps, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Column, Row} from '../../components/Layout';
+import {TickingNumber} from '../../components/TickingNumber';
+import {getActivityCategory} from '../../domain/activityCatalog';
+import type {RecordingSnapshot} from '../../domain/recording/recording';
+import {calculateAverageSpeedMps, calculateWorkoutCalories} from '../../domain/workout';
+import {useAthlete} from '../../hooks/useAthlete';
+import {useRecording} from '../../hooks/useRecording';
+import {
+  formatDistance,
+  formatDuration,
+  formatElevation,
+  formatNumber,
+  formatPaceOrSpeed,
+  formatStride,
+} from '../../utils/format';
+import {CurrentZoneLabel} from '../Zones/CurrentZoneLabel';
+
+const COLUMN_COUNT = 3;
+const SCREEN_GUTTER = 64;
+
+interface LiveMetricProps extends ComponentProps<typeof TickingNumber> {
+  label: string;
+  children?: ReactNode;
+}
+
+function LiveMetric({label, children, ...numberProps}: LiveMetricProps) {
+  const {width} = useWindowDimensions();
+  return (
+    <Column
+      accessible
+      role="group"
+      aria-label={`${label}: ${numberProps.value}`}
+      flex={1}
+      align="center">
+      <TickingNumber maxWidth={(width - SCREEN_GUTTER) / COLUMN_COUNT} {...numberProps} />
+      <AppText
+        variant={numberProps.variant === 'heroMetric' ? 'body' : 'caption'}
+        color="textMuted"
+        align="center">
+        {children}
+        {label}
+      </AppText>
+    </Column>
+  );
+}
+
+function measuresDistance({gpsStatus, distanceM}: RecordingSnapshot): boolean {
+  return gpsStatus !== 'unused' || distanceM > 0;
+}
+
+/** The distance, or the time of an activity without one. */
+export function PrimaryMetric() {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const {width} = useWindowDimensions();
+  const snapshot = useRecording(current => current);
+  if (!snapshot) {
+    return null;
+  }
+  const isMoving = snapshot.status === 'recording' && !snapshot.isAutoPaused;
+  const metric = measuresDistance(snapshot)
+    ? {
+        label: t(`recording.distanceUnit.${units}`),
+        value: formatDistance(snapshot.distanceM, units).value,
+      }
+    : {label: t('metrics.time'), value: formatDuration(Math.floor(snapshot.timerS))};
+  return (
+    <Row>
+      <LiveMetric
+        {...metric}
+        variant="heroMetric"
+        color={isMoving ? 'text' : 'amber'}
+        maxWidth={width - SCREEN_GUTTER}
+      />
+    </Row>
+  );
+}
+
+function MovementMetrics({snapshot}: {snapshot: RecordingSnapshot}) {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const {activityTypeId} = snapshot.options;
+  const {isOnFoot} = getActivityCategory(activityTypeId);
+  const current = formatPaceOrSpeed(snapshot.currentSpeedMps, activityTypeId, units);
+  const average = formatPaceOrSpeed(calculateAverageSpeedMps(snapshot), activityTypeId, units);
+  return (
+    <Row align="flex-start">
+      <LiveMetric
+        variant="liveMetric"
+        label={t('metrics.time')}
+        value={formatDuration(Math.floor(snapshot.timerS))}
+      />
+      <LiveMetric
+        variant="liveMetric"
+        label={isOnFoot ? t('metrics.pace') : `${t('metrics.speed')}, ${current.unit}`}
+        value={current.value}
+      />
+      <LiveMetric
+        variant="liveMetric"
+        label={t(isOnFoot ? 'metrics.avgPace' : 'metrics.avgSpeed')}
+        value={average.value}
+      />
+    </Row>
+  );
+}
+
+function SensorMetrics({snapshot}: {snapshot: RecordingSnapshot}) {
+  const {t} = useTranslation();
+  const athlete = useAthlete();
+  const {hr, cadence, strideM, avgHr, avgCadence, options} = snapshot;
+  const elevation = formatElevation(snapshot.elevGainM, athlete.units);
+  const stride = formatStride(strideM, athlete.units);
+  const calories = calculateWorkoutCalories(
+    {...snapshot, activityTypeId: options.activityTypeId},
+    athlete,
+  );
+  // A sensor that has dropped out keeps its place and shows a dash.
+  const hasHr = (hr ?? avgHr) !== null;
+  const hasCadence = (cadence ?? avgCadence) !== null;
+  const usesGps = snapshot.gpsStatus !== 'unused';
+  return (
+    <Row align="flex-start">
+      {hasHr && (
+        <LiveMetric variant="metric" label={t('units.heartRate')} value={formatNumber(hr)}>
+          <CurrentZoneLabel hr={hr} />
+        </LiveMetric>
+      )}
+      {usesGps && (
+        <LiveMetric
+          variant="metric"
+          label={`${t('metrics.elevationGain')}, ${elevation.unit}`}
+          value={elevation.value}
+        />
+      )}
+      {hasCadence && (
+        <LiveMetric variant="metric" label={t('metrics.cadence')} value={formatNumber(cadence)} />
+      )}
+      {snapshot.avgStrideM !== null && (
+        <LiveMetric
+          variant="metric"
+          label={`${t('metrics.stride')}, ${stride.unit}`}
+          value={stride.value}
+        />
+      )}
+      {!(hasHr && hasCadence && usesGps) && (
+        <LiveMetric variant="metric" label={t('metrics.calories')} value={formatNumber(calories)} />
+      )}
+    </Row>
+  );
+}
+
+export function SecondaryMetrics() {
+  const snapshot = useRecording(current => current);
+  return (
+    snapshot && (
+      <>
+        {measuresDistance(snapshot) && <MovementMetrics snapshot={snapshot} />}
+        <SensorMetrics snapshot={snapshot} />
+      </>
+    )
+  );
+}

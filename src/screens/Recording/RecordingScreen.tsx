@@ -1,0 +1,89 @@
+import {useIsFocused, usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {FocusedStatusBar} from '../../components/FocusedStatusBar';
+import {useAdapters} from '../../core/contexts';
+import {isActiveStatus} from '../../domain/recording/recording';
+import {usePreferences} from '../../hooks/usePreferences';
+import {useRecording} from '../../hooks/useRecording';
+import type {RootScreenProps} from '../../navigation/types';
+import {BRAND_COLORS} from '../../theme/colors';
+import {SIZES} from '../../theme/sizes';
+import {ForcedDarkContext} from '../../theme/useTheme';
+import {GoalProgress} from '../Goals/GoalProgress';
+import {StepProgress} from '../Plans/StepProgress';
+import {RouteProgress} from '../Routes/RouteProgress';
+import {PrimaryMetric, SecondaryMetrics} from './LiveMetrics';
+import {RecordingControls} from './RecordingControls';
+import {RecordingMap} from './RecordingMap';
+import {RecordingStatusBanner} from './RecordingStatusBanner';
+import {RecordingTopBar} from './RecordingTopBar';
+import {RecoveryControls} from './RecoveryControls';
+
+function useKeepAwake(): void {
+  const {display} = useAdapters();
+  const [{isKeepAwakeEnabled}] = usePreferences();
+  useEffect(() => {
+    display.setKeepAwake(isKeepAwakeEnabled);
+    return () => display.setKeepAwake(false);
+  }, [display, isKeepAwakeEnabled]);
+}
+
+export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const status = useRecording(snapshot => snapshot.status);
+  const usesGps = useRecording(snapshot => snapshot.gpsStatus !== 'unused');
+  const [isLocked, setIsLocked] = useState(false);
+  useKeepAwake();
+  // The touch lock also disables Android's back button.
+  usePreventRemove(isLocked && isActiveStatus(status), () => {});
+
+  // The watch and the 48-hour limit also end a recording, so navigation follows the status.
+  useEffect(() => {
+    if (isFocused && status === 'finished') {
+      navigation.replace('SaveWorkout');
+    } else if (isFocused && status === null) {
+      navigation.popTo('Tabs');
+    }
+  }, [navigation, isFocused, status]);
+
+  return (
+    <ForcedDarkContext value>
+      <View style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom + 16}]}>
+        <FocusedStatusBar isOnDark />
+        <View style={[styles.body, isLocked && styles.locked]}>
+          <RecordingTopBar />
+          <RecordingStatusBanner />
+          <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+            <PrimaryMetric />
+            <StepProgress />
+            <GoalProgress />
+            <SecondaryMetrics />
+            <RouteProgress />
+            {usesGps && <RecordingMap />}
+          </ScrollView>
+        </View>
+        {status === 'interrupted' ? (
+          <RecoveryControls />
+        ) : (
+          <RecordingControls isLocked={isLocked} onLockChange={setIsLocked} />
+        )}
+      </View>
+    </ForcedDarkContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: {
+    flex: 1,
+    gap: 16,
+    paddingHorizontal: SIZES.cardMargin,
+    backgroundColor: BRAND_COLORS.ink,
+  },
+  body: {flex: 1},
+  locked: {pointerEvents: 'none'},
+  content: {flexGrow: 1, justifyContent: 'center', gap: 12},
+});

@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+
+import {useConfirmation} from '../../components/ConfirmDialog';
+import {
+  buildDistanceSchema,
+  formatDistanceInput,
+  parseDistanceInput,
+  workoutDetailsSchema,
+  type WorkoutDetailsValues,
+} from '../../components/workout/workoutDetailsForm';
+import {useServices} from '../../core/contexts';
+import type {RecordingSnapshot} from '../../domain/recording/recording';
+import {MIN_WORKOUT_DURATION_S} from '../../domain/workout';
+import {useAthlete} from '../../hooks/useAthlete';
+import {type Form, useForm} from '../../hooks/useForm';
+import {usePreferences} from '../../hooks/usePreferences';
+import {buildDefaultTitle} from '../../utils/workoutTitle';
+
+type SaveWorkoutValues = WorkoutDetailsValues & {distance: string};
+
+export function useSaveWorkoutForm(
+  snapshot: RecordingSnapshot,
+  onSaved: () => void,
+): Form<SaveWorkoutValues> {
+  const {t} = useTranslation();
+  const {recorder} = useServices();
+  const {units} = useAthlete();
+  const [{lastPrivacy}, updatePreferences] = usePreferences();
+  const requestConfirmation = useConfirmation();
+
+  function confirmShortWorkout(): Promise<boolean> {
+    return requestConfirmation({
+      title: t('saveWorkout.shortTitle'),
+      message: t('saveWorkout.shortMessage'),
+      confirmLabel: t('saveWorkout.saveAnyway'),
+    });
+  }
+
+  return useForm<SaveWorkoutValues>({
+    initialValues: {
+      title: buildDefaultTitle(snapshot.options.activityTypeId, new Date(snapshot.startAt)),
+      notes: '',
+      effort: null,
+      privacy: lastPrivacy,
+      isMapHidden: false,
+      shoeId: snapshot.options.shoeId,
+      distance:
+        snapshot.gpsStatus === 'unused' ? formatDistanceInput(snapshot.distanceM, units) : '',
+    },
+    validationSchema: workoutDetailsSchema.shape({distance: buildDistanceSchema(units)}),
+    onSubmit: async ({distance, ...details}) => {
+      if (snapshot.durationS < MIN_WORKOUT_DURATION_S && !(await confirmShortWorkout())) {
+        return;
+      }
+      await recorder.saveRecording({
+        ...details,
+        title: details.title.trim(),
+        ...(snapshot.gpsStatus === 'unused' && {distanceM: parseDistanceInput(distance, units)}),
+      });
+      updatePreferences({lastPrivacy: details.privacy});
+      onSaved();
+    },
+  });
+}

@@ -1,0 +1,11 @@
+export const SIZES = {
+  cardRadius: 25,
+  cardPadding: 18,
+  cardMargin: 12,
+  insetRadius: 16,
+  controlHeight: 52,
+  minTouchTarget: 44,
+  pillRadius: 999,
+};
+
+export const FLOATING_SHADOW = {boxShadow: '0 2px 12px rgba(23, 26, 33, 0.16)'};
