@@ -1,0 +1,59 @@
+import {minBy} from 'lodash';
+
+import type {Clock} from '../../src/platform/clock';
+import type {Unsubscribe} from '../../src/platform/subscription';
+
+interface Interval {
+  callback(): void;
+  intervalMs: number;
+  dueMs: number;
+}
+
+/** A clock that moves only when it is told to. */
+export class FakeClock implements Clock {
+  private monotonicMs = 0;
+  private readonly intervals = new Set<Interval>();
+
+  constructor(private originTimeMs: number) {}
+
+  getTimeMs(): number {
+    return this.originTimeMs + this.monotonicMs;
+  }
+
+  getMonotonicMs(): number {
+    return this.monotonicMs;
+  }
+
+  startInterval(callback: () => void, intervalMs: number): Unsubscribe {
+    const interval = {callback, intervalMs, dueMs: this.monotonicMs + intervalMs};
+    this.intervals.add(interval);
+    return () => this.intervals.delete(interval);
+  }
+
+  /** Like changing the time in the phone's settings: no interval fires. */
+  setTime(timeMs: number): void {
+    this.originTimeMs = timeMs - this.monotonicMs;
+  }
+
+  /** Fires the due intervals in order, and lets the promises that each one starts settle. */
+  async advanceTime(durationMs: number): Promise<void> {
+    const endMs = this.monotonicMs + durationMs;
+    for (
+      let next = this.findNextInterval();
+      next && next.dueMs <= endMs;
+      next = this.findNextInterval()
+    ) {
+      this.monotonicMs = Math.max(this.monotonicMs, next.dueMs);
+      next.dueMs += next.intervalMs;
+      next.callback();
+      if (this.findNextInterval()?.dueMs !== this.monotonicMs) {
+        await new Promise(resolve => setTimeout(resolve, 0));
+      }
+    }
+    this.monotonicMs = Math.max(this.monotonicMs, endMs);
+  }
+
+  private findNextInterval(): Interval | undefined {
+    return minBy([...this.intervals], interval => interval.dueMs);
+  }
+}

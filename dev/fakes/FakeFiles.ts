@@ -1,0 +1,3 @@
+// SLOT: the feature owner replaces this file.
+
+export class FakeFiles {}

@@ -1,0 +1,98 @@
+import 'leaflet/dist/leaflet.css';
+
+import {latLngBounds, type Layer, layerGroup, map as createMap, type Map} from 'leaflet';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {type LayoutRectangle, View} from 'react-native';
+
+import type {Coordinate} from '../../../src/domain/geo';
+import type {MapViewProps} from '../../../src/platform/mapView';
+import {createBasemapLayer} from './basemapLayer';
+import {createCircleLayer, createMarkerLayer, createPolylineLayer} from './leafletLayers';
+
+const STREET_ZOOM = 16;
+
+function useLayers<Item>(map: Map | null, items: Item[], createLayer: (item: Item) => Layer): void {
+  useEffect(() => {
+    const group = map && layerGroup(items.map(createLayer)).addTo(map);
+    return () => {
+      group?.remove();
+    };
+  }, [map, items, createLayer]);
+}
+
+export function LeafletMap({
+  fitCoordinates,
+  padding,
+  isInteractive,
+  isDark,
+  ...props
+}: MapViewProps) {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<Map | null>(null);
+  const [layout, setLayout] = useState<LayoutRectangle | null>(null);
+  const handlePress = useEffectEvent(({lat, lng}: Coordinate) => props.onPress?.({lat, lng}));
+  const handleMove = useEffectEvent(({lat, lng}: Coordinate) => props.onCenterChange?.({lat, lng}));
+  const fitCamera = useEffectEvent((coordinates: Coordinate[]) => {
+    map?.fitBounds(latLngBounds(coordinates), {
+      paddingTopLeft: [padding.left, padding.top],
+      paddingBottomRight: [padding.right, padding.bottom],
+      maxZoom: STREET_ZOOM,
+      animate: false,
+    });
+  });
+
+  useEffect(() => {
+    const newMap = createMap(containerRef.current!, {
+      center: [30, 0],
+      zoom: 2,
+      zoomSnap: 0,
+      zoomControl: false,
+      fadeAnimation: false,
+    });
+    newMap.attributionControl.setPrefix(false);
+    newMap.on('click', event => handlePress(event.latlng));
+    newMap.on('dragend', () => newMap.once('moveend', () => handleMove(newMap.getCenter())));
+    setMap(newMap);
+    return () => {
+      newMap.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    const basemap = map && createBasemapLayer(import.meta.env.API_URL, isDark).addTo(map);
+    return () => {
+      basemap?.remove();
+    };
+  }, [map, isDark]);
+
+  useEffect(() => {
+    map?.invalidateSize({pan: false});
+  }, [map, layout]);
+
+  // A map that the user can move keeps its camera when it is resized.
+  const fitLayout = isInteractive ? layout !== null : layout;
+  useEffect(() => {
+    if (fitLayout && fitCoordinates.length > 0) {
+      fitCamera(fitCoordinates);
+    }
+  }, [map, fitLayout, fitCoordinates]);
+
+  useLayers(map, props.circles, createCircleLayer);
+  useLayers(map, props.polylines, createPolylineLayer);
+  useLayers(map, props.markers, createMarkerLayer);
+
+  const containerStyle = {
+    flex: 1,
+    zIndex: 0,
+    background: isDark ? '#20252F' : '#EEF0F3',
+    pointerEvents: isInteractive ? 'auto' : 'none',
+  } as const;
+  return (
+    // A covered screen is laid out with a width of 0.
+    <View
+      style={props.style}
+      onLayout={({nativeEvent}) => nativeEvent.layout.width > 0 && setLayout(nativeEvent.layout)}>
+      <div ref={containerRef} data-testid="map" style={containerStyle} />
+    </View>
+  );
+}

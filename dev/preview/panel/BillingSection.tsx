@@ -1,0 +1,7 @@
+// SLOT: the feature owner replaces this file.
+import type {ReactNode} from 'react';
+import type {PanelProps} from './controls';
+
+export function BillingSection(_props: PanelProps): ReactNode {
+  return null;
+}

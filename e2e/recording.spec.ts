@@ -1,0 +1,124 @@
+import {expect, type Page} from '@playwright/test';
+
+import {
+  findMetric,
+  findText,
+  finishAndSave,
+  listSpokenCues,
+  openApp,
+  openSecondPhone,
+  openTab,
+  pressButton,
+  restartApp,
+  setOnline,
+  simulateRun,
+  startRecording,
+  test,
+} from './support/phone';
+import {type Account, buildCredentials, createAccount} from './support/server';
+
+const ABOUT_1200_M = /^Distance: 1\.(19|20) km$/;
+
+async function startRun(page: Page) {
+  const account = await createAccount();
+  await openApp(page, account);
+  await pressButton(page, 'Start');
+  await startRecording(page);
+  return account;
+}
+
+async function countServerWorkouts(account: Account) {
+  return (await account.api.get('/workouts/newest')).data.length;
+}
+
+test('a new account reaches an empty Home with zero totals', async ({page}) => {
+  const {email, password} = buildCredentials();
+  await openApp(page);
+
+  await pressButton(page, 'Create an account');
+  await page.getByRole('textbox', {name: 'Email'}).fill(email);
+  await page.getByRole('textbox', {name: 'Password'}).fill(password);
+  await pressButton(page, 'Create account');
+  await page.getByLabel('Name').fill('Ada Runner');
+  await page.getByLabel('Birth year').fill('1992');
+  await page.getByRole('radio', {name: 'Female'}).click();
+  await page.getByLabel('Weight').fill('60,5');
+  await page.getByLabel('Height').fill('170');
+  await pressButton(page, 'Continue');
+  await expect(findText(page, 'drains the battery heavily')).toBeVisible();
+  await pressButton(page, 'Continue');
+
+  await expect(findText(page, 'Record your first workout.')).toBeVisible();
+  await expect(page.getByRole('button', {name: '0.0 km this week'})).toBeVisible();
+  await expect(findMetric(page, 'Time: 0m')).toBeVisible();
+  await expect(findMetric(page, 'Calories: 0')).toBeVisible();
+});
+
+test('a 1.2 km run speaks one distance cue and saves with two splits', async ({page}) => {
+  await startRun(page);
+
+  await simulateRun(page, {distanceM: 1200, speedMps: 4});
+  await finishAndSave(page);
+
+  const distanceCues = (await listSpokenCues(page)).filter(cue => cue.startsWith('Distance'));
+  expect(distanceCues).toEqual([expect.stringContaining('Distance 1 kilometre.')]);
+  await expect(findMetric(page, ABOUT_1200_M)).toBeVisible();
+  await expect(page.getByRole('list', {name: 'Splits'}).getByRole('listitem')).toHaveCount(2);
+});
+
+test('a run saved offline is pending until the phone is online again', async ({page}) => {
+  const account = await startRun(page);
+  await setOnline(page, false);
+  await simulateRun(page, {distanceM: 300});
+  await finishAndSave(page);
+  await pressButton(page, 'Back');
+  await openTab(page, 'History');
+  await expect(findText(page, 'Pending sync')).toBeVisible();
+  expect(await countServerWorkouts(account)).toBe(0);
+
+  await setOnline(page, true);
+
+  await expect(findText(page, 'Pending sync')).toBeHidden();
+  expect(await countServerWorkouts(account)).toBe(1);
+});
+
+test('with location denied, Start offers manual entry', async ({page}) => {
+  await openApp(page, await createAccount());
+  await page.evaluate(() =>
+    window.phone.adapters.permissions.store.setState({location: 'blocked'}),
+  );
+
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Start run');
+  await pressButton(page, 'Enter it manually');
+
+  await expect(page.getByRole('heading', {name: 'Log a workout'})).toBeVisible();
+});
+
+test('a restart mid-run loses no stored point', async ({page}) => {
+  const account = await startRun(page);
+  await simulateRun(page, {distanceM: 400, speedMps: 4});
+
+  await restartApp(page);
+  await pressButton(page, 'Resume');
+  await simulateRun(page, {distanceM: 200, speedMps: 4, startDistanceM: 400});
+  await finishAndSave(page);
+
+  await expect.poll(() => countServerWorkouts(account)).toBe(1);
+  const [workout] = (await account.api.get('/workouts/newest')).data;
+  const track = (await account.api.get(`/workouts/${workout.id}/track`)).data;
+  expect(track.lat.filter(lat => lat !== null)).toHaveLength(150);
+});
+
+test('a second phone receives the workout and its track', async ({page, browser}) => {
+  const account = await startRun(page);
+  await simulateRun(page, {distanceM: 1200, speedMps: 4});
+  await finishAndSave(page);
+  await expect.poll(() => countServerWorkouts(account)).toBe(1);
+
+  const secondPage = await openSecondPhone(browser, account);
+  await pressButton(secondPage, /run Today/);
+
+  await expect(findMetric(secondPage, ABOUT_1200_M)).toBeVisible();
+  await expect(secondPage.getByRole('list', {name: 'Splits'}).getByRole('listitem')).toHaveCount(2);
+});

@@ -1,0 +1,104 @@
+import {readdirSync} from 'node:fs';
+import path from 'node:path';
+
+import {type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig} from 'axios';
+
+import type {User} from '../../src/domain/athlete';
+import type {Schemas} from '../../src/services/api/schemas';
+import {buildAthlete} from './builders';
+
+export interface ServerRequest {
+  /** For example "GET /me". */
+  endpoint: string;
+  /** The values of the `:name` segments of the handler's pattern. */
+  pathParams: Record<string, string>;
+  params: InternalAxiosRequestConfig['params'];
+  body: InternalAxiosRequestConfig['data'];
+  authorization: unknown;
+}
+
+type Handler = (request: ServerRequest) => unknown;
+
+/** Thrown by a handler to refuse a request. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code = 'error',
+    readonly fieldErrors: Schemas['FieldError'][] = [],
+  ) {
+    super(code);
+  }
+}
+
+/** Thrown by a handler to lose the response. */
+export class NetworkError extends AxiosError {}
+
+/**
+ * An axios adapter that returns the API's shapes and holds no business rules. Each file in
+ * `handlers/` registers the default responses of one resource.
+ */
+export class InMemoryServer {
+  readonly requests: ServerRequest[] = [];
+  readonly workouts = new Map<string, Schemas['WorkoutResponse']>();
+  readonly tracks = new Map<string, Schemas['Track']>();
+  readonly tombstones = new Map<string, Schemas['Tombstone']>();
+  syncEpoch = 'epoch-1';
+  revision = 0;
+  private readonly handlers = new Map<string, Handler>();
+
+  constructor(public user: User = buildAthlete()) {
+    const handlerDirectory = path.join(__dirname, 'handlers');
+    for (const fileName of readdirSync(handlerDirectory)) {
+      require(path.join(handlerDirectory, fileName)).registerHandlers(this);
+    }
+  }
+
+  /** `pattern` is like "GET /workouts/:workoutId/track". Returns the handler that it replaces. */
+  setHandler(pattern: string, handler: Handler): Handler {
+    const previousHandler = this.handlers.get(pattern);
+    this.handlers.set(pattern, handler);
+    return previousHandler;
+  }
+
+  listRequests(endpoint: string): ServerRequest[] {
+    return this.requests.filter(request => request.endpoint === endpoint);
+  }
+
+  readonly adapter: AxiosAdapter = async config => {
+    const response = {status: 200, statusText: '', headers: {}, config};
+    try {
+      return {...response, data: JSON.stringify(await this.handleRequest(config))};
+    } catch (error) {
+      if (!(error instanceof HttpError)) {
+        throw error;
+      }
+      const {status, code, fieldErrors} = error;
+      throw new AxiosError(code, undefined, config, null, {
+        ...response,
+        status,
+        data: {code, message: code, fieldErrors},
+      });
+    }
+  };
+
+  private handleRequest({method, url, params, data, headers}: InternalAxiosRequestConfig): unknown {
+    const endpoint = `${method.toUpperCase()} ${url}`;
+    const body = typeof data === 'string' ? JSON.parse(data) : data;
+    const patterns = this.handlers.has(endpoint) ? [endpoint] : this.handlers.keys();
+    for (const pattern of patterns) {
+      const match = new RegExp(`^${pattern.replace(/:(\w+)/g, '(?<$1>[^/]+)')}$`).exec(endpoint);
+      if (match) {
+        const request = {
+          endpoint,
+          pathParams: {...match.groups},
+          params,
+          body,
+          authorization: headers.Authorization,
+        };
+        this.requests.push(request);
+        return this.handlers.get(pattern)(request);
+      }
+    }
+    throw new HttpError(404, 'not_found');
+  }
+}

@@ -1,0 +1,17 @@
+import type {InMemoryServer} from '../InMemoryServer';
+
+export function registerHandlers(server: InMemoryServer) {
+  let tokenCount = 0;
+
+  function issueTokens() {
+    const claims = Buffer.from(JSON.stringify({sub: server.user.id})).toString('base64url');
+    return {accessToken: `header.${claims}.${++tokenCount}`, refreshToken: 'refresh-token'};
+  }
+
+  server.setHandler('POST /auth/register', issueTokens);
+  server.setHandler('POST /auth/session', issueTokens);
+  server.setHandler('POST /auth/refresh', issueTokens);
+  server.setHandler('POST /auth/sign-out', () => null);
+  server.setHandler('GET /me', () => server.user);
+  server.setHandler('PUT /me', ({body}) => Object.assign(server.user, body));
+}
