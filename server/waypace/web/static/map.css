@@ -1,0 +1,85 @@
+.map {
+  position: relative;
+  overflow: hidden;
+  border-radius: 25px;
+  background: var(--land);
+  box-shadow: 0 2px 12px rgb(11 13 18 / 15%);
+  user-select: none;
+}
+.map-viewport,
+.map-overlay {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+}
+.map-viewport {
+  border-radius: inherit;
+  outline-offset: -3px;
+  cursor: grab;
+  touch-action: none;
+}
+.map-tiles img {
+  position: absolute;
+  pointer-events: none;
+}
+
+.map-overlay polyline {
+  fill: none;
+  stroke: var(--primary);
+  stroke-width: 5;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+.map-marker {
+  stroke: #ffffff;
+  stroke-width: 3;
+}
+.map-marker.start {
+  fill: var(--success);
+}
+.map-marker.finish {
+  fill: var(--header);
+}
+.map-marker.position {
+  fill: var(--primary);
+  filter: drop-shadow(0 0 6px var(--primary));
+}
+
+.map-controls {
+  position: absolute;
+  top: 12px;
+  right: 12px;
+  display: grid;
+  gap: 8px;
+}
+.map-controls button {
+  width: 44px;
+  height: 44px;
+  padding: 11px;
+  border: 0;
+  border-radius: 50%;
+  background: var(--surface-muted);
+  box-shadow: 0 2px 8px rgb(11 13 18 / 25%);
+  cursor: pointer;
+}
+.map-controls button:active {
+  background: var(--primary-tint);
+}
+.map-controls svg {
+  display: block;
+  fill: none;
+  stroke: var(--text);
+  stroke-width: 2;
+  stroke-linecap: round;
+}
+.map-attribution {
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  padding: 2px 20px 2px 8px;
+  border-top-left-radius: 8px;
+  background: var(--surface);
+  color: var(--text-muted);
+  font-size: 11px;
+  text-decoration: none;
+}

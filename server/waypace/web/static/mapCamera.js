@@ -1,0 +1,61 @@
+/** World coordinates are Web Mercator, from 0 to 1. The world is 256 px wide at zoom 0. */
+
+const MIN_ZOOM = 3;
+const MAX_ZOOM = 19;
+const MAX_FIT_ZOOM = 16;
+const FIT_PADDING_PX = 36;
+
+function clampValue(value, min, max) {
+  return Math.min(Math.max(value, min), max);
+}
+
+export function projectCoordinate({lat, lng}) {
+  const y = 0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI);
+  return {x: lng / 360 + 0.5, y: clampValue(y, 0, 1)};
+}
+
+export class MapCamera {
+  center = {x: 0.5, y: 0.4};
+  zoom = MIN_ZOOM;
+  width = 0;
+  height = 0;
+
+  get worldSizePx() {
+    return 256 * 2 ** this.zoom;
+  }
+
+  convertToScreen({x, y}) {
+    return {
+      x: (x - this.center.x) * this.worldSizePx + this.width / 2,
+      y: (y - this.center.y) * this.worldSizePx + this.height / 2,
+    };
+  }
+
+  convertToWorld({x, y}) {
+    return {
+      x: clampValue(this.center.x + (x - this.width / 2) / this.worldSizePx, 0, 1),
+      y: clampValue(this.center.y + (y - this.height / 2) / this.worldSizePx, 0, 1),
+    };
+  }
+
+  /** Zooms by `zoomChange` and moves the point at screen position `from` to `to`. */
+  applyGesture({from, to = from, zoomChange = 0}) {
+    const anchor = this.convertToWorld(from);
+    this.zoom = clampValue(this.zoom + zoomChange, MIN_ZOOM, MAX_ZOOM);
+    this.center = anchor;
+    this.center = this.convertToWorld({x: this.width - to.x, y: this.height - to.y});
+  }
+
+  fitPoints(points) {
+    const [horizontal, vertical] = [
+      [points.map(point => point.x), this.width],
+      [points.map(point => point.y), this.height],
+    ].map(([values, sizePx]) => {
+      const [min, max] = [Math.min(...values), Math.max(...values)];
+      const availablePx = Math.max(sizePx - 2 * FIT_PADDING_PX, 1);
+      return {center: (min + max) / 2, zoom: Math.log2(availablePx / 256 / (max - min))};
+    });
+    this.center = {x: horizontal.center, y: vertical.center};
+    this.zoom = clampValue(Math.min(horizontal.zoom, vertical.zoom), MIN_ZOOM, MAX_FIT_ZOOM);
+  }
+}

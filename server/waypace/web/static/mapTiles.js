@@ -1,0 +1,56 @@
+/** Returns a function that shows the basemap tiles that `camera` sees in `container`. */
+export function createTileRenderer(container, camera) {
+  const tilesByUrl = new Map();
+  let visibleUrls = new Set();
+
+  function listVisibleTiles() {
+    // Tiles are 512 px wide, so their zoom is one less than the camera's.
+    const zoom = Math.round(camera.zoom) - 1;
+    const getIndex = value => Math.min(Math.floor(value * 2 ** zoom), 2 ** zoom - 1);
+    const topLeft = camera.convertToWorld({x: 0, y: 0});
+    const bottomRight = camera.convertToWorld({x: camera.width, y: camera.height});
+    const tiles = [];
+    for (let x = getIndex(topLeft.x); x <= getIndex(bottomRight.x); x++) {
+      for (let y = getIndex(topLeft.y); y <= getIndex(bottomRight.y); y++) {
+        tiles.push({zoom, x, y});
+      }
+    }
+    return tiles;
+  }
+
+  /** Outdated tiles stay until their replacements have loaded, so that zooming does not flash. */
+  function removeOutdatedTiles() {
+    if ([...visibleUrls].every(url => tilesByUrl.get(url).image.complete)) {
+      for (const [url, {image}] of tilesByUrl) {
+        if (!visibleUrls.has(url)) {
+          image.remove();
+          tilesByUrl.delete(url);
+        }
+      }
+    }
+  }
+
+  function positionTile({image, zoom, x, y}) {
+    // Whole pixels leave no seam between tiles.
+    const [[left, top], [right, bottom]] = [0, 1]
+      .map(step => camera.convertToScreen({x: (x + step) / 2 ** zoom, y: (y + step) / 2 ** zoom}))
+      .map(corner => [Math.round(corner.x), Math.round(corner.y)]);
+    image.style.translate = `${left}px ${top}px`;
+    image.width = right - left;
+    image.height = bottom - top;
+  }
+
+  return function renderTiles(theme) {
+    visibleUrls = new Set();
+    for (const tile of listVisibleTiles()) {
+      const url = `/maps/tiles/${theme}/${tile.zoom}/${tile.x}/${tile.y}`;
+      visibleUrls.add(url);
+      if (!tilesByUrl.has(url)) {
+        const image = Object.assign(new Image(), {src: url, alt: '', onload: removeOutdatedTiles});
+        tilesByUrl.set(url, {...tile, image: container.appendChild(image)});
+      }
+    }
+    removeOutdatedTiles();
+    tilesByUrl.forEach(positionTile);
+  };
+}
