@@ -1,4 +1,38 @@
-# SLOT: the feature owner replaces this file.
+from datetime import UTC, datetime
+
 from fastapi import APIRouter
 
-router = APIRouter(tags=["premium"])
+from waypace.auth.dependencies import CurrentUser
+from waypace.database import DbSession
+from waypace.errors import InvalidFieldError
+from waypace.premium import service
+from waypace.premium.schemas import ReceiptRequest, SubscriptionResponse
+from waypace.premium.verifier import AppPurchaseVerifier
+from waypace.rate_limit import AppRateLimiter
+
+RECEIPT_LIMIT_PER_USER = "30/minute"
+
+router = APIRouter(prefix="/subscription", tags=["premium"])
+
+
+@router.get("")
+async def get_subscription(user: CurrentUser, db_session: DbSession) -> SubscriptionResponse:
+    return await service.describe_subscription(db_session, user, datetime.now(UTC))
+
+
+@router.post("/receipts")
+async def submit_receipt(
+    body: ReceiptRequest,
+    user: CurrentUser,
+    db_session: DbSession,
+    verifier: AppPurchaseVerifier,
+    rate_limiter: AppRateLimiter,
+) -> SubscriptionResponse:
+    await rate_limiter.enforce_limit(
+        RECEIPT_LIMIT_PER_USER, action="submit_receipt", subject=user.id
+    )
+    purchase = await verifier.verify_receipt(body.receipt)
+    if purchase is None:
+        raise InvalidFieldError("receipt", "receipt failed verification", code="invalid_receipt")
+    await service.record_purchase(db_session, user, purchase)
+    return await service.describe_subscription(db_session, user, datetime.now(UTC))

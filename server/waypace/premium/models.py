@@ -1,0 +1,25 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waypace.database import Base
+
+SubscriptionSource = Literal["store", "operator"]
+
+
+class Subscription(Base):
+    """`User.premium_until` is the latest `expires_at` among the user's subscriptions."""
+
+    __tablename__ = "subscriptions"
+
+    source: Mapped[SubscriptionSource] = mapped_column(primary_key=True)
+    # The store's id, or the user's id for an operator's grant.
+    subscription_id: Mapped[str] = mapped_column(primary_key=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    issued_at: Mapped[datetime]
+    expires_at: Mapped[datetime]
+    is_trial: Mapped[bool]
+    will_renew: Mapped[bool]
