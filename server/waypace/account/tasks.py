@@ -1,4 +1,46 @@
-# SLOT: the feature owner replaces this file.
-from waypace.jobs.job import Job
+import asyncio
+import logging
+import shutil
+from contextlib import suppress
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
 
-JOBS: tuple[Job, ...] = ()
+from sqlalchemy import delete, select
+
+from waypace.account.models import PasswordResetCode
+from waypace.auth.models import RefreshToken
+from waypace.jobs.job import Job, JobContext
+from waypace.users.models import User
+
+logger = logging.getLogger(__name__)
+
+
+async def _purge_account(context: JobContext, user_id: UUID) -> None:
+    """The commit comes last, so after a failure the row remains and the next run retries."""
+    async with context.session_factory.begin() as db_session:
+        # Every row of the user follows by ON DELETE CASCADE.
+        await db_session.execute(delete(User).where(User.id == user_id))
+        with suppress(FileNotFoundError):
+            await asyncio.to_thread(shutil.rmtree, context.settings.upload_directory / str(user_id))
+
+
+async def purge_deleted_accounts(context: JobContext) -> None:
+    async with context.session_factory() as db_session:
+        query = select(User.id).where(User.deleted_at.is_not(None))
+        user_ids = (await db_session.scalars(query)).all()
+    for user_id in user_ids:
+        try:
+            await _purge_account(context, user_id)
+        except OSError:
+            logger.exception("the files of user %s could not be removed", user_id)
+
+
+async def delete_expired_credentials(context: JobContext) -> None:
+    now = datetime.now(UTC)
+    async with context.session_factory.begin() as db_session:
+        for model in (PasswordResetCode, RefreshToken):
+            await db_session.execute(delete(model).where(model.expires_at <= now))
+
+
+PURGE_ACCOUNTS_JOB = Job(purge_deleted_accounts, interval=timedelta(hours=1))
+JOBS = (PURGE_ACCOUNTS_JOB, Job(delete_expired_credentials, interval=timedelta(hours=1)))

@@ -86,6 +86,11 @@ async def revoke_refresh_token(db_session: AsyncSession, refresh_token: str) -> 
     await db_session.execute(delete(RefreshToken).where(RefreshToken.token_hash == token_hash))
 
 
-async def revoke_all_tokens(db_session: AsyncSession, user: User) -> None:
+async def revoke_all_tokens(
+    db_session: AsyncSession, user: User, *, kept_refresh_token: str | None = None
+) -> None:
     user.token_version += 1
-    await db_session.execute(delete(RefreshToken).where(RefreshToken.user_id == user.id))
+    statement = delete(RefreshToken).where(RefreshToken.user_id == user.id)
+    if kept_refresh_token is not None:
+        statement = statement.where(RefreshToken.token_hash != hash_token(kept_refresh_token))
+    await db_session.execute(statement)

@@ -1,4 +1,43 @@
-# SLOT: the feature owner replaces this file.
-from fastapi import APIRouter
+from fastapi import APIRouter, status
 
-router = APIRouter(tags=["support"])
+from waypace.auth.dependencies import CurrentUser
+from waypace.mail.outbox import AppMailOutbox
+from waypace.rate_limit import AppRateLimiter
+from waypace.settings import AppSettings
+from waypace.support.schemas import SupportMessageRequest
+from waypace.users.models import User
+
+MESSAGE_LIMIT_PER_USER = "3/10 minutes"
+
+router = APIRouter(prefix="/support", tags=["support"])
+
+
+def _format_mail_body(user: User, request: SupportMessageRequest) -> str:
+    """The values that the server vouches for come first, before any client input."""
+    return (
+        f"Account: {user.email} ({user.id})\n"
+        f"Membership: {'premium' if user.has_premium() else 'free'}\n"
+        f"App version: {request.app_version}\n"
+        f"Device: {request.model_name}, {request.operating_system}\n\n"
+        f"{request.message}"
+    )
+
+
+@router.post("/messages", status_code=status.HTTP_204_NO_CONTENT)
+async def send_support_message(
+    body: SupportMessageRequest,
+    user: CurrentUser,
+    settings: AppSettings,
+    rate_limiter: AppRateLimiter,
+    outbox: AppMailOutbox,
+) -> None:
+    await rate_limiter.enforce_limit(
+        MESSAGE_LIMIT_PER_USER, action="send_support_message", subject=user.id
+    )
+    outbox.enqueue_mail(
+        user_id=user.id,
+        recipient=settings.support_email,
+        reply_to=user.email,
+        subject=f"Waypace support ({body.topic}): {user.display_name or user.email}",
+        body=_format_mail_body(user, body),
+    )

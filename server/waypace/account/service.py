@@ -1,0 +1,39 @@
+from datetime import datetime
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.account.reset_codes import revoke_reset_code
+from waypace.auth.passwords import hash_password, verify_password
+from waypace.auth.tokens import revoke_all_tokens
+from waypace.errors import InvalidFieldError
+from waypace.rate_limit import RateLimiter
+from waypace.users.models import User
+
+PASSWORD_CHECK_LIMIT_PER_USER = "10/5 minutes"
+
+
+async def require_current_password(user: User, password: str, rate_limiter: RateLimiter) -> None:
+    """A wrong `password` is a 422, because the app treats a 401 as an expired session."""
+    await rate_limiter.enforce_limit(
+        PASSWORD_CHECK_LIMIT_PER_USER, action="check_password", subject=user.id
+    )
+    if not await verify_password(password, user.password_hash):
+        raise InvalidFieldError(
+            "currentPassword", "current_password is wrong", code="wrong_password"
+        )
+
+
+async def replace_password(
+    db_session: AsyncSession, user: User, password: str, *, kept_refresh_token: str | None = None
+) -> None:
+    user.password_hash = await hash_password(password)
+    await revoke_reset_code(db_session, user.id)
+    await revoke_all_tokens(db_session, user, kept_refresh_token=kept_refresh_token)
+
+
+async def mark_account_deleted(db_session: AsyncSession, user: User, *, now: datetime) -> None:
+    """Queries hide the content and links of a user with `deleted_at`, until the purge."""
+    user.deleted_at = now
+    # The address can register again before the purge has run.
+    user.email = f"{user.id}@deleted.invalid"
+    await revoke_all_tokens(db_session, user)
