@@ -1,0 +1,26 @@
+"""Spherical geometry. Coordinates are in degrees, and an array of them has (lat, lng) rows."""
+
+import numpy as np
+from numpy.typing import ArrayLike, NDArray
+
+EARTH_RADIUS_M = 6_371_008.8
+
+FloatArray = NDArray[np.float64]
+IndexArray = NDArray[np.intp]
+
+
+def convert_to_unit_vectors(coordinates: FloatArray) -> FloatArray:
+    lat, lng = np.radians(coordinates).T
+    return np.column_stack([np.cos(lat) * np.cos(lng), np.cos(lat) * np.sin(lng), np.sin(lat)])
+
+
+def calculate_haversine_m(
+    lat1: ArrayLike, lng1: ArrayLike, lat2: ArrayLike, lng2: ArrayLike
+) -> FloatArray:
+    """The arguments are scalars or arrays that broadcast together."""
+    sin_half_lat = np.sin(np.radians(np.subtract(lat2, lat1)) / 2)
+    sin_half_lng = np.sin(np.radians(np.subtract(lng2, lng1)) / 2)
+    cos_lat_product = np.cos(np.radians(lat1)) * np.cos(np.radians(lat2))
+    haversine = sin_half_lat**2 + cos_lat_product * sin_half_lng**2
+    distances_m: FloatArray = 2 * EARTH_RADIUS_M * np.arcsin(np.minimum(1, np.sqrt(haversine)))
+    return distances_m

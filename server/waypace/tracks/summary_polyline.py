@@ -1,0 +1,51 @@
+"""The small outline of a track that lists draw. Mirrors src/domain/polyline.ts."""
+
+from collections.abc import Sequence
+
+import numpy as np
+import polyline
+import shapely
+
+from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray
+
+SUMMARY_POINT_COUNT = 150
+INITIAL_TOLERANCE_M = 1
+SEGMENT_SEPARATOR = " "
+
+
+def simplify_segment(segment: FloatArray, tolerance_m: float) -> FloatArray:
+    """Douglas-Peucker on at least two (lat, lng) rows."""
+    meters_per_radian = EARTH_RADIUS_M * np.array([1, np.cos(np.radians(segment[0, 0]))])
+    projected_m = np.radians(segment - segment[0]) * meters_per_radian
+    # The z coordinate carries each vertex's index through the simplification.
+    line = shapely.LineString(np.column_stack([projected_m, np.arange(len(segment))]))
+    simplified = line.simplify(tolerance_m, preserve_topology=False)
+    kept_indexes = shapely.get_coordinates(simplified, include_z=True)[:, 2].astype(np.intp)
+    return segment.take(kept_indexes, axis=0)
+
+
+def simplify_segments(segments: Sequence[FloatArray], max_point_count: int) -> list[FloatArray]:
+    """Raise the tolerance until at most `max_point_count` points remain."""
+    # Each segment keeps its two ends, so only the longest `max_point_count / 2` segments can fit.
+    indexes_by_length = sorted(range(len(segments)), key=lambda index: -len(segments[index]))
+    kept_indexes = sorted(indexes_by_length[: max_point_count // 2])
+    simplified = [segments[index] for index in kept_indexes if len(segments[index]) > 1]
+    tolerance_m = INITIAL_TOLERANCE_M
+    while sum(map(len, simplified)) > max_point_count:
+        simplified = [simplify_segment(segment, tolerance_m) for segment in simplified]
+        tolerance_m *= 2
+    return simplified
+
+
+def encode_summary_polyline(segments: Sequence[FloatArray]) -> str | None:
+    simplified = simplify_segments(segments, SUMMARY_POINT_COUNT)
+    encoded_segments = [polyline.encode(segment.tolist()) for segment in simplified]
+    return SEGMENT_SEPARATOR.join(encoded_segments) or None
+
+
+def decode_summary_polyline(summary_polyline: str) -> list[FloatArray]:
+    """Raise ValueError for a polyline that ends inside a coordinate."""
+    try:
+        return [np.array(polyline.decode(segment)) for segment in summary_polyline.split()]
+    except (IndexError, OverflowError) as error:
+        raise ValueError("summary_polyline is not a valid encoded polyline") from error
