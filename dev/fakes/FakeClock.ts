@@ -35,6 +35,14 @@ export class FakeClock implements Clock {
     this.originTimeMs = timeMs - this.monotonicMs;
   }
 
+  /** Like a suspended app: time passes, and no interval fires meanwhile. */
+  skipTime(durationMs: number): void {
+    this.monotonicMs += durationMs;
+    for (const interval of this.intervals) {
+      interval.dueMs += durationMs;
+    }
+  }
+
   /** Fires the due intervals in order, and lets the promises that each one starts settle. */
   async advanceTime(durationMs: number): Promise<void> {
     const endMs = this.monotonicMs + durationMs;

@@ -1,13 +1,12 @@
-import {startQueryClient} from '../core/queryClient';
 import type {PlatformAdapters} from '../platform/adapters';
 import {combineSubscriptions, type Unsubscribe} from '../platform/subscription';
 import type {AccessTokenSource} from './api/apiClient';
+import {startCachePersistence} from './api/cachePersistence';
 import {resumeRequestQueue} from './api/requestQueue';
 import {GoalCoach} from './coaching/GoalCoach';
 import {ConnectionService} from './connections/ConnectionService';
 import {type CoreServices, createCoreServices} from './coreServices';
 import {RecordingAnnouncer} from './cues/RecordingAnnouncer';
-import {createDatabaseKeyValueStore} from './database/keyValueQueries';
 import {LiveTrackingService} from './live/LiveTrackingService';
 import {StepCoach} from './plans/StepCoach';
 import {SubscriptionService} from './premium/SubscriptionService';
@@ -57,8 +56,12 @@ export async function startAccountServices(
     ...Object.values(features).map(feature => feature.startService()),
     core.workoutSync.startService(),
     core.recorder.startService(),
-    startQueryClient(core.queryClient, createDatabaseKeyValueStore(core.database)),
+    startCachePersistence(core.queryClient, core.database),
+    () => core.queryClient.unmount(),
+    () => core.queryClient.clear(),
   ]);
+  // Mounted here, so that the request queue reacts to reconnection without any screen.
+  core.queryClient.mount();
   resumeRequestQueue(core.queryClient);
   // Features have subscribed by now, so they see a recovered recording like any other update.
   await core.recorder.recoverRecording();

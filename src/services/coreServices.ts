@@ -1,15 +1,15 @@
 import type {QueryClient} from '@tanstack/react-query';
 
 import {createPreferencesStore, type PreferencesStore} from '../core/preferences';
-import {createQueryClient, restoreQueryCache} from '../core/queryClient';
+import {createQueryClient} from '../core/queryClient';
 import {type Athlete, isProfileComplete, type User} from '../domain/athlete';
 import type {PlatformAdapters} from '../platform/adapters';
 import {type AccessTokenSource, type ApiClient, createApiClient} from './api/apiClient';
+import {restoreQueryCache} from './api/cachePersistence';
 import {configureRequestQueue} from './api/requestQueue';
 import {CURRENT_USER_QUERY_KEY} from './api/users.api';
 import {CueSpeaker} from './cues/CueSpeaker';
 import {type Database, openAccountDatabase} from './database/database';
-import {createDatabaseKeyValueStore} from './database/keyValueQueries';
 import {RecordingService} from './recording/RecordingService';
 import {SensorReadings} from './recording/SensorReadings';
 import {WorkoutSync} from './sync/WorkoutSync';
@@ -46,7 +46,7 @@ export async function createCoreServices(
   const preferences = await createPreferencesStore(adapters.keyValueStore, userId);
   const queryClient = createQueryClient();
   configureRequestQueue(queryClient, api);
-  await restoreQueryCache(queryClient, createDatabaseKeyValueStore(database));
+  await restoreQueryCache(queryClient, database);
 
   function findAthlete(): Athlete | null {
     const user = queryClient.getQueryData<User>(CURRENT_USER_QUERY_KEY);

@@ -29,7 +29,7 @@ export function configureRequestQueue(queryClient: QueryClient, api: ApiClient):
     mutationFn: async ({request}: QueueEntry) => {
       await api.request(request);
     },
-    // After a 401 the request stays queued until the user has signed in again.
+    // After a 401 the request stays queued, and is restored when the user signs in again.
     retry: (_, error) => isTransientError(error) || getErrorStatus(error) === 401,
     onError: showErrorToast,
     onSettled: (_data, _error, {invalidatedKeys}) => {

@@ -4,9 +4,12 @@ import mitt from 'mitt';
 import {type Athlete, getVoiceSettings} from '../../domain/athlete';
 import type {Clock} from '../../platform/clock';
 import type {Speech} from '../../platform/speech';
+import type {Unsubscribe} from '../../platform/subscription';
 
 /** A cue that has waited longer, for example behind a phone call, is no longer true. */
 const MAX_CUE_DELAY_MS = 20_000;
+/** A speech engine that was interrupted may never report the end of its utterance. */
+const UTTERANCE_TIMEOUT_MS = 40_000;
 
 interface Dependencies {
   clock: Clock;
@@ -23,7 +26,7 @@ export class CueSpeaker {
   constructor(private readonly dependencies: Dependencies) {}
 
   speakCue(text: string): void {
-    const {clock, speech, getAthlete} = this.dependencies;
+    const {clock, getAthlete} = this.dependencies;
     const {enabled, voiceId} = getVoiceSettings(getAthlete());
     this.events.emit('cue', text);
     if (!enabled) {
@@ -33,11 +36,20 @@ export class CueSpeaker {
     this.mutex
       .runExclusive(async () => {
         if (clock.getMonotonicMs() <= deadlineMs) {
-          await speech.speakText(text, voiceId);
+          await this.speakWithTimeout(text, voiceId);
         }
       })
       .catch(() => {
         // A speech failure costs one cue and must not disturb the recording.
       });
+  }
+
+  private speakWithTimeout(text: string, voiceId: string | null): Promise<void> {
+    const {clock, speech} = this.dependencies;
+    let stopTimer: Unsubscribe;
+    const timeout = new Promise<void>(resolve => {
+      stopTimer = clock.startInterval(resolve, UTTERANCE_TIMEOUT_MS);
+    });
+    return Promise.race([speech.speakText(text, voiceId), timeout]).finally(() => stopTimer());
   }
 }

@@ -1,0 +1,80 @@
+/** Keeps the server's responses and the request queue in SQLite, for offline use. */
+import {
+  dehydrate,
+  type DehydratedState,
+  hydrate,
+  type Mutation,
+  type Query,
+  type QueryClient,
+} from '@tanstack/react-query';
+import {throttle} from 'lodash';
+
+import {CACHE_TIME_MS, isServerQuery} from '../../core/queryClient';
+import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
+import type {Database} from '../database/database';
+import {readJsonValue, writeJsonValue} from '../database/keyValueQueries';
+import {REQUEST_QUEUE_KEY} from './requestQueue';
+
+const STORAGE_KEY = 'queryCache';
+const WRITE_THROTTLE_MS = 2000;
+
+function isKeptOffline(query: Query): boolean {
+  return query.meta?.isKeptOffline === true;
+}
+
+function isQueuedRequest(mutation: Mutation | undefined): boolean {
+  return mutation?.options.mutationKey?.[0] === REQUEST_QUEUE_KEY;
+}
+
+/** Unlike the library's default, this keeps a query's data after a failed refetch. */
+function shouldDehydrateQuery(query: Query): boolean {
+  const isExpired = Date.now() - query.state.dataUpdatedAt > CACHE_TIME_MS && !isKeptOffline(query);
+  return isServerQuery(query) && query.state.data !== undefined && !isExpired;
+}
+
+/** Unlike the library's default, this also keeps a request that is in flight or being retried. */
+function shouldDehydrateMutation(mutation: Mutation): boolean {
+  return isQueuedRequest(mutation) && mutation.state.status === 'pending';
+}
+
+export async function restoreQueryCache(
+  queryClient: QueryClient,
+  database: Database,
+): Promise<void> {
+  hydrate(queryClient, await readJsonValue<DehydratedState>(database, STORAGE_KEY));
+  // The cache is shown at once and refreshed, however recently it was stored.
+  await queryClient.invalidateQueries({refetchType: 'none'});
+}
+
+/** Queued requests and data kept for offline use are written at once, and the rest is throttled. */
+export function startCachePersistence(queryClient: QueryClient, database: Database): Unsubscribe {
+  const scheduleWrite = throttle(() => {
+    const state = dehydrate(queryClient, {shouldDehydrateQuery, shouldDehydrateMutation});
+    writeJsonValue(database, STORAGE_KEY, state).catch(() => {
+      // Storage is full. The cache stays in memory, and the next change writes all of it.
+    });
+  }, WRITE_THROTTLE_MS);
+
+  function writeNow(): void {
+    scheduleWrite();
+    scheduleWrite.flush();
+  }
+
+  return combineSubscriptions([
+    queryClient.getQueryCache().subscribe(event => {
+      if (
+        event.type === 'updated' &&
+        event.action.type === 'success' &&
+        isServerQuery(event.query)
+      ) {
+        (isKeptOffline(event.query) ? writeNow : scheduleWrite)();
+      }
+    }),
+    queryClient.getMutationCache().subscribe(({type, mutation}) => {
+      if (type === 'updated' && isQueuedRequest(mutation)) {
+        writeNow();
+      }
+    }),
+    scheduleWrite.flush,
+  ]);
+}
