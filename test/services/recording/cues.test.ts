@@ -1,0 +1,137 @@
+import {runNorth, startRecordingPhone} from '../../support/recording';
+import {startPhone} from '../../support/testPhone';
+
+const VOICE_SETTINGS = {
+  enabled: true,
+  intervalKind: 'distance',
+  intervalValue: 0.25,
+  stats: ['distance'],
+  voiceId: null,
+};
+
+function startWithVoice(changes = {}, athlete = {}) {
+  return startRecordingPhone(
+    {},
+    {athlete: {voiceSettings: {...VOICE_SETTINGS, ...changes}, ...athlete}},
+  );
+}
+
+function listCues({adapters}, prefix: string) {
+  return adapters.speech.spokenTexts.filter(text => text.startsWith(prefix));
+}
+
+it('speaks distance, time and pace at 1 km by default', async () => {
+  const phone = await startRecordingPhone();
+
+  await runNorth(phone, 1020);
+
+  expect(listCues(phone, 'Distance')).toEqual([
+    'Distance 1 kilometre. Time 4 minutes 11 seconds. Average pace 4 minutes 11 seconds per kilometre.',
+  ]);
+});
+
+it('speaks miles to an imperial user', async () => {
+  const phone = await startWithVoice({}, {units: 'imperial'});
+
+  await runNorth(phone, 420);
+
+  expect(listCues(phone, 'Distance')).toEqual(['Distance 0.25 miles.']);
+});
+
+it('speaks at a time interval', async () => {
+  const phone = await startWithVoice({intervalKind: 'time', intervalValue: 1, stats: ['duration']});
+
+  await runNorth(phone, 500);
+
+  expect(listCues(phone, 'Time')).toEqual(['Time 1 minute.', 'Time 2 minutes.']);
+});
+
+it('does not repeat a cue after a pause', async () => {
+  const phone = await startWithVoice();
+  await runNorth(phone, 252);
+  await phone.services.recorder.pauseRecording();
+  await phone.services.recorder.resumeRecording();
+
+  await runNorth(phone, 40);
+
+  expect(listCues(phone, 'Distance')).toHaveLength(1);
+});
+
+it('does not repeat a cue after a recovery', async () => {
+  const phone = await startWithVoice();
+  await runNorth(phone, 252);
+  await phone.restartApp();
+  await phone.services.recorder.resumeRecording();
+
+  await runNorth(phone, 40);
+
+  expect(listCues(phone, 'Distance')).toHaveLength(1);
+});
+
+it('is silent while cues are off', async () => {
+  const phone = await startWithVoice({enabled: false});
+
+  await runNorth(phone, 260);
+
+  expect(phone.adapters.speech.spokenTexts).toEqual([]);
+});
+
+it.each([
+  [29, 0],
+  [90, 1],
+])('after %d s without a fix has warned %d times', async (silenceS, expectedCount) => {
+  const phone = await startRecordingPhone();
+  phone.adapters.replay.store.setState({hasSignal: false});
+
+  await phone.adapters.clock.advanceTime(silenceS * 1000);
+
+  expect(listCues(phone, 'GPS signal lost')).toHaveLength(expectedCount);
+});
+
+it('warns once when the location permission is revoked', async () => {
+  const phone = await startRecordingPhone();
+  phone.adapters.permissions.store.setState({location: 'blocked'});
+
+  await phone.adapters.clock.advanceTime(5000);
+
+  expect(listCues(phone, 'GPS signal lost')).toHaveLength(1);
+});
+
+it('speaks the next cue after a speech failure', async () => {
+  const phone = await startWithVoice();
+  jest
+    .spyOn(phone.adapters.speech, 'speakText')
+    .mockRejectedValueOnce(new Error('audio session lost'));
+
+  await runNorth(phone, 504);
+
+  expect(listCues(phone, 'Distance')).toEqual(['Distance 0.5 kilometres.']);
+});
+
+describe('while an utterance does not end', () => {
+  async function blockSpeech() {
+    const phone = await startPhone();
+    jest.spyOn(phone.adapters.speech, 'speakText').mockReturnValueOnce(new Promise(() => {}));
+    phone.services.cueSpeaker.speakCue('Blocked');
+    return phone;
+  }
+
+  it('drops a cue that has become late', async () => {
+    const {services, adapters} = await blockSpeech();
+
+    services.cueSpeaker.speakCue('Late');
+    await adapters.clock.advanceTime(60_000);
+
+    expect(adapters.speech.spokenTexts).toEqual([]);
+  });
+
+  it('speaks again after a timeout', async () => {
+    const {services, adapters} = await blockSpeech();
+    await adapters.clock.advanceTime(60_000);
+
+    services.cueSpeaker.speakCue('Next');
+    await adapters.clock.advanceTime(1000);
+
+    expect(adapters.speech.spokenTexts).toEqual(['Next']);
+  });
+});

@@ -1,0 +1,163 @@
+import {findWorkout} from '../../../src/services/database/workoutQueries';
+import {buildStraightTrack, NOW_MS} from '../../support/builders';
+import {HttpError, NetworkError} from '../../support/InMemoryServer';
+import {startPhone} from '../../support/testPhone';
+
+const SYNC_ENDPOINT = 'POST /workouts/sync';
+
+function readWorkout({services}, workoutId) {
+  return findWorkout(services.database, workoutId);
+}
+
+function syncPhone({services}) {
+  return services.workoutSync.syncWorkouts();
+}
+
+function listSentBatches({server}) {
+  return server.listRequests(SYNC_ENDPOINT).map(request => request.body.mutations);
+}
+
+/** Handles the next sync request only. `handler` also receives the default handler. */
+function interceptNextSync({server}, handler) {
+  const defaultHandler = server.setHandler(SYNC_ENDPOINT, request => {
+    server.setHandler(SYNC_ENDPOINT, defaultHandler);
+    return handler(request, defaultHandler);
+  });
+}
+
+it('keeps a workout pending while offline', async () => {
+  const phone = await startPhone();
+  phone.adapters.networkStatus.setOnline(false);
+
+  const workoutId = await phone.createWorkout();
+
+  expect(await readWorkout(phone, workoutId)).toMatchObject({syncStatus: 'pending'});
+});
+
+it('retries by itself after a server fault', async () => {
+  const phone = await startPhone();
+  const defaultHandler = phone.server.setHandler(SYNC_ENDPOINT, () => {
+    throw new HttpError(503);
+  });
+  const workoutId = await phone.createWorkout();
+  phone.server.setHandler(SYNC_ENDPOINT, defaultHandler);
+
+  await phone.adapters.clock.advanceTime(31_000);
+
+  expect(await readWorkout(phone, workoutId)).toMatchObject({syncStatus: 'synced'});
+});
+
+it('repeats the same mutationId after a lost request', async () => {
+  const phone = await startPhone();
+  interceptNextSync(phone, () => {
+    throw new NetworkError();
+  });
+
+  await phone.createWorkout();
+  await syncPhone(phone);
+
+  const [[firstAttempt], [secondAttempt]] = listSentBatches(phone);
+  expect(secondAttempt.mutationId).toBe(firstAttempt.mutationId);
+});
+
+it('keeps an edit that was made during the upload', async () => {
+  const phone = await startPhone();
+  interceptNextSync(phone, async (request, defaultHandler) => {
+    await phone.services.workouts.updateWorkout(request.body.mutations[0].workoutId, {
+      title: 'Edited',
+    });
+    return defaultHandler(request);
+  });
+
+  const workoutId = await phone.createWorkout();
+
+  expect(phone.server.workouts.get(workoutId).title).toBe('Edited');
+});
+
+it('stamps an edit later than the version it changed, even with a slow clock', async () => {
+  const phone = await startPhone();
+  const workoutId = await phone.createWorkout();
+  phone.adapters.clock.setTime(NOW_MS - 60_000);
+
+  await phone.services.workouts.updateWorkout(workoutId, {title: 'Edited'});
+  await syncPhone(phone);
+
+  expect(Date.parse(phone.server.workouts.get(workoutId).updatedAt)).toBe(NOW_MS + 1);
+});
+
+it('keeps a rejected workout with its field error', async () => {
+  const phone = await startPhone();
+  const fieldErrors = [{field: 'startAt', code: 'start_in_future', message: ''}];
+  interceptNextSync(phone, () => ({results: [{status: 'rejected', fieldErrors}]}));
+
+  const workoutId = await phone.createWorkout();
+
+  expect(await readWorkout(phone, workoutId)).toMatchObject({syncStatus: 'rejected', fieldErrors});
+});
+
+it('resolves the id of a merged duplicate to the surviving workout', async () => {
+  const phone = await startPhone();
+  const survivorId = await phone.createWorkout();
+  interceptNextSync(phone, ({body}) => ({
+    results: [
+      {status: 'deleted', workoutId: body.mutations[0].workoutId, mergedIntoId: survivorId},
+    ],
+  }));
+
+  const duplicateId = await phone.createWorkout();
+
+  expect((await readWorkout(phone, duplicateId)).id).toBe(survivorId);
+});
+
+it('limits a batch by bytes', async () => {
+  const phone = await startPhone();
+  const track = buildStraightTrack({distanceM: 40_000});
+  phone.adapters.networkStatus.setOnline(false);
+  await phone.createWorkout({}, track);
+  await phone.createWorkout({}, track);
+
+  phone.adapters.networkStatus.setOnline(true);
+  await syncPhone(phone);
+
+  expect(listSentBatches(phone).map(batch => batch.length)).toEqual([1, 1]);
+});
+
+describe('a second phone', () => {
+  async function startTwoPhones() {
+    const firstPhone = await startPhone();
+    const workoutId = await firstPhone.createWorkout({}, buildStraightTrack({distanceM: 40}));
+    return {firstPhone, workoutId, secondPhone: await startPhone({server: firstPhone.server})};
+  }
+
+  it('downloads a track once and then has it offline', async () => {
+    const {secondPhone, workoutId} = await startTwoPhones();
+    await secondPhone.services.workouts.loadTrack(workoutId);
+    secondPhone.adapters.networkStatus.setOnline(false);
+
+    const track = await secondPhone.services.workouts.loadTrack(workoutId);
+
+    expect(track.points).toHaveLength(11);
+  });
+
+  it('removes a workout that the first phone deleted', async () => {
+    const {firstPhone, secondPhone, workoutId} = await startTwoPhones();
+    await firstPhone.services.workouts.deleteWorkout(workoutId);
+    await syncPhone(firstPhone);
+
+    await syncPhone(secondPhone);
+
+    expect(await readWorkout(secondPhone, workoutId)).toBeNull();
+  });
+});
+
+it('uploads a workout and its track again after the server is restored without them', async () => {
+  const phone = await startPhone();
+  const workoutId = await phone.createWorkout({}, buildStraightTrack({distanceM: 40}));
+  phone.server.workouts.clear();
+  phone.server.tracks.clear();
+  phone.server.syncEpoch = 'epoch-2';
+
+  await syncPhone(phone);
+
+  expect(phone.server.tracks.get(workoutId).t).toHaveLength(11);
+});

@@ -1,0 +1,32 @@
+import {buildDefaultRecordingOptions} from '../../src/core/preferences';
+import type {RecordingOptions} from '../../src/domain/recording/recording';
+import {buildCoordinate} from './builders';
+import {startPhone, type TestPhone, type TestPhoneOptions} from './testPhone';
+
+const STRAIGHT_PATH = [buildCoordinate(0), buildCoordinate(100_000)];
+
+/** Continues due north from where the runner stands, at 4 m/s. */
+export async function runNorth({adapters: {replay}}: TestPhone, distanceM: number) {
+  const {lat, lng} = replay.track.points.at(-1);
+  await replay.simulateRun({distanceM, speedMps: 4, path: [{lat, lng}, STRAIGHT_PATH[1]]});
+}
+
+/** A phone that has recorded its first fix, one second after Start. */
+export async function startRecordingPhone(
+  options: Partial<RecordingOptions> = {},
+  phoneOptions?: TestPhoneOptions,
+) {
+  const phone = await startPhone(phoneOptions);
+  const {recorder, preferences} = phone.services;
+  await phone.adapters.replay.simulateRun({distanceM: 4, speedMps: 4, path: STRAIGHT_PATH});
+  await recorder.startRecording({
+    ...buildDefaultRecordingOptions(preferences.getState()),
+    ...options,
+  });
+  await phone.adapters.clock.advanceTime(1000);
+  return phone;
+}
+
+export function getSnapshot(phone: TestPhone) {
+  return phone.services.recorder.store.getState();
+}

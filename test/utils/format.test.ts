@@ -1,0 +1,39 @@
+import {
+  formatDistance,
+  formatDuration,
+  formatElevation,
+  formatHoursAndMinutes,
+  formatPace,
+  formatPaceOrSpeed,
+} from '../../src/utils/format';
+
+it.each([
+  [359.6, '6:00'],
+  [3599.5, '1:00:00'],
+  [172_800, '48:00:00'],
+])('formats %d s as %s', (durationS, expected) => {
+  expect(formatDuration(durationS)).toBe(expected);
+});
+
+it('carries rounded minutes into the hours', () => {
+  expect(formatHoursAndMinutes(7190)).toBe('2h 0m');
+});
+
+it('formats an imperial distance in miles', () => {
+  expect(formatDistance(5000, 'imperial').text).toBe('3.11 mi');
+});
+
+it('formats an imperial elevation in feet', () => {
+  expect(formatElevation(100, 'imperial').text).toBe('328 ft');
+});
+
+it('shows a dash for the pace of standing still', () => {
+  expect(formatPace(0, 'metric').value).toBe('–');
+});
+
+it.each([
+  ['a run as pace', 1, '3:20 /km'],
+  ['a ride as speed', 4, '18.0 km/h'],
+])('formats %s', (_, activityTypeId, expected) => {
+  expect(formatPaceOrSpeed(5, activityTypeId, 'metric').text).toBe(expected);
+});
