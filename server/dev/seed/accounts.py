@@ -8,6 +8,7 @@ from pathlib import Path
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.auth.passwords import hash_password
+from waypace.premium.service import grant_premium
 from waypace.users.models import User
 from waypace.users.schemas import UserUpdate
 
@@ -34,5 +35,7 @@ async def _create_account(db_session: AsyncSession, login_name: str) -> User:
 
 async def seed_accounts(db_session: AsyncSession) -> SeedAccounts:
     premium_user = await _create_account(db_session, "premium")
-    premium_user.premium_until = datetime.now(UTC) + timedelta(days=365)
+    await grant_premium(
+        db_session, premium_user, duration=timedelta(days=365), now=datetime.now(UTC)
+    )
     return SeedAccounts(premium_user, free_user=await _create_account(db_session, "free"))

@@ -101,5 +101,13 @@ export function SaveWorkoutScreen({navigation}: ScreenProps) {
   const {recorder} = useServices();
   // Read once, so that the content stays in place while the screen closes after the save.
   const [snapshot] = useState(recorder.store.getState);
+
+  // The watch can save a recording before this screen has mounted.
+  useEffect(() => {
+    if (!snapshot) {
+      navigation.popTo('Tabs');
+    }
+  }, [navigation, snapshot]);
+
   return snapshot && <SaveWorkoutForm snapshot={snapshot} navigation={navigation} />;
 }

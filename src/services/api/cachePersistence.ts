@@ -41,7 +41,7 @@ export async function restoreQueryCache(
   queryClient: QueryClient,
   database: Database,
 ): Promise<void> {
-  hydrate(queryClient, await readJsonValue<DehydratedState>(database, STORAGE_KEY));
+  hydrate(queryClient, (await readJsonValue<DehydratedState>(database, STORAGE_KEY)) ?? {});
   // The cache is shown at once and refreshed, however recently it was stored.
   await queryClient.invalidateQueries({refetchType: 'none'});
 }
