@@ -1,0 +1,43 @@
+"""Positions in these tests are (north, east) offsets in metres from `ORIGIN`."""
+
+from uuid import uuid4
+
+import numpy as np
+import polyline
+
+from tests.factories import METERS_PER_LATITUDE_DEGREE
+from waypace.routes.models import Route
+
+ORIGIN = (60, 25)
+METERS_PER_DEGREE = (METERS_PER_LATITUDE_DEGREE, METERS_PER_LATITUDE_DEGREE / 2)
+
+
+def build_coordinates(*offsets_m):
+    return np.array(offsets_m) / METERS_PER_DEGREE + ORIGIN
+
+
+def convert_to_meters(coordinates):
+    return (np.array(coordinates) - ORIGIN) * METERS_PER_DEGREE
+
+
+def build_polyline(*offsets_m):
+    return polyline.encode(build_coordinates(*offsets_m).tolist())
+
+
+async def create_route(db_session, owner, *, north_m=0, **overrides):
+    """A public route of 1 km that starts `north_m` north of `ORIGIN`."""
+    start_lat, start_lng = build_coordinates((north_m, 0))[0].tolist()
+    defaults = {
+        "id": uuid4(),
+        "owner_id": owner.id,
+        "name": "Riverside",
+        "privacy": "public",
+        "polyline": build_polyline((north_m, 0), (north_m + 1000, 0)),
+        "distance_m": 1000,
+        "start_lat": start_lat,
+        "start_lng": start_lng,
+    }
+    route = Route(**defaults | overrides)
+    db_session.add(route)
+    await db_session.flush()
+    return route

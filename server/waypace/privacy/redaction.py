@@ -1,0 +1,100 @@
+"""Removes the parts of a track that lie inside privacy zones."""
+
+import math
+from collections.abc import Iterable, Sequence
+from functools import lru_cache
+from typing import NamedTuple
+
+import numpy as np
+import polyline
+
+from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray
+from waypace.tracks.summary_polyline import SEGMENT_SEPARATOR, decode_summary_polyline
+
+METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * math.radians(1)
+# Encoding a polyline moves a point by up to 0.8 m, which must not move it into a zone.
+ROUNDING_MARGIN_M = 2
+SUMMARY_CACHE_SIZE = 4_096
+
+
+class Circle(NamedTuple):
+    lat: float
+    lng: float
+    radius_m: float
+
+
+def calculate_offsets_m(coordinates: FloatArray, zone: Circle) -> FloatArray:
+    """Return each point's metres north and east of the zone's centre."""
+    offsets_degrees = (coordinates - (zone.lat, zone.lng) + 180) % 360 - 180
+    return offsets_degrees * (1, math.cos(math.radians(zone.lat))) * METERS_PER_LATITUDE_DEGREE
+
+
+def redact_track(segments: Iterable[FloatArray], zones: Sequence[Circle]) -> list[FloatArray]:
+    """Return the continuous stretches of `segments` that lie outside all `zones`.
+
+    A line is cut where it enters a zone, also when both of its end points are outside.
+    """
+    return [
+        _slice_segment(segment, start, end)
+        for segment in segments
+        if len(segment) > 1
+        for start, end in _find_visible_intervals(segment, zones)
+    ]
+
+
+@lru_cache(maxsize=SUMMARY_CACHE_SIZE)
+def redact_summary_polyline(summary_polyline: str, zones: tuple[Circle, ...]) -> str | None:
+    """`redact_track` for the encoded form. Returns None when nothing is left."""
+    segments = redact_track(decode_valid_segments(summary_polyline), zones)
+    return SEGMENT_SEPARATOR.join(polyline.encode(segment.tolist()) for segment in segments) or None
+
+
+def decode_valid_segments(summary_polyline: str) -> list[FloatArray]:
+    """Sync checks only a summary's characters, so a malformed one is treated as empty."""
+    try:
+        segments = decode_summary_polyline(summary_polyline)
+    except ValueError:
+        return []
+    return [segment for segment in segments if (np.abs(segment) <= (90, 180)).all()]
+
+
+def _find_visible_intervals(
+    segment: FloatArray, zones: Sequence[Circle]
+) -> list[tuple[float, float]]:
+    """Interval bounds are fractional point indexes: 2.5 is halfway from point 2 to point 3."""
+    min_lat, max_lat = segment[:, 0].min().item(), segment[:, 0].max().item()
+    hidden_intervals = sorted(
+        interval
+        for zone in zones
+        if max(min_lat - zone.lat, zone.lat - max_lat) * METERS_PER_LATITUDE_DEGREE
+        < zone.radius_m + ROUNDING_MARGIN_M
+        for interval in _find_hidden_intervals(segment, zone)
+    )
+    last_index = len(segment) - 1
+    visible_intervals = []
+    visible_start = 0.0
+    for hidden_start, hidden_end in [*hidden_intervals, (last_index, last_index)]:
+        if hidden_start > visible_start:
+            visible_intervals.append((visible_start, hidden_start))
+        visible_start = max(visible_start, hidden_end)
+    return visible_intervals
+
+
+def _find_hidden_intervals(segment: FloatArray, zone: Circle) -> Iterable[tuple[float, float]]:
+    """Solve |start + t * step| = radius for t on each edge: a*t² + 2*b*t + c = 0."""
+    offsets_m = calculate_offsets_m(segment, zone)
+    starts, steps = offsets_m[:-1], offsets_m[1:] - offsets_m[:-1]
+    # The lower bound keeps the equation solvable for a repeated point.
+    a = np.maximum(np.vecdot(steps, steps), 1e-9)
+    b = np.vecdot(starts, steps)
+    c = np.vecdot(starts, starts) - (zone.radius_m + ROUNDING_MARGIN_M) ** 2
+    root = np.sqrt(np.maximum(b * b - a * c, 0))
+    entries, exits = np.clip([(-b - root) / a, (-b + root) / a], 0, 1) + np.arange(len(starts))
+    is_hidden = entries < exits
+    return zip(entries[is_hidden].tolist(), exits[is_hidden].tolist(), strict=True)
+
+
+def _slice_segment(segment: FloatArray, start: float, end: float) -> FloatArray:
+    indexes = [start, *range(math.floor(start) + 1, math.ceil(end)), end]
+    point_indexes = np.arange(len(segment))
+    return np.column_stack([np.interp(indexes, point_indexes, column) for column in segment.T])
