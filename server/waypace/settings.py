@@ -16,7 +16,13 @@ class DatabaseSettings(BaseSettings):
     database_url: str
 
 
-class Settings(DatabaseSettings):
+class MapSettings(BaseSettings):
+    """The subset that the map import needs."""
+
+    map_data_directory: Path = Path("var/maps")
+
+
+class Settings(MapSettings, DatabaseSettings):
     redis_url: str
     # Prefixes every Redis key, queue and channel, so that deployments can share one Redis.
     redis_key_prefix: str = "waypace"
@@ -25,7 +31,6 @@ class Settings(DatabaseSettings):
     public_url: str = "http://localhost:8000"
     cors_origins: list[str] = []
     upload_directory: Path = Path("var/uploads")
-    map_data_directory: Path = Path("var/maps")
     smtp_host: str = "localhost"
     smtp_port: int = 25
     smtp_username: str | None = None

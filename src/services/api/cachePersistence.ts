@@ -16,7 +16,7 @@ import {readJsonValue, writeJsonValue} from '../database/keyValueQueries';
 import {REQUEST_QUEUE_KEY} from './requestQueue';
 
 const STORAGE_KEY = 'queryCache';
-const WRITE_THROTTLE_MS = 2000;
+const WRITE_THROTTLE_MS = 500;
 
 function isKeptOffline(query: Query): boolean {
   return query.meta?.isKeptOffline === true;
@@ -48,16 +48,14 @@ export async function restoreQueryCache(
 
 /** Queued requests and data kept for offline use are written at once, and the rest is throttled. */
 export function startCachePersistence(queryClient: QueryClient, database: Database): Unsubscribe {
-  const scheduleWrite = throttle(() => {
+  const scheduleWrite = throttle(writeNow, WRITE_THROTTLE_MS, {leading: false});
+
+  function writeNow(): void {
+    scheduleWrite.cancel();
     const state = dehydrate(queryClient, {shouldDehydrateQuery, shouldDehydrateMutation});
     writeJsonValue(database, STORAGE_KEY, state).catch(() => {
       // Storage is full. The cache stays in memory, and the next change writes all of it.
     });
-  }, WRITE_THROTTLE_MS);
-
-  function writeNow(): void {
-    scheduleWrite();
-    scheduleWrite.flush();
   }
 
   return combineSubscriptions([
@@ -75,6 +73,6 @@ export function startCachePersistence(queryClient: QueryClient, database: Databa
         writeNow();
       }
     }),
-    scheduleWrite.flush,
+    writeNow,
   ]);
 }
