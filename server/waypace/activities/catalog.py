@@ -20,6 +20,9 @@ class ActivityType(ApiModel):
     activity_family: str
     met: float
     uses_gps: bool
+    compendium_code: str
+    # Search terms that the name lacks, separated by spaces.
+    keywords: str = ""
     # Ascending (minimum speed, MET) pairs, in the compendium's own unit.
     met_by_speed_mph: list[tuple[float, float]] | None = None
 

@@ -1,0 +1,42 @@
+from datetime import datetime
+from typing import Literal
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waypace.database import Base
+
+RaceDistance = Literal["1k", "mile", "5k", "10k", "half", "marathon"]
+
+RACE_DISTANCES_M: dict[RaceDistance, float] = {
+    "1k": 1_000,
+    "mile": 1_609.344,
+    "5k": 5_000,
+    "10k": 10_000,
+    "half": 21_097.5,
+    "marathon": 42_195,
+}
+
+
+class BestEffort(Base):
+    """The fastest stretch of one race distance inside one run."""
+
+    __tablename__ = "best_efforts"
+    __table_args__ = (
+        Index(None, "user_id", "race_distance", "duration_s", "start_at"),
+        Index(None, "user_id", "start_at"),
+    )
+
+    workout_id: Mapped[UUID] = mapped_column(
+        ForeignKey("workouts.id", ondelete="CASCADE"), primary_key=True
+    )
+    race_distance: Mapped[RaceDistance] = mapped_column(primary_key=True)
+    duration_s: Mapped[float]
+    # Copies of the workout's values, so that a record is one index lookup.
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    start_at: Mapped[datetime]
+
+    @property
+    def distance_m(self) -> float:
+        return RACE_DISTANCES_M[self.race_distance]

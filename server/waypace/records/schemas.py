@@ -1,0 +1,31 @@
+from datetime import date
+from typing import Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from waypace.records.models import RaceDistance
+from waypace.schemas import ApiModel
+
+RecordKind = Literal[RaceDistance, "longest"]
+
+
+class PersonalRecord(ApiModel):
+    kind: RecordKind
+    distance_m: float
+    duration_s: float
+    workout_id: UUID
+    workout_title: str
+    local_date: date
+
+
+class RacePrediction(ApiModel):
+    race_distance: RaceDistance
+    distance_m: float
+    duration_s: float
+    max_duration_s: float | None = Field(description="The slow end of the marathon's range.")
+
+
+class RecordsResponse(ApiModel):
+    records: list[PersonalRecord]
+    predictions: list[RacePrediction]

@@ -1,0 +1,103 @@
+"""Records are derived on each read, so a trim or a deletion needs no further bookkeeping."""
+
+from collections.abc import Collection, Sequence
+from datetime import datetime
+from typing import get_args
+from uuid import UUID
+
+from sqlalchemy import Text, bindparam, column, literal, select, true, union_all, values
+from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.sql import Subquery
+
+from waypace.activities.catalog import CATALOG
+from waypace.records.models import RACE_DISTANCES_M, BestEffort
+from waypace.records.schemas import PersonalRecord, RecordKind
+from waypace.users.models import User
+from waypace.workouts.models import Workout
+
+RUN_ACTIVITY_TYPE_IDS = [
+    activity_type.id
+    for activity_type in CATALOG.activity_types
+    if activity_type.activity_family == "run"
+]
+RECORD_KINDS: tuple[RecordKind, ...] = get_args(RecordKind)
+
+
+def _build_records_subquery() -> Subquery:
+    """One row per record of each user in the `user_ids` parameter. The earlier run wins a tie."""
+    race_distances = values(column("kind", Text), name="race_distances").data(
+        [(race_distance,) for race_distance in RACE_DISTANCES_M]
+    )
+    fastest_effort = (
+        select(BestEffort.race_distance.label("kind"), BestEffort.workout_id, BestEffort.duration_s)
+        .where(BestEffort.user_id == User.id, BestEffort.race_distance == race_distances.c.kind)
+        .order_by(BestEffort.duration_s, BestEffort.start_at)
+        .limit(1)
+        .lateral()
+    )
+    longest_run = (
+        select(literal("longest").label("kind"), Workout.id, Workout.moving_s)
+        .where(Workout.user_id == User.id, Workout.distance_m > 0)
+        .where(Workout.activity_type_id.in_(RUN_ACTIVITY_TYPE_IDS))
+        .order_by(Workout.distance_m.desc(), Workout.start_at)
+        .limit(1)
+        .lateral()
+    )
+    users = select().select_from(User).where(User.id.in_(bindparam("user_ids", expanding=True)))
+    return union_all(
+        users.join(race_distances, true()).join(fastest_effort, true()).add_columns(fastest_effort),
+        users.join(longest_run, true()).add_columns(longest_run),
+    ).subquery()
+
+
+RECORDS = _build_records_subquery()
+
+
+async def list_personal_records(db_session: AsyncSession, user_id: UUID) -> list[PersonalRecord]:
+    """From the shortest race distance to the longest, then the longest run."""
+    rows = await db_session.execute(
+        select(RECORDS.c.kind, RECORDS.c.duration_s, Workout).join(
+            Workout, Workout.id == RECORDS.c.workout_id
+        ),
+        {"user_ids": [user_id]},
+    )
+    records = [
+        PersonalRecord(
+            kind=kind,
+            distance_m=RACE_DISTANCES_M.get(kind, workout.distance_m),
+            duration_s=duration_s,
+            workout_id=workout.id,
+            workout_title=workout.title,
+            local_date=workout.local_date,
+        )
+        for kind, duration_s, workout in rows
+    ]
+    return sorted(records, key=lambda record: RECORD_KINDS.index(record.kind))
+
+
+async def list_record_badges(
+    db_session: AsyncSession, workouts: Collection[Workout]
+) -> dict[UUID, list[RecordKind]]:
+    """Map each workout's id to the records that it holds, longest first, in one query."""
+    badges: dict[UUID, list[RecordKind]] = {workout.id: [] for workout in workouts}
+    rows = await db_session.execute(
+        select(RECORDS.c.workout_id, RECORDS.c.kind).where(RECORDS.c.workout_id.in_(list(badges))),
+        {"user_ids": list({workout.user_id for workout in workouts})},
+    )
+    for workout_id, kind in sorted(rows, key=lambda row: -RECORD_KINDS.index(row.kind)):
+        badges[workout_id].append(kind)
+    return badges
+
+
+async def list_best_efforts(
+    db_session: AsyncSession, user_id: UUID, since: datetime
+) -> Sequence[BestEffort]:
+    """The fastest effort of each race distance among the runs that started at or after `since`."""
+    efforts = await db_session.scalars(
+        select(BestEffort)
+        .where(BestEffort.user_id == user_id, BestEffort.start_at >= since)
+        .order_by(BestEffort.race_distance, BestEffort.duration_s)
+        .ext(distinct_on(BestEffort.race_distance))
+    )
+    return efforts.all()
