@@ -6,7 +6,7 @@ import testLogins from '../../dev/testLogins.json';
 import {API_URL} from '../support/environment';
 import {type Account, signInAccount} from '../support/server';
 
-const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? '.cache/screenshots';
+export const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? '.cache/screenshots';
 const SETTLE_TIME_MS = 350;
 const DEVICES = [
   {viewport: {width: 320, height: 568}, insets: {top: 20, bottom: 0}},
