@@ -3,11 +3,16 @@ import {Mutex} from 'async-mutex';
 import {memoize} from 'lodash';
 import {createStore} from 'zustand/vanilla';
 
+import {getPreferencesKey} from '../core/preferences';
 import type {PlatformAdapters} from '../platform/adapters';
 import {combineSubscriptions, type Unsubscribe} from '../platform/subscription';
 import {type AccountServices, startAccountServices} from './accountServices';
 import {type ApiClient, createPublicApiClient} from './api/apiClient';
 import {AuthService} from './auth/AuthService';
+import {getDatabaseName} from './database/database';
+
+/** Holds a deleted account's id until its data is erased, so that a restart finishes the erasure. */
+const PENDING_ERASURE_KEY = 'pendingErasure';
 
 export type RuntimeState =
   | {status: 'starting' | 'signedOut'}
@@ -47,6 +52,12 @@ export class AppRuntime {
     });
   }
 
+  /** Signs out and removes the database and preferences of an account deleted on the server. */
+  async eraseAccount(userId: string): Promise<void> {
+    await this.adapters.keyValueStore.setItem(PENDING_ERASURE_KEY, userId);
+    await this.loadServices();
+  }
+
   async stopRuntime(): Promise<void> {
     this.unsubscribe();
     await this.mutex.runExclusive(() => this.stopAccount());
@@ -56,6 +67,7 @@ export class AppRuntime {
     if (!this.auth.store.getState().isRestored) {
       await this.auth.restoreSession();
     }
+    await this.completePendingErasure();
     // An expired session lasts until the recording in progress is saved or discarded.
     if (this.auth.store.getState().isExpired && !this.services?.recorder.store.getState()) {
       await this.auth.signOut();
@@ -68,6 +80,20 @@ export class AppRuntime {
       this.stopAccount();
       await this.startAccount(userId);
     }
+  }
+
+  private async completePendingErasure(): Promise<void> {
+    const {keyValueStore, sqlite} = this.adapters;
+    const userId = await keyValueStore.getItem(PENDING_ERASURE_KEY);
+    if (userId === null) {
+      return;
+    }
+    await this.auth.discardSession();
+    this.store.setState({status: 'signedOut'}, true);
+    this.stopAccount();
+    await sqlite.deleteDatabase(getDatabaseName(userId));
+    await keyValueStore.removeItem(getPreferencesKey(userId));
+    await keyValueStore.removeItem(PENDING_ERASURE_KEY);
   }
 
   private async startAccount(userId: string): Promise<void> {

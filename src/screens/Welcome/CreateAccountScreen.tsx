@@ -8,6 +8,7 @@ import {useRuntime} from '../../core/contexts';
 import {useForm} from '../../hooks/useForm';
 import type {RootScreenProps} from '../../navigation/types';
 import {emailSchema, newPasswordSchema} from '../../utils/validation';
+import {LegalConsent} from '../Help/LegalConsent';
 import {CredentialFields} from './CredentialFields';
 
 const createAccountSchema = object({email: emailSchema, password: newPasswordSchema});
@@ -32,6 +33,7 @@ export function CreateAccountScreen({route}: RootScreenProps<'CreateAccount'>) {
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
         />
+        <LegalConsent />
       </EmptyState>
     </Screen>
   );

@@ -2,6 +2,12 @@ import {jwtDecode} from 'jwt-decode';
 import {createStore} from 'zustand/vanilla';
 
 import type {KeyValueStore} from '../../platform/storage';
+import {
+  changePassword,
+  type PasswordChange,
+  type PasswordReset,
+  resetPassword,
+} from '../api/account.api';
 import type {AccessTokenSource, ApiClient} from '../api/apiClient';
 import {getErrorStatus} from '../api/apiError';
 import {
@@ -55,10 +61,20 @@ export class AuthService {
     await this.startSession(await createSession(this.publicApi, credentials));
   }
 
-  async startSession(tokens: Tokens): Promise<void> {
-    const session = {...tokens, userId: jwtDecode<{sub: string}>(tokens.accessToken).sub};
-    this.store.setState({session, isExpired: false});
-    await this.keyValueStore.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
+  async resetPassword(reset: PasswordReset): Promise<void> {
+    await this.startSession(await resetPassword(this.publicApi, reset));
+  }
+
+  /** This phone keeps its refresh token, so neither a parallel 401 nor a lost response ends it. */
+  async changePassword(
+    api: ApiClient,
+    passwords: Omit<PasswordChange, 'refreshToken'>,
+  ): Promise<void> {
+    const {session} = this.store.getState();
+    if (!session) {
+      throw new Error('changePassword requires a session, got null');
+    }
+    await changePassword(api, {...passwords, refreshToken: session.refreshToken});
   }
 
   /** The account's database stays on the phone, so unsynced workouts upload at the next sign-in. */
@@ -72,6 +88,12 @@ export class AuthService {
     deleteSession(this.publicApi, {refreshToken: session.refreshToken}).catch(() => {
       // Offline: the token is gone from the phone and expires on the server.
     });
+  }
+
+  /** For a deleted account: the server has revoked the tokens, and there is no sign-in to offer. */
+  async discardSession(): Promise<void> {
+    this.store.setState({session: null, isExpired: false});
+    await this.keyValueStore.removeItem(SESSION_STORAGE_KEY);
   }
 
   /** Yields tokens for `userId` only, so a late request never runs as the next signed-in account. */
@@ -91,6 +113,12 @@ export class AuthService {
         return getSession()?.accessToken ?? null;
       },
     };
+  }
+
+  private async startSession(tokens: Tokens): Promise<void> {
+    const session = {...tokens, userId: jwtDecode<{sub: string}>(tokens.accessToken).sub};
+    this.store.setState({session, isExpired: false});
+    await this.keyValueStore.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
   }
 
   private async refreshTokens(session: AuthSession): Promise<void> {

@@ -3,7 +3,7 @@ import {compact} from 'lodash';
 import {i18n} from '../../core/i18n';
 import {getActivityCategory} from '../../domain/activityCatalog';
 import {type Athlete, type CueStat, getVoiceSettings} from '../../domain/athlete';
-import type {RecordingSnapshot} from '../../domain/recording/recording';
+import type {RecordingOptions, RecordingSnapshot} from '../../domain/recording/recording';
 import {calculateAverageSpeedMps, calculateWorkoutCalories} from '../../domain/workout';
 import {
   formatSpokenDistance,
@@ -24,7 +24,12 @@ export const CUE_STATS: CueStat[] = [
   'calories',
 ];
 
-function buildPaceSentence(snapshot: RecordingSnapshot, {units}: Athlete): string | null {
+type CueSnapshot = Pick<
+  RecordingSnapshot,
+  'startAt' | 'distanceM' | 'movingS' | 'elevGainM' | 'hr' | 'avgHr' | 'cadence'
+> & {options: Pick<RecordingOptions, 'activityTypeId'>};
+
+function buildPaceSentence(snapshot: CueSnapshot, {units}: Athlete): string | null {
   const speedMps = calculateAverageSpeedMps(snapshot);
   if (speedMps === null) {
     return null;
@@ -35,11 +40,7 @@ function buildPaceSentence(snapshot: RecordingSnapshot, {units}: Athlete): strin
 }
 
 /** Null when the recording has no value for `stat`. */
-function buildStatSentence(
-  stat: CueStat,
-  snapshot: RecordingSnapshot,
-  athlete: Athlete,
-): string | null {
+function buildStatSentence(stat: CueStat, snapshot: CueSnapshot, athlete: Athlete): string | null {
   const {distanceM, movingS, elevGainM, hr, cadence, options} = snapshot;
   const {units} = athlete;
   switch (stat) {
@@ -69,7 +70,7 @@ function buildStatSentence(
   }
 }
 
-export function buildIntervalCue(snapshot: RecordingSnapshot, athlete: Athlete): string {
+export function buildIntervalCue(snapshot: CueSnapshot, athlete: Athlete): string {
   const enabledStats = CUE_STATS.filter(stat => getVoiceSettings(athlete).stats.includes(stat));
   return compact(enabledStats.map(stat => buildStatSentence(stat, snapshot, athlete))).join(' ');
 }

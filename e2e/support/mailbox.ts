@@ -1,0 +1,26 @@
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+
+import {expect} from '@playwright/test';
+
+import {SERVER_ENVIRONMENT} from './environment';
+
+interface Mail {
+  recipients: string[];
+  headers: Record<string, string>;
+  body: string;
+}
+
+function listMails(): Mail[] {
+  const directory = SERVER_ENVIRONMENT.MAILBOX_DIRECTORY;
+  return readdirSync(directory)
+    .filter(fileName => fileName.endsWith('.json'))
+    .map(fileName => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')));
+}
+
+/** Returns the first mail at the local SMTP server whose header `headerName` equals `value`. */
+export async function waitForMail(headerName: string, value: string) {
+  const findMail = () => listMails().find(mail => mail.headers[headerName] === value);
+  await expect.poll(findMail).toBeDefined();
+  return findMail();
+}

@@ -1,0 +1,41 @@
+import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
+
+import {useConfirmation} from '../../components/ConfirmDialog';
+import {useRuntime, useServices} from '../../core/contexts';
+import {showErrorMessage, showSuccessMessage} from '../../core/toast';
+import {type Form, useForm} from '../../hooks/useForm';
+import {deleteAccount} from '../../services/api/account.api';
+import type {Schemas} from '../../services/api/schemas';
+import {passwordSchema} from '../../utils/validation';
+
+const deleteAccountSchema = object({currentPassword: passwordSchema});
+
+export function useDeleteAccountForm(): Form<Schemas['AccountDeletionRequest']> {
+  const {t} = useTranslation();
+  const runtime = useRuntime();
+  const {api, recorder, userId} = useServices();
+  const requestConfirmation = useConfirmation();
+  return useForm({
+    initialValues: {currentPassword: ''},
+    validationSchema: deleteAccountSchema,
+    onSubmit: async values => {
+      if (recorder.store.getState()) {
+        showErrorMessage(t('deleteAccount.recordingInProgress'));
+        return;
+      }
+      const isConfirmed = await requestConfirmation({
+        title: t('deleteAccount.confirmTitle'),
+        message: t('deleteAccount.confirmMessage'),
+        confirmLabel: t('deleteAccount.confirm'),
+        cancelLabel: t('deleteAccount.cancel'),
+        isDestructive: true,
+      });
+      if (isConfirmed) {
+        await deleteAccount(api, values);
+        await runtime.eraseAccount(userId);
+        showSuccessMessage(t('deleteAccount.deleted'));
+      }
+    },
+  });
+}

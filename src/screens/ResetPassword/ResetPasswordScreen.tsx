@@ -1,0 +1,42 @@
+import {useTranslation} from 'react-i18next';
+import {object} from 'yup';
+
+import {EmptyState} from '../../components/EmptyState';
+import {SubmitControls} from '../../components/form/SubmitControls';
+import {EMAIL_INPUT_PROPS, TextField} from '../../components/form/TextField';
+import {Screen} from '../../components/Screen';
+import {useRuntime} from '../../core/contexts';
+import {useForm} from '../../hooks/useForm';
+import type {RootScreenProps} from '../../navigation/types';
+import {requestResetCode} from '../../services/api/account.api';
+import {emailSchema} from '../../utils/validation';
+
+const resetCodeRequestSchema = object({email: emailSchema});
+
+export function ResetPasswordScreen({navigation, route}: RootScreenProps<'ResetPassword'>) {
+  const {t} = useTranslation();
+  const {publicApi} = useRuntime();
+  const form = useForm({
+    initialValues: {email: route.params.email},
+    validationSchema: resetCodeRequestSchema,
+    onSubmit: async ({email}) => {
+      await requestResetCode(publicApi, {email});
+      navigation.navigate('NewPassword', {email: email.trim()});
+    },
+  });
+  return (
+    <Screen title={t('resetPassword.title')}>
+      <EmptyState
+        icon="lock-reset"
+        title={t('resetPassword.emailHeading')}
+        message={t('resetPassword.emailMessage')}>
+        <TextField
+          {...form.bindTextField('email')}
+          {...EMAIL_INPUT_PROPS}
+          label={t('welcome.email')}
+        />
+        <SubmitControls form={form} label={t('resetPassword.sendCode')} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Card} from '../../components/Card';
+import {formatCueInterval} from '../../components/CueIntervalPicker';
+import {List, ListRow} from '../../components/ListRow';
+import {UnitsField} from '../../components/profile/UnitsField';
+import {Tag} from '../../components/Tag';
+import {WeeklyGoalSheet} from '../../components/WeeklyGoalSheet';
+import {useAthlete, useUpdateUser, useVoiceSettings} from '../../hooks/useAthlete';
+import {usePremium} from '../../hooks/usePremium';
+import {formatDistance} from '../../utils/format';
+
+export function TrainingSettingsCard() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {units, weeklyGoalM} = useAthlete();
+  const updateUser = useUpdateUser();
+  const [voiceSettings] = useVoiceSettings();
+  const {isPremium, requirePremium} = usePremium();
+  const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);
+  const voiceSummary = voiceSettings.enabled
+    ? t('settings.cuesOn', {interval: formatCueInterval(voiceSettings, units)})
+    : t('settings.cuesOff');
+  return (
+    <Card title={t('settings.trainingTitle')}>
+      <UnitsField value={units} onChange={value => updateUser({units: value})} />
+      <List>
+        <ListRow
+          icon="flag-checkered"
+          title={t('weeklyGoal.title')}
+          subtitle={weeklyGoalM ? formatDistance(weeklyGoalM, units, 1).text : t('settings.noGoal')}
+          onPress={() => setIsGoalSheetOpen(true)}
+        />
+        <ListRow
+          icon="account-voice"
+          title={t('voiceSettings.title')}
+          subtitle={voiceSummary}
+          onPress={() => navigation.navigate('VoiceSettings')}
+        />
+        <ListRow
+          icon="heart-pulse"
+          title={t('settings.heartRateZones')}
+          trailing={isPremium ? undefined : <Tag tone="warning" label={t('account.premium')} />}
+          onPress={() => requirePremium('zones') && navigation.navigate('HeartRateZones')}
+        />
+      </List>
+      <WeeklyGoalSheet isVisible={isGoalSheetOpen} onClose={() => setIsGoalSheetOpen(false)} />
+    </Card>
+  );
+}
