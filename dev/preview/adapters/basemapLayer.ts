@@ -1,6 +1,11 @@
-// SLOT: the feature owner replaces this file.
-import {type Layer, layerGroup} from 'leaflet';
+import {type Layer, tileLayer} from 'leaflet';
 
-export function createBasemapLayer(_apiUrl: string, _isDark: boolean): Layer {
-  return layerGroup();
+export function createBasemapLayer(apiUrl: string, isDark: boolean): Layer {
+  return tileLayer(`${apiUrl}/maps/tiles/${isDark ? 'dark' : 'light'}/{z}/{x}/{y}`, {
+    tileSize: 512,
+    zoomOffset: -1,
+    minZoom: 1,
+    maxZoom: 19,
+    attribution: '© OpenStreetMap contributors',
+  });
 }

@@ -1,4 +1,84 @@
-# SLOT: the feature owner replaces this file.
-from fastapi import APIRouter
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from typing import Annotated
+
+from fastapi import APIRouter, Depends, Path, Request, Response
+
+from waypace.auth.dependencies import CurrentUser
+from waypace.database import DbSession
+from waypace.maps import service
+from waypace.maps.basemap_style import MapTheme
+from waypace.maps.regions import load_regions
+from waypace.maps.schemas import LoopRequest, LoopResponse, SnapRequest, SnapResponse
+from waypace.maps.tiles import render_tile
+from waypace.rate_limit import AppRateLimiter
+from waypace.settings import AppSettings
+from waypace.users.models import User
+
+SNAP_LIMIT_PER_USER = "300/minute"
+LOOP_LIMIT_PER_USER = "60/minute"
+TILE_LIMIT_PER_ADDRESS = "3000/minute"
+MAX_TILE_ZOOM = 18
+
+# Small separate pools bound the memory in use, and keep slow loops from delaying the other work.
+SNAP_EXECUTOR = ThreadPoolExecutor(max_workers=2)
+LOOP_EXECUTOR = ThreadPoolExecutor(max_workers=1)
+TILE_EXECUTOR = ThreadPoolExecutor(max_workers=1)
+
+TileIndex = Annotated[int, Path(ge=0, lt=2**MAX_TILE_ZOOM)]
 
 router = APIRouter(tags=["maps"])
+
+
+class SvgResponse(Response):
+    media_type = "image/svg+xml"
+
+
+async def get_detached_user(user: CurrentUser, db_session: DbSession) -> User:
+    """End the transaction, so that a request that waits for a thread holds no connection."""
+    await db_session.commit()
+    return user
+
+
+DetachedUser = Annotated[User, Depends(get_detached_user)]
+
+
+@router.post("/routes/snap")
+async def snap_route(
+    body: SnapRequest, user: DetachedUser, settings: AppSettings, rate_limiter: AppRateLimiter
+) -> SnapResponse:
+    await rate_limiter.enforce_limit(SNAP_LIMIT_PER_USER, action="snap_route", subject=user.id)
+    return await asyncio.wrap_future(
+        SNAP_EXECUTOR.submit(service.snap_waypoints, settings, body.waypoints)
+    )
+
+
+@router.post("/routes/loops")
+async def generate_route_loops(
+    body: LoopRequest, user: DetachedUser, settings: AppSettings, rate_limiter: AppRateLimiter
+) -> LoopResponse:
+    await rate_limiter.enforce_limit(LOOP_LIMIT_PER_USER, action="generate_loops", subject=user.id)
+    return await asyncio.wrap_future(LOOP_EXECUTOR.submit(service.find_loops, settings, body))
+
+
+@router.get(
+    "/maps/tiles/{theme}/{zoom}/{x}/{y}",
+    response_class=Response,
+    responses={200: {"content": {SvgResponse.media_type: {}}}},
+)
+async def get_map_tile(
+    theme: MapTheme,
+    zoom: Annotated[int, Path(ge=0, le=MAX_TILE_ZOOM)],
+    x: TileIndex,
+    y: TileIndex,
+    request: Request,
+    settings: AppSettings,
+    rate_limiter: AppRateLimiter,
+) -> SvgResponse:
+    """A 512 px basemap tile. It is public, and plain land outside the imported regions."""
+    address = request.client.host if request.client else None
+    await rate_limiter.enforce_limit(TILE_LIMIT_PER_ADDRESS, action="get_tile", subject=address)
+    svg = await asyncio.wrap_future(
+        TILE_EXECUTOR.submit(lambda: render_tile(load_regions(settings), theme, zoom, x, y))
+    )
+    return SvgResponse(svg, headers={"Cache-Control": "public, max-age=3600"})

@@ -1,0 +1,2 @@
+class MapImportError(Exception):
+    """An input file cannot be imported. The message names the file and the cause."""
