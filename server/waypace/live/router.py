@@ -1,4 +1,46 @@
-# SLOT: the feature owner replaces this file.
-from fastapi import APIRouter
+from datetime import UTC, datetime
+from uuid import UUID
+
+from fastapi import APIRouter, status
+from fastapi.responses import HTMLResponse
+
+from waypace.auth.dependencies import CurrentUser, PremiumUser
+from waypace.database import DbSession
+from waypace.live import service
+from waypace.live.models import LiveSession
+from waypace.live.schemas import LiveSessionRequest, LiveSessionResponse
+from waypace.settings import AppSettings
+from waypace.web.pages import render_page
+from waypace.workouts.service import lock_user_workouts
 
 router = APIRouter(tags=["live"])
+
+
+@router.post("/live-sessions", status_code=status.HTTP_201_CREATED)
+async def start_live_session(
+    body: LiveSessionRequest, user: PremiumUser, db_session: DbSession, settings: AppSettings
+) -> LiveSessionResponse:
+    # A concurrent sync of the workout either sees this session or is seen by it.
+    await lock_user_workouts(db_session, user.id)
+    session, viewer_token = await service.start_session(
+        db_session, user_id=user.id, workout_id=body.workout_id, now=datetime.now(UTC)
+    )
+    # Browsers do not send the fragment, so the token reaches no access log.
+    viewer_url = f"{settings.public_url.rstrip('/')}/live#{viewer_token}"
+    return LiveSessionResponse(id=session.id, workout_id=session.workout_id, viewer_url=viewer_url)
+
+
+@router.delete("/live-sessions/{session_id}", status_code=status.HTTP_204_NO_CONTENT)
+async def end_live_session(session_id: UUID, user: CurrentUser, db_session: DbSession) -> None:
+    """Does nothing unless the session is the caller's and is open."""
+    await service.end_sessions(
+        db_session,
+        LiveSession.id == session_id,
+        LiveSession.user_id == user.id,
+        now=datetime.now(UTC),
+    )
+
+
+@router.get("/live", include_in_schema=False)
+async def get_live_viewer_page() -> HTMLResponse:
+    return render_page("live/viewer.html")

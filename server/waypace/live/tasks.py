@@ -1,4 +1,22 @@
-# SLOT: the feature owner replaces this file.
-from waypace.jobs.job import Job
+from datetime import UTC, datetime, timedelta
 
-JOBS: tuple[Job, ...] = ()
+from socketio import RedisManager
+
+from waypace.jobs.job import Job, JobContext
+from waypace.live.broadcast import build_manager_options, serialize_payload
+from waypace.live.service import apply_timeouts
+from waypace.live.viewer_state import build_update
+
+
+async def apply_live_session_timeouts(context: JobContext, now: datetime | None = None) -> None:
+    now = now or datetime.now(UTC)
+    async with context.session_factory.begin() as db_session:
+        stale_sessions = await apply_timeouts(db_session, now)
+    manager = RedisManager(write_only=True, **build_manager_options(context.settings))
+    for session in stale_sessions:
+        update = serialize_payload(build_update(session, now))
+        manager.emit("live:update", update, to=str(session.id))
+
+
+TIMEOUT_JOB = Job(apply_live_session_timeouts, interval=timedelta(seconds=30))
+JOBS = (TIMEOUT_JOB,)

@@ -1,0 +1,136 @@
+from datetime import UTC, datetime, timedelta
+from uuid import uuid4
+
+import pytest
+from sqlalchemy import func, select
+
+from tests.factories import START_AT, build_mutation, create_user, push_mutations
+from waypace.live import service
+from waypace.live.models import LiveTrailPoint
+from waypace.live.schemas import PositionPayload
+from waypace.live.viewer_state import find_session_id
+
+
+@pytest.fixture
+async def user(db_session):
+    return await create_user(db_session, premium_until=datetime(2100, 1, 1, tzinfo=UTC))
+
+
+@pytest.fixture
+async def session(db_session, user):
+    session, _ = await service.start_session(
+        db_session, user_id=user.id, workout_id=uuid4(), now=START_AT
+    )
+    return session
+
+
+def request_session(client, workout_id=None):
+    return client.post("/live-sessions", json={"workoutId": str(workout_id or uuid4())})
+
+
+async def post_position(db_session, session, now=START_AT):
+    position = PositionPayload(session_id=session.id, lat=60, lng=25, t=now.timestamp() * 1000)
+    runner = service.RunnerIdentity(session.user_id, token_version=0)
+    stored_session = await service.store_position(db_session, runner, position, now)
+    await db_session.flush()
+    return stored_session
+
+
+def count_trail_points(db_session):
+    return db_session.scalar(select(func.count()).select_from(LiveTrailPoint))
+
+
+async def test_link_holds_the_viewer_token_in_its_fragment(client, db_session):
+    body = (await request_session(client)).json()
+
+    page_url, viewer_token = body["viewerUrl"].split("#")
+
+    assert page_url == "http://localhost:8000/live"
+    assert str(await find_session_id(db_session, viewer_token)) == body["id"]
+
+
+@pytest.mark.parametrize("mutation_kind", ["create", "delete"])
+async def test_synced_workout_gets_no_session(client, mutation_kind):
+    workout_id = uuid4()
+    await push_mutations(client, build_mutation(mutation_kind, workout_id=workout_id))
+
+    response = await request_session(client, workout_id)
+
+    assert response.status_code == 409
+
+
+async def test_sessions_are_limited_to_30_per_hour(client):
+    status_codes = [(await request_session(client)).status_code for _ in range(31)]
+
+    assert status_codes[-2:] == [201, 429]
+
+
+async def test_ending_erases_the_positions(client, db_session, session):
+    await post_position(db_session, session)
+
+    await client.delete(f"/live-sessions/{session.id}")
+
+    await db_session.refresh(session)
+    assert (session.last_lat, await count_trail_points(db_session)) == (None, 0)
+
+
+async def test_ended_session_accepts_no_position(client, db_session, session):
+    await client.delete(f"/live-sessions/{session.id}")
+
+    assert await post_position(db_session, session) is None
+
+
+async def test_another_account_cannot_end_a_session(create_client, db_session, session):
+    other_client = create_client(await create_user(db_session))
+
+    await other_client.delete(f"/live-sessions/{session.id}")
+    await push_mutations(other_client, build_mutation("delete", workout_id=session.workout_id))
+
+    await db_session.refresh(session)
+    assert session.ended_at is None
+
+
+async def test_premium_expiry_does_not_interrupt_a_session(db_session, session, user):
+    user.premium_until = START_AT - timedelta(days=1)
+
+    assert await post_position(db_session, session) is not None
+
+
+async def test_trail_length_is_limited(db_session, session):
+    session.position_count = 12_000
+
+    await post_position(db_session, session)
+
+    assert (session.last_lat, await count_trail_points(db_session)) == (60, 0)
+
+
+@pytest.mark.parametrize(("silence_s", "expected_is_stale"), [(599, False), (600, True)])
+async def test_session_is_stale_after_10_minutes(db_session, session, silence_s, expected_is_stale):
+    updated_at = START_AT + timedelta(hours=1)
+    await post_position(db_session, session, updated_at)
+
+    await service.apply_timeouts(db_session, updated_at + timedelta(seconds=silence_s))
+
+    assert session.is_stale is expected_is_stale
+
+
+async def test_position_makes_a_stale_session_live(db_session, session):
+    await service.apply_timeouts(db_session, START_AT + timedelta(minutes=10))
+
+    await post_position(db_session, session)
+
+    assert session.is_stale is False
+
+
+@pytest.mark.parametrize(("silence_min", "expected_is_ended"), [(719, False), (720, True)])
+async def test_session_ends_after_12_hours(db_session, session, silence_min, expected_is_ended):
+    await service.apply_timeouts(db_session, START_AT + timedelta(minutes=silence_min))
+
+    await db_session.refresh(session)
+    assert (session.ended_at is not None) is expected_is_ended
+
+
+async def test_viewer_page_is_not_indexed_and_sends_no_referrer(anonymous_client):
+    headers = (await anonymous_client.get("/live")).headers
+
+    assert (headers["X-Robots-Tag"], headers["Referrer-Policy"]) == ("noindex", "no-referrer")

@@ -1,0 +1,48 @@
+"""Real API processes on loopback, for tests that need sockets or more than one process."""
+
+import os
+import socket
+import subprocess
+import sys
+from contextlib import contextmanager
+from dataclasses import dataclass
+from pathlib import Path
+
+import httpx
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+STARTUP_TIMEOUT_S = 120
+
+
+@dataclass(frozen=True)
+class ApiProcess:
+    url: str
+    process: subprocess.Popen
+
+    def wait_until_ready(self):
+        httpx.get(f"{self.url}/me", timeout=STARTUP_TIMEOUT_S, trust_env=False)
+
+
+@contextmanager
+def start_api_process(**setting_values):
+    """Serve the development app on a free port. Keyword arguments are fields of `Settings`.
+
+    The port accepts connections at once, and requests wait until the app has loaded.
+    """
+    environment = os.environ | {name.upper(): str(value) for name, value in setting_values.items()}
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        # uvicorn takes an inherited socket for a Unix one and would leave Nagle's algorithm on.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        command = [sys.executable, "-m", "uvicorn", "dev.api:create_dev_app", "--factory"]
+        process = subprocess.Popen(
+            [*command, f"--fd={listener.fileno()}", "--log-level=warning"],
+            cwd=SERVER_DIRECTORY,
+            env=environment,
+            pass_fds=[listener.fileno()],
+        )
+    try:
+        yield ApiProcess(url, process)
+    finally:
+        process.kill()
+        process.wait()

@@ -1,0 +1,24 @@
+"""What the API and the worker share to reach viewers. A session's room is named by its id."""
+
+from typing import Any
+
+from waypace.schemas import ApiModel
+from waypace.settings import Settings
+
+REDIS_TIMEOUT_S = 1
+
+
+def build_manager_options(settings: Settings) -> dict[str, Any]:
+    """The arguments of `socketio.AsyncRedisManager` and `socketio.RedisManager`."""
+    return {
+        "url": settings.redis_url,
+        "channel": f"{settings.redis_key_prefix}:live",
+        "redis_options": {
+            "socket_timeout": REDIS_TIMEOUT_S,
+            "socket_connect_timeout": REDIS_TIMEOUT_S,
+        },
+    }
+
+
+def serialize_payload(payload: ApiModel) -> dict[str, Any]:
+    return payload.model_dump(mode="json", by_alias=True)

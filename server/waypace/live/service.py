@@ -1,0 +1,152 @@
+"""Starts, updates and ends live sessions."""
+
+import secrets
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Uuid,
+    and_,
+    any_,
+    delete,
+    exists,
+    func,
+    literal,
+    select,
+    update,
+)
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.auth.tokens import hash_token
+from waypace.errors import ConflictError, RateLimitedError
+from waypace.live.models import LiveSession, LiveTrailPoint
+from waypace.live.schemas import PositionPayload
+from waypace.users.models import User
+from waypace.workouts.models import Workout, WorkoutTombstone
+
+STALE_TIMEOUT = timedelta(minutes=10)
+END_TIMEOUT = timedelta(hours=12)
+MAX_SESSION_COUNT_PER_HOUR = 30
+# 50 hours at one position per 15 s. Later positions move the runner but leave no trail.
+MAX_TRAIL_POINT_COUNT = 12_000
+
+HAS_ACTIVE_OWNER = and_(LiveSession.user_id == User.id, User.deleted_at.is_(None))
+IS_OPEN = LiveSession.ended_at.is_(None)
+
+
+@dataclass(frozen=True)
+class RunnerIdentity:
+    user_id: UUID
+    # Compared on each position, so that revoking tokens also affects an open socket.
+    token_version: int
+
+
+async def start_session(
+    db_session: AsyncSession, *, user_id: UUID, workout_id: UUID, now: datetime
+) -> tuple[LiveSession, str]:
+    """Return the session and its viewer token. The caller holds `lock_user_workouts`."""
+    if await _is_workout_synced(db_session, user_id=user_id, workout_id=workout_id):
+        raise ConflictError(f"workout {workout_id} is already saved or discarded")
+    await _enforce_session_limit(db_session, user_id, now)
+    viewer_token = secrets.token_urlsafe(24)
+    session = LiveSession(
+        user_id=user_id,
+        workout_id=workout_id,
+        viewer_token_hash=hash_token(viewer_token),
+        started_at=now,
+        updated_at=now,
+    )
+    db_session.add(session)
+    await db_session.flush()
+    return session, viewer_token
+
+
+async def store_position(
+    db_session: AsyncSession, runner: RunnerIdentity, position: PositionPayload, now: datetime
+) -> LiveSession | None:
+    """Return None unless the session is open and belongs to `runner`."""
+    session = await db_session.scalar(
+        update(LiveSession)
+        .where(LiveSession.id == position.session_id, IS_OPEN, HAS_ACTIVE_OWNER)
+        .where(User.id == runner.user_id, User.token_version == runner.token_version)
+        .values(
+            last_lat=position.lat,
+            last_lng=position.lng,
+            last_at=min(datetime.fromtimestamp(position.t / 1000, UTC), now),
+            updated_at=now,
+            is_stale=False,
+            position_count=LiveSession.position_count + 1,
+        )
+        .returning(LiveSession)
+    )
+    if session is not None and session.position_count <= MAX_TRAIL_POINT_COUNT:
+        db_session.add(
+            LiveTrailPoint(
+                session_id=session.id,
+                sequence_number=session.position_count,
+                lat=position.lat,
+                lng=position.lng,
+            )
+        )
+    return session
+
+
+async def end_sessions(
+    db_session: AsyncSession, *conditions: ColumnElement[bool], now: datetime
+) -> None:
+    """End the open sessions that match `conditions`, and erase their positions."""
+    result = await db_session.scalars(
+        update(LiveSession)
+        .where(IS_OPEN, *conditions)
+        .values(ended_at=now, last_lat=None, last_lng=None, last_at=None)
+        .returning(LiveSession.id)
+    )
+    if session_ids := list(result):
+        await db_session.execute(
+            delete(LiveTrailPoint).where(LiveTrailPoint.session_id.in_(session_ids))
+        )
+
+
+async def apply_timeouts(db_session: AsyncSession, now: datetime) -> Sequence[LiveSession]:
+    """Return the sessions that became stale."""
+    await end_sessions(db_session, LiveSession.updated_at <= now - END_TIMEOUT, now=now)
+    result = await db_session.scalars(
+        update(LiveSession)
+        .where(IS_OPEN, ~LiveSession.is_stale, LiveSession.updated_at <= now - STALE_TIMEOUT)
+        .values(is_stale=True)
+        .returning(LiveSession)
+    )
+    return result.all()
+
+
+async def filter_open_session_ids(
+    db_session: AsyncSession, session_ids: Collection[UUID]
+) -> set[UUID]:
+    is_listed = LiveSession.id == any_(literal(list(session_ids), ARRAY(Uuid)))
+    query = select(LiveSession.id).where(is_listed, IS_OPEN, HAS_ACTIVE_OWNER)
+    return set(await db_session.scalars(query))
+
+
+async def _is_workout_synced(db_session: AsyncSession, *, user_id: UUID, workout_id: UUID) -> bool:
+    is_saved = exists().where(Workout.id == workout_id, Workout.user_id == user_id)
+    is_discarded = exists().where(
+        WorkoutTombstone.workout_id == workout_id, WorkoutTombstone.user_id == user_id
+    )
+    return bool(await db_session.scalar(select(is_saved | is_discarded)))
+
+
+async def _enforce_session_limit(db_session: AsyncSession, user_id: UUID, now: datetime) -> None:
+    """Counted in PostgreSQL, so that a session can start while Redis is down."""
+    result = await db_session.execute(
+        select(func.count()).where(
+            LiveSession.user_id == user_id, LiveSession.started_at > now - timedelta(hours=1)
+        )
+    )
+    if result.scalar_one() >= MAX_SESSION_COUNT_PER_HOUR:
+        raise RateLimitedError(
+            f"live sessions are limited to {MAX_SESSION_COUNT_PER_HOUR}/hour", retry_after_s=3600
+        )

@@ -1,0 +1,70 @@
+import {openSocket} from './socket.js';
+import {renderSession, renderTrail, showView} from './viewerPage.js';
+
+/** Without an update for this long, fetch the stored state in case a broadcast was lost. */
+const REJOIN_AFTER_MS = 30_000;
+
+let session = null;
+let isConnected = false;
+let rejoinTimerId;
+
+function joinSession() {
+  socket.emitEvent('live:join', {viewerToken: location.hash.slice(1)});
+  scheduleRejoin();
+}
+
+function scheduleRejoin() {
+  clearTimeout(rejoinTimerId);
+  rejoinTimerId = setTimeout(joinSession, REJOIN_AFTER_MS);
+}
+
+function refreshSessionCard() {
+  if (session) {
+    renderSession(session, isConnected);
+  }
+}
+
+/** Only the update that answers a join has a trail; each later position extends it. */
+function handleUpdate(update) {
+  const addedCount = update.positionCount - session?.positionCount;
+  if (!update.trail && addedCount !== 0 && addedCount !== 1) {
+    joinSession();
+    return;
+  }
+  if (!update.trail && addedCount === 1) {
+    session.trail.push([update.position.lat, update.position.lng]);
+  }
+  session = {...session, ...update, receivedAtMs: Date.now()};
+  showView('session', {hasMap: session.position !== null});
+  renderTrail(session);
+  refreshSessionCard();
+  scheduleRejoin();
+}
+
+function showFinalView(viewName) {
+  session = null;
+  clearTimeout(rejoinTimerId);
+  socket.closeSocket();
+  renderTrail({trail: [], position: null});
+  showView(viewName);
+}
+
+const socket = openSocket({
+  connect: () => {
+    isConnected = true;
+    joinSession();
+  },
+  disconnect: () => {
+    isConnected = false;
+    clearTimeout(rejoinTimerId);
+    refreshSessionCard();
+  },
+  'live:update': handleUpdate,
+  'live:end': () => showFinalView('ended'),
+  'live:denied': () => showFinalView('denied'),
+});
+
+showView('connecting');
+setInterval(refreshSessionCard, 1000);
+// Opening another live link in this tab changes only the fragment.
+window.addEventListener('hashchange', () => location.reload());
