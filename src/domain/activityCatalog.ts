@@ -15,11 +15,14 @@ export interface ActivityType {
   activityFamily: string;
   met: number;
   usesGps: boolean;
+  /** Search terms that the name lacks, separated by spaces. */
+  keywords?: string;
   /** Ascending [minimum speed, MET] pairs, in the compendium's own unit. */
   metBySpeedMph?: number[][];
 }
 
 export const RUN_ACTIVITY_TYPE_ID = 1;
+export const GENERIC_ACTIVITY_TYPE_ID = 12;
 export const ACTIVITY_CATEGORIES: ActivityCategory[] = catalog.categories;
 export const ACTIVITY_TYPES: ActivityType[] = catalog.activityTypes;
 

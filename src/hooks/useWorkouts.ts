@@ -1,10 +1,16 @@
 import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {useStore} from 'zustand';
 
 import {useServices} from '../core/contexts';
 import {LOCAL_QUERY_KEY, WORKOUTS_QUERY_KEY} from '../core/queryClient';
 import type {Track} from '../domain/track/trackPoint';
 import type {Workout} from '../domain/workout';
-import {findWorkout, listWorkouts, listWorkoutsBetween} from '../services/database/workoutQueries';
+import {
+  findWorkout,
+  listLoggedActivityTypeIds,
+  listWorkouts,
+  listWorkoutsBetween,
+} from '../services/database/workoutQueries';
 
 /** The data is null for a workout that was deleted. */
 export function useWorkoutQuery(workoutId: string): UseQueryResult<Workout | null> {
@@ -32,6 +38,22 @@ export function useWorkoutsBetweenQuery(
     queryKey: [...WORKOUTS_QUERY_KEY, 'between', firstDate, lastDate],
     queryFn: () => listWorkoutsBetween(database, firstDate, lastDate),
   });
+}
+
+/** The most recently used type first. */
+export function useLoggedActivityTypeIds(): number[] {
+  const {database} = useServices();
+  const query = useQuery({
+    queryKey: [...WORKOUTS_QUERY_KEY, 'activityTypeIds'],
+    queryFn: () => listLoggedActivityTypeIds(database),
+    initialData: [],
+  });
+  return query.data;
+}
+
+/** True while a new phone waits for the account's workouts. */
+export function useIsInitialDownload(): boolean {
+  return useStore(useServices().workoutSync.store, state => state.isInitialDownload);
 }
 
 /** The untrimmed track. The data is null for a workout without one. */

@@ -2,12 +2,13 @@ import {scaleLinear} from 'd3-scale';
 import {area, curveMonotoneX} from 'd3-shape';
 import {clamp, max, min} from 'lodash';
 import {useMemo, useState} from 'react';
-import {type GestureResponderEvent, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import Svg, {G, Line, Path, Text} from 'react-native-svg';
 
 import type {ColorName} from '../../theme/colors';
 import {FONTS} from '../../theme/typography';
 import {useTheme} from '../../theme/useTheme';
+import {useCursorGesture} from './useCursorGesture';
 
 const MARGIN = {top: 8, right: 4, bottom: 22, left: 40};
 /** A tick label nearer than this to the right edge is right-aligned, so that it is not cut. */
@@ -73,9 +74,9 @@ export function AreaChart({
   const xTicks = xScale.ticks(4);
   const labelProps = {fill: colors.textMuted, fontFamily: FONTS.regular, fontSize: 11};
 
-  function moveCursor(event: GestureResponderEvent): void {
-    onCursorChange?.(clamp(xScale.invert(event.nativeEvent.locationX), 0, maxX));
-  }
+  const cursorHandlers = useCursorGesture(locationX =>
+    onCursorChange?.(clamp(xScale.invert(locationX), 0, maxX)),
+  );
 
   return (
     <View
@@ -83,9 +84,7 @@ export function AreaChart({
       role="img"
       aria-label={accessibilityLabel}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      onStartShouldSetResponder={() => onCursorChange !== undefined}
-      onResponderGrant={moveCursor}
-      onResponderMove={moveCursor}
+      {...(onCursorChange && cursorHandlers)}
       style={[styles.chart, {height}]}>
       {width > 0 && (
         <Svg width={width} height={height}>

@@ -17,6 +17,18 @@ import {ListRow} from '../ListRow';
 import {PolylineThumbnail} from '../PolylineThumbnail';
 import {SyncStatusTag} from './SyncStatusTag';
 
+/** Two metrics at the end of a list row. */
+export function RowMetrics({primary, secondary}: {primary: string; secondary: string}) {
+  return (
+    <Column align="flex-end">
+      <AppText variant="button">{primary}</AppText>
+      <AppText variant="caption" color="textMuted">
+        {secondary}
+      </AppText>
+    </Column>
+  );
+}
+
 export function WorkoutRow({workout}: {workout: Workout}) {
   const navigation = useNavigation();
   const {units} = useAthlete();
@@ -37,14 +49,10 @@ export function WorkoutRow({workout}: {workout: Workout}) {
         />
       }
       trailing={
-        <Column align="flex-end">
-          <AppText variant="button">
-            {distanceM ? formatDistance(distanceM, units).text : duration}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {secondaryMetric.text}
-          </AppText>
-        </Column>
+        <RowMetrics
+          primary={distanceM ? formatDistance(distanceM, units).text : duration}
+          secondary={secondaryMetric.text}
+        />
       }
       onPress={() => navigation.navigate('WorkoutDetail', {workoutId: workout.id})}>
       <SyncStatusTag syncStatus={workout.syncStatus} />

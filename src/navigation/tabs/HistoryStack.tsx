@@ -1,9 +1,10 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {HistoryScreen} from '../../screens/History/HistoryScreen';
+import {RecordsScreen} from '../../screens/Records/RecordsScreen';
 import {STACK_OPTIONS} from '../RootStack';
 
-export type HistoryStackParamList = {History: undefined};
+export type HistoryStackParamList = {History: undefined; Records: undefined};
 
 const Stack = createNativeStackNavigator<HistoryStackParamList>();
 
@@ -11,6 +12,7 @@ export function HistoryStack() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="History" component={HistoryScreen} />
+      <Stack.Screen name="Records" component={RecordsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,6 +1,123 @@
-// SLOT: the feature owner replaces this file.
-import type {ReactNode} from 'react';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
-export function HistoryScreen(): ReactNode {
-  return null;
+import {Button, IconButton} from '../../components/Button';
+import {Chip} from '../../components/Chip';
+import {EmptyState} from '../../components/EmptyState';
+import {Column, Row} from '../../components/Layout';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {ListScreen} from '../../components/Screen';
+import {ListSkeleton} from '../../components/Skeleton';
+import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
+import {useToday} from '../../hooks/useToday';
+import {useIsInitialDownload, useRefreshAll} from '../../hooks/useWorkouts';
+import {SIZES} from '../../theme/sizes';
+import {RecordsCard} from '../Records/RecordsCard';
+import {WeeklyZonesCard} from '../Zones/WeeklyZonesCard';
+import {FilterSheet} from './FilterSheet';
+import {type FilterProps, formatDateRange, type HistoryFilter} from './historyFilter';
+import {TotalsCard} from './TotalsCard';
+import {useWorkoutWeeksQuery} from './useHistoryQueries';
+import {WorkoutWeekCard} from './WorkoutWeekCard';
+
+/** Pressing a chip removes its part of the filter. */
+function FilterChips({filter: {activity, dateRange}, onChange}: FilterProps) {
+  const today = useToday();
+  return (
+    <Row isWrapping gap={8}>
+      {activity && (
+        <Chip
+          label={activity.label}
+          icon="close"
+          isFloating
+          onPress={() => onChange({dateRange})}
+        />
+      )}
+      {dateRange && (
+        <Chip
+          label={formatDateRange(dateRange, today)}
+          icon="close"
+          isFloating
+          onPress={() => onChange({activity})}
+        />
+      )}
+    </Row>
+  );
+}
+
+function NoMatchesState({onClear}: {onClear(): void}) {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon="magnify"
+      title={t('history.noMatchesTitle')}
+      message={t('history.noMatchesMessage')}>
+      <Button label={t('history.clearFilter')} variant="secondary" onPress={onClear} />
+    </EmptyState>
+  );
+}
+
+function EmptyHistoryState() {
+  return useIsInitialDownload() ? <ListSkeleton /> : <NoWorkoutsState />;
+}
+
+export function HistoryScreen() {
+  const {t} = useTranslation();
+  const refreshAll = useRefreshAll();
+  const [filter, setFilter] = useState<HistoryFilter>({});
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const {activity, dateRange} = filter;
+  const isFiltered = activity !== undefined || dateRange !== undefined;
+  const workoutFilter = {activityTypeIds: activity?.activityTypeIds, dateRange};
+  const weeksQuery = useWorkoutWeeksQuery(workoutFilter);
+  const {data: weeks = [], hasNextPage, fetchNextPage} = weeksQuery;
+
+  const header = (
+    <Column gap={SIZES.cardMargin}>
+      {isFiltered && <FilterChips filter={filter} onChange={setFilter} />}
+      {weeks.length > 0 && <TotalsCard filter={workoutFilter} />}
+      {!isFiltered && <RecordsCard />}
+      {!isFiltered && <WeeklyZonesCard />}
+    </Column>
+  );
+
+  return (
+    <>
+      <ListScreen
+        kind="tab"
+        title={t('tabs.HistoryTab')}
+        actions={
+          <IconButton
+            icon="tune-variant"
+            label={t('history.filter')}
+            variant="onDark"
+            onPress={() => setIsFilterOpen(true)}
+          />
+        }
+        onRefresh={refreshAll}
+        data={weeks}
+        keyExtractor={week => week.firstDate}
+        renderItem={({item, index}) => (
+          <WorkoutWeekCard week={item} isComplete={!hasNextPage || index < weeks.length - 1} />
+        )}
+        initialNumToRender={3}
+        windowSize={7}
+        onEndReached={() => hasNextPage && fetchNextPage({cancelRefetch: false})}
+        ListHeaderComponent={isFiltered || weeks.length > 0 ? header : null}
+        ListEmptyComponent={
+          <QueryBoundary query={weeksQuery} skeleton={<ListSkeleton />}>
+            {() =>
+              isFiltered ? <NoMatchesState onClear={() => setFilter({})} /> : <EmptyHistoryState />
+            }
+          </QueryBoundary>
+        }
+      />
+      <FilterSheet
+        filter={filter}
+        onChange={setFilter}
+        isVisible={isFilterOpen}
+        onClose={() => setIsFilterOpen(false)}
+      />
+    </>
+  );
 }

@@ -50,4 +50,5 @@ export const MIGRATIONS: string[][] = [
     )`,
     'CREATE TABLE key_values (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
   ],
+  ['CREATE INDEX workouts_by_activity_type ON workouts (activity_type_id, start_at_ms, id)'],
 ];

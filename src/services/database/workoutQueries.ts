@@ -1,5 +1,6 @@
-import {between, desc, eq, isNotNull, sql} from 'drizzle-orm';
+import {and, between, count, desc, eq, inArray, isNotNull, max, type SQL, sql} from 'drizzle-orm';
 
+import type {DayTotals, WorkoutFilter} from '../../domain/history';
 import type {ColumnarTrack} from '../../domain/track/trackPoint';
 import type {Workout} from '../../domain/workout';
 import type {QueryRunner} from './database';
@@ -20,10 +21,17 @@ export async function findWorkout(runner: QueryRunner, workoutId: string): Promi
   return row ? convertRowToWorkout(row) : null;
 }
 
+function buildFilterCondition({activityTypeIds, dateRange}: WorkoutFilter): SQL | undefined {
+  return and(
+    activityTypeIds && inArray(workouts.activityTypeId, activityTypeIds),
+    dateRange && between(workouts.localDate, dateRange.firstDate, dateRange.lastDate),
+  );
+}
+
 /** Newest first, starting after `cursor`. */
 export async function listWorkouts(
   runner: QueryRunner,
-  {limit, cursor}: {limit: number; cursor?: WorkoutCursor},
+  {limit, cursor, filter = {}}: {limit: number; cursor?: WorkoutCursor; filter?: WorkoutFilter},
 ): Promise<Workout[]> {
   const isAfterCursor =
     cursor &&
@@ -31,7 +39,7 @@ export async function listWorkouts(
   const rows = await runner
     .select()
     .from(workouts)
-    .where(isAfterCursor)
+    .where(and(isAfterCursor, buildFilterCondition(filter)))
     .orderBy(desc(workouts.startAtMs), desc(workouts.id))
     .limit(limit);
   return rows.map(convertRowToWorkout);
@@ -49,6 +57,33 @@ export async function listWorkoutsBetween(
     .where(between(workouts.localDate, firstDate, lastDate))
     .orderBy(desc(workouts.startAtMs));
   return rows.map(convertRowToWorkout);
+}
+
+export async function listDayTotals(
+  runner: QueryRunner,
+  filter: WorkoutFilter,
+): Promise<DayTotals[]> {
+  return runner
+    .select({
+      localDate: workouts.localDate,
+      // Unlike sum(), total() is 0 when every value is null.
+      distanceM: sql<number>`total(${workouts.distanceM})`,
+      movingS: sql<number>`total(${workouts.movingS})`,
+      workoutCount: count(),
+    })
+    .from(workouts)
+    .where(buildFilterCondition(filter))
+    .groupBy(workouts.localDate);
+}
+
+/** The most recently used type first. */
+export async function listLoggedActivityTypeIds(runner: QueryRunner): Promise<number[]> {
+  const rows = await runner
+    .select({activityTypeId: workouts.activityTypeId})
+    .from(workouts)
+    .groupBy(workouts.activityTypeId)
+    .orderBy(desc(max(workouts.startAtMs)));
+  return rows.map(row => row.activityTypeId);
 }
 
 export async function countUnsyncedWorkouts(runner: QueryRunner): Promise<number> {

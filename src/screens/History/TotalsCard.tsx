@@ -1,0 +1,69 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Card} from '../../components/Card';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {CardSkeleton} from '../../components/Skeleton';
+import {StatGrid} from '../../components/StatValue';
+import {
+  getPeriodRange,
+  HISTORY_PERIODS,
+  type HistoryPeriod,
+  sumTotals,
+  type Totals,
+  type WorkoutFilter,
+} from '../../domain/history';
+import {useAthlete} from '../../hooks/useAthlete';
+import {useToday} from '../../hooks/useToday';
+import {formatDistance, formatHoursAndMinutes, formatNumber} from '../../utils/format';
+import {TotalsChart} from './TotalsChart';
+import {useRangeTotalsQuery} from './useHistoryQueries';
+
+/** From this distance on, a decimal would not fit the column. */
+const MIN_WHOLE_DISTANCE_M = 100_000;
+
+function TotalStats({distanceM, movingS, workoutCount}: Totals) {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const fractionDigits = distanceM < MIN_WHOLE_DISTANCE_M ? 1 : 0;
+  return (
+    <StatGrid
+      stats={[
+        {label: t('metrics.distance'), ...formatDistance(distanceM, units, fractionDigits)},
+        {label: t('metrics.time'), value: formatHoursAndMinutes(movingS)},
+        {label: t('history.workouts'), value: formatNumber(workoutCount)},
+      ]}
+    />
+  );
+}
+
+/** The totals of the filter's date range, or else of the chosen period. */
+export function TotalsCard({filter}: {filter: WorkoutFilter}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const [period, setPeriod] = useState<HistoryPeriod>('twelveWeeks');
+  const dateRange = filter.dateRange ?? getPeriodRange(period, today);
+  const totalsQuery = useRangeTotalsQuery({...filter, dateRange});
+  return (
+    <QueryBoundary query={totalsQuery} skeleton={<CardSkeleton />}>
+      {totals => (
+        <Card>
+          {!filter.dateRange && (
+            <SegmentedControl
+              label={t('history.period')}
+              options={HISTORY_PERIODS.map(value => ({
+                value,
+                label: t(`history.periods.${value}`),
+              }))}
+              value={period}
+              onChange={setPeriod}
+            />
+          )}
+          <TotalStats {...sumTotals(totals.days)} />
+          <TotalsChart {...totals} />
+        </Card>
+      )}
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import {findLast} from 'lodash';
+import {useTranslation} from 'react-i18next';
+
+import {Card} from '../../components/Card';
+import {useAthlete} from '../../hooks/useAthlete';
+import {useRecordsQuery} from '../../hooks/useRecords';
+import {formatDistance, formatDuration, MISSING_VALUE} from '../../utils/format';
+import {HalfPills, type PillContent} from './HalfPills';
+
+const HEADLINE_DISTANCE_M = 5000;
+
+/** The best 5K, or a shorter effort, beside the next longer prediction. Hidden before the first run. */
+export function RecordsCard() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {units} = useAthlete();
+  const {records = [], predictions = []} = useRecordsQuery().data ?? {};
+  const longestRun = records.find(({kind}) => kind === 'longest');
+  if (!longestRun) {
+    return null;
+  }
+  const effort = findLast(
+    records,
+    record => record !== longestRun && record.distanceM <= HEADLINE_DISTANCE_M,
+  );
+  const prediction = effort && predictions.find(({distanceM}) => distanceM > effort.distanceM);
+  const left: PillContent = {
+    label: t(`records.badge.${effort?.kind ?? '1k'}`),
+    value: effort ? formatDuration(effort.durationS) : MISSING_VALUE,
+  };
+  const right: PillContent = prediction
+    ? {
+        label: t('records.predicted', {race: t(`records.name.${prediction.raceDistance}`)}),
+        value: formatDuration(prediction.durationS),
+      }
+    : {label: t('records.name.longest'), value: formatDistance(longestRun.distanceM, units).text};
+  return (
+    <Card
+      title={t('records.title')}
+      action={{
+        label: t('common.seeAll'),
+        accessibilityLabel: t('records.seeAll'),
+        onPress: () =>
+          navigation.navigate('Tabs', {screen: 'HistoryTab', params: {screen: 'Records'}}),
+      }}>
+      <HalfPills left={left} right={right} />
+    </Card>
+  );
+}

@@ -1,0 +1,64 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {List, ListRow} from '../../components/ListRow';
+import {useServices} from '../../core/contexts';
+import {showErrorToast} from '../../core/toast';
+import {buildUndoTrimChanges} from '../../domain/trim';
+import {getLocalStart, type Workout} from '../../domain/workout';
+import {DATE_FORMATS} from '../../utils/dateFormats';
+import {formatDuration} from '../../utils/format';
+
+export function DetailsCard({workout}: {workout: Workout}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {workouts} = useServices();
+  const {id, notes, effort, durationS, trim} = workout;
+
+  function undoTrim(): void {
+    workouts.updateWorkout(id, buildUndoTrimChanges(workout)).catch(showErrorToast);
+  }
+
+  return (
+    <Card
+      title={t('workoutDetail.details')}
+      action={{
+        label: t('common.edit'),
+        onPress: () => navigation.navigate('EditWorkout', {workoutId: id}),
+      }}>
+      {notes ? <AppText selectable>{notes}</AppText> : null}
+      <List>
+        <ListRow
+          icon="gauge"
+          title={effort ? t('effort.value', {effort}) : t('workoutDetail.unrated')}
+          subtitle={t('workoutDetail.ownerOnly')}
+        />
+        <ListRow
+          icon="clock-outline"
+          title={getLocalStart(workout).format(DATE_FORMATS.fullDateAndTime)}
+          subtitle={t('workoutDetail.elapsed', {duration: formatDuration(durationS)})}
+        />
+        <ListRow
+          icon={workout.source === 'manual' ? 'pencil-outline' : 'devices'}
+          title={t(`workoutDetail.source.${workout.source}`)}
+          subtitle={workout.deviceName ?? undefined}
+        />
+        {trim && (
+          <ListRow
+            icon="content-cut"
+            title={t('trim.trimmed')}
+            subtitle={t('trim.removed', {
+              duration: formatDuration(trim.originalMetrics.durationS - durationS),
+            })}
+            trailing={
+              <Button label={t('trim.undo')} variant="secondary" isCompact onPress={undoTrim} />
+            }
+          />
+        )}
+      </List>
+    </Card>
+  );
+}
