@@ -1,6 +1,6 @@
 import {type ComponentRef, type ReactNode, useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView} from 'react-native';
+import {ScrollView, View} from 'react-native';
 import RBSheet from 'react-native-raw-bottom-sheet';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -10,6 +10,8 @@ import {AppText} from './AppText';
 import {IconButton} from './Button';
 import {Row} from './Layout';
 
+const MAX_HEIGHT = '88%';
+
 export interface SheetProps {
   isVisible: boolean;
   onClose(): void;
@@ -17,10 +19,12 @@ export interface SheetProps {
 
 interface BottomSheetProps extends SheetProps {
   title: string;
+  /** For a virtualized list: the sheet takes its maximum height and does not scroll. */
+  hasOwnScrolling?: boolean;
   children: ReactNode;
 }
 
-function OpenSheet({title, onClose, children}: BottomSheetProps) {
+function OpenSheet({title, hasOwnScrolling, onClose, children}: BottomSheetProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -42,21 +46,31 @@ function OpenSheet({title, onClose, children}: BottomSheetProps) {
         navigationBarTranslucent: true,
       }}
       customAvoidingViewProps={{behavior: 'padding'}}
-      customStyles={{wrapper: styles.scrim, container: styles.sheet, draggableIcon: styles.handle}}>
+      customStyles={{
+        wrapper: styles.scrim,
+        container: [styles.sheet, hasOwnScrolling && styles.tallSheet],
+        draggableIcon: styles.handle,
+      }}>
       <Row style={styles.header}>
-        <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
+        <AppText role="heading" variant="title" numberOfLines={2} style={styles.fill}>
           {title}
         </AppText>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.content,
-          {paddingBottom: insets.bottom + SIZES.cardPadding},
-        ]}>
-        {children}
-      </ScrollView>
+      {hasOwnScrolling ? (
+        <View style={[styles.content, styles.fill, {paddingBottom: insets.bottom}]}>
+          {children}
+        </View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            {paddingBottom: insets.bottom + SIZES.cardPadding},
+          ]}>
+          {children}
+        </ScrollView>
+      )}
     </RBSheet>
   );
 }
@@ -70,13 +84,14 @@ const useStyles = createThemedStyles(colors => ({
   scrim: {backgroundColor: colors.scrim},
   sheet: {
     height: 'auto',
-    maxHeight: '88%',
+    maxHeight: MAX_HEIGHT,
     borderTopLeftRadius: SIZES.cardRadius,
     borderTopRightRadius: SIZES.cardRadius,
     backgroundColor: colors.surface,
   },
+  tallSheet: {height: MAX_HEIGHT},
   handle: {marginBottom: 0, backgroundColor: colors.border},
   header: {paddingLeft: SIZES.cardPadding, paddingRight: 8},
-  title: {flex: 1},
+  fill: {flex: 1},
   content: {gap: 12, paddingTop: 8, paddingHorizontal: SIZES.cardPadding},
 }));

@@ -50,7 +50,7 @@ export function TotalsCard({filter}: {filter: WorkoutFilter}) {
       {totals => (
         <Card>
           {!filter.dateRange && (
-            <SegmentedControl
+            <SegmentedControl<HistoryPeriod>
               label={t('history.period')}
               options={HISTORY_PERIODS.map(value => ({
                 value,

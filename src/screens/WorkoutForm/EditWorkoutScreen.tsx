@@ -1,6 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {prepareDataForValidation} from 'formik';
-import {isEqual} from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -24,8 +22,6 @@ import {
   type WorkoutFormValues,
 } from './workoutForm';
 import {WorkoutFormLayout} from './WorkoutFormLayout';
-
-const TYPED_FIELD_NAMES = ['startAtMs', 'duration', 'distance', 'calories'] as const;
 
 function EditWorkoutForm({workout}: {workout: Workout}) {
   const {t} = useTranslation();
@@ -53,17 +49,8 @@ function EditWorkoutForm({workout}: {workout: Workout}) {
 
   const form = useForm({
     initialValues,
-    // A recording may be outside the limits of manual entry, so only changed values are checked.
     validationSchema: () =>
-      buildWorkoutFormSchema(athlete.units, adapters.clock.getTimeMs()).when(
-        '.',
-        ([values], schema) =>
-          schema.omit(
-            TYPED_FIELD_NAMES.filter(name =>
-              isEqual(values[name], prepareDataForValidation(initialValues)[name]),
-            ),
-          ),
-      ),
+      buildWorkoutFormSchema(athlete.units, adapters.clock.getTimeMs(), workout),
     onSubmit: async values => {
       await workouts.updateWorkout(workout.id, {
         ...pickDetails(values),

@@ -50,22 +50,28 @@ function parseDurationInput({hours, minutes, seconds}: Partial<DurationInput>): 
 }
 
 /** Formik passes an empty text to the schema as undefined. */
-function findDurationError(input: Partial<DurationInput> = {}): string | null {
+function findDurationError(input: Partial<DurationInput> = {}, originalS?: number): string | null {
   if (Object.values(input).some(text => text?.trim() && parseOptionalNumber(text) === null)) {
     return i18n.t('validation.number');
   }
   const durationS = parseDurationInput(input);
-  if (durationS < MIN_WORKOUT_DURATION_S) {
+  if (durationS < MIN_WORKOUT_DURATION_S && durationS !== originalS) {
     return i18n.t('errorCodes.duration_too_short');
   }
   return durationS > MAX_WORKOUT_DURATION_S ? i18n.t('workoutForm.durationTooLong') : null;
 }
 
-export function buildWorkoutFormSchema(units: Units, nowMs: number): AnyObjectSchema {
+/** A recording may be outside the limits of manual entry, so the values of `original` pass. */
+export function buildWorkoutFormSchema(
+  units: Units,
+  nowMs: number,
+  original?: WorkoutFields,
+): AnyObjectSchema {
+  const maxStartAtMs = Math.max(nowMs, original ? Date.parse(original.startAt) : 0);
   return workoutDetailsSchema.shape({
-    startAtMs: number().max(nowMs, i18n.t('errorCodes.start_in_future')),
+    startAtMs: number().max(maxStartAtMs, i18n.t('errorCodes.start_in_future')),
     duration: mixed<DurationInput>().test((input, context) => {
-      const message = findDurationError(input);
+      const message = findDurationError(input, original?.movingS);
       return message === null || context.createError({message});
     }),
     distance: buildDistanceSchema(units),
