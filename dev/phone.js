@@ -1,13 +1,11 @@
 /** The entry point of debug builds: the phone's own capabilities, with fake outside services. */
 import 'react-native-get-random-values';
 
-import {AppRegistry} from 'react-native';
-
-import {name as appName} from '../app.json';
-import {App} from '../src/App';
 import {createNativeAdapters} from '../src/platform/native/createNativeAdapters';
+import {registerApp} from '../src/platform/native/registerApp';
+import {FakeBilling} from './fakes/FakeBilling';
+import {FakePush} from './fakes/FakePush';
 
-// SLOT: pass in the fakes for billing and push.
 const adapters = createNativeAdapters();
 
-AppRegistry.registerComponent(appName, () => () => <App adapters={adapters} />);
+registerApp({...adapters, billing: new FakeBilling(adapters), push: new FakePush(adapters)});

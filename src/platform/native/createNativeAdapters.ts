@@ -1,6 +1,55 @@
-// SLOT: the feature owner replaces this file.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import type {PlatformAdapters} from '../adapters';
+import {createNativeBackgroundFetch} from './nativeBackgroundFetch';
+import {createNativeBluetooth} from './nativeBluetooth';
+import {
+  createNativeDeviceInfo,
+  createNativeNetworkStatus,
+  nativeClock,
+  nativeDisplay,
+  nativeHaptics,
+  nativeSharing,
+} from './nativeDevice';
+import {createNativeFiles} from './nativeFiles';
+import {createNativeForegroundService} from './nativeForegroundService';
+import {createNativeHealthStore} from './nativeHealthStore';
+import {createNativeLocation} from './nativeLocation';
+import {NativeMap} from './NativeMap';
+import {createNativeMotionSensors} from './nativeMotionSensors';
+import {nativePermissions} from './nativePermissions';
+import {nativeSpeech} from './nativeSpeech';
+import {createNativeSqlite} from './nativeSqlite';
+import {NativeDatePicker, NativeGradient} from './nativeViews';
+import {createNativeWatchBridge} from './nativeWatchBridge';
+import NativeAppSystem from './specs/NativeAppSystem';
 
 export function createNativeAdapters(): PlatformAdapters {
-  throw new Error('not implemented');
+  return {
+    apiTransport: {baseURL: NativeAppSystem.getApiUrl()},
+    backgroundFetch: createNativeBackgroundFetch(),
+    billing: null,
+    bluetooth: createNativeBluetooth(),
+    clock: nativeClock,
+    deviceInfo: createNativeDeviceInfo(),
+    display: nativeDisplay,
+    files: createNativeFiles(),
+    foregroundService: createNativeForegroundService(),
+    haptics: nativeHaptics,
+    healthStore: createNativeHealthStore(),
+    // It holds the tokens. The library excludes this default instance from iOS backups.
+    keyValueStore: AsyncStorage,
+    location: createNativeLocation(),
+    motionSensors: createNativeMotionSensors(),
+    networkStatus: createNativeNetworkStatus(),
+    permissions: nativePermissions,
+    push: null,
+    sharing: nativeSharing,
+    speech: nativeSpeech,
+    sqlite: createNativeSqlite(),
+    watchBridge: createNativeWatchBridge(),
+    DatePicker: NativeDatePicker,
+    Gradient: NativeGradient,
+    MapView: NativeMap,
+  };
 }

@@ -1,11 +1,205 @@
-// SLOT: the feature owner replaces this file.
-import type {CoreServices} from '../coreServices';
-import type {Unsubscribe} from '../../platform/subscription';
+import {Mutex} from 'async-mutex';
+import {pick} from 'lodash';
+import {createStore} from 'zustand/vanilla';
 
+import type {RecordingSnapshot} from '../../domain/recording/recording';
+import type {
+  PhoneMessage,
+  WatchCommand,
+  WatchMessage,
+  WatchWorkout,
+} from '../../domain/watch/watchMessages';
+import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
+import type {PairedWatch} from '../../platform/watchBridge';
+import type {CoreServices} from '../coreServices';
+import {readJsonValue, writeJsonValue} from '../database/keyValueQueries';
+import {MessageCodec} from './MessageCodec';
+import {buildSettingsMessage, buildStateMessage} from './phoneMessages';
+import {executeWatchCommand} from './watchCommands';
+import {storeWatchWorkout} from './watchWorkouts';
+
+const STORAGE_KEY = 'watch';
+const SYNC_TIMEOUT_MS = 10_000;
+/** A recording updates on each fix and each tick; this limits `state` to about one per second. */
+const MIN_STATE_INTERVAL_MS = 900;
+const DURABLE_TYPES: PhoneMessage['type'][] = ['settings', 'workoutAck'];
+
+interface StoredWatchState {
+  /** False after Disconnect: the phone then neither sends nor accepts messages. */
+  isEnabled: boolean;
+  lastSyncAtMs: number | null;
+}
+
+export interface WatchState extends StoredWatchState {
+  pairedWatch: PairedWatch | null;
+  /** `unreachable`: no response to a sync. `failed`: a message could not be decoded or stored. */
+  syncStatus: 'idle' | 'syncing' | 'unreachable' | 'failed';
+}
+
+export function isWatchConnected({isEnabled, pairedWatch}: WatchState): boolean {
+  return isEnabled && pairedWatch?.isAppInstalled === true;
+}
+
+/** The phone's end of docs/watch-protocol.md. Messages are handled one at a time. */
 export class WatchService {
-  constructor(private readonly services: CoreServices) {}
+  readonly store = createStore<WatchState>(() => ({
+    isEnabled: true,
+    lastSyncAtMs: null,
+    pairedWatch: null,
+    syncStatus: 'idle',
+  }));
+  private readonly mutex = new Mutex();
+  private readonly codec: MessageCodec<PhoneMessage, WatchMessage>;
+  private lastStateMs = -Infinity;
+  private cancelSyncTimeout: Unsubscribe | null = null;
+
+  constructor(private readonly services: CoreServices) {
+    this.codec = new MessageCodec(services.adapters.clock);
+  }
 
   startService(): Unsubscribe {
-    return () => {};
+    const {adapters, cueSpeaker, database, recorder} = this.services;
+    const sendCue = (text: string): void => this.sendCue(text);
+    cueSpeaker.events.on('cue', sendCue);
+    this.runOperation(async () => {
+      this.store.setState({...(await readJsonValue<StoredWatchState>(database, STORAGE_KEY))});
+      await this.refreshPairing();
+    });
+    return combineSubscriptions([
+      adapters.watchBridge.addListener({
+        onMessage: json => this.runOperation(() => this.handleMessage(json)),
+        onPairingChange: () => this.runOperation(() => this.refreshPairing()),
+      }),
+      recorder.store.subscribe((current, previous) => this.handleSnapshot(current, previous)),
+      () => cueSpeaker.events.off('cue', sendCue),
+      () => this.cancelSyncTimeout?.(),
+    ]);
+  }
+
+  async connectWatch(): Promise<void> {
+    await this.runOperation(() => this.persistState({isEnabled: true}));
+    await this.syncWatch();
+  }
+
+  disconnectWatch(): Promise<void> {
+    this.setSyncStatus('idle');
+    return this.runOperation(() => this.persistState({isEnabled: false}));
+  }
+
+  /** Resolves once the request is sent; `syncStatus` reports the outcome. */
+  syncWatch(): Promise<void> {
+    return this.runOperation(async () => {
+      await this.refreshPairing();
+      if (isWatchConnected(this.store.getState())) {
+        this.setSyncStatus('syncing');
+        this.sendMessage({type: 'syncRequest'});
+      }
+    });
+  }
+
+  private runOperation(operation: () => Promise<void>): Promise<void> {
+    return this.mutex.runExclusive(operation).catch(() => this.setSyncStatus('failed'));
+  }
+
+  private setSyncStatus(syncStatus: WatchState['syncStatus']): void {
+    const {clock} = this.services.adapters;
+    this.cancelSyncTimeout?.();
+    this.cancelSyncTimeout =
+      syncStatus === 'syncing'
+        ? clock.startInterval(() => this.setSyncStatus('unreachable'), SYNC_TIMEOUT_MS)
+        : null;
+    this.store.setState({syncStatus});
+  }
+
+  private async persistState(changes: Partial<StoredWatchState>): Promise<void> {
+    this.store.setState(changes);
+    const storedState = pick(this.store.getState(), 'isEnabled', 'lastSyncAtMs');
+    await writeJsonValue(this.services.database, STORAGE_KEY, storedState);
+  }
+
+  private async refreshPairing(): Promise<void> {
+    this.store.setState({pairedWatch: await this.services.adapters.watchBridge.findPairedWatch()});
+    this.sendSettings();
+  }
+
+  private async handleMessage(json: string): Promise<void> {
+    if (!this.store.getState().isEnabled || !this.services.findAthlete()) {
+      return;
+    }
+    const message = this.codec.decodeMessage(json);
+    switch (message?.type) {
+      case 'hello':
+        await this.refreshPairing();
+        this.sendState();
+        return this.completeSync();
+      case 'command':
+        return this.handleCommand(message);
+      case 'heartRate':
+        return this.services.sensorReadings.reportReading('hr', 'watch', message.hr);
+      case 'workout':
+        return this.handleWorkout(message.workout);
+    }
+  }
+
+  private async handleCommand({action, workoutId}: WatchCommand): Promise<void> {
+    await executeWatchCommand(this.services, {action, workoutId});
+    if (action === 'start' && this.services.recorder.store.getState()?.workoutId !== workoutId) {
+      // If another recording is running, this state makes the watch mirror it instead.
+      this.sendState();
+      this.sendMessage({type: 'startRefusal', workoutId});
+    }
+  }
+
+  /** Another account's workout is not acknowledged, so it waits on the watch for its owner. */
+  private async handleWorkout(workout: WatchWorkout): Promise<void> {
+    if (!workout.userId || workout.userId === this.services.userId) {
+      await storeWatchWorkout(this.services, workout);
+      this.sendMessage({type: 'workoutAck', workoutId: workout.workoutId});
+      await this.completeSync();
+    }
+  }
+
+  private completeSync(): Promise<void> {
+    this.setSyncStatus('idle');
+    return this.persistState({lastSyncAtMs: this.services.adapters.clock.getTimeMs()});
+  }
+
+  private handleSnapshot(
+    current: RecordingSnapshot | null,
+    previous: RecordingSnapshot | null,
+  ): void {
+    const elapsedMs = this.services.adapters.clock.getMonotonicMs() - this.lastStateMs;
+    if (current?.status !== previous?.status || elapsedMs >= MIN_STATE_INTERVAL_MS) {
+      this.sendState();
+    }
+  }
+
+  private sendSettings(): void {
+    const athlete = this.services.findAthlete();
+    if (athlete) {
+      this.sendMessage(buildSettingsMessage(athlete));
+    }
+  }
+
+  private sendState(): void {
+    this.lastStateMs = this.services.adapters.clock.getMonotonicMs();
+    this.sendMessage(buildStateMessage(this.services.recorder.store.getState()));
+  }
+
+  private sendCue(text: string): void {
+    const snapshot = this.services.recorder.store.getState();
+    if (snapshot) {
+      // The voice may have been switched off, and the watch may not know this recording yet.
+      this.sendSettings();
+      this.sendState();
+      this.sendMessage({type: 'cue', workoutId: snapshot.workoutId, text});
+    }
+  }
+
+  private sendMessage(message: PhoneMessage): void {
+    if (isWatchConnected(this.store.getState())) {
+      const json = this.codec.encodeMessage(message);
+      this.services.adapters.watchBridge.sendMessage(json, DURABLE_TYPES.includes(message.type));
+    }
   }
 }

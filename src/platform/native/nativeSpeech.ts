@@ -1,0 +1,63 @@
+import Synthesizer from '@mhpdev/react-native-speech';
+
+import {i18n} from '../../core/i18n';
+import type {Speech} from '../speech';
+
+/** Longer than any cue. An utterance that a call interrupts may never emit a final event. */
+const UTTERANCE_TIMEOUT_MS = 45_000;
+
+function speakText(text: string, voiceId: string | null): Promise<void> {
+  return new Promise((resolve, reject) => {
+    // A final event can arrive before `speak` has resolved with the utterance's id.
+    const endedIds = new Set<string>();
+    let utteranceId: string | null = null;
+
+    const subscriptions = [Synthesizer.onFinish, Synthesizer.onStopped, Synthesizer.onError].map(
+      subscribe =>
+        subscribe(({id}) => {
+          endedIds.add(id);
+          resolveIfEnded();
+        }),
+    );
+    const timeoutId = setTimeout(() => {
+      rejectUtterance(new Error(`the utterance did not end within ${UTTERANCE_TIMEOUT_MS} ms`));
+      // Stopping empties the engine's queue and restores the volume of other audio.
+      Synthesizer.stop().catch(reject);
+    }, UTTERANCE_TIMEOUT_MS);
+
+    function removeListeners(): void {
+      clearTimeout(timeoutId);
+      subscriptions.forEach(subscription => subscription.remove());
+    }
+
+    function resolveIfEnded(): void {
+      if (utteranceId !== null && endedIds.has(utteranceId)) {
+        removeListeners();
+        resolve();
+      }
+    }
+
+    function rejectUtterance(error: unknown): void {
+      removeListeners();
+      reject(error);
+    }
+
+    Synthesizer.speak(text, {
+      ducking: true,
+      silentMode: 'ignore',
+      language: i18n.language,
+      ...(voiceId !== null && {voice: voiceId}),
+    }).then(id => {
+      utteranceId = id;
+      resolveIfEnded();
+    }, rejectUtterance);
+  });
+}
+
+export const nativeSpeech: Speech = {
+  async listVoices() {
+    const voices = await Synthesizer.getAvailableVoices(i18n.language);
+    return voices.map(({identifier, name, language}) => ({id: identifier, name, language}));
+  },
+  speakText,
+};

@@ -1,0 +1,68 @@
+import {RUN_ACTIVITY_TYPE_ID} from '../../domain/activityCatalog';
+import type {Athlete} from '../../domain/athlete';
+import type {WatchWorkout} from '../../domain/watch/watchMessages';
+import {buildWatchTrack} from '../../domain/watch/watchTrack';
+import {
+  calculateWorkoutCalories,
+  calculateWorkoutMetrics,
+  MAX_WORKOUT_DURATION_S,
+  WORKOUT_DEFAULTS,
+  type WorkoutFields,
+} from '../../domain/workout';
+import {buildDefaultTitle} from '../../utils/workoutTitle';
+import type {CoreServices} from '../coreServices';
+import type {NewWorkout} from '../database/workoutWrites';
+import {finishAndSaveRecording, isWorkoutIdUsed} from './watchCommands';
+
+/** A phone that measured less than this fraction of the watch's distance was not carried. */
+const MIN_CARRIED_DISTANCE_RATIO = 0.5;
+
+function convertWatchWorkout(workout: WatchWorkout, athlete: Athlete): NewWorkout {
+  const {altitudeSource, points} = buildWatchTrack(workout);
+  const startMs = points[0]!.t;
+  const endMs = Math.min(points.at(-1)!.t, startMs + MAX_WORKOUT_DURATION_S * 1000);
+  const track = {altitudeSource, points: points.filter(({t}) => t <= endMs)};
+  const summary = {
+    activityTypeId: RUN_ACTIVITY_TYPE_ID,
+    startAt: new Date(startMs).toISOString(),
+    durationS: Math.round((endMs - startMs) / 1000),
+  };
+  const metrics = calculateWorkoutMetrics(track, summary, athlete);
+  const fields: WorkoutFields = {
+    ...WORKOUT_DEFAULTS,
+    ...summary,
+    ...metrics,
+    // HealthKit reports no distance if the user denied access to it.
+    distanceM: workout.distanceM || metrics.distanceM,
+    title: buildDefaultTitle(RUN_ACTIVITY_TYPE_ID, new Date(startMs)),
+    source: 'gps',
+    utcOffsetMin: workout.utcOffsetMin,
+    deviceName: workout.deviceName,
+  };
+  const calories = calculateWorkoutCalories(fields, athlete);
+  return {id: workout.workoutId, fields: {...fields, calories}, track};
+}
+
+/** The server's deduplication merges a saved recording with the watch's workout. */
+async function endReplacedRecording(services: CoreServices, workout: WatchWorkout): Promise<void> {
+  const snapshot = services.recorder.store.getState();
+  if (!snapshot || snapshot.workoutId !== workout.replacesWorkoutId) {
+    return;
+  }
+  if (snapshot.distanceM < workout.distanceM * MIN_CARRIED_DISTANCE_RATIO) {
+    await services.recorder.discardRecording();
+  } else if (snapshot.status !== 'finished') {
+    await finishAndSaveRecording(services);
+  }
+}
+
+/** Resolves once the workout is committed to the database. A repeated transfer changes nothing. */
+export async function storeWatchWorkout(
+  services: CoreServices,
+  workout: WatchWorkout,
+): Promise<void> {
+  if (!(await isWorkoutIdUsed(services, workout.workoutId))) {
+    await services.workouts.createWorkout(convertWatchWorkout(workout, services.getAthlete()));
+  }
+  await endReplacedRecording(services, workout);
+}

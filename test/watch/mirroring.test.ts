@@ -1,0 +1,92 @@
+import {buildDefaultRecordingOptions} from '../../src/core/preferences';
+import {startPhone} from '../support/testPhone';
+import {
+  deliverMessage,
+  flushMessages,
+  listPhoneWorkouts,
+  startPhoneAndWatch,
+  WORKOUT_ID,
+} from './watchSupport';
+
+const START = {type: 'command', action: 'start', workoutId: WORKOUT_ID} as const;
+
+async function startMirroredRun(options = {}) {
+  const devices = await startPhoneAndWatch(options);
+  const {recorder, preferences} = devices.phone.services;
+  await recorder.startRecording(buildDefaultRecordingOptions(preferences.getState()), WORKOUT_ID);
+  await flushMessages();
+  return {...devices, recorder};
+}
+
+it("supplies the watch's heart rate to the phone's recording", async () => {
+  const {recorder, clock} = await startMirroredRun();
+
+  await clock.advanceTime(3000);
+
+  expect(recorder.store.getState().hr).toBe(158);
+});
+
+it('shows shoe cadence on the watch', async () => {
+  const {phone, watch, clock} = await startMirroredRun();
+
+  phone.services.sensorReadings.reportReading('cadence', 'accessory', 176);
+  await clock.advanceTime(1000);
+
+  expect(watch.store.getState().recording).toMatchObject({workoutId: WORKOUT_ID, cadence: 176});
+});
+
+it('pulses without speaking while the voice is off', async () => {
+  const voiceSettings = {enabled: false, intervalKind: 'distance', intervalValue: 1, stats: []};
+
+  const {watch} = await startMirroredRun({athlete: {voiceSettings}});
+
+  expect(watch.store.getState()).toMatchObject({pulseCount: 1, spokenTexts: []});
+});
+
+it('ignores a command for another workout', async () => {
+  const {phone, recorder} = await startMirroredRun();
+
+  await deliverMessage(phone, {type: 'command', action: 'finish', workoutId: 'another'});
+
+  expect(recorder.store.getState().status).toBe('recording');
+});
+
+it('leaves a run under 60 s unsaved, for the phone to confirm', async () => {
+  const {watch, recorder, clock} = await startMirroredRun();
+  await clock.advanceTime(20_000);
+
+  watch.controlWorkout('finish');
+  await flushMessages();
+
+  expect(recorder.store.getState().status).toBe('finished');
+});
+
+it('returns the watch to its start screen when the phone discards', async () => {
+  const {watch, recorder} = await startMirroredRun();
+
+  await recorder.discardRecording();
+  await flushMessages();
+
+  expect(watch.store.getState().screen).toBe('start');
+});
+
+it('leaves a run started on the phone to the phone when the connection drops', async () => {
+  const {watch, connection, clock} = await startMirroredRun();
+
+  connection.setState({isReachable: false});
+  await clock.advanceTime(40_000);
+
+  expect(watch.store.getState()).toMatchObject({owner: 'phone', isPhoneReachable: false});
+});
+
+it('does not start a saved workout again', async () => {
+  const phone = await startPhone();
+  await deliverMessage(phone, START);
+  await phone.adapters.clock.advanceTime(61_000);
+  await deliverMessage(phone, {...START, action: 'finish'});
+
+  await deliverMessage(phone, START);
+
+  expect(phone.services.recorder.store.getState()).toBeNull();
+  expect(await listPhoneWorkouts(phone)).toMatchObject([{id: WORKOUT_ID}]);
+});

@@ -1,0 +1,92 @@
+import {flushMessages, listPhoneWorkouts, startPhoneAndWatch} from './watchSupport';
+
+/** Starts on the watch with the phone in reach, and then runs 400 m with the connection down. */
+async function runAfterLosingPhone({isPhoneCarried}) {
+  const devices = await startPhoneAndWatch();
+  devices.watch.startWorkout();
+  await flushMessages();
+  devices.connection.setState({isReachable: false});
+  devices.replay.store.setState({hasSignal: isPhoneCarried});
+  await devices.replay.simulateRun({distanceM: 400, speedMps: 4});
+  devices.watch.controlWorkout('finish');
+  return devices;
+}
+
+async function reconnectWatch({connection, clock}) {
+  connection.setState({isReachable: true});
+  await clock.advanceTime(5000);
+}
+
+it('records on the watch when the phone refuses to start', async () => {
+  const {watch, permissions} = await startPhoneAndWatch();
+  permissions.store.setState({location: 'blocked'});
+
+  watch.startWorkout();
+  await flushMessages();
+
+  expect(watch.store.getState()).toMatchObject({screen: 'workout', owner: 'watch'});
+});
+
+it('records on the watch when the start command is lost', async () => {
+  const {watch, connection, clock} = await startPhoneAndWatch();
+  connection.setState({droppedType: 'command'});
+
+  watch.startWorkout();
+  await clock.advanceTime(31_000);
+
+  expect(watch.store.getState()).toMatchObject({screen: 'workout', owner: 'watch'});
+});
+
+it('continues on the watch when the phone app is killed', async () => {
+  const {phone, watch, clock} = await startPhoneAndWatch();
+  watch.startWorkout();
+  await clock.advanceTime(5000);
+
+  await phone.restartApp();
+  await clock.advanceTime(5000);
+
+  expect(watch.store.getState()).toMatchObject({screen: 'workout', owner: 'watch'});
+});
+
+it('replaces the recording of a phone that was left behind with the whole run', async () => {
+  const devices = await runAfterLosingPhone({isPhoneCarried: false});
+
+  await reconnectWatch(devices);
+
+  expect(devices.phone.services.recorder.store.getState()).toBeNull();
+  expect(await listPhoneWorkouts(devices.phone)).toMatchObject([
+    {durationS: 100, distanceM: expect.closeTo(400, -1.5)},
+  ]);
+});
+
+it("keeps the watch's run when the user has discarded the phone's recording", async () => {
+  const devices = await runAfterLosingPhone({isPhoneCarried: false});
+  await devices.phone.services.recorder.discardRecording();
+
+  await reconnectWatch(devices);
+
+  expect(await listPhoneWorkouts(devices.phone)).toMatchObject([{deviceName: 'Preview watch'}]);
+});
+
+it('uploads both copies for deduplication when the phone was carried', async () => {
+  const devices = await runAfterLosingPhone({isPhoneCarried: true});
+
+  await reconnectWatch(devices);
+
+  expect(devices.phone.server.workouts.size).toBe(2);
+});
+
+it("plays its own cues in the user's units without the phone", async () => {
+  const voiceSettings = {enabled: true, intervalKind: 'distance', intervalValue: 0.25, stats: []};
+  const {watch, replay} = await startPhoneAndWatch({
+    athlete: {units: 'imperial', voiceSettings},
+    isReachable: false,
+  });
+
+  watch.startWorkout();
+  await replay.simulateRun({distanceM: 500, speedMps: 5});
+
+  expect(watch.store.getState().spokenTexts).toEqual([
+    expect.stringContaining('Distance 0.25 miles.'),
+  ]);
+});
