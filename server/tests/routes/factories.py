@@ -41,3 +41,22 @@ async def create_route(db_session, owner, *, north_m=0, **overrides):
     db_session.add(route)
     await db_session.flush()
     return route
+
+
+def build_route_body(**wire_fields):
+    defaults = {
+        "id": str(uuid4()),
+        "name": "Riverside",
+        "polyline": build_polyline((0, 0), (1000, 0)),
+    }
+    return defaults | wire_fields
+
+
+async def post_route(client, **wire_fields):
+    response = await client.post("/routes", json=build_route_body(**wire_fields))
+    return response.raise_for_status().json()
+
+
+async def list_route_names(client, url, **params):
+    response = await client.get(url, params=params)
+    return [route["name"] for route in response.raise_for_status().json()]

@@ -1,0 +1,119 @@
+import math
+
+import polyline
+import pytest
+
+from tests.factories import create_user, create_workout
+from tests.routes.factories import (
+    build_coordinates,
+    build_polyline,
+    build_route_body,
+    convert_to_meters,
+    create_route,
+    post_route,
+)
+from waypace.privacy.models import PrivacyZone
+from waypace.routes.tasks import describe_redacted_routes
+
+NORTHWARD_5_KM = build_polyline((0, 0), (5000, 0))
+
+
+async def post_workout_route(client, **wire_fields):
+    return await post_route(client, polyline=NORTHWARD_5_KM, isFromWorkout=True, **wire_fields)
+
+
+async def create_zones(db_session, user, *norths_m):
+    for lat, lng in build_coordinates(*[(north_m, 0) for north_m in norths_m]):
+        db_session.add(PrivacyZone(user_id=user.id, lat=lat, lng=lng, radius_m=400))
+    await db_session.flush()
+
+
+async def share_workout_from_origin(db_session, user):
+    loop = build_polyline((0, 0), (0, 2000), (0, 0))
+    await create_workout(db_session, user, privacy="public", summary_polyline=loop)
+
+
+def list_north_m(route):
+    offsets_m = convert_to_meters(polyline.decode(route["polyline"]))
+    return [round(north_m, -1) for north_m, _ in offsets_m]
+
+
+async def test_a_private_route_keeps_the_whole_workout(client, db_session, user):
+    await create_zones(db_session, user, 0)
+
+    assert list_north_m(await post_workout_route(client)) == [0, 5000]
+
+
+async def test_sharing_hides_both_ends_without_an_earlier_zone(client):
+    start_m, end_m = list_north_m(await post_workout_route(client, privacy="public"))
+
+    assert 200 <= start_m < end_m <= 4800
+
+
+async def test_a_stranger_gets_the_longest_stretch(client, create_client, db_session, user):
+    await create_zones(db_session, user, 0, 1500, 5000)
+    route = await post_workout_route(client)
+    stranger_client = create_client(await create_user(db_session))
+
+    await client.patch(f"/routes/{route['id']}", json={"privacy": "public"})
+
+    response = await stranger_client.get(f"/routes/{route['id']}")
+    assert list_north_m(response.json()) == [1900, 4600]
+
+
+async def test_a_link_redacts_a_private_route(client, db_session, user):
+    await create_zones(db_session, user, 0, 5000)
+    route = await post_workout_route(client)
+
+    response = await client.put(f"/routes/{route['id']}/link")
+
+    assert list_north_m(response.json()) == [400, 4600]
+
+
+async def test_making_the_route_private_restores_it(client):
+    route = await post_workout_route(client, privacy="public")
+
+    response = await client.patch(f"/routes/{route['id']}", json={"privacy": "private"})
+
+    assert list_north_m(response.json()) == [0, 5000]
+
+
+async def test_a_route_inside_the_zones_cannot_be_shared(client):
+    lap = build_polyline((0, 0), (150, 0), (0, 0))
+    body = build_route_body(polyline=lap, isFromWorkout=True, privacy="public")
+
+    response = await client.post("/routes", json=body)
+
+    assert response.json()["code"] == "route_inside_privacy_zones"
+
+
+@pytest.fixture
+async def route_cut_by_later_zone(db_session, user):
+    route = await create_route(
+        db_session, user, workout_polyline=NORTHWARD_5_KM, start_place_name="Home Street"
+    )
+    await share_workout_from_origin(db_session, user)
+    return route
+
+
+async def test_a_later_zone_moves_the_start_and_clears_its_place_name(route_cut_by_later_zone):
+    route = route_cut_by_later_zone
+
+    assert math.hypot(*convert_to_meters((route.start_lat, route.start_lng))) >= 200
+    assert (route.start_place_name, route.needs_description) == (None, True)
+
+
+async def test_the_job_describes_a_cut_route(db_session, job_context, route_cut_by_later_zone):
+    await describe_redacted_routes(job_context)
+
+    await db_session.refresh(route_cut_by_later_zone)
+    assert not route_cut_by_later_zone.needs_description
+
+
+async def test_a_later_zone_that_covers_a_route_makes_it_private(db_session, user):
+    line = build_polyline((0, 0), (150, 0))
+    route = await create_route(db_session, user, polyline=line, workout_polyline=line)
+
+    await share_workout_from_origin(db_session, user)
+
+    assert route.privacy == "private"

@@ -1,0 +1,61 @@
+"""The web page behind a route's share link, in the units of the route's owner."""
+
+from typing import NamedTuple
+
+import polyline
+from fastapi.responses import HTMLResponse
+
+from waypace.routes.models import Route
+from waypace.users.models import User
+from waypace.web.pages import render_page
+
+# Keeps a small variation from filling the chart's whole height.
+MIN_CHART_SPAN_M = 30
+
+
+class Unit(NamedTuple):
+    symbol: str
+    meters: float
+
+
+DISTANCE_UNITS = {"metric": Unit("km", 1000), "imperial": Unit("mi", 1609.344)}
+ELEVATION_UNITS = {"metric": Unit("m", 1), "imperial": Unit("ft", 0.3048)}
+
+
+class ElevationChart(NamedTuple):
+    bottom_m: float
+    top_m: float
+    # SVG points in a box of 100 by 100.
+    points: str
+
+
+def render_route_page(route: Route, owner: User) -> HTMLResponse:
+    return render_page(
+        "routes/route.html",
+        route=route,
+        owner_name=owner.display_name,
+        coordinates=[{"lat": lat, "lng": lng} for lat, lng in polyline.decode(route.polyline)],
+        chart=route.elevation_profile_m and _build_elevation_chart(route.elevation_profile_m),
+        distance_unit=DISTANCE_UNITS[owner.units],
+        elevation_unit=ELEVATION_UNITS[owner.units],
+    )
+
+
+def render_dead_link_page() -> HTMLResponse:
+    return render_page(
+        "web/message.html",
+        status_code=404,
+        title="This route is no longer shared",
+        message="Ask the person who sent it for a new link.",
+    )
+
+
+def _build_elevation_chart(profile_m: list[float]) -> ElevationChart:
+    bottom_m = min(profile_m)
+    top_m = max(*profile_m, bottom_m + MIN_CHART_SPAN_M)
+    x_scale, y_scale = 100 / (len(profile_m) - 1), 100 / (top_m - bottom_m)
+    points = " ".join(
+        f"{index * x_scale:.1f},{(top_m - elevation_m) * y_scale:.1f}"
+        for index, elevation_m in enumerate(profile_m)
+    )
+    return ElevationChart(bottom_m, top_m, points)

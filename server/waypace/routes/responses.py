@@ -1,0 +1,44 @@
+from uuid import UUID
+
+from sqlalchemy import Select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.routes.models import Route
+from waypace.routes.schemas import RouteFields, RouteOwnerDetails, RouteResponse
+from waypace.settings import Settings
+from waypace.users.models import User
+
+
+async def list_route_responses(
+    db_session: AsyncSession, query: Select[Route], viewer_id: UUID, settings: Settings
+) -> list[RouteResponse]:
+    rows = await db_session.execute(
+        query.add_columns(User.display_name).join(User, User.id == Route.owner_id)
+    )
+    return [_build_response(route, owner_name, viewer_id, settings) for route, owner_name in rows]
+
+
+async def get_route_response(
+    db_session: AsyncSession, route: Route, viewer_id: UUID, settings: Settings
+) -> RouteResponse:
+    owner = await db_session.get_one(User, route.owner_id)
+    return _build_response(route, owner.display_name, viewer_id, settings)
+
+
+def _build_response(
+    route: Route, owner_name: str | None, viewer_id: UUID, settings: Settings
+) -> RouteResponse:
+    return RouteResponse(
+        **{name: getattr(route, name) for name in RouteFields.model_fields},
+        owner_name=owner_name,
+        owner_details=_build_owner_details(route, settings)
+        if route.owner_id == viewer_id
+        else None,
+    )
+
+
+def _build_owner_details(route: Route, settings: Settings) -> RouteOwnerDetails:
+    return RouteOwnerDetails(
+        share_url=route.share_token and f"{settings.public_url}/r/{route.share_token}",
+        is_from_workout=route.workout_polyline is not None,
+    )

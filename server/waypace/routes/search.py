@@ -1,0 +1,60 @@
+"""Finds routes near a position or by text. Private routes never match, even for their owner."""
+
+import re
+from typing import Any
+from uuid import UUID
+
+import numpy as np
+from sqlalchemy import ColumnElement, Double, Select, func, literal, literal_column, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from waypace.privacy.visibility import build_visibility_predicate
+from waypace.routes.models import Route
+from waypace.routes.schemas import NearbyRoutesQuery, RouteDistanceFilter, RouteSearchQuery
+from waypace.tracks.geo import EARTH_RADIUS_M, convert_to_unit_vectors
+
+MAX_RESULT_COUNT = 30
+START_CUBE = func.cube(Route.start_vector)
+
+
+def select_nearby_routes(query: NearbyRoutesQuery, viewer_id: UUID) -> Select[Route]:
+    center = _build_cube(query.lat, query.lng)
+    # On the unit sphere a chord and its arc differ by under 3 parts per million up to 50 km.
+    radius = query.km * 1000 / EARTH_RADIUS_M
+    chord = START_CUBE.op("<->", return_type=Double)(center)
+    return (
+        _select_listed_routes(query, viewer_id)
+        .where(START_CUBE.bool_op("<@")(func.cube_enlarge(center, radius, 3)), chord <= radius)
+        .order_by(chord)
+    )
+
+
+def select_matching_routes(query: RouteSearchQuery, viewer_id: UUID) -> Select[Route]:
+    """Each word of `query.text` must occur in the route's name or its start place name."""
+    statement = _select_listed_routes(query, viewer_id)
+    for word in query.text.split():
+        escaped_word = re.sub(r"[\\%_]", r"\\\g<0>", word)
+        statement = statement.where(
+            Route.search_text.like(func.normalize_search_text(f"%{escaped_word}%"))
+        )
+    if query.lat is None or query.lng is None:
+        return statement.order_by(Route.created_at.desc())
+    return statement.order_by(START_CUBE.op("<->")(_build_cube(query.lat, query.lng)))
+
+
+def _select_listed_routes(distance_filter: RouteDistanceFilter, viewer_id: UUID) -> Select[Route]:
+    statement = select(Route).where(
+        # A literal, so that a prepared statement's generic plan can use the partial indexes.
+        Route.privacy != literal_column("'private'"),
+        build_visibility_predicate(Route.owner_id, Route.privacy, viewer_id=viewer_id),
+    )
+    if distance_filter.min_distance_m is not None:
+        statement = statement.where(Route.distance_m >= distance_filter.min_distance_m)
+    if distance_filter.max_distance_m is not None:
+        statement = statement.where(Route.distance_m <= distance_filter.max_distance_m)
+    return statement.limit(MAX_RESULT_COUNT)
+
+
+def _build_cube(lat: float, lng: float) -> ColumnElement[Any]:
+    unit_vector = convert_to_unit_vectors(np.array([(lat, lng)]))[0]
+    return func.cube(literal(unit_vector.tolist(), ARRAY(Double)))

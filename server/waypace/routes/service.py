@@ -1,0 +1,93 @@
+"""Creates, changes, shares and saves routes."""
+
+import secrets
+from uuid import UUID
+
+from sqlalchemy import Select, delete, func, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.errors import ConflictError
+from waypace.routes import geometry, queries
+from waypace.routes.models import Route, SavedRoute
+from waypace.routes.schemas import RouteCreate, RouteUpdate
+from waypace.settings import Settings
+
+# Applies separately to a user's own routes and their saved routes; the phone caches both lists.
+MAX_ROUTE_COUNT = 300
+SHARE_TOKEN_BYTES = 16
+
+
+async def create_route(
+    db_session: AsyncSession, owner_id: UUID, fields: RouteCreate, settings: Settings
+) -> Route:
+    """A repeated `fields.id` updates the name and privacy of the route that it created."""
+    await queries.lock_routes_and_zones(db_session, owner_id)
+    if await db_session.get(Route, fields.id) is not None:
+        route = await queries.lock_own_route(db_session, route_id=fields.id, owner_id=owner_id)
+        await update_route(db_session, route, RouteUpdate.model_validate(fields), settings)
+        return route
+    await _enforce_route_count(db_session, queries.select_own_routes(owner_id))
+    route = Route(
+        id=fields.id,
+        owner_id=owner_id,
+        name=fields.name,
+        privacy=fields.privacy,
+        workout_polyline=fields.polyline if fields.is_from_workout else None,
+    )
+    await geometry.set_geometry(route, geometry.parse_route_polyline(fields.polyline), settings)
+    if route.is_shared:
+        await geometry.apply_privacy_zones(db_session, route, settings)
+    db_session.add(route)
+    await db_session.flush()
+    return route
+
+
+async def update_route(
+    db_session: AsyncSession, route: Route, update: RouteUpdate, settings: Settings
+) -> None:
+    """Changing `privacy` to private also revokes the link."""
+    route.name = update.name or route.name
+    if update.privacy is not None and update.privacy != route.privacy:
+        route.privacy = update.privacy
+        if update.privacy == "private":
+            route.share_token = None
+        await geometry.apply_privacy_zones(db_session, route, settings)
+
+
+async def create_share_token(db_session: AsyncSession, route: Route, settings: Settings) -> None:
+    if route.share_token is None:
+        route.share_token = secrets.token_urlsafe(SHARE_TOKEN_BYTES)
+        await geometry.apply_privacy_zones(db_session, route, settings)
+
+
+async def revoke_share_token(db_session: AsyncSession, route: Route, settings: Settings) -> None:
+    route.share_token = None
+    await geometry.apply_privacy_zones(db_session, route, settings)
+
+
+async def add_saved_route(
+    db_session: AsyncSession, *, route_id: UUID, user_id: UUID, share_token: str | None = None
+) -> None:
+    other_routes = queries.select_saved_routes(user_id).where(Route.id != route_id)
+    await _enforce_route_count(db_session, other_routes)
+    await db_session.execute(
+        insert(SavedRoute)
+        .values(user_id=user_id, route_id=route_id, share_token=share_token)
+        .on_conflict_do_update(
+            index_elements=[SavedRoute.user_id, SavedRoute.route_id],
+            set_={"share_token": func.coalesce(share_token, SavedRoute.share_token)},
+        )
+    )
+
+
+async def remove_saved_route(db_session: AsyncSession, *, route_id: UUID, user_id: UUID) -> None:
+    await db_session.execute(delete(SavedRoute).filter_by(user_id=user_id, route_id=route_id))
+
+
+async def _enforce_route_count(db_session: AsyncSession, query: Select[Route]) -> None:
+    result = await db_session.execute(select(func.count()).select_from(query.subquery()))
+    if result.scalar_one() >= MAX_ROUTE_COUNT:
+        raise ConflictError(
+            f"a list holds at most {MAX_ROUTE_COUNT} routes", code="route_limit_reached"
+        )

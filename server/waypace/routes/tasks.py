@@ -1,0 +1,20 @@
+from datetime import timedelta
+
+import numpy as np
+import polyline
+from sqlalchemy import select
+
+from waypace.jobs.job import Job, JobContext
+from waypace.routes.geometry import set_geometry
+from waypace.routes.models import Route
+
+
+async def describe_redacted_routes(context: JobContext) -> None:
+    """Look up the elevation and start place of the routes that a new privacy zone has cut."""
+    query = select(Route).where(Route.needs_description).with_for_update(skip_locked=True)
+    async with context.session_factory.begin() as db_session:
+        for route in await db_session.scalars(query):
+            await set_geometry(route, np.array(polyline.decode(route.polyline)), context.settings)
+
+
+JOBS = (Job(describe_redacted_routes, interval=timedelta(minutes=1)),)
