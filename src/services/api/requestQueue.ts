@@ -26,8 +26,12 @@ export function configureRequestQueue(queryClient: QueryClient, api: ApiClient):
     // Mutations that share a scope run one at a time, in order.
     scope: {id: REQUEST_QUEUE_KEY},
     networkMode: 'online',
-    mutationFn: async ({request}: QueueEntry) => {
-      await api.request(request);
+    mutationFn: async (entry: QueueEntry) => {
+      // Sign-out empties the mutation cache but leaves retry timers running, and the next sign-in
+      // sends the stored copy of the request.
+      if (queryClient.isMutating({predicate: ({state}) => state.variables === entry})) {
+        await api.request(entry.request);
+      }
     },
     // After a 401 the request stays queued, and is restored when the user signs in again.
     retry: (_, error) => isTransientError(error) || getErrorStatus(error) === 401,

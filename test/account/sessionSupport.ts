@@ -1,0 +1,66 @@
+import {enqueueRequest} from '../../src/services/api/requestQueue';
+import {buildUserUpdateRequest, type UserUpdate} from '../../src/services/api/users.api';
+import {listWorkouts} from '../../src/services/database/workoutQueries';
+import {buildAthlete} from '../support/builders';
+import {HttpError} from '../support/InMemoryServer';
+import type {TestPhone} from '../support/testPhone';
+
+export const SECOND_USER_ID = '00000000-0000-4000-8000-000000000002';
+
+/** Returns the function that restores the endpoint's previous handler. */
+export function failEndpoint({server}: TestPhone, endpoint: string, error: Error) {
+  const previousHandler = server.setHandler(endpoint, () => {
+    throw error;
+  });
+  return () => server.setHandler(endpoint, previousHandler);
+}
+
+export function buildFieldError(field: string, code: string) {
+  return new HttpError(422, 'invalid_request', [{field, code, message: ''}]);
+}
+
+/** Lets the phone meet a 401 that a refresh cannot resolve. */
+export async function revokeSession(phone: TestPhone) {
+  const restoreFunctions = ['GET /me', 'POST /auth/refresh'].map(endpoint =>
+    failEndpoint(phone, endpoint, new HttpError(401)),
+  );
+  await Promise.allSettled([phone.services.api.get('/me')]);
+  await phone.runtime.loadServices();
+  restoreFunctions.forEach(restoreHandler => restoreHandler());
+}
+
+export async function signOut({runtime}: TestPhone) {
+  await runtime.auth.signOut();
+  await runtime.loadServices();
+}
+
+/** Signs out, goes online, and signs in to an account that has no workouts on the server. */
+export async function switchAccount(phone: TestPhone, userId: string) {
+  await signOut(phone);
+  phone.server.user = buildAthlete({id: userId});
+  phone.server.workouts.clear();
+  phone.adapters.networkStatus.setOnline(true);
+  await phone.signIn();
+}
+
+export function getRuntimeStatus({runtime}: TestPhone) {
+  return runtime.store.getState().status;
+}
+
+export async function listWorkoutIds({services}: TestPhone) {
+  return (await listWorkouts(services.database, {limit: 10})).map(workout => workout.id);
+}
+
+/** Lets the request queue start or persist its requests. */
+export function flushRequestQueue() {
+  return new Promise(resolve => setTimeout(resolve, 10));
+}
+
+export async function enqueueUserUpdate({services}: TestPhone, update: UserUpdate) {
+  enqueueRequest(services.queryClient, buildUserUpdateRequest(update), []);
+  await flushRequestQueue();
+}
+
+export function listUserUpdates({server}: TestPhone) {
+  return server.listRequests('PUT /me').map(request => request.body);
+}
