@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {List, ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
-import {useAthlete, useCurrentUserQuery} from '../../hooks/useAthlete';
+import {useAthlete} from '../../hooks/useAthlete';
 import {usePremium} from '../../hooks/usePremium';
 import {useSignOut} from '../../hooks/useSignOut';
+import {useRefreshAll} from '../../hooks/useWorkouts';
 import type {RootScreenProps} from '../../navigation/types';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {ProfileCard} from './ProfileCard';
@@ -22,13 +23,13 @@ export function AccountScreen({navigation}: RootScreenProps<'Account'>) {
   const {t} = useTranslation();
   const {premiumUntil} = useAthlete();
   const {isPremium} = usePremium();
-  const userQuery = useCurrentUserQuery();
+  const refreshAll = useRefreshAll();
   const signOut = useSignOut();
   const premiumStatus = isPremium
     ? t('account.premiumUntil', {date: moment(premiumUntil).format(DATE_FORMATS.fullDate)})
     : t('account.premiumHint');
   return (
-    <Screen title={t('common.account')} onRefresh={userQuery.refetch}>
+    <Screen title={t('common.account')} onRefresh={refreshAll}>
       <ProfileCard />
       <Card>
         <List>

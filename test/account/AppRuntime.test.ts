@@ -1,0 +1,106 @@
+import {waitFor} from '@testing-library/react-native';
+
+import {buildWorkoutFields} from '../support/builders';
+import {getSnapshot, runNorth, startRecordingPhone} from '../support/recording';
+import {startPhone} from '../support/testPhone';
+import {
+  getRuntimeStatus,
+  listWorkoutIds,
+  revokeSession,
+  SECOND_USER_ID,
+  switchAccount,
+} from './sessionSupport';
+
+async function startPhoneWithUnsyncedWorkout() {
+  const phone = await startPhone();
+  phone.adapters.networkStatus.setOnline(false);
+  phone.services.preferences.setState({lastPrivacy: 'public'});
+  return {phone, userId: phone.services.userId, workoutId: await phone.createWorkout()};
+}
+
+describe('a 401 that a refresh cannot resolve', () => {
+  it('signs out', async () => {
+    const phone = await startPhone();
+
+    await revokeSession(phone);
+
+    expect(getRuntimeStatus(phone)).toBe('signedOut');
+  });
+
+  it('does not interrupt a recording', async () => {
+    const phone = await startRecordingPhone();
+
+    await revokeSession(phone);
+    await runNorth(phone, 100);
+
+    expect(getRuntimeStatus(phone)).toBe('signedIn');
+    expect(getSnapshot(phone).distanceM).toBeCloseTo(100, -1);
+  });
+
+  it('signs out once the recording is saved, and uploads it at the next sign-in', async () => {
+    const phone = await startRecordingPhone();
+    const {workoutId} = getSnapshot(phone);
+    await revokeSession(phone);
+    phone.adapters.networkStatus.setOnline(false);
+    await phone.services.recorder.finishRecording();
+
+    await phone.services.recorder.saveRecording(buildWorkoutFields());
+
+    await waitFor(() => expect(getRuntimeStatus(phone)).toBe('signedOut'));
+    phone.adapters.networkStatus.setOnline(true);
+    await phone.signIn();
+    expect([...phone.server.workouts.keys()]).toEqual([workoutId]);
+  });
+});
+
+describe('two accounts on one phone', () => {
+  it("neither shows nor uploads the other account's workouts", async () => {
+    const {phone} = await startPhoneWithUnsyncedWorkout();
+
+    await switchAccount(phone, SECOND_USER_ID);
+
+    expect(await listWorkoutIds(phone)).toEqual([]);
+    expect(phone.server.workouts.size).toBe(0);
+  });
+
+  it('keeps their preferences apart', async () => {
+    const {phone} = await startPhoneWithUnsyncedWorkout();
+
+    await switchAccount(phone, SECOND_USER_ID);
+
+    expect(phone.services.preferences.getState().lastPrivacy).toBe('private');
+  });
+
+  it("keeps one account's unsynced workout when the other is erased", async () => {
+    const {phone, userId, workoutId} = await startPhoneWithUnsyncedWorkout();
+    await switchAccount(phone, SECOND_USER_ID);
+
+    await phone.runtime.eraseAccount(SECOND_USER_ID);
+
+    await switchAccount(phone, userId);
+    expect([...phone.server.workouts.keys()]).toEqual([workoutId]);
+  });
+});
+
+describe('eraseAccount', () => {
+  it('removes the database and the preferences', async () => {
+    const {phone, userId} = await startPhoneWithUnsyncedWorkout();
+
+    await phone.runtime.eraseAccount(userId);
+
+    await switchAccount(phone, userId);
+    expect(await listWorkoutIds(phone)).toEqual([]);
+    expect(phone.services.preferences.getState().lastPrivacy).toBe('private');
+  });
+
+  it('finishes an interrupted erasure at the next launch', async () => {
+    const {phone, userId} = await startPhoneWithUnsyncedWorkout();
+    jest.spyOn(phone.adapters.sqlite, 'deleteDatabase').mockRejectedValueOnce(new Error('busy'));
+    await phone.runtime.eraseAccount(userId);
+
+    await phone.restartApp();
+
+    await switchAccount(phone, userId);
+    expect(await listWorkoutIds(phone)).toEqual([]);
+  });
+});
