@@ -1,9 +1,16 @@
-// SLOT: the feature owner replaces this file.
-import {RootStack} from '../RootStack';
+import type {PremiumFeature} from '../../hooks/usePremium';
+import {PremiumScreen} from '../../screens/Premium/PremiumScreen';
+import {HeartRateZonesScreen} from '../../screens/Zones/HeartRateZonesScreen';
+import {COVER_OPTIONS, RootStack} from '../RootStack';
 
 export type PremiumParamList = {
-  Premium: {feature?: import('../../hooks/usePremium').PremiumFeature} | undefined;
+  Premium: {feature?: PremiumFeature} | undefined;
   HeartRateZones: undefined;
 };
 
-export const premiumScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const premiumScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="Premium" component={PremiumScreen} options={COVER_OPTIONS} />
+    <RootStack.Screen name="HeartRateZones" component={HeartRateZonesScreen} />
+  </RootStack.Group>
+);

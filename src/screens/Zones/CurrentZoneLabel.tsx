@@ -1,6 +1,25 @@
-// SLOT: the feature owner replaces this file.
-import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
 
-export function CurrentZoneLabel(_props: {hr: number | null}): ReactNode {
-  return null;
+import {AppText} from '../../components/AppText';
+import {findZone} from '../../domain/heartRateZones';
+import {usePremium} from '../../hooks/usePremium';
+import {useZoneBounds} from './useZoneBounds';
+import {ZONE_COLORS} from './zoneColors';
+
+/** Inline text, for the start of the heart rate's label. */
+export function CurrentZoneLabel({hr}: {hr: number | null}) {
+  const {t} = useTranslation();
+  const {isRecordingPremium} = usePremium();
+  const {bounds} = useZoneBounds();
+  const zone = isRecordingPremium && hr !== null ? findZone(hr, bounds) : null;
+  return (
+    zone && (
+      <>
+        <AppText variant="captionStrong" color={ZONE_COLORS[zone]}>
+          {t('zones.zone', {zone})}
+        </AppText>
+        {' · '}
+      </>
+    )
+  );
 }

@@ -1,5 +1,5 @@
 /** The part of the Socket.IO 5 protocol that a viewer needs: text events over one WebSocket. */
-const SOCKET_URL = `${location.origin.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket`;
+const SOCKET_PATH = '/socket.io/?EIO=4&transport=websocket';
 const PACKET_PREFIXES = {open: '0', ping: '2', pong: '3', connect: '40', event: '42'};
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
@@ -40,7 +40,7 @@ export function openSocket(listeners) {
   }
 
   function connectSocket() {
-    webSocket = new WebSocket(SOCKET_URL);
+    webSocket = new WebSocket(window.location.origin.replace('http', 'ws') + SOCKET_PATH);
     Object.assign(webSocket, {onmessage: handlePacket, onclose: handleDisconnect});
     restartTimer(handleDisconnect, SILENCE_TIMEOUT_MS);
   }

@@ -9,7 +9,7 @@ let isConnected = false;
 let rejoinTimerId;
 
 function joinSession() {
-  socket.emitEvent('live:join', {viewerToken: location.hash.slice(1)});
+  socket.emitEvent('live:join', {viewerToken: window.location.hash.slice(1)});
   scheduleRejoin();
 }
 
@@ -67,4 +67,4 @@ const socket = openSocket({
 showView('connecting');
 setInterval(refreshSessionCard, 1000);
 // Opening another live link in this tab changes only the fragment.
-window.addEventListener('hashchange', () => location.reload());
+window.addEventListener('hashchange', () => window.location.reload());

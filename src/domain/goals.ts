@@ -1,0 +1,50 @@
+import {compact} from 'lodash';
+
+import {getActivityCategory, getActivityType} from './activityCatalog';
+import type {Athlete} from './athlete';
+import type {RecordingSnapshot} from './recording/recording';
+import {METERS_PER_KILOMETER} from './units';
+import {calculateWorkoutCalories, type RunGoal, type WorkoutMetrics} from './workout';
+
+export type GoalKind = RunGoal['kind'];
+export type GoalTotals = Pick<WorkoutMetrics, 'distanceM' | 'movingS' | 'calories'>;
+
+export function listGoalKinds(activityTypeId: number): GoalKind[] {
+  const {usesGps} = getActivityType(activityTypeId);
+  const {isOnFoot} = getActivityCategory(activityTypeId);
+  return compact([usesGps && isOnFoot && 'pace', usesGps && 'distance', 'duration', 'calories']);
+}
+
+export function calculateGoalTotals(snapshot: RecordingSnapshot, athlete: Athlete): GoalTotals {
+  const {distanceM, movingS, options} = snapshot;
+  const workout = {...snapshot, activityTypeId: options.activityTypeId};
+  return {distanceM, movingS, calories: calculateWorkoutCalories(workout, athlete)};
+}
+
+/** In whole seconds, and negative when behind. */
+export function calculateSecondsAhead(
+  targetPaceSPerKm: number,
+  {distanceM, movingS}: Omit<GoalTotals, 'calories'>,
+): number {
+  return Math.round((targetPaceSPerKm * (distanceM ?? 0)) / METERS_PER_KILOMETER - movingS);
+}
+
+/** In the unit of `RunGoal.value`. The pace of no distance is Infinity. */
+export function getAchievedValue(kind: GoalKind, totals: GoalTotals): number {
+  const {distanceM, movingS, calories} = totals;
+  switch (kind) {
+    case 'pace':
+      return distanceM ? (movingS * METERS_PER_KILOMETER) / distanceM : Infinity;
+    case 'distance':
+      return distanceM ?? 0;
+    case 'duration':
+      return movingS;
+    case 'calories':
+      return calories ?? 0;
+  }
+}
+
+/** For a distance, duration or calories goal. Rounded down, so 100 means that it is reached. */
+export function calculateGoalPercent({kind, value}: RunGoal, totals: GoalTotals): number {
+  return Math.min(Math.floor((100 * getAchievedValue(kind, totals)) / value), 100);
+}

@@ -1,0 +1,78 @@
+import {useEffect, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {AppText} from '../../components/AppText';
+import {IconButton} from '../../components/Button';
+import {FocusedStatusBar} from '../../components/FocusedStatusBar';
+import {Column} from '../../components/Layout';
+import {Tag} from '../../components/Tag';
+import {useAdapters} from '../../core/contexts';
+import {usePremium} from '../../hooks/usePremium';
+import type {RootScreenProps} from '../../navigation/types';
+import {BRAND_COLORS} from '../../theme/colors';
+import {SIZES} from '../../theme/sizes';
+import {createThemedStyles} from '../../theme/useTheme';
+import {FeatureList} from './FeatureList';
+import {SubscriptionPanel} from './SubscriptionPanel';
+
+export function PremiumScreen({route, navigation}: RootScreenProps<'Premium'>) {
+  const {t} = useTranslation();
+  const {Gradient} = useAdapters();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const {isPremium} = usePremium();
+  const [wasPremium] = useState(isPremium);
+  const feature = route.params?.feature;
+
+  useEffect(() => {
+    if (feature && isPremium && !wasPremium) {
+      navigation.goBack();
+    }
+  }, [navigation, feature, isPremium, wasPremium]);
+
+  return (
+    <View style={[styles.screen, {paddingTop: insets.top}]}>
+      <FocusedStatusBar isOnDark />
+      <IconButton
+        icon="close"
+        label={t('common.close')}
+        variant="onDark"
+        onPress={navigation.goBack}
+        style={styles.closeButton}
+      />
+      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <Column gap={12} align="flex-start" style={styles.introduction}>
+          <Gradient
+            colors={[BRAND_COLORS.ink, BRAND_COLORS.navy, BRAND_COLORS.blue]}
+            locations={[0, 0.42, 1]}
+            style={StyleSheet.absoluteFill}
+          />
+          <Tag label={t('premium.name')} icon="crown" tone="warning" />
+          <AppText role="heading" variant="headline" color="white" maxFontSizeMultiplier={1.2}>
+            {t(`premium.headline.${isPremium ? 'member' : (feature ?? 'general')}`)}
+          </AppText>
+          <FeatureList leadingFeature={feature} />
+        </Column>
+        <Column gap={12} style={[styles.panel, {paddingBottom: Math.max(insets.bottom, 8)}]}>
+          <SubscriptionPanel />
+        </Column>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  screen: {flex: 1, backgroundColor: colors.ink},
+  closeButton: {marginLeft: 12},
+  content: {flexGrow: 1},
+  introduction: {flexGrow: 1, paddingHorizontal: 24, paddingBottom: SIZES.cardRadius + 20},
+  panel: {
+    marginTop: -SIZES.cardRadius,
+    padding: 20,
+    borderTopLeftRadius: SIZES.cardRadius,
+    borderTopRightRadius: SIZES.cardRadius,
+    backgroundColor: colors.surface,
+  },
+}));

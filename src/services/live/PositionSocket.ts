@@ -1,0 +1,72 @@
+import {io, type Socket} from 'socket.io-client';
+
+import type {Coordinate} from '../../domain/geo';
+import type {AccessTokenSource} from '../api/apiClient';
+
+const MAX_RECONNECT_DELAY_MS = 15_000;
+
+interface LivePosition extends Coordinate {
+  t: number;
+}
+
+interface Dependencies {
+  url: string;
+  tokens: AccessTokenSource;
+  onConnectionChange(isConnected: boolean): void;
+  onDenied(): void;
+}
+
+/** Buffers the latest position until the server acknowledges it, and reconnects with backoff. */
+export class PositionSocket {
+  private readonly socket: Socket;
+  private sessionId: string | null = null;
+  private bufferedPosition: LivePosition | null = null;
+
+  constructor({url, tokens, onConnectionChange, onDenied}: Dependencies) {
+    this.socket = io(url, {
+      transports: ['websocket'],
+      autoConnect: false,
+      forceNew: true,
+      reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
+      // Called for each connection, since a run outlasts an access token.
+      auth: async sendAuth => {
+        const accessToken = await tokens.refreshAccessToken().catch(tokens.getAccessToken);
+        sendAuth({accessToken});
+      },
+    });
+    this.socket.on('connect', () => {
+      onConnectionChange(true);
+      this.flushBuffer();
+    });
+    this.socket.on('disconnect', () => onConnectionChange(false));
+    this.socket.on('live:denied', onDenied);
+  }
+
+  /** Socket.IO does not retry a connection that the server refused, so call this regularly. */
+  openConnection(sessionId: string): void {
+    this.sessionId = sessionId;
+    if (!this.socket.active) {
+      this.socket.connect();
+    }
+  }
+
+  closeConnection(): void {
+    this.socket.disconnect();
+  }
+
+  postPosition(position: LivePosition): void {
+    this.bufferedPosition = position;
+    this.flushBuffer();
+  }
+
+  private flushBuffer(): void {
+    const position = this.bufferedPosition;
+    if (position && this.socket.connected) {
+      this.socket.emit('live:position', {sessionId: this.sessionId, ...position}, () => {
+        if (this.bufferedPosition === position) {
+          this.bufferedPosition = null;
+        }
+      });
+    }
+  }
+}
