@@ -1,11 +1,76 @@
-# SLOT: the feature owner replaces this file.
+"""Stores the test logins' workouts."""
+
+import math
+from datetime import UTC, datetime, timedelta
+from typing import Any
+from uuid import uuid4
+
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import SeedAccounts
+from dev.seed.tracks import build_seed_track
+from dev.seed.training_schedule import list_beginner_workouts, list_training_workouts
 from waypace.settings import Settings
+from waypace.tracks.schemas import Track
+from waypace.users.models import User
+from waypace.workouts.calories import calculate_calories
+from waypace.workouts.metrics import calculate_workout_metrics
+from waypace.workouts.models import Workout
+from waypace.workouts.schemas import WorkoutFields
+from waypace.workouts.service import create_workout
+
+
+async def create_seed_workout(
+    db_session: AsyncSession,
+    user: User,
+    *,
+    start_at: datetime,
+    track: Track | None,
+    activity_type_id: int = 1,
+    **values: Any,
+) -> Workout:
+    """`values` are workout fields: `title` at least, and `duration_s` when `track` is None."""
+    summary: dict[str, Any] = {"activity_type_id": activity_type_id, "start_at": start_at}
+    if track is None:
+        metrics = {"moving_s": values["duration_s"], "distance_m": values.get("distance_m")}
+        metrics["calories"] = calculate_calories(user, avg_hr=None, **summary, **metrics)
+    else:
+        duration_s = math.ceil((track.t[-1] - track.t[0]) / 1000)
+        metrics = dict(calculate_workout_metrics(track, user, duration_s=duration_s, **summary))
+    defaults = dict.fromkeys(WorkoutFields.model_fields) | {
+        "source": "manual" if track is None else "gps",
+        "utc_offset_min": (start_at.utcoffset() or timedelta()) // timedelta(minutes=1),
+        "notes": "",
+        "privacy": "private",
+        "is_map_hidden": False,
+    }
+    fields = WorkoutFields.model_validate(defaults | summary | metrics | values)
+    return await create_workout(
+        db_session, user, workout_id=uuid4(), fields=fields, track=track, updated_at=start_at
+    )
 
 
 async def seed_workouts(
     db_session: AsyncSession, accounts: SeedAccounts, settings: Settings
 ) -> None:
-    pass
+    # Early enough for a workout of today to have ended.
+    latest_start_at = datetime.now(UTC).astimezone().replace(microsecond=0) - timedelta(hours=1)
+    today = latest_start_at.date()
+    for user, scheduled_workouts in (
+        (accounts.premium_user, list_training_workouts(today)),
+        (accounts.free_user, list_beginner_workouts(today)),
+    ):
+        for index, (local_date, template) in enumerate(scheduled_workouts):
+            start_at = datetime.combine(local_date, template.start_time).astimezone()
+            start_at = min(start_at + timedelta(minutes=index * 7 % 30), latest_start_at)
+            profile = template.profile
+            await create_seed_workout(
+                db_session,
+                user,
+                start_at=start_at,
+                track=profile
+                and build_seed_track(settings, profile, start_at=start_at, seed=index),
+                title=template.title,
+                effort=template.effort,
+                **template.fields,
+            )
