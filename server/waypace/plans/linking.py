@@ -1,0 +1,49 @@
+"""Matches workouts to sessions."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from sqlalchemy import exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
+from waypace.plans.models import PlanSession
+from waypace.workouts.models import Workout
+
+MIN_TARGET_PERCENT = 70
+# The workout fields that `is_match` depends on.
+MATCHED_FIELDS = ("activity_type_id", "start_at", "utc_offset_min", "distance_m", "moving_s")
+
+
+def is_match(session: PlanSession, workout: Workout) -> bool:
+    """Runs match running sessions, and every other activity matches cross-training."""
+    is_run = ACTIVITY_TYPES_BY_ID[workout.activity_type_id].activity_family == "run"
+    if workout.local_date != session.date or is_run == (session.kind == "cross"):
+        return False
+    content = session.content
+    if content.target_distance_m is not None:
+        return (workout.distance_m or 0) * 100 >= content.target_distance_m * MIN_TARGET_PERCENT
+    return workout.moving_s * 100 >= (content.target_duration_s or 0) * MIN_TARGET_PERCENT
+
+
+async def link_stored_workouts(
+    db_session: AsyncSession, user_id: UUID, sessions: Sequence[PlanSession]
+) -> None:
+    """Link new or changed `sessions` to workouts that were saved before them."""
+    sessions_by_date = {session.date: session for session in sessions}
+    workouts = await db_session.scalars(
+        select(Workout)
+        .where(
+            Workout.user_id == user_id,
+            # The margin covers every UTC offset.
+            Workout.start_at >= min(sessions_by_date) - timedelta(days=1),
+            Workout.start_at < max(sessions_by_date) + timedelta(days=2),
+            ~exists().where(PlanSession.workout_id == Workout.id),
+        )
+        .order_by(Workout.start_at)
+    )
+    for workout in workouts:
+        session = sessions_by_date.get(workout.local_date)
+        if session is not None and session.workout_id is None and is_match(session, workout):
+            session.link_workout(workout.id)

@@ -1,0 +1,67 @@
+import datetime as dt
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field, ValidationInfo, field_validator
+
+from waypace.plans.catalog import CatalogId
+from waypace.plans.generator.feasibility import MAX_DAYS_PER_WEEK
+from waypace.plans.models import GoalType
+from waypace.schemas import ApiModel
+from waypace.users.schemas import WeightKg
+
+Weekday = Annotated[int, Field(ge=0, le=6, description="Monday is 0.")]
+
+
+class TrainingDays(ApiModel):
+    weekdays: tuple[Weekday, ...] = Field(min_length=2, max_length=MAX_DAYS_PER_WEEK)
+    long_run_weekday: Weekday
+
+    @field_validator("weekdays")
+    @classmethod
+    def sort_weekdays(cls, weekdays: tuple[int, ...]) -> tuple[int, ...]:
+        if len(set(weekdays)) < len(weekdays):
+            raise ValueError(f"weekdays must be distinct, got {weekdays}")
+        return tuple(sorted(weekdays))
+
+    @field_validator("long_run_weekday")
+    @classmethod
+    def validate_long_run_weekday(cls, weekday: int, info: ValidationInfo) -> int:
+        if weekday not in info.data.get("weekdays", [weekday]):
+            raise ValueError(f"long_run_weekday must be one of weekdays, got {weekday}")
+        return weekday
+
+
+class CatalogPlanRequest(TrainingDays):
+    kind: Literal["catalog"]
+    catalog_id: CatalogId
+    target_value: WeightKg | None = Field(description="Kilograms. Required for a weight plan.")
+
+
+class PersonalizedPlanRequest(TrainingDays):
+    kind: Literal["personalized"]
+    goal_type: GoalType
+    target_value: float = Field(gt=0, le=1_000_000, description="Metres or kilograms.")
+    target_date: dt.date
+    weekly_distance_m: float = Field(ge=0, le=300_000)
+
+
+PlanRequest = Annotated[CatalogPlanRequest | PersonalizedPlanRequest, Field(discriminator="kind")]
+
+
+class PlanSessionUpdate(ApiModel):
+    """Only the fields that are sent change."""
+
+    date: dt.date | None = Field(None, description="Swaps with the session on that date, if any.")
+    size: int | None = Field(
+        None, ge=1, le=100_000, description="Seconds for a timed session, otherwise metres."
+    )
+    is_skipped: bool | None = None
+
+
+class WorkoutLinkUpdate(ApiModel):
+    session_id: UUID | None
+
+
+class WeightEntryUpdate(ApiModel):
+    weight_kg: WeightKg
