@@ -19,7 +19,7 @@ WALK_BREAK_S = 90
 
 MIN_INTERVAL_SESSION_M = 4_000
 MIN_WARM_UP_AND_COOL_DOWN_M = 1_800
-SHORTEST_REPEAT_M = 400
+REPEAT_DISTANCES_M = (400, 600, 800, 1_000, 1_200, 1_600)
 MIN_REPEAT_COUNT = 3
 MAX_REPEAT_COUNT = 8
 MAX_FAST_SHARE = 0.45
@@ -88,8 +88,9 @@ def build_interval_session(distance_m: int, repeat_m: int) -> SessionContent:
         int(distance_m * MAX_FAST_SHARE // repeat_m),
         (distance_m - MIN_WARM_UP_AND_COOL_DOWN_M + recovery_m) // (repeat_m + recovery_m),
     )
-    if repeat_count < MIN_REPEAT_COUNT and repeat_m > SHORTEST_REPEAT_M:
-        return build_interval_session(distance_m, repeat_m - 200)
+    repeat_index = REPEAT_DISTANCES_M.index(repeat_m)
+    if repeat_count < MIN_REPEAT_COUNT and repeat_index > 0:
+        return build_interval_session(distance_m, REPEAT_DISTANCES_M[repeat_index - 1])
     repeats = _alternate_steps(Step("fast", repeat_m), Step("recovery", recovery_m), repeat_count)
     easy_m = distance_m - repeat_count * (repeat_m + recovery_m) + recovery_m
     cool_down_m = round_down(easy_m * 0.45, DISTANCE_INCREMENT_M)

@@ -9,7 +9,7 @@ from waypace.plans.generator.sessions import SessionContent, build_steady_run, r
 
 MAX_LONG_RUN_PERCENT = 35
 # From five runs a week the others can take over enough distance to shorten the long run.
-RECOVERY_LONG_RUN_PERCENT = 28
+RECOVERY_LONG_RUN_PERCENT = 30
 MIN_RUNS_FOR_SHORTER_LONG_RUN = 5
 SHORTER_OF_TWO_RUNS_SHARE = 0.45
 ADJACENT_RUN_WEIGHT = 0.7
@@ -20,7 +20,7 @@ MAX_RACE_WEEK_RUN_M = 6_000
 MAX_RACE_WEEK_RUN_COUNT = 3
 
 # The length of each run in a run-walk session that lasts at least the key, in minutes.
-RUN_MINUTES_BY_SESSION_MINUTES = {0: 1, 22: 1.5, 24: 3, 26: 5, 28: 9, 30: 10.5, 33: 24, 36: 28, 39: 32}
+RUN_MINUTES_BY_SESSION_MINUTES = {0: 1, 22: 1.5, 24: 3, 26: 5, 28: 8, 30: 10, 33: 21, 36: 26, 39: 30}
 
 
 def _count_days_apart(first_weekday: int, second_weekday: int) -> int:
