@@ -1,0 +1,109 @@
+from dataclasses import replace
+from datetime import date
+
+import pytest
+
+from waypace.plans.catalog import CATALOG
+from waypace.plans.generator.adaptation import WeekResult, adapt_volume
+from waypace.plans.generator.feasibility import is_feasible
+from waypace.plans.generator.parameters import PlanParameters
+from waypace.plans.generator.sessions import sum_volume_m
+from waypace.plans.generator.weeks import generate_weeks
+
+PARAMETERS = PlanParameters(
+    race_distance_m=10_000,
+    start_date=date(2026, 5, 4),
+    target_date=date(2026, 7, 26),
+    weekdays=(1, 3, 5, 6),
+    long_run_weekday=6,
+    weekly_distance_m=20_000,
+)
+
+
+def generate_sessions(**overrides):
+    return [list(week.values()) for week in generate_weeks(replace(PARAMETERS, **overrides))]
+
+
+def test_beginner_starts_with_one_minute_runs_between_walks():
+    session = generate_sessions(weekly_distance_m=0)[1][0]
+
+    assert [(step.kind, step.duration_s) for step in session.steps] == [
+        ("warm_up", 300),
+        *[("run", 60), ("walk", 90)] * 4,
+        ("run", 60),
+        ("cool_down", 240),
+    ]
+
+
+def test_beginner_runs_30_minutes_without_a_break_in_week_11():
+    session = generate_sessions(weekly_distance_m=0)[11][0]
+
+    assert [step.duration_s for step in session.steps if step.kind == "run"] == [1_800]
+
+
+def test_beginner_cross_trains_beyond_three_days():
+    week = generate_sessions(weekly_distance_m=0)[1]
+
+    assert [session.kind for session in week] == ["run_walk", "run_walk", "cross", "run_walk"]
+
+
+def test_two_day_plan_has_only_easy_runs_before_the_race():
+    weeks = generate_sessions(weekdays=(2, 6))
+
+    assert {session.kind for week in weeks for session in week} == {"easy", "race"}
+
+
+def test_half_marathon_ends_in_a_two_week_taper_and_race_day():
+    weeks = generate_sessions(race_distance_m=21_098, weekly_distance_m=40_000)
+
+    assert [sum_volume_m(week) for week in weeks[-3:]] == [52_000, 36_500, 11_000]
+    assert weeks[-1][-1].target_distance_m == 21_098
+
+
+def test_volume_stays_under_the_ceiling_of_the_goal():
+    weeks = generate_sessions(
+        race_distance_m=5_000, weekly_distance_m=120_000, weekdays=(0, 1, 2, 3, 5, 6)
+    )
+
+    assert max(sum_volume_m(week) for week in weeks) == 50_000
+
+
+def test_weight_plan_has_no_intervals_and_no_race():
+    weeks = generate_sessions(race_distance_m=None)
+
+    assert {session.kind for week in weeks for session in week} == {"easy", "long", "cross"}
+
+
+def test_plan_that_starts_on_friday_has_a_lead_in_for_the_weekend():
+    lead_in = generate_weeks(replace(PARAMETERS, start_date=date(2026, 5, 1)))[0]
+
+    assert list(lead_in) == [date(2026, 5, 2), date(2026, 5, 3)]
+
+
+@pytest.mark.parametrize("entry", CATALOG.values(), ids=CATALOG)
+def test_catalog_plan_prepares_for_its_goal(entry):
+    parameters = entry.build_parameters(date(2026, 5, 6), entry.weekdays, entry.weekdays[-1])
+
+    assert is_feasible(parameters)
+
+
+@pytest.mark.parametrize(
+    ("week_number", "baseline_m", "done_count", "effort", "expected"),
+    [
+        (2, 20_000, 10, 5, (21_500, "progress")),
+        (2, 20_000, 8, 6, (21_500, "progress")),
+        (2, 20_000, 10, 6.1, (20_000, "high_effort")),
+        (2, 20_000, 10, None, (20_000, "unrated")),
+        (2, 20_000, 7, 5, (20_000, "partial_completion")),
+        (2, 20_000, 5, 5, (20_000, "partial_completion")),
+        (2, 20_000, 4, 5, (18_000, "low_completion")),
+        (4, 20_000, 10, 5, (20_000, "recovery_week")),
+        (4, 20_000, 4, 5, (18_000, "low_completion")),
+        (2, 34_000, 10, 5, (34_000, "maximum_volume")),
+        (2, 3_000, 0, None, (3_000, "minimum_volume")),
+    ],
+)
+def test_volume_follows_a_week_of_ten_sessions(week_number, baseline_m, done_count, effort, expected):
+    result = WeekResult(session_count=10, done_count=done_count, average_effort=effort)
+
+    assert adapt_volume(PARAMETERS, week_number, baseline_m, result) == expected

@@ -1,0 +1,145 @@
+import pytest
+
+from tests.factories import build_straight_track, create_user, create_workout
+from tests.plans.plan_driver import FIXED_PLAN, PLAN_REQUEST
+
+
+async def test_catalog_lists_the_weeks_of_six_plans(driver):
+    catalog = (await driver.client.get("/plans/catalog")).json()
+
+    assert {plan["id"]: len(plan["weekVolumesM"]) for plan in catalog} == {
+        "first_5k": 12,
+        "5k": 8,
+        "10k": 12,
+        "half_marathon": 16,
+        "marathon": 20,
+        "get_active": 12,
+    }
+
+
+async def test_free_user_starts_a_fixed_plan(driver):
+    await driver.update_user(premium_until=None)
+
+    plan = await driver.start_plan(**FIXED_PLAN)
+
+    assert (plan["state"], plan["adaptive"], plan["targetDate"]) == ("active", False, "2026-07-26")
+
+
+async def test_personalized_plan_needs_premium(driver):
+    await driver.update_user(premium_until=None)
+
+    response = await driver.client.post("/plans", json=PLAN_REQUEST)
+
+    assert response.json()["code"] == "premium_required"
+
+
+async def test_preview_stores_nothing(driver):
+    await driver.preview_plan()
+
+    assert await driver.get_plan() is None
+
+
+@pytest.mark.parametrize(
+    ("overrides", "field", "code"),
+    [
+        ({"targetDate": "2026-05-31"}, "targetDate", "target_date_out_of_range"),
+        ({"targetDate": "2027-05-04"}, "targetDate", "target_date_out_of_range"),
+        ({"targetValue": 50_000}, "targetValue", "race_distance_out_of_range"),
+        ({"goalType": "weight", "targetValue": 68}, "targetValue", "weight_loss_too_fast"),
+        ({"goalType": "weight", "targetValue": 53}, "targetValue", "target_weight_too_low"),
+        ({"goalType": "weight", "targetValue": 80}, "targetValue", "target_weight_not_lower"),
+        (FIXED_PLAN | {"catalogId": "get_active"}, "targetValue", "missing"),
+        ({"weekdays": [6]}, "weekdays", "too_short"),
+        ({"weekdays": [0, 1, 2, 3, 4, 5, 6]}, "weekdays", "too_long"),
+        ({"weekdays": [6, 6]}, "weekdays", "value_error"),
+        ({"longRunWeekday": 0}, "longRunWeekday", "value_error"),
+    ],
+)
+async def test_setup_names_the_invalid_field(driver, overrides, field, code):
+    response = await driver.preview_plan(**overrides)
+
+    assert [(row["field"], row["code"]) for row in response.json()["fieldErrors"]] == [(field, code)]
+
+
+async def test_setup_accepts_4_kg_in_exactly_4_weeks(driver):
+    response = await driver.preview_plan(goalType="weight", targetValue=76, targetDate="2026-06-01")
+
+    assert response.status_code == 200
+
+
+async def test_preview_suggests_more_days_for_a_three_day_marathon(driver):
+    response = await driver.preview_plan(
+        targetValue=42_195, weekdays=[1, 3, 6], weeklyDistanceM=60_000
+    )
+
+    assert response.json()["warning"] == {
+        "recommendedRunM": 25_000,
+        "alternatives": [{"daysPerWeek": 4, "targetDate": "2026-07-26"}],
+    }
+
+
+async def test_suggested_date_removes_the_warning(driver):
+    goal = {"targetValue": 21_098, "weeklyDistanceM": 0}
+    [alternative] = (await driver.preview_plan(**goal)).json()["warning"]["alternatives"]
+
+    response = await driver.preview_plan(**goal, targetDate=alternative["targetDate"])
+
+    assert response.json()["warning"] is None
+
+
+async def test_paces_come_from_a_recent_5k_in_25_minutes(driver, db_session):
+    track = build_straight_track(distance_m=5_100, speed_mps=10 / 3)
+    await create_workout(db_session, driver.user, track=track)
+
+    speeds = (await driver.start_plan())["speeds"]
+
+    paces_s = {name: [round(1000 / mps) for mps in row.values()] for name, row in speeds.items()}
+    assert paces_s == {"easy": [395, 360], "fast": [305, 295], "race": [320, 315]}
+
+
+async def test_plan_has_no_paces_without_best_efforts(driver):
+    assert (await driver.start_plan())["speeds"] is None
+
+
+async def test_second_active_plan_is_refused(driver):
+    await driver.start_plan()
+
+    response = await driver.client.post("/plans", json=PLAN_REQUEST)
+
+    assert response.json()["code"] == "plan_already_active"
+
+
+async def test_abandoned_plan_is_no_longer_current(driver):
+    await driver.start_plan()
+
+    await driver.client.delete(driver.plan_url)
+
+    assert await driver.get_plan() is None
+
+
+async def test_plan_of_another_user_is_not_found(driver, create_client, db_session):
+    await driver.start_plan()
+
+    response = await create_client(await create_user(db_session)).delete(driver.plan_url)
+
+    assert response.status_code == 404
+
+
+async def test_weight_log_starts_with_the_profile_weight(driver):
+    await driver.start_plan(goalType="weight", targetValue=75)
+    driver.set_time("2026-05-11T12:00")
+
+    await driver.client.put(f"{driver.plan_url}/weights/2026-05-11", json={"weightKg": 79.2})
+
+    assert (await driver.get_plan())["weightEntries"] == [
+        {"date": "2026-05-04", "weightKg": 80},
+        {"date": "2026-05-11", "weightKg": 79.2},
+    ]
+
+
+async def test_latest_weight_entry_updates_the_profile(driver):
+    await driver.start_plan(goalType="weight", targetValue=75)
+
+    await driver.client.put(f"{driver.plan_url}/weights/2026-05-04", json={"weightKg": 79.2})
+
+    assert (await driver.client.get("/me")).json()["weightKg"] == 79.2
