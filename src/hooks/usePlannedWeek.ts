@@ -1,10 +1,24 @@
-// SLOT: the feature owner replaces this file.
+import {sum} from 'lodash';
 
-export interface PlannedWeek {
+import {listWeekDates} from '../domain/dates';
+import {getSessionDistanceM} from '../domain/plans/plan';
+import {useActivePlan} from './usePlan';
+import {useToday} from './useToday';
+
+interface PlannedWeek {
   targetDistanceM: number;
   distanceMByDate: Record<string, number>;
 }
 
+/** The distances that the active plan asks for this week, or null if there are none. */
 export function usePlannedWeek(): PlannedWeek | null {
-  return null;
+  const sessions = useActivePlan()?.sessions ?? [];
+  const weekDates = listWeekDates(useToday());
+  const distanceMByDate = Object.fromEntries(
+    sessions
+      .filter(session => weekDates.includes(session.date) && session.status !== 'skipped')
+      .map(session => [session.date, getSessionDistanceM(session)]),
+  );
+  const targetDistanceM = sum(Object.values(distanceMByDate));
+  return targetDistanceM > 0 ? {targetDistanceM, distanceMByDate} : null;
 }

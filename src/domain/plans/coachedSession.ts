@@ -1,4 +1,82 @@
-// SLOT: the feature owner replaces this file.
-export interface CoachedSession {
-  id: string;
+import type {PlanStep, ScheduledSession, SessionKind, TrainingSpeeds} from './plan';
+
+/** How far a recording has come. */
+export interface RecordingTotals {
+  timerS: number;
+  distanceM: number;
+}
+
+/** A plan session and the runner's progress in it. It is stored with the recording. */
+export interface CoachedSession extends ScheduledSession {
+  speeds: TrainingSpeeds | null;
+  /** Equal to the number of steps once the session is complete. */
+  stepIndex: number;
+  stepStart: RecordingTotals;
+}
+
+/** An intensity that `TrainingSpeeds` lacks is always described by effort. */
+export type Intensity = keyof TrainingSpeeds | 'jog' | 'walk' | 'gentleRun' | 'cross';
+
+export function buildCoachedSession(
+  session: ScheduledSession,
+  speeds: TrainingSpeeds | null,
+): CoachedSession {
+  return {...session, speeds, stepIndex: 0, stepStart: {timerS: 0, distanceM: 0}};
+}
+
+export function getIntensity(sessionKind: SessionKind, step: PlanStep): Intensity {
+  if (sessionKind === 'run_walk') {
+    return step.kind === 'run' ? 'gentleRun' : 'walk';
+  }
+  if (sessionKind === 'race' || sessionKind === 'cross') {
+    return sessionKind;
+  }
+  if (step.kind === 'recovery') {
+    return 'jog';
+  }
+  return step.kind === 'fast' ? 'fast' : 'easy';
+}
+
+export function findSpeedRange(
+  speeds: Partial<Record<Intensity, TrainingSpeeds['race']>> | null,
+  intensity: Intensity,
+): TrainingSpeeds['race'] {
+  return speeds?.[intensity] ?? null;
+}
+
+export function isRepeatStep(step: PlanStep): boolean {
+  return step.kind === 'fast' || step.kind === 'run';
+}
+
+/** In metres, or in seconds for a timed step. */
+export function getStepSize(step: PlanStep): number {
+  return step.distanceM ?? step.durationS ?? 0;
+}
+
+/** The completed share of the current step: 1 or more when it is finished. */
+export function calculateStepProgress(session: CoachedSession, totals: RecordingTotals): number {
+  const step = session.steps[session.stepIndex];
+  const metric = step?.distanceM ? 'distanceM' : 'timerS';
+  return step ? (totals[metric] - session.stepStart[metric]) / getStepSize(step) : 0;
+}
+
+export function startNextStep(
+  session: CoachedSession,
+  {timerS, distanceM}: RecordingTotals,
+): CoachedSession {
+  return {...session, stepIndex: session.stepIndex + 1, stepStart: {timerS, distanceM}};
+}
+
+/** Returns `session` itself while its current step is unfinished. */
+export function advanceSteps(session: CoachedSession, totals: RecordingTotals): CoachedSession {
+  if (calculateStepProgress(session, totals) < 1) {
+    return session;
+  }
+  const {durationS, distanceM} = session.steps[session.stepIndex]!;
+  // The next step starts at the exact boundary, so that overshoot does not lengthen the session.
+  const boundary = {
+    timerS: durationS ? session.stepStart.timerS + durationS : totals.timerS,
+    distanceM: distanceM ? session.stepStart.distanceM + distanceM : totals.distanceM,
+  };
+  return advanceSteps(startNextStep(session, boundary), totals);
 }

@@ -1,6 +1,69 @@
-// SLOT: the feature owner replaces this file.
-import type {ReactNode} from 'react';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 
-export function PlansScreen(): ReactNode {
-  return null;
+import {IconButton} from '../../components/Button';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen} from '../../components/Screen';
+import {CardSkeleton, ListSkeleton} from '../../components/Skeleton';
+import type {Plan} from '../../domain/plans/plan';
+import {useAthlete} from '../../hooks/useAthlete';
+import {useCurrentPlanQuery} from '../../hooks/usePlan';
+import {useRefreshAll} from '../../hooks/useWorkouts';
+import {formatPlanTitle} from '../../utils/planText';
+import {PlanCatalog} from './PlanCatalog';
+import {PlanCompletion} from './PlanCompletion';
+import {PlanProgressCard} from './PlanProgressCard';
+import {PlanSettingsCard} from './PlanSettingsCard';
+import {WeekSessionsCard} from './WeekSessionsCard';
+import {WeightCard} from './WeightCard';
+
+function CurrentPlan({plan}: {plan: Plan}) {
+  if (plan.state === 'completed') {
+    return <PlanCompletion plan={plan} />;
+  }
+  return (
+    <>
+      <PlanProgressCard plan={plan} />
+      <WeekSessionsCard plan={plan} />
+      {plan.goalType === 'weight' && <WeightCard plan={plan} />}
+      <PlanSettingsCard plan={plan} />
+    </>
+  );
+}
+
+export function PlansScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {units} = useAthlete();
+  const planQuery = useCurrentPlanQuery();
+  const refreshAll = useRefreshAll();
+  return (
+    <Screen
+      // Starting or closing a plan replaces the whole content, so the scroll position resets too.
+      key={planQuery.data?.id}
+      kind="tab"
+      title={planQuery.data ? formatPlanTitle(planQuery.data, units) : t('tabs.PlansTab')}
+      actions={
+        planQuery.data && (
+          <IconButton
+            icon="calendar-month-outline"
+            label={t('planCalendar.title')}
+            variant="onDark"
+            onPress={() => navigation.navigate('PlanCalendar')}
+          />
+        )
+      }
+      onRefresh={refreshAll}>
+      <QueryBoundary
+        query={planQuery}
+        skeleton={
+          <>
+            <CardSkeleton height={180} />
+            <ListSkeleton />
+          </>
+        }>
+        {plan => (plan ? <CurrentPlan plan={plan} /> : <PlanCatalog />)}
+      </QueryBoundary>
+    </Screen>
+  );
 }

@@ -1,0 +1,41 @@
+import {meanBy, sumBy} from 'lodash';
+import moment from 'moment';
+
+import type {Plan} from './plan';
+
+type WeightPlan = Pick<Plan, 'weightEntries' | 'targetDate' | 'targetValue'>;
+
+const TREND_WINDOW_DAYS = 28;
+/** Over fewer days, water weight outweighs any trend. */
+const MIN_TREND_DAYS = 7;
+const TARGET_TOLERANCE_KG = 0.5;
+
+export interface WeightTrend {
+  weeklyChangeKg: number;
+  /** The weight on the target date if the trend continues. */
+  projectedKg: number;
+  isOnTarget: boolean;
+}
+
+/** A least-squares line through the last four weeks of entries; null while they span too little. */
+export function calculateWeightTrend(plan: WeightPlan): WeightTrend | null {
+  const lastDate = plan.weightEntries.at(-1)?.date;
+  const points = plan.weightEntries
+    .map(({date, weightKg}) => ({day: moment(date).diff(lastDate, 'days'), weightKg}))
+    .filter(({day}, index, {length}) => day >= -TREND_WINDOW_DAYS || index >= length - 2);
+  if (!points.some(({day}) => day <= -MIN_TREND_DAYS)) {
+    return null;
+  }
+  const meanDay = meanBy(points, 'day');
+  const meanKg = meanBy(points, 'weightKg');
+  const dailyChangeKg =
+    sumBy(points, ({day, weightKg}) => (day - meanDay) * (weightKg - meanKg)) /
+    sumBy(points, ({day}) => (day - meanDay) ** 2);
+  const targetDay = moment(plan.targetDate).diff(lastDate, 'days');
+  const projectedKg = meanKg + dailyChangeKg * (targetDay - meanDay);
+  return {
+    weeklyChangeKg: dailyChangeKg * 7,
+    projectedKg,
+    isOnTarget: projectedKg <= plan.targetValue + TARGET_TOLERANCE_KG,
+  };
+}

@@ -1,0 +1,98 @@
+import {range, sumBy, uniq} from 'lodash';
+import moment from 'moment';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Calendar} from 'react-native-calendars';
+
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Column, Row} from '../../components/Layout';
+import {Pager} from '../../components/plans/Pager';
+import {formatWeekday} from '../../components/plans/TrainingDaysFields';
+import {useSessionColors} from '../../components/plans/useSessionColors';
+import {ISO_DATE_FORMAT} from '../../domain/dates';
+import {getSessionDistanceM, type Plan, type PlanSession} from '../../domain/plans/plan';
+import {useAthlete} from '../../hooks/useAthlete';
+import {useToday} from '../../hooks/useToday';
+import {DATE_FORMATS} from '../../utils/dateFormats';
+import {formatDistance} from '../../utils/format';
+import {formatSessionKind} from '../../utils/sessionText';
+import {CalendarDay} from './CalendarDay';
+
+const MONDAY = 1;
+const CALENDAR_THEME = {calendarBackground: 'transparent'};
+
+function WeekdayNames() {
+  return (
+    <Row aria-hidden>
+      {range(7).map(weekday => (
+        <Column key={weekday} flex={1} align="center">
+          <AppText variant="captionStrong" color="textMuted" maxFontSizeMultiplier={1.2}>
+            {formatWeekday(weekday)}
+          </AppText>
+        </Column>
+      ))}
+    </Row>
+  );
+}
+
+function Legend({sessions}: {sessions: PlanSession[]}) {
+  const sessionColors = useSessionColors();
+  return (
+    <Row isWrapping justify="center" style={styles.legend}>
+      {uniq(sessions.map(session => session.kind)).map(kind => (
+        <Row key={kind} gap={6}>
+          <View style={[styles.swatch, {backgroundColor: sessionColors[kind]}]} />
+          <AppText variant="caption" color="textMuted">
+            {formatSessionKind(kind)}
+          </AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+export function MonthCard({plan}: {plan: Plan}) {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const today = useToday();
+  const [month, setMonth] = useState(() => moment.min(moment(today), moment(plan.targetDate)));
+  const sessions = plan.sessions.filter(session => month.isSame(session.date, 'month'));
+  return (
+    <Card>
+      <Pager
+        title={month.format(DATE_FORMATS.monthAndYear)}
+        subtitle={t('planCalendar.monthSummary', {
+          count: sessions.length,
+          distance: formatDistance(sumBy(sessions, getSessionDistanceM), units, 0).text,
+        })}
+        previous={{
+          label: t('planCalendar.previousMonth'),
+          isDisabled: month.isSameOrBefore(plan.startDate, 'month'),
+        }}
+        next={{
+          label: t('planCalendar.nextMonth'),
+          isDisabled: month.isSameOrAfter(plan.targetDate, 'month'),
+        }}
+        onChange={offset => setMonth(month.clone().add(offset, 'months'))}
+      />
+      <Calendar
+        initialDate={month.format(ISO_DATE_FORMAT)}
+        firstDay={MONDAY}
+        hideExtraDays
+        customHeader={WeekdayNames}
+        dayComponent={CalendarDay}
+        theme={CALENDAR_THEME}
+        style={styles.calendar}
+      />
+      <Legend sessions={sessions} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: {marginHorizontal: -14},
+  legend: {columnGap: 16},
+  swatch: {width: 14, height: 4, borderRadius: 2},
+});

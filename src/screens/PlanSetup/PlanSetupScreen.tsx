@@ -1,0 +1,63 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {FormError} from '../../components/form/FormError';
+import {TrainingDaysFields} from '../../components/plans/TrainingDaysFields';
+import {Screen} from '../../components/Screen';
+import {useServices} from '../../core/contexts';
+import {useAthlete} from '../../hooks/useAthlete';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useForm} from '../../hooks/useForm';
+import {useToday} from '../../hooks/useToday';
+import type {RootScreenProps} from '../../navigation/types';
+import {previewPlan} from '../../services/api/plans.api';
+import {CatalogGoalCard, PersonalizedGoalCard} from './goalCards';
+import {buildInitialValues, buildPlanRequest, buildPlanSetupSchema} from './planSetupForm';
+
+export function PlanSetupScreen({route, navigation}: RootScreenProps<'PlanSetup'>) {
+  const {t} = useTranslation();
+  const {api} = useServices();
+  const {units} = useAthlete();
+  const catalogPlan = route.params?.catalogPlan;
+  const form = useForm({
+    initialValues: buildInitialValues(useToday(), catalogPlan),
+    validationSchema: buildPlanSetupSchema(units, catalogPlan),
+    onSubmit: async values => {
+      const request = buildPlanRequest(values, units, catalogPlan);
+      navigation.navigate('PlanPreview', {request, preview: await previewPlan(api, request)});
+    },
+  });
+  const hasFieldErrors = form.submitCount > 0 && !form.isValid;
+  // Starting the plan from the preview removes this screen too, without a question.
+  useDiscardGuard(useIsFocused() && form.dirty);
+
+  return (
+    <Screen
+      title={catalogPlan ? t(`planCatalog.plans.${catalogPlan.id}.title`) : t('planSetup.title')}
+      footer={
+        <>
+          <FormError message={hasFieldErrors ? t('planSetup.checkFields') : form.formError} />
+          <Button
+            label={t('planSetup.preview')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
+        </>
+      }>
+      {catalogPlan ? (
+        <CatalogGoalCard form={form} catalogPlan={catalogPlan} />
+      ) : (
+        <PersonalizedGoalCard form={form} />
+      )}
+      <Card title={t('planSetup.week')}>
+        <TrainingDaysFields
+          value={form.values}
+          error={form.getFieldError('weekdays')}
+          onChange={days => form.setValues({...form.values, ...days})}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,81 @@
+import moment from 'moment';
+import {type AnyObjectSchema, object, string} from 'yup';
+
+import {weekdaysSchema} from '../../components/plans/TrainingDaysFields';
+import {buildWeightSchema} from '../../components/profile/profileForm';
+import {ISO_DATE_FORMAT} from '../../domain/dates';
+import {parseOptionalNumber} from '../../domain/numberInput';
+import type {CatalogPlan, Plan, TrainingDays} from '../../domain/plans/plan';
+import {KILOGRAMS_PER_WEIGHT_UNIT, METERS_PER_DISTANCE_UNIT, type Units} from '../../domain/units';
+import type {PlanRequest} from '../../services/api/plans.api';
+import {buildNumberSchema} from '../../utils/validation';
+
+/** The `raceDistanceM` of a distance that the user types into `targetValue`. */
+export const CUSTOM_DISTANCE = 0;
+
+const DEFAULT_DAYS: TrainingDays = {weekdays: [1, 3, 5, 6], longRunWeekday: 6};
+const DEFAULT_RACE_DISTANCE_M = 10_000;
+const DEFAULT_WEEK_COUNT = 12;
+const MAX_TYPED_DISTANCE_M = 300_000;
+
+export interface PlanSetupValues extends TrainingDays {
+  goalType: Plan['goalType'];
+  raceDistanceM: number;
+  /** A weight or a custom distance, in the user's units. */
+  targetValue: string;
+  targetDate: string;
+  weeklyDistance: string;
+}
+
+export function buildInitialValues(today: string, catalogPlan?: CatalogPlan): PlanSetupValues {
+  const {weekdays, longRunWeekday} = catalogPlan ?? DEFAULT_DAYS;
+  const targetDate = moment(today).add(DEFAULT_WEEK_COUNT, 'weeks').endOf('isoWeek');
+  return {
+    weekdays,
+    longRunWeekday,
+    goalType: catalogPlan?.goalType ?? 'distance',
+    raceDistanceM: DEFAULT_RACE_DISTANCE_M,
+    targetValue: '',
+    targetDate: targetDate.format(ISO_DATE_FORMAT),
+    weeklyDistance: '',
+  };
+}
+
+/** Checks that the input is readable. The server judges whether the goal is within the limits. */
+export function buildPlanSetupSchema(units: Units, catalogPlan?: CatalogPlan): AnyObjectSchema {
+  const max = Math.floor(MAX_TYPED_DISTANCE_M / METERS_PER_DISTANCE_UNIT[units]);
+  const distanceSchema = buildNumberSchema({min: 0, max});
+  return object({
+    weekdays: weekdaysSchema,
+    weeklyDistance: catalogPlan ? string() : distanceSchema,
+    targetValue: string().when(['goalType', 'raceDistanceM'], ([goalType, raceDistanceM]) => {
+      if (goalType === 'weight') {
+        return buildWeightSchema(units);
+      }
+      return raceDistanceM === CUSTOM_DISTANCE ? distanceSchema : string();
+    }),
+  });
+}
+
+export function buildPlanRequest(
+  values: PlanSetupValues,
+  units: Units,
+  catalogPlan?: CatalogPlan,
+): PlanRequest {
+  const {goalType, targetDate, weekdays, longRunWeekday} = values;
+  const metersPerUnit = METERS_PER_DISTANCE_UNIT[units];
+  const typedTarget = parseOptionalNumber(values.targetValue) ?? 0;
+  const targetKg = goalType === 'weight' ? typedTarget * KILOGRAMS_PER_WEIGHT_UNIT[units] : null;
+  const days = {weekdays, longRunWeekday};
+  if (catalogPlan) {
+    return {kind: 'catalog', catalogId: catalogPlan.id, targetValue: targetKg, ...days};
+  }
+  return {
+    kind: 'personalized',
+    goalType,
+    targetValue: targetKg ?? (values.raceDistanceM || typedTarget * metersPerUnit),
+    targetDate,
+    weeklyDistanceM: (parseOptionalNumber(values.weeklyDistance) ?? 0) * metersPerUnit,
+    ...days,
+  };
+}

@@ -1,0 +1,64 @@
+import moment from 'moment';
+import {useTranslation} from 'react-i18next';
+
+import {Notice} from '../../components/Notice';
+import {getAdjustmentIcon} from '../../components/plans/adjustmentIcon';
+import {VolumeChart} from '../../components/plans/VolumeChart';
+import {RingCard} from '../../components/RingCard';
+import {
+  countDoneSessions,
+  countWeeks,
+  getWeekNumber,
+  listWeekVolumesM,
+  type Plan,
+} from '../../domain/plans/plan';
+import {useAthlete} from '../../hooks/useAthlete';
+import {usePremium} from '../../hooks/usePremium';
+import {useToday} from '../../hooks/useToday';
+import {describeAdjustment} from '../../utils/planText';
+
+function WeekNotice({plan, today}: {plan: Plan; today: string}) {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const {isPremium, requirePremium} = usePremium();
+  const week = plan.weeks[getWeekNumber(plan, today)]!;
+  const adjustment = plan.adjustments.find(({weekNumber}) => weekNumber === week.number);
+  if (plan.catalogId === null && !isPremium) {
+    return (
+      <Notice
+        icon="crown-outline"
+        tone="neutral"
+        message={t('plans.premiumEnded')}
+        action={{label: t('plans.renewPremium'), onPress: () => requirePremium('adaptivePlans')}}
+      />
+    );
+  }
+  if (adjustment) {
+    return (
+      <Notice icon={getAdjustmentIcon(adjustment)} message={describeAdjustment(adjustment, units)} />
+    );
+  }
+  const phase = today < week.startDate ? 'lead_in' : week.phase;
+  return <Notice icon="flag-outline" message={t(`plans.phaseNotes.${phase}`)} />;
+}
+
+export function PlanProgressCard({plan}: {plan: Plan}) {
+  const {t} = useTranslation();
+  const today = useToday();
+  const weekNumber = Math.max(getWeekNumber(plan, today), 1);
+  const remainingDayCount = Math.max(moment(plan.targetDate).diff(today, 'days'), 0);
+  return (
+    <RingCard
+      progress={weekNumber / countWeeks(plan)}
+      value={String(weekNumber)}
+      caption={t('plans.ofWeeks', {weekCount: countWeeks(plan)})}
+      leftStat={{
+        label: t('plans.sessionsDone'),
+        value: `${countDoneSessions(plan)}/${plan.sessions.length}`,
+      }}
+      rightStat={{label: t(`plans.daysLeft.${plan.goalType}`), value: String(remainingDayCount)}}>
+      <VolumeChart volumesM={listWeekVolumesM(plan)} currentWeekNumber={weekNumber} />
+      <WeekNotice plan={plan} today={today} />
+    </RingCard>
+  );
+}
