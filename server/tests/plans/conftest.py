@@ -8,7 +8,9 @@ from tests.plans.plan_driver import PlanDriver
 
 @pytest.fixture
 async def user(db_session):
-    return await create_user(db_session, weight_kg=80, premium_until=datetime(2030, 1, 1, tzinfo=UTC))
+    return await create_user(
+        db_session, weight_kg=80, premium_until=datetime(2030, 1, 1, tzinfo=UTC)
+    )
 
 
 @pytest.fixture

@@ -103,7 +103,9 @@ def test_catalog_plan_prepares_for_its_goal(entry):
         (2, 3_000, 0, None, (3_000, "minimum_volume")),
     ],
 )
-def test_volume_follows_a_week_of_ten_sessions(week_number, baseline_m, done_count, effort, expected):
+def test_volume_follows_a_week_of_ten_sessions(
+    week_number, baseline_m, done_count, effort, expected
+):
     result = WeekResult(session_count=10, done_count=done_count, average_effort=effort)
 
     assert adapt_volume(PARAMETERS, week_number, baseline_m, result) == expected

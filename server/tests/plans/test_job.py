@@ -130,7 +130,9 @@ async def test_failing_plan_does_not_stop_the_other_batches(create_driver, db_se
 async def test_running_the_job_twice_changes_nothing(driver, db_session, seed):
     random = Random(seed)
     weekdays = random.sample(range(7), random.randint(2, 6))
-    goal_type, target_value = random.choice([("weight", 77), ("distance", 5_000), ("distance", 42_195)])
+    goal_type, target_value = random.choice(
+        [("weight", 77), ("distance", 5_000), ("distance", 42_195)]
+    )
     plan = await driver.start_plan(
         goalType=goal_type,
         targetValue=target_value,

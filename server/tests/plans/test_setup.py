@@ -58,7 +58,9 @@ async def test_preview_stores_nothing(driver):
 async def test_setup_names_the_invalid_field(driver, overrides, field, code):
     response = await driver.preview_plan(**overrides)
 
-    assert [(row["field"], row["code"]) for row in response.json()["fieldErrors"]] == [(field, code)]
+    assert [(row["field"], row["code"]) for row in response.json()["fieldErrors"]] == [
+        (field, code)
+    ]
 
 
 async def test_setup_accepts_4_kg_in_exactly_4_weeks(driver):

@@ -31,7 +31,9 @@ def _build_range(prediction: RacePrediction, pace_factors: tuple[float, float]) 
 def _find_prediction(
     predictions: Sequence[RacePrediction], distance_m: int
 ) -> RacePrediction | None:
-    return next((row for row in predictions if isclose(row.distance_m, distance_m, rel_tol=0.1)), None)
+    return next(
+        (row for row in predictions if isclose(row.distance_m, distance_m, rel_tol=0.1)), None
+    )
 
 
 def calculate_training_speeds(

@@ -5,6 +5,7 @@ import {addDays} from '../../domain/dates';
 import {type CoachingTip, findRunTip} from '../../domain/plans/coachingTips';
 import {measureTrack} from '../../domain/track/measureTrack';
 import {calculateSplits} from '../../domain/track/splits';
+import {applyTrim} from '../../domain/trim';
 import {METERS_PER_DISTANCE_UNIT} from '../../domain/units';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
@@ -34,7 +35,7 @@ export function useRunTip(run: Workout): CoachingTip | null {
       return null;
     }
     const splits = track
-      ? calculateSplits(measureTrack(track, run.activityTypeId), METERS_PER_DISTANCE_UNIT[units])
+      ? calculateSplits(measureTrack(applyTrim(track, run), run.activityTypeId), METERS_PER_DISTANCE_UNIT[units])
       : [];
     const earlierRuns = runs.filter(({startAt}) => Date.parse(startAt) < Date.parse(run.startAt));
     return findRunTip({run, earlierRuns, splits, sessionKind});

@@ -20,7 +20,17 @@ MAX_RACE_WEEK_RUN_M = 6_000
 MAX_RACE_WEEK_RUN_COUNT = 3
 
 # The length of each run in a run-walk session that lasts at least the key, in minutes.
-RUN_MINUTES_BY_SESSION_MINUTES = {0: 1, 22: 1.5, 24: 3, 26: 5, 28: 8, 30: 10, 33: 21, 36: 26, 39: 30}
+RUN_MINUTES_BY_SESSION_MINUTES = {
+    0: 1,
+    22: 1.5,
+    24: 3,
+    26: 5,
+    28: 8,
+    30: 10,
+    33: 21,
+    36: 26,
+    39: 30,
+}
 
 
 def _count_days_apart(first_weekday: int, second_weekday: int) -> int:
@@ -135,6 +145,17 @@ def _build_race_week_runs(
     return dict.fromkeys(weekdays[:MAX_RACE_WEEK_RUN_COUNT], run)
 
 
+def _clip_to_plan_dates(
+    parameters: PlanParameters, week: dict[date, SessionContent]
+) -> dict[date, SessionContent]:
+    """A partial week has no long run, which would exceed its share; a short run replaces it."""
+    dates = [day for day in week if parameters.start_date <= day <= parameters.target_date]
+    if len(dates) == len(week):
+        return week
+    short_run = build_steady_run("easy", min(run.volume_m for run in week.values() if run.volume_m))
+    return {day: short_run if week[day].kind == "long" else week[day] for day in dates}
+
+
 def build_week(
     parameters: PlanParameters, week_number: int, volume_m: int
 ) -> dict[date, SessionContent]:
@@ -148,12 +169,8 @@ def build_week(
         cross_session = sessions.build_cross_session(CROSS_DURATION_S)
         contents = dict.fromkeys(parameters.weekdays, cross_session)
         contents |= _build_runs(parameters, week_number, volume_m)
-    dates = {weekday: parameters.get_date(week_number, weekday) for weekday in sorted(contents)}
-    return {
-        session_date: contents[weekday]
-        for weekday, session_date in dates.items()
-        if parameters.start_date <= session_date <= parameters.target_date
-    }
+    week = {parameters.get_date(week_number, day): contents[day] for day in sorted(contents)}
+    return _clip_to_plan_dates(parameters, week)
 
 
 def generate_weeks(parameters: PlanParameters) -> list[dict[date, SessionContent]]:
