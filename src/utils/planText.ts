@@ -14,7 +14,8 @@ export const NAMED_RACES = [
 ] as const;
 
 export function formatPlanTitle(plan: PlanOutline, units: Units): string {
-  const name = plan.catalogId ?? NAMED_RACES.find(race => race.distanceM === plan.targetValue)?.name;
+  const name =
+    plan.catalogId ?? NAMED_RACES.find(race => race.distanceM === plan.targetValue)?.name;
   if (name) {
     return i18n.t(`planCatalog.plans.${name}.title`);
   }

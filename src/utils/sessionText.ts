@@ -37,7 +37,10 @@ export function formatStepSize({distanceM, durationS}: PlanStep, units: Units): 
 
 /** "5 × 600 m" for equal `steps`, or the size of a single one. */
 export function formatRepeats(steps: PlanStep[], units: Units): string {
-  return i18n.t('planSession.repeats', {count: steps.length, size: formatStepSize(steps[0]!, units)});
+  return i18n.t('planSession.repeats', {
+    count: steps.length,
+    size: formatStepSize(steps[0]!, units),
+  });
 }
 
 /** The session without its warm-up, recoveries and cool-down. */

@@ -46,7 +46,10 @@ export function WeekPager({plan, weekNumber, onChange}: WeekPagerProps) {
     <Pager
       title={isCurrentWeek ? t('plans.thisWeek') : formatWeekTitle(plan, weekNumber)}
       subtitle={compact([dates, formatWeekVolume(plan, weekNumber, units)]).join(' · ')}
-      previous={{label: t('plans.previousWeek'), isDisabled: weekNumber <= getFirstWeekNumber(plan)}}
+      previous={{
+        label: t('plans.previousWeek'),
+        isDisabled: weekNumber <= getFirstWeekNumber(plan),
+      }}
       next={{label: t('plans.nextWeek'), isDisabled: weekNumber >= countWeeks(plan)}}
       onChange={offset => onChange(weekNumber + offset)}
     />

@@ -39,6 +39,10 @@ function selectSchemaByUnits(schemas: Partial<Record<Units, StringSchema>>): Str
   return string().when('units', ([units]: Units[]) => schemas[units!] ?? string());
 }
 
+export function buildWeightSchema(units: Units): StringSchema {
+  return buildNumberSchema(units === 'metric' ? {min: 25, max: 350} : {min: 56, max: 771});
+}
+
 export function buildProfileSchema(currentYear: number): AnyObjectSchema {
   return object({
     displayName: buildRequiredTextSchema(50),
@@ -49,8 +53,8 @@ export function buildProfileSchema(currentYear: number): AnyObjectSchema {
     }),
     sex: string().required(i18n.t('validation.choice')),
     weight: selectSchemaByUnits({
-      metric: buildNumberSchema({min: 25, max: 350}),
-      imperial: buildNumberSchema({min: 56, max: 771}),
+      metric: buildWeightSchema('metric'),
+      imperial: buildWeightSchema('imperial'),
     }),
     heightCm: selectSchemaByUnits({metric: buildNumberSchema({min: 90, max: 250})}),
     heightFt: selectSchemaByUnits({imperial: buildNumberSchema({min: 3, max: 7, isInteger: true})}),

@@ -93,5 +93,11 @@ const useStyles = createThemedStyles(colors => ({
   size: {lineHeight: 18},
   unit: {fontSize: 10, lineHeight: 13},
   stripe: {width: '55%', height: 4, marginTop: 3, borderRadius: 2},
-  badge: {position: 'absolute', top: -4, right: -4, borderRadius: 7, backgroundColor: colors.surface},
+  badge: {
+    position: 'absolute',
+    top: -4,
+    right: -4,
+    borderRadius: 7,
+    backgroundColor: colors.surface,
+  },
 }));

@@ -66,14 +66,17 @@ export function PlanPreviewScreen({route, navigation}: RootScreenProps<'PlanPrev
   const [weekNumber, setWeekNumber] = useState(1);
   const volumesM = listWeekVolumesM(preview);
   const peakRun = maxBy(preview.sessions, 'volumeM')!;
-  const startPlan = (): void => mutate(request, {onSuccess: () => navigation.popTo('Tabs', {screen: 'PlansTab'})});
+  const startPlan = (): void =>
+    mutate(request, {onSuccess: () => navigation.popTo('Tabs', {screen: 'PlansTab'})});
   return (
     <Screen
       title={t('planPreview.title')}
       footer={
         <>
           {error && <FormError message={describeError(error)} />}
-          {preview.warning && <Button label={t('planPreview.change')} onPress={navigation.goBack} />}
+          {preview.warning && (
+            <Button label={t('planPreview.change')} onPress={navigation.goBack} />
+          )}
           <Button
             label={t(preview.warning ? 'planPreview.startAnyway' : 'planPreview.start')}
             variant={preview.warning ? 'text' : 'primary'}
@@ -85,7 +88,9 @@ export function PlanPreviewScreen({route, navigation}: RootScreenProps<'PlanPrev
       }>
       <Card
         title={formatPlanTitle(preview, units)}
-        caption={t('plans.endDate', {date: moment(preview.targetDate).format(DATE_FORMATS.fullDate)})}>
+        caption={t('plans.endDate', {
+          date: moment(preview.targetDate).format(DATE_FORMATS.fullDate),
+        })}>
         <FeasibilityNotice preview={preview} peakRunM={peakRun.volumeM} />
         <StatGrid
           stats={[

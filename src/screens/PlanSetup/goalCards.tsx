@@ -106,7 +106,11 @@ export function PersonalizedGoalCard({form}: FormProps) {
         value={goalType}
         onChange={value => form.setValues({...form.values, goalType: value, targetValue: ''})}
       />
-      {goalType === 'weight' ? <TargetWeightField form={form} /> : <RaceDistanceFields form={form} />}
+      {goalType === 'weight' ? (
+        <TargetWeightField form={form} />
+      ) : (
+        <RaceDistanceFields form={form} />
+      )}
       <DateField
         mode="date"
         label={t(`planSetup.targetDate.${goalType}`)}
@@ -132,7 +136,9 @@ export function CatalogGoalCard({form, catalogPlan}: FormProps & {catalogPlan: C
       <Notice
         icon="shoe-sneaker"
         message={
-          weeklyDistanceM > 0 ? t('planCatalog.prerequisite', {distance}) : t('planCatalog.noPrerequisite')
+          weeklyDistanceM > 0
+            ? t('planCatalog.prerequisite', {distance})
+            : t('planCatalog.noPrerequisite')
         }
       />
     </Card>

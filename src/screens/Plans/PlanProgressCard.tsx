@@ -35,7 +35,10 @@ function WeekNotice({plan, today}: {plan: Plan; today: string}) {
   }
   if (adjustment) {
     return (
-      <Notice icon={getAdjustmentIcon(adjustment)} message={describeAdjustment(adjustment, units)} />
+      <Notice
+        icon={getAdjustmentIcon(adjustment)}
+        message={describeAdjustment(adjustment, units)}
+      />
     );
   }
   const phase = today < week.startDate ? 'lead_in' : week.phase;

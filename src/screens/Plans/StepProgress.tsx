@@ -38,10 +38,15 @@ function CurrentStep({session, step}: {session: CoachedSession; step: PlanStep})
         <Column flex={1}>
           <AppText variant="title">{formatStepTitle(session, session.stepIndex)}</AppText>
           <AppText variant="caption" color="textMuted">
-            {formatStepSize(step, units)} {formatIntensity(session.kind, step, session.speeds, units)}
+            {formatStepSize(step, units)}{' '}
+            {formatIntensity(session.kind, step, session.speeds, units)}
           </AppText>
         </Column>
-        <Column accessible role="group" aria-label={`${remaining.value} ${remainingLabel}`} align="center">
+        <Column
+          accessible
+          role="group"
+          aria-label={`${remaining.value} ${remainingLabel}`}
+          align="center">
           <TickingNumber variant="metric" value={remaining.value} />
           <AppText variant="caption" color="textMuted">
             {remainingLabel}

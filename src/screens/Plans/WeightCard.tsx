@@ -75,7 +75,10 @@ export function WeightCard({plan}: {plan: Plan}) {
           ))}
       </List>
       {editedEntry && (
-        <BottomSheet title={formatRelativeDate(editedEntry.date, today)} isVisible onClose={closeSheet}>
+        <BottomSheet
+          title={formatRelativeDate(editedEntry.date, today)}
+          isVisible
+          onClose={closeSheet}>
           <WeightEntryForm plan={plan} entry={editedEntry} onClose={closeSheet} />
         </BottomSheet>
       )}

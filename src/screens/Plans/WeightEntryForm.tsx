@@ -31,7 +31,10 @@ export function WeightEntryForm({plan, entry, onClose}: WeightEntryFormProps) {
     initialValues: {weight: formatNumberInput(entry.weightKg / kilogramsPerUnit, 1)},
     validationSchema: object({weight: buildWeightSchema(units)}),
     onSubmit: ({weight}) => {
-      const newEntry = {date: entry.date, weightKg: parseOptionalNumber(weight)! * kilogramsPerUnit};
+      const newEntry = {
+        date: entry.date,
+        weightKg: parseOptionalNumber(weight)! * kilogramsPerUnit,
+      };
       enqueueRequest(queryClient, buildWeightEntryRequest(plan.id, newEntry), [
         CURRENT_PLAN_QUERY_KEY,
         CURRENT_USER_QUERY_KEY,

@@ -35,7 +35,10 @@ export function useRunTip(run: Workout): CoachingTip | null {
       return null;
     }
     const splits = track
-      ? calculateSplits(measureTrack(applyTrim(track, run), run.activityTypeId), METERS_PER_DISTANCE_UNIT[units])
+      ? calculateSplits(
+          measureTrack(applyTrim(track, run), run.activityTypeId),
+          METERS_PER_DISTANCE_UNIT[units],
+        )
       : [];
     const earlierRuns = runs.filter(({startAt}) => Date.parse(startAt) < Date.parse(run.startAt));
     return findRunTip({run, earlierRuns, splits, sessionKind});

@@ -48,14 +48,22 @@ export async function updateTrainingDays(
 
 export async function updatePlanSession(
   api: ApiClient,
-  {planId, sessionId, ...update}: {planId: string; sessionId: string} & Schemas['PlanSessionUpdate'],
+  {
+    planId,
+    sessionId,
+    ...update
+  }: {planId: string; sessionId: string} & Schemas['PlanSessionUpdate'],
 ): Promise<Plan> {
   return (await api.patch<Plan>(`/plans/${planId}/sessions/${sessionId}`, update)).data;
 }
 
 export async function updateWorkoutLink(
   api: ApiClient,
-  {planId, workoutId, ...update}: {planId: string; workoutId: string} & Schemas['WorkoutLinkUpdate'],
+  {
+    planId,
+    workoutId,
+    ...update
+  }: {planId: string; workoutId: string} & Schemas['WorkoutLinkUpdate'],
 ): Promise<Plan> {
   return (await api.put<Plan>(`/plans/${planId}/workouts/${workoutId}`, update)).data;
 }
