@@ -30,7 +30,7 @@ async function displayServiceNotification(options: ForegroundServiceOptions): Pr
         ? [FOREGROUND_SERVICE_TYPE_HEALTH, FOREGROUND_SERVICE_TYPE_LOCATION]
         : [FOREGROUND_SERVICE_TYPE_HEALTH],
       ongoing: true,
-      smallIcon: 'ic_notification',
+      smallIcon: 'ic_logo',
       pressAction: {id: 'default'},
     },
   });
