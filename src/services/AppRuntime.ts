@@ -88,9 +88,12 @@ export class AppRuntime {
     if (userId === null) {
       return;
     }
-    await this.auth.discardSession();
+    const database = this.services?.database;
     this.store.setState({status: 'signedOut'}, true);
     this.stopAccount();
+    await this.auth.discardSession();
+    // An empty transaction waits for the services' last writes before the connection closes.
+    await database?.runTransaction(async () => {});
     await sqlite.deleteDatabase(getDatabaseName(userId));
     await keyValueStore.removeItem(getPreferencesKey(userId));
     await keyValueStore.removeItem(PENDING_ERASURE_KEY);

@@ -76,6 +76,14 @@ describe('Settings', () => {
     expect(phone.adapters.speech.spokenTexts).toEqual(['Distance 2 miles. Heart rate 148.']);
   });
 
+  it('opens Premium instead of heart-rate zones for a free user', async () => {
+    await openAccount(await startPhone(), 'Settings');
+
+    await pressControl('Heart-rate zones');
+
+    expect(await screen.findByRole('button', {name: 'Restore purchases'})).toBeVisible();
+  });
+
   it('says when the sample cannot be spoken', async () => {
     const {adapters} = await openAccount(await startPhone(), 'Settings', 'Voice');
     jest.spyOn(adapters.speech, 'speakText').mockRejectedValue(new Error('no speech engine'));
