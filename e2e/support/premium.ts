@@ -1,4 +1,7 @@
+import type {Page} from '@playwright/test';
+
 import type {FakeReceipt} from '../../dev/fakes/FakeBilling';
+import {pressButton} from './phone';
 import type {Account} from './server';
 
 const YEAR_MS = 365 * 24 * 3_600_000;
@@ -23,4 +26,13 @@ export function grantPremium(account: Account) {
 /** Ends the subscription of `grantPremium` an hour ago. An open app notices after a restart. */
 export function expirePremium(account: Account) {
   return submitReceipt(account, -3_600_000);
+}
+
+/** In Pre-record. `pace` is like "5:30". */
+export async function setPaceGoal(page: Page, pace: string) {
+  const [minutes, seconds] = pace.split(':');
+  await pressButton(page, /^Goal/);
+  await page.getByLabel('Minutes per').fill(minutes);
+  await page.getByLabel('Seconds').fill(seconds);
+  await pressButton(page, 'Set goal');
 }

@@ -1,0 +1,54 @@
+import type {Page} from '@playwright/test';
+
+import {API_URL} from '../support/environment';
+import {
+  ageLiveSessions,
+  copyLiveLink,
+  interceptViewerSocket,
+  openViewer,
+  prepareLiveRun,
+} from '../support/liveTracking';
+import {pressButton, setOnline, simulateRun, startRecording, test} from '../support/phone';
+import {captureScreen, captureWebPage} from './capture';
+
+async function captureViewer(viewerPage: Page, expectedText: string, name: string) {
+  await viewerPage.getByText(expectedText, {exact: true}).waitFor();
+  await captureWebPage(viewerPage, name);
+}
+
+test('live tracking in the app', async ({page}) => {
+  await prepareLiveRun(page);
+  await captureScreen(page, 'live-option');
+  await setOnline(page, false);
+  await startRecording(page);
+  await simulateRun(page, {distanceM: 300});
+  await pressButton(page, 'Live tracking: Offline');
+  await captureScreen(page, 'live-sheet-offline');
+  await setOnline(page, true);
+  await page.getByRole('button', {name: 'Share link'}).waitFor();
+  await captureScreen(page, 'live-sheet');
+  await pressButton(page, 'Stop sharing');
+  await captureScreen(page, 'live-stop');
+  await pressButton(page, 'Stop sharing');
+  await pressButton(page, 'Live tracking: Not live');
+  await captureScreen(page, 'live-sheet-off');
+});
+
+test("the viewer's page", async ({page, browser}) => {
+  const account = await prepareLiveRun(page);
+  await startRecording(page);
+  const viewerPage = await openViewer(browser, await copyLiveLink(page));
+  const setReachable = await interceptViewerSocket(viewerPage);
+  await captureViewer(viewerPage, 'Waiting for GPS', 'web-live-waiting');
+  await simulateRun(page, {distanceM: 1400, speedMps: 3.5});
+  await captureViewer(viewerPage, 'Live', 'web-live');
+  await setReachable(false);
+  await captureViewer(viewerPage, 'Reconnecting', 'web-live-reconnecting');
+  await setReachable(true);
+  await ageLiveSessions(account, 12);
+  await captureViewer(viewerPage, 'No recent signal', 'web-live-stale');
+  await ageLiveSessions(account, 720);
+  await captureViewer(viewerPage, 'Live tracking has ended', 'web-live-ended');
+  await viewerPage.goto(`${API_URL}/live#wrong`);
+  await captureViewer(viewerPage, 'This link does not work', 'web-live-invalid');
+});
