@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import type {Page} from '@playwright/test';
 
 import {API_URL} from '../support/environment';
@@ -9,11 +11,15 @@ import {
   prepareLiveRun,
 } from '../support/liveTracking';
 import {pressButton, setOnline, simulateRun, startRecording, test} from '../support/phone';
-import {captureScreen, captureWebPage} from './capture';
+import {DESKTOP_VIEWPORT} from '../support/watch';
+import {captureScreen, OUTPUT_DIRECTORY} from './capture';
 
 async function captureViewer(viewerPage: Page, expectedText: string, name: string) {
   await viewerPage.getByText(expectedText, {exact: true}).waitFor();
-  await captureWebPage(viewerPage, name);
+  await viewerPage.setViewportSize(DESKTOP_VIEWPORT);
+  await viewerPage.waitForFunction(() => [...document.images].every(image => image.complete));
+  await viewerPage.screenshot({path: path.join(OUTPUT_DIRECTORY, `${name}-desktop.png`)});
+  await captureScreen(viewerPage, name);
 }
 
 test('live tracking in the app', async ({page}) => {

@@ -30,7 +30,7 @@ async function captureCard(page: Page, title: string, name: string) {
   await captureScreen(page, name);
 }
 
-async function captureZoneScreens(page: Page, account: Account, suffix: string) {
+async function captureZoneCards(page: Page, account: Account, suffix: string) {
   await uploadWorkout(account, {avgHr: 133, hrHistogram: HR_HISTOGRAM});
   await openApp(page, account);
   await pressButton(page, /Morning run/);
@@ -38,10 +38,6 @@ async function captureZoneScreens(page: Page, account: Account, suffix: string) 
   await pressButton(page, 'Back');
   await openTab(page, 'History');
   await captureCard(page, 'Time in zones', `zones-week${suffix}`);
-  await pressButton(page, 'Account');
-  await pressButton(page, /^Settings/);
-  await pressButton(page, /Heart-rate zones/);
-  await captureScreen(page, `zones-settings${suffix}`);
 }
 
 test('Premium for a free user', async ({page}) => {
@@ -137,12 +133,16 @@ test('distance goal', async ({page}) => {
 });
 
 test('zones', async ({page}) => {
-  await captureZoneScreens(page, await grantPremium(await createAccount()), '');
+  await captureZoneCards(page, await grantPremium(await createAccount()), '');
+  await pressButton(page, 'Account');
+  await pressButton(page, /^Settings/);
+  await pressButton(page, /Heart-rate zones/);
+  await captureScreen(page, 'zones-settings');
   await page.getByLabel('Zone 2 starts at').fill('90');
   await pressButton(page, 'Save');
   await captureScreen(page, 'zones-settings-error');
 });
 
 test('locked zones', async ({page}) => {
-  await captureZoneScreens(page, await createAccount(), '-locked');
+  await captureZoneCards(page, await createAccount(), '-locked');
 });
