@@ -9,7 +9,7 @@ import {UnitsField} from '../../components/profile/UnitsField';
 import {Tag} from '../../components/Tag';
 import {WeeklyGoalSheet} from '../../components/WeeklyGoalSheet';
 import {useAthlete, useUpdateUser, useVoiceSettings} from '../../hooks/useAthlete';
-import {usePremium} from '../../hooks/usePremium';
+import {usePremium, usePremiumAction} from '../../hooks/usePremium';
 import {formatDistance} from '../../utils/format';
 
 export function TrainingSettingsCard() {
@@ -18,7 +18,8 @@ export function TrainingSettingsCard() {
   const {units, weeklyGoalM} = useAthlete();
   const updateUser = useUpdateUser();
   const [voiceSettings] = useVoiceSettings();
-  const {isPremium, requirePremium} = usePremium();
+  const {isPremium} = usePremium();
+  const openZones = usePremiumAction('zones', () => navigation.navigate('HeartRateZones'));
   const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);
   const voiceSummary = voiceSettings.enabled
     ? t('settings.cuesOn', {interval: formatCueInterval(voiceSettings, units)})
@@ -43,7 +44,7 @@ export function TrainingSettingsCard() {
           icon="heart-pulse"
           title={t('settings.heartRateZones')}
           trailing={isPremium ? undefined : <Tag tone="warning" label={t('account.premium')} />}
-          onPress={() => requirePremium('zones') && navigation.navigate('HeartRateZones')}
+          onPress={openZones}
         />
       </List>
       <WeeklyGoalSheet isVisible={isGoalSheetOpen} onClose={() => setIsGoalSheetOpen(false)} />
