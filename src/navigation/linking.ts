@@ -2,8 +2,9 @@ import type {LinkingOptions} from '@react-navigation/native';
 
 import type {RootStackParamList} from './types';
 
-// SLOT: the feature owner replaces this file.
 export const linking: LinkingOptions<RootStackParamList> = {
-  enabled: false,
   prefixes: ['waypace://'],
+  config: {initialRouteName: 'Tabs', screens: {SharedRoute: 'r/:shareToken'}},
+  // Links only lead into the app. Screens have no URL, so a restart always opens Home.
+  getPathFromState: () => '/',
 };

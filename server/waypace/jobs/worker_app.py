@@ -14,9 +14,10 @@ from waypace.live.tasks import JOBS as LIVE_JOBS
 from waypace.mail.tasks import JOBS as MAIL_JOBS
 from waypace.models import load_metadata
 from waypace.plans.tasks import JOBS as PLAN_JOBS
+from waypace.routes.tasks import JOBS as ROUTE_JOBS
 from waypace.settings import Settings
 
-JOBS = (*ACCOUNT_JOBS, *IMPORT_JOBS, *LIVE_JOBS, *MAIL_JOBS, *PLAN_JOBS)
+JOBS = (*ACCOUNT_JOBS, *IMPORT_JOBS, *LIVE_JOBS, *MAIL_JOBS, *PLAN_JOBS, *ROUTE_JOBS)
 WORKER_REDIS_TIMEOUT_S = 30
 
 

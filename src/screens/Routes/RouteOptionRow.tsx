@@ -1,7 +1,36 @@
-// SLOT: the feature owner replaces this file.
-import type {ReactNode} from 'react';
-import type {RecordingOptionProps} from '../PreRecord/optionProps';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 
-export function RouteOptionRow(_props: RecordingOptionProps): ReactNode {
-  return null;
+import {BottomSheet} from '../../components/BottomSheet';
+import {ListRow} from '../../components/ListRow';
+import {formatRouteMetrics} from '../../components/routes/routeText';
+import {useAthlete} from '../../hooks/useAthlete';
+import type {RecordingOptionProps} from '../PreRecord/optionProps';
+import {RoutePicker} from './RoutePicker';
+
+export function RouteOptionRow(optionProps: RecordingOptionProps) {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {route} = optionProps.options;
+  const closeSheet = (): void => setIsSheetOpen(false);
+  return (
+    <>
+      <ListRow
+        icon="map-marker-path"
+        title={t('routeDetail.title')}
+        subtitle={
+          route ? `${route.name} · ${formatRouteMetrics(route, units)}` : t('routePicker.none')
+        }
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <BottomSheet
+        title={t('routePicker.title')}
+        hasOwnScrolling
+        isVisible={isSheetOpen}
+        onClose={closeSheet}>
+        <RoutePicker {...optionProps} onClose={closeSheet} />
+      </BottomSheet>
+    </>
+  );
 }

@@ -1,6 +1,59 @@
-// SLOT: the feature owner replaces this file.
 import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {Column, Row} from '../../components/Layout';
+import {useServices} from '../../core/contexts';
+import {useAthlete} from '../../hooks/useAthlete';
+import {SIZES} from '../../theme/sizes';
+import {createThemedStyles, useTheme} from '../../theme/useTheme';
+import {formatDistance} from '../../utils/format';
+
+const STATUS_STYLES = {
+  approaching: {icon: 'navigation-variant-outline', color: 'textMuted'},
+  onRoute: {icon: 'map-marker-path', color: 'primary'},
+  offRoute: {icon: 'alert', color: 'warningText'},
+  finished: {icon: 'flag-checkered', color: 'successText'},
+} as const;
 
 export function RouteProgress(): ReactNode {
-  return null;
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const {colors} = useTheme();
+  const styles = useStyles();
+  const guidance = useStore(useServices().routeGuide.store);
+  if (!guidance) {
+    return null;
+  }
+  const {status, lengthM, remainingM} = guidance;
+  const {icon, color} = STATUS_STYLES[status];
+  return (
+    <Column gap={8} style={[styles.card, status === 'offRoute' && styles.warningCard]}>
+      <Row gap={8}>
+        <Icon name={icon} size={20} color={color} />
+        <AppText role="status" variant="bodyStrong" color={color} style={styles.status}>
+          {t(`routeGuide.status.${status}`)}
+        </AppText>
+        {status !== 'finished' && (
+          <AppText variant="bodyStrong">
+            {t('routeGuide.remaining', {distance: formatDistance(remainingM, units, 1).text})}
+          </AppText>
+        )}
+      </Row>
+      <Row style={styles.track}>
+        <View style={[styles.fill, {flex: 1 - remainingM / lengthM, backgroundColor: colors[color]}]} />
+      </Row>
+    </Column>
+  );
 }
+
+const useStyles = createThemedStyles(colors => ({
+  card: {padding: 12, borderRadius: SIZES.insetRadius, backgroundColor: colors.surface},
+  warningCard: {backgroundColor: colors.warningTint},
+  status: {flex: 1},
+  track: {borderRadius: 2, backgroundColor: colors.border},
+  fill: {height: 4, borderRadius: 2},
+}));

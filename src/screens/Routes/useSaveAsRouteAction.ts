@@ -1,7 +1,18 @@
-// SLOT: the feature owner replaces this file.
-import type {Workout} from '../../domain/workout';
-import type {MenuAction} from '../../components/ActionMenu';
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
 
-export function useSaveAsRouteAction(_workout: Workout): MenuAction | null {
-  return null;
+import type {MenuAction} from '../../components/ActionMenu';
+import type {Workout} from '../../domain/workout';
+
+export function useSaveAsRouteAction(workout: Workout): MenuAction | null {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  if (!workout.hasTrack || !workout.summaryPolyline) {
+    return null;
+  }
+  return {
+    title: t('routeForm.saveAsRoute'),
+    icon: 'map-marker-path',
+    onPress: () => navigation.navigate('SaveAsRoute', {workoutId: workout.id}),
+  };
 }

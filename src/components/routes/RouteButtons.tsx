@@ -1,0 +1,64 @@
+import {useTranslation} from 'react-i18next';
+
+import type {Route} from '../../domain/routes/route';
+import {useFollowRoute} from '../../hooks/useFollowRoute';
+import {useSavedRoute} from '../../hooks/useRouteMutations';
+import type {RouteReference} from '../../services/api/routes.api';
+import {Button} from '../Button';
+import {Column, Row} from '../Layout';
+
+interface SaveAndUseButtonsProps {
+  name: string;
+  isSaved: boolean;
+  isCompact?: boolean;
+  onSave(): void;
+  onUse(): void;
+}
+
+export function SaveAndUseButtons({name, isSaved, isCompact, onSave, onUse}: SaveAndUseButtonsProps) {
+  const {t} = useTranslation();
+  const saveLabel = t(isSaved ? 'routes.saved' : 'common.save');
+  return (
+    <Row gap={12}>
+      <Column flex={1}>
+        <Button
+          label={saveLabel}
+          accessibilityLabel={`${saveLabel}: ${name}`}
+          icon={isSaved ? 'bookmark' : 'bookmark-outline'}
+          variant="secondary"
+          isCompact={isCompact}
+          onPress={onSave}
+        />
+      </Column>
+      <Column flex={1}>
+        <Button
+          label={t('routes.use')}
+          accessibilityLabel={`${t('routes.use')}: ${name}`}
+          isCompact={isCompact}
+          onPress={onUse}
+        />
+      </Column>
+    </Row>
+  );
+}
+
+interface RouteButtonsProps {
+  route: Route;
+  /** How the user reached the route, if that was through a link. */
+  reference?: RouteReference;
+  isCompact?: boolean;
+}
+
+export function RouteButtons({route, reference, isCompact}: RouteButtonsProps) {
+  const {isSaved, toggleSaved} = useSavedRoute(route, reference);
+  const followRoute = useFollowRoute();
+  return (
+    <SaveAndUseButtons
+      name={route.name}
+      isSaved={isSaved}
+      isCompact={isCompact}
+      onSave={toggleSaved}
+      onUse={() => followRoute(route)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import {compact} from 'lodash';
+import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
+
+import type {Coordinate} from '../../domain/geo';
+import {decodePolyline} from '../../domain/polyline';
+import type {MapViewProps} from '../../platform/mapView';
+import {useTheme} from '../../theme/useTheme';
+import {AppMap, buildPositionMarker, buildStartMarker, buildTrackPolylines} from '../AppMap';
+
+interface RouteMapProps extends Partial<MapViewProps> {
+  /** Memoize the array: a new one is decoded and drawn again. */
+  routes: {polyline: string}[];
+  selectedIndex?: number;
+  position?: Coordinate | null;
+  /** The camera shows this instead of the selected route. */
+  center?: Coordinate | null;
+  onSelect?(index: number): void;
+}
+
+/** The selected route, with its start, above the other routes. */
+export function RouteMap({
+  routes,
+  selectedIndex = 0,
+  position,
+  center,
+  onSelect,
+  ...mapProps
+}: RouteMapProps) {
+  const {colors} = useTheme();
+  const selectedPolyline = routes[selectedIndex]?.polyline ?? '';
+  const coordinates = useMemo(() => decodePolyline(selectedPolyline), [selectedPolyline]);
+  const mutedPolylines = useMemo(
+    () =>
+      routes.map((route, index) => ({
+        id: `route-${index}`,
+        coordinates: decodePolyline(route.polyline),
+        color: colors.controlOff,
+        width: 2.5,
+        onPress: onSelect && (() => onSelect(index)),
+      })),
+    [routes, colors, onSelect],
+  );
+  const polylines = useMemo(
+    () => [
+      ...mutedPolylines,
+      ...buildTrackPolylines(coordinates.length > 0 ? [coordinates] : [], colors.primary),
+    ],
+    [mutedPolylines, coordinates, colors],
+  );
+  const markers = useMemo(
+    () =>
+      compact([
+        position && buildPositionMarker(position),
+        coordinates[0] && buildStartMarker(coordinates[0]),
+      ]),
+    [position, coordinates],
+  );
+  const fitCoordinates = useMemo(() => (center ? [center] : coordinates), [center, coordinates]);
+  return (
+    <AppMap
+      polylines={polylines}
+      markers={markers}
+      fitCoordinates={fitCoordinates}
+      style={StyleSheet.absoluteFill}
+      {...mapProps}
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {SaveAndUseButtons} from '../../components/routes/RouteButtons';
+import {SaveRouteSheet, useRouteForm} from '../../components/routes/RouteForm';
+import type {RecordingOptions} from '../../domain/recording/recording';
+import type {MeasuredPolyline} from '../../domain/routes/route';
+import {useAthlete} from '../../hooks/useAthlete';
+import {useFollowRoute} from '../../hooks/useFollowRoute';
+import {useCreateRoute} from '../../hooks/useRouteMutations';
+import {useRouteListQuery} from '../../hooks/useRoutes';
+import {formatShortDistance} from '../../utils/format';
+
+interface LoopButtonsProps {
+  loop: MeasuredPolyline;
+  recordingOptions?: Partial<RecordingOptions>;
+}
+
+export function LoopButtons({loop, recordingOptions}: LoopButtonsProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {units} = useAthlete();
+  const createRoute = useCreateRoute();
+  const followRoute = useFollowRoute(recordingOptions);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const savedRoute = useRouteListQuery('mine').data?.find(route => route.polyline === loop.polyline);
+  const name = t('makeLoop.name', {distance: formatShortDistance(loop.distanceM, units).text});
+  const form = useRouteForm({name}, async details => {
+    await createRoute({...details, polyline: loop.polyline});
+    setIsSheetOpen(false);
+  });
+  return (
+    <>
+      <SaveAndUseButtons
+        name={name}
+        isSaved={savedRoute !== undefined}
+        onSave={() =>
+          savedRoute
+            ? navigation.navigate('RouteDetail', {routeId: savedRoute.id})
+            : setIsSheetOpen(true)
+        }
+        onUse={() => followRoute(savedRoute ?? {...loop, id: null, name})}
+      />
+      <SaveRouteSheet form={form} isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import {useTranslation} from 'react-i18next';
+
+import {AppText} from '../../components/AppText';
+import {Chip} from '../../components/Chip';
+import {FormError} from '../../components/form/FormError';
+import {TextField} from '../../components/form/TextField';
+import {Column, Row} from '../../components/Layout';
+import {Notice} from '../../components/Notice';
+import {describeError} from '../../core/errorText';
+import {useAthlete} from '../../hooks/useAthlete';
+import type {LoopSearch} from './useLoopSearch';
+
+const SUGGESTED_DISTANCES = {metric: ['3', '5', '10'], imperial: ['2', '3', '6']};
+
+export type StartSource = 'position' | 'map' | 'locating' | 'locationOff';
+
+interface LoopFormProps {
+  search: LoopSearch;
+  startSource: StartSource;
+  onDraw(): void;
+}
+
+export function LoopForm({search: {form, query}, startSource, onDraw}: LoopFormProps) {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const unit = t(`units.distance.${units}`);
+  const failureReason = query.data?.failureReason;
+  return (
+    <>
+      <Column>
+        <AppText role="heading" variant="title">
+          {t('makeLoop.title')}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {t(`makeLoop.start.${startSource}`)}
+        </AppText>
+      </Column>
+      {failureReason && (
+        <Notice
+          icon="map-marker-question-outline"
+          tone="warning"
+          message={t(`makeLoop.failure.${failureReason}`)}
+          action={{label: t('makeLoop.drawInstead'), onPress: onDraw}}
+        />
+      )}
+      {query.isPaused && <FormError message={t('makeLoop.offline')} />}
+      {query.error && <FormError message={describeError(query.error)} />}
+      <TextField
+        {...form.bindTextField('distance')}
+        label={t('makeLoop.distance')}
+        unit={unit}
+        inputMode="decimal"
+        selectTextOnFocus
+        onSubmitEditing={form.submitForm}
+      />
+      <Row gap={8} isWrapping>
+        {SUGGESTED_DISTANCES[units].map(distance => (
+          <Chip
+            key={distance}
+            label={`${distance} ${unit}`}
+            isSelected={distance === form.values.distance}
+            onPress={() => form.setFieldValue('distance', distance)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {ceil, clamp, floor} from 'lodash';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import {object} from 'yup';
+
+import {useServices} from '../../core/contexts';
+import {LOCAL_QUERY_KEY} from '../../core/queryClient';
+import type {Coordinate} from '../../domain/geo';
+import {parseOptionalNumber} from '../../domain/numberInput';
+import {METERS_PER_DISTANCE_UNIT} from '../../domain/units';
+import {useAthlete} from '../../hooks/useAthlete';
+import {type Form, useForm} from '../../hooks/useForm';
+import {TRANSIENT_QUERY_OPTIONS} from '../../hooks/useRoutes';
+import {generateLoops} from '../../services/api/routes.api';
+import type {Schemas} from '../../services/api/schemas';
+import {buildNumberSchema, formatNumberInput} from '../../utils/validation';
+
+const MIN_DISTANCE_M = 1000;
+const MAX_DISTANCE_M = 50_000;
+const DEFAULT_DISTANCES = {metric: 5, imperial: 3};
+
+export interface LoopSearch {
+  form: Form<{distance: string}>;
+  query: UseQueryResult<Schemas['LoopResponse']>;
+  requestOtherLoops(): void;
+  clearLoops(): void;
+}
+
+/** With an `initialDistanceM`, loops are requested as soon as there is a `start`. */
+export function useLoopSearch(start: Coordinate | null, initialDistanceM?: number): LoopSearch {
+  const {api} = useServices();
+  const {units} = useAthlete();
+  const metersPerUnit = METERS_PER_DISTANCE_UNIT[units];
+  const [seed, setSeed] = useState(0);
+  const [distanceM, setDistanceM] = useState(
+    initialDistanceM ? clamp(initialDistanceM, MIN_DISTANCE_M, MAX_DISTANCE_M) : null,
+  );
+  const form = useForm({
+    initialValues: {
+      distance: formatNumberInput(distanceM ? distanceM / metersPerUnit : DEFAULT_DISTANCES[units], 1),
+    },
+    validationSchema: object({
+      distance: buildNumberSchema({
+        min: ceil(MIN_DISTANCE_M / metersPerUnit, 1),
+        max: floor(MAX_DISTANCE_M / metersPerUnit),
+      }),
+    }),
+    onSubmit: values => {
+      Keyboard.dismiss();
+      setDistanceM(parseOptionalNumber(values.distance)! * metersPerUnit);
+      // Submitting again after a failure must send a new request.
+      setSeed(distanceM ? seed + 1 : 0);
+    },
+  });
+  const request = start && distanceM ? {start, distanceM, seed} : null;
+  const query = useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: [LOCAL_QUERY_KEY, 'loops', request],
+    queryFn: request ? () => generateLoops(api, request) : skipToken,
+  });
+  return {
+    form,
+    query,
+    requestOtherLoops: () => setSeed(seed + 1),
+    clearLoops: () => setDistanceM(null),
+  };
+}

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+
+import {useServices} from '../../core/contexts';
+import {updateCachedRoute} from '../../hooks/useRouteMutations';
+import type {RootScreenProps} from '../../navigation/types';
+import {updateRoute} from '../../services/api/routes.api';
+import {RouteFormLayout} from './RouteFormLayout';
+
+export function EditRouteScreen({route: {params}, navigation}: RootScreenProps<'EditRoute'>) {
+  const {t} = useTranslation();
+  const {api, queryClient} = useServices();
+  const {route} = params;
+  return (
+    <RouteFormLayout
+      title={t('routeForm.editRoute')}
+      route={route}
+      isFromWorkout={route.ownerDetails?.isFromWorkout}
+      onSubmit={async details => {
+        updateCachedRoute(queryClient, route.id, await updateRoute(api, route.id, details));
+        navigation.goBack();
+      }}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+
+import {Card} from '../../components/Card';
+import {SubmitControls} from '../../components/form/SubmitControls';
+import {RouteFields, useRouteForm} from '../../components/routes/RouteForm';
+import {RouteMapCard} from '../../components/routes/RouteMapCard';
+import {Screen} from '../../components/Screen';
+import type {RouteDetails} from '../../domain/routes/route';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+
+interface RouteFormLayoutProps {
+  title: string;
+  route: Partial<RouteDetails> & {polyline: string};
+  isFromWorkout?: boolean;
+  onSubmit(details: RouteDetails): Promise<void>;
+}
+
+export function RouteFormLayout({title, route, isFromWorkout, onSubmit}: RouteFormLayoutProps) {
+  const {t} = useTranslation();
+  const form = useRouteForm(route, onSubmit);
+  useDiscardGuard(form.dirty && !form.isSubmitting);
+  return (
+    <Screen title={title} footer={<SubmitControls form={form} label={t('routeForm.saveRoute')} />}>
+      <Card>
+        <RouteFields form={form} isFromWorkout={isFromWorkout} />
+      </Card>
+      <RouteMapCard polyline={route.polyline} />
+    </Screen>
+  );
+}

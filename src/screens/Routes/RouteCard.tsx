@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {compact} from 'lodash';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Card} from '../../components/Card';
+import {Column, Row} from '../../components/Layout';
+import {PolylineThumbnail} from '../../components/PolylineThumbnail';
+import {RouteButtons} from '../../components/routes/RouteButtons';
+import {formatRouteAscent} from '../../components/routes/routeText';
+import {Touchable} from '../../components/Touchable';
+import {calculateHaversineM, type Coordinate} from '../../domain/geo';
+import {getRouteStart, type Route} from '../../domain/routes/route';
+import {useAthlete} from '../../hooks/useAthlete';
+import {useRunningSpeed} from '../../hooks/useRoutes';
+import {formatDistance, formatNumber} from '../../utils/format';
+
+interface RouteCardProps {
+  route: Route;
+  position: Coordinate | null;
+  /** Leaves out the thumbnail and the start, to keep the map visible. */
+  isCompact?: boolean;
+}
+
+export const RouteCard = memo(function RouteSummaryCard({route, position, isCompact}: RouteCardProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {units} = useAthlete();
+  const minutes = formatNumber(route.distanceM / useRunningSpeed().speedMps / 60);
+  const metrics = compact([
+    formatRouteAscent(route.elevGainM, units),
+    t('routes.estimatedDuration', {minutes}),
+  ]);
+  const startDetails = compact([
+    position &&
+      t('routes.startDistance', {
+        distance: formatDistance(calculateHaversineM(position, getRouteStart(route)), units, 1).text,
+      }),
+    route.startPlaceName,
+  ]);
+  return (
+    <Card style={isCompact ? styles.compactCard : styles.card}>
+      <Touchable onPress={() => navigation.navigate('RouteDetail', {routeId: route.id})}>
+        <Row gap={12}>
+          {!isCompact && <PolylineThumbnail polyline={route.polyline} size={62} />}
+          <Column flex={1}>
+            <AppText variant={isCompact ? 'bodyStrong' : 'title'} numberOfLines={1}>
+              {route.name}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              <AppText variant="bodyStrong">{formatDistance(route.distanceM, units, 1).text}</AppText>
+              {` · ${metrics.join(' · ')}`}
+            </AppText>
+            {!isCompact && (
+              <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                {startDetails.join(' · ')}
+              </AppText>
+            )}
+          </Column>
+        </Row>
+      </Touchable>
+      <RouteButtons route={route} isCompact />
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {padding: 16},
+  compactCard: {gap: 4, paddingVertical: 8, paddingHorizontal: 16},
+});

@@ -1,0 +1,135 @@
+import {clamp} from 'lodash';
+import {type ReactElement, useCallback, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+
+import {Button, IconButton} from '../../components/Button';
+import {Column, Row} from '../../components/Layout';
+import {RouteMap} from '../../components/routes/RouteMap';
+import {CORNER_OVERLAP} from '../../components/Screen';
+import type {Coordinate} from '../../domain/geo';
+import {getRouteStart, type Route} from '../../domain/routes/route';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
+import {FLOATING_SHADOW, SIZES} from '../../theme/sizes';
+import {NewRouteButtons} from './NewRouteButtons';
+import {RouteCarousel, type RouteCarouselHandle} from './RouteCarousel';
+
+/** Clears the filters above the map, and the buttons and the card below it. */
+const MAP_PADDING = {top: 156, right: 32, bottom: 256, left: 32};
+const SHORT_MAP_PADDING = {top: 144, right: 32, bottom: 196, left: 32};
+
+interface RouteMapViewProps {
+  routes: Route[];
+  position: Coordinate | null;
+  searchCenter: Coordinate | null;
+  emptyState: ReactElement;
+  onSearchArea(center: Coordinate): void;
+  onLocate(): void;
+}
+
+/** The map and the cards select each other. */
+export function RouteMapView({
+  routes,
+  position,
+  searchCenter,
+  emptyState,
+  onSearchArea,
+  onLocate,
+}: RouteMapViewProps) {
+  const {t} = useTranslation();
+  const isShortWindow = useIsShortWindow();
+  const carouselRef = useRef<RouteCarouselHandle>(null);
+  const [cardIndex, setCardIndex] = useState(0);
+  const [pannedCenter, setPannedCenter] = useState<Coordinate | null>(null);
+  const [locatedCenter, setLocatedCenter] = useState<Coordinate | null>(null);
+  const selectedIndex = clamp(cardIndex, 0, routes.length - 1);
+  const selectedRoute = routes[selectedIndex];
+  const firstRouteId = routes[0]?.id;
+
+  const showRoute = useCallback((index: number) => {
+    setCardIndex(index);
+    setPannedCenter(null);
+    setLocatedCenter(null);
+  }, []);
+
+  const selectRoute = useCallback(
+    (index: number) => {
+      showRoute(index);
+      carouselRef.current?.scrollToRoute(index);
+    },
+    [showRoute],
+  );
+
+  // New results start at their first card.
+  useEffect(() => selectRoute(0), [selectRoute, firstRouteId]);
+
+  function locateUser(): void {
+    setPannedCenter(null);
+    // A new object moves the camera even if the position is unchanged.
+    setLocatedCenter(position && {...position});
+    onLocate();
+  }
+
+  function searchArea(center: Coordinate): void {
+    setPannedCenter(null);
+    setLocatedCenter(null);
+    onSearchArea(center);
+  }
+
+  return (
+    <>
+      <RouteMap
+        routes={routes}
+        selectedIndex={selectedIndex}
+        position={position}
+        center={locatedCenter ?? (selectedRoute ? null : searchCenter)}
+        padding={isShortWindow ? SHORT_MAP_PADDING : MAP_PADDING}
+        onSelect={selectRoute}
+        onPress={Keyboard.dismiss}
+        onCenterChange={setPannedCenter}
+      />
+      <Column flex={1} align="center" style={styles.passThrough}>
+        {pannedCenter && (
+          <Button
+            label={t('routes.searchArea')}
+            icon="refresh"
+            isCompact
+            onPress={() => searchArea(pannedCenter)}
+          />
+        )}
+      </Column>
+      <Row justify="space-between" style={[styles.passThrough, styles.buttons]}>
+        <IconButton
+          icon="crosshairs-gps"
+          label={t('routes.locate')}
+          variant="floating"
+          onPress={locateUser}
+        />
+        <NewRouteButtons
+          center={
+            pannedCenter ?? searchCenter ?? (selectedRoute ? getRouteStart(selectedRoute) : null)
+          }
+        />
+      </Row>
+      <View style={styles.cards}>
+        {selectedRoute ? (
+          <RouteCarousel
+            ref={carouselRef}
+            routes={routes}
+            position={position}
+            onIndexChange={showRoute}
+          />
+        ) : (
+          <View style={styles.emptyState}>{emptyState}</View>
+        )}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  passThrough: {pointerEvents: 'box-none'},
+  buttons: {paddingHorizontal: SIZES.cardMargin},
+  cards: {marginBottom: CORNER_OVERLAP},
+  emptyState: {...FLOATING_SHADOW, margin: SIZES.cardMargin, borderRadius: SIZES.cardRadius},
+});
