@@ -31,6 +31,14 @@ async def test_a_one_way_workout_creates_a_zone_at_each_end(db_session, user):
     assert len(await load_zones(db_session, user.id)) == 2
 
 
+async def test_bad_first_fixes_do_not_take_the_zone_from_the_real_start(db_session, user):
+    segments = [build_polyline((9000, 0), (9010, 0)), build_polyline((0, 0), (2000, 0))]
+
+    await create_workout(db_session, user, privacy="public", summary_polyline=" ".join(segments))
+
+    assert len(await load_zones(db_session, user.id)) == 3
+
+
 async def test_a_later_start_nearby_keeps_the_same_zone(db_session, user):
     await create_workout(db_session, user, privacy="public", summary_polyline=LOOP)
     expected_zones = await load_zones(db_session, user.id)

@@ -8,7 +8,7 @@ from typing import NamedTuple
 import numpy as np
 import polyline
 
-from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray
+from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray, calculate_haversine_m
 from waypace.tracks.summary_polyline import SEGMENT_SEPARATOR, decode_summary_polyline
 
 METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * math.radians(1)
@@ -27,6 +27,10 @@ def calculate_offsets_m(coordinates: FloatArray, zone: Circle) -> FloatArray:
     """Return each point's metres north and east of the zone's centre."""
     offsets_degrees = (coordinates - (zone.lat, zone.lng) + 180) % 360 - 180
     return offsets_degrees * (1, math.cos(math.radians(zone.lat))) * METERS_PER_LATITUDE_DEGREE
+
+
+def calculate_length_m(coordinates: FloatArray) -> float:
+    return float(calculate_haversine_m(*coordinates[:-1].T, *coordinates[1:].T).sum())
 
 
 def redact_track(segments: Iterable[FloatArray], zones: Sequence[Circle]) -> list[FloatArray]:

@@ -1,9 +1,12 @@
 import numpy as np
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.privacy.redaction import decode_valid_segments
+from waypace.privacy.redaction import calculate_length_m, decode_valid_segments
 from waypace.privacy.service import protect_positions
+from waypace.tracks.geo import FloatArray
 from waypace.workouts.events import WorkoutSaved
+
+MIN_SEGMENT_LENGTH_M = 100
 
 
 async def create_zones_for_workout(db_session: AsyncSession, event: WorkoutSaved) -> None:
@@ -13,5 +16,12 @@ async def create_zones_for_workout(db_session: AsyncSession, event: WorkoutSaved
         return
     segments = decode_valid_segments(workout.summary_polyline or "")
     if segments:
-        start_and_end = np.array([segments[0][0], segments[-1][-1]])
-        await protect_positions(db_session, workout.user_id, start_and_end)
+        await protect_positions(db_session, workout.user_id, _list_end_points(segments))
+
+
+def _list_end_points(segments: list[FloatArray]) -> FloatArray:
+    """Bad first or last fixes form a short segment far away; the real end is then the next one."""
+    long_segments = [
+        segment for segment in segments if calculate_length_m(segment) >= MIN_SEGMENT_LENGTH_M
+    ] or segments
+    return np.array([segments[0][0], segments[-1][-1], long_segments[0][0], long_segments[-1][-1]])

@@ -8,15 +8,11 @@ import polyline
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.privacy.redaction import Circle, redact_track
+from waypace.privacy.redaction import Circle, calculate_length_m, redact_track
 from waypace.routes.models import Route
-from waypace.tracks.geo import FloatArray, calculate_haversine_m
+from waypace.tracks.geo import FloatArray
 
 MIN_ROUTE_DISTANCE_M = 100
-
-
-def calculate_length_m(coordinates: FloatArray) -> float:
-    return float(calculate_haversine_m(*coordinates[:-1].T, *coordinates[1:].T).sum())
 
 
 def find_longest_stretch(coordinates: FloatArray, zones: Sequence[Circle]) -> FloatArray | None:

@@ -15,7 +15,13 @@ interface SaveAndUseButtonsProps {
   onUse(): void;
 }
 
-export function SaveAndUseButtons({name, isSaved, isCompact, onSave, onUse}: SaveAndUseButtonsProps) {
+export function SaveAndUseButtons({
+  name,
+  isSaved,
+  isCompact,
+  onSave,
+  onUse,
+}: SaveAndUseButtonsProps) {
   const {t} = useTranslation();
   const saveLabel = t(isSaved ? 'routes.saved' : 'common.save');
   return (

@@ -61,7 +61,8 @@ export class RouteIndex {
     const point = projectToMeters(coordinate, this.origin);
     const edgeIndexes = NEIGHBOR_OFFSETS_M.flatMap(offsetX =>
       NEIGHBOR_OFFSETS_M.flatMap(
-        offsetY => this.edgeIndexesByCell.get(getCellKey(point.x + offsetX, point.y + offsetY)) ?? [],
+        offsetY =>
+          this.edgeIndexesByCell.get(getCellKey(point.x + offsetX, point.y + offsetY)) ?? [],
       ),
     );
     const matchesByEdge = new Map(edgeIndexes.map(index => [index, this.matchEdge(index, point)]));

@@ -24,7 +24,9 @@ export function LoopButtons({loop, recordingOptions}: LoopButtonsProps) {
   const createRoute = useCreateRoute();
   const followRoute = useFollowRoute(recordingOptions);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const savedRoute = useRouteListQuery('mine').data?.find(route => route.polyline === loop.polyline);
+  const savedRoute = useRouteListQuery('mine').data?.find(
+    route => route.polyline === loop.polyline,
+  );
   const name = t('makeLoop.name', {distance: formatShortDistance(loop.distanceM, units).text});
   const form = useRouteForm({name}, async details => {
     await createRoute({...details, polyline: loop.polyline});

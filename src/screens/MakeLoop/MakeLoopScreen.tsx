@@ -42,12 +42,26 @@ export function MakeLoopScreen({route: {params}, navigation}: RootScreenProps<'M
         renderMap={padding => <RouteMap {...mapProps} padding={padding} />}
         chips={
           <>
-            <Chip icon="pencil-outline" label={t('makeLoop.change')} isFloating onPress={search.clearLoops} />
-            <Chip icon="shuffle-variant" label={t('makeLoop.others')} isFloating onPress={search.requestOtherLoops} />
+            <Chip
+              icon="pencil-outline"
+              label={t('makeLoop.change')}
+              isFloating
+              onPress={search.clearLoops}
+            />
+            <Chip
+              icon="shuffle-variant"
+              label={t('makeLoop.others')}
+              isFloating
+              onPress={search.requestOtherLoops}
+            />
           </>
         }
         footer={
-          <LoopButtons key={loop.polyline} loop={loop} recordingOptions={params?.recordingOptions} />
+          <LoopButtons
+            key={loop.polyline}
+            loop={loop}
+            recordingOptions={params?.recordingOptions}
+          />
         }>
         <LoopChoice loops={loops} selectedIndex={selectedIndex} onSelect={setChosenIndex} />
       </MapPanelLayout>

@@ -38,7 +38,10 @@ export function useLoopSearch(start: Coordinate | null, initialDistanceM?: numbe
   );
   const form = useForm({
     initialValues: {
-      distance: formatNumberInput(distanceM ? distanceM / metersPerUnit : DEFAULT_DISTANCES[units], 1),
+      distance: formatNumberInput(
+        distanceM ? distanceM / metersPerUnit : DEFAULT_DISTANCES[units],
+        1,
+      ),
     },
     validationSchema: object({
       distance: buildNumberSchema({

@@ -27,7 +27,9 @@ function WorkoutRouteForm({workout}: {workout: Workout}) {
     return (
       <Screen title={t('routeForm.saveAsRoute')}>
         <QueryBoundary query={trackQuery} skeleton={<CardSkeleton />}>
-          {() => <EmptyState icon="map-marker-off" {...t('routeForm.noTrack', {returnObjects: true})} />}
+          {() => (
+            <EmptyState icon="map-marker-off" {...t('routeForm.noTrack', {returnObjects: true})} />
+          )}
         </QueryBoundary>
       </Screen>
     );

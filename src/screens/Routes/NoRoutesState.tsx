@@ -47,7 +47,10 @@ function useExplanation({
 }: NoRoutesStateProps): Explanation | null {
   const {t} = useTranslation();
 
-  function buildExplanation(reason: keyof typeof ICONS, action?: Explanation['action']): Explanation {
+  function buildExplanation(
+    reason: keyof typeof ICONS,
+    action?: Explanation['action'],
+  ): Explanation {
     return {icon: ICONS[reason], ...t(`routes.empty.${reason}`, {returnObjects: true}), action};
   }
 

@@ -24,7 +24,11 @@ interface RouteCardProps {
   isCompact?: boolean;
 }
 
-export const RouteCard = memo(function RouteSummaryCard({route, position, isCompact}: RouteCardProps) {
+export const RouteCard = memo(function RouteSummaryCard({
+  route,
+  position,
+  isCompact,
+}: RouteCardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {units} = useAthlete();
@@ -36,7 +40,8 @@ export const RouteCard = memo(function RouteSummaryCard({route, position, isComp
   const startDetails = compact([
     position &&
       t('routes.startDistance', {
-        distance: formatDistance(calculateHaversineM(position, getRouteStart(route)), units, 1).text,
+        distance: formatDistance(calculateHaversineM(position, getRouteStart(route)), units, 1)
+          .text,
       }),
     route.startPlaceName,
   ]);
@@ -50,7 +55,9 @@ export const RouteCard = memo(function RouteSummaryCard({route, position, isComp
               {route.name}
             </AppText>
             <AppText variant="caption" color="textMuted">
-              <AppText variant="bodyStrong">{formatDistance(route.distanceM, units, 1).text}</AppText>
+              <AppText variant="bodyStrong">
+                {formatDistance(route.distanceM, units, 1).text}
+              </AppText>
               {` · ${metrics.join(' · ')}`}
             </AppText>
             {!isCompact && (

@@ -77,7 +77,9 @@ export function RouteFilters({filter, onChange}: RouteFiltersProps) {
           />
         ))}
         <Chip
-          label={hasRange ? formatDistanceRange(filter.distanceRange, units) : t('metrics.distance')}
+          label={
+            hasRange ? formatDistanceRange(filter.distanceRange, units) : t('metrics.distance')
+          }
           icon="chevron-down"
           isSelected={hasRange}
           isFloating

@@ -18,7 +18,11 @@ import type {RecordingOptionProps} from '../PreRecord/optionProps';
 import {NEARBY_FILTER, useRouteResults} from './useRouteResults';
 
 /** Lists the chosen route, then the saved ones, the user's own, and those nearby. */
-export function RoutePicker({options, onChange, onClose}: RecordingOptionProps & {onClose(): void}) {
+export function RoutePicker({
+  options,
+  onChange,
+  onClose,
+}: RecordingOptionProps & {onClose(): void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {units} = useAthlete();

@@ -1,15 +1,15 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
+import {ProgressBar} from '../../components/ProgressBar';
 import {useServices} from '../../core/contexts';
 import {useAthlete} from '../../hooks/useAthlete';
 import {SIZES} from '../../theme/sizes';
-import {createThemedStyles, useTheme} from '../../theme/useTheme';
+import {createThemedStyles} from '../../theme/useTheme';
 import {formatDistance} from '../../utils/format';
 
 const STATUS_STYLES = {
@@ -22,7 +22,6 @@ const STATUS_STYLES = {
 export function RouteProgress(): ReactNode {
   const {t} = useTranslation();
   const {units} = useAthlete();
-  const {colors} = useTheme();
   const styles = useStyles();
   const guidance = useStore(useServices().routeGuide.store);
   if (!guidance) {
@@ -43,9 +42,7 @@ export function RouteProgress(): ReactNode {
           </AppText>
         )}
       </Row>
-      <Row style={styles.track}>
-        <View style={[styles.fill, {flex: 1 - remainingM / lengthM, backgroundColor: colors[color]}]} />
-      </Row>
+      <ProgressBar fraction={1 - remainingM / lengthM} color={color} />
     </Column>
   );
 }
@@ -54,6 +51,4 @@ const useStyles = createThemedStyles(colors => ({
   card: {padding: 12, borderRadius: SIZES.insetRadius, backgroundColor: colors.surface},
   warningCard: {backgroundColor: colors.warningTint},
   status: {flex: 1},
-  track: {borderRadius: 2, backgroundColor: colors.border},
-  fill: {height: 4, borderRadius: 2},
 }));

@@ -69,7 +69,10 @@ export function buildUnsaveRequest(routeId: string): QueuedRequest {
   return {method: 'DELETE', url: `/routes/${routeId}/save`};
 }
 
-export async function snapWaypoints(api: ApiClient, waypoints: Coordinate[]): Promise<SnappedRoute> {
+export async function snapWaypoints(
+  api: ApiClient,
+  waypoints: Coordinate[],
+): Promise<SnappedRoute> {
   const response = await api.post<Schemas['SnapResponse']>('/routes/snap', {waypoints});
   return {...response.data, waypoints};
 }

@@ -1,0 +1,74 @@
+import {waitFor} from '@testing-library/react-native';
+import {round} from 'lodash';
+
+import {encodePolyline} from '../../src/domain/polyline';
+import {runNorth, startRecordingPhone} from '../support/recording';
+import type {TestPhone} from '../support/testPhone';
+import {buildPath, buildRoute, type Offset} from './builders';
+
+function runStraight(phone: TestPhone, distanceM: number, from: Offset, towards: Offset) {
+  return phone.adapters.replay.simulateRun({
+    distanceM,
+    speedMps: 4,
+    path: buildPath(from, towards),
+  });
+}
+
+function listRouteCues(phone: TestPhone) {
+  return phone.adapters.speech.spokenTexts.filter(text => text.includes('route'));
+}
+
+function getRemainingM(phone: TestPhone) {
+  return round(phone.services.routeGuide.store.getState().remainingM, -2);
+}
+
+it('speaks once on leaving the route and once on rejoining it', async () => {
+  const phone = await startRecordingPhone({route: buildRoute()});
+  await runNorth(phone, 100);
+
+  await runStraight(phone, 200, [100, 0], [100, 900]);
+  await runStraight(phone, 200, [100, 200], [100, -900]);
+
+  expect(listRouteCues(phone)).toEqual(['You have left the route.', 'You are back on the route.']);
+});
+
+it('stays silent while the recording is paused', async () => {
+  const phone = await startRecordingPhone({route: buildRoute()});
+  await runNorth(phone, 100);
+  await phone.services.recorder.pauseRecording();
+
+  await runStraight(phone, 200, [100, 0], [100, 900]);
+
+  expect(listRouteCues(phone)).toEqual([]);
+});
+
+it('does not repeat the alert after a restart', async () => {
+  const phone = await startRecordingPhone({route: buildRoute()});
+  await runNorth(phone, 100);
+  await runStraight(phone, 100, [100, 0], [100, 900]);
+
+  await phone.restartApp();
+  await phone.services.recorder.resumeRecording();
+  await runStraight(phone, 100, [100, 100], [100, -900]);
+
+  expect(listRouteCues(phone)).toEqual(['You have left the route.', 'You are back on the route.']);
+});
+
+it('restores the return leg of an out-and-back after a restart', async () => {
+  const polyline = encodePolyline(buildPath([0, 0], [400, 0], [0, 0]));
+  const phone = await startRecordingPhone({route: buildRoute({polyline})});
+  await runNorth(phone, 400);
+  await runStraight(phone, 200, [400, 0], [0, 0]);
+
+  await phone.restartApp();
+
+  await waitFor(() => expect(getRemainingM(phone)).toBe(200));
+});
+
+it('has no guidance after the recording is discarded', async () => {
+  const {services} = await startRecordingPhone({route: buildRoute()});
+
+  await services.recorder.discardRecording();
+
+  expect(services.routeGuide.store.getState()).toBeNull();
+});
