@@ -1,8 +1,12 @@
-# SLOT: the feature owner replaces this file.
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypace.deduplication.models import ImportFingerprint
 from waypace.workouts.models import Workout
 
 
 async def remember_deleted_workout(db_session: AsyncSession, workout: Workout) -> None:
-    pass
+    """Detach the workout's fingerprints, so that a device sync does not bring it back."""
+    await db_session.execute(
+        update(ImportFingerprint).filter_by(workout_id=workout.id).values(workout_id=None)
+    )

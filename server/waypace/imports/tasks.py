@@ -1,4 +1,29 @@
-# SLOT: the feature owner replaces this file.
-from waypace.jobs.job import Job
+from datetime import UTC, datetime
+from uuid import UUID
 
-JOBS: tuple[Job, ...] = ()
+from waypace.exports.tasks import JOBS as EXPORT_JOBS
+from waypace.imports import service
+from waypace.imports.processing import run_import
+from waypace.jobs.job import Job, JobContext
+from waypace.jobs.publishing import publish_jobs
+
+# A long import goes to the back of the queue this often, so that mail and other jobs can run.
+TIME_SLICE_S = 20
+
+
+async def process_import(context: JobContext, import_id: str) -> None:
+    if await run_import(context, UUID(import_id), time_limit_s=TIME_SLICE_S):
+        publish_jobs(context.settings, PROCESS_IMPORT_JOB, [import_id])
+
+
+async def maintain_imports(context: JobContext) -> None:
+    """Restart the imports whose job was lost, and delete old reports."""
+    now = datetime.now(UTC)
+    async with context.session_factory.begin() as db_session:
+        await service.delete_expired_imports(db_session, context.settings, now)
+        stalled_ids = await service.claim_stalled_imports(db_session, now)
+    publish_jobs(context.settings, PROCESS_IMPORT_JOB, map(str, stalled_ids))
+
+
+PROCESS_IMPORT_JOB = Job(process_import)
+JOBS = (PROCESS_IMPORT_JOB, Job(maintain_imports, interval=service.STALL_TIMEOUT), *EXPORT_JOBS)

@@ -76,9 +76,9 @@ def measure_track(track: Track, activity_type_id: int) -> MeasuredTrack:
             np.cumsum(start_flags),
             track.altitude_source,
         ),
-        avg_hr=_average_readings(points.hr, weights_s),
-        avg_cadence=_average_readings(points.cadence, weights_s),
-        avg_stride_m=_average_readings(points.stride_m, weights_s),
+        avg_hr=average_readings(points.hr, weights_s),
+        avg_cadence=average_readings(points.cadence, weights_s),
+        avg_stride_m=average_readings(points.stride_m, weights_s),
         hr_histogram=_build_hr_histogram(points.hr, weights_s),
         cumulative_distances_m=distances_m[is_measured],
         cumulative_moving_s=moving_s[is_measured],
@@ -102,7 +102,7 @@ def _count_positions(
     return usable_indexes[columns["index"]], columns["step_m"], columns["is_start"]
 
 
-def _average_readings(readings: FloatArray, weights_s: FloatArray) -> float | None:
+def average_readings(readings: FloatArray, weights_s: FloatArray) -> float | None:
     """Missing and zero readings are left out."""
     is_counted = (readings > 0) & (weights_s > 0)
     if not is_counted.any():

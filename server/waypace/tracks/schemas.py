@@ -6,6 +6,7 @@ from waypace.schemas import ApiModel, Latitude, Longitude
 
 # 48 hours at one point per second, with a margin for the points that mark pauses.
 MAX_TRACK_POINT_COUNT = 200_000
+MAX_SEGMENT_INDEX = 32_767
 MAX_TIMESTAMP_MS = 7_258_118_400_000
 
 AltitudeSource = Literal["gps", "barometer"]
@@ -21,7 +22,7 @@ class Track(ApiModel):
 
     altitude_source: AltitudeSource
     t: Annotated[list[Annotated[int, Field(ge=0, le=MAX_TIMESTAMP_MS)]], ColumnLimits]
-    segment_index: Annotated[list[Annotated[int, Field(ge=0, le=32_767)]], ColumnLimits]
+    segment_index: Annotated[list[Annotated[int, Field(ge=0, le=MAX_SEGMENT_INDEX)]], ColumnLimits]
     lat: Annotated[list[Latitude | None], ColumnLimits]
     lng: Annotated[list[Longitude | None], ColumnLimits]
     alt_m: Annotated[list[Annotated[float, Field(ge=-1e6, le=1e6)] | None], ColumnLimits]

@@ -37,8 +37,10 @@ def simplify_segments(segments: Sequence[FloatArray], max_point_count: int) -> l
     return simplified
 
 
-def encode_summary_polyline(segments: Sequence[FloatArray]) -> str | None:
-    simplified = simplify_segments(segments, SUMMARY_POINT_COUNT)
+def encode_summary_polyline(
+    segments: Sequence[FloatArray], max_point_count: int = SUMMARY_POINT_COUNT
+) -> str | None:
+    simplified = simplify_segments(segments, max_point_count)
     encoded_segments = [polyline.encode(segment.tolist()) for segment in simplified]
     return SEGMENT_SEPARATOR.join(encoded_segments) or None
 

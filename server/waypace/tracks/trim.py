@@ -2,6 +2,7 @@ from itertools import compress
 
 from waypace.tracks.schemas import Track
 from waypace.workouts.models import Workout
+from waypace.workouts.schemas import WorkoutFields
 
 
 def select_time_range(track: Track, start_ms: int, end_ms: int) -> Track | None:
@@ -15,7 +16,7 @@ def select_time_range(track: Track, start_ms: int, end_ms: int) -> Track | None:
     return track.model_copy(update=columns)
 
 
-def apply_trim(track: Track, workout: Workout) -> Track | None:
+def apply_trim(track: Track, workout: Workout | WorkoutFields) -> Track | None:
     """Return the part of the stored `track` that `workout` keeps, or None if that has no points."""
     if workout.trim is None:
         return track

@@ -5,6 +5,7 @@ from datetime import UTC, datetime
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.tracks.rounding import round_half_up
 from waypace.users.models import Sex, User
+from waypace.workouts.schemas import WorkoutFields
 
 METERS_PER_MILE = 1_609.344
 KILOJOULES_PER_KILOCALORIE = 4.184
@@ -32,6 +33,17 @@ def calculate_calories(
             return round_half_up(kcal_per_minute * moving_s / 60)
     met = _select_met(activity_type_id, distance_m, moving_s)
     return round_half_up(met * user.weight_kg * moving_s / 3600)
+
+
+def calculate_workout_calories(user: User, fields: WorkoutFields) -> int | None:
+    return calculate_calories(
+        user,
+        activity_type_id=fields.activity_type_id,
+        start_at=fields.start_at,
+        moving_s=fields.moving_s,
+        distance_m=fields.distance_m,
+        avg_hr=fields.avg_hr,
+    )
 
 
 def _calculate_keytel_rate(hr: int, weight_kg: float, age_years: int, sex: Sex) -> float:

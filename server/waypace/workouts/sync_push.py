@@ -5,12 +5,14 @@ from datetime import UTC, datetime
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.deduplication.service import merge_into_duplicate
+from waypace.deduplication.incoming_workout import IncomingWorkout
+from waypace.deduplication.merging import keep_measured_values
+from waypace.deduplication.service import create_unique_workout, merge_into_duplicate
 from waypace.errors import InvalidFieldError, InvalidRequestError, build_field_errors
 from waypace.users.models import User
 from waypace.workouts import service
 from waypace.workouts.models import AppliedMutation, Workout, WorkoutTombstone
-from waypace.workouts.schemas import EditableWorkoutFields, WorkoutResponse
+from waypace.workouts.schemas import EditableWorkoutFields, WorkoutFields, WorkoutResponse
 from waypace.workouts.sync_schemas import (
     MUTATION_ADAPTER,
     CreateMutation,
@@ -71,21 +73,17 @@ async def _apply_create(
     db_session: AsyncSession, user: User, mutation: CreateMutation
 ) -> Workout | WorkoutTombstone:
     validate_workout(mutation.workout, mutation.workout.source)
-    merged_into_id = await merge_into_duplicate(db_session, user, mutation.workout, mutation.track)
-    if merged_into_id is not None:
+    incoming = IncomingWorkout(mutation.workout, mutation.track)
+    duplicate = await merge_into_duplicate(db_session, user, incoming)
+    if duplicate is not None:
         return await service.create_tombstone(
             db_session,
             user_id=user.id,
             workout_id=mutation.workout_id,
-            merged_into_id=merged_into_id,
+            merged_into_id=duplicate.workout_id,
         )
-    workout = await service.create_workout(
-        db_session,
-        user,
-        workout_id=mutation.workout_id,
-        fields=mutation.workout,
-        track=mutation.track,
-        updated_at=mutation.updated_at,
+    workout = await create_unique_workout(
+        db_session, user, incoming, workout_id=mutation.workout_id, updated_at=mutation.updated_at
     )
     db_session.add(AppliedMutation(workout_id=workout.id, mutation_id=mutation.mutation_id))
     return workout
@@ -100,6 +98,7 @@ async def _apply_edit(
     validate_workout(mutation.workout, workout.source)
     db_session.add(AppliedMutation(workout_id=workout.id, mutation_id=mutation.mutation_id))
     if mutation.updated_at > workout.updated_at:
+        keep_measured_values(mutation.workout, WorkoutFields.model_validate(workout))
         values = mutation.workout.model_dump(include=set(EditableWorkoutFields.model_fields))
         await service.update_workout(
             db_session, user, workout, values=values, updated_at=mutation.updated_at

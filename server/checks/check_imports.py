@@ -1,0 +1,116 @@
+"""Imports the files of a directory and compares their totals with its manifest.json."""
+
+import asyncio
+import json
+from datetime import datetime
+from pathlib import Path
+from typing import Any
+
+import typer
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from dev.databases import create_temporary_database
+from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID, CATEGORIES_BY_ID
+from waypace.database import create_database_engine, create_session_factory
+from waypace.imports.analysis import AnalyzedWorkout
+from waypace.imports.archive import UploadReader
+from waypace.imports.decoding import DecodedItem
+from waypace.imports.models import ImportItem
+from waypace.imports.storing import store_item
+from waypace.migration import migrate_database
+from waypace.users.models import User
+
+ManifestEntry = dict[str, Any]
+
+# Metric name and tolerance, by manifest key. The tolerances cover rounding only.
+COMPARED_TOTALS = {
+    "distanceM": ("distance_m", 0.1),
+    "timerS": ("moving_s", 0.5),
+    "elapsedS": ("duration_s", 0.5),
+    "ascentM": ("elev_gain_m", 0.1),
+    "avgHr": ("avg_hr", 0.5),
+    # The manifest has the cadence as stored: per leg, and without its fractional part.
+    "avgCadence": ("avg_cadence", 1),
+}
+
+
+def compare_workout(workout: AnalyzedWorkout, expected: ManifestEntry) -> list[str]:
+    actual = dict(workout.metrics)
+    category = CATEGORIES_BY_ID[ACTIVITY_TYPES_BY_ID[workout.activity_type_id].category]
+    if category.is_on_foot and actual["avg_cadence"]:
+        actual["avg_cadence"] /= 2
+    differences = [
+        f"{key} is {actual[name]}, expected {expected[key]}"
+        for key, (name, tolerance) in COMPARED_TOTALS.items()
+        if expected[key] is not None and abs((actual[name] or 0) - expected[key]) > tolerance
+    ]
+    if abs(workout.start_at - datetime.fromisoformat(expected["startAt"])).total_seconds() >= 1:
+        differences.append(f"startAt is {workout.start_at}, expected {expected['startAt']}")
+    return differences
+
+
+def compare_file(
+    entry: ManifestEntry, items: list[DecodedItem], report: list[ImportItem]
+) -> list[str]:
+    if entry["startAt"] is None:
+        is_expected = all(
+            item.outcome == "route" or item.skip_reason == "no_date" for item in report
+        )
+        return [] if is_expected else ["expected a route or a refusal with no_date"]
+    workouts = [item for item in items if isinstance(item, AnalyzedWorkout)]
+    sessions = [item for item in entry.get("sessions", [entry]) if item["sport"] != "transition"]
+    if len(workouts) != len(sessions):
+        return [f"got {len(workouts)} workouts, expected {len(sessions)}"]
+    return [
+        difference
+        for workout, session in zip(workouts, sessions, strict=True)
+        for difference in compare_workout(workout, session)
+    ]
+
+
+async def check_files(
+    db_session: AsyncSession, directory: Path, manifest: list[ManifestEntry]
+) -> int:
+    """Return the number of files that differ from `manifest`."""
+    user = User(email="check@example.com", password_hash="")
+    db_session.add(user)
+    await db_session.flush()
+    failure_count = 0
+    for index, entry in enumerate(manifest):
+        reader = UploadReader(directory / entry["file"], entry["file"])
+        items = [
+            item for upload_entry in reader.iterate_entries() for item in upload_entry.decode()
+        ]
+        report = [await store_item(db_session, user, item, entry["file"]) for item in items]
+        differences = compare_file(entry, items, report)
+        # The manifest marks a duplicate pair by naming each file in the other's note.
+        is_duplicate_expected = any(other["file"] in entry["note"] for other in manifest[:index])
+        is_duplicate = any(item.workout_id and item.outcome != "imported" for item in report)
+        if is_duplicate != is_duplicate_expected:
+            differences.append(f"is_duplicate is {is_duplicate}")
+        outcomes = ", ".join(item.skip_reason or item.outcome for item in report)
+        print("FAIL" if differences else "ok  ", f"{entry['file']}: {outcomes}", *differences)
+        failure_count += bool(differences)
+    return failure_count
+
+
+async def check_directory(database_url: str, directory: Path, manifest: list[ManifestEntry]) -> int:
+    engine = create_database_engine(database_url)
+    try:
+        async with create_session_factory(engine)() as db_session:
+            return await check_files(db_session, directory, manifest)
+    finally:
+        await engine.dispose()
+
+
+def main(directory: Path) -> None:
+    manifest = json.loads((directory / "manifest.json").read_bytes())
+    with create_temporary_database() as database_url:
+        migrate_database(database_url)
+        failure_count = asyncio.run(check_directory(database_url, directory, manifest))
+    print(f"{len(manifest) - failure_count} of {len(manifest)} files match the manifest.")
+    raise typer.Exit(1 if failure_count else 0)
+
+
+if __name__ == "__main__":
+    typer.run(main)

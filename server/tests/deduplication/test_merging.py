@@ -1,0 +1,110 @@
+from datetime import timedelta
+
+import pytest
+
+from tests.factories import START_AT, build_mutation, build_straight_track, push_mutations
+from tests.imports.uploads import list_workouts
+
+POLYLINE = "_wemJ_yqwCsD?"
+EITHER_ORDER = pytest.mark.parametrize("step", [1, -1], ids=["import last", "import first"])
+
+
+def build_import(**fields):
+    track = build_straight_track(start_lng=24.95, hr=[150] * 251)
+    defaults = {"source": "import", "avgHr": 150, "distanceM": 5_100, "summaryPolyline": POLYLINE}
+    return build_mutation(track=track, **defaults | fields)
+
+
+async def merge_mutations(client, *mutations):
+    await push_mutations(client, *mutations)
+    [workout] = await list_workouts(client)
+    return workout
+
+
+@EITHER_ORDER
+async def test_the_first_workout_keeps_its_id(client, step):
+    mutations = [build_mutation(), build_import()][::step]
+
+    workout = await merge_mutations(client, *mutations)
+
+    assert workout["id"] == mutations[0]["workoutId"]
+
+
+@EITHER_ORDER
+async def test_the_users_values_override_the_imports(client, step):
+    entered = {"title": "Hill reps", "effort": 7, "privacy": "friends", "distanceM": 5_000}
+
+    workout = await merge_mutations(client, *[build_mutation(**entered), build_import()][::step])
+
+    assert {name: workout[name] for name in entered} == entered
+
+
+@EITHER_ORDER
+async def test_a_recorded_track_keeps_its_positions_and_gains_heart_rate(client, step):
+    recording = build_mutation(track=build_straight_track(start_lng=24.94))
+
+    workout = await merge_mutations(client, *[recording, build_import()][::step])
+
+    track = (await client.get(f"/workouts/{workout['id']}/track")).json()
+    assert (workout["avgHr"], track["hr"][0], track["lng"][0]) == (150, 150, 24.94)
+
+
+@EITHER_ORDER
+async def test_a_shared_manual_entry_hides_the_map_that_it_gains(client, step):
+    entry = build_mutation(source="manual", privacy="public")
+
+    workout = await merge_mutations(client, *[entry, build_import()][::step])
+
+    assert (workout["hasTrack"], workout["isMapHidden"]) == (True, True)
+
+
+async def test_a_default_title_yields_to_a_real_one(client):
+    workout = await merge_mutations(client, build_mutation(), build_import(title="City 5K"))
+
+    assert workout["title"] == "City 5K"
+
+
+@pytest.mark.parametrize(("calories", "expected_calories"), [(279, 299), (400, 400)])
+async def test_only_estimated_calories_follow_a_gained_heart_rate(
+    client, calories, expected_calories
+):
+    workout = await merge_mutations(client, build_mutation(calories=calories), build_import())
+
+    assert workout["calories"] == expected_calories
+
+
+async def test_an_edited_import_keeps_its_values(client):
+    create = build_import()
+    edit = build_mutation("edit", workout_id=create["workoutId"], activityTypeId=5)
+
+    workout = await merge_mutations(client, create, edit, build_mutation(effort=7))
+
+    assert (workout["activityTypeId"], workout["effort"]) == (5, 7)
+
+
+async def test_an_offline_edit_from_before_a_merge_keeps_both(client):
+    create = build_mutation(updated_at=START_AT)
+    edited_at = START_AT + timedelta(hours=1)
+    edit = build_mutation("edit", workout_id=create["workoutId"], updated_at=edited_at, effort=7)
+
+    workout = await merge_mutations(client, create, build_import(), edit)
+
+    assert (workout["effort"], workout["avgHr"]) == (7, 150)
+
+
+async def test_a_trimmed_workout_matches_its_original_and_stays_trimmed(client):
+    recording = build_mutation(
+        track=build_straight_track(),
+        startAt=(START_AT + timedelta(seconds=100)).isoformat(),
+        durationS=100,
+        movingS=100,
+        trim={
+            "startOffsetS": 100,
+            "endOffsetS": 200,
+            "originalMetrics": build_mutation()["workout"],
+        },
+    )
+
+    workout = await merge_mutations(client, recording, build_import())
+
+    assert (workout["durationS"], workout["avgHr"]) == (100, 150)

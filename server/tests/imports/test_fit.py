@@ -1,0 +1,128 @@
+import random
+from contextlib import suppress
+
+import pytest
+
+from tests.imports.activity_files import (
+    FIT_START,
+    build_fit,
+    build_gpx,
+    build_tcx,
+    build_tcx_lap,
+    encode_fit_message,
+    encode_fit_records,
+    encode_fit_session,
+    encode_fit_timer,
+)
+from waypace.imports.decoding import decode_file
+from waypace.imports.errors import FileRefusedError
+
+
+def decode_workout(*messages, **file_id):
+    [workout] = decode_file(build_fit(*messages, **file_id))
+    return workout
+
+
+def test_stated_totals_are_kept():
+    session = encode_fit_session(total_distance=2_500, total_timer_time=590, total_ascent=12)
+
+    metrics = decode_workout(encode_fit_records(), session).metrics
+
+    assert (metrics.distance_m, metrics.moving_s, metrics.elev_gain_m) == (2_500, 590, 12)
+
+
+def test_records_between_timer_events_do_not_count():
+    timer_events = encode_fit_timer(100, "stop_all"), encode_fit_timer(300, "start")
+
+    metrics = decode_workout(encode_fit_records(), *timer_events, encode_fit_session()).metrics
+
+    assert (metrics.moving_s, metrics.distance_m) == (400, 1_600)
+
+
+@pytest.mark.parametrize(
+    ("sport", "cadence", "fraction", "expected_cadence"),
+    [("running", 84, 0.5, 169), ("running", 170, 0, 170), ("cycling", 84, 0, 84)],
+)
+def test_cadence_is_steps_per_minute_on_foot(sport, cadence, fraction, expected_cadence):
+    records = encode_fit_records(cadence=cadence, fractional_cadence=fraction)
+
+    workout = decode_workout(records, encode_fit_session(sport=sport))
+
+    assert workout.metrics.avg_cadence == expected_cadence
+
+
+def test_a_multisport_file_gives_one_workout_per_sport():
+    sports_by_second = {0: "cycling", 200: "transition", 300: "running"}
+    sessions = [encode_fit_session(*item) for item in sports_by_second.items()]
+
+    workouts = decode_file(build_fit(encode_fit_records(), *sessions))
+
+    summaries = [(workout.activity_type_id, workout.metrics.distance_m) for workout in workouts]
+    assert summaries == [(4, 800), (1, 1_200)]
+
+
+def test_device_relative_times_are_refused():
+    [error] = decode_file(build_fit(encode_fit_records(start=17_000_000)))
+
+    assert error.reason == "no_date"
+
+
+def test_a_course_is_offered_as_a_route():
+    [route] = decode_file(build_fit(encode_fit_records(), type="course"))
+
+    assert round(route.distance_m) == 2_400
+
+
+def test_a_truncated_file_keeps_its_readable_part():
+    [workout] = decode_file(build_fit(encode_fit_records())[:-10])
+
+    assert (workout.metrics.duration_s, workout.activity.is_damaged) == (590, True)
+
+
+@pytest.mark.parametrize(
+    ("file_id", "expected_name"),
+    [
+        ({"manufacturer": "garmin", "product": 3113}, "Garmin Forerunner 945"),
+        ({"manufacturer": "garmin", "product": 60_000}, "Garmin"),
+        ({"manufacturer": "wahoo_fitness", "product": 28}, "Wahoo Fitness"),
+    ],
+)
+def test_the_device_name_comes_from_the_product_table(file_id, expected_name):
+    assert decode_workout(encode_fit_records(), **file_id).activity.device_name == expected_name
+
+
+def test_an_implausible_dynamics_average_comes_from_the_records():
+    session = encode_fit_session(avg_vertical_oscillation=0.1)
+
+    workout = decode_workout(encode_fit_records(vertical_oscillation=80), session)
+
+    assert workout.dynamics.vertical_oscillation_mm == 80
+
+
+def test_stored_heartbeats_attach_to_the_records():
+    anchor = encode_fit_message("hr", timestamp=FIT_START, event_timestamp=403, filtered_bpm=100)
+    # 405 s and 407 s on the strap's clock, in 1/1024 s modulo 4 s.
+    packed_times = list((1_024 | 3_072 << 12).to_bytes(3, "little"))
+    beats = encode_fit_message("hr", event_timestamp_12=packed_times, filtered_bpm=[110, 120])
+
+    workout = decode_workout(encode_fit_records([0, 2, 4]), anchor, beats)
+
+    assert workout.track.hr == [100, 110, 120]
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param(build_fit(encode_fit_records([0, 9, 20]), encode_fit_session()), id="FIT"),
+        pytest.param(build_gpx([0, 9, 20]), id="GPX"),
+        pytest.param(build_tcx(build_tcx_lap([0, 9, 20])), id="TCX"),
+    ],
+)
+def test_corrupted_bytes_give_an_item_or_a_refusal(content):
+    generator = random.Random(1)
+    for _ in range(150):
+        corrupted = bytearray(content)
+        corrupted[generator.randrange(len(content))] = generator.randrange(256)
+
+        with suppress(FileRefusedError):
+            assert decode_file(bytes(corrupted)) != []

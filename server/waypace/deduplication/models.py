@@ -1,0 +1,28 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waypace.database import Base
+
+
+class ImportFingerprint(Base):
+    """An imported workout as it arrived, so that it is recognized after an edit or a deletion."""
+
+    __tablename__ = "import_fingerprints"
+    __table_args__ = (Index(None, "user_id", "start_at"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    # Null once the user has deleted the workout.
+    workout_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("workouts.id", ondelete="CASCADE"), index=True
+    )
+    start_at: Mapped[datetime]
+    duration_s: Mapped[int]
+    moving_s: Mapped[int]
+    # Null when the source named no sport.
+    activity_type_id: Mapped[int | None]
+    # Set if this import created the workout: a later `updated_at` there means a user's edit.
+    workout_updated_at: Mapped[datetime | None]

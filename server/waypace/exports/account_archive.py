@@ -1,0 +1,71 @@
+"""Writes all of an account's data as a zip archive. docs/imports.md describes its layout."""
+
+from collections.abc import Awaitable, Callable
+from pathlib import Path
+from uuid import UUID
+from zipfile import ZIP_DEFLATED, ZipFile
+
+from pydantic_core import to_json
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.database import SessionFactory
+from waypace.exports.account_tables import build_table_queries
+from waypace.exports.gpx import build_route_gpx, build_workout_gpx
+from waypace.exports.schemas import ARCHIVED_WORKOUT_SUFFIX, ArchivedWorkout
+from waypace.form_tips.storage import load_dynamics
+from waypace.routes.queries import select_own_routes
+from waypace.tracks.storage import load_track
+from waypace.workouts.models import Workout
+from waypace.workouts.schemas import WorkoutFields
+
+WORKOUTS_PER_TRANSACTION = 10
+COMPRESSION_LEVEL = 3
+
+
+async def write_account_archive(
+    session_factory: SessionFactory,
+    user_id: UUID,
+    path: Path,
+    report_progress: Callable[[], Awaitable[object]],
+) -> int:
+    """Return the number of workouts that were written."""
+    workout_count = 0
+    with ZipFile(path, "w", ZIP_DEFLATED, compresslevel=COMPRESSION_LEVEL) as archive:
+        async with session_factory() as db_session:
+            await _write_account_data(db_session, user_id, archive)
+            query = select(Workout.id).filter_by(user_id=user_id).order_by(Workout.start_at)
+            workout_ids = list(await db_session.scalars(query))
+        for offset in range(0, len(workout_ids), WORKOUTS_PER_TRANSACTION):
+            is_in_batch = Workout.id.in_(workout_ids[offset : offset + WORKOUTS_PER_TRANSACTION])
+            async with session_factory() as db_session:
+                batch_query = select(Workout).where(is_in_batch).order_by(Workout.start_at)
+                for workout in await db_session.scalars(batch_query):
+                    await _write_workout(db_session, workout, archive)
+                    workout_count += 1
+            await report_progress()
+    return workout_count
+
+
+async def _write_account_data(db_session: AsyncSession, user_id: UUID, archive: ZipFile) -> None:
+    for table_name, query in build_table_queries(user_id).items():
+        rows = [dict(row) for row in (await db_session.execute(query)).mappings()]
+        archive.writestr(f"account/{table_name}.json", to_json(rows, indent=2))
+    for route in await db_session.scalars(select_own_routes(user_id)):
+        archive.writestr(f"routes/{route.id}.gpx", build_route_gpx(route))
+
+
+async def _write_workout(db_session: AsyncSession, workout: Workout, archive: ZipFile) -> None:
+    archived_workout = ArchivedWorkout(
+        format_version=1,
+        id=workout.id,
+        workout=WorkoutFields.model_validate(workout),
+        dynamics=await load_dynamics(db_session, workout.id),
+        track=await load_track(db_session, workout.id),
+    )
+    stem = f"workouts/{workout.local_date}-{workout.id}"
+    archive.writestr(
+        stem + ARCHIVED_WORKOUT_SUFFIX, archived_workout.model_dump_json(by_alias=True)
+    )
+    if gpx := build_workout_gpx(workout, archived_workout.track):
+        archive.writestr(f"{stem}.gpx", gpx)

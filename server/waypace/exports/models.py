@@ -1,0 +1,36 @@
+from datetime import datetime, timedelta
+from pathlib import Path
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ForeignKey, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waypace.database import Base
+from waypace.exports.schemas import ExportStatus
+from waypace.settings import Settings
+
+EXPORT_LIFETIME = timedelta(days=7)
+
+
+class AccountExport(Base):
+    """A user's latest archive of all their data."""
+
+    __tablename__ = "account_exports"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), unique=True)
+    status: Mapped[ExportStatus] = mapped_column(default="preparing")
+    created_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
+    # Null while no worker has started. A running one refreshes it.
+    heartbeat_at: Mapped[datetime | None]
+    size_bytes: Mapped[int | None] = mapped_column(BigInteger)
+    workout_count: Mapped[int | None]
+
+    @property
+    def expires_at(self) -> datetime:
+        return self.created_at + EXPORT_LIFETIME
+
+    def get_archive_path(self, settings: Settings) -> Path:
+        """Its directory holds nothing but this export's files."""
+        user_directory = settings.upload_directory / str(self.user_id)
+        return user_directory / "exports" / str(self.id) / "waypace.zip"

@@ -1,0 +1,18 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waypace.database import Base
+
+
+class WorkoutDynamics(Base):
+    """The running dynamics that a workout's own columns do not hold."""
+
+    __tablename__ = "workout_dynamics"
+
+    workout_id: Mapped[UUID] = mapped_column(
+        ForeignKey("workouts.id", ondelete="CASCADE"), primary_key=True
+    )
+    ground_contact_ms: Mapped[float | None]
+    vertical_oscillation_mm: Mapped[float | None]

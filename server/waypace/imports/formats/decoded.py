@@ -1,0 +1,42 @@
+"""What every format's decoder returns: the file's own values, before any rule is applied."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from typing import Any
+
+import numpy as np
+from numpy.typing import NDArray
+
+from waypace.tracks.schemas import AltitudeSource
+
+SAMPLE_COLUMNS = ("time_s", "lat", "lng", "alt_m", "accuracy_m", "hr", "cadence", "stride_m")
+
+# A structured array with the fields SAMPLE_COLUMNS. `time_s` is Unix time; NaN is a missing value.
+Samples = NDArray[Any]
+
+
+def build_samples(rows: Iterable[tuple[float, ...]] = ()) -> Samples:
+    return np.fromiter(rows, [(name, float) for name in SAMPLE_COLUMNS])
+
+
+@dataclass
+class DecodedActivity:
+    samples: Samples = field(default_factory=build_samples)
+    # The times at which recording continued after a pause.
+    resume_times_s: list[float] = field(default_factory=list)
+    start_time_s: float = np.nan
+    # Keyed by the field names of WorkoutMetrics and RunningDynamics. NaN is a missing value.
+    stated_totals: dict[str, float] = field(default_factory=dict)
+    # Most specific first.
+    sport_names: list[str] = field(default_factory=list)
+    title: str = ""
+    notes: str = ""
+    device_name: str = ""
+    utc_offset_min: int | None = None
+    altitude_source: AltitudeSource = "gps"
+    has_timer_events: bool = False
+    # A planned route, whose times, if any, are those of a virtual partner.
+    is_course: bool = False
+    is_damaged: bool = False
+    # Set in a GPX file that Waypace wrote.
+    exported_workout_id: str = ""

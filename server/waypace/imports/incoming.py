@@ -1,0 +1,72 @@
+"""Turns a decoded item into the workout that a given user gets."""
+
+import re
+from contextlib import suppress
+from datetime import timedelta
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from waypace.deduplication.incoming_workout import IncomingWorkout
+from waypace.exports.schemas import ArchivedWorkout
+from waypace.imports.analysis import AnalyzedWorkout, clean_text
+from waypace.users.models import User
+from waypace.workouts.calories import calculate_workout_calories
+from waypace.workouts.default_title import build_default_title
+from waypace.workouts.schemas import WorkoutFields
+
+MAX_NOTES_LENGTH = 2_000
+UTC_OFFSET_RANGE_MIN = range(-12 * 60, 14 * 60 + 1)
+# Apps name an untitled track after its file, its number or its start time.
+GENERATED_TITLE_PATTERN = re.compile(r"^[\W\d_]*$|\.(gpx|tcx|fit)$|\d{4}\b.*\d:\d\d(:\d\d|[ap]m)")
+
+
+def build_incoming_workout(item: AnalyzedWorkout | ArchivedWorkout, user: User) -> IncomingWorkout:
+    if isinstance(item, ArchivedWorkout):
+        fields = item.workout.model_copy(update={"privacy": "private"})
+        return IncomingWorkout(fields, item.track, item.dynamics, exported_workout_id=item.id)
+    incoming = IncomingWorkout(
+        _build_fields(item, user),
+        item.track,
+        item.dynamics,
+        is_type_inferred=item.is_type_inferred,
+        is_damaged=item.activity.is_damaged,
+    )
+    with suppress(ValueError):
+        incoming.exported_workout_id = UUID(item.activity.exported_workout_id)
+    return incoming
+
+
+def _choose_utc_offset_min(workout: AnalyzedWorkout, user: User) -> int:
+    stated_offset_min = workout.activity.utc_offset_min
+    if stated_offset_min is not None and stated_offset_min in UTC_OFFSET_RANGE_MIN:
+        return stated_offset_min
+    utc_offset = workout.start_at.astimezone(ZoneInfo(user.time_zone)).utcoffset()
+    return (utc_offset or timedelta()) // timedelta(minutes=1)
+
+
+def _build_fields(workout: AnalyzedWorkout, user: User) -> WorkoutFields:
+    utc_offset_min = _choose_utc_offset_min(workout, user)
+    title = clean_text(workout.activity.title)
+    if GENERATED_TITLE_PATTERN.search(title):
+        local_start = workout.start_at + timedelta(minutes=utc_offset_min)
+        title = build_default_title(workout.activity_type_id, local_start.hour)
+    fields = WorkoutFields(
+        **dict(workout.metrics),
+        source="import",
+        activity_type_id=workout.activity_type_id,
+        start_at=workout.start_at,
+        utc_offset_min=utc_offset_min,
+        title=title,
+        notes=clean_text(workout.activity.notes, MAX_NOTES_LENGTH),
+        device_name=clean_text(workout.activity.device_name) or None,
+        privacy="private",
+        is_map_hidden=False,
+        effort=None,
+        shoe_id=None,
+        trim=None,
+        route_id=None,
+        device_id=None,
+        goal=None,
+    )
+    fields.calories = fields.calories or calculate_workout_calories(user, fields)
+    return fields

@@ -1,0 +1,42 @@
+"""What a file would import, without a database."""
+
+from collections.abc import Iterator
+from pathlib import Path
+
+from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
+from waypace.deduplication.incoming_workout import IncomingWorkout
+from waypace.imports.archive import UploadReader
+from waypace.imports.errors import FileRefusedError
+from waypace.imports.incoming import build_incoming_workout
+from waypace.imports.schemas import InspectedWorkout, OfferedRoute
+from waypace.tracks.measurement import measure_track
+from waypace.users.models import User
+
+
+def iterate_file_items(
+    path: Path,
+) -> Iterator[tuple[str, IncomingWorkout | OfferedRoute | FileRefusedError]]:
+    """Yield each item with the name of the file that it came from."""
+    user = User(time_zone="UTC")
+    try:
+        for entry in UploadReader(path, path.name).iterate_entries():
+            for item in entry.decode():
+                if isinstance(item, OfferedRoute | FileRefusedError):
+                    yield entry.name, item
+                else:
+                    yield entry.name, build_incoming_workout(item, user)
+    except FileRefusedError as error:
+        yield path.name, error
+
+
+def inspect_workout(workout: IncomingWorkout) -> InspectedWorkout:
+    fields, track = workout.fields, workout.track
+    measured = track and measure_track(track, fields.activity_type_id)
+    return InspectedWorkout(
+        **dict(fields),
+        point_count=len(track.lat) - track.lat.count(None) if track else 0,
+        track_distance_m=measured and round(measured.distance_m, 1),
+        track_elev_gain_m=measured and measured.elev_gain_m and round(measured.elev_gain_m, 1),
+        activity_type=ACTIVITY_TYPES_BY_ID[fields.activity_type_id].name,
+        is_damaged=workout.is_damaged,
+    )

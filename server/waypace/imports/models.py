@@ -1,0 +1,55 @@
+from datetime import datetime
+from pathlib import Path
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waypace.database import Base
+from waypace.imports.errors import RefusalReason
+from waypace.imports.schemas import ImportOutcome, SkipReason
+from waypace.settings import Settings
+
+
+class FileImport(Base):
+    """One uploaded file or archive, and how far the worker has got with it."""
+
+    __tablename__ = "file_imports"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    file_name: Mapped[str]
+    size_bytes: Mapped[int] = mapped_column(BigInteger)
+    created_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
+    finished_at: Mapped[datetime | None] = mapped_column(index=True)
+    failure_reason: Mapped[RefusalReason | None]
+
+    entry_count: Mapped[int | None]
+    processed_count: Mapped[int] = mapped_column(server_default="0")
+    # The runs that have started since the last progress.
+    attempt_count: Mapped[int] = mapped_column(server_default="0")
+    heartbeat_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
+
+    def get_upload_path(self, settings: Settings) -> Path:
+        return settings.upload_directory / str(self.user_id) / "imports" / str(self.id)
+
+
+class ImportItem(Base):
+    """One line of an import's report."""
+
+    __tablename__ = "import_items"
+    __table_args__ = (Index(None, "import_id", "outcome", "position"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    import_id: Mapped[UUID] = mapped_column(ForeignKey("file_imports.id", ondelete="CASCADE"))
+    position: Mapped[int] = mapped_column(BigInteger, Identity())
+    name: Mapped[str]
+    outcome: Mapped[ImportOutcome]
+    skip_reason: Mapped[SkipReason | None]
+    is_damaged: Mapped[bool] = mapped_column(default=False)
+    workout_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("workouts.id", ondelete="CASCADE"), index=True
+    )
+    route: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))

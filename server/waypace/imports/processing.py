@@ -1,0 +1,149 @@
+"""Works through an upload, one entry per transaction.
+
+An entry's workouts commit together with `processed_count`. A killed run therefore resumes at the
+right entry, and of two concurrent runs, the one that finds the count advanced stops. The user's
+workouts are locked only while an entry is stored, never while it is decoded.
+"""
+
+import logging
+from collections.abc import Sequence
+from contextlib import closing
+from datetime import UTC, datetime
+from itertools import islice
+from math import inf
+from time import monotonic
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import update
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.imports.archive import ArchiveLimitError, UploadEntry, UploadReader
+from waypace.imports.decoding import DecodedItem
+from waypace.imports.errors import FileRefusedError, RefusalReason
+from waypace.imports.models import FileImport
+from waypace.imports.storing import store_item
+from waypace.jobs.job import JobContext
+from waypace.users.models import User
+from waypace.workouts.service import lock_user_workouts
+
+logger = logging.getLogger(__name__)
+
+# After this many runs without progress, the entry that ends them is skipped.
+MAX_ATTEMPT_COUNT = 5
+PROCESSING_FAILURE = FileRefusedError("processing_failed", "the worker failed on this file")
+
+
+async def run_import(context: JobContext, import_id: UUID, *, time_limit_s: float = inf) -> bool:
+    """Return True if the run stopped at `time_limit_s`, so that another must continue."""
+    async with context.session_factory.begin() as db_session:
+        file_import = await _update_unfinished_import(
+            db_session, {"id": import_id}, attempt_count=FileImport.attempt_count + 1
+        )
+    if file_import is None:
+        return False
+    try:
+        if file_import.attempt_count > 2 * MAX_ATTEMPT_COUNT:
+            raise FileRefusedError("processing_failed", "the worker failed on this upload")
+        if file_import.entry_count is None:
+            await _count_entries(context, file_import)
+        return await _process_entries(context, file_import, time_limit_s)
+    except FileRefusedError as error:
+        await _finish_import(context, file_import, error.reason)
+        return False
+
+
+async def _update_unfinished_import(
+    db_session: AsyncSession, conditions: dict[str, Any], **values: Any
+) -> FileImport | None:
+    statement = update(FileImport).filter_by(finished_at=None, **conditions)
+    statement = statement.values(heartbeat_at=datetime.now(UTC), **values)
+    return await db_session.scalar(statement.returning(FileImport))
+
+
+def _create_reader(context: JobContext, file_import: FileImport) -> UploadReader:
+    return UploadReader(file_import.get_upload_path(context.settings), file_import.file_name)
+
+
+async def _count_entries(context: JobContext, file_import: FileImport) -> None:
+    """This pass refuses an archive that is over a limit before anything is imported."""
+    file_import.entry_count = sum(1 for _ in _create_reader(context, file_import).iterate_entries())
+    if file_import.entry_count == 0:
+        raise FileRefusedError("no_workout", "the archive has no activity file")
+    async with context.session_factory.begin() as db_session:
+        await _update_unfinished_import(
+            db_session, {"id": file_import.id}, entry_count=file_import.entry_count
+        )
+
+
+async def _process_entries(
+    context: JobContext, file_import: FileImport, time_limit_s: float
+) -> bool:
+    first_index = file_import.processed_count
+    deadline = monotonic() + time_limit_s
+    with closing(_create_reader(context, file_import).iterate_entries()) as entries:
+        for index, entry in islice(enumerate(entries), first_index, None):
+            if index > first_index and monotonic() > deadline:
+                return True
+            if index == first_index and file_import.attempt_count > MAX_ATTEMPT_COUNT:
+                entry = UploadEntry(entry.name, lambda: [PROCESSING_FAILURE])
+            if not await _process_entry(context, file_import, index, entry):
+                return False
+    await _finish_import(context, file_import, None)
+    return False
+
+
+async def _process_entry(
+    context: JobContext, file_import: FileImport, index: int, entry: UploadEntry
+) -> bool:
+    try:
+        return await _commit_entry(context, file_import, index, entry.name, entry.decode())
+    # A fault of the database or the disk is not the file's, and a later run retries it.
+    except (ArchiveLimitError, OperationalError, OSError):
+        raise
+    except Exception as error:
+        # The exception's message could quote the file's positions.
+        logger.error("entry %d of import %s failed: %s", index, file_import.id, type(error))
+        return await _commit_entry(context, file_import, index, entry.name, [PROCESSING_FAILURE])
+
+
+async def _commit_entry(
+    context: JobContext,
+    file_import: FileImport,
+    index: int,
+    entry_name: str,
+    items: Sequence[DecodedItem],
+) -> bool:
+    """Return False if another run has stored this entry, or if the account was deleted."""
+    async with context.session_factory.begin() as db_session:
+        await lock_user_workouts(db_session, file_import.user_id)
+        user = await db_session.get(User, file_import.user_id)
+        conditions = {"id": file_import.id, "processed_count": index}
+        if user is None or user.deleted_at is not None:
+            return False
+        if not await _update_unfinished_import(
+            db_session, conditions, processed_count=index + 1, attempt_count=0
+        ):
+            return False
+        for item in items:
+            # A Garmin export holds thousands of FIT files about sleep and steps.
+            is_other_data = isinstance(item, FileRefusedError) and item.reason == "not_an_activity"
+            if not is_other_data or file_import.entry_count == 1:
+                report_item = await store_item(db_session, user, item, entry_name)
+                report_item.import_id = file_import.id
+                db_session.add(report_item)
+    return True
+
+
+async def _finish_import(
+    context: JobContext, file_import: FileImport, failure_reason: RefusalReason | None
+) -> None:
+    async with context.session_factory.begin() as db_session:
+        await _update_unfinished_import(
+            db_session,
+            {"id": file_import.id},
+            finished_at=datetime.now(UTC),
+            failure_reason=failure_reason,
+        )
+    file_import.get_upload_path(context.settings).unlink(missing_ok=True)

@@ -1,0 +1,105 @@
+"""Cleans a file's samples and turns them into a track."""
+
+from datetime import UTC, datetime
+from typing import Any
+
+import numpy as np
+
+from waypace.imports.formats.decoded import DecodedActivity, Samples
+from waypace.tracks.geo import FloatArray, calculate_haversine_m
+from waypace.tracks.measurement import MAX_ACCURACY_M
+from waypace.tracks.schemas import MAX_SEGMENT_INDEX, MAX_TIMESTAMP_MS, Track
+
+# Earlier times count from a device's power-on (FIT, until mid-1998) or from a clock at zero.
+MIN_ABSOLUTE_TIME_S = datetime(1999, 1, 1, tzinfo=UTC).timestamp()
+VALID_RANGES = {
+    "alt_m": (-1_000, 20_000),
+    "hr": (1, 254),
+    "cadence": (0, 254),
+    "stride_m": (0, 10),
+}
+MIN_MOVING_SPEED_MPS = 0.5
+MIN_UNMARKED_PAUSE_S = 60
+# Slower than the steepest climbing.
+MAX_UNMARKED_PAUSE_SPEED_MPS = 0.2
+# A device that saves power records rarely; a pause is much longer than its usual interval.
+MIN_UNMARKED_PAUSE_INTERVALS = 5
+
+
+def is_absolute_time(time_s: Any) -> Any:
+    """Accepts a number or an array."""
+    return (time_s >= MIN_ABSOLUTE_TIME_S) & (time_s < MAX_TIMESTAMP_MS / 1000)
+
+
+def clear_invalid_values(samples: Samples) -> None:
+    for name, (minimum, maximum) in VALID_RANGES.items():
+        samples[name][(samples[name] < minimum) | (samples[name] > maximum)] = np.nan
+    lat, lng = samples["lat"], samples["lng"]
+    is_valid = (np.abs(lat) <= 90) & (np.abs(lng) <= 180) & ((lat != 0) | (lng != 0))
+    # Imported points store no accuracy, so its filter is applied here.
+    is_invalid = ~is_valid | (samples["accuracy_m"] > MAX_ACCURACY_M)
+    lat[is_invalid] = lng[is_invalid] = np.nan
+
+
+def select_positioned(samples: Samples) -> Samples:
+    return samples.compress(~np.isnan(samples["lat"]))
+
+
+def sort_timed_samples(samples: Samples) -> Samples:
+    """Sorting keeps the rest of a track whose exporter wrote one late point too early."""
+    timed_samples = samples.compress(is_absolute_time(samples["time_s"]))
+    return timed_samples.take(np.argsort(timed_samples["time_s"], kind="stable"))
+
+
+def _measure_steps(samples: Samples) -> tuple[FloatArray, FloatArray]:
+    """Return the seconds and the speed between consecutive samples, NaN without positions."""
+    lat, lng = samples["lat"], samples["lng"]
+    intervals_s = np.diff(samples["time_s"])
+    distances_m = calculate_haversine_m(lat[:-1], lng[:-1], lat[1:], lng[1:])
+    return intervals_s, distances_m / np.where(intervals_s > 0, intervals_s, np.nan)
+
+
+def calculate_median_speed_mps(samples: Samples) -> float | None:
+    _, speeds_mps = _measure_steps(select_positioned(samples))
+    moving_speeds_mps = speeds_mps[speeds_mps >= MIN_MOVING_SPEED_MPS]
+    return float(np.median(moving_speeds_mps)) if len(moving_speeds_mps) else None
+
+
+def _find_unmarked_resume_times_s(samples: Samples) -> FloatArray:
+    """A long gap is a pause if the position barely changed, and lost signal otherwise."""
+    intervals_s, speeds_mps = _measure_steps(samples)
+    usual_interval_s = float(np.median(intervals_s))
+    min_pause_s = max(MIN_UNMARKED_PAUSE_S, MIN_UNMARKED_PAUSE_INTERVALS * usual_interval_s)
+    is_pause = (intervals_s > min_pause_s) & (speeds_mps < MAX_UNMARKED_PAUSE_SPEED_MPS)
+    return np.compress(is_pause, samples["time_s"][1:])
+
+
+def _convert_to_list(values: FloatArray, decimals: int) -> list[Any]:
+    rounded = np.nan_to_num(values).round(decimals)
+    items = (rounded if decimals else rounded.astype(int)).astype(object)
+    items[np.isnan(values)] = None
+    return list(items.tolist())
+
+
+def build_track(activity: DecodedActivity, cadence_factor: int) -> Track | None:
+    """`activity.samples` must be valid, timed and sorted."""
+    samples = activity.samples
+    if len(samples) < 2:
+        return None
+    resume_times_s = np.array(activity.resume_times_s)
+    if not activity.has_timer_events:
+        resume_times_s = np.append(resume_times_s, _find_unmarked_resume_times_s(samples))
+    resume_counts = np.searchsorted(np.sort(resume_times_s), samples["time_s"], side="right")
+    segment_indexes = np.cumsum(np.diff(resume_counts, prepend=resume_counts[0]) > 0)
+    return Track(
+        altitude_source=activity.altitude_source,
+        t=_convert_to_list(samples["time_s"] * 1000, 0),
+        segment_index=np.minimum(segment_indexes, MAX_SEGMENT_INDEX).tolist(),
+        lat=_convert_to_list(samples["lat"], 7),
+        lng=_convert_to_list(samples["lng"], 7),
+        alt_m=_convert_to_list(samples["alt_m"], 2),
+        accuracy_m=[None] * len(samples),
+        hr=_convert_to_list(samples["hr"], 0),
+        cadence=_convert_to_list(samples["cadence"] * cadence_factor, 0),
+        stride_m=_convert_to_list(samples["stride_m"], 3),
+    )

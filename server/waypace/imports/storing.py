@@ -1,0 +1,71 @@
+"""Stores one decoded item and describes the outcome."""
+
+from datetime import UTC, datetime
+from uuid import UUID, uuid4, uuid5
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.deduplication.incoming_workout import IncomingWorkout
+from waypace.deduplication.service import create_unique_workout, merge_into_duplicate
+from waypace.imports.analysis import clean_text
+from waypace.imports.decoding import DecodedItem
+from waypace.imports.errors import FileRefusedError
+from waypace.imports.incoming import build_incoming_workout
+from waypace.imports.models import ImportItem
+from waypace.imports.schemas import ImportOutcome, OfferedRoute
+from waypace.users.models import User
+from waypace.workouts.models import Workout, WorkoutTombstone
+
+
+async def store_item(
+    db_session: AsyncSession, user: User, item: DecodedItem, entry_name: str
+) -> ImportItem:
+    name = clean_text(entry_name)
+    if isinstance(item, FileRefusedError):
+        return ImportItem(name=name, outcome="skipped", skip_reason=item.reason)
+    if isinstance(item, OfferedRoute):
+        item.name = item.name or name.partition(".")[0] or name
+        return ImportItem(name=name, outcome="route", route=item.model_dump())
+    incoming = build_incoming_workout(item, user)
+    outcome, workout_id = await _store_workout(db_session, user, incoming)
+    return ImportItem(
+        name=name,
+        outcome=outcome,
+        skip_reason="already_imported" if outcome == "skipped" else None,
+        is_damaged=incoming.is_damaged,
+        workout_id=workout_id,
+    )
+
+
+async def _store_workout(
+    db_session: AsyncSession, user: User, incoming: IncomingWorkout
+) -> tuple[ImportOutcome, UUID]:
+    workout_id = uuid4()
+    if incoming.exported_workout_id is not None:
+        workout_id = await _resolve_exported_id(db_session, user, incoming.exported_workout_id)
+        if await db_session.get(Workout, workout_id) is not None:
+            return "skipped", workout_id
+    duplicate = await merge_into_duplicate(db_session, user, incoming)
+    # Unlike a device sync, choosing a file is a request to have a deleted workout back.
+    if duplicate is not None and duplicate.workout_id is not None:
+        return "merged" if duplicate.has_gained_values else "skipped", duplicate.workout_id
+    await create_unique_workout(
+        db_session, user, incoming, workout_id=workout_id, updated_at=datetime.now(UTC)
+    )
+    return "imported", workout_id
+
+
+async def _resolve_exported_id(db_session: AsyncSession, user: User, exported_id: UUID) -> UUID:
+    """Return the id that an exported workout has, or gets, in this account.
+
+    The id is derived, so a second import finds the first one's workout however it was edited.
+    """
+    workout_id = exported_id
+    while True:
+        workout = await db_session.get(Workout, workout_id)
+        if workout is not None and workout.user_id == user.id:
+            return workout_id
+        is_unused = workout is None and workout_id != exported_id
+        if is_unused and await db_session.get(WorkoutTombstone, (user.id, workout_id)) is None:
+            return workout_id
+        workout_id = uuid5(user.id, str(workout_id))
