@@ -84,13 +84,23 @@ export async function setOnline(page: Page, isOnline: boolean) {
   await page.evaluate(value => window.phone.adapters.networkStatus.setOnline(value), isOnline);
 }
 
+/** Storing points can lag behind the fake clock. An empty update queues behind all of them. */
+async function waitForRecorder(page: Page) {
+  await page.evaluate(async () => {
+    const services = await window.phone.runtime.loadServices();
+    await services?.recorder.updateOptions({});
+  });
+}
+
 /** The runner stands still meanwhile. */
 export async function advanceTime(page: Page, durationS: number) {
   await page.evaluate(value => window.phone.adapters.clock.advanceTime(value * 1000), durationS);
+  await waitForRecorder(page);
 }
 
 export async function simulateRun(page: Page, options: RunOptions) {
   await page.evaluate(value => window.phone.adapters.replay.simulateRun(value), options);
+  await waitForRecorder(page);
 }
 
 export function listSpokenCues(page: Page) {
