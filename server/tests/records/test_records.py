@@ -1,8 +1,113 @@
-from tests.factories import create_workout
-from waypace.records.service import list_record_badges
+from datetime import UTC, datetime, timedelta
+
+import pytest
+
+from tests.factories import (
+    START_AT,
+    build_mutation,
+    build_straight_track,
+    create_user,
+    create_workout,
+    push_mutations,
+)
+from waypace.records.service import list_best_efforts, list_record_badges
+
+RIDE_ACTIVITY_TYPE_ID = 4
 
 
-async def test_the_longest_run_is_a_record(client, db_session, user):
-    workout = await create_workout(db_session, user)
-    assert (await client.get("/records")).json()["records"][0]["kind"] == "longest"
-    assert await list_record_badges(db_session, [workout]) == {workout.id: ["longest"]}
+async def create_run(db_session, user, *, distance_m=1_200, speed_mps=4, start_at=START_AT):
+    track = build_straight_track(distance_m=distance_m, speed_mps=speed_mps, start_at=start_at)
+    return await create_workout(
+        db_session, user, track=track, distance_m=distance_m, start_at=start_at
+    )
+
+
+async def get_records_by_kind(client):
+    return {record["kind"]: record for record in (await client.get("/records")).json()["records"]}
+
+
+async def test_a_run_sets_a_record_for_each_distance_that_it_covers(client, db_session, user):
+    await create_run(db_session, user, distance_m=5_200)
+
+    assert list(await get_records_by_kind(client)) == ["1k", "mile", "5k", "longest"]
+
+
+async def test_the_fastest_run_holds_the_record(client, db_session, user):
+    await create_run(db_session, user, speed_mps=5)
+    await create_run(db_session, user, speed_mps=4)
+
+    assert (await get_records_by_kind(client))["1k"]["durationS"] == pytest.approx(200)
+
+
+async def test_a_run_without_a_track_can_be_the_longest(client, db_session, user):
+    await create_run(db_session, user)
+    await create_workout(db_session, user, source="manual", distance_m=15_000)
+
+    assert (await get_records_by_kind(client))["longest"]["distanceM"] == 15_000
+
+
+async def test_runs_of_other_users_do_not_count(client, db_session):
+    await create_run(db_session, await create_user(db_session))
+
+    assert await get_records_by_kind(client) == {}
+
+
+async def test_a_deletion_restores_the_previous_record(client, db_session, user):
+    await create_run(db_session, user, speed_mps=4)
+    fastest_run = await create_run(db_session, user, speed_mps=5)
+
+    await push_mutations(client, build_mutation("delete", workout_id=fastest_run.id))
+
+    assert (await get_records_by_kind(client))["1k"]["durationS"] == pytest.approx(250)
+
+
+async def test_a_trim_removes_an_effort_that_no_longer_fits(client, db_session, user):
+    run = await create_run(db_session, user, distance_m=2_000)
+    trim = {"startOffsetS": 0, "endOffsetS": 300, "originalMetrics": build_mutation()["workout"]}
+
+    await push_mutations(
+        client, build_mutation("edit", workout_id=run.id, trim=trim, durationS=300, movingS=300)
+    )
+
+    assert list(await get_records_by_kind(client)) == ["1k", "longest"]
+
+
+async def test_a_run_changed_to_a_ride_loses_its_records(client, db_session, user):
+    run = await create_run(db_session, user)
+
+    await push_mutations(
+        client, build_mutation("edit", workout_id=run.id, activityTypeId=RIDE_ACTIVITY_TYPE_ID)
+    )
+
+    assert await get_records_by_kind(client) == {}
+
+
+@pytest.mark.parametrize(("age_weeks", "expected_count"), [(11, 4), (13, 0)])
+async def test_predictions_use_the_last_twelve_weeks(
+    client, db_session, user, age_weeks, expected_count
+):
+    await create_run(db_session, user, start_at=datetime.now(UTC) - timedelta(weeks=age_weeks))
+
+    response = await client.get("/records")
+
+    assert len(response.json()["predictions"]) == expected_count
+
+
+async def test_best_efforts_are_the_fastest_since_the_given_time(db_session, user):
+    await create_run(db_session, user, speed_mps=6, start_at=START_AT - timedelta(days=1))
+    await create_run(db_session, user, speed_mps=4)
+    await create_run(db_session, user, speed_mps=5)
+
+    efforts = await list_best_efforts(db_session, user.id, START_AT)
+
+    assert [round(effort.duration_s) for effort in efforts] == [200]
+
+
+async def test_badges_compare_each_workout_with_its_own_users_runs(db_session, user):
+    fast_run = await create_run(db_session, user, speed_mps=5)
+    slow_run = await create_run(db_session, user, distance_m=1_100)
+    other_users_run = await create_run(db_session, await create_user(db_session), speed_mps=3)
+
+    badges = await list_record_badges(db_session, [fast_run, slow_run, other_users_run])
+
+    assert list(badges.values()) == [["longest", "1k"], [], ["longest", "1k"]]

@@ -1,0 +1,61 @@
+import {recalculateCalories, remeasureWorkout} from '../../src/domain/activityTypeChange';
+import {applyTrim, buildTrimChanges, buildUndoTrimChanges} from '../../src/domain/trim';
+import {buildAthlete, buildStraightTrack, NOW_MS} from '../support/builders';
+import {buildTrackedFields} from '../support/workoutLog';
+
+const WALK_ACTIVITY_TYPE_ID = 2;
+const RIDE_ACTIVITY_TYPE_ID = 4;
+const athlete = buildAthlete();
+const track = buildStraightTrack({distanceM: 2000, speedMps: 4});
+const untrimmedWorkout = buildTrackedFields(track);
+
+function trimWorkout(workout, startOffsetS: number, endOffsetS: number) {
+  return {...workout, ...buildTrimChanges(workout, track, {startOffsetS, endOffsetS}, athlete)};
+}
+
+describe('trim', () => {
+  it('measures the kept part', () => {
+    expect(trimWorkout(untrimmedWorkout, 100, 400)).toMatchObject({
+      distanceM: 1200,
+      durationS: 300,
+      movingS: 300,
+      calories: 63,
+    });
+  });
+
+  it('moves the start time', () => {
+    expect(Date.parse(trimWorkout(untrimmedWorkout, 100, 400).startAt) - NOW_MS).toBe(100_000);
+  });
+
+  it('counts the offsets of a second trim from the untrimmed start', () => {
+    const workout = trimWorkout(trimWorkout(untrimmedWorkout, 100, 400), 50, 400);
+
+    expect(applyTrim(track, workout).points[0].t - NOW_MS).toBe(50_000);
+  });
+
+  it('restores a stated distance on undo, also after two trims', () => {
+    const importedWorkout = {...untrimmedWorkout, distanceM: 2034};
+    const workout = trimWorkout(trimWorkout(importedWorkout, 100, 400), 50, 300);
+
+    expect({...workout, ...buildUndoTrimChanges(workout)}).toEqual(importedWorkout);
+  });
+
+  it('stores no trim for the whole range', () => {
+    expect(trimWorkout(trimWorkout(untrimmedWorkout, 100, 400), 0, 500).trim).toBeNull();
+  });
+});
+
+describe('a change of activity type', () => {
+  it('updates the calories that an undo restores', () => {
+    const walk = {...trimWorkout(untrimmedWorkout, 0, 250), activityTypeId: WALK_ACTIVITY_TYPE_ID};
+
+    expect(recalculateCalories(walk, athlete).trim.originalMetrics.calories).toBe(71);
+  });
+
+  it('counts the points that were too fast for a run', () => {
+    const fastTrack = buildStraightTrack({distanceM: 3000, speedMps: 15});
+    const ride = {...buildTrackedFields(fastTrack), activityTypeId: RIDE_ACTIVITY_TYPE_ID};
+
+    expect(remeasureWorkout(ride, fastTrack, athlete).distanceM).toBe(3000);
+  });
+});
