@@ -1,14 +1,7 @@
-import {compact, deburr, memoize, sortBy} from 'lodash';
+import {memoize, sortBy} from 'lodash';
 
 import {ACTIVITY_TYPES, type ActivityType, getActivityCategory} from './activityCatalog';
-
-function splitIntoTerms(text: string): string[] {
-  return compact(
-    deburr(text)
-      .toLowerCase()
-      .split(/[\s,-]+/),
-  );
-}
+import {splitIntoTerms} from './searchTerms';
 
 const getSearchTerms = memoize(({id, name, keywords = ''}: ActivityType) => ({
   joinedName: splitIntoTerms(name).join(''),

@@ -49,6 +49,14 @@ describe('analyzeWorkout', () => {
     expect(distanceMarkers.map(marker => marker.distance)).toEqual(expectedDistances);
   });
 
+  it('drops a marker that would cover an earlier one', () => {
+    const points = range(950).map(second => buildPoint(second, 2000 - Math.abs(2000 - 4 * second)));
+
+    const {distanceMarkers} = analyzeTrack({altitudeSource: 'gps', points});
+
+    expect(distanceMarkers.map(marker => marker.distance)).toEqual([1, 2]);
+  });
+
   it('scales indoor splits to the typed distance', () => {
     const track = buildStraightTrack({
       distanceM: 2400,

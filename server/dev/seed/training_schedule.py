@@ -64,9 +64,9 @@ def _build_week(week_index: int) -> dict[int, WorkoutTemplate]:
     def select_text(texts: tuple[str, ...]) -> str:
         return texts[week_index % len(texts)]
 
-    recovery_run = TrackProfile(long_run_m * 0.44, pace_s_per_km + 22, 134)
-    easy_run = TrackProfile(long_run_m * 0.62, pace_s_per_km, 142, (0.96, 1, 1.01, 1.03))
-    long_run = TrackProfile(long_run_m, pace_s_per_km + 8, 146, (0.97, 1, 1, 0.99, 1.05))
+    recovery_run = TrackProfile(long_run_m * 0.44, pace_s_per_km + 22, 122)
+    easy_run = TrackProfile(long_run_m * 0.62, pace_s_per_km, 128, (0.96, 1, 1.01, 1.03))
+    long_run = TrackProfile(long_run_m, pace_s_per_km + 8, 133, (0.97, 1, 1, 0.99, 1.05))
     long_run_fields = {"privacy": "public", "notes": select_text(LONG_RUN_NOTES)}
     return {
         0: WorkoutTemplate(select_text(RECOVERY_TITLES), EVENING, 3, recovery_run),

@@ -6,6 +6,7 @@ from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waypace.database import Base
+from waypace.workouts.models import Workout
 
 RaceDistance = Literal["1k", "mile", "5k", "10k", "half", "marathon"]
 
@@ -40,3 +41,7 @@ class BestEffort(Base):
     @property
     def distance_m(self) -> float:
         return RACE_DISTANCES_M[self.race_distance]
+
+
+# Finds a user's longest run without reading their other workouts.
+Index(None, Workout.user_id, Workout.distance_m)

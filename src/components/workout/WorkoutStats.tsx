@@ -1,5 +1,6 @@
 import {compact} from 'lodash';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 
 import {getActivityCategory} from '../../domain/activityCatalog';
 import {calculateAverageSpeedMps, type WorkoutFields} from '../../domain/workout';
@@ -13,6 +14,9 @@ import {
   formatPaceOrSpeed,
 } from '../../utils/format';
 import {StatGrid} from '../StatValue';
+
+/** In a narrower window the full heart-rate label does not fit its column. */
+const MIN_FULL_LABEL_WIDTH = 350;
 
 interface WorkoutStatsProps {
   workout: Pick<
@@ -30,6 +34,8 @@ export function WorkoutStats({workout}: WorkoutStatsProps) {
   const speedLabel = t(
     getActivityCategory(activityTypeId).isOnFoot ? 'metrics.avgPace' : 'metrics.avgSpeed',
   );
+  const hasFullLabels = useWindowDimensions().width >= MIN_FULL_LABEL_WIDTH;
+  const hrLabel = t(hasFullLabels ? 'metrics.avgHeartRate' : 'cueStats.heartRate');
   const stats = compact([
     distanceM !== null && {label: t('metrics.distance'), ...formatDistance(distanceM, units)},
     {
@@ -38,7 +44,7 @@ export function WorkoutStats({workout}: WorkoutStatsProps) {
     },
     speedMps !== null && {label: speedLabel, ...formatPaceOrSpeed(speedMps, activityTypeId, units)},
     elevGainM !== null && {label: t('metrics.elevationGain'), ...formatElevation(elevGainM, units)},
-    avgHr !== null && {label: t('metrics.avgHeartRate'), ...formatHeartRate(avgHr)},
+    avgHr !== null && {label: hrLabel, ...formatHeartRate(avgHr)},
     calories !== null && {label: t('metrics.calories'), ...formatCalories(calories)},
   ]);
   return <StatGrid stats={stats} />;

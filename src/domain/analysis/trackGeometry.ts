@@ -1,7 +1,7 @@
 import {scaleLinear} from 'd3-scale';
-import {range, sortBy, sortedIndexBy, sumBy} from 'lodash';
+import {max, range, sortBy, sortedIndexBy, sumBy} from 'lodash';
 
-import type {Coordinate} from '../geo';
+import {calculateHaversineM, type Coordinate} from '../geo';
 import {simplifySegments} from '../polyline';
 import {type MeasuredTrack, splitIntoPolylines} from '../track/measureTrack';
 import {hasUsablePosition} from '../track/trackPoint';
@@ -12,6 +12,8 @@ const PACE_SEGMENT_COUNT = 80;
 /** The colour scale spans at least this fraction of the median speed, so an even pace looks even. */
 const MIN_SPEED_SPAN_FRACTION = 0.15;
 const DISTANCE_MARKER_COUNT = 8;
+/** Markers nearer to each other than this fraction of the track's extent would overlap. */
+const MIN_MARKER_GAP_FRACTION = 0.1;
 
 export interface PaceSegment {
   coordinates: Coordinate[];
@@ -53,13 +55,32 @@ export function buildPaceSegments(track: MeasuredTrack): PaceSegment[] {
   }));
 }
 
+/** Where laps pass the same place, the earliest marker stays. */
+function removeOverlappingMarkers(
+  markers: DistanceMarker[],
+  points: Coordinate[],
+): DistanceMarker[] {
+  const extentM = max(points.map(point => calculateHaversineM(points[0]!, point))) ?? 0;
+  const keptMarkers: DistanceMarker[] = [];
+  for (const marker of markers) {
+    const isOverlapping = keptMarkers.some(
+      ({coordinate}) =>
+        calculateHaversineM(coordinate, marker.coordinate) < extentM * MIN_MARKER_GAP_FRACTION,
+    );
+    if (!isOverlapping) {
+      keptMarkers.push(marker);
+    }
+  }
+  return keptMarkers;
+}
+
 /** A marker at each whole unit, or at a larger round step on a long track. */
 export function buildDistanceMarkers(
   track: MeasuredTrack,
   metersPerUnit: number,
 ): DistanceMarker[] {
   const points = track.points.filter(hasUsablePosition);
-  return scaleLinear()
+  const markers = scaleLinear()
     .domain([0, track.distanceM / metersPerUnit])
     .ticks(DISTANCE_MARKER_COUNT)
     .filter(distance => distance > 0 && Number.isInteger(distance))
@@ -68,4 +89,5 @@ export function buildDistanceMarkers(
       const point = points[sortedIndexBy(points, target, 'distanceM')];
       return point ? [{distance, coordinate: {lat: point.lat, lng: point.lng}}] : [];
     });
+  return removeOverlappingMarkers(markers, points);
 }

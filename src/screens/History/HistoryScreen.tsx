@@ -9,6 +9,7 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {ListScreen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
 import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
+import type {HistoryPeriod} from '../../domain/history';
 import {useToday} from '../../hooks/useToday';
 import {useIsInitialDownload, useRefreshAll} from '../../hooks/useWorkouts';
 import {SIZES} from '../../theme/sizes';
@@ -65,6 +66,7 @@ export function HistoryScreen() {
   const {t} = useTranslation();
   const refreshAll = useRefreshAll();
   const [filter, setFilter] = useState<HistoryFilter>({});
+  const [period, setPeriod] = useState<HistoryPeriod>('twelveWeeks');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const {activity, dateRange} = filter;
   const isFiltered = activity !== undefined || dateRange !== undefined;
@@ -75,7 +77,9 @@ export function HistoryScreen() {
   const header = (
     <Column gap={SIZES.cardMargin}>
       {isFiltered && <FilterChips filter={filter} onChange={setFilter} />}
-      {weeks.length > 0 && <TotalsCard filter={workoutFilter} />}
+      {weeks.length > 0 && (
+        <TotalsCard filter={workoutFilter} period={period} onPeriodChange={setPeriod} />
+      )}
       {!isFiltered && <RecordsCard />}
       {!isFiltered && <WeeklyZonesCard />}
     </Column>
@@ -84,6 +88,8 @@ export function HistoryScreen() {
   return (
     <>
       <ListScreen
+        // A new key returns the list to its top.
+        key={JSON.stringify(workoutFilter)}
         kind="tab"
         title={t('tabs.HistoryTab')}
         actions={

@@ -42,7 +42,6 @@ export function useWorkoutWeeksQuery(filter: WorkoutFilter): UseInfiniteQueryRes
     initialPageParam: undefined as WorkoutCursor | undefined,
     getNextPageParam: page => page[PAGE_SIZE - 1],
     select: selectWeeks,
-    placeholderData: keepPreviousData,
   });
 }
 

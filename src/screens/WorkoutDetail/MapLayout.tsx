@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
-import {type ReactNode, useMemo} from 'react';
+import {type ReactNode, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {FocusedStatusBar} from '../../components/FocusedStatusBar';
@@ -37,6 +38,9 @@ export function MapLayout({children, onClearCursor, ...mapProps}: MapLayoutProps
   const {workout, cursor} = mapProps;
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_FRACTION);
   const toolbarBottom = insets.top + TOOLBAR_HEIGHT;
+  const spacerHeight = mapHeight - toolbarBottom;
+  const [isScrolledPastMap, setIsScrolledPastMap] = useState(false);
+  const hasTitleBar = isScrolledPastMap && !cursor;
   const padding = useMemo(
     () => ({top: toolbarBottom, right: 32, bottom: CORNER_OVERLAP + 16, left: 32}),
     [toolbarBottom],
@@ -44,13 +48,25 @@ export function MapLayout({children, onClearCursor, ...mapProps}: MapLayoutProps
   return (
     <View style={styles.screen}>
       <FocusedStatusBar isOnDark={isDark} />
-      <Row justify="space-between" style={[styles.toolbar, {marginTop: insets.top}]}>
+      <Row
+        gap={8}
+        justify="space-between"
+        style={[
+          styles.toolbar,
+          hasTitleBar && styles.titleBar,
+          {height: toolbarBottom, paddingTop: insets.top},
+        ]}>
         <IconButton
           icon="chevron-left"
           label={t('common.back')}
           variant="floating"
           onPress={navigation.goBack}
         />
+        {hasTitleBar && (
+          <AppText variant="title" numberOfLines={1} style={styles.title}>
+            {workout.title}
+          </AppText>
+        )}
         {cursor && (
           <Chip
             label={formatDistance(cursor.distanceM, units).text}
@@ -66,11 +82,16 @@ export function MapLayout({children, onClearCursor, ...mapProps}: MapLayoutProps
       <View style={[styles.map, {height: mapHeight}, cursor && styles.frontMap]}>
         <WorkoutMap {...mapProps} padding={padding} isInteractive={false} />
       </View>
-      <ScrollView showsVerticalScrollIndicator={false} style={styles.scrollView}>
+      <ScrollView
+        showsVerticalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={({nativeEvent}) =>
+          setIsScrolledPastMap(nativeEvent.contentOffset.y > spacerHeight - CORNER_OVERLAP)
+        }>
         <Touchable
           aria-label={t('workoutDetail.openMap')}
           onPress={() => navigation.navigate('WorkoutMap', {workoutId: workout.id})}
-          style={{height: mapHeight - toolbarBottom}}
+          style={{height: spacerHeight}}
         />
         <View style={[styles.page, {paddingBottom: insets.bottom + SIZES.cardPadding}]}>
           <View style={styles.cards}>{children}</View>
@@ -83,10 +104,11 @@ export function MapLayout({children, onClearCursor, ...mapProps}: MapLayoutProps
 
 const useStyles = createThemedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
-  toolbar: {zIndex: 2, height: TOOLBAR_HEIGHT, paddingHorizontal: 16},
+  toolbar: {zIndex: 2, paddingHorizontal: 16},
+  titleBar: {...FLOATING_SHADOW, backgroundColor: colors.background},
+  title: {flex: 1, marginLeft: 4},
   map: {position: 'absolute', top: 0, left: 0, right: 0},
   frontMap: {...FLOATING_SHADOW, zIndex: 1},
-  scrollView: {borderTopLeftRadius: SIZES.cardRadius, borderTopRightRadius: SIZES.cardRadius},
   page: {paddingHorizontal: SIZES.cardMargin, backgroundColor: colors.background},
   cards: {gap: SIZES.cardMargin, marginTop: -CORNER_OVERLAP},
 }));

@@ -25,3 +25,4 @@ def upgrade() -> None:
     )
     op.create_index(None, "best_efforts", ["user_id", "race_distance", "duration_s", "start_at"])
     op.create_index(None, "best_efforts", ["user_id", "start_at"])
+    op.create_index(None, "workouts", ["user_id", "distance_m"])
