@@ -63,13 +63,14 @@ async def seed_workouts(
         for index, (local_date, template) in enumerate(scheduled_workouts):
             start_at = datetime.combine(local_date, template.start_time).astimezone()
             start_at = min(start_at + timedelta(minutes=index * 7 % 30), latest_start_at)
-            profile = template.profile
+            track = None
+            if template.profile is not None:
+                track = build_seed_track(settings, template.profile, start_at=start_at, seed=index)
             await create_seed_workout(
                 db_session,
                 user,
                 start_at=start_at,
-                track=profile
-                and build_seed_track(settings, profile, start_at=start_at, seed=index),
+                track=track,
                 title=template.title,
                 effort=template.effort,
                 **template.fields,
