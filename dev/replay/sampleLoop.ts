@@ -1,10 +1,7 @@
-// SLOT: the feature owner replaces this file.
 import type {Coordinate} from '../../src/domain/geo';
+import {decodePolyline} from '../../src/domain/polyline';
 
-export const SAMPLE_LOOP: Coordinate[] = [
-  {lat: 60.1672, lng: 24.9445},
-  {lat: 60.1675, lng: 24.9515},
-  {lat: 60.1745, lng: 24.9505},
-  {lat: 60.1742, lng: 24.9435},
-  {lat: 60.1672, lng: 24.9445},
-];
+/** A closed 3.2 km loop on the streets of the Helsinki sample. © OpenStreetMap contributors. */
+export const SAMPLE_LOOP: Coordinate[] = decodePolyline(
+  'qkfnJgggwCYi_@vHe@EwFkK^U`@O~@BhDkENq@OwAFs@ZwUpAqAl@WYy@OyG\\@t@Q@BlBY|HyAvV|AXtA_@rGWdF@fEWQiCrG[HXVi@TMzK}@xEQNo@',
+);

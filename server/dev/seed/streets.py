@@ -14,13 +14,13 @@ from waypace.maps.routing.loops import generate_loops
 from waypace.maps.routing.snapping import snap_point
 from waypace.settings import MapSettings
 
-# The sample is too small for longer loops from every start.
-MAX_LAP_DISTANCE_M = 4_200
+# Longer loops all follow the edge of the small sample.
+MAX_LAP_DISTANCE_M = 3_800
 MAX_ATTEMPT_COUNT = 20
 START_COORDINATES = (
     (60.1675, 24.9478),
     (60.1693, 24.9519),
-    (60.1745, 24.9460),
+    (60.1735, 24.9452),
     (60.1742, 24.9380),
     (60.1664, 24.9396),
     (60.1762, 24.9503),

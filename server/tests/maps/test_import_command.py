@@ -35,7 +35,9 @@ async def test_a_running_server_uses_a_new_region(client, run_import, extract_pa
 
 
 @pytest.mark.parametrize(("name", "expected_reason"), [("town", "outside_map"), ("other", None)])
-async def test_replaces_only_the_region_of_the_same_name(client, import_ways, name, expected_reason):
+async def test_replaces_only_the_region_of_the_same_name(
+    client, import_ways, name, expected_reason
+):
     import_ways(build_highway((0, 0), (0, 1000)), name="town")
     assert await get_straight_reason(client) is None
 

@@ -37,6 +37,7 @@ async def test_returns_a_leg_of_zero_length_for_a_repeated_waypoint(client, impo
         ({"highway": "motorway"}, DETOUR_POSITIONS),
         ({"highway": "motorway_link"}, DETOUR_POSITIONS),
         ({"highway": "primary", "motorroad": "yes"}, DETOUR_POSITIONS),
+        ({"highway": "service", "tunnel": "yes"}, DETOUR_POSITIONS),
         ({"foot": "no"}, DETOUR_POSITIONS),
         ({"access": "private"}, DETOUR_POSITIONS),
         ({"access": "no", "foot": "yes"}, DIRECT_POSITIONS),

@@ -27,7 +27,7 @@ COST_FACTORS = {
 # For any other kind of highway that explicitly allows pedestrians.
 DEFAULT_COST_FACTOR = 1.5
 # There is no GPS signal in a tunnel or indoors.
-ENCLOSED_COST_FACTOR = 1.5
+ENCLOSED_COST_FACTOR = 3
 EXCLUDED_HIGHWAYS = {"motorway", "construction", "proposed", "abandoned", "razed"}
 ALLOWED_ACCESS = {"yes", "designated", "permissive", "official", "destination"}
 DENIED_ACCESS = {"no", "private", "military", "permit", "customers", "use_sidepath"}
@@ -58,7 +58,8 @@ def get_cost_factor(tags: Tags) -> float | None:
         return None
     if is_foot_access_denied(tags) or tags.get("sac_scale") in ALPINE_GRADES:
         return None
-    needs_permission = highway not in COST_FACTORS or tags.get("motorroad") == "yes"
+    is_for_vehicles = tags.get("motorroad") == "yes" or (highway == "service" and is_tunnel(tags))
+    needs_permission = is_for_vehicles or highway not in COST_FACTORS
     if needs_permission and tags.get("foot") not in ALLOWED_ACCESS:
         return None
     cost_factor = COST_FACTORS.get(highway, DEFAULT_COST_FACTOR)

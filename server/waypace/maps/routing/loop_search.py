@@ -1,7 +1,7 @@
-"""Finds one loop as three cheapest paths: start → first corner → second corner → start.
+"""Finds one loop as cheapest paths from the start, through two or more corners, and back.
 
-The first corner lies on a given bearing. One search from it and one from the start, both avoiding
-the outbound path, then give the loop through every possible second corner at once.
+The outbound path follows the given corners. One search from its end and one from the start, both
+avoiding it, then give the loop through every possible last corner at once.
 """
 
 import math
@@ -17,10 +17,15 @@ from waypace.tracks.geo import FloatArray, IndexArray
 MAX_DISTANCE_ERROR = 0.045
 MAX_REPEATED_FRACTION = 0.18
 OUTBOUND_COST_FACTOR = 4
-# The cost limit of each of the three paths, as a fraction of the loop's distance.
+# The cost limit of each search, as a fraction of the loop's distance.
 MAX_PATH_COST_FRACTION = 0.7
+# The last vertices on the path to a corner often lead into a dead end, so they are dropped.
+OUTBOUND_VERTEX_FRACTION = 0.85
 DISTANCE_ERROR_WEIGHT = 6
 REPETITION_WEIGHT = 3
+
+# East and north of the start.
+Offset = tuple[float, float]
 
 
 @dataclass(frozen=True)
@@ -39,17 +44,24 @@ class LoopSearch:
         self._east_m, self._north_m = offsets_m.T.copy()
         self._outbound_tree = self._search_from(START_VERTEX, subgraph.costs)
 
-    def find_loop(self, bearing_rad: float, corner_distance_m: float) -> Loop | None:
-        subgraph = self._subgraph
-        outbound_path = self._find_outbound_path(bearing_rad, corner_distance_m)
+    def find_loop(self, corner_offsets_m: list[Offset]) -> Loop | None:
+        outbound_path = self._trace_towards(self._outbound_tree, corner_offsets_m[0])
         if len(outbound_path) < 2:
             return None
-        outbound_edges = subgraph.get_edges(outbound_path[:-1], outbound_path[1:])
+        for offset_m in corner_offsets_m[1:]:
+            tree = self._search_from(outbound_path[-1], self._penalize_path(outbound_path))
+            outbound_path = np.append(outbound_path, self._trace_towards(tree, offset_m)[1:])
+        return self._close_loop(outbound_path)
+
+    def _close_loop(self, outbound_path: IndexArray) -> Loop | None:
+        subgraph = self._subgraph
+        outbound_edges = subgraph.get_path_edges(outbound_path)
         repeated_m = np.zeros_like(subgraph.lengths_m)
-        outbound_totals = self._measure_steps(outbound_path[:-1], outbound_path[1:], repeated_m)
         repeated_m[outbound_edges] = subgraph.lengths_m[outbound_edges]
-        costs = subgraph.costs.copy()
-        costs[outbound_edges] *= OUTBOUND_COST_FACTOR
+        outbound_steps = self._measure_steps(outbound_path[:-1], outbound_path[1:], repeated_m)
+        # The first pass over an outbound edge is no repetition.
+        outbound_totals = outbound_steps.sum(axis=0) - [0, 0, repeated_m.sum(), 0]
+        costs = self._penalize_path(outbound_path)
         corner_tree = self._search_from(outbound_path[-1], costs)
         return_tree = self._search_from(START_VERTEX, costs)
 
@@ -60,7 +72,7 @@ class LoopSearch:
         if len(corners) == 0:
             return None
         scores = self._score_loops(
-            outbound_totals.sum(axis=0)
+            outbound_totals
             + self._measure_tree_paths(corner_tree, repeated_m)[corners]
             # The return path is run backwards, which negates its area.
             + self._measure_tree_paths(return_tree, repeated_m)[corners] * [1, 1, 1, -1]
@@ -70,20 +82,24 @@ class LoopSearch:
         corner = int(corners[scores.argmax()])
         middle_path, return_path = trace_path(corner_tree, corner), trace_path(return_tree, corner)
         path = np.concatenate([outbound_path, middle_path[1:-1], return_path[::-1]])
-        return Loop(path, subgraph.get_edges(path[:-1], path[1:]), scores.max())
+        return Loop(path, subgraph.get_path_edges(path), scores.max())
 
     def _search_from(self, source: int, costs: FloatArray) -> IndexArray:
         max_cost = MAX_PATH_COST_FRACTION * self._distance_m
         _, predecessors = self._subgraph.search_from(source, costs, max_cost)
         return predecessors
 
-    def _find_outbound_path(self, bearing_rad: float, corner_distance_m: float) -> IndexArray:
-        east_errors_m = self._east_m - corner_distance_m * math.sin(bearing_rad)
-        north_errors_m = self._north_m - corner_distance_m * math.cos(bearing_rad)
-        errors = np.where(self._outbound_tree >= 0, east_errors_m**2 + north_errors_m**2, np.inf)
-        path = trace_path(self._outbound_tree, int(errors.argmin()))
-        # The last vertices often lead into a dead end.
-        return path[: math.ceil(0.85 * len(path))]
+    def _penalize_path(self, path: IndexArray) -> FloatArray:
+        costs = self._subgraph.costs.copy()
+        costs[self._subgraph.get_path_edges(path)] *= OUTBOUND_COST_FACTOR
+        return costs
+
+    def _trace_towards(self, predecessors: IndexArray, offset_m: Offset) -> IndexArray:
+        east_m, north_m = offset_m
+        errors_m2 = (self._east_m - east_m) ** 2 + (self._north_m - north_m) ** 2
+        errors_m2[predecessors < 0] = np.inf
+        path = trace_path(predecessors, int(errors_m2.argmin()))
+        return path[: math.ceil(OUTBOUND_VERTEX_FRACTION * len(path))]
 
     def _measure_steps(
         self, starts: IndexArray, ends: IndexArray, repeated_m: FloatArray
@@ -107,14 +123,14 @@ class LoopSearch:
         return totals
 
     def _score_loops(self, totals: FloatArray) -> FloatArray:
-        """Favour round loops on quiet ways. A loop outside the limits scores minus infinity."""
+        """An exact circle on paths scores 1, and a loop outside the limits minus infinity."""
         lengths_m, costs, repeated_m, areas_m2 = totals.T
         distance_errors = np.abs(lengths_m / self._distance_m - 1)
         repeated_fractions = repeated_m / lengths_m
         roundness = 4 * math.pi * np.abs(areas_m2) / lengths_m**2
         scores = (
             roundness
-            - costs / lengths_m
+            - (costs / lengths_m - 1)
             - DISTANCE_ERROR_WEIGHT * distance_errors
             - REPETITION_WEIGHT * repeated_fractions
         )

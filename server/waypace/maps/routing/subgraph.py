@@ -79,8 +79,11 @@ class Subgraph:
         edges: IndexArray = self._edge_matrix[from_vertices, to_vertices]
         return edges
 
+    def get_path_edges(self, path: IndexArray) -> IndexArray:
+        return self.get_edges(path[:-1], path[1:])
+
     def read_path_points(self, path: IndexArray) -> FloatArray:
-        edges = self.get_edges(path[:-1], path[1:])
+        edges = self.get_path_edges(path)
         lines = self._table.read_geometries(self._table_indices[edges])
         for index in np.flatnonzero(np.diff(self._fractions[edges]) < 1):
             start_fraction, end_fraction = self._fractions[edges[index]]

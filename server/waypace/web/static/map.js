@@ -2,7 +2,7 @@ import {MapCamera, projectCoordinate} from './mapCamera.js';
 import {addGestureListeners} from './mapGestures.js';
 import {createTileRenderer} from './mapTiles.js';
 
-const darkSchemeQuery = matchMedia('(prefers-color-scheme: dark)');
+const darkSchemeQuery = window.matchMedia('(prefers-color-scheme: dark)');
 
 function createSvgElement(tagName, attributes) {
   const element = document.createElementNS('http://www.w3.org/2000/svg', tagName);
@@ -57,7 +57,7 @@ export function createMap(element) {
     renderMap();
   };
   darkSchemeQuery.addEventListener('change', renderMap);
-  new ResizeObserver(renderMap).observe(viewport);
+  new window.ResizeObserver(renderMap).observe(viewport);
 
   return {
     /**

@@ -3,7 +3,8 @@
 const MIN_ZOOM = 3;
 const MAX_ZOOM = 19;
 const MAX_FIT_ZOOM = 16;
-const FIT_PADDING_PX = 36;
+/** The horizontal padding clears the zoom buttons. */
+const FIT_PADDING_PX = {x: 66, y: 36};
 
 function clampValue(value, min, max) {
   return Math.min(Math.max(value, min), max);
@@ -48,12 +49,11 @@ export class MapCamera {
 
   fitPoints(points) {
     const [horizontal, vertical] = [
-      [points.map(point => point.x), this.width],
-      [points.map(point => point.y), this.height],
+      [points.map(point => point.x), this.width - 2 * FIT_PADDING_PX.x],
+      [points.map(point => point.y), this.height - 2 * FIT_PADDING_PX.y],
     ].map(([values, sizePx]) => {
       const [min, max] = [Math.min(...values), Math.max(...values)];
-      const availablePx = Math.max(sizePx - 2 * FIT_PADDING_PX, 1);
-      return {center: (min + max) / 2, zoom: Math.log2(availablePx / 256 / (max - min))};
+      return {center: (min + max) / 2, zoom: Math.log2(Math.max(sizePx, 1) / 256 / (max - min))};
     });
     this.center = {x: horizontal.center, y: vertical.center};
     this.zoom = clampValue(Math.min(horizontal.zoom, vertical.zoom), MIN_ZOOM, MAX_FIT_ZOOM);

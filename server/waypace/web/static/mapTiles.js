@@ -46,7 +46,8 @@ export function createTileRenderer(container, camera) {
       const url = `/maps/tiles/${theme}/${tile.zoom}/${tile.x}/${tile.y}`;
       visibleUrls.add(url);
       if (!tilesByUrl.has(url)) {
-        const image = Object.assign(new Image(), {src: url, alt: '', onload: removeOutdatedTiles});
+        const image = document.createElement('img');
+        Object.assign(image, {src: url, alt: '', onload: removeOutdatedTiles});
         tilesByUrl.set(url, {...tile, image: container.appendChild(image)});
       }
     }
