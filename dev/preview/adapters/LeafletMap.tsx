@@ -6,6 +6,8 @@ import {type LayoutRectangle, View} from 'react-native';
 
 import type {Coordinate} from '../../../src/domain/geo';
 import type {MapViewProps} from '../../../src/platform/mapView';
+import {DARK_COLORS, LIGHT_COLORS} from '../../../src/theme/colors';
+import {FONTS} from '../../../src/theme/typography';
 import {createBasemapLayer} from './basemapLayer';
 import {createCircleLayer, createMarkerLayer, createPolylineLayer} from './leafletLayers';
 
@@ -47,9 +49,9 @@ export function LeafletMap({
       zoom: 2,
       zoomSnap: 0,
       zoomControl: false,
+      attributionControl: false,
       fadeAnimation: false,
     });
-    newMap.attributionControl.setPrefix(false);
     newMap.on('click', event => handlePress(event.latlng));
     newMap.on('dragend', () => newMap.once('moveend', () => handleMove(newMap.getCenter())));
     setMap(newMap);
@@ -69,13 +71,14 @@ export function LeafletMap({
     map?.invalidateSize({pan: false});
   }, [map, layout]);
 
-  // A map that the user can move keeps its camera when it is resized.
-  const fitLayout = isInteractive ? layout !== null : layout;
+  // A map that the user can move keeps its camera when its size or padding changes.
+  const fitKey =
+    layout && (isInteractive || JSON.stringify([layout.width, layout.height, padding]));
   useEffect(() => {
-    if (fitLayout && fitCoordinates.length > 0) {
+    if (fitKey && fitCoordinates.length > 0) {
       fitCamera(fitCoordinates);
     }
-  }, [map, fitLayout, fitCoordinates]);
+  }, [map, fitKey, fitCoordinates]);
 
   useLayers(map, props.circles, createCircleLayer);
   useLayers(map, props.polylines, createPolylineLayer);
@@ -84,8 +87,17 @@ export function LeafletMap({
   const containerStyle = {
     flex: 1,
     zIndex: 0,
-    background: isDark ? '#20252F' : '#EEF0F3',
+    background: isDark ? '#181C24' : '#EEF0F3',
     pointerEvents: isInteractive ? 'auto' : 'none',
+  } as const;
+  // Leaflet's own attribution control would lie under a card that overlaps the map.
+  const attributionStyle = {
+    position: 'absolute',
+    right: 16,
+    bottom: Math.max(4, padding.bottom - 24),
+    color: (isDark ? DARK_COLORS : LIGHT_COLORS).textMuted,
+    font: `9px ${FONTS.regular}`,
+    pointerEvents: 'none',
   } as const;
   return (
     // A covered screen is laid out with a width of 0.
@@ -93,6 +105,7 @@ export function LeafletMap({
       style={props.style}
       onLayout={({nativeEvent}) => nativeEvent.layout.width > 0 && setLayout(nativeEvent.layout)}>
       <div ref={containerRef} data-testid="map" style={containerStyle} />
+      <span style={attributionStyle}>© OpenStreetMap contributors</span>
     </View>
   );
 }

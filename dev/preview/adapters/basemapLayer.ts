@@ -6,6 +6,5 @@ export function createBasemapLayer(apiUrl: string, isDark: boolean): Layer {
     zoomOffset: -1,
     minZoom: 1,
     maxZoom: 19,
-    attribution: '© OpenStreetMap contributors',
   });
 }

@@ -24,7 +24,7 @@ def list_colors(tile):
     ("theme", "expected_colors"),
     [
         ("light", ["#EEF0F3", "#D3EACF", "#AFD8F5", "#E0E3E9", "#FFFFFF"]),
-        ("dark", ["#20252F", "#21352D", "#15344F", "#292F3B", "#394150"]),
+        ("dark", ["#181C24", "#1C3028", "#15344F", "#232934", "#394150"]),
     ],
 )
 async def test_draws_the_layers_in_order(anonymous_client, import_ways, theme, expected_colors):

@@ -50,6 +50,6 @@
     --success-text: #62e89a;
     --warning-tint: #3d2e10;
     --warning-text: #f5a623;
-    --land: #20252f;
+    --land: #181c24;
   }
 }
