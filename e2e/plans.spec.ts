@@ -1,0 +1,171 @@
+import {expect, type Page} from '@playwright/test';
+
+import {listWeekSessions} from '../src/domain/plans/plan';
+import {
+  findMetric,
+  findText,
+  finishAndSave,
+  listSpokenCues,
+  openApp,
+  openTab,
+  pressButton,
+  restartApp,
+  setOnline,
+  simulateRun,
+  startRecording,
+  test,
+} from './support/phone';
+import {
+  backdatePlan,
+  chooseTargetDate,
+  getFutureDate,
+  runPlanJob,
+  setPhoneDate,
+  startPlan,
+  uploadSessionWorkout,
+} from './support/plans';
+import {grantPremium} from './support/premium';
+import {createAccount} from './support/server';
+
+async function openPlanSetup(page: Page) {
+  const account = await grantPremium(await createAccount({weightKg: 90}));
+  await openApp(page, account);
+  await openTab(page, 'Plans');
+  await pressButton(page, 'Build my plan');
+  await page.getByLabel('Current weekly distance').fill('20');
+  return account;
+}
+
+test('an adaptive plan rises by at most 10% after a week done at effort 5', async ({page}) => {
+  const account = await openPlanSetup(page);
+  await chooseTargetDate(page, getFutureDate(6 * 7));
+  await pressButton(page, 'Preview plan');
+  await pressButton(page, 'Start plan');
+  await expect(findText(page, 'Adaptive plan')).toBeVisible();
+  for (const session of listWeekSessions(await backdatePlan(account, 2), 1)) {
+    await uploadSessionWorkout(account, session);
+  }
+
+  await runPlanJob();
+  await restartApp(page);
+  await openTab(page, 'Plans');
+
+  await expect(
+    findText(page, 'You finished every run at effort 5, so this week goes up 10% to 22 km.'),
+  ).toBeVisible();
+  await expect(findText(page, / · 22 km$/)).toBeVisible();
+});
+
+test('deleting a linked workout returns its session to missed', async ({page}) => {
+  const account = await createAccount();
+  await startPlan(account);
+  await uploadSessionWorkout(account, listWeekSessions(await backdatePlan(account, 2), 1)[0]);
+  await openApp(page, account);
+  await openTab(page, 'Plans');
+  await pressButton(page, 'Previous week');
+  await pressButton(page, /5 of 5 km/);
+  await pressButton(page, 'View workout');
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Delete/);
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', {name: /^Delete/})
+    .click();
+
+  await expect(findText(page, 'Missed')).toBeVisible();
+  await expect(page.getByRole('button', {name: 'View workout'})).toBeHidden();
+});
+
+test('a free user follows a fixed plan, also offline', async ({page}) => {
+  const account = await createAccount();
+  await openApp(page, account);
+  await openTab(page, 'Plans');
+  await pressButton(page, /^First 5K/);
+  await pressButton(page, 'Preview plan');
+  await pressButton(page, 'Start plan');
+  await expect(findText(page, 'Fixed plan')).toBeVisible();
+  const [session] = listWeekSessions(await backdatePlan(account, 2), 1);
+  await restartApp(page);
+  await setPhoneDate(page, session.date);
+  await expect(findText(page, 'Run-walk: 5 × 1 min')).toBeVisible();
+
+  await setOnline(page, false);
+  await page.getByRole('button', {name: 'Start', exact: true}).first().click();
+  await startRecording(page);
+  await simulateRun(page, {distanceM: 1800, speedMps: 2});
+  await finishAndSave(page);
+  await setOnline(page, true);
+
+  await expect(findText(page, '20 min · Week 1 of 12')).toBeVisible();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Plans');
+  await expect(findMetric(page, /^Sessions done: 1\//)).toBeVisible();
+});
+
+test('an interval session speaks its steps in order', async ({page}) => {
+  const account = await createAccount();
+  const plan = await startPlan(account);
+  await openApp(page, account);
+  await setPhoneDate(page, plan.sessions.find(session => session.kind === 'interval').date);
+  await openTab(page, 'Plans');
+  await expect(findText(page, 'This week')).toBeVisible();
+  await pressButton(page, 'Start');
+  await startRecording(page);
+
+  await simulateRun(page, {distanceM: 4800, speedMps: 8});
+
+  await expect(findText(page, 'Session complete')).toBeVisible();
+  expect((await listSpokenCues(page)).filter(cue => !cue.startsWith('Distance'))).toEqual([
+    'Workout started.',
+    'Warm up. 1.3 kilometres at a chatting pace.',
+    'Interval 1 of 3. 600 metres at a strong effort.',
+    'Recover. 200 metres at a slow jog.',
+    'Interval 2 of 3. 600 metres at a strong effort.',
+    'Recover. 200 metres at a slow jog.',
+    'Interval 3 of 3. 600 metres at a strong effort.',
+    'Cool down. 1 kilometre at a chatting pace.',
+    'Session complete. Nice work.',
+  ]);
+});
+
+test('a session is swapped, shortened and skipped', async ({page}) => {
+  const account = await createAccount();
+  const plan = await startPlan(account);
+  await openApp(page, account);
+  await setPhoneDate(page, plan.weeks[1].startDate);
+  await openTab(page, 'Plans');
+  await pressButton(page, /Intervals/);
+
+  await pressButton(page, 'Move or swap');
+  await page.getByRole('radio', {name: /^Tue/}).click();
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Make it shorter or longer');
+  await pressButton(page, 'Shorter');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Skip this session');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', {name: /^Tue.*3 × 600 m.*Skipped/})).toBeVisible();
+  await expect(findText(page, / · 19.5 km$/)).toBeVisible();
+});
+
+test('setup refuses a date 3 weeks away', async ({page}) => {
+  await openPlanSetup(page);
+
+  await chooseTargetDate(page, getFutureDate(3 * 7));
+  await pressButton(page, 'Preview plan');
+
+  await expect(findText(page, 'Choose a date between 4 and 52 weeks from today.')).toBeVisible();
+});
+
+test('setup refuses a loss of 2 kg a week', async ({page}) => {
+  await openPlanSetup(page);
+
+  await page.getByRole('radio', {name: 'Lose weight'}).click();
+  await page.getByLabel('Target weight').fill('80');
+  await chooseTargetDate(page, getFutureDate(5 * 7));
+  await pressButton(page, 'Preview plan');
+
+  await expect(findText(page, /^That means losing more than 1 kg/)).toBeVisible();
+});

@@ -1,0 +1,31 @@
+import type {PlanAdjustment} from '../../src/domain/plans/plan';
+import {describeAdjustment} from '../../src/utils/planText';
+
+const INCREASE: PlanAdjustment = {
+  weekNumber: 5,
+  reason: 'progress',
+  sessionCount: 4,
+  doneCount: 4,
+  averageEffort: 5,
+  baselineVolumeM: 30_000,
+  volumeM: 32_000,
+  durationS: null,
+};
+
+it.each<[Partial<PlanAdjustment>, string]>([
+  [{}, 'You finished every run at effort 5, so this week goes up 7% to 32 km.'],
+  [
+    {reason: 'low_completion', doneCount: 1, volumeM: 27_000},
+    'You finished 1 of 4 sessions, so this week comes down 10% to 27 km.',
+  ],
+  [
+    {reason: 'high_effort', averageEffort: 6.25, durationS: 3600},
+    'You finished every run, but at effort 6.3, so this week stays at 60 min.',
+  ],
+])('explains the adjustment %j', (overrides, expectedText) => {
+  expect(describeAdjustment({...INCREASE, ...overrides}, 'metric')).toBe(expectedText);
+});
+
+it('explains an adjustment in miles to an imperial user', () => {
+  expect(describeAdjustment(INCREASE, 'imperial')).toMatch(/goes up 7% to 19.9 mi\.$/);
+});
