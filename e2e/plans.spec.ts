@@ -100,7 +100,7 @@ test('a free user follows a fixed plan, also offline', async ({page}) => {
   await expect(findText(page, '20 min · Week 1 of 12')).toBeVisible();
   await pressButton(page, 'Back');
   await openTab(page, 'Plans');
-  await expect(findMetric(page, /^Sessions done: 1\//)).toBeVisible();
+  await expect(findMetric(page, /^Sessions: 1\//)).toBeVisible();
 });
 
 test('an interval session speaks its steps in order', async ({page}) => {

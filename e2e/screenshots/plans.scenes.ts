@@ -38,7 +38,10 @@ test('active plan', async ({page}) => {
   const account = await getSeededAccount();
   await openApp(page, account);
   await openTab(page, 'Plans');
-  await captureText(page, 'Sessions done', 'plans');
+  await findText(page, / of [\d.]+ km$/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'plans');
   await pressButton(page, 'Next week');
   await captureText(page, 'Abandon plan', 'plans-settings');
   await pressButton(page, /^Change days/);
@@ -114,7 +117,7 @@ test('personalized setup', async ({page}) => {
   await pressButton(page, 'Preview plan');
   await captureText(page, 'not enough training', 'plan-preview-warning');
   await pressButton(page, 'Start anyway');
-  await findText(page, 'Sessions done').waitFor();
+  await findText(page, 'Days to race').waitFor();
   await expirePremium(account);
   await restartApp(page);
   await openTab(page, 'Plans');

@@ -10,9 +10,9 @@ interface PlannedWeek {
   distanceMByDate: Record<string, number>;
 }
 
-/** The distances that the active plan asks for this week, or null if there are none. */
+/** The distances that the active plan asks for this week. Null outside its numbered weeks. */
 export function usePlannedWeek(): PlannedWeek | null {
-  const sessions = useActivePlan()?.sessions ?? [];
+  const sessions = useActivePlan()?.sessions.filter(session => session.weekNumber > 0) ?? [];
   const weekDates = listWeekDates(useToday());
   const distanceMByDate = Object.fromEntries(
     sessions

@@ -35,4 +35,5 @@ async def store_weight_entry(
 ) -> None:
     """The latest entry is also the profile's weight, which calories are calculated from."""
     await db_session.merge(WeightEntry(plan_id=plan.id, date=entry_date, weight_kg=weight_kg))
-    user.weight_kg = (await list_weight_entries(db_session, plan))[-1].weight_kg
+    if (await list_weight_entries(db_session, plan))[-1].date == entry_date:
+        user.weight_kg = weight_kg

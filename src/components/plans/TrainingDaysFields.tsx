@@ -1,6 +1,7 @@
 import {range, sortBy, xor} from 'lodash';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {array} from 'yup';
 
 import {i18n} from '../../core/i18n';
@@ -16,6 +17,8 @@ import {Touchable} from '../Touchable';
 
 const MIN_DAY_COUNT = 2;
 const MAX_DAY_COUNT = 6;
+/** On a narrower screen, seven touch targets do not fit into one row. */
+const MIN_SINGLE_ROW_WIDTH = 360;
 
 export const weekdaysSchema = array()
   .min(MIN_DAY_COUNT, i18n.t('trainingDays.tooFew'))
@@ -37,6 +40,8 @@ interface TrainingDaysFieldsProps {
 export function TrainingDaysFields({value, error, onChange}: TrainingDaysFieldsProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const widthStyle =
+    useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH ? styles.quarterWidth : styles.equalWidth;
   const {weekdays, longRunWeekday} = value;
 
   function toggleWeekday(weekday: number): void {
@@ -61,7 +66,7 @@ export function TrainingDaysFields({value, error, onChange}: TrainingDaysFieldsP
               aria-label={formatWeekday(weekday, DATE_FORMATS.weekday)}
               aria-checked={weekdays.includes(weekday)}
               onPress={() => toggleWeekday(weekday)}
-              style={[styles.day, weekdays.includes(weekday) && styles.selected]}>
+              style={[styles.day, widthStyle, weekdays.includes(weekday) && styles.selected]}>
               <AppText
                 variant="captionStrong"
                 color={weekdays.includes(weekday) ? 'onPrimary' : 'textMuted'}>
@@ -87,12 +92,13 @@ export function TrainingDaysFields({value, error, onChange}: TrainingDaysFieldsP
 
 const useStyles = createThemedStyles(colors => ({
   day: {
-    minWidth: SIZES.minTouchTarget,
     minHeight: SIZES.minTouchTarget,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: SIZES.pillRadius,
     backgroundColor: colors.surfaceMuted,
   },
+  equalWidth: {flex: 1},
+  quarterWidth: {width: '24%'},
   selected: {backgroundColor: colors.primary},
 }));
