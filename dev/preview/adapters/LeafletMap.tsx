@@ -94,7 +94,7 @@ export function LeafletMap({
   const attributionStyle = {
     position: 'absolute',
     right: 16,
-    bottom: Math.max(4, padding.bottom - 24),
+    bottom: Math.max(4, padding.bottom - 14),
     color: (isDark ? DARK_COLORS : LIGHT_COLORS).textMuted,
     font: `9px ${FONTS.regular}`,
     pointerEvents: 'none',

@@ -6,5 +6,8 @@ export function createBasemapLayer(apiUrl: string, isDark: boolean): Layer {
     zoomOffset: -1,
     minZoom: 1,
     maxZoom: 19,
+  }).on('tileloadstart', ({tile}) => {
+    // An overlap of 1 px hides the seams that show at fractional zoom levels.
+    Object.assign(tile.style, {width: '513px', height: '513px', mixBlendMode: 'normal'});
   });
 }
