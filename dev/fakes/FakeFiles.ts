@@ -1,3 +1,19 @@
-// SLOT: the feature owner replaces this file.
+import type {FileDownload, Files, PickedFile, SharedFile} from '../../src/platform/files';
 
-export class FakeFiles {}
+export class FakeFiles implements Files {
+  /** What the user chooses in the picker. */
+  selection: Pick<PickedFile, 'name' | 'sizeBytes'>[] = [];
+  readonly sharedFiles: (SharedFile & {content: string | FileDownload})[] = [];
+
+  async pickFiles(): Promise<PickedFile[]> {
+    return this.selection.map(file => ({...file, buildFormData: () => new FormData()}));
+  }
+
+  async shareTextFile(file: SharedFile, text: string): Promise<void> {
+    this.sharedFiles.push({...file, content: text});
+  }
+
+  async shareDownloadedFile(file: SharedFile, download: FileDownload): Promise<void> {
+    this.sharedFiles.push({...file, content: download});
+  }
+}

@@ -1,3 +1,41 @@
-// SLOT: the feature owner replaces this file.
+import axios from 'axios';
 
-export class BrowserFiles {}
+import type {FileDownload, Files, PickedFile, SharedFile} from '../../../src/platform/files';
+
+function convertToPickedFile(file: File): PickedFile {
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    buildFormData(fieldName) {
+      const formData = new FormData();
+      formData.append(fieldName, file);
+      return formData;
+    },
+  };
+}
+
+function saveFile(file: SharedFile, content: Blob | string): void {
+  const href = URL.createObjectURL(new Blob([content], {type: file.mimeType}));
+  Object.assign(document.createElement('a'), {href, download: file.name}).click();
+  URL.revokeObjectURL(href);
+}
+
+/** Picks with the browser's file dialog, and saves a download in place of the share sheet. */
+export class BrowserFiles implements Files {
+  pickFiles(): Promise<PickedFile[]> {
+    const input = Object.assign(document.createElement('input'), {type: 'file', multiple: true});
+    return new Promise(resolve => {
+      input.onchange = () => resolve(Array.from(input.files ?? [], convertToPickedFile));
+      input.oncancel = () => resolve([]);
+      input.click();
+    });
+  }
+
+  async shareTextFile(file: SharedFile, text: string): Promise<void> {
+    saveFile(file, text);
+  }
+
+  async shareDownloadedFile(file: SharedFile, {url, headers}: FileDownload): Promise<void> {
+    saveFile(file, (await axios.get<Blob>(url, {headers, responseType: 'blob'})).data);
+  }
+}

@@ -1,7 +1,69 @@
-// SLOT: the feature owner replaces this file.
+import {CachesDirectoryPath, downloadFile, writeFile} from '@dr.pogodin/react-native-fs';
+import {
+  type DocumentPickerResponse,
+  errorCodes,
+  isErrorWithCode,
+  pick,
+} from '@react-native-documents/picker';
+import Share from 'react-native-share';
 
-import type {Files} from '../files';
+import type {Files, PickedFile, SharedFile} from '../files';
+
+const DOWNLOAD_READ_TIMEOUT_MS = 60_000;
+
+function convertToPickedFile({uri, name, size}: DocumentPickerResponse): PickedFile {
+  return {
+    name: name ?? 'file',
+    sizeBytes: size,
+    buildFormData(fieldName) {
+      const formData = new FormData();
+      // Android refuses a file part without a type.
+      formData.append(fieldName, {uri, name: fieldName, type: 'application/octet-stream'});
+      return formData;
+    },
+  };
+}
+
+/** On Android, react-native-share can only hand over the app's files from this directory. */
+function buildCachePath(file: SharedFile): string {
+  return `${CachesDirectoryPath}/${file.name}`;
+}
+
+async function shareCachedFile(file: SharedFile): Promise<void> {
+  const url = `file://${encodeURI(buildCachePath(file))}`;
+  await Share.open({url, type: file.mimeType, failOnCancel: false});
+}
 
 export function createNativeFiles(): Files {
-  return {};
+  return {
+    async pickFiles() {
+      try {
+        // Neither system has a registered type for FIT or TCX, so every file can be picked.
+        return (await pick({allowMultiSelection: true})).map(convertToPickedFile);
+      } catch (error) {
+        if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+          return [];
+        }
+        throw error;
+      }
+    },
+
+    async shareTextFile(file, text) {
+      await writeFile(buildCachePath(file), text, 'utf8');
+      await shareCachedFile(file);
+    },
+
+    async shareDownloadedFile(file, {url, headers}) {
+      const {statusCode} = await downloadFile({
+        fromUrl: url,
+        toFile: buildCachePath(file),
+        headers,
+        readTimeout: DOWNLOAD_READ_TIMEOUT_MS,
+      }).promise;
+      if (statusCode !== 200) {
+        throw new Error(`the download's statusCode must be 200, got ${statusCode}`);
+      }
+      await shareCachedFile(file);
+    },
+  };
 }

@@ -1,0 +1,115 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {List, ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {QueryBoundary} from '../../components/QueryBoundary';
+import {Screen} from '../../components/Screen';
+import {ListSkeleton} from '../../components/Skeleton';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import type {FileImport} from '../../services/api/imports.api';
+import {formatNumber} from '../../utils/format';
+import {ImportRow, ProgressRow} from './ImportRow';
+import {type FileUpload, useFileUpload} from './useFileUpload';
+import {useImportsQuery} from './useImports';
+
+const COLLAPSED_IMPORT_COUNT = 6;
+const SOURCES = [
+  {name: 'strava', icon: 'folder-zip-outline'},
+  {name: 'garmin', icon: 'folder-zip-outline'},
+  {name: 'device', icon: 'watch'},
+] as const;
+
+function UploadCard({upload}: {upload: FileUpload}) {
+  const {t} = useTranslation();
+  const {progress, failures, isBusy} = upload;
+  return (
+    <Card>
+      {progress && (
+        <List>
+          <ProgressRow
+            title={progress.fileName}
+            subtitle={t('imports.uploading', {percent: formatNumber(100 * progress.fraction)})}
+            icon="cloud-upload-outline"
+            fraction={progress.fraction}
+          />
+        </List>
+      )}
+      {failures.map(({message}, index) => (
+        <Notice key={index} icon="alert-outline" tone="warning" message={message} />
+      ))}
+      {!isBusy && (
+        <Button label={t('common.retry')} variant="secondary" onPress={upload.retryFailures} />
+      )}
+    </Card>
+  );
+}
+
+function RecentImportsCard({imports}: {imports: FileImport[]}) {
+  const {t} = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownImports = isExpanded ? imports : imports.slice(0, COLLAPSED_IMPORT_COUNT);
+  const expandAction = {label: t('common.seeAll'), onPress: () => setIsExpanded(true)};
+  return (
+    <Card
+      title={t('imports.recent')}
+      action={shownImports.length < imports.length ? expandAction : undefined}>
+      <List>
+        {shownImports.map(fileImport => (
+          <ImportRow key={fileImport.id} fileImport={fileImport} />
+        ))}
+      </List>
+    </Card>
+  );
+}
+
+export function ImportFilesScreen() {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const importsQuery = useImportsQuery();
+  const upload = useFileUpload();
+  return (
+    <Screen
+      title={t('imports.title')}
+      onRefresh={importsQuery.refetch}
+      footer={
+        <Button
+          label={t('imports.chooseFiles')}
+          icon="file-plus-outline"
+          isLoading={upload.isBusy}
+          isDisabled={!isOnline}
+          onPress={upload.chooseFiles}
+        />
+      }>
+      {(upload.progress !== null || upload.failures.length > 0) && <UploadCard upload={upload} />}
+      <QueryBoundary query={importsQuery} skeleton={<ListSkeleton rowCount={3} />}>
+        {imports =>
+          imports.length > 0 ? (
+            <RecentImportsCard imports={imports} />
+          ) : (
+            <EmptyState
+              icon="tray-arrow-down"
+              title={t('imports.emptyTitle')}
+              message={t('imports.emptyMessage')}
+            />
+          )
+        }
+      </QueryBoundary>
+      <Card title={t('imports.sourcesTitle')}>
+        <List>
+          {SOURCES.map(({name, icon}) => (
+            <ListRow
+              key={name}
+              icon={icon}
+              title={t(`imports.sources.${name}.title`)}
+              subtitle={t(`imports.sources.${name}.hint`)}
+            />
+          ))}
+        </List>
+      </Card>
+    </Screen>
+  );
+}

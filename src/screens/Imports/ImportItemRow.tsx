@@ -1,0 +1,101 @@
+import {useNavigation} from '@react-navigation/native';
+import {useMutation} from '@tanstack/react-query';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {IconBadge} from '../../components/Icon';
+import {ListRow} from '../../components/ListRow';
+import {PolylineThumbnail} from '../../components/PolylineThumbnail';
+import {Tag} from '../../components/Tag';
+import {WorkoutRow} from '../../components/workout/WorkoutRow';
+import {showErrorToast, showSuccessMessage} from '../../core/toast';
+import {useAthlete} from '../../hooks/useAthlete';
+import {useCreateRoute} from '../../hooks/useRouteMutations';
+import {useRouteListQuery} from '../../hooks/useRoutes';
+import {useWorkoutQuery} from '../../hooks/useWorkouts';
+import type {ImportItem} from '../../services/api/imports.api';
+import type {Schemas} from '../../services/api/schemas';
+import {formatDistance} from '../../utils/format';
+
+function OfferedRouteRow({route: {name, polyline, distanceM}}: {route: Schemas['OfferedRoute']}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {units} = useAthlete();
+  const saveMutation = useMutation({
+    mutationFn: useCreateRoute(),
+    onSuccess: () => showSuccessMessage(t('imports.routeSaved')),
+    onError: showErrorToast,
+  });
+  const ownRoutes = useRouteListQuery('mine').data;
+  const savedRoute = ownRoutes?.find(
+    route => route.id === saveMutation.data?.id || route.polyline === polyline,
+  );
+  const saveButton = (
+    <Button
+      label={t('common.save')}
+      accessibilityLabel={t('imports.saveRoute', {name})}
+      variant="secondary"
+      isCompact
+      isLoading={saveMutation.isPending}
+      // A track without times may still be a recording that starts at the user's door.
+      onPress={() => saveMutation.mutate({name, polyline, privacy: 'private', isFromWorkout: true})}
+    />
+  );
+  return (
+    <ListRow
+      title={name}
+      subtitle={formatDistance(distanceM, units).text}
+      leading={<PolylineThumbnail polyline={polyline} />}
+      trailing={savedRoute ? undefined : saveButton}
+      onPress={savedRoute && (() => navigation.navigate('RouteDetail', {routeId: savedRoute.id}))}
+    />
+  );
+}
+
+function ImportedWorkoutRow({item, workoutId}: {item: ImportItem; workoutId: string}) {
+  const {t} = useTranslation();
+  const workout = useWorkoutQuery(workoutId).data;
+  return (
+    <View>
+      {workout ? (
+        <WorkoutRow workout={workout} />
+      ) : (
+        <ListRow
+          title={item.name}
+          leading={<PolylineThumbnail polyline={null} icon="file-outline" />}
+        />
+      )}
+      {item.isDamaged && (
+        <Tag label={t('imports.damaged')} icon="alert-outline" tone="warning" style={styles.tag} />
+      )}
+    </View>
+  );
+}
+
+export function ImportItemRow({item}: {item: ImportItem}) {
+  const {t} = useTranslation();
+  if (item.skipReason) {
+    const badge =
+      item.skipReason === 'already_imported' ? (
+        <IconBadge name="check-all" color="textMuted" background="surfaceMuted" />
+      ) : (
+        <IconBadge name="alert-outline" color="warningText" background="warningTint" />
+      );
+    return (
+      <ListRow
+        title={item.name}
+        subtitle={t(`imports.reasons.${item.skipReason}`)}
+        leading={badge}
+      />
+    );
+  }
+  if (item.route) {
+    return <OfferedRouteRow route={item.route} />;
+  }
+  return item.workoutId ? <ImportedWorkoutRow item={item} workoutId={item.workoutId} /> : null;
+}
+
+const styles = StyleSheet.create({
+  tag: {marginBottom: 12},
+});
