@@ -92,6 +92,15 @@ async def test_an_offline_edit_from_before_a_merge_keeps_both(client):
     assert (workout["effort"], workout["avgHr"]) == (7, 150)
 
 
+async def test_an_offline_edit_of_a_manual_entry_keeps_the_gained_distance(client):
+    create = build_mutation(source="manual", distanceM=None)
+    edit = build_mutation("edit", workout_id=create["workoutId"], distanceM=None)
+
+    workout = await merge_mutations(client, create, build_import(), edit)
+
+    assert workout["distanceM"] == 5_100
+
+
 async def test_a_trimmed_workout_matches_its_original_and_stays_trimmed(client):
     recording = build_mutation(
         track=build_straight_track(),

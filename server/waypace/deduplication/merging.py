@@ -47,6 +47,8 @@ def keep_measured_values(edit: EditableWorkoutFields, stored: WorkoutFields) -> 
     """Restore what a merge added after the phone last pulled the workout that it has edited."""
     if _would_reveal_map(edit, stored):
         edit.is_map_hidden = True
+    if stored.summary_polyline and not edit.summary_polyline and not edit.trim:
+        _fill_missing_metrics(edit, _get_untrimmed_metrics(stored))
     _fill_missing_values(
         _get_untrimmed_metrics(edit), _get_untrimmed_metrics(stored), MEASURED_FIELDS
     )

@@ -147,7 +147,11 @@ class UploadReader:
             return {}
         self._add_entries(len(index.manual_activities))
         for activity in index.manual_activities:
-            yield UploadEntry(activity.title, partial(analyze_activity, activity))
+            if activity.stated_totals:
+                yield UploadEntry(activity.title, partial(analyze_activity, activity))
+            else:
+                refusal = FileRefusedError("unreadable_index", "the row has no readable totals")
+                yield _build_refused_entry(activity.title, refusal)
         directory = member.filename.removesuffix(STRAVA_INDEX_NAME)
         return {directory + path: details for path, details in index.details_by_path.items()}
 

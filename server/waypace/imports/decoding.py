@@ -17,6 +17,7 @@ from waypace.imports.formats.xml_document import XmlDocument
 from waypace.imports.limits import MAX_ACTIVITY_COUNT, MAX_FILE_BYTES
 from waypace.imports.schemas import OfferedRoute
 from waypace.imports.sports import find_activity_family
+from waypace.tracks.schemas import MAX_TRACK_POINT_COUNT, Track
 from waypace.workouts.validation import validate_workout
 
 GZIP_SIGNATURE = b"\x1f\x8b"
@@ -57,6 +58,9 @@ def decode_file(content: bytes, details: DecodedActivity | None = None) -> list[
 
 
 def _decode_archived_workout(content: bytes) -> ArchivedWorkout:
+    # The parser's memory grows with the number of values, which the size limit barely bounds.
+    if content.count(b",") > len(Track.model_fields) * MAX_TRACK_POINT_COUNT:
+        raise FileRefusedError("file_too_large", "the JSON has more values than a track can hold")
     try:
         archived = ArchivedWorkout.model_validate_json(content)
         validate_workout(archived.workout, archived.workout.source)

@@ -12,6 +12,7 @@ RefusalReason = Literal[
     "too_long",
     "too_many_entries",
     "unreadable",
+    "unreadable_index",
     "unsupported_format",
 ]
 

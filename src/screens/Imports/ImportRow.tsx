@@ -72,7 +72,7 @@ export function ImportRow({fileImport}: {fileImport: FileImport}) {
   return (
     <ListRow
       title={fileName}
-      subtitle={describeResult(fileImport, t)}
+      subtitle={describeResult(fileImport, t) || t('imports.noResults')}
       leading={
         <IconBadge name={icon} color={TONES[tone].foreground} background={TONES[tone].background} />
       }

@@ -14,6 +14,7 @@ from waypace.imports.limits import MAX_ENTRY_COUNT
 STRAVA_INDEX_NAME = "activities.csv"
 # The headers are in the account's language, but these columns keep their positions.
 DATE_INDEX, TITLE_INDEX, SPORT_INDEX, NOTES_INDEX = 1, 2, 3, 4
+ENGLISH_HEADERS = [f"Activity {name}" for name in ("ID", "Date", "Name", "Type", "Description")]
 DATE_FORMATS = ("%b %d, %Y, %I:%M:%S %p", "%d %b %Y, %H:%M:%S")
 TOTAL_HEADERS = {
     "duration_s": "Elapsed Time",
@@ -34,6 +35,7 @@ class StravaIndex:
 def decode_strava_index(content: bytes) -> StravaIndex:
     rows = csv.reader(io.StringIO(content.decode("utf-8-sig", errors="replace"), newline=""))
     headers = next(rows, [])
+    _validate_headers(headers)
     index = StravaIndex()
     for row_count, row in enumerate(rows, start=1):
         if row_count > MAX_ENTRY_COUNT:
@@ -52,6 +54,14 @@ def decode_strava_index(content: bytes) -> StravaIndex:
             activity.stated_totals = _read_totals(dict(zip(headers, row, strict=False)))
             index.manual_activities.append(activity)
     return index
+
+
+def _validate_headers(headers: list[str]) -> None:
+    """A spreadsheet may have saved the index with other columns or another delimiter."""
+    is_english = not set(ENGLISH_HEADERS).isdisjoint(headers)
+    is_rearranged = is_english and headers[: len(ENGLISH_HEADERS)] != ENGLISH_HEADERS
+    if is_rearranged or len(headers) <= NOTES_INDEX:
+        raise FileRefusedError("unreadable_index", "the index does not have Strava's columns")
 
 
 def _parse_time_s(text: str) -> float:
