@@ -1,7 +1,6 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from waypace.exports.tasks import JOBS as EXPORT_JOBS
 from waypace.imports import service
 from waypace.imports.processing import run_import
 from waypace.jobs.job import Job, JobContext
@@ -26,4 +25,4 @@ async def maintain_imports(context: JobContext) -> None:
 
 
 PROCESS_IMPORT_JOB = Job(process_import)
-JOBS = (PROCESS_IMPORT_JOB, Job(maintain_imports, interval=service.STALL_TIMEOUT), *EXPORT_JOBS)
+JOBS = (PROCESS_IMPORT_JOB, Job(maintain_imports, interval=service.STALL_TIMEOUT))

@@ -7,6 +7,7 @@ from celery import Celery
 
 from waypace.account.tasks import JOBS as ACCOUNT_JOBS
 from waypace.database import create_database_engine, create_session_factory
+from waypace.exports.tasks import JOBS as EXPORT_JOBS
 from waypace.imports.tasks import JOBS as IMPORT_JOBS
 from waypace.jobs.celery_app import create_celery_app
 from waypace.jobs.job import Job, JobContext
@@ -17,7 +18,7 @@ from waypace.plans.tasks import JOBS as PLAN_JOBS
 from waypace.routes.tasks import JOBS as ROUTE_JOBS
 from waypace.settings import Settings
 
-JOBS = (*ACCOUNT_JOBS, *IMPORT_JOBS, *LIVE_JOBS, *MAIL_JOBS, *PLAN_JOBS, *ROUTE_JOBS)
+JOBS = (*ACCOUNT_JOBS, *EXPORT_JOBS, *IMPORT_JOBS, *LIVE_JOBS, *MAIL_JOBS, *PLAN_JOBS, *ROUTE_JOBS)
 WORKER_REDIS_TIMEOUT_S = 30
 
 

@@ -28,7 +28,7 @@ export function useAccountExportQuery(): UseQueryResult<AccountExport | null> {
   });
 }
 
-export function useRequestExport(): UseMutationResult<void, Error, void> {
+export function useRequestExport(): UseMutationResult<void, unknown, void> {
   const {api, queryClient, workoutSync} = useServices();
   return useMutation({
     mutationFn: async () => {
@@ -41,7 +41,7 @@ export function useRequestExport(): UseMutationResult<void, Error, void> {
   });
 }
 
-export function useShareExport(): UseMutationResult<void, Error, void> {
+export function useShareExport(): UseMutationResult<void, unknown, void> {
   const {adapters, api, queryClient, tokens} = useServices();
   return useMutation({
     mutationFn: async () => {
