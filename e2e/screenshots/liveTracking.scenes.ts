@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import type {Page} from '@playwright/test';
 
+import {buildCoordinate} from '../../test/support/builders';
 import {API_URL} from '../support/environment';
 import {
   ageLiveSessions,
@@ -57,4 +58,13 @@ test("the viewer's page", async ({page, browser}) => {
   await captureViewer(viewerPage, 'Live tracking has ended', 'web-live-ended');
   await viewerPage.goto(`${API_URL}/live#wrong`);
   await captureViewer(viewerPage, 'This link does not work', 'web-live-invalid');
+});
+
+test("the viewer's page outside the imported regions", async ({page, browser}) => {
+  const corners = [buildCoordinate(0), buildCoordinate(200), {lat: 60.003, lng: 25.005}];
+  await prepareLiveRun(page);
+  await startRecording(page);
+  await simulateRun(page, {distanceM: 400, speedMps: 4, path: corners});
+  const viewerPage = await openViewer(browser, await copyLiveLink(page));
+  await captureViewer(viewerPage, 'Live', 'web-live-no-basemap');
 });

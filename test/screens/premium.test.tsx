@@ -113,7 +113,7 @@ describe('zones', () => {
 
     await pressControl('Save');
 
-    expect(await screen.findByText('Enter more than 114.')).toBeVisible();
+    expect(await screen.findByText('Enter over 114.')).toBeVisible();
   });
 
   it('stores the standard zones as null', async () => {

@@ -1,6 +1,6 @@
 import {sortBy} from 'lodash';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
@@ -8,6 +8,8 @@ import {Column, Row} from '../../components/Layout';
 import type {PremiumFeature} from '../../hooks/usePremium';
 import {SIZES} from '../../theme/sizes';
 
+/** On a shorter screen the full rows would push the purchase button out of view. */
+const MIN_FULL_HEIGHT = 700;
 const FEATURE_ROWS = [
   {feature: 'liveTracking', icon: 'access-point'},
   {feature: 'adaptivePlans', icon: 'trending-up'},
@@ -17,22 +19,25 @@ const FEATURE_ROWS = [
 
 export function FeatureList({leadingFeature}: {leadingFeature?: PremiumFeature}) {
   const {t} = useTranslation();
+  const isCompact = useWindowDimensions().height < MIN_FULL_HEIGHT;
   // Shoe data shares the row of zones.
   const firstFeature = leadingFeature === 'shoes' ? 'zones' : leadingFeature;
   return (
-    <Column role="list" gap={12} style={styles.list}>
+    <Column role="list" gap={isCompact ? 4 : 12} style={styles.list}>
       {sortBy(FEATURE_ROWS, row => row.feature !== firstFeature).map(({feature, icon}) => (
         <Row key={feature} role="listitem" gap={12}>
-          <View style={styles.badge}>
+          <View style={!isCompact && styles.badge}>
             <Icon name={icon} size={20} color="white" />
           </View>
           <Column flex={1}>
             <AppText variant="bodyStrong" color="white">
               {t(`premium.features.${feature}.title`)}
             </AppText>
-            <AppText variant="caption" color="white">
-              {t(`premium.features.${feature}.description`)}
-            </AppText>
+            {!isCompact && (
+              <AppText variant="caption" color="white">
+                {t(`premium.features.${feature}.description`)}
+              </AppText>
+            )}
           </Column>
         </Row>
       ))}

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -7,6 +8,7 @@ import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
 import {FocusedStatusBar} from '../../components/FocusedStatusBar';
 import {Column} from '../../components/Layout';
+import {StatusBars} from '../../components/StatusBars';
 import {Tag} from '../../components/Tag';
 import {useAdapters} from '../../core/contexts';
 import {usePremium} from '../../hooks/usePremium';
@@ -25,12 +27,13 @@ export function PremiumScreen({route, navigation}: RootScreenProps<'Premium'>) {
   const {isPremium} = usePremium();
   const [wasPremium] = useState(isPremium);
   const feature = route.params?.feature;
+  const shouldReturnToFeature = useIsFocused() && feature && isPremium && !wasPremium;
 
   useEffect(() => {
-    if (feature && isPremium && !wasPremium) {
+    if (shouldReturnToFeature) {
       navigation.goBack();
     }
-  }, [navigation, feature, isPremium, wasPremium]);
+  }, [navigation, shouldReturnToFeature]);
 
   return (
     <View style={[styles.screen, {paddingTop: insets.top}]}>
@@ -55,10 +58,13 @@ export function PremiumScreen({route, navigation}: RootScreenProps<'Premium'>) {
           </AppText>
           <FeatureList leadingFeature={feature} />
         </Column>
-        <Column gap={12} style={[styles.panel, {paddingBottom: Math.max(insets.bottom, 8)}]}>
+        <Column gap={12} style={styles.panel}>
           <SubscriptionPanel />
         </Column>
       </ScrollView>
+      <View style={[styles.footer, {paddingBottom: insets.bottom}]}>
+        <StatusBars bottomInset={0} />
+      </View>
     </View>
   );
 }
@@ -71,8 +77,10 @@ const useStyles = createThemedStyles(colors => ({
   panel: {
     marginTop: -SIZES.cardRadius,
     padding: 20,
+    paddingBottom: 4,
     borderTopLeftRadius: SIZES.cardRadius,
     borderTopRightRadius: SIZES.cardRadius,
     backgroundColor: colors.surface,
   },
+  footer: {backgroundColor: colors.surface},
 }));

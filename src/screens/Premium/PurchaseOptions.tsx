@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {Rect} from 'react-content-loader/native';
@@ -16,12 +17,26 @@ import {calculateYearlySavingPercent} from '../../services/premium/products';
 import {ProductOption} from './ProductOption';
 import type {BillingRequest} from './useBillingRequest';
 
+function PurchasesUnavailable() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <Notice icon="cart-off" message={t('errorCodes.purchases_unavailable')} />
+      <Button
+        label={t('premium.askSupport')}
+        onPress={() => navigation.navigate('ContactSupport')}
+      />
+    </>
+  );
+}
+
 function ProductForm({products, request}: {products: Product[]; request: BillingRequest}) {
   const {t} = useTranslation();
   const [period, setPeriod] = useState<BillingPeriod>('year');
   const selectedProduct = products.find(product => product.period === period) ?? products[0];
   if (!selectedProduct) {
-    return <Notice icon="cart-off" message={t('errorCodes.purchases_unavailable')} />;
+    return <PurchasesUnavailable />;
   }
   const {id: productId, priceText, trialDayCount} = selectedProduct;
   const offerKind = trialDayCount > 0 ? 'trial' : 'paid';
