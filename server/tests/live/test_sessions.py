@@ -7,6 +7,7 @@ from sqlalchemy import func, select
 from tests.factories import START_AT, build_mutation, create_user, push_mutations
 from waypace.live import service
 from waypace.live.models import LiveTrailPoint
+from waypace.live.positions import RunnerIdentity, store_position
 from waypace.live.schemas import PositionPayload
 from waypace.live.viewer_state import find_session_id
 
@@ -30,10 +31,11 @@ def request_session(client, workout_id=None):
 
 async def post_position(db_session, session, now=START_AT):
     position = PositionPayload(session_id=session.id, lat=60, lng=25, t=now.timestamp() * 1000)
-    runner = service.RunnerIdentity(session.user_id, token_version=0)
-    stored_session = await service.store_position(db_session, runner, position, now)
+    runner = RunnerIdentity(session.user_id, token_version=0)
     await db_session.flush()
-    return stored_session
+    update = await store_position(await db_session.connection(), runner, position, now)
+    await db_session.refresh(session)
+    return update
 
 
 def count_trail_points(db_session):

@@ -4,6 +4,7 @@ from uuid import uuid4
 import pytest
 
 from tests.factories import create_user
+from tests.plans.plan_driver import PLAN_REQUEST
 
 EXPIRED_AT = datetime(2020, 1, 1, tzinfo=UTC)
 ZONE_BOUNDS = [100, 120, 140, 160, 180]
@@ -11,10 +12,11 @@ GATED_REQUESTS = [
     ("POST", "/live-sessions", {"workoutId": str(uuid4())}),
     ("PUT", "/me", {"hrZoneBounds": ZONE_BOUNDS}),
 ]
+GATED_PLAN_REQUESTS = [("POST", "/plans", PLAN_REQUEST), ("POST", "/plans/preview", PLAN_REQUEST)]
 
 
 @pytest.mark.parametrize("premium_until", [None, EXPIRED_AT])
-@pytest.mark.parametrize(("method", "path", "body"), GATED_REQUESTS)
+@pytest.mark.parametrize(("method", "path", "body"), GATED_REQUESTS + GATED_PLAN_REQUESTS)
 async def test_gated_request_needs_premium(
     create_client, db_session, method, path, body, premium_until
 ):

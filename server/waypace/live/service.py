@@ -2,8 +2,7 @@
 
 import secrets
 from collections.abc import Collection, Sequence
-from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import (
@@ -24,25 +23,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypace.auth.tokens import hash_token
 from waypace.errors import ConflictError, RateLimitedError
 from waypace.live.models import LiveSession, LiveTrailPoint
-from waypace.live.schemas import PositionPayload
 from waypace.users.models import User
 from waypace.workouts.models import Workout, WorkoutTombstone
 
 STALE_TIMEOUT = timedelta(minutes=10)
 END_TIMEOUT = timedelta(hours=12)
 MAX_SESSION_COUNT_PER_HOUR = 30
-# 50 hours at one position per 15 s. Later positions move the runner but leave no trail.
-MAX_TRAIL_POINT_COUNT = 12_000
 
 HAS_ACTIVE_OWNER = and_(LiveSession.user_id == User.id, User.deleted_at.is_(None))
 IS_OPEN = LiveSession.ended_at.is_(None)
-
-
-@dataclass(frozen=True)
-class RunnerIdentity:
-    user_id: UUID
-    # Compared on each position, so that revoking tokens also affects an open socket.
-    token_version: int
 
 
 async def start_session(
@@ -63,36 +52,6 @@ async def start_session(
     db_session.add(session)
     await db_session.flush()
     return session, viewer_token
-
-
-async def store_position(
-    db_session: AsyncSession, runner: RunnerIdentity, position: PositionPayload, now: datetime
-) -> LiveSession | None:
-    """Return None unless the session is open and belongs to `runner`."""
-    session = await db_session.scalar(
-        update(LiveSession)
-        .where(LiveSession.id == position.session_id, IS_OPEN, HAS_ACTIVE_OWNER)
-        .where(User.id == runner.user_id, User.token_version == runner.token_version)
-        .values(
-            last_lat=position.lat,
-            last_lng=position.lng,
-            last_at=min(datetime.fromtimestamp(position.t / 1000, UTC), now),
-            updated_at=now,
-            is_stale=False,
-            position_count=LiveSession.position_count + 1,
-        )
-        .returning(LiveSession)
-    )
-    if session is not None and session.position_count <= MAX_TRAIL_POINT_COUNT:
-        db_session.add(
-            LiveTrailPoint(
-                session_id=session.id,
-                sequence_number=session.position_count,
-                lat=position.lat,
-                lng=position.lng,
-            )
-        )
-    return session
 
 
 async def end_sessions(

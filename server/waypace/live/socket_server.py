@@ -1,5 +1,6 @@
 """The Socket.IO events of live tracking."""
 
+import asyncio
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 from typing import Literal
@@ -17,12 +18,14 @@ from waypace.database import SessionFactory
 from waypace.errors import UnauthorizedError
 from waypace.live import viewer_state
 from waypace.live.broadcast import build_manager_options, serialize_payload
+from waypace.live.positions import RunnerIdentity, store_position
 from waypace.live.schemas import ConnectPayload, JoinPayload, PositionPayload
-from waypace.live.service import RunnerIdentity, store_position
 from waypace.live.viewer_registry import ViewerRegistry
 from waypace.settings import Settings
 
 MAX_MESSAGE_BYTES = 4096
+# A burst of events must leave most of the pool to HTTP requests.
+MAX_DATABASE_CONNECTION_COUNT = 5
 EVENT_LIMIT_PER_CONNECTION = parse("120/minute")
 
 PositionAck = Literal["stored", "denied", "invalid", "rate_limited"]
@@ -44,6 +47,7 @@ class LiveEventHandlers:
         self._server = server
         self._session_factory = session_factory
         self._settings = settings
+        self._database_semaphore = asyncio.Semaphore(MAX_DATABASE_CONNECTION_COUNT)
         self._viewers = ViewerRegistry(server, session_factory)
 
     async def handle_connect(self, sid: str, _environ: object, auth: object) -> None:
@@ -75,7 +79,7 @@ class LiveEventHandlers:
         except ValidationError:
             await self._emit_denied(sid)
             return
-        async with self._session_factory() as db_session:
+        async with self._database_semaphore, self._session_factory() as db_session:
             session_id = await viewer_state.find_session_id(db_session, viewer_token)
             if session_id is None:
                 await self._emit_denied(sid)
@@ -93,7 +97,7 @@ class LiveEventHandlers:
     async def _authenticate_runner(self, auth: object) -> RunnerIdentity:
         try:
             access_token = ConnectPayload.model_validate(auth).access_token
-            async with self._session_factory() as db_session:
+            async with self._database_semaphore, self._session_factory() as db_session:
                 user = await authenticate_access_token(db_session, access_token, self._settings)
         except (ValidationError, UnauthorizedError) as error:
             raise socketio.exceptions.ConnectionRefusedError("unauthorized") from error
@@ -103,12 +107,16 @@ class LiveEventHandlers:
 
     async def _publish_position(self, runner: RunnerIdentity, position: PositionPayload) -> bool:
         now = datetime.now(UTC)
-        async with self._session_factory.begin() as db_session:
-            session = await store_position(db_session, runner, position, now)
-        if session is None:
+        async with self._database_semaphore, self._session_factory() as db_session:
+            # One statement is atomic without the round trips of BEGIN and COMMIT.
+            db_connection = await db_session.connection(
+                execution_options={"isolation_level": "AUTOCOMMIT"}
+            )
+            update = await store_position(db_connection, runner, position, now)
+        if update is None:
             return False
-        update = viewer_state.build_update(session, now)
-        await self._server.emit("live:update", serialize_payload(update), to=str(session.id))
+        room = str(position.session_id)
+        await self._server.emit("live:update", serialize_payload(update), to=room)
         return True
 
     async def _emit_denied(self, sid: str) -> None:
