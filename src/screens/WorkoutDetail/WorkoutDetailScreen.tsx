@@ -27,7 +27,6 @@ const UpperCards = memo(function UpperCardGroup({workout}: {workout: Workout}) {
     <>
       <SummaryCard workout={workout} />
       <GoalResultCard workout={workout} />
-      <WorkoutPlanCard workout={workout} />
     </>
   );
 });
@@ -38,6 +37,7 @@ const LowerCards = memo(function LowerCardGroup({workout}: {workout: Workout}) {
       <WorkoutZonesCard workout={workout} />
       <WorkoutShoeCard workout={workout} />
       <RunningFormCard workout={workout} />
+      <WorkoutPlanCard workout={workout} />
       <DetailsCard workout={workout} />
       <WorkoutSocialCard workout={workout} />
     </>
