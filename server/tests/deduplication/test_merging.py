@@ -40,6 +40,15 @@ async def test_the_users_values_override_the_imports(client, step):
 
 
 @EITHER_ORDER
+async def test_the_phones_values_override_the_watchs(client, step):
+    mutations = [build_mutation(activityTypeId=5), build_mutation(deviceName="Apple Watch")]
+
+    workout = await merge_mutations(client, *mutations[::step])
+
+    assert workout["activityTypeId"] == 5
+
+
+@EITHER_ORDER
 async def test_a_recorded_track_keeps_its_positions_and_gains_heart_rate(client, step):
     recording = build_mutation(track=build_straight_track(start_lng=24.94))
 

@@ -8,7 +8,7 @@ from waypace.database import Base
 
 
 class ImportFingerprint(Base):
-    """An imported workout as it arrived, so that it is recognized after an edit or a deletion."""
+    """A device's workout as it arrived, so that it is recognized after an edit or a deletion."""
 
     __tablename__ = "import_fingerprints"
     __table_args__ = (Index(None, "user_id", "start_at"),)

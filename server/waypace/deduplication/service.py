@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.concurrency import run_in_threadpool
 
 from waypace.deduplication.incoming_workout import IncomingWorkout
-from waypace.deduplication.matching import list_duplicate_ids
+from waypace.deduplication.matching import is_from_device, list_duplicate_ids
 from waypace.deduplication.merging import merge_workouts
 from waypace.deduplication.models import ImportFingerprint
 from waypace.form_tips.storage import add_missing_dynamics
@@ -45,7 +45,7 @@ async def merge_into_duplicate(
         db_session, user, workout, incoming, is_incoming_primary
     )
     has_gained_values |= await add_missing_dynamics(db_session, workout_id, incoming.dynamics)
-    if incoming.fields.source == "import":
+    if is_from_device(incoming.fields):
         fingerprint = _build_fingerprint(workout, incoming)
         if not any(_is_same_fingerprint(fingerprint, other) for other in fingerprints):
             db_session.add(fingerprint)
@@ -70,7 +70,7 @@ async def create_unique_workout(
         updated_at=updated_at,
     )
     await add_missing_dynamics(db_session, workout.id, incoming.dynamics)
-    if workout.source == "import":
+    if is_from_device(workout):
         fingerprint = _build_fingerprint(workout, incoming)
         fingerprint.workout_updated_at = updated_at
         db_session.add(fingerprint)
@@ -80,10 +80,12 @@ async def create_unique_workout(
 def _is_incoming_primary(
     incoming: IncomingWorkout, workout: Workout, fingerprints: list[ImportFingerprint]
 ) -> bool:
-    """An import that nobody has edited yields to the user's own version, or to a stated sport."""
+    """A device's unedited workout yields to the user's own version, or to a stated sport."""
     is_unedited = any(item.workout_updated_at == workout.updated_at for item in fingerprints)
-    if workout.source != "import" or not is_unedited:
+    if not is_unedited:
         return False
+    if workout.source != "import":
+        return not is_from_device(incoming.fields)
     is_type_inferred = all(item.activity_type_id is None for item in fingerprints)
     return incoming.fields.source != "import" or (
         is_type_inferred and not incoming.is_type_inferred
