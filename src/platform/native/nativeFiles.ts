@@ -18,7 +18,9 @@ function convertToPickedFile({uri, name, size}: DocumentPickerResponse): PickedF
     buildFormData(fieldName) {
       const formData = new FormData();
       // Android refuses a file part without a type.
-      formData.append(fieldName, {uri, name: fieldName, type: 'application/octet-stream'});
+      const filePart = {uri, name: fieldName, type: 'application/octet-stream'};
+      // dev/ checks this file against the DOM's FormData, which lacks React Native's file parts.
+      formData.append(fieldName, filePart as unknown as Blob);
       return formData;
     },
   };
