@@ -1,6 +1,18 @@
-// SLOT: the feature owner replaces this file.
-import type {FakeEnvironment} from './fakeEnvironment';
+import type {BackgroundFetch} from '../../src/platform/backgroundFetch';
+import type {Unsubscribe} from '../../src/platform/subscription';
 
-export class FakeBackgroundFetch {
-  constructor(private readonly environment: FakeEnvironment) {}
+export class FakeBackgroundFetch implements BackgroundFetch {
+  private task: (() => Promise<void>) | null = null;
+
+  scheduleTask(task: () => Promise<void>): Unsubscribe {
+    this.task = task;
+    return () => {
+      this.task = null;
+    };
+  }
+
+  /** Does what the system does when it wakes the app. */
+  async runTask(): Promise<void> {
+    await this.task?.();
+  }
 }

@@ -1,7 +1,51 @@
-// SLOT: the feature owner replaces this file.
-import type {ReactNode} from 'react';
-import type {Workout} from '../../domain/workout';
+import {compact} from 'lodash';
+import {useTranslation} from 'react-i18next';
 
-export function WorkoutShoeCard(_props: {workout: Workout}): ReactNode {
-  return null;
+import {Card} from '../../components/Card';
+import {List} from '../../components/ListRow';
+import {LockedCard} from '../../components/LockedCard';
+import {StatGrid} from '../../components/StatValue';
+import {getActivityCategory} from '../../domain/activityCatalog';
+import type {Workout} from '../../domain/workout';
+import {useAthlete} from '../../hooks/useAthlete';
+import {usePremium} from '../../hooks/usePremium';
+import {useShoesQuery} from '../../hooks/useShoes';
+import {formatNumber, formatStride} from '../../utils/format';
+import {ShoeRow} from './ShoeRow';
+
+function StepStats({avgCadence, avgStrideM}: Pick<Workout, 'avgCadence' | 'avgStrideM'>) {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const stats = compact([
+    {label: t('metrics.cadence'), value: formatNumber(avgCadence), unit: t('units.cadence')},
+    avgStrideM !== null && {label: t('metrics.stride'), ...formatStride(avgStrideM, units)},
+  ]);
+  return <StatGrid stats={stats} />;
+}
+
+export function WorkoutShoeCard({workout}: {workout: Workout}) {
+  const {t} = useTranslation();
+  const {isPremium} = usePremium();
+  const shoe = useShoesQuery().data?.find(({id}) => id === workout.shoeId);
+  const {avgCadence, avgStrideM, activityTypeId, source} = workout;
+  // In a recording, only shoes supply a stride. Cadence from the phone or a watch is free.
+  const isLocked = source === 'gps' && avgStrideM !== null && !isPremium;
+  const hasStepStats = avgCadence !== null && getActivityCategory(activityTypeId).isOnFoot && !isLocked;
+  return (
+    <>
+      {(hasStepStats || shoe) && (
+        <Card title={t(hasStepStats ? 'shoes.stepsTitle' : 'shoes.label')}>
+          {hasStepStats && <StepStats avgCadence={avgCadence} avgStrideM={avgStrideM} />}
+          {shoe && (
+            <List>
+              <ShoeRow shoe={shoe} />
+            </List>
+          )}
+        </Card>
+      )}
+      {isLocked && (
+        <LockedCard feature="shoes" title={t('shoes.lockedTitle')} message={t('shoes.lockedMessage')} />
+      )}
+    </>
+  );
 }

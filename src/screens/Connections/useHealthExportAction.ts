@@ -1,7 +1,32 @@
-// SLOT: the feature owner replaces this file.
-import type {Workout} from '../../domain/workout';
-import type {MenuAction} from '../../components/ActionMenu';
+import {useTranslation} from 'react-i18next';
 
-export function useHealthExportAction(_workout: Workout): MenuAction | null {
-  return null;
+import type {MenuAction} from '../../components/ActionMenu';
+import {useServices} from '../../core/contexts';
+import {showErrorMessage, showErrorToast, showSuccessMessage} from '../../core/toast';
+import type {Workout} from '../../domain/workout';
+import {usePermission} from '../../hooks/usePermission';
+
+export function useHealthExportAction(workout: Workout): MenuAction | null {
+  const {t} = useTranslation();
+  const {adapters, connections} = useServices();
+  const {status} = usePermission('health');
+  const store = adapters.healthStore.name;
+  const isFromHealthStore = workout.source === 'import' && workout.deviceId !== null;
+
+  async function exportWorkout(): Promise<void> {
+    if (await connections.exportWorkout(workout)) {
+      showSuccessMessage(t('connections.export.done', {store}));
+    } else {
+      showErrorMessage(t('connections.export.denied', {store}));
+    }
+  }
+
+  if (status === 'unavailable' || isFromHealthStore) {
+    return null;
+  }
+  return {
+    title: t('connections.export.action', {store}),
+    icon: 'heart-outline',
+    onPress: () => exportWorkout().catch(showErrorToast),
+  };
 }

@@ -1,0 +1,126 @@
+import {get} from 'lodash';
+import {
+  aggregateRecord,
+  ExerciseSegmentType,
+  getChanges,
+  readRecords,
+  type ReadRecordsOptions,
+  type RecordResult,
+} from 'react-native-health-connect';
+
+import type {HealthWorkout} from '../../../domain/connections/healthWorkout';
+import type {SensorSample, TimeSegment} from '../../../domain/watch/watchMessages';
+import type {HealthWorkoutPage} from '../../healthStore';
+import {convertHealthConnectType} from './activityTypes';
+
+const PAGE_SIZE = 20;
+
+type Session = RecordResult<'ExerciseSession'>;
+
+/** `pageToken` is set while the existing sessions are read; the change log covers later ones. */
+interface Cursor {
+  changesToken: string;
+  pageToken?: string;
+}
+
+/** The user may allow sessions but refuse their distance, calories or heart rate. */
+function ignorePermissionError(error: unknown): null {
+  if (get(error, 'code') !== 'PERMISSION_ERROR') {
+    throw error;
+  }
+  return null;
+}
+
+function convertInterval(interval: {startTime: string; endTime: string}): TimeSegment {
+  return {startMs: Date.parse(interval.startTime), endMs: Date.parse(interval.endTime)};
+}
+
+async function readHeartRates(options: ReadRecordsOptions): Promise<SensorSample[]> {
+  const {records, pageToken} = await readRecords('HeartRate', options);
+  const samples = records
+    .flatMap(record => record.samples)
+    .map(sample => ({t: Date.parse(sample.time), value: sample.beatsPerMinute}));
+  return pageToken ? samples.concat(await readHeartRates({...options, pageToken})) : samples;
+}
+
+/** An aggregate without data is 0. */
+async function readCalories(filters: ReadRecordsOptions): Promise<number> {
+  const total = await aggregateRecord({...filters, recordType: 'TotalCaloriesBurned'});
+  // Without any record, this aggregate is an estimate of resting energy and has no origins.
+  if (total.dataOrigins.length > 0) {
+    return total.ENERGY_TOTAL.inKilocalories;
+  }
+  const active = await aggregateRecord({...filters, recordType: 'ActiveCaloriesBurned'});
+  return active.ACTIVE_CALORIES_TOTAL.inKilocalories;
+}
+
+async function loadWorkout(session: Session): Promise<HealthWorkout> {
+  const {startTime, endTime, startZoneOffset, metadata, segments = [], exerciseRoute} = session;
+  const filters: ReadRecordsOptions = {
+    timeRangeFilter: {operator: 'between', startTime, endTime},
+    dataOriginFilter: [metadata!.dataOrigin!],
+  };
+  const [distance, calories, heartRates] = await Promise.all([
+    aggregateRecord({...filters, recordType: 'Distance'}).catch(ignorePermissionError),
+    readCalories(filters).catch(ignorePermissionError),
+    readHeartRates(filters).catch(ignorePermissionError),
+  ]);
+  return {
+    ...convertInterval(session),
+    activityTypeId: convertHealthConnectType(session.exerciseType),
+    deviceName: metadata?.device?.model ?? null,
+    utcOffsetMin: startZoneOffset ? Math.round(startZoneOffset.totalSeconds / 60) : null,
+    movingS: null,
+    distanceM: distance?.DISTANCE.inMeters || null,
+    calories: calories || null,
+    pauses: segments
+      .filter(({segmentType}) => segmentType === ExerciseSegmentType.PAUSE)
+      .map(convertInterval),
+    // The route is empty until the user allows exercise routes in Health Connect's settings.
+    locations: (exerciseRoute?.route ?? []).map(({time, latitude, longitude, altitude}) => ({
+      t: Date.parse(time),
+      lat: latitude,
+      lng: longitude,
+      // Unlike its declared type, a length that was read has `inMeters`, which is 0 when missing.
+      altM: get(altitude, 'inMeters', 0) || null,
+    })),
+    heartRates: heartRates ?? [],
+  };
+}
+
+function buildPage(sessions: Session[], cursor: Cursor, hasMore: boolean): HealthWorkoutPage {
+  const entries = sessions.map(session => ({
+    externalId: session.metadata!.id!,
+    sourceId: session.metadata!.dataOrigin!,
+    loadWorkout: () => loadWorkout(session),
+  }));
+  return {entries, nextCursor: JSON.stringify(cursor), hasMore};
+}
+
+async function listExistingSessions(cursor: Cursor | null): Promise<HealthWorkoutPage> {
+  // Requested before the first page, so that no session written meanwhile is missed.
+  const changesToken =
+    cursor?.changesToken ?? (await getChanges({recordTypes: ['ExerciseSession']})).nextChangesToken;
+  const {records, pageToken} = await readRecords('ExerciseSession', {
+    timeRangeFilter: {operator: 'after', startTime: new Date(0).toISOString()},
+    pageSize: PAGE_SIZE,
+    pageToken: cursor?.pageToken,
+  });
+  return buildPage(records, {changesToken, pageToken}, Boolean(pageToken));
+}
+
+export async function listWorkouts(serializedCursor: string | null): Promise<HealthWorkoutPage> {
+  const cursor: Cursor | null = serializedCursor && JSON.parse(serializedCursor);
+  if (!cursor || cursor.pageToken) {
+    return listExistingSessions(cursor);
+  }
+  const changes = await getChanges({changesToken: cursor.changesToken});
+  // A token expires after 30 days without use.
+  if (changes.changesTokenExpired) {
+    return listExistingSessions(null);
+  }
+  const sessions = changes.upsertionChanges.flatMap(({record}) =>
+    record.recordType === 'ExerciseSession' ? record : [],
+  );
+  return buildPage(sessions, {changesToken: changes.nextChangesToken}, changes.hasMore);
+}

@@ -1,0 +1,75 @@
+import {compact, some} from 'lodash';
+import {
+  type ExerciseSessionRecord,
+  getGrantedPermissions,
+  type HealthConnectRecord,
+  insertRecords,
+  RecordingMethod,
+} from 'react-native-health-connect';
+
+import type {HealthWorkoutExport} from '../../../domain/connections/healthWorkout';
+import {getHealthTypes} from './activityTypes';
+
+function buildLength(valueM: number | null | undefined) {
+  return {value: valueM ?? 0, unit: 'meters'} as const;
+}
+
+/** The library requires all three lengths, and Health Connect a route that ends before the session. */
+function buildRoute(workout: HealthWorkoutExport): ExerciseSessionRecord['exerciseRoute'] {
+  const route = workout.locations
+    .filter(({t}) => t < workout.endMs)
+    .map(({t, lat, lng, altM, accuracyM}) => ({
+      time: new Date(t).toISOString(),
+      latitude: lat,
+      longitude: lng,
+      altitude: buildLength(altM),
+      horizontalAccuracy: buildLength(accuracyM),
+      verticalAccuracy: buildLength(accuracyM),
+    }));
+  return {route};
+}
+
+function buildRecords(workout: HealthWorkoutExport, canWriteRoute: boolean): HealthConnectRecord[] {
+  const {distanceM, calories} = workout;
+  const sharedFields = {
+    startTime: new Date(workout.startMs).toISOString(),
+    endTime: new Date(workout.endMs).toISOString(),
+    // A record replaces the one of its type that has the same id and a lower version.
+    metadata: {
+      clientRecordId: workout.id,
+      clientRecordVersion: Date.now(),
+      recordingMethod: workout.isManual
+        ? RecordingMethod.RECORDING_METHOD_MANUAL_ENTRY
+        : RecordingMethod.RECORDING_METHOD_ACTIVELY_RECORDED,
+    },
+  };
+  const energy = calories ? ({value: calories, unit: 'kilocalories'} as const) : null;
+  return compact<HealthConnectRecord>([
+    {
+      ...sharedFields,
+      recordType: 'ExerciseSession',
+      exerciseType: getHealthTypes(workout.activityTypeId).healthConnect,
+      title: workout.title,
+      ...(canWriteRoute && {exerciseRoute: buildRoute(workout)}),
+    },
+    distanceM ? {...sharedFields, recordType: 'Distance', distance: buildLength(distanceM)} : null,
+    energy && {...sharedFields, recordType: 'ActiveCaloriesBurned', energy},
+    energy && {...sharedFields, recordType: 'TotalCaloriesBurned', energy},
+  ]);
+}
+
+export async function saveWorkout(workout: HealthWorkoutExport): Promise<boolean> {
+  const permissions = await getGrantedPermissions();
+  const canWriteType = (recordType: string): boolean =>
+    some(permissions, {accessType: 'write', recordType});
+  if (!canWriteType('ExerciseSession')) {
+    return false;
+  }
+  // One call accepts records of one type only.
+  for (const record of buildRecords(workout, canWriteType('ExerciseRoute'))) {
+    if (canWriteType(record.recordType)) {
+      await insertRecords([record]);
+    }
+  }
+  return true;
+}

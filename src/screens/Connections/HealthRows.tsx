@@ -1,0 +1,93 @@
+import {useNavigation} from '@react-navigation/native';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'zustand';
+
+import {AppText} from '../../components/AppText';
+import {BottomSheet} from '../../components/BottomSheet';
+import {List, ListRow} from '../../components/ListRow';
+import {Notice} from '../../components/Notice';
+import {useServices} from '../../core/contexts';
+import {showErrorToast} from '../../core/toast';
+import {
+  type HealthConnectionId,
+  WATCH_MAKER_IDS,
+  WATCH_MAKERS,
+  type WatchMaker,
+} from '../../domain/connections/connection';
+import {ConnectionRow} from './ConnectionRow';
+
+interface HealthRowProps {
+  id: HealthConnectionId;
+  children?: ReactNode;
+  onConnect?(): void;
+}
+
+export function HealthRow({id, ...overrides}: HealthRowProps) {
+  const service = useServices().connections;
+  const {connections, syncingIds} = useStore(service.registry.store);
+  return (
+    <ConnectionRow
+      id={id}
+      connection={connections[id]}
+      isSyncing={syncingIds.includes(id)}
+      onConnect={() => service.addConnection(id).catch(showErrorToast)}
+      onSync={() => service.syncConnection(id)}
+      onDisconnect={() => service.removeConnection(id)}
+      {...overrides}
+    />
+  );
+}
+
+export function WatchAccountRow() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {adapters, connections} = useServices();
+  const connection = useStore(connections.registry.store, state => state.connections.watchAccount);
+  const [isChoosing, setIsChoosing] = useState(false);
+
+  /** Asks first, because iOS cannot present its permission sheet while ours is closing. */
+  function openMakerSheet(): void {
+    adapters.permissions.requestPermission('health').then(() => setIsChoosing(true), showErrorToast);
+  }
+
+  function connectMaker(maker: WatchMaker): void {
+    setIsChoosing(false);
+    connections.addConnection('watchAccount', maker).catch(showErrorToast);
+  }
+
+  return (
+    <>
+      <HealthRow id="watchAccount" onConnect={openMakerSheet}>
+        {connection && (
+          <Notice
+            icon="map-marker-path"
+            message={t('connections.watchAccount.fitHint')}
+            action={{
+              label: t('connections.watchAccount.importFit'),
+              onPress: () => navigation.navigate('ImportFiles'),
+            }}
+          />
+        )}
+      </HealthRow>
+      <BottomSheet
+        title={t('connections.watchAccount.chooseTitle')}
+        isVisible={isChoosing}
+        onClose={() => setIsChoosing(false)}>
+        <AppText color="textMuted">
+          {t('connections.watchAccount.chooseMessage', {store: adapters.healthStore.name})}
+        </AppText>
+        <List>
+          {WATCH_MAKER_IDS.map(maker => (
+            <ListRow
+              key={maker}
+              icon="watch"
+              title={WATCH_MAKERS[maker].appName}
+              onPress={() => connectMaker(maker)}
+            />
+          ))}
+        </List>
+      </BottomSheet>
+    </>
+  );
+}

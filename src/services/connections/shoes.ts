@@ -1,0 +1,32 @@
+import type {QueryClient} from '@tanstack/react-query';
+import {sql} from 'drizzle-orm';
+import {reject, unionBy} from 'lodash';
+
+import type {Shoe, ShoeUsage} from '../../domain/connections/shoes';
+import {buildDeleteShoeRequest, buildSaveShoeRequest, SHOES_QUERY_KEY} from '../api/devices.api';
+import {enqueueRequest} from '../api/requestQueue';
+import type {QueryRunner} from '../database/database';
+import {workouts} from '../database/schema';
+
+export function saveShoe(queryClient: QueryClient, shoe: Shoe): void {
+  enqueueRequest(queryClient, buildSaveShoeRequest(shoe), [SHOES_QUERY_KEY]);
+  queryClient.setQueryData<Shoe[]>(SHOES_QUERY_KEY, shoes => unionBy([shoe], shoes, 'id'));
+}
+
+/** Workouts keep the id, and show no shoes. */
+export function deleteShoe(queryClient: QueryClient, shoeId: string): void {
+  enqueueRequest(queryClient, buildDeleteShoeRequest(shoeId), [SHOES_QUERY_KEY]);
+  queryClient.setQueryData<Shoe[]>(SHOES_QUERY_KEY, shoes => reject(shoes, {id: shoeId}));
+}
+
+export async function listShoeUsages(runner: QueryRunner): Promise<ShoeUsage[]> {
+  const shoeId = sql<string | null>`json_extract(${workouts.fields}, '$.shoeId')`;
+  return runner
+    .select({
+      shoeId,
+      distanceM: sql<number>`total(${workouts.distanceM})`,
+      lastUsedAtMs: sql<number>`max(${workouts.startAtMs})`,
+    })
+    .from(workouts)
+    .groupBy(shoeId);
+}
