@@ -43,7 +43,7 @@ export async function createFakeAdapters(host: HostAdapters) {
   const adapters = {
     ...host,
     apiTransport: {...apiTransport, adapter: networkStatus.wrapAdapter(apiTransport.adapter)},
-    backgroundFetch: new FakeBackgroundFetch(environment),
+    backgroundFetch: new FakeBackgroundFetch(),
     billing: new FakeBilling(environment),
     bluetooth: new FakeBluetooth(environment),
     deviceInfo: {appVersion: 'development', modelName: 'Preview phone', operatingSystem: 'Preview'},

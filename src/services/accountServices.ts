@@ -32,6 +32,7 @@ export interface AccountServices extends CoreServices, FeatureServices {
 }
 
 function createFeatureServices(core: CoreServices): FeatureServices {
+  const watch = new WatchService(core);
   return {
     recordingAnnouncer: new RecordingAnnouncer(core),
     routeGuide: new RouteGuide(core),
@@ -40,8 +41,8 @@ function createFeatureServices(core: CoreServices): FeatureServices {
     liveTracking: new LiveTrackingService(core),
     subscription: new SubscriptionService(core),
     sensors: new SensorService(core),
-    connections: new ConnectionService(core),
-    watch: new WatchService(core),
+    connections: new ConnectionService(core, watch.store),
+    watch,
   };
 }
 

@@ -35,23 +35,18 @@ export function getConnectionStatus(
   return connection.errorCode ? 'error' : 'connected';
 }
 
-/** The prefixes of each maker's iOS bundle id and Android package name, in lower case. */
-export const WATCH_MAKERS = {
-  garmin: {appName: 'Garmin Connect', sourcePrefixes: ['com.garmin.']},
-  polar: {appName: 'Polar Flow', sourcePrefixes: ['fi.polar.', 'com.polar.']},
-  coros: {appName: 'Coros', sourcePrefixes: ['com.coros.', 'com.yf.smart.coros']},
-  suunto: {
-    appName: 'Suunto',
-    sourcePrefixes: ['com.suunto.', 'com.sports-tracker.suunto', 'com.stt.android.suunto'],
-  },
+export const WATCH_MAKERS = ['garmin', 'polar', 'coros', 'suunto'] as const;
+
+export type WatchMaker = (typeof WATCH_MAKERS)[number];
+
+export const MAKER_APP_NAMES: Record<WatchMaker, string> = {
+  garmin: 'Garmin Connect',
+  polar: 'Polar Flow',
+  coros: 'Coros',
+  suunto: 'Suunto',
 };
 
-export type WatchMaker = keyof typeof WATCH_MAKERS;
-
-export const WATCH_MAKER_IDS = Object.keys(WATCH_MAKERS) as WatchMaker[];
-
+/** An app's id differs between platforms and regions, but contains its maker's name. */
 export function findWatchMaker(sourceId: string): WatchMaker | undefined {
-  return WATCH_MAKER_IDS.find(maker =>
-    WATCH_MAKERS[maker].sourcePrefixes.some(prefix => sourceId.toLowerCase().startsWith(prefix)),
-  );
+  return WATCH_MAKERS.find(maker => sourceId.toLowerCase().includes(maker));
 }

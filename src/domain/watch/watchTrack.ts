@@ -24,7 +24,9 @@ function listSegmentSources(sources: PointSource[], {startMs, endMs}: TimeSegmen
 }
 
 /** Merges a watch's separate sample series into one point per second. Samples in a pause are dropped. */
-export function buildWatchTrack(workout: WatchWorkout): Track {
+export function buildWatchTrack(
+  workout: Pick<WatchWorkout, 'segments' | 'locations' | 'heartRates' | 'cadences'>,
+): Track {
   const heartRates = sortBy(workout.heartRates, 't');
   const cadences = sortBy(workout.cadences, 't');
   const sources = uniqBy<PointSource>([...workout.locations, ...heartRates], ({t}) =>

@@ -12,7 +12,7 @@ function registerHeadlessFetch(runtime: AppRuntime): void {
     try {
       if (!hasTimedOut) {
         const services = await runtime.loadServices();
-        await services?.workoutSync.syncWorkouts();
+        await services?.connections.syncInBackground();
       }
     } finally {
       BackgroundFetch.finish(taskId);

@@ -10,7 +10,11 @@ import {ConnectionErrorNotice} from '../../components/ConnectionErrorNotice';
 import {IconBadge, type IconName} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
 import {useAdapters} from '../../core/contexts';
-import {type Connection, type ConnectionId, getConnectionStatus} from '../../domain/connections/connection';
+import {
+  type Connection,
+  type ConnectionId,
+  getConnectionStatus,
+} from '../../domain/connections/connection';
 import {getLocalDate} from '../../domain/dates';
 import {useToday} from '../../hooks/useToday';
 import {createThemedStyles} from '../../theme/useTheme';

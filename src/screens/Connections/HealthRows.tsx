@@ -11,8 +11,8 @@ import {useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
 import {
   type HealthConnectionId,
-  WATCH_MAKER_IDS,
   WATCH_MAKERS,
+  MAKER_APP_NAMES,
   type WatchMaker,
 } from '../../domain/connections/connection';
 import {ConnectionRow} from './ConnectionRow';
@@ -48,7 +48,9 @@ export function WatchAccountRow() {
 
   /** Asks first, because iOS cannot present its permission sheet while ours is closing. */
   function openMakerSheet(): void {
-    adapters.permissions.requestPermission('health').then(() => setIsChoosing(true), showErrorToast);
+    adapters.permissions
+      .requestPermission('health')
+      .then(() => setIsChoosing(true), showErrorToast);
   }
 
   function connectMaker(maker: WatchMaker): void {
@@ -78,11 +80,11 @@ export function WatchAccountRow() {
           {t('connections.watchAccount.chooseMessage', {store: adapters.healthStore.name})}
         </AppText>
         <List>
-          {WATCH_MAKER_IDS.map(maker => (
+          {WATCH_MAKERS.map(maker => (
             <ListRow
               key={maker}
               icon="watch"
-              title={WATCH_MAKERS[maker].appName}
+              title={MAKER_APP_NAMES[maker]}
               onPress={() => connectMaker(maker)}
             />
           ))}

@@ -45,7 +45,9 @@ function HeartRateChip() {
   const sensor = useStore(sensors.registry.store, state => state.connections.hrSensor);
   const hr = useClockValue(() => sensorReadings.getValue('hr'), READING_INTERVAL_MS);
   if (!sensor && hr === null) {
-    return <SensorChip icon="heart-pulse" tone="neutral" label={t('connections.chips.addSensor')} />;
+    return (
+      <SensorChip icon="heart-pulse" tone="neutral" label={t('connections.chips.addSensor')} />
+    );
   }
   const label = hr === null ? t('connections.searching') : formatHeartRate(hr).text;
   return (
@@ -92,7 +94,10 @@ function ShoeChip({options, onChange}: RecordingOptionProps) {
         accessibilityLabel={t('shoes.chipLabel', {name})}
         onPress={() => setIsChoosing(true)}
       />
-      <BottomSheet title={t('shoes.label')} isVisible={isChoosing} onClose={() => setIsChoosing(false)}>
+      <BottomSheet
+        title={t('shoes.label')}
+        isVisible={isChoosing}
+        onClose={() => setIsChoosing(false)}>
         <List>
           {shoes.map(shoe => (
             <RadioRow

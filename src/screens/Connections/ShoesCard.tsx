@@ -41,7 +41,9 @@ function ShoeSheet({shoe, onClose}: {shoe: Shoe; onClose(): void}) {
   return (
     <BottomSheet title={t(isNew ? 'shoes.add' : 'shoes.edit')} isVisible onClose={onClose}>
       <ShoeForm shoe={shoe} isNew={isNew} onSave={handleSave} />
-      {!isNew && <Button label={t('shoes.delete')} variant="dangerText" onPress={confirmDeletion} />}
+      {!isNew && (
+        <Button label={t('shoes.delete')} variant="dangerText" onPress={confirmDeletion} />
+      )}
     </BottomSheet>
   );
 }

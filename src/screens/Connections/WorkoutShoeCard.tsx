@@ -30,7 +30,8 @@ export function WorkoutShoeCard({workout}: {workout: Workout}) {
   const {avgCadence, avgStrideM, activityTypeId, source} = workout;
   // In a recording, only shoes supply a stride. Cadence from the phone or a watch is free.
   const isLocked = source === 'gps' && avgStrideM !== null && !isPremium;
-  const hasStepStats = avgCadence !== null && getActivityCategory(activityTypeId).isOnFoot && !isLocked;
+  const hasStepStats =
+    avgCadence !== null && getActivityCategory(activityTypeId).isOnFoot && !isLocked;
   return (
     <>
       {(hasStepStats || shoe) && (
@@ -44,7 +45,11 @@ export function WorkoutShoeCard({workout}: {workout: Workout}) {
         </Card>
       )}
       {isLocked && (
-        <LockedCard feature="shoes" title={t('shoes.lockedTitle')} message={t('shoes.lockedMessage')} />
+        <LockedCard
+          feature="shoes"
+          title={t('shoes.lockedTitle')}
+          message={t('shoes.lockedMessage')}
+        />
       )}
     </>
   );

@@ -27,7 +27,11 @@ export function TodayBalanceCard({balance, notice}: {balance: EnergyBalance; not
         {t('nutrition.burnedToday')}
       </AppText>
       <List>
-        <CalorieRow icon="bed-outline" title={t('nutrition.baseline')} calories={baselineCalories} />
+        <CalorieRow
+          icon="bed-outline"
+          title={t('nutrition.baseline')}
+          calories={baselineCalories}
+        />
         <CalorieRow icon="run" title={t('nutrition.workouts')} calories={workoutCalories} />
       </List>
       {notice}

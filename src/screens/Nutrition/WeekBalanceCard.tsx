@@ -53,12 +53,17 @@ export function WeekBalanceCard({days}: {days: NutritionDay[]}) {
   const loggedDays = days.filter(({caloriesIn}) => caloriesIn > 0);
   const maxCalories = Math.max(1, ...days.flatMap(day => [day.caloriesIn, day.caloriesOut]));
   return (
-    <Card title={t('nutrition.week')} caption={t('nutrition.loggedDays', {count: loggedDays.length})}>
+    <Card
+      title={t('nutrition.week')}
+      caption={t('nutrition.loggedDays', {count: loggedDays.length})}>
       <Row isWrapping justify="space-between">
         {SERIES.map(({field, icon, color, totalLabel}) => (
           <Row key={field} gap={6}>
             <Icon name={icon} color={color} />
-            <StatValue label={t(totalLabel)} {...formatCalories(sumBy(loggedDays, field) || null)} />
+            <StatValue
+              label={t(totalLabel)}
+              {...formatCalories(sumBy(loggedDays, field) || null)}
+            />
           </Row>
         ))}
       </Row>

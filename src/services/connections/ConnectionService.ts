@@ -9,7 +9,7 @@ import {
   findWatchMaker,
   HEALTH_CONNECTION_IDS,
   type HealthConnectionId,
-  WATCH_MAKERS,
+  MAKER_APP_NAMES,
   type WatchMaker,
 } from '../../domain/connections/connection';
 import type {Workout} from '../../domain/workout';
@@ -66,7 +66,7 @@ export class ConnectionService {
   async addConnection(id: HealthConnectionId, maker: WatchMaker | null = null): Promise<void> {
     const {healthStore, permissions} = this.services.adapters;
     const name = maker
-      ? WATCH_MAKERS[maker].appName
+      ? MAKER_APP_NAMES[maker]
       : i18n.t(`connections.${id}.title`, {store: healthStore.name});
     await permissions.requestPermission('health');
     const initialState = {lastSyncAtMs: null, errorCode: null, cursor: null, pendingIds: []};
@@ -92,7 +92,10 @@ export class ConnectionService {
     await this.mutex.waitForUnlock();
     for (const id of HEALTH_CONNECTION_IDS) {
       // If the check itself fails, the sync runs and records the error.
-      if (this.registry.findConnection(id) && (await healthStore.isAccessible().catch(() => true))) {
+      if (
+        this.registry.findConnection(id) &&
+        (await healthStore.isAccessible().catch(() => true))
+      ) {
         await this.syncConnection(id);
       }
     }
@@ -144,7 +147,8 @@ export class ConnectionService {
       return;
     }
     const {cursor, maker} = connection;
-    const isCurrent = (): boolean => isMatch(this.registry.findConnection(id) ?? {}, {cursor, maker});
+    const isCurrent = (): boolean =>
+      isMatch(this.registry.findConnection(id) ?? {}, {cursor, maker});
     const page = await this.services.adapters.healthStore.listWorkouts(cursor);
     for (const entry of page.entries) {
       if (isCurrent() && (!maker || maker === findWatchMaker(entry.sourceId))) {

@@ -1,7 +1,11 @@
 import {v5 as deriveUuid} from 'uuid';
 
 import {hasPremium} from '../../domain/athlete';
-import {type Connection, type ConnectionId, getConnectionStatus} from '../../domain/connections/connection';
+import {
+  type Connection,
+  type ConnectionId,
+  getConnectionStatus,
+} from '../../domain/connections/connection';
 import {getLocalDate} from '../../domain/dates';
 import {buildDeviceRequest} from '../api/devices.api';
 import {enqueueRequest} from '../api/requestQueue';

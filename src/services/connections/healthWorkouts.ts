@@ -1,7 +1,7 @@
 import {truncate} from 'lodash';
 import {v5 as deriveUuid} from 'uuid';
 
-import {findWatchMaker, WATCH_MAKERS} from '../../domain/connections/connection';
+import {findWatchMaker, MAKER_APP_NAMES} from '../../domain/connections/connection';
 import {
   buildHealthExport,
   convertHealthWorkout,
@@ -27,7 +27,7 @@ export async function importHealthWorkout(
   }
   const {fields, track} = convertHealthWorkout(await loadWorkout(), services.getAthlete());
   const maker = findWatchMaker(sourceId);
-  const deviceName = maker ? WATCH_MAKERS[maker].appName : fields.deviceName;
+  const deviceName = maker ? MAKER_APP_NAMES[maker] : fields.deviceName;
   await services.workouts.createWorkout({
     id,
     fields: {

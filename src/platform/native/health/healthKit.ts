@@ -15,7 +15,11 @@ import type {PermissionStatus} from '../../permissions';
 import {listWorkouts} from './healthKitReads';
 import {QUANTITY_TYPES, saveWorkout} from './healthKitWrites';
 
-const WORKOUT_TYPES = [WorkoutTypeIdentifier, WorkoutRouteTypeIdentifier, ...QUANTITY_TYPES] as const;
+const WORKOUT_TYPES = [
+  WorkoutTypeIdentifier,
+  WorkoutRouteTypeIdentifier,
+  ...QUANTITY_TYPES,
+] as const;
 const AUTHORIZATION = {
   toShare: WORKOUT_TYPES,
   toRead: [

@@ -59,7 +59,7 @@ async function loadWorkout(workout: WorkoutProxyTyped): Promise<HealthWorkout> {
     metadata.HKSwimmingLocationType === WorkoutSwimmingLocationType.pool;
   return {
     activityTypeId: convertHealthKitType(workout.workoutActivityType, isIndoor),
-    deviceName: workout.device?.name ?? workout.sourceRevision.source.toJSON().name,
+    deviceName: workout.device?.name ?? workout.sourceRevision.source.name,
     startMs: workout.startDate.getTime(),
     endMs: workout.endDate.getTime(),
     utcOffsetMin: null,

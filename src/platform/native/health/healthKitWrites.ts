@@ -50,7 +50,11 @@ function buildQuantitySamples(workout: HealthWorkoutExport): QuantitySampleForSa
   const {activityFamily} = getActivityType(workout.activityTypeId);
   const candidates = [
     {quantityType: ENERGY_TYPE, quantity: workout.calories, unit: 'kcal'},
-    {quantityType: DISTANCE_TYPES_BY_FAMILY[activityFamily], quantity: workout.distanceM, unit: 'm'},
+    {
+      quantityType: DISTANCE_TYPES_BY_FAMILY[activityFamily],
+      quantity: workout.distanceM,
+      unit: 'm',
+    },
   ] as const;
   return candidates.flatMap(({quantityType, quantity, unit}) =>
     quantity && quantityType && canWriteType(quantityType)

@@ -1,0 +1,194 @@
+import {focusManager} from '@tanstack/react-query';
+import {waitFor} from '@testing-library/react-native';
+
+import {findWorkout, listWorkouts} from '../../src/services/database/workoutQueries';
+import {buildStraightTrack, NOW_MS} from '../support/builders';
+import {startPhone, type TestPhone} from '../support/testPhone';
+
+function listStoredWorkouts(phone: TestPhone) {
+  return listWorkouts(phone.services.database, {limit: 100});
+}
+
+function getConnection(phone: TestPhone) {
+  return phone.services.connections.registry.findConnection('healthStore');
+}
+
+function listReportedStatuses(phone: TestPhone) {
+  return phone.server.requests
+    .filter(({body}) => body?.kind === 'thirdPartyAccount')
+    .map(({body}) => body.status);
+}
+
+async function startConnectedPhone() {
+  const phone = await startPhone();
+  phone.adapters.healthStore.store.setState({records: []});
+  await phone.services.connections.addConnection('healthStore');
+  return phone;
+}
+
+describe('import', () => {
+  it('reads every page', async () => {
+    const phone = await startPhone();
+
+    await phone.services.connections.addConnection('healthStore');
+
+    expect(await listStoredWorkouts(phone)).toHaveLength(5);
+  });
+
+  it('stores a private workout with its route and heart rate', async () => {
+    const phone = await startConnectedPhone();
+    phone.adapters.healthStore.addRecord({hasRoute: true});
+
+    await phone.services.connections.syncAllConnections();
+
+    expect(await listStoredWorkouts(phone)).toMatchObject([
+      {privacy: 'private', source: 'import', avgHr: 150, summaryPolyline: expect.any(String)},
+    ]);
+  });
+
+  it("takes only the chosen maker's workouts for a watch account", async () => {
+    const phone = await startPhone();
+    phone.adapters.healthStore.addRecord({sourceId: 'fi.polar.polarflow'});
+
+    await phone.services.connections.addConnection('watchAccount', 'polar');
+
+    expect(await listStoredWorkouts(phone)).toMatchObject([{deviceName: 'Polar Flow'}]);
+  });
+
+  it('imports a workout once when two connections list it', async () => {
+    const phone = await startConnectedPhone();
+    phone.adapters.healthStore.addRecord();
+
+    await phone.services.connections.addConnection('watchAccount', 'garmin');
+    await phone.services.connections.syncAllConnections();
+
+    expect(await listStoredWorkouts(phone)).toHaveLength(1);
+  });
+
+  it('continues from its cursor after a restart', async () => {
+    const phone = await startPhone();
+    await phone.services.connections.addConnection('healthStore');
+    const listSpy = jest.spyOn(phone.adapters.healthStore, 'listWorkouts');
+
+    await phone.restartApp();
+
+    await waitFor(() => expect(listSpy.mock.calls).toEqual([['5']]));
+  });
+
+  it('keeps a deleted import deleted after reconnecting', async () => {
+    const phone = await startPhone();
+    await phone.services.connections.addConnection('healthStore');
+    await phone.services.workouts.deleteWorkout((await listStoredWorkouts(phone))[0].id);
+    phone.services.connections.removeConnection('healthStore');
+
+    await phone.services.connections.addConnection('healthStore');
+
+    expect(await listStoredWorkouts(phone)).toHaveLength(4);
+  });
+
+  it('stops after Disconnect', async () => {
+    const phone = await startConnectedPhone();
+    phone.services.connections.removeConnection('healthStore');
+    phone.adapters.healthStore.addRecord();
+
+    await phone.services.connections.syncAllConnections();
+
+    expect(await listStoredWorkouts(phone)).toEqual([]);
+  });
+
+  it('runs on return to the foreground', async () => {
+    const phone = await startConnectedPhone();
+    focusManager.setFocused(false);
+    phone.adapters.healthStore.addRecord();
+
+    focusManager.setFocused(true);
+
+    await waitFor(() => expect(phone.server.workouts.size).toBe(1));
+  });
+
+  it('uploads before a background fetch ends', async () => {
+    const phone = await startConnectedPhone();
+    phone.adapters.healthStore.addRecord();
+
+    await phone.adapters.backgroundFetch.runTask();
+
+    expect(phone.server.workouts.size).toBe(1);
+  });
+});
+
+describe('export', () => {
+  it('saves a new workout with energy, distance and route', async () => {
+    const phone = await startConnectedPhone();
+    const fields = {startAt: new Date(NOW_MS).toISOString(), distanceM: 400, calories: 30};
+
+    const workoutId = await phone.createWorkout(fields, buildStraightTrack({distanceM: 400}));
+    await phone.services.connections.syncAllConnections();
+
+    const {distanceM, calories, locations} = phone.adapters.healthStore.exportsById.get(workoutId);
+    expect([distanceM, calories, locations.length]).toEqual([400, 30, 101]);
+  });
+
+  it('does not import an exported workout back', async () => {
+    const phone = await startConnectedPhone();
+    await phone.createWorkout();
+    await phone.services.connections.syncAllConnections();
+
+    await phone.services.connections.syncAllConnections();
+
+    expect(await listStoredWorkouts(phone)).toHaveLength(1);
+  });
+
+  it('retries a failed export after a restart', async () => {
+    const phone = await startConnectedPhone();
+    phone.adapters.healthStore.store.setState({isFailing: true});
+    await phone.createWorkout();
+    await phone.restartApp();
+    phone.adapters.healthStore.store.setState({isFailing: false});
+
+    await phone.services.connections.syncAllConnections();
+
+    expect(phone.adapters.healthStore.exportsById.size).toBe(1);
+  });
+
+  it('reports a manual export to a read-only store as refused', async () => {
+    const phone = await startPhone();
+    phone.adapters.healthStore.store.setState({isWritable: false});
+    const workout = await findWorkout(phone.services.database, await phone.createWorkout());
+
+    expect(await phone.services.connections.exportWorkout(workout)).toBe(false);
+  });
+});
+
+describe('status', () => {
+  it('names a refused permission as the error', async () => {
+    const phone = await startPhone();
+    phone.adapters.permissions.store.setState({health: 'blocked'});
+
+    await phone.services.connections.addConnection('healthStore');
+
+    expect(getConnection(phone)).toMatchObject({errorCode: 'healthDenied', lastSyncAtMs: null});
+  });
+
+  it('has no error after a background fetch on a locked phone', async () => {
+    const phone = await startConnectedPhone();
+    phone.adapters.healthStore.store.setState({isLocked: true});
+
+    await phone.adapters.backgroundFetch.runTask();
+
+    expect(getConnection(phone).errorCode).toBeNull();
+  });
+
+  it('reports each change of status to the server once', async () => {
+    const phone = await startConnectedPhone();
+    await phone.services.connections.syncAllConnections();
+    phone.adapters.healthStore.store.setState({isFailing: true});
+    await phone.services.connections.syncAllConnections();
+    await phone.services.connections.syncAllConnections();
+
+    phone.services.connections.removeConnection('healthStore');
+
+    // The second report carries the time of the first sync.
+    const expectedStatuses = ['connected', 'connected', 'error', 'disconnected'];
+    await waitFor(() => expect(listReportedStatuses(phone)).toEqual(expectedStatuses));
+  });
+});

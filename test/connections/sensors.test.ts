@@ -1,0 +1,160 @@
+import {buildDefaultRecordingOptions} from '../../src/core/preferences';
+import {NOW_MS} from '../support/builders';
+import {getSnapshot, runNorth, startRecordingPhone} from '../support/recording';
+import {flushUpdates} from '../support/renderApp';
+import {startPhone, type TestPhone} from '../support/testPhone';
+
+const RIDE_TYPE_ID = 4;
+const TREADMILL_TYPE_ID = 6;
+
+async function pairStrap(phone: TestPhone) {
+  phone.services.sensors.pairSensor('hrSensor', 'strap', 'Chest strap');
+  await flushUpdates();
+  return phone;
+}
+
+async function startShoeRecording({activityTypeId = 1, premiumDurationMs = 3_600_000}) {
+  const premiumUntil = new Date(NOW_MS + premiumDurationMs).toISOString();
+  const phone = await startRecordingPhone({activityTypeId}, {athlete: {premiumUntil}});
+  phone.services.sensors.pairSensor('shoeSensor', 'shoes', 'Smart runners');
+  await flushUpdates();
+  return phone;
+}
+
+function getStrapError(phone: TestPhone) {
+  return phone.services.sensors.registry.findConnection('hrSensor').errorCode;
+}
+
+describe('heart-rate sensor', () => {
+  it('loses its reading after 5 s out of range', async () => {
+    const phone = await pairStrap(await startRecordingPhone());
+
+    phone.adapters.bluetooth.store.setState({areSensorsInRange: false});
+    await phone.adapters.clock.advanceTime(6000);
+
+    expect(getSnapshot(phone).hr).toBeNull();
+  });
+
+  it.each(['areSensorsInRange', 'isPoweredOn'])('reconnects mid-run once %s again', async key => {
+    const phone = await pairStrap(await startRecordingPhone());
+    phone.adapters.bluetooth.store.setState({[key]: false});
+    await phone.adapters.clock.advanceTime(40_000);
+
+    phone.adapters.bluetooth.store.setState({[key]: true});
+    await phone.adapters.clock.advanceTime(5000);
+
+    expect([getSnapshot(phone).hr, getStrapError(phone)]).toEqual([72, null]);
+  });
+
+  it('fails a sync after 15 s without a value', async () => {
+    const phone = await startPhone();
+    phone.adapters.bluetooth.store.setState({areSensorsInRange: false});
+    await pairStrap(phone);
+
+    await phone.adapters.clock.advanceTime(15_000);
+
+    expect(getStrapError(phone)).toBe('sensorUnreachable');
+  });
+
+  it('names Bluetooth being off as the error', async () => {
+    const phone = await startPhone();
+    phone.adapters.bluetooth.store.setState({isPoweredOn: false});
+
+    await pairStrap(phone);
+
+    expect(getStrapError(phone)).toBe('bluetoothOff');
+  });
+
+  it('stays paired across a restart', async () => {
+    const phone = await pairStrap(await startPhone());
+    await phone.restartApp();
+
+    phone.services.sensors.retainSensors();
+    await flushUpdates();
+
+    expect(phone.services.sensorReadings.getValue('hr')).toBe(72);
+  });
+
+  it('disconnects after pairing when nothing needs it', async () => {
+    const phone = await pairStrap(await startPhone());
+
+    expect(phone.adapters.bluetooth.connectionCount).toBe(0);
+  });
+});
+
+describe('shoe sensor', () => {
+  it('adds the stride to a GPS run', async () => {
+    const phone = await startShoeRecording({});
+
+    await runNorth(phone, 100);
+
+    expect(getSnapshot(phone).avgStrideM).toBeCloseTo(1.41);
+  });
+
+  it('measures the distance on a treadmill', async () => {
+    const phone = await startShoeRecording({activityTypeId: TREADMILL_TYPE_ID});
+
+    await runNorth(phone, 400);
+
+    expect(getSnapshot(phone).distanceM).toBeCloseTo(400, -1);
+  });
+
+  it('keeps working when Premium expires during the run', async () => {
+    const phone = await startShoeRecording({premiumDurationMs: 10_000});
+    await runNorth(phone, 100);
+    await phone.services.recorder.pauseRecording();
+    await phone.services.recorder.resumeRecording();
+
+    await runNorth(phone, 100);
+
+    expect(getSnapshot(phone).strideM).toBe(1.41);
+  });
+
+  it('stays off in a run that started without Premium', async () => {
+    const phone = await startShoeRecording({premiumDurationMs: -1});
+
+    await runNorth(phone, 100);
+
+    expect(getSnapshot(phone).avgStrideM).toBeNull();
+  });
+});
+
+describe("phone's sensors", () => {
+  it('give cadence without an accessory', async () => {
+    const phone = await startRecordingPhone();
+
+    await runNorth(phone, 100);
+
+    expect(getSnapshot(phone).cadence).toBe(170);
+  });
+
+  it('give no cadence on a ride', async () => {
+    const phone = await startRecordingPhone({activityTypeId: RIDE_TYPE_ID});
+
+    await runNorth(phone, 100);
+
+    expect(getSnapshot(phone).avgCadence).toBeNull();
+  });
+
+  it('supply the altitude although the barometer was unchanged for 30 s before Start', async () => {
+    const {adapters, services} = await startPhone();
+    const options = buildDefaultRecordingOptions(services.preferences.getState());
+    services.sensors.retainSensors();
+    await adapters.clock.advanceTime(30_000);
+
+    await services.recorder.startRecording(options, 'run');
+    await services.recorder.finishRecording();
+    await services.recorder.saveRecording({title: 'Hills'});
+
+    expect((await services.workouts.loadTrack('run')).altitudeSource).toBe('barometer');
+  });
+});
+
+it('stops every sensor when the recording finishes', async () => {
+  const phone = await pairStrap(await startRecordingPhone());
+  const {bluetooth, motionSensors} = phone.adapters;
+
+  await phone.services.recorder.finishRecording();
+
+  expect([bluetooth.connectionCount, motionSensors.listenerCount]).toEqual([0, 0]);
+});
