@@ -13,6 +13,12 @@ import {useShoesQuery} from '../../hooks/useShoes';
 import {formatNumber, formatStride} from '../../utils/format';
 import {ShoeRow} from './ShoeRow';
 
+/** `RunningFormCard` shows the cadence of imported runs and of those from a watch. */
+function hasPhoneCadence({avgCadence, activityTypeId, source, deviceName}: Workout): boolean {
+  const isFromPhone = source === 'gps' && deviceName === null;
+  return isFromPhone && avgCadence !== null && getActivityCategory(activityTypeId).isOnFoot;
+}
+
 function StepStats({avgCadence, avgStrideM}: Pick<Workout, 'avgCadence' | 'avgStrideM'>) {
   const {t} = useTranslation();
   const {units} = useAthlete();
@@ -27,11 +33,10 @@ export function WorkoutShoeCard({workout}: {workout: Workout}) {
   const {t} = useTranslation();
   const {isPremium} = usePremium();
   const shoe = useShoesQuery().data?.find(({id}) => id === workout.shoeId);
-  const {avgCadence, avgStrideM, activityTypeId, source} = workout;
-  // In a recording, only shoes supply a stride. Cadence from the phone or a watch is free.
-  const isLocked = source === 'gps' && avgStrideM !== null && !isPremium;
-  const hasStepStats =
-    avgCadence !== null && getActivityCategory(activityTypeId).isOnFoot && !isLocked;
+  const {avgCadence, avgStrideM} = workout;
+  // In a recording, only shoes supply a stride. The step counter's cadence is free.
+  const isLocked = hasPhoneCadence(workout) && avgStrideM !== null && !isPremium;
+  const hasStepStats = hasPhoneCadence(workout) && !isLocked;
   return (
     <>
       {(hasStepStats || shoe) && (

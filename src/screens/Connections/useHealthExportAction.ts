@@ -11,7 +11,8 @@ export function useHealthExportAction(workout: Workout): MenuAction | null {
   const {adapters, connections} = useServices();
   const {status} = usePermission('health');
   const store = adapters.healthStore.name;
-  const isFromHealthStore = workout.source === 'import' && workout.deviceId !== null;
+  // Only a health-store import sets deviceId, and a merge passes it on.
+  const isInHealthStore = workout.deviceId !== null;
 
   async function exportWorkout(): Promise<void> {
     if (await connections.exportWorkout(workout)) {
@@ -21,7 +22,7 @@ export function useHealthExportAction(workout: Workout): MenuAction | null {
     }
   }
 
-  if (status === 'unavailable' || isFromHealthStore) {
+  if (status === 'unavailable' || isInHealthStore) {
     return null;
   }
   return {
