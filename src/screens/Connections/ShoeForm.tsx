@@ -33,7 +33,7 @@ export function ShoeForm({shoe, isNew, onSave}: ShoeFormProps) {
     validationSchema: shoeSchema,
     onSubmit: async ({name, distance, isRetired}) => {
       const initialDistanceM = parseDistanceInput(distance, units) ?? 0;
-      onSave({...shoe, name: name.trim(), initialDistanceM, isRetired});
+      onSave({id: shoe.id, addedAt: shoe.addedAt, name: name.trim(), initialDistanceM, isRetired});
     },
   });
   return (
