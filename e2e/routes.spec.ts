@@ -100,9 +100,10 @@ test('leaving and rejoining a route are each spoken once', async ({page}) => {
   const path = [start, junction, {...junction, lat: 60.1683}, junction, end];
   await simulateRun(page, {path, distanceM: 420, speedMps: 5});
 
-  await expect
-    .poll(() => listRouteCues(page))
-    .toEqual(['You have left the route.', 'You are back on the route.']);
+  expect(await listRouteCues(page)).toEqual([
+    'You have left the route.',
+    'You are back on the route.',
+  ]);
 });
 
 test('a saved route is used offline after a restart', async ({page}) => {

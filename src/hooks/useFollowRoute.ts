@@ -4,7 +4,7 @@ import {pick} from 'lodash';
 import {useServices} from '../core/contexts';
 import {showErrorToast} from '../core/toast';
 import {getActivityType, RUN_ACTIVITY_TYPE_ID} from '../domain/activityCatalog';
-import type {RecordingOptions} from '../domain/recording/recording';
+import {isActiveStatus, type RecordingOptions} from '../domain/recording/recording';
 import type {FollowedRoute} from '../domain/routes/followedRoute';
 
 export function pickFollowedRoute(route: FollowedRoute): FollowedRoute {
@@ -22,7 +22,10 @@ export function useFollowRoute(
     const preferredTypeId = options.activityTypeId ?? preferences.getState().lastActivityTypeId;
     const {usesGps} = getActivityType(preferredTypeId);
     const activityTypeId = usesGps ? preferredTypeId : RUN_ACTIVITY_TYPE_ID;
-    recorder.updateOptions({route}).catch(showErrorToast);
+    const recording = recorder.store.getState();
+    if (isActiveStatus(recording?.status) && recording?.gpsStatus !== 'unused') {
+      recorder.updateOptions({route}).catch(showErrorToast);
+    }
     navigation.navigate('PreRecord', {...options, activityTypeId, route}, {pop: true, merge: true});
   };
 }

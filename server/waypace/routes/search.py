@@ -14,32 +14,40 @@ from waypace.routes.schemas import NearbyRoutesQuery, RouteDistanceFilter, Route
 from waypace.tracks.geo import EARTH_RADIUS_M, convert_to_unit_vectors
 
 MAX_RESULT_COUNT = 30
+SHORT_TEXT_RADIUS_M = 10_000
 START_CUBE = func.cube(Route.start_vector)
 
 
 def select_nearby_routes(query: NearbyRoutesQuery, viewer_id: UUID) -> Select[Route]:
     center = _build_cube(query.lat, query.lng)
-    # On the unit sphere a chord and its arc differ by under 3 parts per million up to 50 km.
-    radius = query.km * 1000 / EARTH_RADIUS_M
-    chord = START_CUBE.op("<->", return_type=Double)(center)
-    return (
-        _select_listed_routes(query, viewer_id)
-        .where(START_CUBE.bool_op("<@")(func.cube_enlarge(center, radius, 3)), chord <= radius)
-        .order_by(chord)
-    )
+    return _keep_nearest(_select_listed_routes(query, viewer_id), center, query.km * 1000)
 
 
 def select_matching_routes(query: RouteSearchQuery, viewer_id: UUID) -> Select[Route]:
     """Each word of `query.text` must occur in the route's name or its start place name."""
     statement = _select_listed_routes(query, viewer_id)
-    for word in query.text.split():
+    for word in re.split(r"[\s,-]+", query.text):
         escaped_word = re.sub(r"[\\%_]", r"\\\g<0>", word)
         statement = statement.where(
             Route.search_text.like(func.normalize_search_text(f"%{escaped_word}%"))
         )
     if query.lat is None or query.lng is None:
         return statement.order_by(Route.created_at.desc())
-    return statement.order_by(START_CUBE.op("<->")(_build_cube(query.lat, query.lng)))
+    center = _build_cube(query.lat, query.lng)
+    # Text without a trigram cannot use the text index, so a radius bounds the scan instead.
+    if not re.search(r"\w{3}", query.text):
+        return _keep_nearest(statement, center, SHORT_TEXT_RADIUS_M)
+    return statement.order_by(START_CUBE.op("<->")(center))
+
+
+def _keep_nearest(
+    statement: Select[Route], center: ColumnElement[Any], radius_m: float
+) -> Select[Route]:
+    # On the unit sphere a chord and its arc differ by under 3 parts per million up to 50 km.
+    radius = radius_m / EARTH_RADIUS_M
+    chord = START_CUBE.op("<->", return_type=Double)(center)
+    is_in_box = START_CUBE.bool_op("<@")(func.cube_enlarge(center, radius, 3))
+    return statement.where(is_in_box, chord <= radius).order_by(chord)
 
 
 def _select_listed_routes(distance_filter: RouteDistanceFilter, viewer_id: UUID) -> Select[Route]:

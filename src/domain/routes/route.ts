@@ -1,9 +1,10 @@
-import {deburr, maxBy, sumBy} from 'lodash';
+import {maxBy, sumBy} from 'lodash';
 
 import type {Schemas} from '../../services/api/schemas';
 import {getActivityType} from '../activityCatalog';
 import {calculateHaversineM, type Coordinate} from '../geo';
 import {encodePolyline, simplifySegments} from '../polyline';
+import {splitIntoTerms} from '../searchTerms';
 import {measureTrack, splitIntoPolylines} from '../track/measureTrack';
 import type {Track} from '../track/trackPoint';
 import {applyTrim} from '../trim';
@@ -31,11 +32,11 @@ export function filterRoutes(
   text: string,
   {minDistanceM = 0, maxDistanceM = Infinity}: DistanceRange,
 ): Route[] {
-  const words = deburr(text).toLowerCase().split(/\s+/);
+  const terms = splitIntoTerms(text);
   return routes.filter(({name, startPlaceName, distanceM}) => {
-    const searchText = deburr(`${name} ${startPlaceName ?? ''}`).toLowerCase();
+    const searchText = splitIntoTerms(`${name} ${startPlaceName ?? ''}`).join(' ');
     const isInRange = distanceM >= minDistanceM && distanceM <= maxDistanceM;
-    return isInRange && words.every(word => searchText.includes(word));
+    return isInRange && terms.every(term => searchText.includes(term));
   });
 }
 
