@@ -117,7 +117,7 @@ test('making and following a loop', async ({page}) => {
   await startRecording(page);
   await simulateRun(page, {path, distanceM: 600, speedMps: 4});
   await captureScreen(page, 'recording-on-route');
-  const farPath = [60.162, 60.15].map(lat => ({lat, lng: 24.9445}));
+  const farPath = [60.1656, 60.165].map(lat => ({lat, lng: 24.9395}));
   await simulateRun(page, {path: farPath, distanceM: 40, speedMps: 4});
   await captureScreen(page, 'recording-off-route');
 });

@@ -1,12 +1,14 @@
 import {compact} from 'lodash';
-import {useMemo} from 'react';
-import {StyleSheet} from 'react-native';
+import {useMemo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 
 import type {Coordinate} from '../../domain/geo';
 import {decodePolyline} from '../../domain/polyline';
 import type {MapViewProps} from '../../platform/mapView';
 import {useTheme} from '../../theme/useTheme';
 import {AppMap, buildPositionMarker, buildStartMarker, buildTrackPolylines} from '../AppMap';
+
+const MUTED_ALPHA_HEX = '59';
 
 interface RouteMapProps extends Partial<MapViewProps> {
   /** Memoize the array: a new one is decoded and drawn again. */
@@ -28,6 +30,7 @@ export function RouteMap({
   ...mapProps
 }: RouteMapProps) {
   const {colors} = useTheme();
+  const [height, setHeight] = useState(0);
   const selectedPolyline = routes[selectedIndex]?.polyline ?? '';
   const coordinates = useMemo(() => decodePolyline(selectedPolyline), [selectedPolyline]);
   const mutedPolylines = useMemo(
@@ -35,7 +38,7 @@ export function RouteMap({
       routes.map((route, index) => ({
         id: `route-${index}`,
         coordinates: decodePolyline(route.polyline),
-        color: colors.controlOff,
+        color: `${colors.primary}${MUTED_ALPHA_HEX}`,
         width: 2.5,
         onPress: onSelect && (() => onSelect(index)),
       })),
@@ -56,14 +59,20 @@ export function RouteMap({
       ]),
     [position, coordinates],
   );
-  const fitCoordinates = useMemo(() => (center ? [center] : coordinates), [center, coordinates]);
+  // A panel or the keyboard resizes the map, and the copy makes the camera fit the route again.
+  const routeFit = useMemo(() => (height > 0 ? [...coordinates] : []), [coordinates, height]);
+  const centerFit = useMemo(() => center && [center], [center]);
   return (
-    <AppMap
-      polylines={polylines}
-      markers={markers}
-      fitCoordinates={fitCoordinates}
-      style={StyleSheet.absoluteFill}
-      {...mapProps}
-    />
+    <View
+      onLayout={({nativeEvent: {layout}}) => layout.height > 0 && setHeight(layout.height)}
+      style={StyleSheet.absoluteFill}>
+      <AppMap
+        polylines={polylines}
+        markers={markers}
+        fitCoordinates={centerFit ?? routeFit}
+        style={StyleSheet.absoluteFill}
+        {...mapProps}
+      />
+    </View>
   );
 }

@@ -4,7 +4,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SIZES} from '../../theme/sizes';
 import {RouteMap} from './RouteMap';
 
-const HEIGHT_FRACTION = 0.3;
+const HEIGHT_FRACTION = 0.26;
 
 export function RouteMapCard({polyline}: {polyline: string}) {
   const {height} = useWindowDimensions();

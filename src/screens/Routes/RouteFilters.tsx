@@ -111,5 +111,5 @@ export function RouteFilters({filter, onChange}: RouteFiltersProps) {
 const styles = StyleSheet.create({
   filters: {zIndex: 1, marginTop: CORNER_OVERLAP + SIZES.cardMargin},
   search: {marginHorizontal: SIZES.cardMargin},
-  chips: {gap: 8, paddingVertical: 4, paddingHorizontal: SIZES.cardMargin},
+  chips: {gap: 6, paddingVertical: 4, paddingHorizontal: SIZES.cardMargin},
 });
