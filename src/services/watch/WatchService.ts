@@ -155,13 +155,15 @@ export class WatchService {
     if (!workout.userId || workout.userId === this.services.userId) {
       await storeWatchWorkout(this.services, workout);
       this.sendMessage({type: 'workoutAck', workoutId: workout.workoutId});
-      await this.completeSync();
+      this.completeSync();
     }
   }
 
-  private completeSync(): Promise<void> {
+  /** The write is not awaited, so slow storage cannot delay the response to the next `hello`. */
+  private completeSync(): void {
+    const lastSyncAtMs = this.services.adapters.clock.getTimeMs();
     this.setSyncStatus('idle');
-    return this.persistState({lastSyncAtMs: this.services.adapters.clock.getTimeMs()});
+    this.persistState({lastSyncAtMs}).catch(() => this.setSyncStatus('failed'));
   }
 
   private handleSnapshot(
