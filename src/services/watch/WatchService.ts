@@ -20,8 +20,8 @@ import {storeWatchWorkout} from './watchWorkouts';
 
 const STORAGE_KEY = 'watch';
 const SYNC_TIMEOUT_MS = 10_000;
-/** A recording updates on each fix and each tick; this limits `state` to about one per second. */
-const MIN_STATE_INTERVAL_MS = 900;
+/** While the timer is stopped, `state` still shows the watch that the phone is in reach. */
+const HEARTBEAT_INTERVAL_MS = 2000;
 const DURABLE_TYPES: PhoneMessage['type'][] = ['settings', 'workoutAck'];
 
 interface StoredWatchState {
@@ -171,7 +171,8 @@ export class WatchService {
     previous: RecordingSnapshot | null,
   ): void {
     const elapsedMs = this.services.adapters.clock.getMonotonicMs() - this.lastStateMs;
-    if (current?.status !== previous?.status || elapsedMs >= MIN_STATE_INTERVAL_MS) {
+    const hasTicked = Math.floor(current?.timerS ?? 0) !== Math.floor(previous?.timerS ?? 0);
+    if (current?.status !== previous?.status || hasTicked || elapsedMs >= HEARTBEAT_INTERVAL_MS) {
       this.sendState();
     }
   }
