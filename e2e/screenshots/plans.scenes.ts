@@ -76,7 +76,7 @@ test('session of the day', async ({page}) => {
   const sessions = listWeekSessions(await getPlan(account), 6);
   await openApp(page, account);
   await setPhoneDate(page, sessions.find(session => session.kind === 'interval').date);
-  await findText(page, /^Intervals:/).waitFor();
+  await findText(page, 'Coaching tip').waitFor();
   await captureScreen(page, 'plan-home');
   await openTab(page, 'Plans');
   await setOnline(page, false);
@@ -149,7 +149,7 @@ test('completed plan', async ({page}) => {
   await runPlanJob();
   await openApp(page, account);
   await openTab(page, 'Plans');
-  await captureText(page, 'Plan complete', 'plans-completed');
+  await captureText(page, '12h 18m', 'plans-completed');
 });
 
 test('plans while loading', async ({page}) => {

@@ -1,6 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
 import type {Plan} from '../../src/domain/plans/plan';
+import {buildStraightTrack} from '../support/builders';
 import {NetworkError} from '../support/InMemoryServer';
 import {pressControl, renderApp, typeText} from '../support/renderApp';
 import {startPhone} from '../support/testPhone';
@@ -70,4 +71,14 @@ it('logs a weight while offline', async () => {
   await pressControl('Save');
 
   expect(await screen.findByLabelText('Latest: 79.4 kg')).toBeOnTheScreen();
+});
+
+it('shows the tip about the latest run on Home', async () => {
+  const phone = await startPhone();
+  await phone.createWorkout({startAt: '2026-04-10T12:00:00Z', utcOffsetMin: 0});
+  await phone.createWorkout({}, buildStraightTrack({distanceM: 400}));
+
+  await renderApp(phone);
+
+  expect(await screen.findByText(/^That was your first run in 26 days/)).toBeOnTheScreen();
 });

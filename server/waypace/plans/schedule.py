@@ -1,5 +1,6 @@
 """Keeps a stored plan's sessions in step with the generator and the calendar."""
 
+from collections import defaultdict
 from datetime import date
 
 from waypace.plans.generator.adaptation import calculate_baseline
@@ -11,15 +12,20 @@ from waypace.plans.models import Plan, PlanSession
 def regenerate_sessions(plan: Plan, *, first_week_number: int) -> None:
     """Existing sessions keep their id, date and status, and a size that the user chose."""
     parameters = plan.parameters
+    sessions_by_week = defaultdict(list)
+    for session in plan.sessions:
+        sessions_by_week[session.week_number].append(session)
     for week_number in range(first_week_number, parameters.week_count + 1):
         contents = build_week(parameters, week_number, plan.week_volumes_m[week_number])
-        for session in plan.list_week_sessions(week_number):
+        occupied_dates = set()
+        for session in sessions_by_week[week_number]:
             content = contents.pop(session.generated_date, None)
             if content is None and session.status != "done":
                 plan.sessions.remove(session)
-            elif content is not None and not session.is_resized:
+                continue
+            occupied_dates.add(session.date)
+            if content is not None and not session.is_resized:
                 session.content = content
-        occupied_dates = {session.date for session in plan.list_week_sessions(week_number)}
         plan.sessions.extend(
             PlanSession(
                 week_number=week_number,
