@@ -149,7 +149,7 @@ test('completed plan', async ({page}) => {
   await runPlanJob();
   await openApp(page, account);
   await openTab(page, 'Plans');
-  await captureText(page, '12h 18m', 'plans-completed');
+  await captureText(page, /^\d+h \d+m$/, 'plans-completed');
 });
 
 test('plans while loading', async ({page}) => {
