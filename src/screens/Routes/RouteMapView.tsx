@@ -16,7 +16,7 @@ import {RouteCarousel, type RouteCarouselHandle} from './RouteCarousel';
 
 /** Clears the filters above the map, and the buttons and the card below it. */
 const MAP_PADDING = {top: 156, right: 32, bottom: 256, left: 32};
-const SHORT_MAP_PADDING = {top: 144, right: 32, bottom: 196, left: 32};
+const SHORT_MAP_PADDING = {top: 144, right: 32, bottom: 216, left: 32};
 
 interface RouteMapViewProps {
   routes: Route[];
