@@ -1,5 +1,7 @@
 """The development entry point of the API: it passes in the fakes."""
 
+import logging
+
 import typer
 import uvicorn
 from fastapi import FastAPI
@@ -10,6 +12,8 @@ from waypace.main import create_app
 
 
 def create_dev_app() -> FastAPI:
+    # Takes precedence over the production format, which omits exception messages.
+    logging.basicConfig()
     return create_app(DevSettings(), purchase_verifier=FakePurchaseVerifier())
 
 
@@ -21,7 +25,6 @@ def main(host: str = "127.0.0.1", reload: bool = False) -> None:
         port=DevSettings().api_port,
         reload=reload,
         reload_dirs=["waypace", "dev"] if reload else None,
-        access_log=False,
     )
 
 

@@ -1,13 +1,16 @@
 """The `waypace` operator command."""
 
 import typer
+from sqlalchemy import NullPool, create_engine
 
 from waypace.community.commands import app as community_commands
+from waypace.database import build_psycopg_url
 from waypace.imports.commands import app as imports_commands
 from waypace.maps.commands import app as maps_commands
 from waypace.migration import migrate_database
 from waypace.premium.commands import app as premium_commands
 from waypace.settings import DatabaseSettings
+from waypace.workouts.sync_epoch import RESET_SYNC_EPOCH_STATEMENT
 
 app = typer.Typer(help="Operate a Waypace server.", no_args_is_help=True, add_completion=False)
 app.add_typer(community_commands)
@@ -20,3 +23,11 @@ app.add_typer(premium_commands)
 def run_migrations() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
     migrate_database(DatabaseSettings().database_url)
+
+
+@app.command("reset-sync-epoch")
+def reset_sync_epoch() -> None:
+    """Make phones upload what a restored disk snapshot or physical backup lacks."""
+    database_url = build_psycopg_url(DatabaseSettings().database_url)
+    with create_engine(database_url, poolclass=NullPool).begin() as connection:
+        connection.execute(RESET_SYNC_EPOCH_STATEMENT)

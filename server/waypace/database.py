@@ -1,11 +1,14 @@
 """The engine, the declarative base and the per-request transaction."""
 
+import select
 from collections.abc import AsyncIterator
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, cast
 
 from fastapi import Depends, Request
-from sqlalchemy import URL, DateTime, Double, MetaData, Text, make_url
+from psycopg import AsyncConnection
+from sqlalchemy import URL, DateTime, Double, MetaData, Text, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -13,6 +16,17 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.pool import ConnectionPoolEntry
+
+POOL_TIMEOUT_S = 10
+CONNECTION_PARAMETERS = {
+    "options": "-c timezone=UTC",
+    "connect_timeout": 5,
+    # A host that fails closes no connection. These detect it in about a minute, not in hours.
+    "keepalives_idle": 30,
+    "keepalives_interval": 10,
+    "tcp_user_timeout": 60_000,
+}
 
 SessionFactory = async_sessionmaker[AsyncSession]
 
@@ -41,14 +55,31 @@ def build_psycopg_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str) -> AsyncEngine:
-    return create_async_engine(
+def _reject_closed_connection(
+    _connection: object, entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Make the pool reconnect after a database restart, without the round trip of a ping.
+
+    The socket of an idle connection is readable only when the server has closed it.
+    """
+    poller = select.poll()
+    poller.register(cast(AsyncConnection, entry.driver_connection), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError("the server closed the idle connection")
+
+
+def create_database_engine(database_url: str, *, pool_size: int = 10) -> AsyncEngine:
+    engine = create_async_engine(
         build_psycopg_url(database_url),
-        pool_size=10,
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_S,
         # Statement parameters hold positions and hashes, which must stay out of logged errors.
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": 5},
+        connect_args=CONNECTION_PARAMETERS,
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

@@ -1,13 +1,9 @@
-"""Domain errors, and the handlers that turn them into responses."""
+"""Domain errors, and their responses."""
 
 from collections.abc import Iterable, Mapping, Sequence
-from http import HTTPStatus
 from typing import Any
 
-from fastapi import FastAPI, Request
-from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from starlette.exceptions import HTTPException
 
 from waypace.schemas import ErrorResponse, FieldError
 
@@ -43,6 +39,11 @@ class ConflictError(DomainError):
     code = "conflict"
 
 
+class ContentTooLargeError(DomainError):
+    status_code = 413
+    code = "content_too_large"
+
+
 class InvalidRequestError(DomainError):
     status_code = 422
     code = "invalid_request"
@@ -68,9 +69,19 @@ class RateLimitedError(DomainError):
         self.headers = {"Retry-After": str(retry_after_s)}
 
 
+class InternalError(DomainError):
+    status_code = 500
+    code = "internal_error"
+
+
 class ServiceUnavailableError(DomainError):
     status_code = 503
     code = "service_unavailable"
+
+
+class InsufficientStorageError(DomainError):
+    status_code = 507
+    code = "insufficient_storage"
 
 
 def build_field_errors(details: Iterable[Mapping[str, Any]]) -> list[FieldError]:
@@ -85,23 +96,6 @@ def build_field_errors(details: Iterable[Mapping[str, Any]]) -> list[FieldError]
     return list(errors_by_field.values())
 
 
-def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(DomainError)
-    async def handle_domain_error(_: Request, error: DomainError) -> JSONResponse:
-        body = ErrorResponse(
-            code=error.code, message=str(error), field_errors=list(error.field_errors)
-        )
-        return JSONResponse(body.model_dump(by_alias=True), error.status_code, error.headers)
-
-    @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(
-        request: Request, error: RequestValidationError
-    ) -> JSONResponse:
-        field_errors = build_field_errors(error.errors())
-        return await handle_domain_error(request, InvalidRequestError(field_errors))
-
-    @app.exception_handler(HTTPException)
-    async def handle_http_error(_: Request, error: HTTPException) -> JSONResponse:
-        code = HTTPStatus(error.status_code).name.lower()
-        body = ErrorResponse(code=code, message=error.detail, field_errors=[])
-        return JSONResponse(body.model_dump(by_alias=True), error.status_code, error.headers)
+def build_error_response(error: DomainError) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=str(error), field_errors=list(error.field_errors))
+    return JSONResponse(body.model_dump(by_alias=True), error.status_code, error.headers)

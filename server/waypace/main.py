@@ -7,9 +7,10 @@ from importlib.metadata import version
 from fastapi import FastAPI
 
 from waypace.database import create_database_engine, create_session_factory
-from waypace.errors import register_error_handlers
+from waypace.error_handlers import register_error_handlers
 from waypace.jobs.celery_app import create_celery_app
 from waypace.live.socket_server import mount_socket_server
+from waypace.logs import configure_logging
 from waypace.middleware import add_middleware
 from waypace.premium.verifier import PurchaseVerifier
 from waypace.rate_limit import RateLimiter
@@ -24,7 +25,8 @@ def create_app(
 ) -> FastAPI:
     """Without a `purchase_verifier` the server accepts no receipt."""
     settings = settings or Settings()
-    engine = create_database_engine(settings.database_url)
+    configure_logging(settings.log_level)
+    engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:

@@ -1,7 +1,7 @@
 """Settings, read from environment variables with the same names in upper case."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from fastapi import Depends, Request
 from pydantic import Field, SecretStr
@@ -23,6 +23,8 @@ class MapSettings(BaseSettings):
 
 
 class Settings(MapSettings, DatabaseSettings):
+    # The most connections that one API process opens.
+    database_pool_size: int = Field(default=20, ge=1)
     redis_url: str
     # Prefixes every Redis key, queue and channel, so that deployments can share one Redis.
     redis_key_prefix: str = "waypace"
@@ -39,6 +41,9 @@ class Settings(MapSettings, DatabaseSettings):
     support_email: str = "support@localhost"
     # Unauthenticated account requests per client address, in the notation of `limits`.
     address_rate_limit: str = "60/minute"
+    # Multiplies every HTTP rate limit, for load tests.
+    rate_limit_multiplier: int = Field(default=1, ge=1)
+    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
 
 async def get_settings(request: Request) -> Settings:

@@ -6,6 +6,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from waypace.auth.tokens import authenticate_access_token
 from waypace.database import DbSession
 from waypace.errors import ForbiddenError
+from waypace.rate_limit import AppRateLimiter
 from waypace.settings import AppSettings
 from waypace.users.models import User
 
@@ -13,9 +14,14 @@ BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer()
 
 
 async def get_current_user(
-    credentials: BearerCredentials, db_session: DbSession, settings: AppSettings
+    credentials: BearerCredentials,
+    db_session: DbSession,
+    settings: AppSettings,
+    rate_limiter: AppRateLimiter,
 ) -> User:
-    return await authenticate_access_token(db_session, credentials.credentials, settings)
+    user = await authenticate_access_token(db_session, credentials.credentials, settings)
+    rate_limiter.count_user_request(user.id)
+    return user
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]

@@ -1,4 +1,41 @@
-# SLOT: the feature owner replaces this file.
-from fastapi import APIRouter
+from typing import Literal
 
-router = APIRouter(tags=["health"])
+from fastapi import APIRouter, status
+from redis import RedisError
+from redis.asyncio import Redis
+from sqlalchemy import select
+
+from waypace.database import DbSession
+from waypace.rate_limit import REDIS_TIMEOUT_S
+from waypace.schemas import ApiModel
+from waypace.settings import AppSettings
+
+router = APIRouter(prefix="/health", tags=["health"])
+
+
+class ReadinessResponse(ApiModel):
+    status: Literal["ok", "degraded"]
+
+
+async def _ping_redis(redis_url: str) -> bool:
+    try:
+        async with Redis.from_url(
+            redis_url, socket_timeout=REDIS_TIMEOUT_S, socket_connect_timeout=REDIS_TIMEOUT_S
+        ) as redis_client:
+            return bool(await redis_client.ping())
+    except RedisError:
+        return False
+
+
+@router.get("", status_code=status.HTTP_204_NO_CONTENT)
+async def check_liveness() -> None:
+    """Succeeds while the process handles requests, whatever the state of PostgreSQL and Redis."""
+
+
+@router.get("/ready")
+async def check_readiness(db_session: DbSession, settings: AppSettings) -> ReadinessResponse:
+    """503 without PostgreSQL. `degraded` without Redis, because workouts still sync."""
+    await db_session.execute(select(1))
+    # The connection returns to the pool before the wait for Redis.
+    await db_session.commit()
+    return ReadinessResponse(status="ok" if await _ping_redis(settings.redis_url) else "degraded")

@@ -6,7 +6,7 @@ from starlette.datastructures import UploadFile
 
 from waypace.auth.dependencies import BearerCredentials, CurrentUser, get_current_user
 from waypace.database import DbSession
-from waypace.errors import InvalidFieldError, ServiceUnavailableError
+from waypace.errors import InvalidFieldError
 from waypace.imports import service
 from waypace.imports.limits import UPLOAD_PATH, UPLOAD_RATE_LIMIT
 from waypace.imports.schemas import (
@@ -33,11 +33,14 @@ router = APIRouter(prefix=UPLOAD_PATH, tags=["imports"])
 
 
 async def authenticate_uploader(
-    request: Request, credentials: BearerCredentials, settings: AppSettings
+    request: Request,
+    credentials: BearerCredentials,
+    settings: AppSettings,
+    rate_limiter: AppRateLimiter,
 ) -> User:
     """Uses a session of its own, so that no connection is held while the body arrives."""
     async with request.app.state.session_factory() as db_session:
-        return await get_current_user(credentials, db_session, settings)
+        return await get_current_user(credentials, db_session, settings, rate_limiter)
 
 
 # FastAPI would read an UploadFile parameter before authentication, so the handler reads the form.
@@ -53,16 +56,11 @@ async def upload_import(
 ) -> ImportProgress:
     """Accepts a FIT, GPX or TCX file, which may be gzipped, or a zip archive of them."""
     await rate_limiter.enforce_limit(UPLOAD_RATE_LIMIT, action="upload_import", subject=user.id)
-    try:
-        async with request.form(max_files=1, max_fields=0) as form:
-            upload = form.get("file")
-            if not isinstance(upload, UploadFile):
-                raise InvalidFieldError("file", "file must be a multipart file", code="missing")
-            file_import = await service.create_import(
-                db_session, user.id, upload, file_name, settings
-            )
-    except OSError as error:
-        raise ServiceUnavailableError("the upload could not be stored") from error
+    async with request.form(max_files=1, max_fields=0) as form:
+        upload = form.get("file")
+        if not isinstance(upload, UploadFile):
+            raise InvalidFieldError("file", "file must be a multipart file", code="missing")
+        file_import = await service.create_import(db_session, user.id, upload, file_name, settings)
     job_queue.enqueue_after_commit(PROCESS_IMPORT_JOB, str(file_import.id))
     return ImportProgress.model_validate(file_import)
 

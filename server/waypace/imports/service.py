@@ -1,3 +1,4 @@
+import os
 import shutil
 from datetime import datetime, timedelta
 from pathlib import Path
@@ -50,6 +51,9 @@ def _write_upload(source: IO[bytes], path: Path) -> None:
     try:
         with path.open("wb") as destination:
             shutil.copyfileobj(source, destination)
+            # The response acknowledges the file, so it must survive a power failure.
+            destination.flush()
+            os.fsync(destination)
     except OSError:
         path.unlink(missing_ok=True)
         raise

@@ -7,8 +7,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.users.models import User
-from waypace.workouts.models import SyncState, Workout, WorkoutTombstone
+from waypace.workouts.models import Workout, WorkoutTombstone
 from waypace.workouts.schemas import WorkoutResponse
+from waypace.workouts.sync_epoch import SYNC_EPOCH_QUERY
 from waypace.workouts.sync_schemas import Tombstone, WorkoutChanges
 
 
@@ -35,7 +36,7 @@ async def list_changes(
         )
     )
     return WorkoutChanges(
-        sync_epoch=(await db_session.scalars(select(SyncState.sync_epoch))).one(),
+        sync_epoch=(await db_session.scalars(SYNC_EPOCH_QUERY)).one(),
         workouts=[WorkoutResponse.model_validate(workout) for workout in workouts],
         tombstones=[Tombstone.model_validate(tombstone) for tombstone in tombstones],
         last_revision=last_revision,
