@@ -20,25 +20,30 @@ class ApiProcess:
     process: subprocess.Popen
 
     def wait_until_ready(self):
-        httpx.get(f"{self.url}/me", timeout=STARTUP_TIMEOUT_S, trust_env=False)
+        httpx.get(f"{self.url}/health", timeout=STARTUP_TIMEOUT_S, trust_env=False)
+
+
+def build_environment(**setting_values):
+    return os.environ | {name.upper(): str(value) for name, value in setting_values.items()}
 
 
 @contextmanager
-def start_api_process(**setting_values):
-    """Serve the development app on a free port. Keyword arguments are fields of `Settings`.
+def start_api_process(app_factory="dev.api:create_dev_app", log_file=None, **setting_values):
+    """Serve the app on a free port. `setting_values` are fields of `Settings`.
 
     The port accepts connections at once, and requests wait until the app has loaded.
     """
-    environment = os.environ | {name.upper(): str(value) for name, value in setting_values.items()}
     with socket.create_server(("127.0.0.1", 0)) as listener:
         # uvicorn takes an inherited socket for a Unix one and would leave Nagle's algorithm on.
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
-        command = [sys.executable, "-m", "uvicorn", "dev.api:create_dev_app", "--factory"]
+        command = [sys.executable, "-m", "uvicorn", app_factory, "--factory"]
         process = subprocess.Popen(
-            [*command, f"--fd={listener.fileno()}", "--log-level=warning"],
+            [*command, f"--fd={listener.fileno()}"],
             cwd=SERVER_DIRECTORY,
-            env=environment,
+            env=build_environment(**setting_values),
+            stdout=log_file,
+            stderr=log_file,
             pass_fds=[listener.fileno()],
         )
     try:

@@ -1,0 +1,55 @@
+import time
+
+import pytest
+
+from tests.factories import create_user
+from waypace import rate_limit
+from waypace.errors import RateLimitedError
+
+
+@pytest.fixture
+def exhausted_user_limit(app, user):
+    for _ in range(1_200):
+        app.state.rate_limiter.count_user_request(user.id)
+
+
+async def test_user_is_limited_to_1200_requests_per_minute(client, exhausted_user_limit):
+    response = await client.get("/me")
+
+    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert 1 <= int(response.headers["Retry-After"]) <= 60
+
+
+async def test_user_limit_does_not_affect_others(create_client, db_session, exhausted_user_limit):
+    other_client = create_client(await create_user(db_session))
+
+    response = await other_client.get("/me")
+
+    assert response.status_code == 200
+
+
+async def test_address_is_limited_to_6000_requests_per_minute(app, anonymous_client):
+    for _ in range(6_000):
+        app.state.rate_limiter.count_address_request("127.0.0.1")
+
+    response = await anonymous_client.post("/auth/refresh", json={"refreshToken": "unknown"})
+
+    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+
+
+async def test_limit_ends_after_a_minute(client, exhausted_user_limit, monkeypatch):
+    monkeypatch.setattr(rate_limit, "monotonic", lambda: time.monotonic() + 60)
+
+    response = await client.get("/me")
+
+    assert response.status_code == 200
+
+
+async def test_multiplier_raises_the_limit_of_an_action(settings):
+    settings.rate_limit_multiplier = 2
+    rate_limiter = rate_limit.RateLimiter(settings)
+    for _ in range(2):
+        await rate_limiter.enforce_limit("1/minute", action="snap_route", subject=1)
+
+    with pytest.raises(RateLimitedError, match="limited to 2 per 1 minute"):
+        await rate_limiter.enforce_limit("1/minute", action="snap_route", subject=1)
