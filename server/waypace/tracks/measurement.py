@@ -89,17 +89,16 @@ def measure_track(track: Track, activity_type_id: int) -> MeasuredTrack:
 def _count_positions(
     points: _TrackArrays, max_speed_mps: float
 ) -> tuple[IndexArray, FloatArray, IndexArray]:
-    """Return the counted points' indexes, their step lengths, and 1 where a polyline starts."""
+    """Apply `filter_positions` to the points that have an accurate position."""
     is_missing = np.isnan(points.coordinates).any(axis=1) | (points.coordinates == 0).all(axis=1)
     usable_indexes = np.flatnonzero(~is_missing & ~(points.accuracy_m > MAX_ACCURACY_M))
-    steps = filter_positions(
+    counted_indexes, steps_m, start_flags = filter_positions(
         points.coordinates[usable_indexes],
-        (points.times_ms[usable_indexes] / 1000).tolist(),
-        points.segment_indexes[usable_indexes].tolist(),
+        points.times_ms[usable_indexes] / 1000,
+        points.segment_indexes[usable_indexes],
         max_speed_mps,
     )
-    columns = np.fromiter(steps, [("index", np.intp), ("step_m", float), ("is_start", np.intp)])
-    return usable_indexes[columns["index"]], columns["step_m"], columns["is_start"]
+    return usable_indexes[counted_indexes], steps_m, start_flags
 
 
 def average_readings(readings: FloatArray, weights_s: FloatArray) -> float | None:

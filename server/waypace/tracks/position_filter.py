@@ -1,39 +1,53 @@
 """Decides which positions count towards distance. Mirrors src/domain/track/PositionFilter.ts."""
 
 from collections.abc import Iterator
-from math import asin, dist
+from math import dist
 
-from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray, convert_to_unit_vectors
+import numpy as np
+
+from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray, IndexArray, convert_to_unit_vectors
 
 MIN_STEP_M = 3
 RESTART_POINT_COUNT = 5
 
 
 def filter_positions(
-    coordinates: FloatArray, times_s: list[float], segment_indexes: list[int], max_speed_mps: float
-) -> Iterator[tuple[int, float, bool]]:
-    """Yield (index, step_m, is_polyline_start) for each position that counts.
+    coordinates: FloatArray, times_s: FloatArray, segment_indexes: IndexArray, max_speed_mps: float
+) -> tuple[IndexArray, FloatArray, IndexArray]:
+    """Return the counted positions' indexes, their step lengths, and 1 where a polyline starts.
 
     `times_s` must be strictly increasing.
     """
-    vectors = list(zip(*convert_to_unit_vectors(coordinates).T.tolist(), strict=True))
+    axes_m = (convert_to_unit_vectors(coordinates).T * EARTH_RADIUS_M).tolist()
+    steps = _iterate_steps(
+        list(zip(*axes_m, strict=True)), times_s.tolist(), segment_indexes.tolist(), max_speed_mps
+    )
+    columns = np.fromiter(steps, [("index", np.intp), ("chord_m", float), ("is_start", np.intp)])
+    diameter_m = 2 * EARTH_RADIUS_M
+    arcs_m = diameter_m * np.arcsin(np.minimum(1, columns["chord_m"] / diameter_m))
+    return columns["index"], arcs_m, columns["is_start"]
 
-    def calculate_distance_m(start: int, end: int) -> float:
-        return 2 * EARTH_RADIUS_M * asin(min(1.0, dist(vectors[start], vectors[end]) / 2))
 
+def _iterate_steps(
+    points_m: list[tuple[float, ...]],
+    times_s: list[float],
+    segment_indexes: list[int],
+    max_speed_mps: float,
+) -> Iterator[tuple[int, float, bool]]:
+    """Compares chords, which take one call each and are within 1 mm of their arcs up to 9 km."""
     accepted_index = counted_index = 0
     # Consecutive positions that are too fast to reach, but plausible among themselves.
     rejected_count = 0
-    for index, segment_index in enumerate(segment_indexes):
-        if index == 0 or segment_index != segment_indexes[counted_index]:
+    for index, point in enumerate(points_m):
+        if index == 0 or segment_indexes[index] != segment_indexes[counted_index]:
             accepted_index, counted_index, rejected_count = index, index, 0
             yield index, 0.0, True
             continue
 
-        step_m = calculate_distance_m(accepted_index, index)
+        step_m = dist(points_m[accepted_index], point)
         if step_m <= max_speed_mps * (times_s[index] - times_s[accepted_index]):
             if counted_index != accepted_index:
-                step_m = calculate_distance_m(counted_index, index)
+                step_m = dist(points_m[counted_index], point)
             accepted_index, rejected_count = index, 0
             if step_m >= MIN_STEP_M:
                 counted_index = index
@@ -41,9 +55,9 @@ def filter_positions(
             continue
 
         max_step_m = max_speed_mps * (times_s[index] - times_s[index - 1])
-        is_consistent = calculate_distance_m(index - 1, index) <= max_step_m
+        is_consistent = dist(points_m[index - 1], point) <= max_step_m
         rejected_count = rejected_count + 1 if is_consistent else 1
         # Enough agreeing rejections mean that the accepted position was the wrong one.
         if rejected_count == RESTART_POINT_COUNT:
             accepted_index, counted_index, rejected_count = index, index, 0
-            yield index, calculate_distance_m(index - RESTART_POINT_COUNT + 1, index), True
+            yield index, dist(points_m[index - RESTART_POINT_COUNT + 1], point), True

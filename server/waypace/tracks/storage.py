@@ -1,19 +1,40 @@
+import asyncio
+import gzip
 from uuid import UUID
 
-from sqlalchemy import delete, insert, select
+from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.tracks.models import WorkoutTrack
 from waypace.tracks.schemas import Track
 
+SELECT_TRACK = select(WorkoutTrack.gzipped_json).filter_by(workout_id=bindparam("workout_id"))
 
-async def store_track(db_session: AsyncSession, workout_id: UUID, track: Track) -> None:
-    """Store `track`, replacing any track that the workout has."""
-    await db_session.execute(delete(WorkoutTrack).where(WorkoutTrack.workout_id == workout_id))
-    await db_session.execute(insert(WorkoutTrack).values(workout_id=workout_id, **dict(track)))
+
+def _encode_track(track: Track) -> bytes:
+    return gzip.compress(track.model_dump_json(by_alias=True).encode(), compresslevel=1, mtime=0)
+
+
+def _decode_track(gzipped_json: bytes) -> Track:
+    return Track.model_validate_json(gzip.decompress(gzipped_json))
+
+
+async def insert_track(db_session: AsyncSession, workout_id: UUID, track: Track) -> None:
+    gzipped_json = await asyncio.to_thread(_encode_track, track)
+    await db_session.execute(
+        insert(WorkoutTrack), {"workout_id": workout_id, "gzipped_json": gzipped_json}
+    )
+
+
+async def replace_track(db_session: AsyncSession, workout_id: UUID, track: Track) -> None:
+    await db_session.execute(delete(WorkoutTrack).filter_by(workout_id=workout_id))
+    await insert_track(db_session, workout_id, track)
+
+
+async def load_gzipped_track(db_session: AsyncSession, workout_id: UUID) -> bytes | None:
+    return await db_session.scalar(SELECT_TRACK, {"workout_id": workout_id})
 
 
 async def load_track(db_session: AsyncSession, workout_id: UUID) -> Track | None:
-    query = select(WorkoutTrack.__table__).where(WorkoutTrack.workout_id == workout_id)
-    row = (await db_session.execute(query)).mappings().one_or_none()
-    return None if row is None else Track.model_validate(dict(row))
+    gzipped_json = await load_gzipped_track(db_session, workout_id)
+    return None if gzipped_json is None else await asyncio.to_thread(_decode_track, gzipped_json)

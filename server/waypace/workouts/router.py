@@ -1,20 +1,21 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request, Response
 
 from waypace.auth.dependencies import CurrentUser
 from waypace.database import DbSession
 from waypace.errors import NotFoundError
 from waypace.tracks.schemas import Track
-from waypace.tracks.storage import load_track
+from waypace.tracks.storage import load_gzipped_track
 from waypace.workouts import service, sync_pull, sync_push
+from waypace.workouts.large_json import LargeJsonRoute, build_gzipped_json_response
 from waypace.workouts.schemas import WorkoutResponse
 from waypace.workouts.sync_schemas import SyncRequest, SyncResponse, WorkoutChanges
 
 PageSize = Annotated[int, Query(ge=1, le=500)]
 
-router = APIRouter(prefix="/workouts", tags=["workouts"])
+router = APIRouter(prefix="/workouts", tags=["workouts"], route_class=LargeJsonRoute)
 
 
 @router.post("/sync")
@@ -49,10 +50,12 @@ async def list_newest_workouts(
     return [WorkoutResponse.model_validate(workout) for workout in workouts]
 
 
-@router.get("/{workout_id}/track")
-async def get_workout_track(workout_id: UUID, user: CurrentUser, db_session: DbSession) -> Track:
+@router.get("/{workout_id}/track", response_model=Track)
+async def get_workout_track(
+    workout_id: UUID, request: Request, user: CurrentUser, db_session: DbSession
+) -> Response:
     workout = await service.get_own_workout(db_session, workout_id=workout_id, user_id=user.id)
-    track = await load_track(db_session, workout.id)
-    if track is None:
+    gzipped_json = await load_gzipped_track(db_session, workout.id)
+    if gzipped_json is None:
         raise NotFoundError(f"workout {workout_id} has no track")
-    return track
+    return await build_gzipped_json_response(request, gzipped_json)

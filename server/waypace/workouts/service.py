@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.errors import NotFoundError
 from waypace.tracks.schemas import Track
-from waypace.tracks.storage import store_track
+from waypace.tracks.storage import insert_track, replace_track
 from waypace.users.models import User
 from waypace.workouts import lifecycle
 from waypace.workouts.events import WorkoutSaved
@@ -64,7 +64,7 @@ async def create_workout(
     db_session.add(workout)
     await db_session.flush()
     if track is not None:
-        await store_track(db_session, workout.id, track)
+        await insert_track(db_session, workout.id, track)
     event = WorkoutSaved(user, workout, changed_fields=set(values), track=track)
     await lifecycle.handle_workout_saved(db_session, event)
     return workout
@@ -88,7 +88,7 @@ async def update_workout(
     if track is not None:
         workout.has_track = True
         changed_fields.add("track")
-        await store_track(db_session, workout.id, track)
+        await replace_track(db_session, workout.id, track)
     await db_session.flush()
     event = WorkoutSaved(user, workout, changed_fields, track)
     await lifecycle.handle_workout_saved(db_session, event)

@@ -1,5 +1,6 @@
 """Applies the mutations that a phone uploads."""
 
+import asyncio
 from datetime import UTC, datetime
 
 from pydantic import ValidationError
@@ -32,7 +33,7 @@ async def push_mutation(
 ) -> MutationResult:
     """Validate and apply one mutation in its own savepoint."""
     try:
-        mutation = MUTATION_ADAPTER.validate_python(raw_mutation)
+        mutation = await asyncio.to_thread(MUTATION_ADAPTER.validate_python, raw_mutation)
     except ValidationError as error:
         return RejectedResult(status="rejected", field_errors=build_field_errors(error.errors()))
     # Without the clamp, an edit from a phone whose clock is ahead would beat every later edit.

@@ -1,0 +1,43 @@
+"""Requests and responses that carry a track, which can be megabytes of JSON."""
+
+import asyncio
+import gzip
+import json
+from collections.abc import Callable, Coroutine
+from typing import Any
+
+from fastapi import Request, Response
+from fastapi.routing import APIRoute
+from pydantic_core import from_json
+
+
+def _parse_json(body: bytes) -> Any:
+    try:
+        return from_json(body)
+    except ValueError:
+        # `from_json` refuses a lone surrogate, which must reject one mutation and not its batch.
+        return json.loads(body)
+
+
+class LargeJsonRequest(Request):
+    async def json(self) -> Any:
+        return await asyncio.to_thread(_parse_json, await self.body())
+
+
+class LargeJsonRoute(APIRoute):
+    """Parses the body with pydantic, which reads numbers several times as fast as `json`."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        handle_request = super().get_route_handler()
+
+        async def handle_large_request(request: Request) -> Response:
+            return await handle_request(LargeJsonRequest(request.scope, request.receive))
+
+        return handle_large_request
+
+
+async def build_gzipped_json_response(request: Request, gzipped_json: bytes) -> Response:
+    headers = {"Content-Type": "application/json", "Vary": "Accept-Encoding"}
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        return Response(gzipped_json, headers=headers | {"Content-Encoding": "gzip"})
+    return Response(await asyncio.to_thread(gzip.decompress, gzipped_json), headers=headers)
