@@ -10,7 +10,6 @@ import plans from './plans.json';
 import premium from './premium.json';
 import recording from './recording.json';
 import routes from './routes.json';
-import watch from './watch.json';
 import workoutLog from './workoutLog.json';
 
 type Translations = typeof account &
@@ -23,7 +22,6 @@ type Translations = typeof account &
   typeof premium &
   typeof recording &
   typeof routes &
-  typeof watch &
   typeof workoutLog;
 
 /** One file per feature. Each may add to `errorCodes`. */
@@ -39,6 +37,5 @@ export const en: Translations = merge(
   premium,
   recording,
   routes,
-  watch,
   workoutLog,
 );

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 
 import {Card} from '../../components/Card';
 import {List} from '../../components/ListRow';
@@ -10,9 +9,8 @@ import {Screen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
 import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
 import {WorkoutRow} from '../../components/workout/WorkoutRow';
-import {useServices} from '../../core/contexts';
 import type {Workout} from '../../domain/workout';
-import {useRecentWorkoutsQuery, useRefreshAll} from '../../hooks/useWorkouts';
+import {useIsInitialDownload, useRecentWorkoutsQuery, useRefreshAll} from '../../hooks/useWorkouts';
 import {NotificationBell} from '../Notifications/NotificationBell';
 import {CoachingTipCard} from '../Plans/CoachingTipCard';
 import {TodaySessionCard} from '../Plans/TodaySessionCard';
@@ -24,10 +22,7 @@ const RECENT_WORKOUT_COUNT = 5;
 function RecentWorkouts({workouts}: {workouts: Workout[]}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isInitialDownload = useStore(
-    useServices().workoutSync.store,
-    state => state.isInitialDownload,
-  );
+  const isInitialDownload = useIsInitialDownload();
   if (workouts.length === 0) {
     return isInitialDownload ? <ListSkeleton /> : <NoWorkoutsState />;
   }

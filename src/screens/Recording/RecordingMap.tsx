@@ -1,13 +1,32 @@
 import {compact} from 'lodash';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import useAppState from 'react-native-appstate-hook';
 
 import {AppMap, buildPositionMarker, buildTrackPolylines} from '../../components/AppMap';
+import {calculateHaversineM, type Coordinate} from '../../domain/geo';
 import {decodePolyline} from '../../domain/polyline';
 import {useRecording} from '../../hooks/useRecording';
 import {DARK_COLORS} from '../../theme/colors';
 import {SIZES} from '../../theme/sizes';
+
+const CAMERA_STEP_M = 30;
+/** Wide enough that the runner stays in view between two camera steps. */
+const MAP_PADDING = {top: 36, right: 36, bottom: 36, left: 36};
+
+/** Moving the camera redraws the whole map, so it moves in steps instead of at each fix. */
+function useFitCoordinates(trace: Coordinate[][], position: Coordinate | null): Coordinate[] {
+  const listCoordinates = (): Coordinate[] => compact([...trace.flat(), position]);
+  const [coordinates, setCoordinates] = useState(listCoordinates);
+  const fittedPosition = coordinates.at(-1);
+  if (
+    position &&
+    (!fittedPosition || calculateHaversineM(fittedPosition, position) > CAMERA_STEP_M)
+  ) {
+    setCoordinates(listCoordinates());
+  }
+  return coordinates;
+}
 
 /** Subscribes to positions only, so a tick of the clock does not re-render it. */
 function TraceMap() {
@@ -19,7 +38,7 @@ function TraceMap() {
     [routePolyline],
   );
   // On a route the runner needs the next turn, so the camera follows them instead of fitting all.
-  const fittedTrace = routePolyline && position ? [] : trace.flat();
+  const fitCoordinates = useFitCoordinates(routePolyline && position ? [] : trace, position);
   return (
     <AppMap
       polylines={[
@@ -27,7 +46,8 @@ function TraceMap() {
         ...buildTrackPolylines(trace, DARK_COLORS.primary),
       ]}
       markers={position ? [buildPositionMarker(position)] : []}
-      fitCoordinates={compact([...fittedTrace, position])}
+      fitCoordinates={fitCoordinates}
+      padding={MAP_PADDING}
       isInteractive={false}
       style={StyleSheet.absoluteFill}
     />
