@@ -1,5 +1,5 @@
 import {focusManager} from '@tanstack/react-query';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useColorScheme} from 'react-native';
 import useAppState from 'react-native-appstate-hook';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
@@ -12,8 +12,10 @@ import {RootNavigator} from './navigation/RootNavigator';
 import type {PlatformAdapters} from './platform/adapters';
 import {getAppRuntime} from './services/AppRuntime';
 import {BRAND_COLORS} from './theme/colors';
+import {DarkThemeContext} from './theme/useTheme';
 
 export function App({adapters}: {adapters: PlatformAdapters}) {
+  const isDark = useColorScheme() === 'dark';
   useAppState({
     onForeground: () => focusManager.setFocused(true),
     onBackground: () => focusManager.setFocused(false),
@@ -23,12 +25,14 @@ export function App({adapters}: {adapters: PlatformAdapters}) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <RuntimeContext value={getAppRuntime(adapters)}>
-          <ErrorBoundary>
-            <ConfirmationProvider>
-              <RootNavigator />
-            </ConfirmationProvider>
-          </ErrorBoundary>
-          <ToastHost />
+          <DarkThemeContext value={isDark}>
+            <ErrorBoundary>
+              <ConfirmationProvider>
+                <RootNavigator />
+              </ConfirmationProvider>
+            </ErrorBoundary>
+            <ToastHost />
+          </DarkThemeContext>
         </RuntimeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -7,7 +7,7 @@ import {API_URL} from '../support/environment';
 import {type Account, signInAccount} from '../support/server';
 
 export const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? '.cache/screenshots';
-const SETTLE_TIME_MS = 350;
+const SETTLE_TIME_MS = 250;
 const DEVICES = [
   {viewport: {width: 320, height: 568}, insets: {top: 20, bottom: 0}},
   {viewport: {width: 390, height: 844}, insets: {top: 47, bottom: 34}},
@@ -21,6 +21,7 @@ export async function captureScreen(page: Page, name: string) {
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({colorScheme});
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await page.waitForTimeout(SETTLE_TIME_MS);
       await page.waitForFunction(
         () => !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)'),

@@ -7,6 +7,7 @@ import {Row} from './Layout';
 
 const DIGIT_WIDTH_EM = 0.64;
 const SEPARATOR_WIDTH_EM = 0.28;
+const MAX_LINE_HEIGHT_EM = 1.3;
 
 interface TickingNumberProps {
   value: string;
@@ -24,6 +25,7 @@ export function TickingNumber({value, variant, color, maxWidth = Infinity}: Tick
   }));
   const totalWidthEm = cells.reduce((sum, cell) => sum + cell.widthEm, 0);
   const fontSize = Math.min(TEXT_STYLES[variant].fontSize, maxWidth / totalWidthEm);
+  const lineHeight = Math.min(TEXT_STYLES[variant].lineHeight, fontSize * MAX_LINE_HEIGHT_EM);
   return (
     <Row aria-hidden>
       {cells.map(({character, widthEm}, index) => (
@@ -35,7 +37,12 @@ export function TickingNumber({value, variant, color, maxWidth = Infinity}: Tick
           allowFontScaling={false}
           style={[
             styles.cell,
-            {fontSize, width: fontSize, marginHorizontal: (fontSize * (widthEm - 1)) / 2},
+            {
+              fontSize,
+              lineHeight,
+              width: fontSize,
+              marginHorizontal: (fontSize * (widthEm - 1)) / 2,
+            },
           ]}>
           {character}
         </AppText>

@@ -1,15 +1,14 @@
 import {memoize} from 'lodash';
 import {createContext, useContext} from 'react';
-import {StyleSheet, useColorScheme} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {DARK_COLORS, LIGHT_COLORS, type ThemeColors} from './colors';
 
-/** A value of true makes a subtree dark whatever the system setting is. */
-export const ForcedDarkContext = createContext(false);
+/** `App` provides the system setting, and a screen that is always dark overrides it. */
+export const DarkThemeContext = createContext(false);
 
 export function useTheme(): {isDark: boolean; colors: ThemeColors} {
-  const isSystemDark = useColorScheme() === 'dark';
-  const isDark = useContext(ForcedDarkContext) || isSystemDark;
+  const isDark = useContext(DarkThemeContext);
   return {isDark, colors: isDark ? DARK_COLORS : LIGHT_COLORS};
 }
 

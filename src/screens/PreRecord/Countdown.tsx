@@ -8,7 +8,7 @@ import {Button} from '../../components/Button';
 import {Column} from '../../components/Layout';
 import {useAdapters} from '../../core/contexts';
 import {DARK_COLORS} from '../../theme/colors';
-import {ForcedDarkContext} from '../../theme/useTheme';
+import {DarkThemeContext} from '../../theme/useTheme';
 
 const COUNTDOWN_S = 3;
 
@@ -31,7 +31,7 @@ export function Countdown({onFinish, onCancel}: {onFinish(): void; onCancel(): v
   }, [haptics, remainingS]);
 
   return (
-    <ForcedDarkContext value>
+    <DarkThemeContext value>
       <Column aria-modal justify="center" gap={8} style={styles.overlay}>
         <CircularProgress
           size={220}
@@ -55,7 +55,7 @@ export function Countdown({onFinish, onCancel}: {onFinish(): void; onCancel(): v
         <Button label={t('preRecord.startNow')} onPress={() => setRemainingS(0)} />
         <Button label={t('common.cancel')} variant="onDark" onPress={onCancel} />
       </Column>
-    </ForcedDarkContext>
+    </DarkThemeContext>
   );
 }
 

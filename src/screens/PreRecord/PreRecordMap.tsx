@@ -155,7 +155,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: 6,
     minHeight: SIZES.minTouchTarget,
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: SIZES.pillRadius,
     backgroundColor: colors.surface,
   },

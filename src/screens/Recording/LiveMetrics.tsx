@@ -22,6 +22,7 @@ import {CurrentZoneLabel} from '../Zones/CurrentZoneLabel';
 
 const COLUMN_COUNT = 3;
 const SCREEN_GUTTER = 64;
+const SHORT_SCREEN_HEIGHT = 700;
 
 interface LiveMetricProps extends ComponentProps<typeof TickingNumber> {
   label: string;
@@ -57,7 +58,7 @@ function measuresDistance({gpsStatus, distanceM}: RecordingSnapshot): boolean {
 export function PrimaryMetric() {
   const {t} = useTranslation();
   const {units} = useAthlete();
-  const {width} = useWindowDimensions();
+  const {width, height} = useWindowDimensions();
   const snapshot = useRecording(current => current);
   if (!snapshot) {
     return null;
@@ -75,7 +76,7 @@ export function PrimaryMetric() {
         {...metric}
         variant="heroMetric"
         color={isMoving ? 'text' : 'amber'}
-        maxWidth={width - SCREEN_GUTTER}
+        maxWidth={height < SHORT_SCREEN_HEIGHT ? width / 2 : width - SCREEN_GUTTER}
       />
     </Row>
   );
@@ -89,7 +90,7 @@ function MovementMetrics({snapshot}: {snapshot: RecordingSnapshot}) {
   const current = formatPaceOrSpeed(snapshot.currentSpeedMps, activityTypeId, units);
   const average = formatPaceOrSpeed(calculateAverageSpeedMps(snapshot), activityTypeId, units);
   return (
-    <Row align="flex-start">
+    <Row align="flex-end">
       <LiveMetric
         variant="liveMetric"
         label={t('metrics.time')}

@@ -11,7 +11,7 @@ import {useRecording} from '../../hooks/useRecording';
 import type {RootScreenProps} from '../../navigation/types';
 import {BRAND_COLORS} from '../../theme/colors';
 import {SIZES} from '../../theme/sizes';
-import {ForcedDarkContext} from '../../theme/useTheme';
+import {DarkThemeContext} from '../../theme/useTheme';
 import {GoalProgress} from '../Goals/GoalProgress';
 import {StepProgress} from '../Plans/StepProgress';
 import {RouteProgress} from '../Routes/RouteProgress';
@@ -51,7 +51,7 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
   }, [navigation, isFocused, status]);
 
   return (
-    <ForcedDarkContext value>
+    <DarkThemeContext value>
       <View style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom + 16}]}>
         <FocusedStatusBar isOnDark />
         <View style={[styles.body, isLocked && styles.locked]}>
@@ -72,7 +72,7 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
           <RecordingControls isLocked={isLocked} onLockChange={setIsLocked} />
         )}
       </View>
-    </ForcedDarkContext>
+    </DarkThemeContext>
   );
 }
 
