@@ -1,3 +1,4 @@
+import json
 from uuid import uuid4
 
 import pytest
@@ -8,10 +9,12 @@ from sqlalchemy.ext.asyncio import async_sessionmaker
 from dev.databases import create_temporary_database
 from dev.fake_purchase_verifier import FakePurchaseVerifier
 from dev.settings import DevSettings
+from dev.smtp import start_smtp_server
 from tests.factories import create_user
 from waypace.auth.tokens import create_access_token
 from waypace.database import create_database_engine
 from waypace.jobs.job import JobContext
+from waypace.mail.tasks import send_queued_mail
 from waypace.main import create_app
 from waypace.migration import migrate_database
 from waypace.rate_limit import RateLimiter
@@ -108,3 +111,24 @@ def client(create_client, user):
 @pytest.fixture
 def anonymous_client(create_client):
     return create_client()
+
+
+@pytest.fixture
+async def smtp_server(settings, tmp_path):
+    settings.mailbox_directory = tmp_path / "mail"
+    server = await start_smtp_server(0, settings.mailbox_directory)
+    settings.smtp_host, settings.smtp_port = server.sockets[0].getsockname()
+    yield server
+    server.close()
+
+
+@pytest.fixture
+def deliver_mails(smtp_server, job_context, settings):
+    """Return a function that runs the mail job and returns every mail received so far."""
+
+    async def run_mail_job():
+        await send_queued_mail(job_context)
+        paths = sorted(settings.mailbox_directory.glob("*.json"))
+        return [json.loads(path.read_text()) for path in paths]
+
+    return run_mail_job

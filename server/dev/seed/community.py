@@ -1,11 +1,186 @@
-# SLOT: the feature owner replaces this file.
+"""Sample athletes who share workouts with the test logins, follow them and cheer them on."""
+
+import random
+from dataclasses import dataclass
+from datetime import UTC, datetime, timedelta
+from itertools import cycle
+from uuid import UUID, uuid4
+
+import numpy as np
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import SeedAccounts
+from dev.seed.tracks import TrackProfile, build_seed_track
+from dev.seed.workouts import create_seed_workout
+from waypace.community.models import Comment
+from waypace.community.reactions import add_comment, add_like
+from waypace.community.relationships import add_follow
+from waypace.community.schemas import CommentCreate
+from waypace.notifications.models import Notification
+from waypace.privacy.visibility import build_visibility_predicate
 from waypace.settings import Settings
+from waypace.tracks.schemas import Track
+from waypace.users.models import User
+from waypace.workouts.models import Workout
+
+STRENGTH_TYPE_ID = 10
+YOGA_TYPE_ID = 11
+REACTION_WINDOW = timedelta(days=10)
+UNREAD_WINDOW = timedelta(days=2)
+
+
+@dataclass(frozen=True)
+class SampleAthlete:
+    display_name: str
+    run_title: str
+    run_profile: TrackProfile
+    run_age_hours: int
+
+
+ATHLETES = (
+    SampleAthlete("Jonas Okafor", "Three laps of the centre", TrackProfile(9_900, 297), 2),
+    SampleAthlete("Priya Shah", "Easy miles before work", TrackProfile(6_800, 352), 52),
+    SampleAthlete("Aino Mäkelä", "Tempo with the club", TrackProfile(7_400, 281), 21),
+    SampleAthlete("Tomás Ferreira", "First run without walking", TrackProfile(3_500, 415), 30),
+    SampleAthlete("Mei Lin", "Long and slow", TrackProfile(14_600, 368), 75),
+    SampleAthlete("Noah Lindqvist", "Lunch break shakeout", TrackProfile(3_700, 330), 98),
+)
+COMMENT_TEXTS = (
+    "Strong work!",
+    "That is a great effort. Same time next week?",
+    "You make it look easy.",
+    "Nice one. I will join you next time.",
+    "So consistent lately. Keep it going!",
+)
+
+
+def _rotate_to_southern_start(track: Track) -> Track:
+    """A privacy zone at the edge of a small loop leaves most of it visible."""
+    start_index = int(np.argmin(np.array(track.lat, float)))
+    columns = {
+        name: np.roll(getattr(track, name), -start_index).tolist()
+        for name in ("lat", "lng", "alt_m")
+    }
+    return track.model_copy(update=columns)
+
+
+async def _create_athlete(
+    db_session: AsyncSession, athlete: SampleAthlete, settings: Settings, now: datetime
+) -> User:
+    user = User(
+        email=f"{uuid4().hex}@example.com",
+        password_hash="",
+        display_name=athlete.display_name,
+        birth_year=1990,
+        sex="other",
+        weight_kg=68,
+        height_cm=174,
+    )
+    db_session.add(user)
+    await db_session.flush()
+    start_at = now - timedelta(hours=athlete.run_age_hours)
+    track = build_seed_track(
+        settings, athlete.run_profile, start_at=start_at, seed=athlete.run_age_hours
+    )
+    await create_seed_workout(
+        db_session,
+        user,
+        start_at=start_at,
+        track=_rotate_to_southern_start(track),
+        title=athlete.run_title,
+        privacy="public",
+    )
+    return user
+
+
+async def _list_viewer_ids(db_session: AsyncSession, workout: Workout) -> list[UUID]:
+    is_visible = build_visibility_predicate(Workout.user_id, Workout.privacy, viewer_id=User.id)
+    viewer_ids = await db_session.scalars(
+        select(User.id)
+        .join(Workout, Workout.user_id != User.id)
+        .where(Workout.id == workout.id, is_visible)
+        .order_by(User.display_name)
+    )
+    return list(viewer_ids)
+
+
+async def _add_reactions(db_session: AsyncSession, now: datetime) -> None:
+    generator = random.Random(1)
+    comment_texts = cycle(COMMENT_TEXTS)
+    workouts = await db_session.scalars(
+        select(Workout)
+        .where(Workout.privacy != "private", Workout.start_at > now - REACTION_WINDOW)
+        .order_by(Workout.start_at.desc())
+    )
+    for workout, comment_count in zip(workouts.all(), cycle((2, 3, 1, 0))):
+        viewer_ids = await _list_viewer_ids(db_session, workout)
+        generator.shuffle(viewer_ids)
+        for viewer_id in viewer_ids[: generator.randint(2, 6)]:
+            await add_like(db_session, workout, viewer_id)
+        for viewer_id in viewer_ids[:comment_count]:
+            comment = CommentCreate(id=uuid4(), text=next(comment_texts))
+            await add_comment(db_session, workout, viewer_id, comment)
+
+
+async def _backdate_activity(db_session: AsyncSession, now: datetime) -> None:
+    """Reactions follow their workout within an hour, and plan changes are a week apart."""
+    for model in (Comment, Notification):
+        await db_session.execute(
+            update(model)
+            .where(model.workout_id == Workout.id)
+            .values(created_at=Workout.start_at + timedelta(minutes=30) * (1 + func.random()))
+        )
+    latest_week_number = select(func.max(Notification.week_number)).scalar_subquery()
+    age_weeks = latest_week_number.correlate(None) - Notification.week_number
+    await db_session.execute(
+        update(Notification)
+        .filter_by(kind="plan")
+        .values(created_at=func.date_trunc("week", now) - func.make_interval(0, 0, age_weeks))
+    )
+    await db_session.execute(
+        update(Notification).values(is_read=Notification.created_at < now - UNREAD_WINDOW)
+    )
 
 
 async def seed_community(
     db_session: AsyncSession, accounts: SeedAccounts, settings: Settings
 ) -> None:
-    pass
+    now = datetime.now(UTC).astimezone().replace(microsecond=0)
+    maya, sam = accounts.premium_user, accounts.free_user
+    jonas, priya, aino, tomas, mei, noah = [
+        await _create_athlete(db_session, athlete, settings, now) for athlete in ATHLETES
+    ]
+    for user, title, activity_type_id, age_hours in (
+        (priya, "Legs and core", STRENGTH_TYPE_ID, 3),
+        (aino, "Stretch and unwind", YOGA_TYPE_ID, 46),
+    ):
+        await create_seed_workout(
+            db_session,
+            user,
+            start_at=now - timedelta(hours=age_hours),
+            track=None,
+            activity_type_id=activity_type_id,
+            title=title,
+            duration_s=2_700,
+            privacy="friends",
+        )
+    followees_by_follower = {
+        maya: (sam, jonas, priya, aino, mei),
+        sam: (maya, jonas, priya, tomas),
+        jonas: (maya, priya, aino),
+        priya: (maya, sam, jonas),
+        aino: (maya, jonas, mei),
+        tomas: (maya, sam, jonas),
+        noah: (sam, jonas),
+    }
+    for follower, followees in followees_by_follower.items():
+        for followee in followees:
+            await add_follow(db_session, follower_id=follower.id, followee_id=followee.id)
+        await db_session.execute(
+            update(Notification)
+            .filter_by(kind="follow")
+            .values(created_at=Notification.created_at - timedelta(hours=9))
+        )
+    await _add_reactions(db_session, now)
+    await _backdate_activity(db_session, now)

@@ -1,4 +1,32 @@
-# SLOT: the feature owner replaces this file.
+import asyncio
+from datetime import UTC, datetime
+from uuid import UUID
+
 import typer
+from sqlalchemy.exc import NoResultFound
+
+from waypace.community.models import ContentKind
+from waypace.community.moderation import remove_content
+from waypace.database import create_database_engine, create_session_factory
+from waypace.settings import DatabaseSettings
 
 app = typer.Typer()
+
+
+async def _commit_removal(content_kind: ContentKind, content_id: UUID) -> None:
+    engine = create_database_engine(DatabaseSettings().database_url)
+    try:
+        async with create_session_factory(engine).begin() as db_session:
+            await remove_content(db_session, content_kind, content_id, now=datetime.now(UTC))
+    finally:
+        await engine.dispose()
+
+
+@app.command("remove-content")
+def run_remove_content(content_kind: ContentKind, content_id: UUID) -> None:
+    """Delete a comment or route, make a workout private and untitled, or reset a person's name."""
+    try:
+        asyncio.run(_commit_removal(content_kind, content_id))
+    except NoResultFound as error:
+        raise typer.BadParameter(f"no {content_kind} has the id {content_id}") from error
+    typer.echo(f"{content_kind} {content_id}: content removed")

@@ -2,7 +2,7 @@ from datetime import UTC, date, datetime, timedelta
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, false
+from sqlalchemy import BigInteger, ForeignKey, Index, false, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -16,7 +16,19 @@ class Workout(Base):
     """A saved workout. A recording in progress exists only on the phone."""
 
     __tablename__ = "workouts"
-    __table_args__ = (Index(None, "user_id", "revision"), Index(None, "user_id", "start_at"))
+    __table_args__ = (
+        Index(None, "user_id", "revision"),
+        Index(None, "user_id", "start_at"),
+        Index(
+            "ix_workouts_feed",
+            "user_id",
+            "privacy",
+            "start_at",
+            "id",
+            postgresql_where=text("privacy <> 'private'"),
+        ),
+        Index("ix_workouts_public", "start_at", postgresql_where=text("privacy = 'public'")),
+    )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))

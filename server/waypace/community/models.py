@@ -1,0 +1,81 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waypace.database import Base
+from waypace.users.models import User
+
+ContentKind = Literal["person", "workout", "comment", "route"]
+ReportReason = Literal["harassment", "inappropriate", "spam", "privacy", "other"]
+
+UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
+WorkoutId = Annotated[UUID, mapped_column(ForeignKey("workouts.id", ondelete="CASCADE"))]
+# Unlike now(), clock_timestamp() orders the rows of one transaction.
+CreatedAt = Annotated[datetime, mapped_column(server_default=func.clock_timestamp())]
+
+
+class Follow(Base):
+    __tablename__ = "follows"
+    __table_args__ = (
+        CheckConstraint("follower_id <> followee_id", name="distinct_users"),
+        Index(None, "followee_id", "created_at", "follower_id"),
+    )
+
+    follower_id: Mapped[UserId] = mapped_column(primary_key=True)
+    followee_id: Mapped[UserId] = mapped_column(primary_key=True)
+    created_at: Mapped[CreatedAt]
+
+
+class Block(Base):
+    __tablename__ = "blocks"
+    __table_args__ = (CheckConstraint("blocker_id <> blocked_id", name="distinct_users"),)
+
+    blocker_id: Mapped[UserId] = mapped_column(primary_key=True)
+    blocked_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    created_at: Mapped[CreatedAt]
+
+
+class Like(Base):
+    __tablename__ = "likes"
+
+    workout_id: Mapped[WorkoutId] = mapped_column(primary_key=True)
+    user_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
+    created_at: Mapped[CreatedAt]
+
+
+class Comment(Base):
+    __tablename__ = "comments"
+    __table_args__ = (Index(None, "workout_id", "created_at"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    workout_id: Mapped[WorkoutId]
+    user_id: Mapped[UserId] = mapped_column(index=True)
+    # None after deletion. The row remains, so that a retried request cannot restore the comment.
+    text: Mapped[str | None]
+    created_at: Mapped[CreatedAt]
+
+
+class Report(Base):
+    __tablename__ = "reports"
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    reporter_id: Mapped[UserId] = mapped_column(index=True)
+    author_id: Mapped[UserId] = mapped_column(index=True)
+    content_kind: Mapped[ContentKind]
+    content_id: Mapped[UUID]
+    reason: Mapped[ReportReason]
+    details: Mapped[str]
+    created_at: Mapped[CreatedAt]
+
+
+SEARCH_NAME = func.normalize_search_text(User.display_name).label("search_name")
+
+Index(
+    "ix_users_search_name",
+    SEARCH_NAME,
+    postgresql_using="gin",
+    postgresql_ops={"search_name": "gin_trgm_ops"},
+)

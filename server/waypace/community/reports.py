@@ -1,0 +1,81 @@
+"""Stores a report and mails it to the operator."""
+
+import textwrap
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.community.models import Comment, Report
+from waypace.community.people import get_visible_person
+from waypace.community.reactions import select_visible_comments
+from waypace.community.schemas import ReportCreate
+from waypace.community.shared_workouts import get_visible_workout
+from waypace.errors import NotFoundError
+from waypace.mail.outbox import MailOutbox
+from waypace.routes.queries import get_visible_route
+from waypace.settings import Settings
+from waypace.users.models import User
+
+
+class ReportedContent(NamedTuple):
+    author_id: UUID
+    text: str
+
+
+async def submit_report(
+    db_session: AsyncSession,
+    reporter: User,
+    report: ReportCreate,
+    outbox: MailOutbox,
+    settings: Settings,
+) -> None:
+    content = await _get_visible_content(db_session, report, reporter.id)
+    report_id = await db_session.scalar(
+        insert(Report)
+        .values(reporter_id=reporter.id, author_id=content.author_id, **dict(report))
+        .on_conflict_do_nothing()
+        .returning(Report.id)
+    )
+    if report_id is not None:
+        outbox.enqueue_mail(
+            user_id=reporter.id,
+            recipient=settings.support_email,
+            reply_to=reporter.email,
+            subject=f"Waypace report: {report.content_kind} ({report.reason})",
+            body=_format_mail_body(reporter, report, content),
+        )
+
+
+async def _get_visible_content(
+    db_session: AsyncSession, report: ReportCreate, viewer_id: UUID
+) -> ReportedContent:
+    row_id = report.content_id
+    match report.content_kind:
+        case "person":
+            person = await get_visible_person(db_session, person_id=row_id, viewer_id=viewer_id)
+            return ReportedContent(person.id, person.display_name)
+        case "workout":
+            workout = await get_visible_workout(db_session, workout_id=row_id, viewer_id=viewer_id)
+            return ReportedContent(workout.user_id, workout.title)
+        case "route":
+            route = await get_visible_route(db_session, route_id=row_id, viewer_id=viewer_id)
+            return ReportedContent(route.owner_id, route.name)
+        case "comment":
+            statement = select_visible_comments(viewer_id).where(Comment.id == row_id)
+            comment = await db_session.scalar(statement)
+            if comment is None:
+                raise NotFoundError(f"comment {row_id} does not exist")
+            return ReportedContent(comment.user_id, comment.text)
+
+
+def _format_mail_body(reporter: User, report: ReportCreate, content: ReportedContent) -> str:
+    """Users' text comes last and is quoted, so that it cannot pass for the removal command."""
+    return (
+        f"Reporter: {reporter.email} ({reporter.id})\n"
+        f"Author: {content.author_id}\n"
+        f"To remove it: waypace remove-content {report.content_kind} {report.content_id}\n\n"
+        f"Reported text:\n{textwrap.indent(content.text, '> ')}\n\n"
+        f"Reporter's details:\n{textwrap.indent(report.details, '> ')}"
+    )

@@ -1,0 +1,47 @@
+"""Writes notifications, in the transaction of the change that they report."""
+
+from dataclasses import asdict, astuple, dataclass
+from uuid import UUID, uuid5
+
+from sqlalchemy import delete
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from waypace.notifications.models import Notification, NotificationKind
+from waypace.plans.models import Plan
+
+
+@dataclass(frozen=True)
+class NotificationEvent:
+    user_id: UUID
+    kind: NotificationKind
+    actor_id: UUID | None = None
+    workout_id: UUID | None = None
+    comment_id: UUID | None = None
+    plan_id: UUID | None = None
+    week_number: int | None = None
+
+    @property
+    def notification_id(self) -> UUID:
+        """Derived from the fields, so that a repeated event has one notification."""
+        return uuid5(self.user_id, ":".join(str(value) for value in astuple(self) if value))
+
+
+async def add_notification(db_session: AsyncSession, event: NotificationEvent) -> None:
+    if event.actor_id != event.user_id:
+        await db_session.execute(
+            insert(Notification)
+            .values(id=event.notification_id, **asdict(event))
+            .on_conflict_do_nothing()
+        )
+
+
+async def remove_notification(db_session: AsyncSession, event: NotificationEvent) -> None:
+    await db_session.execute(delete(Notification).filter_by(id=event.notification_id))
+
+
+async def notify_plan_adjustment(db_session: AsyncSession, plan: Plan, week_number: int) -> None:
+    """Replaces the week's earlier notification, so that a revised adjustment is unread again."""
+    event = NotificationEvent(plan.user_id, "plan", plan_id=plan.id, week_number=week_number)
+    await remove_notification(db_session, event)
+    await add_notification(db_session, event)

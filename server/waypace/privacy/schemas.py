@@ -1,0 +1,19 @@
+from datetime import datetime
+from uuid import UUID
+
+from waypace.schemas import ApiModel, Latitude, Longitude
+
+
+class PrivacyZoneCreate(ApiModel):
+    """The position to protect. The zone's centre is offset from it."""
+
+    lat: Latitude
+    lng: Longitude
+
+
+class PrivacyZoneResponse(ApiModel):
+    id: UUID
+    lat: float
+    lng: float
+    radius_m: float
+    created_at: datetime
