@@ -1,5 +1,5 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {type ReactNode, useContext, useState} from 'react';
+import {type ReactNode, type Ref, useContext, useState} from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -98,7 +98,7 @@ export function ListScreen<Item>({
   onRefresh,
   contentContainerStyle,
   ...listProps
-}: ScreenProps & Omit<FlatListProps<Item>, 'onRefresh'>) {
+}: ScreenProps & Omit<FlatListProps<Item>, 'onRefresh'> & {ref?: Ref<FlatList<Item>>}) {
   const scrollProps = useScrollProps(onRefresh);
   return (
     <ScreenFrame title={title} kind={kind} actions={actions} footer={footer}>

@@ -1,3 +1,25 @@
-// SLOT: the feature owner replaces this file.
+import {useEffect, useEffectEvent} from 'react';
 
-export function usePushNavigation(): void {}
+import {useAdapters, useServices} from '../core/contexts';
+import {invalidateServerQueries} from '../core/queryClient';
+import {showSuccessMessage} from '../core/toast';
+import type {PushMessage} from '../platform/push';
+import {useOpenNotification} from './useNotifications';
+
+/** A tapped push message opens its screen. One that arrives in the open app shows as a toast. */
+export function usePushNavigation(): void {
+  const {push} = useAdapters();
+  const {queryClient} = useServices();
+  const openNotification = useOpenNotification();
+
+  const handleMessage = useEffectEvent((message: PushMessage) => {
+    invalidateServerQueries(queryClient);
+    if (message.isOpened) {
+      openNotification(message);
+    } else {
+      showSuccessMessage(message.text);
+    }
+  });
+
+  useEffect(() => push?.onMessage(message => handleMessage(message)), [push]);
+}

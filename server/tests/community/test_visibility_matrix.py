@@ -92,7 +92,7 @@ async def owner(db_session):
 
 
 @pytest.fixture
-async def workout(db_session, create_client, owner, privacy):
+async def workout(db_session, owner, privacy):
     workout = await create_workout(
         db_session,
         owner,

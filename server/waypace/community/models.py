@@ -79,3 +79,5 @@ Index(
     postgresql_using="gin",
     postgresql_ops={"search_name": "gin_trgm_ops"},
 )
+# Nearly empty, since deleted accounts are purged. Every visibility check probes it.
+Index("ix_users_deleted", User.id, postgresql_where=User.deleted_at.is_not(None))

@@ -31,7 +31,7 @@ class PersonPage(Page[Person]):
 
 class PeopleSearchQuery(ApiModel):
     text: UserText = Field(min_length=1, max_length=50)
-    cursor: str = Field(default="0", pattern=r"^[0-9]{1,6}$")
+    cursor: str = Field(default="0", max_length=6, pattern=r"^[0-9]+$")
 
 
 class SharedWorkout(ApiModel):

@@ -31,7 +31,7 @@ VIEWER_ID = bindparam("viewer_id", type_=Uuid[UUID]())
 CURSOR = tuple_(
     bindparam("cursor_timestamp", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
 )
-# Literals, so that a prepared statement's generic plan uses the partial index and knows the limit.
+# A literal, so that a prepared statement's generic plan can use the partial index.
 IS_SHARED = Workout.privacy != literal_column("'private'")
 
 

@@ -20,6 +20,11 @@ OWNER_COLUMNS_BY_TABLE = {
     "plan_sessions": "plan_id",
     "plan_adjustments": "plan_id",
     "plan_weight_entries": "plan_id",
+    "follows": "follower_id",
+    "blocks": "blocker_id",
+    "likes": "user_id",
+    "comments": "user_id",
+    "reports": "reporter_id",
 }
 SECRET_COLUMN_PATTERN = re.compile(r"hash|token|receipt")
 

@@ -5,6 +5,7 @@ from datetime import datetime
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypace.notifications.service import notify_plan_adjustment
 from waypace.plans.generator.adaptation import WeekResult, adapt_volume
 from waypace.plans.generator.sessions import convert_volume_to_duration_s, sum_volume_m
 from waypace.plans.generator.volume import is_run_walk_volume
@@ -33,14 +34,19 @@ async def _measure_week(db_session: AsyncSession, plan: Plan, week_number: int) 
     )
 
 
-def _store_adjustment(plan: Plan, adjustment: PlanAdjustmentResponse) -> None:
+async def _store_adjustment(
+    db_session: AsyncSession, plan: Plan, adjustment: PlanAdjustmentResponse
+) -> None:
     """Insert the week's adjustment, or update it after a new evaluation."""
     row = plan.find_adjustment(adjustment.week_number)
+    has_changed = row is None or row.volume_m != adjustment.volume_m
     if row is None:
         row = PlanAdjustment()
         plan.adjustments.append(row)
     for field_name, value in adjustment:
         setattr(row, field_name, value)
+    if has_changed:
+        await notify_plan_adjustment(db_session, plan, adjustment.week_number)
 
 
 async def _adapt_week(db_session: AsyncSession, plan: Plan, week_number: int) -> None:
@@ -64,7 +70,7 @@ async def _adapt_week(db_session: AsyncSession, plan: Plan, week_number: int) ->
         volume_m=reported_m,
         duration_s=convert_volume_to_duration_s(reported_m) if is_timed else None,
     )
-    _store_adjustment(plan, adjustment)
+    await _store_adjustment(db_session, plan, adjustment)
 
 
 async def advance_plan(db_session: AsyncSession, plan: Plan, user: User, now: datetime) -> None:

@@ -30,7 +30,7 @@ def build_user_visibility_predicate(
 ) -> ColumnElement[bool]:
     """The account is not deleted, and neither user has blocked the other."""
     return and_(
-        exists().where(_User.id == user_id, _User.deleted_at.is_(None)),
+        ~exists().where(_User.id == user_id, _User.deleted_at.is_not(None)),
         ~exists().where(_Block.blocker_id == viewer_id, _Block.blocked_id == user_id),
         ~exists().where(_Block.blocker_id == user_id, _Block.blocked_id == viewer_id),
     )

@@ -9,6 +9,7 @@ import {useConfirmation} from '../../components/ConfirmDialog';
 import {useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
 import type {Route} from '../../domain/routes/route';
+import {useModerationActions, useProfileAction} from '../../hooks/useModerationActions';
 import {updateCachedRoute} from '../../hooks/useRouteMutations';
 import {deleteRoute, type RouteReference} from '../../services/api/routes.api';
 import {ShareRouteSheet} from './ShareRouteSheet';
@@ -43,6 +44,11 @@ export function RouteActions({route}: {route: Route; reference: RouteReference})
   const confirmDeletion = useDeleteRoute(route);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   const isOwner = route.ownerDetails !== null;
+  const owner = {id: route.ownerId, displayName: route.ownerName ?? ''};
+  const viewerActions = [
+    useProfileAction(owner.id),
+    ...useModerationActions(owner, {contentKind: 'route', contentId: route.id}),
+  ];
   return (
     <>
       {isOwner && (
@@ -53,26 +59,25 @@ export function RouteActions({route}: {route: Route; reference: RouteReference})
           onPress={() => setIsShareSheetOpen(true)}
         />
       )}
-      {isOwner && (
-        <ActionMenu
-          title={route.name}
-          variant="onDark"
-          actions={[
-            isOwner && {
-              title: t('routeForm.editRoute'),
-              subtitle: t('routeDetail.editHint'),
-              icon: 'pencil-outline',
-              onPress: () => navigation.navigate('EditRoute', {route}),
-            },
-            isOwner && {
-              title: t('routeDetail.delete'),
-              icon: 'trash-can-outline',
-              isDestructive: true,
-              onPress: confirmDeletion,
-            },
-          ]}
-        />
-      )}
+      <ActionMenu
+        title={route.name}
+        variant="onDark"
+        actions={[
+          isOwner && {
+            title: t('routeForm.editRoute'),
+            subtitle: t('routeDetail.editHint'),
+            icon: 'pencil-outline',
+            onPress: () => navigation.navigate('EditRoute', {route}),
+          },
+          isOwner && {
+            title: t('routeDetail.delete'),
+            icon: 'trash-can-outline',
+            isDestructive: true,
+            onPress: confirmDeletion,
+          },
+          ...(isOwner ? [] : viewerActions),
+        ]}
+      />
       <ShareRouteSheet
         route={route}
         isVisible={isShareSheetOpen}

@@ -2,7 +2,7 @@ import type {Coordinate} from '../../domain/geo';
 import type {DistanceRange, Route} from '../../domain/routes/route';
 import type {SnappedRoute} from '../../domain/routes/waypoints';
 import type {ApiClient} from './apiClient';
-import {getErrorStatus} from './apiError';
+import {fetchOrNull} from './fetching';
 import type {QueuedRequest} from './requestQueue';
 import type {Schemas} from './schemas';
 
@@ -25,16 +25,8 @@ export async function fetchRouteList(api: ApiClient, listName: RouteListName): P
   return (await api.get<Route[]>(`/routes/${listName}`)).data;
 }
 
-/** Null for a route that was deleted or is no longer shared. */
-export async function fetchRoute(api: ApiClient, reference: RouteReference): Promise<Route | null> {
-  try {
-    return (await api.get<Route>(getRouteUrl(reference))).data;
-  } catch (error) {
-    if (getErrorStatus(error) === 404) {
-      return null;
-    }
-    throw error;
-  }
+export function fetchRoute(api: ApiClient, reference: RouteReference): Promise<Route | null> {
+  return fetchOrNull(api, getRouteUrl(reference));
 }
 
 export async function createRoute(api: ApiClient, fields: Schemas['RouteCreate']): Promise<Route> {

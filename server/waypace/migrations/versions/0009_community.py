@@ -114,6 +114,9 @@ def create_search_and_feed_indexes() -> None:
         postgresql_using="gin",
     )
     op.create_index(
+        "ix_users_deleted", "users", ["id"], postgresql_where=sa.text("deleted_at IS NOT NULL")
+    )
+    op.create_index(
         "ix_workouts_feed",
         "workouts",
         ["user_id", "privacy", "start_at", "id"],

@@ -1,0 +1,121 @@
+import type {ComponentProps, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {PagedList} from '../hooks/usePagedQuery';
+import {SIZES} from '../theme/sizes';
+import {createThemedStyles} from '../theme/useTheme';
+import {Button} from './Button';
+import {MAP_LIST_PROPS} from './CardMap';
+import {QueryBoundary} from './QueryBoundary';
+import {ListScreen} from './Screen';
+import {CardSkeleton, ListSkeleton} from './Skeleton';
+
+interface PagedListScreenProps<Item> extends Omit<
+  ComponentProps<typeof ListScreen<Item>>,
+  'data' | 'renderItem'
+> {
+  list: PagedList<Item>;
+  /** `rows` join into one card. */
+  layout: 'cards' | 'rows';
+  emptyState: ReactElement;
+  renderItem(item: Item): ReactElement;
+}
+
+interface CardCellProps {
+  isFirst?: boolean;
+  isLast?: boolean;
+  children: ReactElement;
+}
+
+/** One slice of a card whose rows are virtualized. */
+export function CardCell({isFirst, isLast, children}: CardCellProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+      <View style={styles.clip}>
+        <View style={isFirst && styles.withoutDivider}>{children}</View>
+      </View>
+    </View>
+  );
+}
+
+/** A list that loads its next page on scrolling, with its loading, error and offline states. */
+export function PagedListScreen<Item extends {id: string}>({
+  list: {query, refreshList},
+  layout,
+  emptyState,
+  renderItem,
+  ...screenProps
+}: PagedListScreenProps<Item>) {
+  const {t} = useTranslation();
+  const styles = useStyles();
+  const items = query.data ?? [];
+  const hasRows = layout === 'rows';
+
+  function loadNextPage(): void {
+    query.fetchNextPage();
+  }
+
+  return (
+    <ListScreen
+      data={items}
+      renderItem={({item, index}) =>
+        hasRows ? (
+          <CardCell isFirst={index === 0} isLast={index === items.length - 1}>
+            {renderItem(item)}
+          </CardCell>
+        ) : (
+          renderItem(item)
+        )
+      }
+      {...(hasRows
+        ? {
+            contentContainerStyle: styles.rows,
+            ListHeaderComponentStyle: styles.header,
+            ListFooterComponentStyle: styles.footer,
+          }
+        : MAP_LIST_PROPS)}
+      ListEmptyComponent={
+        <QueryBoundary
+          query={query}
+          skeleton={hasRows ? <ListSkeleton /> : <CardSkeleton height={320} />}>
+          {() => emptyState}
+        </QueryBoundary>
+      }
+      ListFooterComponent={
+        query.hasNextPage ? (
+          <Button
+            label={t(query.isFetchNextPageError ? 'common.retry' : 'feed.showMore')}
+            variant="floating"
+            isLoading={query.isFetchingNextPage}
+            isDisabled={query.isPaused}
+            onPress={loadNextPage}
+          />
+        ) : null
+      }
+      onEndReached={query.hasNextPage && !query.isFetching && !query.isError ? loadNextPage : null}
+      onRefresh={refreshList}
+      {...screenProps}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  rows: {gap: 0},
+  header: {marginBottom: SIZES.cardMargin},
+  footer: {marginTop: SIZES.cardMargin},
+  cell: {paddingHorizontal: SIZES.cardPadding, backgroundColor: colors.surface},
+  firstCell: {
+    paddingTop: 8,
+    borderTopLeftRadius: SIZES.cardRadius,
+    borderTopRightRadius: SIZES.cardRadius,
+  },
+  lastCell: {
+    paddingBottom: 8,
+    borderBottomLeftRadius: SIZES.cardRadius,
+    borderBottomRightRadius: SIZES.cardRadius,
+  },
+  clip: {overflow: 'hidden'},
+  withoutDivider: {marginTop: -1},
+}));

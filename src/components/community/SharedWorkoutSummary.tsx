@@ -1,0 +1,91 @@
+import {compact} from 'lodash';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {getActivityCategory} from '../../domain/activityCatalog';
+import type {SharedWorkout} from '../../domain/community';
+import {decodeSummaryPolyline} from '../../domain/polyline';
+import {SECONDS_PER_HOUR} from '../../domain/units';
+import {calculateAverageSpeedMps} from '../../domain/workout';
+import {useAthlete} from '../../hooks/useAthlete';
+import {SIZES} from '../../theme/sizes';
+import {createThemedStyles, useTheme} from '../../theme/useTheme';
+import {
+  buildMeasurement,
+  formatDistance,
+  formatHoursAndMinutes,
+  formatNumber,
+  formatPaceOrSpeed,
+  type Measurement,
+} from '../../utils/format';
+import {buildTrackPolylines} from '../AppMap';
+import {AppText} from '../AppText';
+import {CardMap} from '../CardMap';
+import {getActivityIcon, IconBadge} from '../Icon';
+import {Column, Row} from '../Layout';
+import {StatGrid} from '../StatValue';
+
+function useStats(workout: SharedWorkout): (Measurement & {label: string})[] {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const {activityTypeId, distanceM, movingS} = workout;
+  const speedMps = calculateAverageSpeedMps(workout);
+  const speedLabel = t(
+    getActivityCategory(activityTypeId).isOnFoot ? 'metrics.pace' : 'metrics.speed',
+  );
+  const time =
+    movingS < SECONDS_PER_HOUR
+      ? buildMeasurement(formatNumber(movingS / 60), t('units.minutes'))
+      : buildMeasurement(formatHoursAndMinutes(movingS), '');
+  return compact([
+    distanceM && {label: t('metrics.distance'), ...formatDistance(distanceM, units, 1)},
+    speedMps && {label: speedLabel, ...formatPaceOrSpeed(speedMps, activityTypeId, units)},
+    {label: t('metrics.time'), ...time},
+  ]);
+}
+
+/** It has no start marker, because the polyline begins at the edge of a privacy zone. */
+function SharedMap({polyline}: {polyline: string}) {
+  const {colors} = useTheme();
+  const mapProps = useMemo(() => {
+    const segments = decodeSummaryPolyline(polyline);
+    return {
+      polylines: buildTrackPolylines(segments, colors.primary),
+      fitCoordinates: segments.flat(),
+    };
+  }, [polyline, colors]);
+  return <CardMap {...mapProps} />;
+}
+
+/** Title, metrics and map; a compact box when there is no map. */
+export function SharedWorkoutSummary({workout}: {workout: SharedWorkout}) {
+  const styles = useStyles();
+  const stats = useStats(workout);
+  const title = <AppText variant="title">{workout.title}</AppText>;
+  return workout.polyline ? (
+    <Column gap={12}>
+      <Column gap={6}>
+        {title}
+        <StatGrid stats={stats} />
+      </Column>
+      <SharedMap polyline={workout.polyline} />
+    </Column>
+  ) : (
+    <Row gap={12} style={styles.compact}>
+      <IconBadge
+        name={getActivityIcon(workout.activityTypeId)}
+        size={52}
+        color="white"
+        background="navy"
+      />
+      <Column flex={1}>
+        {title}
+        <AppText color="textMuted">{stats.map(({text}) => text).join(' · ')}</AppText>
+      </Column>
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  compact: {padding: 14, borderRadius: SIZES.insetRadius, backgroundColor: colors.surfaceMuted},
+}));

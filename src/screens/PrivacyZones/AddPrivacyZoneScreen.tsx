@@ -1,0 +1,93 @@
+import {useMutation} from '@tanstack/react-query';
+import {compact} from 'lodash';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {AppMap, buildPositionMarker} from '../../components/AppMap';
+import {AppText} from '../../components/AppText';
+import {Button, IconButton} from '../../components/Button';
+import {FormError} from '../../components/form/FormError';
+import {MapPanelLayout} from '../../components/routes/MapPanelLayout';
+import {useServices} from '../../core/contexts';
+import {describeError} from '../../core/errorText';
+import {invalidateServerQueries} from '../../core/queryClient';
+import {showSuccessMessage} from '../../core/toast';
+import type {Coordinate} from '../../domain/geo';
+import {usePosition} from '../../hooks/usePosition';
+import {usePrivacyZonesQuery} from '../../hooks/usePrivacyZones';
+import type {RootScreenProps} from '../../navigation/types';
+import {addPrivacyZone} from '../../services/api/privacyZones.api';
+import {BRAND_COLORS} from '../../theme/colors';
+import {buildZoneCircle} from './zoneCircle';
+
+const PIN = {id: 'pin', size: 26, fillColor: BRAND_COLORS.violet, borderColor: BRAND_COLORS.white};
+
+export function AddPrivacyZoneScreen({navigation}: RootScreenProps<'AddPrivacyZone'>) {
+  const {t} = useTranslation();
+  const {api, queryClient} = useServices();
+  const zones = usePrivacyZonesQuery().data;
+  const {position, likelyPosition, refreshPosition} = usePosition();
+  const [coordinate, setCoordinate] = useState<Coordinate | null>(null);
+  const circles = useMemo(() => zones?.map(buildZoneCircle) ?? [], [zones]);
+  const fitCoordinates = useMemo(() => compact([likelyPosition]), [likelyPosition]);
+  const markers = useMemo(
+    () =>
+      compact([
+        position && buildPositionMarker(position),
+        coordinate && {...PIN, coordinate, onDragEnd: setCoordinate},
+      ]),
+    [position, coordinate],
+  );
+  const mutation = useMutation({
+    mutationFn: (protectedPosition: Coordinate) => addPrivacyZone(api, protectedPosition),
+    onSuccess: ({length: zoneCount}) => {
+      showSuccessMessage(
+        t(zoneCount === zones?.length ? 'privacyZones.alreadyHidden' : 'privacyZones.added'),
+      );
+      invalidateServerQueries(queryClient);
+    },
+  });
+
+  function pinOwnPosition(): void {
+    refreshPosition();
+    setCoordinate(position ?? coordinate);
+  }
+
+  return (
+    <MapPanelLayout
+      renderMap={padding => (
+        <AppMap
+          circles={circles}
+          markers={markers}
+          fitCoordinates={fitCoordinates}
+          padding={padding}
+          onPress={setCoordinate}
+        />
+      )}
+      toolbar={
+        <IconButton
+          icon="crosshairs-gps"
+          label={t('privacyZones.usePosition')}
+          variant="floating"
+          onPress={pinOwnPosition}
+        />
+      }
+      footer={
+        <Button
+          label={t('privacyZones.confirm')}
+          icon="shield-home-outline"
+          isDisabled={!coordinate}
+          isLoading={mutation.isPending}
+          onPress={() =>
+            coordinate && mutation.mutate(coordinate, {onSuccess: () => navigation.goBack()})
+          }
+        />
+      }>
+      <AppText role="heading" variant="title">
+        {t('privacyZones.pickTitle')}
+      </AppText>
+      <AppText color="textMuted">{t('privacyZones.pickHint')}</AppText>
+      <FormError message={mutation.error ? describeError(mutation.error) : undefined} />
+    </MapPanelLayout>
+  );
+}
