@@ -34,7 +34,9 @@ FIRST_PAGE = Cursor(datetime(9999, 1, 1, tzinfo=UTC), UUID(int=0))
 
 
 async def parse_cursor(
-    cursor: Annotated[str | None, Query(max_length=49, pattern=r"^[0-9]{1,16}_[0-9a-f]{32}$")] = None,
+    cursor: Annotated[
+        str | None, Query(max_length=49, pattern=r"^[0-9]{1,16}_[0-9a-f]{32}$")
+    ] = None,
 ) -> Cursor:
     if cursor is None:
         return FIRST_PAGE

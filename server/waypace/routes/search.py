@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from waypace.privacy.visibility import build_visibility_predicate
 from waypace.routes.models import Route
 from waypace.routes.schemas import NearbyRoutesQuery, RouteDistanceFilter, RouteSearchQuery
+from waypace.text_search import build_word_conditions
 from waypace.tracks.geo import EARTH_RADIUS_M, convert_to_unit_vectors
 
 MAX_RESULT_COUNT = 30
@@ -25,12 +26,9 @@ def select_nearby_routes(query: NearbyRoutesQuery, viewer_id: UUID) -> Select[Ro
 
 def select_matching_routes(query: RouteSearchQuery, viewer_id: UUID) -> Select[Route]:
     """Each word of `query.text` must occur in the route's name or its start place name."""
-    statement = _select_listed_routes(query, viewer_id)
-    for word in re.split(r"[\s,-]+", query.text):
-        escaped_word = re.sub(r"[\\%_]", r"\\\g<0>", word)
-        statement = statement.where(
-            Route.search_text.like(func.normalize_search_text(f"%{escaped_word}%"))
-        )
+    statement = _select_listed_routes(query, viewer_id).where(
+        *build_word_conditions(Route.search_text, query.text)
+    )
     if query.lat is None or query.lng is None:
         return statement.order_by(Route.created_at.desc())
     center = _build_cube(query.lat, query.lng)

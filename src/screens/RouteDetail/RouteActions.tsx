@@ -10,8 +10,9 @@ import {useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
 import type {Route} from '../../domain/routes/route';
 import {useModerationActions, useProfileAction} from '../../hooks/useModerationActions';
-import {updateCachedRoute} from '../../hooks/useRouteMutations';
+import {updateCachedRoute, useSavedRoute} from '../../hooks/useRouteMutations';
 import {deleteRoute, type RouteReference} from '../../services/api/routes.api';
+import {useRouteGpxExportAction} from '../Imports/useGpxExportAction';
 import {ShareRouteSheet} from './ShareRouteSheet';
 
 function useDeleteRoute({id, name}: Route): () => Promise<void> {
@@ -38,12 +39,16 @@ function useDeleteRoute({id, name}: Route): () => Promise<void> {
   };
 }
 
-export function RouteActions({route}: {route: Route; reference: RouteReference}) {
+export function RouteActions({route, reference}: {route: Route; reference: RouteReference}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirmDeletion = useDeleteRoute(route);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
+  const exportAction = useRouteGpxExportAction(route);
+  const {isSaved} = useSavedRoute(route);
   const isOwner = route.ownerDetails !== null;
+  // The export is requested by id, which a link alone gives no access to.
+  const canExport = 'routeId' in reference || route.privacy === 'public' || isOwner || isSaved;
   const owner = {id: route.ownerId, displayName: route.ownerName ?? ''};
   const viewerActions = [
     useProfileAction(owner.id),
@@ -69,6 +74,7 @@ export function RouteActions({route}: {route: Route; reference: RouteReference})
             icon: 'pencil-outline',
             onPress: () => navigation.navigate('EditRoute', {route}),
           },
+          canExport && exportAction,
           isOwner && {
             title: t('routeDetail.delete'),
             icon: 'trash-can-outline',
