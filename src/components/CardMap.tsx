@@ -15,7 +15,7 @@ export function CardMap(
 ) {
   return (
     <View aria-hidden style={styles.frame}>
-      <AppMap {...props} padding={PADDING} isInteractive={false} />
+      <AppMap {...props} padding={PADDING} isInteractive={false} isInList />
     </View>
   );
 }

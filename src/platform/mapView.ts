@@ -51,6 +51,8 @@ export interface MapViewProps {
   fitCoordinates: Coordinate[];
   padding: MapPadding;
   isInteractive: boolean;
+  /** One of many maps in a scrolling list: the platform may draw it as a bitmap. */
+  isInList?: boolean;
   isDark: boolean;
   style?: StyleProp<ViewStyle>;
   onPress?(coordinate: Coordinate): void;

@@ -5,8 +5,8 @@ from datetime import datetime
 from typing import get_args
 from uuid import UUID
 
-from sqlalchemy import Text, bindparam, column, literal, select, true, union_all, values
-from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy import Text, Uuid, any_, bindparam, func, literal, select, true, union_all
+from sqlalchemy.dialects.postgresql import ARRAY, array, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql import Subquery
 
@@ -22,12 +22,15 @@ RUN_ACTIVITY_TYPE_IDS = [
     if activity_type.activity_family == "run"
 ]
 RECORD_KINDS: tuple[RecordKind, ...] = get_args(RecordKind)
+USER_IDS = bindparam("user_ids", type_=ARRAY(Uuid))
+WORKOUT_IDS = bindparam("workout_ids", type_=ARRAY(Uuid))
 
 
 def _build_records_subquery() -> Subquery:
     """One row per record of each user in the `user_ids` parameter. The earlier run wins a tie."""
-    race_distances = values(column("kind", Text), name="race_distances").data(
-        [(race_distance,) for race_distance in RACE_DISTANCES_M]
+    # Not VALUES, which SQLAlchemy cannot cache and would compile on every call.
+    race_distances = (
+        func.unnest(array(list(RACE_DISTANCES_M), type_=Text)).table_valued("kind").render_derived()
     )
     fastest_effort = (
         select(BestEffort.race_distance.label("kind"), BestEffort.workout_id, BestEffort.duration_s)
@@ -44,7 +47,7 @@ def _build_records_subquery() -> Subquery:
         .limit(1)
         .lateral()
     )
-    users = select().select_from(User).where(User.id.in_(bindparam("user_ids", expanding=True)))
+    users = select().select_from(User).where(User.id == any_(USER_IDS))
     return union_all(
         users.join(race_distances, true()).join(fastest_effort, true()).add_columns(fastest_effort),
         users.join(longest_run, true()).add_columns(longest_run),
@@ -52,6 +55,9 @@ def _build_records_subquery() -> Subquery:
 
 
 RECORDS = _build_records_subquery()
+BADGES = select(RECORDS.c.workout_id, RECORDS.c.kind).where(
+    RECORDS.c.workout_id == any_(WORKOUT_IDS)
+)
 
 
 async def list_personal_records(db_session: AsyncSession, user_id: UUID) -> list[PersonalRecord]:
@@ -82,8 +88,8 @@ async def list_record_badges(
     """Map each workout's id to the records that it holds, longest first, in one query."""
     badges: dict[UUID, list[RecordKind]] = {workout.id: [] for workout in workouts}
     rows = await db_session.execute(
-        select(RECORDS.c.workout_id, RECORDS.c.kind).where(RECORDS.c.workout_id.in_(list(badges))),
-        {"user_ids": list({workout.user_id for workout in workouts})},
+        BADGES,
+        {"user_ids": list({workout.user_id for workout in workouts}), "workout_ids": list(badges)},
     )
     for workout_id, kind in sorted(rows, key=lambda row: -RECORD_KINDS.index(row.kind)):
         badges[workout_id].append(kind)

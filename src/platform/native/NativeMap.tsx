@@ -65,6 +65,8 @@ function ThemedMap(props: MapViewProps) {
       <MapView
         ref={mapRef}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
+        // Android ignores `userInterfaceStyle` whenever `liteMode` is present, even as false.
+        {...(props.isInList && {liteMode: true})}
         pitchEnabled={false}
         rotateEnabled={false}
         toolbarEnabled={false}
