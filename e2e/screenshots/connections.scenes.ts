@@ -109,7 +109,7 @@ test('A run with sensors', async ({page}) => {
   await finishRecording(page);
   await captureAtText(page, 'Smart runners', 'shoe-field');
   await pressButton(page, 'Save workout');
-  await captureAtText(page, 'On your feet', 'shoe-card');
+  await captureAtText(page, 'Your steps', 'shoe-card');
 });
 
 test('Shoe data without Premium', async ({page}) => {
