@@ -3,6 +3,7 @@
 FUZZ_EXAMPLE_COUNT and FUZZ_SEED select a longer or a different run.
 """
 
+import json
 import os
 from datetime import UTC, datetime, timedelta
 
@@ -21,7 +22,19 @@ from waypace.settings import MapSettings
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "12"))
 SEED = int(os.environ.get("FUZZ_SEED", "1"))
-SCHEMA = schemathesis.openapi.from_dict(DOCUMENT)
+MAX_GENERATED_LENGTH = 500
+
+
+def cap_string_length(schema):
+    """Generating against a limit of 100,000 characters takes seconds per request."""
+    if "maxLength" in schema:
+        schema["maxLength"] = min(schema["maxLength"], MAX_GENERATED_LENGTH)
+    return schema
+
+
+SCHEMA = schemathesis.openapi.from_dict(
+    json.loads(json.dumps(DOCUMENT), object_hook=cap_string_length)
+)
 SCHEMA.config.generation.update(with_security_parameters=False)
 
 
@@ -46,7 +59,7 @@ async def existing_ids(operation, client, db_session, user):
     workout = await create_workout(db_session, user, track=build_straight_track(), privacy="public")
     route = await create_route(db_session, user, share_token="share-token")
     ids = {
-        "user_id": str(other_user.id),
+        "person_id": str(other_user.id),
         "workout_id": str(workout.id),
         "route_id": str(route.id),
         "share_token": route.share_token,
