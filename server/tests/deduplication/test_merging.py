@@ -2,7 +2,14 @@ from datetime import timedelta
 
 import pytest
 
-from tests.factories import START_AT, build_mutation, build_straight_track, push_mutations
+from tests.community.factories import list_comment_texts, post_comment
+from tests.factories import (
+    START_AT,
+    build_mutation,
+    build_straight_track,
+    create_workout,
+    push_mutations,
+)
 from tests.imports.uploads import list_workouts
 
 POLYLINE = "_wemJ_yqwCsD?"
@@ -126,3 +133,48 @@ async def test_a_trimmed_workout_matches_its_original_and_stays_trimmed(client):
     workout = await merge_mutations(client, recording, build_import())
 
     assert (workout["durationS"], workout["avgHr"]) == (100, 150)
+
+
+async def test_an_edit_of_a_merged_id_reaches_the_survivor(client):
+    survivor, recording = build_import(), build_mutation(privacy="public")
+    entered = {"title": "Hill reps", "effort": 7, "privacy": "private"}
+    edit = build_mutation(workout_id=recording["workoutId"], **entered)
+
+    workout = await merge_mutations(client, survivor, recording, edit)
+
+    assert {name: workout[name] for name in entered} == entered
+
+
+async def test_an_edit_of_a_merged_id_does_not_clear_the_survivors_values(client):
+    recording, duplicate = build_mutation(title="Hill reps", notes="Windy"), build_import()
+    edit = build_import(workout_id=duplicate["workoutId"], effort=7)
+
+    workout = await merge_mutations(client, recording, duplicate, edit)
+
+    assert (workout["title"], workout["notes"], workout["effort"]) == ("Hill reps", "Windy", 7)
+
+
+async def test_a_retry_of_a_merged_create_changes_nothing(client):
+    recording, duplicate = build_mutation(privacy="public"), build_import()
+
+    workout = await merge_mutations(client, recording, duplicate, duplicate)
+
+    assert workout["privacy"] == "public"
+
+
+async def test_an_edit_of_a_merged_id_loses_to_a_later_edit_of_the_survivor(client):
+    recording, duplicate = build_mutation(effort=3), build_import()
+    edit = build_import(workout_id=duplicate["workoutId"], updated_at=START_AT, effort=7)
+
+    workout = await merge_mutations(client, recording, duplicate, edit)
+
+    assert workout["effort"] == 3
+
+
+async def test_the_survivor_keeps_its_comments(client, db_session, user):
+    workout = await create_workout(db_session, user)
+    await post_comment(client, workout, "Nice run")
+
+    await merge_mutations(client, build_import())
+
+    assert await list_comment_texts(client, workout) == ["Nice run"]

@@ -37,6 +37,17 @@ async def test_repeated_create_is_applied_once(client):
     assert [result["workout"]["revision"] for result in results] == [1, 1]
 
 
+async def test_create_for_a_known_id_supplies_a_missing_track(client):
+    summary = build_mutation(updated_at=START_AT)
+    track = build_straight_track(distance_m=8)
+    complete = build_mutation(workout_id=summary["workoutId"], updated_at=START_AT, track=track)
+
+    await push_mutations(client, summary, complete)
+
+    response = await client.get(f"/workouts/{summary['workoutId']}/track")
+    assert response.json() == complete["track"]
+
+
 async def test_repeated_edit_does_not_undo_a_later_edit(client, workout):
     first_edit = build_mutation("edit", workout_id=workout.id, updated_at=NEXT_YEAR, title="First")
     await push_mutations(client, first_edit)

@@ -27,6 +27,7 @@ MEASURED_FIELDS = (
     "hr_histogram",
 )
 SENSOR_COLUMNS = ("alt_m", "hr", "cadence", "stride_m")
+ENTERED_FIELDS = ("notes", "effort", "shoe_id", "privacy")
 DETAIL_FIELDS = ("notes", "effort", "shoe_id", "goal", "route_id", "device_id", "device_name")
 
 
@@ -54,6 +55,16 @@ def keep_measured_values(edit: EditableWorkoutFields, stored: WorkoutFields) -> 
     )
     if edit.trim and (edit.start_at, edit.duration_s) == (stored.start_at, stored.duration_s):
         _fill_missing_values(edit, stored, MEASURED_FIELDS)
+
+
+def select_entered_values(edit: EditableWorkoutFields, survivor: WorkoutFields) -> dict[str, Any]:
+    """Return what `survivor` takes from an edit of a duplicate that was merged into it."""
+    values = {name: value for name in ENTERED_FIELDS if (value := getattr(edit, name))}
+    if not is_default_title(edit.title):
+        values["title"] = edit.title
+    if edit.is_map_hidden or _would_reveal_map(edit, survivor):
+        values["is_map_hidden"] = True
+    return values
 
 
 def _get_untrimmed_metrics(fields: EditableWorkoutFields) -> WorkoutMetrics:

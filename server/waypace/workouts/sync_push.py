@@ -2,12 +2,14 @@
 
 import asyncio
 from datetime import UTC, datetime
+from uuid import UUID
 
 from pydantic import ValidationError
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.deduplication.incoming_workout import IncomingWorkout
-from waypace.deduplication.merging import keep_measured_values
+from waypace.deduplication.merging import keep_measured_values, select_entered_values
 from waypace.deduplication.service import create_unique_workout, merge_into_duplicate
 from waypace.errors import InvalidFieldError, InvalidRequestError, build_field_errors
 from waypace.users.models import User
@@ -60,6 +62,8 @@ async def _apply_mutation(
 
     tombstone = await db_session.get(WorkoutTombstone, (user.id, workout_id))
     if tombstone is not None:
+        if tombstone.merged_into_id is not None and mutation.kind != "delete":
+            await _forward_edit(db_session, user, tombstone.merged_into_id, mutation)
         return tombstone
     if mutation.kind == "delete":
         return await service.create_tombstone(db_session, user_id=user.id, workout_id=workout_id)
@@ -77,6 +81,8 @@ async def _apply_create(
     incoming = IncomingWorkout(mutation.workout, mutation.track)
     duplicate = await merge_into_duplicate(db_session, user, incoming)
     if duplicate is not None:
+        if duplicate.workout_id is not None:
+            await _claim_mutation(db_session, duplicate.workout_id, mutation)
         return await service.create_tombstone(
             db_session,
             user_id=user.id,
@@ -86,7 +92,7 @@ async def _apply_create(
     workout = await create_unique_workout(
         db_session, user, incoming, workout_id=mutation.workout_id, updated_at=mutation.updated_at
     )
-    db_session.add(AppliedMutation(workout_id=workout.id, mutation_id=mutation.mutation_id))
+    await _claim_mutation(db_session, workout.id, mutation)
     return workout
 
 
@@ -94,14 +100,51 @@ async def _apply_edit(
     db_session: AsyncSession, user: User, workout: Workout, mutation: CreateMutation | EditMutation
 ) -> Workout:
     """A create for a known id is an edit: the phone missed the first response and edited since."""
-    if await db_session.get(AppliedMutation, (workout.id, mutation.mutation_id)) is not None:
+    if not await _claim_mutation(db_session, workout.id, mutation):
         return workout
     validate_workout(mutation.workout, workout.source)
-    db_session.add(AppliedMutation(workout_id=workout.id, mutation_id=mutation.mutation_id))
     if mutation.updated_at > workout.updated_at:
         keep_measured_values(mutation.workout, WorkoutFields.model_validate(workout))
         values = mutation.workout.model_dump(include=set(EditableWorkoutFields.model_fields))
         await service.update_workout(
             db_session, user, workout, values=values, updated_at=mutation.updated_at
         )
+    # After a restore, a phone that holds only the summary can upload it first.
+    if mutation.kind == "create" and mutation.track is not None and not workout.has_track:
+        await service.update_workout(
+            db_session,
+            user,
+            workout,
+            values={},
+            updated_at=workout.updated_at,
+            track=mutation.track,
+        )
     return workout
+
+
+async def _forward_edit(
+    db_session: AsyncSession, user: User, survivor_id: UUID, mutation: CreateMutation | EditMutation
+) -> None:
+    """The user edited a workout before the phone learned that it was merged into another."""
+    survivor = await db_session.get(Workout, survivor_id)
+    if survivor is None or survivor.user_id != user.id:
+        return
+    is_new = await _claim_mutation(db_session, survivor.id, mutation)
+    if is_new and mutation.updated_at > survivor.updated_at:
+        values = select_entered_values(mutation.workout, WorkoutFields.model_validate(survivor))
+        await service.update_workout(
+            db_session, user, survivor, values=values, updated_at=mutation.updated_at
+        )
+
+
+async def _claim_mutation(
+    db_session: AsyncSession, workout_id: UUID, mutation: WorkoutMutation
+) -> bool:
+    """Record `mutation` as applied to the workout. Return False if it already was."""
+    inserted_id = await db_session.scalar(
+        insert(AppliedMutation)
+        .values(workout_id=workout_id, mutation_id=mutation.mutation_id)
+        .on_conflict_do_nothing()
+        .returning(AppliedMutation.mutation_id)
+    )
+    return inserted_id is not None
