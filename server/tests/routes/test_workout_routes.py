@@ -117,3 +117,23 @@ async def test_a_later_zone_that_covers_a_route_makes_it_private(db_session, use
     await share_workout_from_origin(db_session, user)
 
     assert route.privacy == "private"
+
+
+async def test_a_later_zone_can_make_another_stretch_the_longest(client, db_session, user):
+    await create_zones(db_session, user, 0, 2400, 5000)
+    route = await post_workout_route(client, privacy="public")
+    [(lat, lng)] = build_coordinates((3700, 0))
+
+    await client.post("/privacy-zones", json={"lat": lat, "lng": lng})
+
+    assert list_north_m((await client.get(f"/routes/{route['id']}")).json()) == [400, 2000]
+
+
+async def test_a_route_that_a_zone_makes_private_is_whole_again(client, db_session, user):
+    await create_zones(db_session, user, -500, 500)
+    line = build_polyline((-500, 0), (500, 0))
+    route = await post_route(client, polyline=line, isFromWorkout=True, privacy="public")
+
+    await share_workout_from_origin(db_session, user)
+
+    assert list_north_m((await client.get(f"/routes/{route['id']}")).json()) == [-500, 500]

@@ -8,6 +8,7 @@ import polyline
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypace.maps.measurement import round_coordinates
 from waypace.privacy.redaction import Circle, calculate_length_m, redact_track
 from waypace.routes.models import Route
 from waypace.tracks.geo import FloatArray
@@ -24,25 +25,30 @@ def find_longest_stretch(coordinates: FloatArray, zones: Sequence[Circle]) -> Fl
 
 
 async def redact_shared_routes(
-    db_session: AsyncSession, owner_id: UUID, new_zones: Sequence[Circle]
+    db_session: AsyncSession, owner_id: UUID, zones: Sequence[Circle]
 ) -> None:
-    routes = await db_session.scalars(
-        select(Route).where(Route.owner_id == owner_id, Route.workout_polyline.is_not(None))
-    )
+    """The row locks keep `describe_redacted_routes` from storing the name of a former start."""
+    routes = await db_session.scalars(select(Route).filter_by(owner_id=owner_id).with_for_update())
     for route in routes:
-        if route.is_shared:
-            _redact_route(route, new_zones)
+        if route.is_shared and route.workout_polyline is not None:
+            _redact_route(route, np.array(polyline.decode(route.workout_polyline)), zones)
 
 
-def _redact_route(route: Route, zones: Sequence[Circle]) -> None:
-    coordinates = np.array(polyline.decode(route.polyline))
-    stretch = find_longest_stretch(coordinates, zones)
+def _redact_route(route: Route, workout_coordinates: FloatArray, zones: Sequence[Circle]) -> None:
+    stretch = find_longest_stretch(workout_coordinates, zones)
     if stretch is None:
         route.privacy = "private"
         route.share_token = None
-    elif not np.array_equal(stretch, coordinates):
-        route.polyline = polyline.encode(stretch.tolist())
-        route.distance_m = calculate_length_m(stretch)
-        route.start_lat, route.start_lng = stretch[0].tolist()
+        _replace_polyline(route, workout_coordinates)
+    else:
+        _replace_polyline(route, stretch)
+
+
+def _replace_polyline(route: Route, coordinates: FloatArray) -> None:
+    encoded_polyline = polyline.encode(round_coordinates(coordinates).tolist())
+    if encoded_polyline != route.polyline:
+        route.polyline = encoded_polyline
+        route.distance_m = calculate_length_m(coordinates)
+        route.start_lat, route.start_lng = coordinates[0].tolist()
         route.elev_gain_m = route.elevation_profile_m = route.start_place_name = None
         route.needs_description = True
