@@ -154,3 +154,31 @@ async def test_running_the_job_twice_changes_nothing(driver, db_session, seed):
 
     assert len(plan_after_first_run["adjustments"]) == 3
     assert await driver.get_plan() == plan_after_first_run
+
+
+@pytest.mark.parametrize(("weekdays", "long_run_weekday"), [([0, 2, 4], 4), ([1, 3, 5, 6], 1)])
+async def test_late_workouts_do_not_move_this_week_to_the_new_days(
+    driver, weekdays, long_run_weekday
+):
+    await driver.start_plan()
+    await driver.run_job("2026-05-13T12:00")
+    days = {"weekdays": weekdays, "longRunWeekday": long_run_weekday}
+    await driver.client.put(f"{driver.plan_url}/days", json=days)
+    expected_sessions = await driver.list_week_sessions(2)
+
+    await driver.complete_week(1)
+
+    assert await driver.list_week_sessions(2) == expected_sessions
+
+
+async def test_skipped_session_counts_as_not_done(driver):
+    await driver.start_plan()
+    skipped_session, *sessions = await driver.list_week_sessions(1)
+    await driver.update_session(skipped_session["date"], isSkipped=True)
+    for session in sessions:
+        await driver.complete_session(session)
+
+    await driver.run_job(SECOND_MONDAY)
+
+    [adjustment] = (await driver.get_plan())["adjustments"]
+    assert (adjustment["doneCount"], adjustment["sessionCount"]) == (3, 4)

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.factories import build_mutation, push_mutations
+
 TUESDAY = "2026-05-05"
 THURSDAY = "2026-05-07"
 
@@ -98,3 +100,12 @@ async def test_running_the_race_completes_the_plan(driver):
     await driver.save_workout("2026-07-26", distanceM=10_000)
 
     assert (await driver.get_plan())["state"] == "completed"
+
+
+async def test_link_survives_a_merge_with_an_import(driver):
+    workout_id = await driver.save_workout(TUESDAY)
+    duplicate = build_mutation(source="import", startAt=f"{TUESDAY}T07:00:30Z", avgHr=150)
+
+    await push_mutations(driver.client, duplicate)
+
+    assert (await driver.get_session(TUESDAY))["workoutId"] == workout_id

@@ -11,7 +11,12 @@ from waypace.plans.generator.sessions import convert_volume_to_duration_s, sum_v
 from waypace.plans.generator.volume import is_run_walk_volume
 from waypace.plans.local_time import get_local_date, get_next_midnight
 from waypace.plans.models import Plan, PlanAdjustment
-from waypace.plans.schedule import calculate_week_baseline, set_week_volume, update_statuses
+from waypace.plans.schedule import (
+    calculate_week_baseline,
+    has_current_training_days,
+    set_week_volume,
+    update_statuses,
+)
 from waypace.plans.schemas import PlanAdjustmentResponse
 from waypace.plans.service import is_adaptive
 from waypace.users.models import User
@@ -93,6 +98,6 @@ async def reevaluate_week(
     is_recent = plan.current_week_number - week_number <= MAX_REEVALUATION_AGE_WEEKS
     if is_recent and is_adaptive(plan, user, now):
         for later_number in range(week_number + 1, plan.current_week_number + 1):
-            if plan.find_adjustment(later_number) is not None:
+            if plan.find_adjustment(later_number) and has_current_training_days(plan, later_number):
                 await _adapt_week(db_session, plan, later_number)
     update_statuses(plan, get_local_date(user, now))

@@ -39,6 +39,16 @@ def regenerate_sessions(plan: Plan, *, first_week_number: int) -> None:
         )
 
 
+def has_current_training_days(plan: Plan, week_number: int) -> bool:
+    """False for a week that was generated before the user changed their training days."""
+    contents = build_week(plan.parameters, week_number, plan.week_volumes_m[week_number])
+    sessions = plan.list_week_sessions(week_number)
+    return {session.generated_date for session in sessions} == contents.keys() and all(
+        session.is_resized or session.content == contents[session.generated_date]
+        for session in sessions
+    )
+
+
 def set_week_volume(plan: Plan, week_number: int, volume_m: int) -> None:
     """Regenerate the week from `volume_m`, and every later week from that one."""
     projected_volumes_m = project_volumes(plan.parameters, week_number, volume_m)
