@@ -7,7 +7,11 @@ def build_word_conditions(
     normalized_column: SQLColumnExpression[str], text: str
 ) -> list[ColumnElement[bool]]:
     """Each word of `text` must occur in the column, whatever its case and accents."""
-    escaped_words = re.split(r"[\s,-]+", re.sub(r"[\\%_]", r"\\\g<0>", text))
+    words = re.findall(r"[^\s,-]+", text) or [text]
+    # Escaping comes last, because normalization turns a full-width "%" or "_" into a wildcard.
     return [
-        normalized_column.like(func.normalize_search_text(f"%{word}%")) for word in escaped_words
+        normalized_column.contains(
+            func.regexp_replace(func.normalize_search_text(word), r"[\\%_]", r"\\\&", "g")
+        )
+        for word in words
     ]

@@ -55,6 +55,9 @@ async def test_a_private_route_is_not_found_even_by_its_owner(client, db_session
         ("%", ["100% uphill"]),
         ("_", []),
         ("\\", []),
+        ("-", []),
+        ("\N{FULLWIDTH LOW LINE}", []),
+        ("to\N{COMBINING DIAERESIS}o\N{COMBINING DIAERESIS}l", ["Bay loop"]),
     ],
 )
 async def test_search_matches_the_name_and_the_start_place(
