@@ -4,8 +4,10 @@ from pathlib import Path
 from typing import Annotated, Literal
 
 from fastapi import Depends, Request
-from pydantic import Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+Origin = Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
 
 
 class DatabaseSettings(BaseSettings):
@@ -30,7 +32,7 @@ class Settings(MapSettings, DatabaseSettings):
     redis_key_prefix: str = "waypace"
     signing_secret: SecretStr = Field(min_length=32)
     # The origin under which browsers reach this server; share links start with it.
-    public_url: str = "http://localhost:8000"
+    public_url: Origin = "http://localhost:8000"
     cors_origins: list[str] = []
     upload_directory: Path = Path("var/uploads")
     smtp_host: str = "localhost"

@@ -26,7 +26,7 @@ async def start_live_session(
         db_session, user_id=user.id, workout_id=body.workout_id, now=datetime.now(UTC)
     )
     # Browsers do not send the fragment, so the token reaches no access log.
-    viewer_url = f"{settings.public_url.rstrip('/')}/live#{viewer_token}"
+    viewer_url = f"{settings.public_url}/live#{viewer_token}"
     return LiveSessionResponse(id=session.id, workout_id=session.workout_id, viewer_url=viewer_url)
 
 
