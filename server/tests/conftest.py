@@ -109,6 +109,16 @@ def client(create_client, user):
 
 
 @pytest.fixture
+async def other_user(db_session):
+    return await create_user(db_session, display_name="Jonas Okafor")
+
+
+@pytest.fixture
+def other_client(create_client, other_user):
+    return create_client(other_user)
+
+
+@pytest.fixture
 def anonymous_client(create_client):
     return create_client()
 

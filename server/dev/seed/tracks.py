@@ -30,7 +30,7 @@ class TrackProfile:
 def _generate_drift(random: np.random.Generator, point_count: int) -> FloatArray:
     """Slowly changing noise with a standard deviation of 1."""
     drift: FloatArray = gaussian_filter1d(random.normal(size=point_count), sigma=12)
-    return drift / drift.std()
+    return drift / float(drift.std())
 
 
 def _resample_path(path: FloatArray) -> list[FloatArray]:

@@ -11,7 +11,7 @@ from tests.account.api_requests import (
     request_reset_code,
     sign_in,
 )
-from tests.account.table_scan import list_tables_matching
+from tests.support.table_scan import list_tables_matching
 from waypace.account.tasks import delete_expired_credentials
 
 INVALID_CODE_ERROR = (422, "code", "invalid_reset_code")

@@ -3,8 +3,8 @@
 import pytest
 
 from tests.account.api_requests import delete_account, request_reset_code, send_support_message
-from tests.account.table_scan import list_tables_matching, reflect_tables
 from tests.factories import build_straight_track, create_user, create_workout
+from tests.support.table_scan import list_tables_matching, reflect_tables
 from waypace.account.tasks import purge_deleted_accounts
 
 TABLES_WITHOUT_USER_DATA = {"alembic_version", "sync_state"}

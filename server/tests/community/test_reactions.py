@@ -3,7 +3,14 @@ from uuid import uuid4
 import pytest
 
 from tests.community.factories import get_json, list_comment_texts, list_values, post_comment
-from tests.factories import create_user
+from tests.factories import (
+    build_mutation,
+    build_straight_track,
+    create_user,
+    create_workout,
+    push_mutations,
+)
+from tests.support.table_scan import list_tables_matching
 
 
 async def test_a_repeated_like_counts_once(other_client, workout):
@@ -98,3 +105,14 @@ async def test_a_user_without_a_name_cannot_react(create_client, db_session, wor
     response = await client.put(f"/shared-workouts/{workout.id}/like")
 
     assert response.status_code == 403
+
+
+async def test_a_deleted_workout_leaves_only_its_tombstone(client, other_client, db_session, user):
+    track = build_straight_track(distance_m=1_200)
+    workout = await create_workout(db_session, user, track=track, privacy="public")
+    await other_client.put(f"/shared-workouts/{workout.id}/like")
+    await post_comment(other_client, workout)
+
+    await push_mutations(client, build_mutation("delete", workout_id=workout.id))
+
+    assert await list_tables_matching(db_session, str(workout.id)) == ["workout_tombstones"]

@@ -2,7 +2,7 @@ import re
 
 import pytest
 
-from tests.factories import create_user
+from tests.factories import START_AT, create_user
 from tests.routes.factories import create_route, list_route_names
 
 
@@ -74,3 +74,10 @@ async def test_the_page_uses_the_owners_units(anonymous_client, db_session):
     html = (await anonymous_client.get("/r/token")).text
 
     assert re.findall(r"([\d.]+)\s+<small>(\w+)", html) == [("0.62", "mi"), ("98", "ft")]
+
+
+async def test_account_deletion_revokes_the_link_at_once(anonymous_client, db_session):
+    owner = await create_user(db_session, deleted_at=START_AT)
+    await create_route(db_session, owner, share_token="token")
+
+    assert (await anonymous_client.get("/r/token")).status_code == 404

@@ -28,6 +28,12 @@ OWNER_COLUMNS_BY_TABLE = {
     "likes": "user_id",
     "comments": "user_id",
     "reports": "reporter_id",
+    "notifications": "user_id",
+    "live_sessions": "user_id",
+    "live_trail_points": "session_id",
+    "file_imports": "user_id",
+    "import_items": "import_id",
+    "import_fingerprints": "user_id",
 }
 SECRET_COLUMN_PATTERN = re.compile(r"hash|token|receipt")
 
@@ -44,7 +50,8 @@ def build_table_queries(user_id: UUID) -> dict[str, Select[Any]]:
 
 def _build_owner_condition(table: Table, user_id: UUID) -> ColumnElement[bool]:
     owner_column = table.columns[OWNER_COLUMNS_BY_TABLE[table.name]]
-    for foreign_key in owner_column.foreign_keys:
-        parent_condition = _build_owner_condition(foreign_key.column.table, user_id)
-        return owner_column.in_(select(foreign_key.column).where(parent_condition))
-    return owner_column == user_id
+    if table.name == "users":
+        return owner_column == user_id
+    [foreign_key] = owner_column.foreign_keys
+    parent_condition = _build_owner_condition(foreign_key.column.table, user_id)
+    return owner_column.in_(select(foreign_key.column).where(parent_condition))
