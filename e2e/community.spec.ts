@@ -47,7 +47,7 @@ test('two accounts follow each other, like and comment', async ({page, browser})
 
   await restartApp(ownerPhone);
   await pressButton(ownerPhone, 'Notifications, 2 new');
-  await pressButton(ownerPhone, /Commented on Harbour run/);
+  await pressButton(ownerPhone, /Commented on “Harbour run”/);
   await expect(ownerPhone.getByRole('button', {name: 'Like, 1 like'})).toBeVisible();
   await expect(findText(ownerPhone, /^Strong work!$/)).toBeVisible();
 

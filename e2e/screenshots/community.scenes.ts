@@ -29,7 +29,7 @@ test('feed and people', async ({page}) => {
   await captureWithText(page, 'people-followers', 'Noah Lindqvist');
 });
 
-test('notifications and own workout', async ({page}) => {
+test('notifications and privacy zones', async ({page}) => {
   await openApp(page, await getSeededAccount());
   await page.getByRole('button', {name: /^Notifications, /}).waitFor();
   await captureScreen(page, 'notification-bell');

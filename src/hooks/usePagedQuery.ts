@@ -33,12 +33,10 @@ export function updatePagedItem<Item extends {id: string}>(
     ...page,
     items: page.items.flatMap(item => (item.id === itemId ? (updateItem(item) ?? []) : item)),
   });
-  for (const [key, data] of queryClient.getQueriesData<CachedPages<Item>>({queryKey})) {
-    // The rest of the list is no fresher than before, so it must still be refetched when shown.
-    queryClient.setQueryData(key, data && {...data, pages: data.pages.map(updatePage)}, {
-      updatedAt: 0,
-    });
-  }
+  queryClient.setQueriesData<CachedPages<Item>>(
+    {queryKey},
+    data => data && {...data, pages: data.pages.map(updatePage)},
+  );
 }
 
 export function usePagedQuery<Item>(

@@ -27,7 +27,7 @@ from waypace.workouts.models import Workout
 STRENGTH_TYPE_ID = 10
 YOGA_TYPE_ID = 11
 REACTION_WINDOW = timedelta(days=10)
-UNREAD_WINDOW = timedelta(days=2)
+UNREAD_WINDOW = timedelta(days=4)
 
 
 @dataclass(frozen=True)
@@ -180,7 +180,7 @@ async def seed_community(
         await db_session.execute(
             update(Notification)
             .filter_by(kind="follow")
-            .values(created_at=Notification.created_at - timedelta(hours=9))
+            .values(created_at=Notification.created_at - timedelta(hours=22))
         )
     await _add_reactions(db_session, now)
     await _backdate_activity(db_session, now)

@@ -1,11 +1,11 @@
 from uuid import uuid4
 
-from tests.factories import create_user
+from tests.factories import START_AT, create_user
 from waypace.community.models import Follow
 
 
 async def create_follow(db_session, follower, followee):
-    db_session.add(Follow(follower_id=follower.id, followee_id=followee.id))
+    db_session.add(Follow(follower_id=follower.id, followee_id=followee.id, created_at=START_AT))
     await db_session.flush()
 
 

@@ -55,6 +55,14 @@ async def test_suggestions_put_followers_before_public_athletes(
     assert names == ["Jonas Okafor", "Mei Lin"]
 
 
+async def test_a_suggestion_stays_listed_right_after_a_follow(client, db_session, user, other_user):
+    await create_follow(db_session, other_user, user)
+
+    await client.put(f"/me/followees/{other_user.id}")
+
+    assert await list_values(client, "/people/suggestions", "isFollowee") == [True]
+
+
 async def test_a_profile_counts_what_the_viewer_may_see(client, db_session, other_user):
     for privacy in ("public", "friends", "private"):
         await create_workout(db_session, other_user, privacy=privacy)

@@ -1,5 +1,6 @@
 """Reads people as one viewer may see them."""
 
+from datetime import datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import ScalarSelect, func, literal_column, select, union
@@ -21,6 +22,8 @@ from waypace.workouts.models import Workout
 
 SUGGESTION_COUNT = 8
 SUGGESTION_CANDIDATE_COUNT = 200
+# A new followee stays listed, so that the rows do not move while the user follows several people.
+SUGGESTION_RETENTION = timedelta(minutes=10)
 
 
 def _select_people(viewer_id: UUID) -> AnySelect:
@@ -84,7 +87,7 @@ async def search_people(
     return _build_page(rows[:PAGE_SIZE], str(offset + PAGE_SIZE) if rows[PAGE_SIZE:] else None)
 
 
-async def suggest_people(db_session: AsyncSession, viewer_id: UUID) -> PersonPage:
+async def suggest_people(db_session: AsyncSession, viewer_id: UUID, now: datetime) -> PersonPage:
     """The viewer's newest followers, then the owners of the newest public workouts."""
     candidate_ids = union(
         select(Follow.follower_id)
@@ -96,11 +99,15 @@ async def suggest_people(db_session: AsyncSession, viewer_id: UUID) -> PersonPag
         .order_by(Workout.start_at.desc())
         .limit(SUGGESTION_CANDIDATE_COUNT),
     )
+    earlier_follow = select(Follow).where(
+        Follow.follower_id == viewer_id,
+        Follow.followee_id == User.id,
+        Follow.created_at < now - SUGGESTION_RETENTION,
+    )
     statement = _select_visible_people(viewer_id)
-    columns = statement.selected_columns
     result = await db_session.execute(
-        statement.where(User.id.in_(candidate_ids), User.id != viewer_id, ~columns.is_followee)
-        .order_by(columns.is_follower.desc(), User.created_at, User.id)
+        statement.where(User.id.in_(candidate_ids), User.id != viewer_id, ~earlier_follow.exists())
+        .order_by(statement.selected_columns.is_follower.desc(), User.created_at, User.id)
         .limit(SUGGESTION_COUNT)
     )
     return _build_page(result.all(), next_cursor=None)

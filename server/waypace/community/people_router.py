@@ -1,5 +1,6 @@
 """People: search, profiles, follows and blocks."""
 
+from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
@@ -30,7 +31,7 @@ async def search_people(
 
 @router.get("/people/suggestions")
 async def list_suggested_people(user: CurrentUser, db_session: DbSession) -> PersonPage:
-    return await people.suggest_people(db_session, user.id)
+    return await people.suggest_people(db_session, user.id, datetime.now(UTC))
 
 
 @router.get("/people/{person_id}")

@@ -2,6 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {compact} from 'lodash';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {AppMap, buildPositionMarker} from '../../components/AppMap';
 import {AppText} from '../../components/AppText';
@@ -62,6 +63,7 @@ export function AddPrivacyZoneScreen({navigation}: RootScreenProps<'AddPrivacyZo
           fitCoordinates={fitCoordinates}
           padding={padding}
           onPress={setCoordinate}
+          style={StyleSheet.absoluteFill}
         />
       )}
       toolbar={
