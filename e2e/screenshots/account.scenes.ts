@@ -1,13 +1,6 @@
-import type {Page} from '@playwright/test';
-
-import {findText, openApp, pressButton, setOnline, test} from '../support/phone';
+import {openApp, pressButton, setOnline, test} from '../support/phone';
 import {buildCredentials, createAccount} from '../support/server';
-import {captureScreen, getSeededAccount} from './capture';
-
-async function captureAtText(page: Page, text: string | RegExp, name: string) {
-  await findText(page, text).evaluate(element => element.scrollIntoView({block: 'center'}));
-  await captureScreen(page, name);
-}
+import {captureAtText, captureScreen, getSeededAccount} from './capture';
 
 test('password reset', async ({page}) => {
   await openApp(page);

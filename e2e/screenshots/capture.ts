@@ -4,6 +4,7 @@ import type {Page} from '@playwright/test';
 
 import testLogins from '../../dev/testLogins.json';
 import {API_URL} from '../support/environment';
+import {findText} from '../support/phone';
 import {type Account, signInAccount} from '../support/server';
 
 export const OUTPUT_DIRECTORY = process.env.SCREENSHOT_DIRECTORY ?? '.cache/screenshots';
@@ -31,6 +32,14 @@ export async function captureScreen(page: Page, name: string) {
       });
     }
   }
+}
+
+/** Waits for `text`, scrolls its first match to the centre, and captures the screen. */
+export async function captureAtText(page: Page, text: string | RegExp, name: string) {
+  await findText(page, text)
+    .first()
+    .evaluate(element => element.scrollIntoView({block: 'center'}));
+  await captureScreen(page, name);
 }
 
 const seededAccounts: Record<string, Promise<Account>> = {};

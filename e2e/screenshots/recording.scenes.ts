@@ -1,5 +1,8 @@
+import {listWeekSessions} from '../../src/domain/plans/plan';
+import {connectRow, openConnections, returnToHome} from '../support/connections';
 import {
   advanceTime,
+  findText,
   finishRecording,
   openApp,
   pressButton,
@@ -9,6 +12,9 @@ import {
   startRecording,
   test,
 } from '../support/phone';
+import {setPhoneDate, startPlan} from '../support/plans';
+import {grantPremium, setPaceGoal} from '../support/premium';
+import {createRoute} from '../support/routes';
 import {buildCredentials, createAccount} from '../support/server';
 import {captureScreen, getSeededAccount, stallRequests} from './capture';
 
@@ -41,7 +47,7 @@ test('onboarding', async ({page}) => {
 
 test('home', async ({page}) => {
   await openApp(page, await getSeededAccount());
-  await page.getByRole('button', {name: 'Start', exact: true}).first().waitFor();
+  await findText(page, 'Recent workouts').waitFor();
   await captureScreen(page, 'home');
 });
 
@@ -96,4 +102,48 @@ test('recording', async ({page}) => {
   await captureScreen(page, 'save-workout');
   await pressButton(page, 'Discard');
   await captureScreen(page, 'save-workout-discard');
+});
+
+test('recording with plan steps, a route, a goal, sensors and live tracking', async ({page}) => {
+  const account = await grantPremium(await createAccount());
+  const session = listWeekSessions(await startPlan(account), 2).find(
+    ({kind}) => kind === 'interval',
+  );
+  await createRoute(account, {name: 'Cathedral loop'});
+  await openApp(page, account);
+  await openConnections(page);
+  await connectRow(page, 'Heart-rate sensor', 'Chest strap 4F2A');
+  await connectRow(page, 'Connected shoes', 'Smart runners');
+  await returnToHome(page);
+  await setPhoneDate(page, session.date);
+  await page.getByRole('button', {name: 'Start', exact: true}).first().click();
+  await pressButton(page, /^Route/);
+  await page.getByRole('radio', {name: 'Cathedral loop'}).click();
+  await setPaceGoal(page, '5:20');
+  await page.getByRole('switch', {name: 'Live tracking'}).click();
+  await advanceTime(page, 2);
+  await captureScreen(page, 'pre-record-all-options');
+
+  await startRecording(page);
+  await pressButton(page, 'Next step');
+  await simulateRun(page, {distanceM: 420, speedMps: 3.3});
+  await captureScreen(page, 'recording-all-options');
+  await pressButton(page, 'Pause');
+  await captureScreen(page, 'recording-all-options-paused');
+});
+
+test('recording indoors', async ({page}) => {
+  await openApp(page, await createAccount({units: 'imperial'}));
+  await pressButton(page, 'Start');
+  await pressButton(page, 'Activity: Run');
+  await pressButton(page, /^Treadmill run/);
+  await captureScreen(page, 'pre-record-indoor');
+
+  await startRecording(page);
+  await advanceTime(page, 754);
+  await captureScreen(page, 'recording-indoor');
+
+  await finishRecording(page);
+  await page.getByRole('textbox', {name: 'Distance'}).fill('1.2');
+  await captureScreen(page, 'save-workout-indoor');
 });

@@ -1,9 +1,23 @@
 import type {Locator, Page} from '@playwright/test';
 
 import {API_URL} from '../support/environment';
-import {findText, openApp, openTab, pressButton, setOnline, test} from '../support/phone';
+import {
+  findText,
+  openApp,
+  openTab,
+  pressButton,
+  restartApp,
+  setOnline,
+  test,
+} from '../support/phone';
 import {type Account, createAccount, uploadWorkout} from '../support/server';
-import {captureScreen, failRequests, getSeededAccount, stallRequests} from './capture';
+import {
+  captureAtText,
+  captureScreen,
+  failRequests,
+  getSeededAccount,
+  stallRequests,
+} from './capture';
 
 async function openHistory(page: Page, account?: Account) {
   await openApp(page, account ?? (await getSeededAccount()));
@@ -44,6 +58,33 @@ test('history while loading', async ({page}) => {
   await stallRequests(page, '/workouts');
   await openHistory(page, await createAccount());
   await captureScreen(page, 'history-loading');
+});
+
+test('history without a match', async ({page}) => {
+  const account = await createAccount();
+  await uploadWorkout(account, {startAt: '2024-05-04T07:00:00Z'});
+  await openHistory(page, account);
+  await pressButton(page, 'Filter workouts');
+  await page.getByRole('switch', {name: 'Choose dates'}).click();
+  await pressButton(page, 'Show workouts');
+  await captureAtText(page, 'No workouts match', 'history-no-match');
+});
+
+test('records without content', async ({page}) => {
+  await stallRequests(page, '/records');
+  await openHistory(page, await createAccount());
+  await pressButton(page, 'Personal records');
+  await captureScreen(page, 'records-loading');
+
+  await failRequests(page, '/records');
+  await restartApp(page);
+  await openTab(page, 'History');
+  await pressButton(page, 'Personal records');
+  await captureAtText(page, 'That did not load', 'records-error');
+
+  await page.unrouteAll();
+  await pressButton(page, 'Retry');
+  await captureAtText(page, 'No records yet', 'records-empty');
 });
 
 test('workout detail', async ({page}) => {

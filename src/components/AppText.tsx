@@ -4,7 +4,7 @@ import type {ColorName} from '../theme/colors';
 import {TEXT_STYLES, type TextVariant} from '../theme/typography';
 import {useTheme} from '../theme/useTheme';
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   align?: TextStyle['textAlign'];

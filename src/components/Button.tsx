@@ -7,7 +7,7 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
 
-const VARIANTS = {
+export const BUTTON_VARIANTS = {
   primary: {background: 'primary', foreground: 'onPrimary'},
   secondary: {background: 'primaryTint', foreground: 'primary'},
   muted: {background: 'surfaceMuted', foreground: 'text'},
@@ -20,7 +20,7 @@ const VARIANTS = {
   onDark: {background: null, foreground: 'white'},
 } satisfies Record<string, {background: ColorName | null; foreground: ColorName}>;
 
-type ButtonVariant = keyof typeof VARIANTS;
+type ButtonVariant = keyof typeof BUTTON_VARIANTS;
 
 interface BaseButtonProps {
   label: string;
@@ -39,7 +39,7 @@ export interface ButtonProps extends BaseButtonProps {
 
 function useVariant(variant: ButtonVariant): {foreground: ColorName; variantStyle: ViewStyle} {
   const {colors} = useTheme();
-  const {background, foreground} = VARIANTS[variant];
+  const {background, foreground} = BUTTON_VARIANTS[variant];
   const backgroundColor = background ? colors[background] : undefined;
   return {
     foreground,
@@ -66,7 +66,13 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.base, isCompact ? styles.compact : styles.regular, variantStyle, style]}>
+      style={[
+        styles.base,
+        isCompact ? styles.compact : styles.regular,
+        variantStyle,
+        isLoading && styles.loading,
+        style,
+      ]}>
       {isLoading && <ActivityIndicator color={colors[foreground]} />}
       {icon && !isLoading && <Icon name={icon} size={isCompact ? 18 : 22} color={foreground} />}
       <AppText
@@ -112,5 +118,6 @@ const styles = StyleSheet.create({
   },
   regular: {minHeight: SIZES.controlHeight, paddingHorizontal: 20, paddingVertical: 4},
   compact: {minHeight: SIZES.minTouchTarget, paddingHorizontal: 16},
+  loading: {opacity: 1},
   label: {flexShrink: 1},
 });

@@ -11,11 +11,17 @@ export const MAP_LIST_PROPS = {initialNumToRender: 3, windowSize: 5};
 
 /** A static map inside a card. Touches pass through it. */
 export function CardMap(
-  props: Partial<Pick<MapViewProps, 'polylines' | 'circles' | 'fitCoordinates'>>,
+  props: Partial<Pick<MapViewProps, 'polylines' | 'markers' | 'circles' | 'fitCoordinates'>>,
 ) {
   return (
     <View aria-hidden style={styles.frame}>
-      <AppMap {...props} padding={PADDING} isInteractive={false} isInList />
+      <AppMap
+        {...props}
+        padding={PADDING}
+        isInteractive={false}
+        isInList
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 }

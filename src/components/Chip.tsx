@@ -8,13 +8,15 @@ import {Touchable} from './Touchable';
 interface ChipProps {
   label: string;
   icon?: IconName;
+  /** Shows what a press does: open a choice, or remove the chip. */
+  actionIcon?: 'chevron-down' | 'close';
   isSelected?: boolean;
   /** For a chip above a map. */
   isFloating?: boolean;
   onPress(): void;
 }
 
-export function Chip({label, icon, isSelected, isFloating, onPress}: ChipProps) {
+export function Chip({label, icon, actionIcon, isSelected, isFloating, onPress}: ChipProps) {
   const styles = useStyles();
   const color = isSelected ? 'surface' : 'text';
   return (
@@ -30,6 +32,7 @@ export function Chip({label, icon, isSelected, isFloating, onPress}: ChipProps) 
         <AppText variant="captionStrong" color={color}>
           {label}
         </AppText>
+        {actionIcon && <Icon name={actionIcon} size={16} color={color} />}
       </Row>
     </Touchable>
   );

@@ -4,8 +4,7 @@ import {i18n} from '../core/i18n';
 import type {VoiceSettings} from '../domain/athlete';
 import type {Units} from '../domain/units';
 import {useAthlete, useVoiceSettings} from '../hooks/useAthlete';
-import {Field} from './form/Field';
-import {SegmentedControl} from './SegmentedControl';
+import {SegmentedField} from './form/SegmentedField';
 
 type CueInterval = Pick<VoiceSettings, 'intervalKind' | 'intervalValue'>;
 
@@ -27,27 +26,23 @@ export function CueIntervalPicker() {
   const [{intervalKind, intervalValue}, updateVoiceSettings] = useVoiceSettings();
   return (
     <>
-      <Field label={t('cueInterval.kindLabel')}>
-        <SegmentedControl
-          label={t('cueInterval.kindLabel')}
-          options={INTERVAL_KINDS.map(kind => ({value: kind, label: t(`metrics.${kind}`)}))}
-          value={intervalKind}
-          onChange={kind =>
-            updateVoiceSettings({intervalKind: kind, intervalValue: DEFAULT_INTERVAL_VALUES[kind]})
-          }
-        />
-      </Field>
-      <Field label={t('cueInterval.valueLabel')}>
-        <SegmentedControl
-          label={t('cueInterval.valueLabel')}
-          options={INTERVAL_VALUES[intervalKind].map(value => ({
-            value,
-            label: formatCueInterval({intervalKind, intervalValue: value}, units),
-          }))}
-          value={intervalValue}
-          onChange={value => updateVoiceSettings({intervalValue: value})}
-        />
-      </Field>
+      <SegmentedField
+        label={t('cueInterval.kindLabel')}
+        options={INTERVAL_KINDS.map(kind => ({value: kind, label: t(`metrics.${kind}`)}))}
+        value={intervalKind}
+        onChange={kind =>
+          updateVoiceSettings({intervalKind: kind, intervalValue: DEFAULT_INTERVAL_VALUES[kind]})
+        }
+      />
+      <SegmentedField
+        label={t('cueInterval.valueLabel')}
+        options={INTERVAL_VALUES[intervalKind].map(value => ({
+          value,
+          label: formatCueInterval({intervalKind, intervalValue: value}, units),
+        }))}
+        value={intervalValue}
+        onChange={value => updateVoiceSettings({intervalValue: value})}
+      />
     </>
   );
 }

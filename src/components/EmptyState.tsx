@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Ellipse, Path} from 'react-native-svg';
 
+import {useIsShortWindow} from '../hooks/useIsShortWindow';
 import {useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Card} from './Card';
@@ -19,9 +20,11 @@ interface EmptyStateProps {
 
 function TrailIllustration({icon}: {icon: IconName}) {
   const {colors, isDark} = useTheme();
+  // On a small phone the full size would push the action out of view.
+  const scale = useIsShortWindow() ? 0.6 : 1;
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={220} height={112}>
+      <Svg width={220 * scale} height={112 * scale} viewBox="0 0 220 112">
         <Ellipse cx={110} cy={56} rx={110} ry={56} fill={colors.primaryTint} />
         <Path
           d="M34 80c26 4 34-38 60-36s34 36 62 28c8-2 14-6 18-10"
@@ -41,7 +44,7 @@ function TrailIllustration({icon}: {icon: IconName}) {
         />
       </Svg>
       <View style={styles.icon}>
-        <Icon name={icon} size={44} color={isDark ? 'white' : 'navy'} />
+        <Icon name={icon} size={44 * scale} color={isDark ? 'white' : 'navy'} />
       </View>
     </View>
   );
@@ -66,6 +69,6 @@ export function EmptyState({icon, title, message, children}: EmptyStateProps) {
 
 const styles = StyleSheet.create({
   illustration: {alignSelf: 'center', marginTop: 8},
-  icon: {position: 'absolute', top: 14, right: 12},
+  icon: {position: 'absolute', top: '12%', right: '5%'},
   text: {marginBottom: 4},
 });

@@ -1,10 +1,9 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {type ReactNode, type Ref, useContext, useState} from 'react';
+import {type ReactNode, type Ref, useContext} from 'react';
 import {
   FlatList,
   type FlatListProps,
   KeyboardAvoidingView,
-  RefreshControl,
   ScrollView,
   type ScrollViewProps,
   View,
@@ -12,11 +11,12 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAdapters} from '../core/contexts';
-import {BRAND_COLORS, DARK_GRADIENT, LIGHT_GRADIENT} from '../theme/colors';
+import {DARK_GRADIENT, LIGHT_GRADIENT} from '../theme/colors';
 import {SIZES} from '../theme/sizes';
 import {createThemedStyles, useTheme} from '../theme/useTheme';
 import {Header, type HeaderProps} from './Header';
 import {StatusBars} from './StatusBars';
+import {useRefreshControl} from './useRefreshControl';
 
 /** Content extends this far under the rounded corners of the header and the tab bar. */
 export const CORNER_OVERLAP = SIZES.cardRadius;
@@ -57,34 +57,28 @@ export function ScreenFrame({
 
 function useScrollProps(onRefresh: ScreenProps['onRefresh']): ScrollViewProps {
   const styles = useStyles();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function handleRefresh(): void {
-    setIsRefreshing(true);
-    onRefresh?.().finally(() => setIsRefreshing(false));
-  }
-
+  const refreshControl = useRefreshControl(onRefresh);
   return {
     contentContainerStyle: styles.content,
     keyboardShouldPersistTaps: 'handled',
     showsVerticalScrollIndicator: false,
-    refreshControl: onRefresh && (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={handleRefresh}
-        tintColor={BRAND_COLORS.white}
-        progressViewOffset={CORNER_OVERLAP}
-      />
-    ),
+    refreshControl,
   };
 }
 
 /** A scrolling column of cards. */
-export function Screen({onRefresh, children, ...frameProps}: ScreenProps & {children: ReactNode}) {
+export function Screen({
+  ref,
+  onRefresh,
+  children,
+  ...frameProps
+}: ScreenProps & {ref?: Ref<ScrollView>; children: ReactNode}) {
   const scrollProps = useScrollProps(onRefresh);
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView {...scrollProps}>{children}</ScrollView>
+      <ScrollView ref={ref} {...scrollProps}>
+        {children}
+      </ScrollView>
     </ScreenFrame>
   );
 }

@@ -18,7 +18,7 @@ export interface ChoiceProps<Value> {
   onChange(value: Value): void;
 }
 
-/** `label` is for screen readers; wrap the control in `Field` to show one. */
+/** `label` is for screen readers; `SegmentedField` also shows it. */
 export function SegmentedControl<Value extends string | number>({
   label,
   options,

@@ -21,7 +21,7 @@ function RecordingBar() {
     <Touchable
       aria-label={t('recording.returnToRecording')}
       onPress={() => navigation.navigate(status === 'finished' ? 'SaveWorkout' : 'Recording')}
-      style={[styles.bar, styles.recordingBar]}>
+      style={[styles.bar, status === 'recording' ? styles.recordingBar : styles.pausedBar]}>
       <Icon
         name={status === 'recording' ? 'record-circle-outline' : 'pause-circle-outline'}
         color="ink"
@@ -63,16 +63,17 @@ export function StatusBars({bottomInset}: {bottomInset: number}) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  bars: {paddingTop: 8, paddingHorizontal: 20},
+  bars: {paddingTop: 8, paddingHorizontal: SIZES.cardMargin},
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: 8,
     minHeight: SIZES.minTouchTarget,
     paddingHorizontal: 16,
     borderRadius: SIZES.pillRadius,
     backgroundColor: colors.text,
   },
   recordingBar: {backgroundColor: colors.success},
+  pausedBar: {backgroundColor: colors.amber},
   text: {flex: 1},
 }));

@@ -1,3 +1,4 @@
+import {sumBy} from 'lodash';
 import {StyleSheet} from 'react-native';
 
 import type {ColorName} from '../theme/colors';
@@ -15,16 +16,23 @@ interface TickingNumberProps {
   color?: ColorName;
   /** The font shrinks to fit it. */
   maxWidth?: number;
+  maxFontSize?: number;
 }
 
 /** Poppins digits differ in width, so each stands in a fixed cell and the number does not jitter. */
-export function TickingNumber({value, variant, color, maxWidth = Infinity}: TickingNumberProps) {
+export function TickingNumber({
+  value,
+  variant,
+  color,
+  maxWidth = Infinity,
+  maxFontSize = Infinity,
+}: TickingNumberProps) {
   const cells = Array.from(value, character => ({
     character,
     widthEm: '.,:'.includes(character) ? SEPARATOR_WIDTH_EM : DIGIT_WIDTH_EM,
   }));
-  const totalWidthEm = cells.reduce((sum, cell) => sum + cell.widthEm, 0);
-  const fontSize = Math.min(TEXT_STYLES[variant].fontSize, maxWidth / totalWidthEm);
+  const totalWidthEm = sumBy(cells, 'widthEm');
+  const fontSize = Math.min(TEXT_STYLES[variant].fontSize, maxFontSize, maxWidth / totalWidthEm);
   const lineHeight = Math.min(TEXT_STYLES[variant].lineHeight, fontSize * MAX_LINE_HEIGHT_EM);
   return (
     <Row aria-hidden>

@@ -46,3 +46,12 @@ export function hasDistance(activityTypeId: number): boolean {
   const {usesGps, activityFamily} = getActivityType(activityTypeId);
   return usesGps || ['run', 'walk', 'ride', 'swim', 'row'].includes(activityFamily);
 }
+
+export function isSwim(activityTypeId: number): boolean {
+  return getActivityType(activityTypeId).activityFamily === 'swim';
+}
+
+/** Whether this type's speed is given as time per distance. */
+export function usesPace(activityTypeId: number): boolean {
+  return getActivityCategory(activityTypeId).isOnFoot || isSwim(activityTypeId);
+}

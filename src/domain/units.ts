@@ -13,6 +13,12 @@ export const METERS_PER_DISTANCE_UNIT: Record<Units, number> = {
   imperial: METERS_PER_MILE,
 };
 
+/** 100 metres or 100 yards. */
+export const SWIM_PACE_DISTANCE_M: Record<Units, number> = {
+  metric: 100,
+  imperial: 91.44,
+};
+
 export const METERS_PER_ELEVATION_UNIT: Record<Units, number> = {
   metric: 1,
   imperial: METERS_PER_FOOT,

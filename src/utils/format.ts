@@ -2,12 +2,13 @@
 import {memoize} from 'lodash';
 
 import {i18n} from '../core/i18n';
-import {getActivityCategory} from '../domain/activityCatalog';
+import {isSwim, usesPace} from '../domain/activityCatalog';
 import {
   KILOGRAMS_PER_WEIGHT_UNIT,
   METERS_PER_DISTANCE_UNIT,
   METERS_PER_ELEVATION_UNIT,
   SECONDS_PER_HOUR,
+  SWIM_PACE_DISTANCE_M,
   type Units,
 } from '../domain/units';
 
@@ -90,9 +91,13 @@ export function formatElevation(elevationM: number | null, units: Units): Measur
   return buildMeasurement(formatNumber(elevation), i18n.t(`units.elevation.${units}`));
 }
 
-export function formatPace(speedMps: number | null, units: Units): Measurement {
+function formatPaceValue(speedMps: number | null, distanceM: number): string {
   const hasPace = speedMps !== null && speedMps >= MIN_PACE_SPEED_MPS;
-  const pace = hasPace ? formatDuration(METERS_PER_DISTANCE_UNIT[units] / speedMps) : MISSING_VALUE;
+  return hasPace ? formatDuration(distanceM / speedMps) : MISSING_VALUE;
+}
+
+export function formatPace(speedMps: number | null, units: Units): Measurement {
+  const pace = formatPaceValue(speedMps, METERS_PER_DISTANCE_UNIT[units]);
   return buildMeasurement(pace, i18n.t(`units.pace.${units}`));
 }
 
@@ -107,9 +112,11 @@ export function formatPaceOrSpeed(
   activityTypeId: number,
   units: Units,
 ): Measurement {
-  return getActivityCategory(activityTypeId).isOnFoot
-    ? formatPace(speedMps, units)
-    : formatSpeed(speedMps, units);
+  if (isSwim(activityTypeId)) {
+    const pace = formatPaceValue(speedMps, SWIM_PACE_DISTANCE_M[units]);
+    return buildMeasurement(pace, i18n.t(`units.swimPace.${units}`));
+  }
+  return usesPace(activityTypeId) ? formatPace(speedMps, units) : formatSpeed(speedMps, units);
 }
 
 export function formatStride(strideM: number | null, units: Units): Measurement {

@@ -35,7 +35,8 @@ export function LeafletMap({
   const handlePress = useEffectEvent(({lat, lng}: Coordinate) => props.onPress?.({lat, lng}));
   const handleMove = useEffectEvent(({lat, lng}: Coordinate) => props.onCenterChange?.({lat, lng}));
   const fitCamera = useEffectEvent((coordinates: Coordinate[]) => {
-    map?.fitBounds(latLngBounds(coordinates), {
+    // A fit can be requested before the layout event of a resize arrives.
+    map?.invalidateSize({pan: false}).fitBounds(latLngBounds(coordinates), {
       paddingTopLeft: [padding.left, padding.top],
       paddingBottomRight: [padding.right, padding.bottom],
       maxZoom: STREET_ZOOM,
@@ -71,9 +72,10 @@ export function LeafletMap({
     map?.invalidateSize({pan: false});
   }, [map, layout]);
 
-  // A map that the user can move keeps its camera when its size or padding changes.
+  // A map that the user can move keeps its camera when its height or padding changes.
   const fitKey =
-    layout && (isInteractive || JSON.stringify([layout.width, layout.height, padding]));
+    layout &&
+    (isInteractive ? layout.width : JSON.stringify([layout.width, layout.height, padding]));
   useEffect(() => {
     if (fitKey && fitCoordinates.length > 0) {
       fitCamera(fitCoordinates);

@@ -1,11 +1,10 @@
-import type {ReactNode} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
+import {createContext, type ReactNode, useContext, useEffect, useRef} from 'react';
+import {type StyleProp, View, type ViewStyle} from 'react-native';
 
 import {SIZES} from '../../theme/sizes';
 import {FONTS} from '../../theme/typography';
 import {createThemedStyles} from '../../theme/useTheme';
 import {AppText} from '../AppText';
-import {Column} from '../Layout';
 
 export interface FieldProps {
   label: string;
@@ -15,6 +14,9 @@ export interface FieldProps {
   error?: string;
   style?: StyleProp<ViewStyle>;
 }
+
+/** The views of the fields that show an error, for `FormScreen` to scroll to. */
+export const InvalidFieldsContext = createContext<Set<View> | null>(null);
 
 /** Puts a label above a control, and its error or hint under it. */
 export function Field({
@@ -26,9 +28,22 @@ export function Field({
   children,
 }: FieldProps & {children: ReactNode}) {
   const styles = useFieldStyles();
+  const invalidFields = useContext(InvalidFieldsContext);
+  const viewRef = useRef<View>(null);
   const message = error ?? hint;
+
+  useEffect(() => {
+    const view = viewRef.current;
+    if (error && view) {
+      invalidFields?.add(view);
+      return () => {
+        invalidFields?.delete(view);
+      };
+    }
+  }, [invalidFields, error]);
+
   return (
-    <Column gap={4} style={style}>
+    <View ref={viewRef} collapsable={false} style={[styles.field, style]}>
       {!isLabelHidden && (
         <AppText variant="captionStrong" color="textMuted" style={styles.caption}>
           {label}
@@ -44,11 +59,12 @@ export function Field({
           {message}
         </AppText>
       ) : null}
-    </Column>
+    </View>
   );
 }
 
 export const useFieldStyles = createThemedStyles(colors => ({
+  field: {gap: 4},
   caption: {paddingHorizontal: 8},
   pill: {
     minHeight: SIZES.controlHeight,

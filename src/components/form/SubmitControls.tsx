@@ -6,7 +6,7 @@ import type {Form} from '../../hooks/useForm';
 export function SubmitControls<Values>({
   form,
   ...buttonProps
-}: {form: Form<Values>} & Pick<ButtonProps, 'label' | 'icon' | 'variant'>) {
+}: {form: Form<Values>} & Pick<ButtonProps, 'label' | 'icon' | 'variant' | 'isDisabled'>) {
   return (
     <>
       <FormError message={form.formError} />

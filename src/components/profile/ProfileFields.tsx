@@ -7,10 +7,9 @@ import {type Form, useForm} from '../../hooks/useForm';
 import {useToday} from '../../hooks/useToday';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
-import {Field} from '../form/Field';
+import {SegmentedField} from '../form/SegmentedField';
 import {TextField} from '../form/TextField';
 import {Row} from '../Layout';
-import {SegmentedControl} from '../SegmentedControl';
 import {
   buildProfileSchema,
   convertProfileToValues,
@@ -92,14 +91,13 @@ export function ProfileFields({form}: {form: Form<ProfileValues>}) {
           label={t('profile.birthYear')}
           inputMode="numeric"
         />
-        <Field label={t('profile.sex')} error={form.getFieldError('sex')}>
-          <SegmentedControl
-            label={t('profile.sex')}
-            options={SEXES.map(sex => ({value: sex, label: t(`profile.sexes.${sex}`)}))}
-            value={form.values.sex}
-            onChange={sex => form.setFieldValue('sex', sex)}
-          />
-        </Field>
+        <SegmentedField
+          label={t('profile.sex')}
+          error={form.getFieldError('sex')}
+          options={SEXES.map(sex => ({value: sex, label: t(`profile.sexes.${sex}`)}))}
+          value={form.values.sex}
+          onChange={sex => form.setFieldValue('sex', sex)}
+        />
         <TextField
           {...form.bindTextField('weight')}
           label={t('profile.weight')}

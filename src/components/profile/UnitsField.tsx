@@ -1,8 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import type {Units} from '../../domain/units';
-import {Field} from '../form/Field';
-import {SegmentedControl} from '../SegmentedControl';
+import {SegmentedField} from '../form/SegmentedField';
 
 const UNIT_SYSTEMS: Units[] = ['metric', 'imperial'];
 
@@ -13,13 +12,11 @@ export function UnitsField({value, onChange}: {value: Units; onChange(units: Uni
     label: t(`profile.unitSystems.${units}`),
   }));
   return (
-    <Field label={t('profile.units')}>
-      <SegmentedControl
-        label={t('profile.units')}
-        options={options}
-        value={value}
-        onChange={onChange}
-      />
-    </Field>
+    <SegmentedField
+      label={t('profile.units')}
+      options={options}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

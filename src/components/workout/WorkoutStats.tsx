@@ -2,7 +2,7 @@ import {compact} from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 
-import {getActivityCategory} from '../../domain/activityCatalog';
+import {usesPace} from '../../domain/activityCatalog';
 import {calculateAverageSpeedMps, type WorkoutFields} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {
@@ -31,9 +31,7 @@ export function WorkoutStats({workout}: WorkoutStatsProps) {
   const {units} = useAthlete();
   const {activityTypeId, distanceM, elevGainM, avgHr, calories} = workout;
   const speedMps = calculateAverageSpeedMps(workout);
-  const speedLabel = t(
-    getActivityCategory(activityTypeId).isOnFoot ? 'metrics.avgPace' : 'metrics.avgSpeed',
-  );
+  const speedLabel = t(usesPace(activityTypeId) ? 'metrics.avgPace' : 'metrics.avgSpeed');
   const hasFullLabels = useWindowDimensions().width >= MIN_FULL_LABEL_WIDTH;
   const hrLabel = t(hasFullLabels ? 'metrics.avgHeartRate' : 'cueStats.heartRate');
   const stats = compact([

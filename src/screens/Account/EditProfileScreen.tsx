@@ -2,10 +2,8 @@ import {isEmpty} from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../components/Button';
-import {FormError} from '../../components/form/FormError';
+import {FormScreen} from '../../components/form/FormScreen';
 import {ProfileFields, useProfileForm} from '../../components/profile/ProfileFields';
-import {Screen} from '../../components/Screen';
 import {useAthlete, useUpdateUser} from '../../hooks/useAthlete';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import type {RootScreenProps} from '../../navigation/types';
@@ -25,21 +23,8 @@ export function EditProfileScreen({navigation}: RootScreenProps<'EditProfile'>) 
   });
   useDiscardGuard(form.dirty && !form.isSubmitting);
   return (
-    <Screen
-      title={t('editProfile.title')}
-      footer={
-        <>
-          {form.submitCount > 0 && !form.isValid && (
-            <FormError message={t('editProfile.invalid')} />
-          )}
-          <Button
-            label={t('common.save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }>
+    <FormScreen title={t('editProfile.title')} form={form} submitLabel={t('common.save')}>
       <ProfileFields form={form} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,3 +1,4 @@
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -12,6 +13,7 @@ import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
 import type {HistoryPeriod} from '../../domain/history';
 import {useToday} from '../../hooks/useToday';
 import {useIsInitialDownload, useRefreshAll} from '../../hooks/useWorkouts';
+import type {HistoryStackParamList} from '../../navigation/tabs/HistoryStack';
 import {SIZES} from '../../theme/sizes';
 import {RecordsCard} from '../Records/RecordsCard';
 import {WeeklyZonesCard} from '../Zones/WeeklyZonesCard';
@@ -29,7 +31,7 @@ function FilterChips({filter: {activity, dateRange}, onChange}: FilterProps) {
       {activity && (
         <Chip
           label={activity.label}
-          icon="close"
+          actionIcon="close"
           isFloating
           onPress={() => onChange({dateRange})}
         />
@@ -37,7 +39,7 @@ function FilterChips({filter: {activity, dateRange}, onChange}: FilterProps) {
       {dateRange && (
         <Chip
           label={formatDateRange(dateRange, today)}
-          icon="close"
+          actionIcon="close"
           isFloating
           onPress={() => onChange({activity})}
         />
@@ -62,7 +64,9 @@ function EmptyHistoryState() {
   return useIsInitialDownload() ? <ListSkeleton /> : <NoWorkoutsState />;
 }
 
-export function HistoryScreen() {
+export function HistoryScreen({
+  navigation,
+}: NativeStackScreenProps<HistoryStackParamList, 'History'>) {
   const {t} = useTranslation();
   const refreshAll = useRefreshAll();
   const [filter, setFilter] = useState<HistoryFilter>({});
@@ -73,6 +77,7 @@ export function HistoryScreen() {
   const workoutFilter = {activityTypeIds: activity?.activityTypeIds, dateRange};
   const weeksQuery = useWorkoutWeeksQuery(workoutFilter);
   const {data: weeks = [], hasNextPage, fetchNextPage} = weeksQuery;
+  const openRecords = (): void => navigation.navigate('Records');
 
   const header = (
     <Column gap={SIZES.cardMargin}>
@@ -80,8 +85,7 @@ export function HistoryScreen() {
       {weeks.length > 0 && (
         <TotalsCard filter={workoutFilter} period={period} onPeriodChange={setPeriod} />
       )}
-      {!isFiltered && <RecordsCard />}
-      {!isFiltered && <WeeklyZonesCard />}
+      {!isFiltered && <RecordsCard onOpen={openRecords} />}
     </Column>
   );
 
@@ -93,18 +97,29 @@ export function HistoryScreen() {
         kind="tab"
         title={t('tabs.HistoryTab')}
         actions={
-          <IconButton
-            icon="tune-variant"
-            label={t('history.filter')}
-            variant="onDark"
-            onPress={() => setIsFilterOpen(true)}
-          />
+          <>
+            <IconButton
+              icon="trophy-outline"
+              label={t('records.title')}
+              variant="onDark"
+              onPress={openRecords}
+            />
+            <IconButton
+              icon="tune-variant"
+              label={t('history.filter')}
+              variant="onDark"
+              onPress={() => setIsFilterOpen(true)}
+            />
+          </>
         }
         onRefresh={refreshAll}
         data={weeks}
         keyExtractor={week => week.firstDate}
         renderItem={({item, index}) => (
-          <WorkoutWeekCard week={item} isComplete={!hasNextPage || index < weeks.length - 1} />
+          <Column gap={SIZES.cardMargin}>
+            <WorkoutWeekCard week={item} isComplete={!hasNextPage || index < weeks.length - 1} />
+            {index === 0 && !isFiltered && <WeeklyZonesCard />}
+          </Column>
         )}
         initialNumToRender={3}
         windowSize={7}

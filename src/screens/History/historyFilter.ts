@@ -6,7 +6,7 @@ import {ACTIVITY_CATEGORIES, ACTIVITY_TYPES} from '../../domain/activityCatalog'
 import type {DateRange} from '../../domain/history';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 
-export interface ActivityOption extends Option<string> {
+interface ActivityOption extends Option<string> {
   activityTypeIds: number[];
 }
 

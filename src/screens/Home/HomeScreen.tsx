@@ -22,9 +22,8 @@ const RECENT_WORKOUT_COUNT = 5;
 function RecentWorkouts({workouts}: {workouts: Workout[]}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isInitialDownload = useIsInitialDownload();
   if (workouts.length === 0) {
-    return isInitialDownload ? <ListSkeleton /> : <NoWorkoutsState />;
+    return <ListSkeleton />;
   }
   return (
     <Card
@@ -45,13 +44,16 @@ function RecentWorkouts({workouts}: {workouts: Workout[]}) {
 export function HomeScreen() {
   const workoutsQuery = useRecentWorkoutsQuery(RECENT_WORKOUT_COUNT);
   const refreshAll = useRefreshAll();
+  const isInitialDownload = useIsInitialDownload();
+  // The empty state has a Start button of its own.
+  const isEmpty = workoutsQuery.data?.length === 0 && !isInitialDownload;
   return (
     <Screen kind="tab" title={<Logo />} actions={<NotificationBell />} onRefresh={refreshAll}>
       <WeekCard />
-      <TodaySessionCard fallback={workoutsQuery.data?.length ? <StartCard /> : null} />
+      <TodaySessionCard fallback={!isEmpty && !workoutsQuery.isPending && <StartCard />} />
       <CoachingTipCard />
       <QueryBoundary query={workoutsQuery} skeleton={<ListSkeleton />}>
-        {workouts => <RecentWorkouts workouts={workouts} />}
+        {workouts => (isEmpty ? <NoWorkoutsState /> : <RecentWorkouts workouts={workouts} />)}
       </QueryBoundary>
     </Screen>
   );

@@ -3,6 +3,7 @@ import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {Button} from '../../components/Button';
 import {type Bar, BarChart} from '../../components/charts/BarChart';
 import {RingCard} from '../../components/RingCard';
 import {WeeklyGoalSheet} from '../../components/WeeklyGoalSheet';
@@ -11,13 +12,14 @@ import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {usePlannedWeek} from '../../hooks/usePlannedWeek';
 import {useToday} from '../../hooks/useToday';
-import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
+import {useIsInitialDownload, useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {
   formatDistance,
   formatHoursAndMinutes,
   formatNumber,
   formatShortDistance,
+  MISSING_VALUE,
 } from '../../utils/format';
 
 function sumMetric(workouts: Workout[], metric: 'distanceM' | 'movingS' | 'calories'): number {
@@ -30,13 +32,15 @@ export function WeekCard() {
   const {units, weeklyGoalM} = useAthlete();
   const today = useToday();
   const weekDates = listWeekDates(today);
-  const workouts = useWorkoutsBetweenQuery(weekDates[0]!, weekDates[6]!).data ?? [];
+  const {data: workouts = [], isPending} = useWorkoutsBetweenQuery(weekDates[0]!, weekDates[6]!);
+  const isLoading = (useIsInitialDownload() && workouts.length === 0) || isPending;
   const plannedWeek = usePlannedWeek();
   const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);
 
   const distanceM = sumMetric(workouts, 'distanceM');
   const distance = formatDistance(distanceM, units, 1);
   const targetM = plannedWeek?.targetDistanceM ?? weeklyGoalM;
+  const goalAction = {label: t('weeklyGoal.open'), onPress: () => setIsGoalSheetOpen(true)};
 
   function buildDayBar(date: string): Bar {
     const doneM = sumMetric(
@@ -57,7 +61,7 @@ export function WeekCard() {
   return (
     <RingCard
       progress={targetM ? distanceM / targetM : 0}
-      value={distance.value}
+      value={isLoading ? MISSING_VALUE : distance.value}
       caption={
         targetM
           ? t('home.ofTarget', {target: formatShortDistance(targetM, units).text})
@@ -65,22 +69,21 @@ export function WeekCard() {
       }
       leftStat={{
         label: t('metrics.time'),
-        value: formatHoursAndMinutes(sumMetric(workouts, 'movingS')),
+        value: isLoading ? MISSING_VALUE : formatHoursAndMinutes(sumMetric(workouts, 'movingS')),
       }}
       rightStat={{
         label: t('metrics.calories'),
-        value: formatNumber(sumMetric(workouts, 'calories')),
+        value: isLoading ? MISSING_VALUE : formatNumber(sumMetric(workouts, 'calories')),
       }}
-      ringAction={
-        plannedWeek
-          ? undefined
-          : {label: t('weeklyGoal.open'), onPress: () => setIsGoalSheetOpen(true)}
-      }>
+      ringAction={plannedWeek ? undefined : goalAction}>
       <BarChart
         accessibilityLabel={t('home.weekChart', {distance: distance.text})}
         bars={weekDates.map(buildDayBar)}
         height={40}
       />
+      {!targetM && distanceM > 0 && (
+        <Button {...goalAction} icon="flag-checkered" variant="secondary" isCompact />
+      )}
       <WeeklyGoalSheet isVisible={isGoalSheetOpen} onClose={() => setIsGoalSheetOpen(false)} />
     </RingCard>
   );

@@ -82,8 +82,6 @@ export function PermissionsScreen() {
           <PermissionRow name="health" />
           <PermissionRow name="notifications" />
         </List>
-      </Card>
-      <Card title={t('permissions.batteryTitle')}>
         <Notice icon="battery-alert-variant-outline" message={t('permissions.batteryWarning')} />
         <BatteryRestrictionNotice />
       </Card>

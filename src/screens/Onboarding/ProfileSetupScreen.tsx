@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
-import {Button, IconButton} from '../../components/Button';
+import {IconButton} from '../../components/Button';
+import {FormScreen} from '../../components/form/FormScreen';
 import {Logo} from '../../components/Logo';
 import {ProfileFields, useProfileForm} from '../../components/profile/ProfileFields';
 import {QueryBoundary} from '../../components/QueryBoundary';
@@ -10,35 +11,38 @@ import type {User} from '../../domain/athlete';
 import {useCurrentUserQuery, useUpdateUser} from '../../hooks/useAthlete';
 import {useSignOut} from '../../hooks/useSignOut';
 
+function SignOutButton() {
+  const {t} = useTranslation();
+  const signOut = useSignOut();
+  return (
+    <IconButton icon="logout" label={t('signOut.action')} variant="onDark" onPress={signOut} />
+  );
+}
+
 function ProfileSetupForm({user}: {user: User}) {
   const {t} = useTranslation();
   const form = useProfileForm(user, useUpdateUser());
   return (
-    <>
+    <FormScreen
+      kind="plain"
+      title={t('profile.setupTitle')}
+      actions={<SignOutButton />}
+      form={form}
+      submitLabel={t('common.continue')}>
       <ProfileFields form={form} />
-      <Button
-        label={t('common.continue')}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
+    </FormScreen>
   );
 }
 
 /** Also shows the loading and error states of the first profile download after sign-in. */
 export function ProfileSetupScreen() {
-  const {t} = useTranslation();
   const userQuery = useCurrentUserQuery();
-  const signOut = useSignOut();
-  return (
-    <Screen
-      kind="plain"
-      title={userQuery.data ? t('profile.setupTitle') : <Logo />}
-      actions={
-        <IconButton icon="logout" label={t('signOut.action')} variant="onDark" onPress={signOut} />
-      }>
+  return userQuery.data ? (
+    <ProfileSetupForm user={userQuery.data} />
+  ) : (
+    <Screen kind="plain" title={<Logo />} actions={<SignOutButton />}>
       <QueryBoundary query={userQuery} skeleton={<CardSkeleton />}>
-        {user => <ProfileSetupForm user={user} />}
+        {() => null}
       </QueryBoundary>
     </Screen>
   );

@@ -1,10 +1,10 @@
 import {clamp} from 'lodash';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
 import {Column, Row} from '../../components/Layout';
+import {ProgressBar} from '../../components/ProgressBar';
 import {Tag} from '../../components/Tag';
 import {TickingNumber} from '../../components/TickingNumber';
 import {useServices} from '../../core/contexts';
@@ -61,9 +61,7 @@ function CurrentStep({session, step}: {session: CoachedSession; step: PlanStep})
           />
         )}
       </Row>
-      <View style={styles.track}>
-        <View style={[styles.fill, {width: `${progress * 100}%`}]} />
-      </View>
+      <ProgressBar fraction={progress} />
     </Column>
   );
 }
@@ -85,7 +83,10 @@ export function StepProgress() {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: {padding: 16, borderRadius: SIZES.cardRadius, backgroundColor: colors.surface},
-  track: {overflow: 'hidden', borderRadius: 3, backgroundColor: colors.border},
-  fill: {height: 6, backgroundColor: colors.primary},
+  card: {
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+    borderRadius: SIZES.cardRadius,
+    backgroundColor: colors.surface,
+  },
 }));

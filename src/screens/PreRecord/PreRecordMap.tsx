@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {ActivityBadge} from '../../components/activity/ActivityBadge';
 import {ActivityPicker} from '../../components/activity/ActivityPicker';
 import {
   AppMap,
@@ -14,7 +15,7 @@ import {
 } from '../../components/AppMap';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
-import {getActivityIcon, Icon, IconBadge} from '../../components/Icon';
+import {getActivityIcon, Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {useAdapters} from '../../core/contexts';
@@ -22,13 +23,14 @@ import {getActivityType} from '../../domain/activityCatalog';
 import type {Coordinate} from '../../domain/geo';
 import {decodePolyline} from '../../domain/polyline';
 import {hasUsablePosition} from '../../domain/track/trackPoint';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useLocationFix} from '../../hooks/useLocationFix';
 import {usePermission} from '../../hooks/usePermission';
 import {FLOATING_SHADOW, SIZES} from '../../theme/sizes';
 import {createThemedStyles, useTheme} from '../../theme/useTheme';
 import type {RecordingOptionProps} from './optionProps';
 
-function RouteMap({
+function StartMap({
   polyline,
   position,
 }: {
@@ -60,6 +62,7 @@ function RouteMap({
 /** Replaces the map when there is nothing to put on it. */
 function ActivityBackdrop({activityTypeId, message}: {activityTypeId: number; message: string}) {
   const {Gradient} = useAdapters();
+  const isShortWindow = useIsShortWindow();
   const {colors} = useTheme();
   const styles = useStyles();
   return (
@@ -73,7 +76,7 @@ function ActivityBackdrop({activityTypeId, message}: {activityTypeId: number; me
         locations={[0, 1]}
         style={StyleSheet.absoluteFill}
       />
-      <IconBadge name={getActivityIcon(activityTypeId)} size={72} background="white" color="navy" />
+      {!isShortWindow && <ActivityBadge activityTypeId={activityTypeId} />}
       <AppText color="white" align="center">
         {message}
       </AppText>
@@ -99,7 +102,7 @@ export function PreRecordMap({options, onChange}: RecordingOptionProps) {
   return (
     <View style={styles.area}>
       {usesGps && (fix || route) ? (
-        <RouteMap polyline={route?.polyline} position={fix} />
+        <StartMap polyline={route?.polyline} position={fix} />
       ) : (
         <ActivityBackdrop
           activityTypeId={activityTypeId}

@@ -91,7 +91,7 @@ const useStyles = createThemedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.background},
   panel: {
     ...FLOATING_SHADOW,
-    maxHeight: '68%',
+    maxHeight: '62%',
     marginTop: -SIZES.cardRadius,
     paddingTop: 8,
     borderTopLeftRadius: SIZES.cardRadius,

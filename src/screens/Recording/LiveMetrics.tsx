@@ -5,11 +5,13 @@ import {useWindowDimensions} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Column, Row} from '../../components/Layout';
 import {TickingNumber} from '../../components/TickingNumber';
-import {getActivityCategory} from '../../domain/activityCatalog';
+import {getActivityCategory, usesPace} from '../../domain/activityCatalog';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
 import {calculateAverageSpeedMps, calculateWorkoutCalories} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useRecording} from '../../hooks/useRecording';
+import {TEXT_STYLES} from '../../theme/typography';
 import {
   formatDistance,
   formatDuration,
@@ -22,7 +24,12 @@ import {CurrentZoneLabel} from '../Zones/CurrentZoneLabel';
 
 const COLUMN_COUNT = 3;
 const SCREEN_GUTTER = 64;
-const SHORT_SCREEN_HEIGHT = 700;
+const SHORT_WINDOW_FONT_SIZE = 28;
+/** A plan step's card takes its height from the primary metric. */
+const PRIMARY_FONT_SIZES = {
+  tallWindow: {withoutSteps: TEXT_STYLES.heroMetric.fontSize, withSteps: 64},
+  shortWindow: {withoutSteps: 68, withSteps: 40},
+};
 
 interface LiveMetricProps extends ComponentProps<typeof TickingNumber> {
   label: string;
@@ -31,6 +38,7 @@ interface LiveMetricProps extends ComponentProps<typeof TickingNumber> {
 
 function LiveMetric({label, children, ...numberProps}: LiveMetricProps) {
   const {width} = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   return (
     <Column
       accessible
@@ -38,7 +46,11 @@ function LiveMetric({label, children, ...numberProps}: LiveMetricProps) {
       aria-label={`${label}: ${numberProps.value}`}
       flex={1}
       align="center">
-      <TickingNumber maxWidth={(width - SCREEN_GUTTER) / COLUMN_COUNT} {...numberProps} />
+      <TickingNumber
+        maxWidth={(width - SCREEN_GUTTER) / COLUMN_COUNT}
+        maxFontSize={isShortWindow ? SHORT_WINDOW_FONT_SIZE : undefined}
+        {...numberProps}
+      />
       <AppText
         variant={numberProps.variant === 'heroMetric' ? 'body' : 'caption'}
         color="textMuted"
@@ -58,7 +70,8 @@ function measuresDistance({gpsStatus, distanceM}: RecordingSnapshot): boolean {
 export function PrimaryMetric() {
   const {t} = useTranslation();
   const {units} = useAthlete();
-  const {width, height} = useWindowDimensions();
+  const {width} = useWindowDimensions();
+  const fontSizes = PRIMARY_FONT_SIZES[useIsShortWindow() ? 'shortWindow' : 'tallWindow'];
   const snapshot = useRecording(current => current);
   if (!snapshot) {
     return null;
@@ -76,7 +89,8 @@ export function PrimaryMetric() {
         {...metric}
         variant="heroMetric"
         color={isMoving ? 'text' : 'amber'}
-        maxWidth={height < SHORT_SCREEN_HEIGHT ? width / 2 : width - SCREEN_GUTTER}
+        maxWidth={width - SCREEN_GUTTER}
+        maxFontSize={snapshot.options.planSession ? fontSizes.withSteps : fontSizes.withoutSteps}
       />
     </Row>
   );
@@ -86,7 +100,8 @@ function MovementMetrics({snapshot}: {snapshot: RecordingSnapshot}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const {activityTypeId} = snapshot.options;
-  const {isOnFoot} = getActivityCategory(activityTypeId);
+  const hasPace = usesPace(activityTypeId);
+  const speedLabel = t(hasPace ? 'metrics.pace' : 'metrics.speed');
   const current = formatPaceOrSpeed(snapshot.currentSpeedMps, activityTypeId, units);
   const average = formatPaceOrSpeed(calculateAverageSpeedMps(snapshot), activityTypeId, units);
   return (
@@ -98,12 +113,16 @@ function MovementMetrics({snapshot}: {snapshot: RecordingSnapshot}) {
       />
       <LiveMetric
         variant="liveMetric"
-        label={isOnFoot ? t('metrics.pace') : `${t('metrics.speed')}, ${current.unit}`}
+        label={
+          getActivityCategory(activityTypeId).isOnFoot
+            ? speedLabel
+            : `${speedLabel}, ${current.unit}`
+        }
         value={current.value}
       />
       <LiveMetric
         variant="liveMetric"
-        label={t(isOnFoot ? 'metrics.avgPace' : 'metrics.avgSpeed')}
+        label={t(hasPace ? 'metrics.avgPace' : 'metrics.avgSpeed')}
         value={average.value}
       />
     </Row>
@@ -120,7 +139,7 @@ function SensorMetrics({snapshot}: {snapshot: RecordingSnapshot}) {
     {...snapshot, activityTypeId: options.activityTypeId},
     athlete,
   );
-  // A sensor that has dropped out keeps its place and shows a dash.
+  // A sensor that has dropped out keeps its column and shows a dash.
   const hasHr = (hr ?? avgHr) !== null;
   const hasCadence = (cadence ?? avgCadence) !== null;
   const usesGps = snapshot.gpsStatus !== 'unused';

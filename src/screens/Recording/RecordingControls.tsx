@@ -8,15 +8,16 @@ import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {useServices} from '../../core/contexts';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useRecording} from '../../hooks/useRecording';
 import {DARK_COLORS} from '../../theme/colors';
 import {SIZES} from '../../theme/sizes';
 
 const UNLOCK_PRESS_MS = 1000;
-const MAIN_BUTTON_SIZE = 92;
-const SIDE_BUTTON_SIZE = 60;
+const BUTTON_SIZES = {main: 92, side: 60};
+const SHORT_WINDOW_BUTTON_SIZES = {main: 68, side: 52};
 
-function UnlockButton({onUnlock}: {onUnlock(): void}) {
+function UnlockButton({height, onUnlock}: {height: number; onUnlock(): void}) {
   const {t} = useTranslation();
   return (
     <Touchable
@@ -24,7 +25,7 @@ function UnlockButton({onUnlock}: {onUnlock(): void}) {
       onLongPress={onUnlock}
       accessibilityActions={[{name: 'activate'}]}
       onAccessibilityAction={onUnlock}
-      style={styles.unlockButton}>
+      style={[styles.unlockButton, {height}]}>
       <Icon name="lock" size={28} />
       <AppText variant="title">{t('recording.holdToUnlock')}</AppText>
     </Touchable>
@@ -41,6 +42,7 @@ export function RecordingControls({
   const {t} = useTranslation();
   const {recorder} = useServices();
   const requestConfirmation = useConfirmation();
+  const sizes = useIsShortWindow() ? SHORT_WINDOW_BUTTON_SIZES : BUTTON_SIZES;
   const isPaused = useRecording(snapshot => snapshot.status === 'paused');
 
   async function confirmFinish(): Promise<void> {
@@ -56,7 +58,7 @@ export function RecordingControls({
   }
 
   if (isLocked) {
-    return <UnlockButton onUnlock={() => onLockChange(false)} />;
+    return <UnlockButton height={sizes.main} onUnlock={() => onLockChange(false)} />;
   }
   return (
     <Row justify="space-evenly">
@@ -64,14 +66,14 @@ export function RecordingControls({
         icon="lock-outline"
         label={t('recording.lock')}
         variant="muted"
-        size={SIDE_BUTTON_SIZE}
+        size={sizes.side}
         onPress={() => onLockChange(true)}
       />
       <IconButton
         icon={isPaused ? 'play' : 'pause'}
         label={t(isPaused ? 'recording.resume' : 'recording.pause')}
         variant="primary"
-        size={MAIN_BUTTON_SIZE}
+        size={sizes.main}
         onPress={() => (isPaused ? recorder.resumeRecording() : recorder.pauseRecording())}
         style={isPaused && styles.resumeButton}
       />
@@ -79,7 +81,7 @@ export function RecordingControls({
         icon="flag-checkered"
         label={t('recording.finish')}
         variant="muted"
-        size={SIDE_BUTTON_SIZE}
+        size={sizes.side}
         onPress={confirmFinish}
       />
     </Row>
@@ -92,7 +94,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 12,
-    height: MAIN_BUTTON_SIZE,
     borderRadius: SIZES.pillRadius,
     backgroundColor: DARK_COLORS.surfaceMuted,
   },

@@ -9,6 +9,7 @@ import {decodePolyline} from '../../domain/polyline';
 import {useRecording} from '../../hooks/useRecording';
 import {DARK_COLORS} from '../../theme/colors';
 import {SIZES} from '../../theme/sizes';
+import {RouteProgress} from '../Routes/RouteProgress';
 
 const CAMERA_STEP_M = 30;
 /** Wide enough that the runner stays in view between two camera steps. */
@@ -56,17 +57,22 @@ function TraceMap() {
 
 export function RecordingMap() {
   const {appState} = useAppState({});
-  // Drawing a map that nobody sees would cost battery for the whole run.
-  return <View style={styles.frame}>{appState !== 'background' && <TraceMap />}</View>;
+  return (
+    <View style={styles.frame}>
+      <RouteProgress />
+      {/* Drawing the map in the background would cost battery for the whole run. */}
+      <View style={styles.map}>{appState !== 'background' && <TraceMap />}</View>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
   frame: {
-    flex: 1,
-    minHeight: 140,
+    flexGrow: 1,
     marginTop: 4,
     overflow: 'hidden',
     borderRadius: SIZES.cardRadius,
     backgroundColor: DARK_COLORS.surface,
   },
+  map: {flexGrow: 1, minHeight: 96},
 });

@@ -3,9 +3,11 @@ import {useEffect, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {ActivityBadge} from '../../components/activity/ActivityBadge';
 import {FocusedStatusBar} from '../../components/FocusedStatusBar';
 import {useAdapters} from '../../core/contexts';
 import {isActiveStatus} from '../../domain/recording/recording';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useRecording} from '../../hooks/useRecording';
 import type {RootScreenProps} from '../../navigation/types';
@@ -14,7 +16,6 @@ import {SIZES} from '../../theme/sizes';
 import {DarkThemeContext} from '../../theme/useTheme';
 import {GoalProgress} from '../Goals/GoalProgress';
 import {StepProgress} from '../Plans/StepProgress';
-import {RouteProgress} from '../Routes/RouteProgress';
 import {PrimaryMetric, SecondaryMetrics} from './LiveMetrics';
 import {RecordingControls} from './RecordingControls';
 import {RecordingMap} from './RecordingMap';
@@ -36,6 +37,8 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
   const isFocused = useIsFocused();
   const status = useRecording(snapshot => snapshot.status);
   const usesGps = useRecording(snapshot => snapshot.gpsStatus !== 'unused');
+  const activityTypeId = useRecording(snapshot => snapshot.options.activityTypeId);
+  const isShortWindow = useIsShortWindow();
   const [isLocked, setIsLocked] = useState(false);
   useKeepAwake();
   // The touch lock also disables Android's back button.
@@ -52,17 +55,19 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
 
   return (
     <DarkThemeContext value>
-      <View style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom + 16}]}>
+      <View style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom + 12}]}>
         <FocusedStatusBar isOnDark />
         <View style={[styles.body, isLocked && styles.locked]}>
           <RecordingTopBar />
           <RecordingStatusBanner />
           <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+            {!usesGps && !isShortWindow && activityTypeId !== null && (
+              <ActivityBadge activityTypeId={activityTypeId} />
+            )}
             <PrimaryMetric />
             <StepProgress />
             <GoalProgress />
             <SecondaryMetrics />
-            <RouteProgress />
             {usesGps && <RecordingMap />}
           </ScrollView>
         </View>
@@ -79,11 +84,11 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
 const styles = StyleSheet.create({
   screen: {
     flex: 1,
-    gap: 16,
+    gap: 12,
     paddingHorizontal: SIZES.cardMargin,
     backgroundColor: BRAND_COLORS.ink,
   },
   body: {flex: 1},
   locked: {pointerEvents: 'none'},
-  content: {flexGrow: 1, justifyContent: 'center', gap: 12},
+  content: {flexGrow: 1, justifyContent: 'center', gap: 8},
 });

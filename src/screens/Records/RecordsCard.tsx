@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {findLast} from 'lodash';
 import {useTranslation} from 'react-i18next';
 
@@ -11,9 +10,8 @@ import {HalfPills, type PillContent} from './HalfPills';
 const HEADLINE_DISTANCE_M = 5000;
 
 /** The best 5K, or a shorter effort, beside the next longer prediction. Hidden before the first run. */
-export function RecordsCard() {
+export function RecordsCard({onOpen}: {onOpen(): void}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {units} = useAthlete();
   const {records = [], predictions = []} = useRecordsQuery().data ?? {};
   const longestRun = records.find(({kind}) => kind === 'longest');
@@ -41,8 +39,7 @@ export function RecordsCard() {
       action={{
         label: t('common.seeAll'),
         accessibilityLabel: t('records.seeAll'),
-        onPress: () =>
-          navigation.navigate('Tabs', {screen: 'HistoryTab', params: {screen: 'Records'}}),
+        onPress: onOpen,
       }}>
       <HalfPills left={left} right={right} />
     </Card>

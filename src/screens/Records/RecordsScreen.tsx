@@ -88,7 +88,11 @@ function RecordCards({records, predictions}: Records) {
   if (records.length === 0) {
     return (
       <EmptyState icon="trophy" title={t('records.emptyTitle')} message={t('records.emptyMessage')}>
-        <Button label={t('common.start')} onPress={() => navigation.navigate('PreRecord')} />
+        <Button
+          label={t('common.start')}
+          icon="play"
+          onPress={() => navigation.navigate('PreRecord')}
+        />
       </EmptyState>
     );
   }

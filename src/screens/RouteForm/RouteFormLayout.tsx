@@ -1,10 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
 import {Card} from '../../components/Card';
-import {SubmitControls} from '../../components/form/SubmitControls';
+import {FormScreen} from '../../components/form/FormScreen';
 import {RouteFields, useRouteForm} from '../../components/routes/RouteForm';
 import {RouteMapCard} from '../../components/routes/RouteMapCard';
-import {Screen} from '../../components/Screen';
 import type {RouteDetails} from '../../domain/routes/route';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 
@@ -20,11 +19,11 @@ export function RouteFormLayout({title, route, isFromWorkout, onSubmit}: RouteFo
   const form = useRouteForm(route, onSubmit);
   useDiscardGuard(form.dirty && !form.isSubmitting);
   return (
-    <Screen title={title} footer={<SubmitControls form={form} label={t('routeForm.saveRoute')} />}>
+    <FormScreen title={title} form={form} submitLabel={t('routeForm.saveRoute')}>
       <Card>
         <RouteFields form={form} isFromWorkout={isFromWorkout} />
       </Card>
       <RouteMapCard polyline={route.polyline} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -80,7 +80,7 @@ export function RouteFilters({filter, onChange}: RouteFiltersProps) {
           label={
             hasRange ? formatDistanceRange(filter.distanceRange, units) : t('metrics.distance')
           }
-          icon="chevron-down"
+          actionIcon="chevron-down"
           isSelected={hasRange}
           isFloating
           onPress={() => setIsSheetOpen(true)}

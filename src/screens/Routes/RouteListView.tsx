@@ -1,7 +1,8 @@
-import {type ReactElement, useState} from 'react';
+import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import {CORNER_OVERLAP} from '../../components/Screen';
+import {useRefreshControl} from '../../components/useRefreshControl';
 import type {Coordinate} from '../../domain/geo';
 import type {Route} from '../../domain/routes/route';
 import {SIZES} from '../../theme/sizes';
@@ -23,7 +24,7 @@ export function RouteListView({
   emptyState,
   onRefresh,
 }: RouteListViewProps) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(onRefresh);
   return (
     <>
       <FlatList
@@ -31,11 +32,7 @@ export function RouteListView({
         renderItem={({item}) => <RouteCard route={item} position={position} />}
         ListEmptyComponent={emptyState}
         keyboardShouldPersistTaps="handled"
-        refreshing={isRefreshing}
-        onRefresh={() => {
-          setIsRefreshing(true);
-          onRefresh().finally(() => setIsRefreshing(false));
-        }}
+        refreshControl={refreshControl}
         contentContainerStyle={styles.list}
       />
       <View style={styles.buttons}>

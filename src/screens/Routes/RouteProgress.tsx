@@ -8,7 +8,6 @@ import {Column, Row} from '../../components/Layout';
 import {ProgressBar} from '../../components/ProgressBar';
 import {useServices} from '../../core/contexts';
 import {useAthlete} from '../../hooks/useAthlete';
-import {SIZES} from '../../theme/sizes';
 import {createThemedStyles} from '../../theme/useTheme';
 import {formatDistance} from '../../utils/format';
 
@@ -30,7 +29,7 @@ export function RouteProgress(): ReactNode {
   const {status, lengthM, remainingM} = guidance;
   const {icon, color} = STATUS_STYLES[status];
   return (
-    <Column gap={8} style={[styles.card, status === 'offRoute' && styles.warningCard]}>
+    <Column gap={4} style={[styles.card, status === 'offRoute' && styles.warningCard]}>
       <Row gap={8}>
         <Icon name={icon} size={20} color={color} />
         <AppText role="status" variant="bodyStrong" color={color} style={styles.status}>
@@ -48,7 +47,7 @@ export function RouteProgress(): ReactNode {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: {padding: 12, borderRadius: SIZES.insetRadius, backgroundColor: colors.surface},
+  card: {paddingHorizontal: 16, paddingVertical: 8},
   warningCard: {backgroundColor: colors.warningTint},
   status: {flex: 1},
 }));

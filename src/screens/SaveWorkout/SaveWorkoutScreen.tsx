@@ -1,22 +1,16 @@
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {Button, IconButton} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {FormError} from '../../components/form/FormError';
-import {TextField} from '../../components/form/TextField';
-import {Screen} from '../../components/Screen';
+import {IconButton} from '../../components/Button';
+import {FormScreen} from '../../components/form/FormScreen';
 import {WorkoutDetailsFields} from '../../components/workout/WorkoutDetailsFields';
-import {WorkoutStats} from '../../components/workout/WorkoutStats';
 import {useServices} from '../../core/contexts';
-import {hasDistance} from '../../domain/activityCatalog';
 import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
-import {calculateWorkoutCalories} from '../../domain/workout';
-import {useAthlete} from '../../hooks/useAthlete';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useDiscardRecording} from '../../hooks/useDiscardRecording';
 import {useRecording} from '../../hooks/useRecording';
 import type {RootScreenProps} from '../../navigation/types';
+import {RecordingSummaryCard} from './RecordingSummaryCard';
 import {useSaveWorkoutForm} from './useSaveWorkoutForm';
 
 type ScreenProps = RootScreenProps<'SaveWorkout'>;
@@ -26,16 +20,13 @@ function SaveWorkoutForm({
   navigation,
 }: {snapshot: RecordingSnapshot} & Pick<ScreenProps, 'navigation'>) {
   const {t} = useTranslation();
-  const {recorder} = useServices();
-  const athlete = useAthlete();
   const status = useRecording(current => current.status);
   const discardRecording = useDiscardRecording();
   const form = useSaveWorkoutForm(snapshot, () => {
     navigation.popTo('Tabs');
     navigation.navigate('WorkoutDetail', {workoutId: snapshot.workoutId});
   });
-  const {activityTypeId} = snapshot.options;
-  const summary = {...snapshot, activityTypeId, distanceM: snapshot.distanceM || null};
+
   useDiscardGuard(form.dirty && !form.isSubmitting && status === 'finished');
 
   useEffect(() => {
@@ -47,7 +38,7 @@ function SaveWorkoutForm({
   }, [navigation, status, form.isSubmitting]);
 
   return (
-    <Screen
+    <FormScreen
       kind="plain"
       title={t('saveWorkout.title')}
       actions={
@@ -58,42 +49,15 @@ function SaveWorkoutForm({
           onPress={discardRecording}
         />
       }
-      footer={
-        <>
-          <FormError message={form.formError} />
-          <Button
-            label={t('saveWorkout.title')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }>
-      <Card
-        title={t('saveWorkout.summaryTitle')}
-        action={
-          snapshot.canResume
-            ? {label: t('recording.resume'), onPress: () => recorder.resumeRecording()}
-            : undefined
-        }>
-        <WorkoutStats
-          workout={{...summary, calories: calculateWorkoutCalories(summary, athlete)}}
-        />
-        {snapshot.gpsStatus === 'unused' && hasDistance(activityTypeId) && (
-          <TextField
-            {...form.bindTextField('distance')}
-            label={t('metrics.distance')}
-            hint={t('saveWorkout.distanceHint')}
-            unit={t(`units.distance.${athlete.units}`)}
-            inputMode="decimal"
-          />
-        )}
-      </Card>
+      form={form}
+      submitLabel={t('saveWorkout.title')}>
+      <RecordingSummaryCard snapshot={snapshot} form={form} />
       <WorkoutDetailsFields
         form={form}
-        activityTypeId={activityTypeId}
+        activityTypeId={snapshot.options.activityTypeId}
         hasMap={snapshot.polylines.length > 0}
       />
-    </Screen>
+    </FormScreen>
   );
 }
 

@@ -16,7 +16,7 @@ import {type Form, useForm} from '../../hooks/useForm';
 import {usePreferences} from '../../hooks/usePreferences';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
 
-type SaveWorkoutValues = WorkoutDetailsValues & {distance: string};
+export type SaveWorkoutValues = WorkoutDetailsValues & {distance: string};
 
 export function useSaveWorkoutForm(
   snapshot: RecordingSnapshot,

@@ -10,7 +10,7 @@ import {Tag} from '../../components/Tag';
 import {WeeklyGoalSheet} from '../../components/WeeklyGoalSheet';
 import {useAthlete, useUpdateUser, useVoiceSettings} from '../../hooks/useAthlete';
 import {usePremium, usePremiumAction} from '../../hooks/usePremium';
-import {formatDistance} from '../../utils/format';
+import {formatShortDistance} from '../../utils/format';
 
 export function TrainingSettingsCard() {
   const {t} = useTranslation();
@@ -31,7 +31,9 @@ export function TrainingSettingsCard() {
         <ListRow
           icon="flag-checkered"
           title={t('weeklyGoal.title')}
-          subtitle={weeklyGoalM ? formatDistance(weeklyGoalM, units, 1).text : t('settings.noGoal')}
+          subtitle={
+            weeklyGoalM ? formatShortDistance(weeklyGoalM, units).text : t('settings.noGoal')
+          }
           onPress={() => setIsGoalSheetOpen(true)}
         />
         <ListRow

@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {FormError} from '../../components/form/FormError';
+import {FormScreen} from '../../components/form/FormScreen';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
@@ -46,19 +45,12 @@ function TrimForm({workout, track}: {workout: Workout; track: Track}) {
   const {durationS, summaryPolyline} = getUntrimmedMetrics(workout);
   useDiscardGuard(form.dirty && !form.isSubmitting);
 
-  const footer = (
-    <>
-      <FormError message={form.formError} />
-      <Button
-        label={t('trim.save')}
-        isDisabled={!form.dirty}
-        isLoading={form.isSubmitting}
-        onPress={form.submitForm}
-      />
-    </>
-  );
   return (
-    <Screen title={t('trim.title')} footer={footer}>
+    <FormScreen
+      title={t('trim.title')}
+      form={form}
+      submitLabel={t('trim.save')}
+      isSubmitDisabled={!form.dirty}>
       <TrimMap untrimmedPolyline={summaryPolyline} keptPolyline={preview.summaryPolyline} />
       <Card>
         <TrimControls range={form.values} durationS={durationS} onChange={form.setValues} />
@@ -69,7 +61,7 @@ function TrimForm({workout, track}: {workout: Workout; track: Track}) {
           {t('trim.hint')}
         </AppText>
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 

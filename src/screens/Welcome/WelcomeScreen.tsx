@@ -12,6 +12,7 @@ import {Logo} from '../../components/Logo';
 import {Notice} from '../../components/Notice';
 import {useRuntime} from '../../core/contexts';
 import {useForm} from '../../hooks/useForm';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import type {RootScreenProps} from '../../navigation/types';
 import {BRAND_COLORS} from '../../theme/colors';
 import {emailSchema, passwordSchema} from '../../utils/validation';
@@ -24,6 +25,7 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
   const {t} = useTranslation();
   const {auth, adapters} = useRuntime();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const form = useForm({
     initialValues: {email: '', password: ''},
     validationSchema: signInSchema,
@@ -45,18 +47,18 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
           styles.content,
           {paddingTop: insets.top, paddingBottom: insets.bottom},
         ]}>
-        <Column gap={8} style={styles.introduction}>
+        <Column gap={8} style={isShortWindow ? styles.compactIntroduction : styles.introduction}>
           <Logo size={36} />
           <AppText
             variant="headline"
             color="white"
             maxFontSizeMultiplier={1.1}
-            style={styles.headline}>
+            style={!isShortWindow && styles.largeHeadline}>
             {t('welcome.headline')}
           </AppText>
           <AppText color="white">{t('welcome.tagline')}</AppText>
         </Column>
-        <WelcomeArtwork />
+        {!isShortWindow && <WelcomeArtwork />}
         <Card style={styles.card}>
           {auth.store.getState().isExpired && (
             <Notice icon="lock-clock" message={t('welcome.sessionExpired')} />
@@ -87,9 +89,10 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
 
 const styles = StyleSheet.create({
   screen: {flex: 1},
-  content: {flexGrow: 1},
+  content: {flexGrow: 1, justifyContent: 'space-between'},
+  compactIntroduction: {paddingHorizontal: 20, paddingVertical: 12},
   introduction: {paddingHorizontal: 28, paddingTop: 32},
-  headline: {marginTop: 16, fontSize: 34, lineHeight: 42, letterSpacing: -1.2},
+  largeHeadline: {marginTop: 16, fontSize: 34, lineHeight: 42, letterSpacing: -1.2},
   card: {margin: 16, marginTop: 0},
   resetButton: {marginVertical: -8},
 });

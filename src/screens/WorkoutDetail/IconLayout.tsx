@@ -1,12 +1,10 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 
-import {getActivityIcon, IconBadge} from '../../components/Icon';
+import {ActivityBadge} from '../../components/activity/ActivityBadge';
 import {Screen} from '../../components/Screen';
 import {getActivityType} from '../../domain/activityCatalog';
 import type {Workout} from '../../domain/workout';
 import {useRefreshAll} from '../../hooks/useWorkouts';
-import {SIZES} from '../../theme/sizes';
 import {WorkoutActions} from './WorkoutActions';
 
 /** For a workout without a map: the activity's icon stands above the cards. */
@@ -17,25 +15,8 @@ export function IconLayout({workout, children}: {workout: Workout; children: Rea
       title={getActivityType(workout.activityTypeId).name}
       actions={<WorkoutActions workout={workout} variant="onDark" />}
       onRefresh={refreshAll}>
-      <View style={styles.ring}>
-        <View style={styles.ring}>
-          <IconBadge
-            name={getActivityIcon(workout.activityTypeId)}
-            size={88}
-            background="surface"
-          />
-        </View>
-      </View>
+      <ActivityBadge activityTypeId={workout.activityTypeId} />
       {children}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  ring: {
-    alignSelf: 'center',
-    padding: 10,
-    borderRadius: SIZES.pillRadius,
-    backgroundColor: 'rgba(255, 255, 255, 0.14)',
-  },
-});

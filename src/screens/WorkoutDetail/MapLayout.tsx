@@ -70,7 +70,7 @@ export function MapLayout({children, onClearCursor, ...mapProps}: MapLayoutProps
         {cursor && (
           <Chip
             label={formatDistance(cursor.distanceM, units).text}
-            icon="close"
+            actionIcon="close"
             isSelected
             onPress={onClearCursor}
           />

@@ -7,7 +7,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
-import {getActivityCategory} from '../../domain/activityCatalog';
+import {usesPace} from '../../domain/activityCatalog';
 import type {Split} from '../../domain/track/splits';
 import {METERS_PER_DISTANCE_UNIT, type Units} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
@@ -78,9 +78,8 @@ export const SplitsCard = memo(function SplitList({splits, activityTypeId}: Spli
   const maxSpeedMps = max(splits.map(calculateSpeedMps)) || 1;
   const fullSplits = splits.filter(split => !isPartialSplit(split, units));
   const fastestSplit = maxBy(fullSplits, calculateSpeedMps);
-  const speedColumn = getActivityCategory(activityTypeId).isOnFoot
-    ? t('workoutDetail.paceColumn', {unit: t(`units.pace.${units}`)})
-    : t(`units.speed.${units}`);
+  const {unit} = formatPaceOrSpeed(null, activityTypeId, units);
+  const speedColumn = usesPace(activityTypeId) ? t('workoutDetail.paceColumn', {unit}) : unit;
   const hasElevation = splits.some(split => split.elevChangeM !== null);
   return (
     <Card

@@ -2,12 +2,13 @@ import {max, min, sortedUniqBy} from 'lodash';
 
 import type {ChartPoint} from '../../components/charts/AreaChart';
 import {i18n} from '../../core/i18n';
-import {getActivityCategory} from '../../domain/activityCatalog';
+import {isSwim, usesPace} from '../../domain/activityCatalog';
 import type {ChartSample} from '../../domain/analysis/chartSamples';
 import {
   METERS_PER_DISTANCE_UNIT,
   METERS_PER_ELEVATION_UNIT,
   SECONDS_PER_HOUR,
+  SWIM_PACE_DISTANCE_M,
   type Units,
 } from '../../domain/units';
 import {calculateAverageSpeedMps, type Workout} from '../../domain/workout';
@@ -17,7 +18,7 @@ import {
   formatElevation,
   formatHeartRate,
   formatNumber,
-  formatPace,
+  formatPaceOrSpeed,
   formatSpeed,
   type Measurement,
 } from '../../utils/format';
@@ -37,13 +38,13 @@ interface SeriesDefinition {
   formatValue(value: number | null): Measurement;
 }
 
-export interface ChartSeries extends SeriesDefinition {
+interface ChartSeries extends SeriesDefinition {
   points: ChartPoint[];
   /** For example "110–224 m". */
   rangeText: string;
 }
 
-export interface ChartAxis {
+interface ChartAxis {
   unit: string;
   getX(sample: ChartSample): number;
 }
@@ -59,8 +60,11 @@ export function selectChartAxis(samples: ChartSample[], units: Units): ChartAxis
 }
 
 function defineSpeedSeries(workout: Workout, units: Units): SeriesDefinition {
-  const metersPerUnit = METERS_PER_DISTANCE_UNIT[units];
-  return getActivityCategory(workout.activityTypeId).isOnFoot
+  const {activityTypeId} = workout;
+  const metersPerUnit = isSwim(activityTypeId)
+    ? SWIM_PACE_DISTANCE_M[units]
+    : METERS_PER_DISTANCE_UNIT[units];
+  return usesPace(activityTypeId)
     ? {
         title: i18n.t('metrics.pace'),
         field: 'speedMps',
@@ -70,7 +74,7 @@ function defineSpeedSeries(workout: Workout, units: Units): SeriesDefinition {
         isInverted: true,
         convertToY: speedMps => metersPerUnit / speedMps / 60,
         formatY: minutes => formatDuration(minutes * 60),
-        formatValue: speedMps => formatPace(speedMps, units),
+        formatValue: speedMps => formatPaceOrSpeed(speedMps, activityTypeId, units),
       }
     : {
         title: i18n.t('metrics.speed'),

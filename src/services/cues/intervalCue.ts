@@ -1,7 +1,7 @@
 import {compact} from 'lodash';
 
 import {i18n} from '../../core/i18n';
-import {getActivityCategory} from '../../domain/activityCatalog';
+import {isSwim, usesPace} from '../../domain/activityCatalog';
 import {type Athlete, type CueStat, getVoiceSettings} from '../../domain/athlete';
 import type {RecordingOptions, RecordingSnapshot} from '../../domain/recording/recording';
 import {calculateAverageSpeedMps, calculateWorkoutCalories} from '../../domain/workout';
@@ -11,6 +11,7 @@ import {
   formatSpokenElevation,
   formatSpokenPace,
   formatSpokenSpeed,
+  formatSpokenSwimPace,
 } from './spokenText';
 
 /** In the order in which they are spoken. */
@@ -34,8 +35,10 @@ function buildPaceSentence(snapshot: CueSnapshot, {units}: Athlete): string | nu
   if (speedMps === null) {
     return null;
   }
-  return getActivityCategory(snapshot.options.activityTypeId).isOnFoot
-    ? i18n.t('cues.pace', {pace: formatSpokenPace(speedMps, units)})
+  const {activityTypeId} = snapshot.options;
+  const formatPace = isSwim(activityTypeId) ? formatSpokenSwimPace : formatSpokenPace;
+  return usesPace(activityTypeId)
+    ? i18n.t('cues.pace', {pace: formatPace(speedMps, units)})
     : i18n.t('cues.speed', {speed: formatSpokenSpeed(speedMps, units)});
 }
 

@@ -5,6 +5,7 @@ import {
   METERS_PER_DISTANCE_UNIT,
   METERS_PER_ELEVATION_UNIT,
   SECONDS_PER_HOUR,
+  SWIM_PACE_DISTANCE_M,
   type Units,
 } from '../../domain/units';
 import {splitDuration} from '../../utils/format';
@@ -33,6 +34,11 @@ export function formatSpokenDuration(durationS: number): string {
 export function formatSpokenPace(speedMps: number, units: Units): string {
   const duration = formatSpokenDuration(METERS_PER_DISTANCE_UNIT[units] / speedMps);
   return i18n.t(`spoken.pace.${units}`, {duration});
+}
+
+export function formatSpokenSwimPace(speedMps: number, units: Units): string {
+  const duration = formatSpokenDuration(SWIM_PACE_DISTANCE_M[units] / speedMps);
+  return i18n.t(`spoken.swimPace.${units}`, {duration});
 }
 
 export function formatSpokenSpeed(speedMps: number, units: Units): string {

@@ -31,7 +31,7 @@ interface SyncCursor {
 }
 
 export interface SyncState {
-  /** A new phone is fetching its first workouts, so an empty database is not an empty history. */
+  /** A new phone is fetching the account's workouts, so its database holds only some of them. */
   isInitialDownload: boolean;
   /** Why the last attempt failed. */
   error: unknown;
@@ -85,6 +85,7 @@ export class WorkoutSync {
   private async exchangeChanges(): Promise<void> {
     // The first pull detects a restored server before anything is pushed to it.
     const hasPulledChanges = await this.pullChanges();
+    this.store.setState({isInitialDownload: false});
     const hasPushedChanges = await this.pushChanges();
     if (hasPushedChanges) {
       await this.pullChanges();
@@ -146,7 +147,6 @@ export class WorkoutSync {
       }
     });
     await invalidateWorkoutQueries(queryClient);
-    this.store.setState({isInitialDownload: false});
   }
 
   private async storeChanges(changes: WorkoutChanges): Promise<void> {
