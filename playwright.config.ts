@@ -1,7 +1,7 @@
 import {defineConfig} from '@playwright/test';
 import which from 'which';
 
-import {API_URL, PREVIEW_URL, SERVER_ENVIRONMENT} from './e2e/support/environment';
+import {API_URL, PREVIEW_URL, SERVER_ENVIRONMENT, TIME_ZONE} from './e2e/support/environment';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,7 +15,7 @@ export default defineConfig({
     baseURL: PREVIEW_URL,
     viewport: {width: 390, height: 844},
     locale: 'en-GB',
-    timezoneId: 'Europe/Helsinki',
+    timezoneId: TIME_ZONE,
     actionTimeout: 30_000,
     contextOptions: {reducedMotion: 'reduce'},
     screenshot: 'only-on-failure',

@@ -53,6 +53,26 @@ test.describe('integrations', () => {
     await expect(findMetric(page, 'Avg heart rate: 150 bpm')).toBeVisible();
   });
 
+  test('a workout gains a route that reaches the health store later', async ({page}) => {
+    const account = await createAccount();
+    const listWorkouts = async () => (await account.api.get('/workouts/newest')).data;
+    await openApp(page, account);
+    await setHealthState(page, {records: []});
+    await page.evaluate(() => window.phone.adapters.healthStore.addRecord({hasRoute: false}));
+    await openConnections(page);
+    await connectRow(page, 'Apple Health');
+    await expect.poll(listWorkouts).toMatchObject([{summaryPolyline: null}]);
+
+    await page.evaluate(() =>
+      window.phone.adapters.healthStore.store.setState(({records}) => ({
+        records: [{...records[0], hasRoute: true}],
+      })),
+    );
+    await pressButton(page, 'Sync now: Apple Health');
+
+    await expect.poll(listWorkouts).toMatchObject([{summaryPolyline: expect.any(String)}]);
+  });
+
   test("a connected nutrition app shows today's calories in and out", async ({page}) => {
     const account = await createAccount();
     await openApp(page, account);

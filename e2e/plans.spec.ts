@@ -25,6 +25,7 @@ import {
   uploadSessionWorkout,
 } from './support/plans';
 import {grantPremium} from './support/premium';
+import {deliverFixesUntil} from './support/routes';
 import {createAccount} from './support/server';
 
 async function openPlanSetup(page: Page) {
@@ -128,6 +129,22 @@ test('an interval session speaks its steps in order', async ({page}) => {
     'Cool down. 1 kilometre at a chatting pace.',
     'Session complete. Nice work.',
   ]);
+});
+
+test("today's session is coached on a loop of its length", async ({page}) => {
+  const account = await createAccount();
+  const [session] = listWeekSessions(await startPlan(account), 1);
+  await openApp(page, account);
+  await setPhoneDate(page, session.date);
+
+  await pressButton(page, 'Make a loop of 5 km');
+  const useButton = page.getByRole('button', {name: /^Use: .+ loop$/});
+  await deliverFixesUntil(page, useButton);
+  await useButton.click();
+  await startRecording(page);
+
+  await expect(findMetric(page, '5.00 km to go')).toBeVisible();
+  await expect(findText(page, /^(4\.[5-9]|5|5\.[0-5]) km left$/)).toBeVisible();
 });
 
 test('a session is swapped, shortened and skipped', async ({page}) => {

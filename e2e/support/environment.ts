@@ -5,6 +5,8 @@ const BASE_PORT = Number(process.env.E2E_BASE_PORT ?? 8100);
 
 export const API_URL = `http://127.0.0.1:${BASE_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${BASE_PORT + 1}`;
+/** Of the phones, the accounts and the seed, so that all of them agree on today's date. */
+export const TIME_ZONE = 'Europe/Helsinki';
 export const DATA_DIRECTORY = path.resolve(__dirname, '../../.cache/e2e');
 
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost:5432');
@@ -14,6 +16,7 @@ databaseUrl.pathname = `waypace_e2e_${BASE_PORT}`;
 process.env.E2E_RUN_ID ??= String(Date.now());
 
 export const SERVER_ENVIRONMENT = {
+  TZ: TIME_ZONE,
   API_PORT: String(BASE_PORT),
   PREVIEW_PORT: String(BASE_PORT + 1),
   SMTP_PORT: String(BASE_PORT + 2),

@@ -3,12 +3,13 @@ import moment from 'moment';
 
 import type {Plan, PlanSession} from '../../src/domain/plans/plan';
 import type {PlanRequest} from '../../src/services/api/plans.api';
+import {TIME_ZONE} from './environment';
 import {advanceTime, pressButton} from './phone';
 import {type Account, runServerCommand, uploadWorkout} from './server';
 
 /** The date `dayCount` days after today, in the time zone of the flows' phones and accounts. */
 export function getFutureDate(dayCount: number) {
-  const today = new Date().toLocaleDateString('en-CA', {timeZone: 'Europe/Helsinki'});
+  const today = new Date().toLocaleDateString('en-CA', {timeZone: TIME_ZONE});
   return moment(today).add(dayCount, 'days').format('YYYY-MM-DD');
 }
 

@@ -9,7 +9,7 @@ import type {WorkoutFields} from '../../src/domain/workout';
 import type {Credentials, Tokens} from '../../src/services/api/auth.api';
 import type {UserUpdate} from '../../src/services/api/users.api';
 import {buildWorkoutFields} from '../../test/support/builders';
-import {API_URL, SERVER_ENVIRONMENT} from './environment';
+import {API_URL, SERVER_ENVIRONMENT, TIME_ZONE} from './environment';
 
 export interface Account extends Credentials {
   id: string;
@@ -44,7 +44,7 @@ export async function createAccount(profile: UserUpdate = {}) {
     sex: 'female',
     weightKg: 60,
     heightCm: 170,
-    timeZone: 'Europe/Helsinki',
+    timeZone: TIME_ZONE,
     ...profile,
   });
   return account;

@@ -3,21 +3,27 @@ import {useTranslation} from 'react-i18next';
 
 import {useConfirmation} from '../components/ConfirmDialog';
 
-/** Asks before leaving the screen. For a form, pass `form.dirty && !form.isSubmitting`. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+/** Returns a function that resolves with true if the user agrees to lose their changes. */
+export function useDiscardConfirmation(): () => Promise<boolean> {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-
-  usePreventRemove(hasUnsavedChanges, async ({data}) => {
-    const isConfirmed = await requestConfirmation({
+  return () =>
+    requestConfirmation({
       title: t('discardChanges.title'),
       message: t('discardChanges.message'),
       confirmLabel: t('discardChanges.confirm'),
       cancelLabel: t('discardChanges.cancel'),
       isDestructive: true,
     });
-    if (isConfirmed) {
+}
+
+/** Asks before leaving the screen. For a form, pass `form.dirty && !form.isSubmitting`. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): void {
+  const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
+
+  usePreventRemove(hasUnsavedChanges, async ({data}) => {
+    if (await confirmDiscard()) {
       navigation.dispatch(data.action);
     }
   });

@@ -27,3 +27,13 @@ export function formatRelativeDate(date: string, today: string): string {
   const isThisYear = moment(date).isSame(today, 'year');
   return moment(date).format(isThisYear ? DATE_FORMATS.weekdayAndDate : DATE_FORMATS.fullDate);
 }
+
+/** "17–23 May" or "31 May – 6 Jun". */
+export function formatWeekRange(firstDate: string): string {
+  const first = moment(firstDate);
+  const last = moment(firstDate).add(6, 'days');
+  const lastText = last.format(DATE_FORMATS.dayAndMonth);
+  return first.isSame(last, 'month')
+    ? `${first.format(DATE_FORMATS.dayOfMonth)}–${lastText}`
+    : `${first.format(DATE_FORMATS.dayAndMonth)} – ${lastText}`;
+}

@@ -5,6 +5,7 @@ import {saveShoe} from '../../src/services/connections/shoes';
 import {getSnapshot} from '../support/recording';
 import {pressControl, renderApp, typeText} from '../support/renderApp';
 import {startPhone, type TestPhone} from '../support/testPhone';
+import {flushMessages, listPhoneWorkouts, startPhoneAndWatch} from '../watch/watchSupport';
 
 async function openAccountScreen(phone: TestPhone, name = /Connections/) {
   await renderApp(phone);
@@ -87,6 +88,31 @@ it('records in the pair that was used last, unless it is retired', async () => {
   await pressControl('Start now');
 
   expect(getSnapshot(phone).options.shoeId).toBe('Racers');
+});
+
+it.each([true, false])('gives a watch run the default pair when isReachable is %s', async isReachable => {
+  const {phone, watch, connection, replay} = await startPhoneAndWatch({isReachable});
+  addShoe(phone, 'Trainers');
+
+  watch.startWorkout();
+  await flushMessages();
+  await replay.simulateRun({distanceM: 280, speedMps: 4});
+  watch.controlWorkout('finish');
+  connection.setState({isReachable: true});
+  await flushMessages();
+
+  expect(await listPhoneWorkouts(phone)).toMatchObject([{shoeId: 'Trainers'}]);
+});
+
+it('keeps the typed name of a pair when the user declines to discard it', async () => {
+  await openAccountScreen(await startPhone());
+  await pressControl('Add shoes');
+  await typeText('Name', 'Racers');
+
+  await pressControl('Close');
+  await pressControl('Keep editing');
+
+  expect(await screen.findByDisplayValue('Racers')).toBeOnTheScreen();
 });
 
 it('locks the stride of a recording for a free user', async () => {

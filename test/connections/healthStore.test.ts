@@ -1,5 +1,6 @@
 import {focusManager} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
+import {times} from 'lodash';
 
 import {findWorkout, listWorkouts} from '../../src/services/database/workoutQueries';
 import {buildStraightTrack, NOW_MS} from '../support/builders';
@@ -94,6 +95,52 @@ describe('import', () => {
     await phone.services.connections.syncAllConnections();
 
     expect(await listStoredWorkouts(phone)).toEqual([]);
+  });
+
+  it("leaves out a disconnected maker's workouts while the health store stays connected", async () => {
+    const phone = await startConnectedPhone();
+    await phone.services.connections.addConnection('watchAccount', 'garmin');
+    phone.services.connections.removeConnection('watchAccount');
+    phone.adapters.healthStore.addRecord({sourceId: 'com.garmin.connect.mobile'});
+    phone.adapters.healthStore.addRecord({sourceId: 'fi.polar.polarflow'});
+
+    await phone.services.connections.syncAllConnections();
+
+    expect(await listStoredWorkouts(phone)).toMatchObject([{deviceName: 'Polar Flow'}]);
+  });
+
+  it('uploads a route that arrives after its workout once', async () => {
+    const phone = await startConnectedPhone();
+    const {healthStore, backgroundFetch} = phone.adapters;
+    healthStore.addRecord({hasRoute: false});
+    await backgroundFetch.runTask();
+    healthStore.store.setState(({records}) => ({records: [{...records[0], hasRoute: true}]}));
+
+    await backgroundFetch.runTask();
+    await backgroundFetch.runTask();
+
+    const polylines = [...phone.server.workouts.values()].map(workout => workout.summaryPolyline);
+    expect(polylines).toEqual([null, expect.any(String)]);
+  });
+
+  it('reads the pages after a workout that awaits its route', async () => {
+    const phone = await startConnectedPhone();
+    times(3, () => phone.adapters.healthStore.addRecord({hasRoute: false}));
+
+    await phone.services.connections.syncAllConnections();
+
+    expect(await listStoredWorkouts(phone)).toHaveLength(3);
+  });
+
+  it('stops waiting for a route after 24 hours', async () => {
+    const phone = await startConnectedPhone();
+    phone.adapters.healthStore.addRecord({hasRoute: false});
+    await phone.services.connections.syncAllConnections();
+    phone.adapters.clock.skipTime(24 * 3_600_000);
+
+    await phone.services.connections.syncAllConnections();
+
+    expect(getConnection(phone).cursor).toBe('1');
   });
 
   it('runs on return to the foreground', async () => {

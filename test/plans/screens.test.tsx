@@ -27,6 +27,12 @@ it('tells a user whose premium has ended that the plan is fixed', async () => {
   expect(await screen.findByText(/this plan is now fixed/)).toBeOnTheScreen();
 });
 
+it('shows a cached adaptive plan as fixed once premium has ended', async () => {
+  await openPlans({catalogId: null, adaptive: true});
+
+  expect(await screen.findByText('Fixed plan')).toBeOnTheScreen();
+});
+
 it('returns to the catalog after the plan is abandoned', async () => {
   const phone = await openPlans();
   phone.server.setHandler('DELETE /plans/plan-1', () => null);

@@ -21,11 +21,18 @@ class SeedAccounts:
     free_user: User
 
 
+def _get_local_time_zone() -> str:
+    """This machine's offset as an IANA name, whose sign is inverted. The app sends the real one."""
+    utc_offset = datetime.now(UTC).astimezone().utcoffset() or timedelta()
+    return f"Etc/GMT{-round(utc_offset / timedelta(hours=1)):+d}"
+
+
 async def _create_account(db_session: AsyncSession, login_name: str) -> User:
     login = TEST_LOGINS[login_name]
     user = User(
         email=login["email"],
         password_hash=await hash_password(login["password"]),
+        time_zone=_get_local_time_zone(),
         **UserUpdate.model_validate(login["profile"]).model_dump(exclude_unset=True),
     )
     db_session.add(user)

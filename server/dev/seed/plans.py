@@ -1,6 +1,7 @@
 """Puts the premium login in week 5 of an adaptive plan that its seeded runs have followed."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import datetime, timedelta
+from zoneinfo import ZoneInfo
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,7 +14,7 @@ from waypace.settings import Settings
 
 
 async def seed_plans(db_session: AsyncSession, accounts: SeedAccounts, settings: Settings) -> None:
-    now = datetime.now(UTC)
+    now = datetime.now(ZoneInfo(accounts.premium_user.time_zone))
     first_monday = now - timedelta(weeks=4, days=now.weekday())
     request = PersonalizedPlanRequest(
         kind="personalized",

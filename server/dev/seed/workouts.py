@@ -53,9 +53,10 @@ async def create_seed_workout(
 async def seed_workouts(
     db_session: AsyncSession, accounts: SeedAccounts, settings: Settings
 ) -> None:
+    now = datetime.now(UTC).astimezone().replace(microsecond=0)
+    today = now.date()
     # Early enough for a workout of today to have ended.
-    latest_start_at = datetime.now(UTC).astimezone().replace(microsecond=0) - timedelta(hours=1)
-    today = latest_start_at.date()
+    latest_start_at = now - timedelta(hours=1)
     for user, scheduled_workouts in (
         (accounts.premium_user, list_training_workouts(today)),
         (accounts.free_user, list_beginner_workouts(today)),

@@ -2,7 +2,6 @@ import {compact, sumBy} from 'lodash';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 
-import {addDays} from '../../domain/dates';
 import {
   countWeeks,
   getFirstWeekNumber,
@@ -12,11 +11,11 @@ import {
 import type {Units} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
-import {DATE_FORMATS} from '../../utils/dateFormats';
+import {formatWeekRange} from '../../utils/dateFormats';
 import {formatShortDistance} from '../../utils/format';
 import {formatWeekTitle} from '../../utils/planText';
 import {formatMinutes} from '../../utils/sessionText';
-import {Pager} from './Pager';
+import {Pager} from '../Pager';
 
 interface WeekPagerProps {
   plan: PlanOutline;
@@ -39,9 +38,7 @@ export function WeekPager({plan, weekNumber, onChange}: WeekPagerProps) {
   const {units} = useAthlete();
   const {startDate} = plan.weeks[weekNumber]!;
   const isCurrentWeek = moment(useToday()).isSame(startDate, 'isoWeek');
-  const dates = [startDate, addDays(startDate, 6)]
-    .map(date => moment(date).format(DATE_FORMATS.dayAndMonth))
-    .join(' – ');
+  const dates = formatWeekRange(startDate);
   return (
     <Pager
       title={isCurrentWeek ? t('plans.thisWeek') : formatWeekTitle(plan, weekNumber)}

@@ -50,3 +50,15 @@ export const MAKER_APP_NAMES: Record<WatchMaker, string> = {
 export function findWatchMaker(sourceId: string): WatchMaker | undefined {
   return WATCH_MAKERS.find(maker => sourceId.toLowerCase().includes(maker));
 }
+
+export interface SourceFilter {
+  /** Restricts the import to one maker's app. */
+  maker: WatchMaker | null;
+  /** The makers that the user has disconnected. */
+  excludedMakers?: WatchMaker[];
+}
+
+export function includesSource({maker, excludedMakers}: SourceFilter, sourceId: string): boolean {
+  const sourceMaker = findWatchMaker(sourceId);
+  return maker ? maker === sourceMaker : !(sourceMaker && excludedMakers?.includes(sourceMaker));
+}

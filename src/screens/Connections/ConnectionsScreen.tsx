@@ -11,7 +11,7 @@ import {usePermission} from '../../hooks/usePermission';
 import {useShoesQuery} from '../../hooks/useShoes';
 import {useRefreshAll} from '../../hooks/useWorkouts';
 import type {RootScreenProps} from '../../navigation/types';
-import {HealthRow, WatchAccountRow} from './HealthRows';
+import {HealthRow, HealthStoreRow, WatchAccountRow} from './HealthRows';
 import {SensorRow} from './SensorRow';
 import {ShoesCard} from './ShoesCard';
 import {WatchRow} from './WatchRow';
@@ -46,7 +46,7 @@ export function ConnectionsScreen({navigation}: RootScreenProps<'Connections'>) 
       onRefresh={() => connections.syncAllConnections().then(refreshAll)}>
       <Card title={t('connections.appsTitle')}>
         <List>
-          <HealthRow id="healthStore" />
+          <HealthStoreRow />
           <WatchRow />
           <WatchAccountRow />
           <HealthRow id="nutrition" />

@@ -39,11 +39,25 @@ export function HealthRow({id, ...overrides}: HealthRowProps) {
   );
 }
 
+export function HealthStoreRow() {
+  const {t} = useTranslation();
+  const {healthStore} = useStore(useServices().connections.registry.store).connections;
+  const apps = healthStore?.excludedMakers?.map(maker => MAKER_APP_NAMES[maker]).join(', ');
+  return (
+    <HealthRow id="healthStore">
+      {apps ? (
+        <Notice icon="link-off" tone="neutral" message={t('connections.healthStore.excluded', {apps})} />
+      ) : null}
+    </HealthRow>
+  );
+}
+
 export function WatchAccountRow() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {adapters, connections} = useServices();
-  const connection = useStore(connections.registry.store, state => state.connections.watchAccount);
+  const {healthStore, watchAccount} = useStore(connections.registry.store).connections;
+  const store = adapters.healthStore.name;
   const [isChoosing, setIsChoosing] = useState(false);
 
   /** Asks first, because iOS cannot present its permission sheet while ours is closing. */
@@ -61,7 +75,10 @@ export function WatchAccountRow() {
   return (
     <>
       <HealthRow id="watchAccount" onConnect={openMakerSheet}>
-        {connection && (
+        {!watchAccount && healthStore && !healthStore.excludedMakers?.length && (
+          <Notice icon="check" tone="neutral" message={t('connections.watchAccount.included', {store})} />
+        )}
+        {watchAccount && (
           <Notice
             icon="map-marker-path"
             message={t('connections.watchAccount.fitHint')}
@@ -77,7 +94,7 @@ export function WatchAccountRow() {
         isVisible={isChoosing}
         onClose={() => setIsChoosing(false)}>
         <AppText color="textMuted">
-          {t('connections.watchAccount.chooseMessage', {store: adapters.healthStore.name})}
+          {t('connections.watchAccount.chooseMessage', {store})}
         </AppText>
         <List>
           {WATCH_MAKERS.map(maker => (

@@ -16,11 +16,14 @@ function CalorieRow({calories, ...rowProps}: {icon: IconName; title: string; cal
 export function TodayBalanceCard({balance, notice}: {balance: EnergyBalance; notice: ReactNode}) {
   const {t} = useTranslation();
   const {caloriesIn, caloriesOut, baselineCalories, workoutCalories} = balance;
+  // Without a logged meal the balance would read as a day of fasting.
+  const hasFood = caloriesIn > 0;
+  const direction = caloriesIn > caloriesOut ? 'over' : 'under';
   return (
     <RingCard
       progress={caloriesIn / Math.max(caloriesOut, 1)}
-      value={formatNumber(Math.abs(caloriesOut - caloriesIn))}
-      caption={t(caloriesIn > caloriesOut ? 'nutrition.over' : 'nutrition.under')}
+      value={formatNumber(hasFood ? Math.abs(caloriesOut - caloriesIn) : null)}
+      caption={t(`nutrition.${hasFood ? direction : 'noMeals'}`)}
       leftStat={{label: t('nutrition.caloriesIn'), value: formatNumber(caloriesIn)}}
       rightStat={{label: t('nutrition.caloriesOut'), value: formatNumber(caloriesOut)}}>
       <AppText role="heading" variant="title">

@@ -8,7 +8,7 @@ import {Calendar} from 'react-native-calendars';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
-import {Pager} from '../../components/plans/Pager';
+import {Pager} from '../../components/Pager';
 import {formatWeekday} from '../../components/plans/TrainingDaysFields';
 import {useSessionColors} from '../../components/plans/useSessionColors';
 import {ISO_DATE_FORMAT} from '../../domain/dates';

@@ -1,9 +1,8 @@
+import {SubmitControls} from '../../components/form/SubmitControls';
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {FormError} from '../../components/form/FormError';
 import {TrainingDaysFields} from '../../components/plans/TrainingDaysFields';
 import {Screen} from '../../components/Screen';
 import {useServices} from '../../core/contexts';
@@ -29,23 +28,13 @@ export function PlanSetupScreen({route, navigation}: RootScreenProps<'PlanSetup'
       navigation.navigate('PlanPreview', {request, preview: await previewPlan(api, request)});
     },
   });
-  const hasFieldErrors = form.submitCount > 0 && !form.isValid;
   // Starting the plan from the preview removes this screen too, without a question.
   useDiscardGuard(useIsFocused() && form.dirty);
 
   return (
     <Screen
       title={catalogPlan ? t(`planCatalog.plans.${catalogPlan.id}.title`) : t('planSetup.title')}
-      footer={
-        <>
-          <FormError message={hasFieldErrors ? t('planSetup.checkFields') : form.formError} />
-          <Button
-            label={t('planSetup.preview')}
-            isLoading={form.isSubmitting}
-            onPress={form.submitForm}
-          />
-        </>
-      }>
+      footer={<SubmitControls form={form} label={t('planSetup.preview')} />}>
       {catalogPlan ? (
         <CatalogGoalCard form={form} catalogPlan={catalogPlan} />
       ) : (

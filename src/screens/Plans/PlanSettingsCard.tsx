@@ -1,3 +1,5 @@
+import {SubmitControls} from '../../components/form/SubmitControls';
+import {usePremium} from '../../hooks/usePremium';
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,10 +7,8 @@ import {object} from 'yup';
 
 import {AppText} from '../../components/AppText';
 import {BottomSheet} from '../../components/BottomSheet';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {useConfirmation} from '../../components/ConfirmDialog';
-import {FormError} from '../../components/form/FormError';
 import {List, ListRow} from '../../components/ListRow';
 import {
   formatWeekday,
@@ -42,8 +42,7 @@ function TrainingDaysForm({plan, onClose}: {plan: Plan; onClose(): void}) {
         error={form.getFieldError('weekdays')}
         onChange={form.setValues}
       />
-      <FormError message={form.formError} />
-      <Button label={t('common.save')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <SubmitControls form={form} label={t('common.save')} />
     </>
   );
 }
@@ -51,6 +50,8 @@ function TrainingDaysForm({plan, onClose}: {plan: Plan; onClose(): void}) {
 export function PlanSettingsCard({plan}: {plan: Plan}) {
   const {t} = useTranslation();
   const requestConfirmation = useConfirmation();
+  // `plan.adaptive` is out of date if Premium has expired while the phone was offline.
+  const isAdaptive = usePremium().isPremium && plan.adaptive;
   const closeMutation = usePlanMutation(closePlan);
   const [isDaysSheetOpen, setIsDaysSheetOpen] = useState(false);
   const closeDaysSheet = (): void => setIsDaysSheetOpen(false);
@@ -70,7 +71,7 @@ export function PlanSettingsCard({plan}: {plan: Plan}) {
 
   return (
     <Card
-      title={t(plan.adaptive ? 'plans.adaptivePlan' : 'plans.fixedPlan')}
+      title={t(isAdaptive ? 'plans.adaptivePlan' : 'plans.fixedPlan')}
       caption={t('plans.endDate', {date: moment(plan.targetDate).format(DATE_FORMATS.fullDate)})}>
       <List>
         <ListRow

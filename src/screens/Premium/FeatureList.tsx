@@ -1,6 +1,7 @@
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {sortBy} from 'lodash';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
@@ -8,8 +9,6 @@ import {Column, Row} from '../../components/Layout';
 import type {PremiumFeature} from '../../hooks/usePremium';
 import {SIZES} from '../../theme/sizes';
 
-/** On a shorter screen the full rows would push the purchase button out of view. */
-const MIN_FULL_HEIGHT = 700;
 const FEATURE_ROWS = [
   {feature: 'liveTracking', icon: 'access-point'},
   {feature: 'adaptivePlans', icon: 'trending-up'},
@@ -19,7 +18,8 @@ const FEATURE_ROWS = [
 
 export function FeatureList({leadingFeature}: {leadingFeature?: PremiumFeature}) {
   const {t} = useTranslation();
-  const isCompact = useWindowDimensions().height < MIN_FULL_HEIGHT;
+  // The full rows would push the purchase button out of a short window.
+  const isCompact = useIsShortWindow();
   // Shoe data shares the row of zones.
   const firstFeature = leadingFeature === 'shoes' ? 'zones' : leadingFeature;
   return (

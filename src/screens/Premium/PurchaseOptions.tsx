@@ -1,3 +1,5 @@
+import {StyleSheet, View} from 'react-native';
+import {SIZES} from '../../theme/sizes';
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
@@ -70,11 +72,11 @@ function ProductForm({products, request}: {products: Product[]; request: Billing
 
 function ProductSkeleton() {
   return (
-    <Skeleton height={200}>
+    <View style={styles.skeleton}><Skeleton height={200}>
       {[0, 72, 144].map(top => (
         <Rect key={top} y={top} rx={25} width="100%" height={56} />
       ))}
-    </Skeleton>
+    </Skeleton></View>
   );
 }
 
@@ -92,3 +94,8 @@ export function PurchaseOptions({request}: {request: BillingRequest}) {
     </QueryBoundary>
   );
 }
+
+const styles = StyleSheet.create({
+  // The panel has its own padding.
+  skeleton: {marginHorizontal: -SIZES.cardPadding},
+});

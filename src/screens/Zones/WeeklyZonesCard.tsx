@@ -1,10 +1,9 @@
-import moment from 'moment';
+import {Pager} from '../../components/Pager';
+import {formatWeekRange} from '../../utils/dateFormats';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {IconButton} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
 import {addDays, listWeekDates} from '../../domain/dates';
@@ -12,7 +11,6 @@ import {calculateZoneDurations, type ZoneDurationsS, ZONES} from '../../domain/h
 import {usePremium} from '../../hooks/usePremium';
 import {useToday} from '../../hooks/useToday';
 import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
-import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatHoursAndMinutes} from '../../utils/format';
 import {LockedZonesCard} from './LockedZonesCard';
 import {StackedZoneBar} from './StackedZoneBar';
@@ -24,36 +22,6 @@ const MAX_AGE_WEEKS = 11;
 function getWeekRange(today: string, ageWeeks: number): {firstDate: string; lastDate: string} {
   const dates = listWeekDates(addDays(today, -7 * ageWeeks));
   return {firstDate: dates[0]!, lastDate: dates.at(-1)!};
-}
-
-function WeekHeader({ageWeeks, onChange}: {ageWeeks: number; onChange(ageWeeks: number): void}) {
-  const {t} = useTranslation();
-  const dates = Object.values(getWeekRange(useToday(), ageWeeks));
-  const dateRange = dates.map(date => moment(date).format(DATE_FORMATS.dayAndMonth)).join(' – ');
-  return (
-    <Row style={styles.header}>
-      <Column flex={1}>
-        <AppText role="heading" variant="title">
-          {t('zones.timeInZones')}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
-          {dateRange}
-        </AppText>
-      </Column>
-      <IconButton
-        icon="chevron-left"
-        label={t('zones.previousWeek')}
-        isDisabled={ageWeeks === MAX_AGE_WEEKS}
-        onPress={() => onChange(ageWeeks + 1)}
-      />
-      <IconButton
-        icon="chevron-right"
-        label={t('zones.nextWeek')}
-        isDisabled={ageWeeks === 0}
-        onPress={() => onChange(ageWeeks - 1)}
-      />
-    </Row>
-  );
 }
 
 function ZoneLegend({durationsS}: {durationsS: ZoneDurationsS}) {
@@ -81,6 +49,7 @@ function ZoneLegend({durationsS}: {durationsS: ZoneDurationsS}) {
 
 /** Hidden for a user without heart-rate data in the last 12 weeks. */
 export function WeeklyZonesCard() {
+  const {t} = useTranslation();
   const {isPremium} = usePremium();
   const {bounds} = useZoneBounds();
   const today = useToday();
@@ -102,13 +71,15 @@ export function WeeklyZonesCard() {
   );
   return (
     <Card>
-      <WeekHeader ageWeeks={ageWeeks} onChange={setAgeWeeks} />
+      <Pager
+        title={t('zones.timeInZones')}
+        subtitle={formatWeekRange(firstDate)}
+        previous={{label: t('zones.previousWeek'), isDisabled: ageWeeks === MAX_AGE_WEEKS}}
+        next={{label: t('zones.nextWeek'), isDisabled: ageWeeks === 0}}
+        onChange={offset => setAgeWeeks(ageWeeks - offset)}
+      />
       <StackedZoneBar durationsS={durationsS} />
       <ZoneLegend durationsS={durationsS} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {marginRight: -12},
-});

@@ -6,7 +6,8 @@ import type {StoreApi} from 'zustand/vanilla';
 import {i18n} from '../../core/i18n';
 import {
   type Connection,
-  findWatchMaker,
+  includesSource,
+  type SourceFilter,
   HEALTH_CONNECTION_IDS,
   type HealthConnectionId,
   MAKER_APP_NAMES,
@@ -20,13 +21,11 @@ import type {NewWorkout} from '../database/workoutWrites';
 import type {WatchState} from '../watch/WatchService';
 import {ConnectionRegistry} from './ConnectionRegistry';
 import {getDeviceId, reportDeviceChange} from './deviceReports';
-import {exportHealthWorkout, importHealthWorkout} from './healthWorkouts';
+import {exportHealthWorkout, importHealthWorkout, isAwaitingSamples} from './healthWorkouts';
 import {syncNutritionDays} from './nutritionSync';
 import {findWatchConnection} from './watchConnection';
 
-interface HealthConnection extends Connection {
-  /** Restricts the import to one maker's app. */
-  maker: WatchMaker | null;
+interface HealthConnection extends Connection, SourceFilter {
   cursor: string | null;
   /** The workouts that await export. */
   pendingIds: string[];
@@ -71,11 +70,18 @@ export class ConnectionService {
     await permissions.requestPermission('health');
     const initialState = {lastSyncAtMs: null, errorCode: null, cursor: null, pendingIds: []};
     this.registry.setConnection(id, {...initialState, name, maker});
+    if (maker) {
+      this.updateExcludedMakers(makers => without(makers, maker));
+    }
     await this.syncConnection(id);
   }
 
   removeConnection(id: HealthConnectionId): void {
+    const maker = this.registry.findConnection(id)?.maker;
     this.registry.setConnection(id, undefined);
+    if (maker) {
+      this.updateExcludedMakers(makers => union(makers, [maker]));
+    }
   }
 
   /** Never rejects: a failure is put in the connection's `errorCode`. */
@@ -115,6 +121,12 @@ export class ConnectionService {
     );
   }
 
+  /** The health store connection would otherwise go on importing a disconnected maker's workouts. */
+  private updateExcludedMakers(updateMakers: (makers: WatchMaker[]) => WatchMaker[]): void {
+    const makers = this.registry.findConnection('healthStore')?.excludedMakers ?? [];
+    this.registry.updateConnection('healthStore', {excludedMakers: updateMakers(makers)});
+  }
+
   private queueExport({id, fields}: NewWorkout): void {
     const pendingIds = this.registry.findConnection('healthStore')?.pendingIds;
     if (pendingIds && fields.source !== 'import') {
@@ -140,8 +152,11 @@ export class ConnectionService {
     return null;
   }
 
-  /** The cursor is stored after each page, so an interrupted import continues from there. */
-  private async importWorkouts(id: HealthConnectionId): Promise<void> {
+  /**
+   * The cursor is stored after each page, so an interrupted import continues from there. It stays
+   * before a workout that awaits samples; the pages after that one are read from `unstoredCursor`.
+   */
+  private async importWorkouts(id: HealthConnectionId, unstoredCursor?: string): Promise<void> {
     const connection = this.registry.findConnection(id);
     if (!connection) {
       return;
@@ -149,18 +164,23 @@ export class ConnectionService {
     const {cursor, maker} = connection;
     const isCurrent = (): boolean =>
       isMatch(this.registry.findConnection(id) ?? {}, {cursor, maker});
-    const page = await this.services.adapters.healthStore.listWorkouts(cursor);
+    const page = await this.services.adapters.healthStore.listWorkouts(unstoredCursor ?? cursor);
+    let canStoreCursor = unstoredCursor === undefined;
     for (const entry of page.entries) {
-      if (isCurrent() && (!maker || maker === findWatchMaker(entry.sourceId))) {
+      if (isCurrent() && includesSource(connection, entry.sourceId)) {
         await importHealthWorkout(this.services, entry, getDeviceId(this.services, id));
+        canStoreCursor &&= !(await isAwaitingSamples(this.services, entry));
       }
     }
     // The user may have disconnected, or connected another maker, during the page.
-    if (isCurrent()) {
+    if (!isCurrent()) {
+      return;
+    }
+    if (canStoreCursor) {
       this.registry.updateConnection(id, {cursor: page.nextCursor});
-      if (page.hasMore) {
-        await this.importWorkouts(id);
-      }
+    }
+    if (page.hasMore) {
+      await this.importWorkouts(id, canStoreCursor ? undefined : page.nextCursor);
     }
   }
 

@@ -1,4 +1,9 @@
-import {truncate} from 'lodash';
+import {compact, difference, truncate} from 'lodash';
+import moment from 'moment';
+import {getActivityType} from '../../domain/activityCatalog';
+import type {Workout, WorkoutFields} from '../../domain/workout';
+import {findWorkout} from '../database/workoutQueries';
+import type {NewWorkout} from '../database/workoutWrites';
 import {v5 as deriveUuid} from 'uuid';
 
 import {findWatchMaker, MAKER_APP_NAMES} from '../../domain/connections/connection';
@@ -7,29 +12,36 @@ import {
   convertHealthWorkout,
   OWN_SOURCE_ID,
 } from '../../domain/connections/healthWorkout';
-import type {Workout} from '../../domain/workout';
 import type {HealthWorkoutEntry} from '../../platform/healthStore';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
 import type {CoreServices} from '../coreServices';
 import {isWorkoutIdUsed} from '../watch/watchCommands';
 
 const MAX_DEVICE_NAME_LENGTH = 100;
+/** A watch writes a workout's route and heart rate after the workout itself, sometimes hours later. */
+const LATE_SAMPLE_WINDOW_HOURS = 24;
 
-/** Skips our own exports, and a workout that was imported before, even if it was deleted since. */
-export async function importHealthWorkout(
+function listMissingSamples(fields: Omit<WorkoutFields, 'title'>): string[] {
+  const {activityTypeId, summaryPolyline, avgHr} = fields;
+  return compact([
+    getActivityType(activityTypeId).usesGps && !summaryPolyline && 'route',
+    avgHr === null && 'heartRate',
+  ]);
+}
+
+function deriveWorkoutId({userId}: CoreServices, {externalId}: HealthWorkoutEntry): string {
+  return deriveUuid(`health:${externalId}`, userId);
+}
+
+async function loadEntry(
   services: CoreServices,
-  {externalId, sourceId, loadWorkout}: HealthWorkoutEntry,
+  {sourceId, loadWorkout}: HealthWorkoutEntry,
   deviceId: string,
-): Promise<void> {
-  const id = deriveUuid(`health:${externalId}`, services.userId);
-  if (sourceId === OWN_SOURCE_ID || (await isWorkoutIdUsed(services, id))) {
-    return;
-  }
+): Promise<Omit<NewWorkout, 'id'>> {
   const {fields, track} = convertHealthWorkout(await loadWorkout(), services.getAthlete());
   const maker = findWatchMaker(sourceId);
   const deviceName = maker ? MAKER_APP_NAMES[maker] : fields.deviceName;
-  await services.workouts.createWorkout({
-    id,
+  return {
     fields: {
       ...fields,
       title: buildDefaultTitle(fields.activityTypeId, new Date(fields.startAt)),
@@ -37,7 +49,51 @@ export async function importHealthWorkout(
       deviceName: deviceName && truncate(deviceName, {length: MAX_DEVICE_NAME_LENGTH}),
     },
     track,
-  });
+  };
+}
+
+/**
+ * Skips our own exports, and an import that was deleted since. A workout that has gained samples
+ * since its import is created again under another id, and the server merges the two.
+ */
+export async function importHealthWorkout(
+  services: CoreServices,
+  entry: HealthWorkoutEntry,
+  deviceId: string,
+): Promise<void> {
+  if (entry.sourceId === OWN_SOURCE_ID) {
+    return;
+  }
+  const id = deriveWorkoutId(services, entry);
+  if (!(await isWorkoutIdUsed(services, id))) {
+    return services.workouts.createWorkout({id, ...(await loadEntry(services, entry, deviceId))});
+  }
+  const storedWorkout = await findWorkout(services.database, id);
+  const missingSamples = storedWorkout ? listMissingSamples(storedWorkout) : [];
+  if (missingSamples.length === 0) {
+    return;
+  }
+  const workout = await loadEntry(services, entry, deviceId);
+  const gainedSamples = difference(missingSamples, listMissingSamples(workout.fields));
+  const duplicateId = deriveUuid(gainedSamples.join(), id);
+  if (gainedSamples.length > 0 && !(await isWorkoutIdUsed(services, duplicateId))) {
+    await services.workouts.createWorkout({id: duplicateId, ...workout});
+  }
+}
+
+/** True for a recent import that still lacks its route or heart rate. */
+export async function isAwaitingSamples(
+  services: CoreServices,
+  entry: HealthWorkoutEntry,
+): Promise<boolean> {
+  const workout = await findWorkout(services.database, deriveWorkoutId(services, entry));
+  return (
+    workout !== null &&
+    listMissingSamples(workout).length > 0 &&
+    moment(workout.startAt)
+      .add({seconds: workout.durationS, hours: LATE_SAMPLE_WINDOW_HOURS})
+      .isAfter(services.adapters.clock.getTimeMs())
+  );
 }
 
 /** Returns false if the user does not allow writing. */

@@ -1,8 +1,9 @@
+import type {CoreServices} from '../coreServices';
 import type {QueryClient} from '@tanstack/react-query';
 import {sql} from 'drizzle-orm';
 import {reject, unionBy} from 'lodash';
 
-import type {Shoe, ShoeUsage} from '../../domain/connections/shoes';
+import {type Shoe, type ShoeUsage, summarizeShoes} from '../../domain/connections/shoes';
 import {buildDeleteShoeRequest, buildSaveShoeRequest, SHOES_QUERY_KEY} from '../api/devices.api';
 import {enqueueRequest} from '../api/requestQueue';
 import type {QueryRunner} from '../database/database';
@@ -29,4 +30,10 @@ export async function listShoeUsages(runner: QueryRunner): Promise<ShoeUsage[]> 
     })
     .from(workouts)
     .groupBy(shoeId);
+}
+
+/** The pair that Pre-record would select. It reads the cached list, so it works offline. */
+export async function findDefaultShoeId({database, queryClient}: CoreServices): Promise<string | null> {
+  const shoes = reject(queryClient.getQueryData<Shoe[]>(SHOES_QUERY_KEY), 'isRetired');
+  return summarizeShoes(shoes, await listShoeUsages(database))[0]?.id ?? null;
 }

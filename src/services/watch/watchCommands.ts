@@ -1,3 +1,4 @@
+import {findDefaultShoeId} from '../connections/shoes';
 import {AppState} from 'react-native';
 
 import {buildDefaultRecordingOptions} from '../../core/preferences';
@@ -30,8 +31,12 @@ async function startRun(services: CoreServices, workoutId: string): Promise<void
   const {adapters, preferences, recorder} = services;
   const isIdUsed = await isWorkoutIdUsed(services, workoutId);
   if (!isIdUsed && (await canStartLocation(adapters.permissions))) {
-    const options = buildDefaultRecordingOptions(preferences.getState());
-    await recorder.startRecording({...options, activityTypeId: RUN_ACTIVITY_TYPE_ID}, workoutId);
+    const options = {
+      ...buildDefaultRecordingOptions(preferences.getState()),
+      activityTypeId: RUN_ACTIVITY_TYPE_ID,
+      shoeId: await findDefaultShoeId(services),
+    };
+    await recorder.startRecording(options, workoutId);
   }
 }
 

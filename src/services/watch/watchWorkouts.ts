@@ -1,3 +1,4 @@
+import {findDefaultShoeId} from '../connections/shoes';
 import {RUN_ACTIVITY_TYPE_ID} from '../../domain/activityCatalog';
 import type {Athlete} from '../../domain/athlete';
 import type {WatchWorkout} from '../../domain/watch/watchMessages';
@@ -17,7 +18,7 @@ import {finishAndSaveRecording, isWorkoutIdUsed} from './watchCommands';
 /** A phone that measured less than this fraction of the watch's distance was not carried. */
 const MIN_CARRIED_DISTANCE_RATIO = 0.5;
 
-function convertWatchWorkout(workout: WatchWorkout, athlete: Athlete): NewWorkout {
+function convertWatchWorkout(workout: WatchWorkout, athlete: Athlete, shoeId: string | null): NewWorkout {
   const {altitudeSource, points} = buildWatchTrack(workout);
   const startMs = points[0]!.t;
   const endMs = Math.min(points.at(-1)!.t, startMs + MAX_WORKOUT_DURATION_S * 1000);
@@ -38,6 +39,7 @@ function convertWatchWorkout(workout: WatchWorkout, athlete: Athlete): NewWorkou
     source: 'gps',
     utcOffsetMin: workout.utcOffsetMin,
     deviceName: workout.deviceName,
+    shoeId,
   };
   const calories = calculateWorkoutCalories(fields, athlete);
   return {id: workout.workoutId, fields: {...fields, calories}, track};
@@ -62,7 +64,8 @@ export async function storeWatchWorkout(
   workout: WatchWorkout,
 ): Promise<void> {
   if (!(await isWorkoutIdUsed(services, workout.workoutId))) {
-    await services.workouts.createWorkout(convertWatchWorkout(workout, services.getAthlete()));
+    const shoeId = await findDefaultShoeId(services);
+    await services.workouts.createWorkout(convertWatchWorkout(workout, services.getAthlete(), shoeId));
   }
   await endReplacedRecording(services, workout);
 }

@@ -1,6 +1,6 @@
-import {AppText} from '../AppText';
-import {IconButton} from '../Button';
-import {Column, Row} from '../Layout';
+import {AppText} from './AppText';
+import {IconButton} from './Button';
+import {Column, Row} from './Layout';
 
 interface PagerProps {
   title: string;
