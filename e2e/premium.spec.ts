@@ -9,6 +9,7 @@ import {
   listSpokenCues,
   openApp,
   pressButton,
+  setOnline,
   simulateRun,
   startRecording,
   test,
@@ -85,6 +86,23 @@ test('an expiry locks the feature and offers no second trial', async ({page}) =>
   await findLiveSwitch(page).click();
   await expect(findText(page, 'Your Premium ended on')).toBeVisible();
   await expect(page.getByRole('button', {name: 'Subscribe'})).toBeVisible();
+});
+
+test('a renewal made while offline unlocks Premium on reconnection', async ({page}) => {
+  await startTrial(page);
+  await setOnline(page, false);
+  await page.evaluate(async () => {
+    window.phone.adapters.clock.skipTime(8 * 24 * 3_600_000);
+    await window.phone.adapters.billing.grantSubscription();
+  });
+  await advanceTime(page, 30);
+  await expect(findLiveSwitch(page)).not.toBeChecked();
+  await findLiveSwitch(page).click();
+  await expect(findText(page, 'If your subscription has renewed')).toBeVisible();
+
+  await setOnline(page, true);
+
+  await expect(findLiveSwitch(page)).toBeChecked();
 });
 
 test('a pace goal speaks the seconds ahead and shows its result', async ({page}) => {

@@ -67,7 +67,9 @@ export function expandRecord(record: FakeHealthRecord): HealthWorkout {
     movingS: null,
     pauses: [],
     locations: record.hasRoute ? points : [],
-    heartRates: points.filter((_, index) => index % HEART_RATE_INTERVAL_S === 0),
+    heartRates: points
+      .filter((_, index) => index % HEART_RATE_INTERVAL_S === 0)
+      .map(({t, value}) => ({t, value})),
   };
 }
 

@@ -43,9 +43,17 @@ test('Connections of a new free user', async ({page}) => {
   await pressButton(page, 'Add shoes');
   await pressButton(page, 'Save');
   await captureScreen(page, 'shoe-add-error');
+  await page.getByRole('textbox', {name: 'Name'}).fill('Racers');
   await pressButton(page, 'Close');
+  await captureScreen(page, 'shoe-discard');
+  await pressButton(page, /^Discard/);
   await pressButton(page, 'Connect: Sports watch account');
   await captureScreen(page, 'connections-maker');
+  await pressButton(page, 'Garmin Connect');
+  await connectRow(page, 'Apple Health');
+  await pressButton(page, 'Disconnect: Sports watch account');
+  await pressButton(page, 'Disconnect');
+  await captureAtText(page, /^Leaves out/, 'connections-maker-disconnected');
 });
 
 test('Scanning for a sensor', async ({page}) => {

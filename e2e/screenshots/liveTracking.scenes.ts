@@ -66,5 +66,5 @@ test("the viewer's page outside the imported regions", async ({page, browser}) =
   await startRecording(page);
   await simulateRun(page, {distanceM: 400, speedMps: 4, path: corners});
   const viewerPage = await openViewer(browser, await copyLiveLink(page));
-  await captureViewer(viewerPage, 'Live', 'web-live-no-basemap');
+  await captureViewer(viewerPage, 'We have no street map of this area', 'web-live-no-basemap');
 });

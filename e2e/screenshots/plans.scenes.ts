@@ -37,10 +37,10 @@ async function captureText(page: Page, text: string | RegExp, name: string) {
 test('active plan', async ({page}) => {
   const account = await getSeededAccount();
   await openApp(page, account);
+  // The tip needs the synced workouts.
+  await findText(page, 'Coaching tip').waitFor();
   await openTab(page, 'Plans');
-  await findText(page, / of [\d.]+ km$/)
-    .first()
-    .waitFor();
+  await findText(page, 'This week').first().waitFor();
   await captureScreen(page, 'plans');
   await pressButton(page, 'Next week');
   await captureText(page, 'Abandon plan', 'plans-settings');
@@ -63,6 +63,7 @@ test('active plan', async ({page}) => {
   await captureScreen(page, 'plan-calendar');
   await captureText(page, 'Week 2 of', 'plan-calendar-adjustments');
   await pressButton(page, 'Back');
+  await pressButton(page, 'Previous week');
   await pressButton(page, 'Previous week');
   await pressButton(page, /Done$/);
   await pressButton(page, 'View workout');

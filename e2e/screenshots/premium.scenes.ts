@@ -94,6 +94,8 @@ test('Premium for a member', async ({page}) => {
     await findText(page, expectedText).waitFor();
     await captureScreen(page, name);
   }
+  await setOnline(page, false);
+  await captureScreen(page, 'premium-expired-offline');
 });
 
 test('pace goal', async ({page}) => {

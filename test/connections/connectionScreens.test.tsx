@@ -90,19 +90,22 @@ it('records in the pair that was used last, unless it is retired', async () => {
   expect(getSnapshot(phone).options.shoeId).toBe('Racers');
 });
 
-it.each([true, false])('gives a watch run the default pair when isReachable is %s', async isReachable => {
-  const {phone, watch, connection, replay} = await startPhoneAndWatch({isReachable});
-  addShoe(phone, 'Trainers');
+it.each([true, false])(
+  'gives a watch run the default pair when isReachable is %s',
+  async isReachable => {
+    const {phone, watch, connection, replay} = await startPhoneAndWatch({isReachable});
+    addShoe(phone, 'Trainers');
 
-  watch.startWorkout();
-  await flushMessages();
-  await replay.simulateRun({distanceM: 280, speedMps: 4});
-  watch.controlWorkout('finish');
-  connection.setState({isReachable: true});
-  await flushMessages();
+    watch.startWorkout();
+    await flushMessages();
+    await replay.simulateRun({distanceM: 280, speedMps: 4});
+    watch.controlWorkout('finish');
+    connection.setState({isReachable: true});
+    await flushMessages();
 
-  expect(await listPhoneWorkouts(phone)).toMatchObject([{shoeId: 'Trainers'}]);
-});
+    expect(await listPhoneWorkouts(phone)).toMatchObject([{shoeId: 'Trainers'}]);
+  },
+);
 
 it('keeps the typed name of a pair when the user declines to discard it', async () => {
   await openAccountScreen(await startPhone());

@@ -46,7 +46,11 @@ export function HealthStoreRow() {
   return (
     <HealthRow id="healthStore">
       {apps ? (
-        <Notice icon="link-off" tone="neutral" message={t('connections.healthStore.excluded', {apps})} />
+        <Notice
+          icon="link-off"
+          tone="neutral"
+          message={t('connections.healthStore.excluded', {apps})}
+        />
       ) : null}
     </HealthRow>
   );
@@ -76,7 +80,11 @@ export function WatchAccountRow() {
     <>
       <HealthRow id="watchAccount" onConnect={openMakerSheet}>
         {!watchAccount && healthStore && !healthStore.excludedMakers?.length && (
-          <Notice icon="check" tone="neutral" message={t('connections.watchAccount.included', {store})} />
+          <Notice
+            icon="check"
+            tone="neutral"
+            message={t('connections.watchAccount.included', {store})}
+          />
         )}
         {watchAccount && (
           <Notice
@@ -93,9 +101,7 @@ export function WatchAccountRow() {
         title={t('connections.watchAccount.chooseTitle')}
         isVisible={isChoosing}
         onClose={() => setIsChoosing(false)}>
-        <AppText color="textMuted">
-          {t('connections.watchAccount.chooseMessage', {store})}
-        </AppText>
+        <AppText color="textMuted">{t('connections.watchAccount.chooseMessage', {store})}</AppText>
         <List>
           {WATCH_MAKERS.map(maker => (
             <ListRow

@@ -48,13 +48,15 @@ function WeekNotice({plan, today}: {plan: Plan; today: string}) {
 export function PlanProgressCard({plan}: {plan: Plan}) {
   const {t} = useTranslation();
   const today = useToday();
-  const weekNumber = Math.max(getWeekNumber(plan, today), 1);
+  const weekCount = countWeeks(plan);
+  const isLeadIn = today < plan.weeks[1]!.startDate;
+  const weekNumber = isLeadIn ? undefined : getWeekNumber(plan, today);
   const remainingDayCount = Math.max(moment(plan.targetDate).diff(today, 'days'), 0);
   return (
     <RingCard
-      progress={weekNumber / countWeeks(plan)}
-      value={String(weekNumber)}
-      caption={t('plans.ofWeeks', {weekCount: countWeeks(plan)})}
+      progress={(weekNumber ?? 0) / weekCount}
+      value={String(weekNumber ?? weekCount)}
+      caption={isLeadIn ? t('plans.weeksToGo') : t('plans.ofWeeks', {weekCount})}
       leftStat={{
         label: t('plans.sessionsDone'),
         value: `${countDoneSessions(plan)}/${plan.sessions.length}`,

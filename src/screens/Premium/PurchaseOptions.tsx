@@ -72,11 +72,13 @@ function ProductForm({products, request}: {products: Product[]; request: Billing
 
 function ProductSkeleton() {
   return (
-    <View style={styles.skeleton}><Skeleton height={200}>
-      {[0, 72, 144].map(top => (
-        <Rect key={top} y={top} rx={25} width="100%" height={56} />
-      ))}
-    </Skeleton></View>
+    <View style={styles.skeleton}>
+      <Skeleton height={200}>
+        {[0, 72, 144].map(top => (
+          <Rect key={top} y={top} rx={25} width="100%" height={56} />
+        ))}
+      </Skeleton>
+    </View>
   );
 }
 

@@ -9,6 +9,7 @@ import {Row} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {useAdapters} from '../../core/contexts';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useIsOnline} from '../../hooks/useIsOnline';
 import {usePremium} from '../../hooks/usePremium';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {MembershipStatus} from './MembershipStatus';
@@ -27,6 +28,7 @@ export function SubscriptionPanel() {
   const {billing} = useAdapters();
   const {isPremium} = usePremium();
   const {premiumUntil} = useAthlete();
+  const isOnline = useIsOnline();
   const request = useBillingRequest();
   const date = moment(premiumUntil).format(DATE_FORMATS.fullDate);
   const isExpired = !isPremium && premiumUntil !== null;
@@ -34,7 +36,10 @@ export function SubscriptionPanel() {
     <>
       <FormError message={request.failureMessage} />
       {isExpired && !request.failureMessage && (
-        <Notice icon="clock-outline" message={t('premium.expired', {date})} />
+        <Notice
+          icon="clock-outline"
+          message={t(isOnline ? 'premium.expired' : 'premium.expiredOffline', {date})}
+        />
       )}
       {isPremium ? <MembershipStatus date={date} /> : <PurchaseOptions request={request} />}
       <Row isWrapping justify="center" style={styles.links}>

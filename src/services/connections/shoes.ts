@@ -33,7 +33,10 @@ export async function listShoeUsages(runner: QueryRunner): Promise<ShoeUsage[]> 
 }
 
 /** The pair that Pre-record would select. It reads the cached list, so it works offline. */
-export async function findDefaultShoeId({database, queryClient}: CoreServices): Promise<string | null> {
+export async function findDefaultShoeId({
+  database,
+  queryClient,
+}: CoreServices): Promise<string | null> {
   const shoes = reject(queryClient.getQueryData<Shoe[]>(SHOES_QUERY_KEY), 'isRetired');
   return summarizeShoes(shoes, await listShoeUsages(database))[0]?.id ?? null;
 }

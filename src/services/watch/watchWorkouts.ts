@@ -18,7 +18,11 @@ import {finishAndSaveRecording, isWorkoutIdUsed} from './watchCommands';
 /** A phone that measured less than this fraction of the watch's distance was not carried. */
 const MIN_CARRIED_DISTANCE_RATIO = 0.5;
 
-function convertWatchWorkout(workout: WatchWorkout, athlete: Athlete, shoeId: string | null): NewWorkout {
+function convertWatchWorkout(
+  workout: WatchWorkout,
+  athlete: Athlete,
+  shoeId: string | null,
+): NewWorkout {
   const {altitudeSource, points} = buildWatchTrack(workout);
   const startMs = points[0]!.t;
   const endMs = Math.min(points.at(-1)!.t, startMs + MAX_WORKOUT_DURATION_S * 1000);
@@ -65,7 +69,9 @@ export async function storeWatchWorkout(
 ): Promise<void> {
   if (!(await isWorkoutIdUsed(services, workout.workoutId))) {
     const shoeId = await findDefaultShoeId(services);
-    await services.workouts.createWorkout(convertWatchWorkout(workout, services.getAthlete(), shoeId));
+    await services.workouts.createWorkout(
+      convertWatchWorkout(workout, services.getAthlete(), shoeId),
+    );
   }
   await endReplacedRecording(services, workout);
 }

@@ -1,3 +1,8 @@
+/** Outside the imported regions a tile has no path. The response comes from the browser's cache. */
+async function isTileBlank(url) {
+  return !(await (await fetch(url)).text()).includes('<path');
+}
+
 /** Returns a function that shows the basemap tiles that `camera` sees in `container`. */
 export function createTileRenderer(container, camera) {
   const tilesByUrl = new Map();
@@ -30,6 +35,23 @@ export function createTileRenderer(container, camera) {
     }
   }
 
+  function updateBlankClass() {
+    const isBlank = [...visibleUrls].every(url => tilesByUrl.get(url).isBlank);
+    container.classList.toggle('blank', isBlank);
+  }
+
+  function addTile(url, tile) {
+    const image = container.appendChild(document.createElement('img'));
+    const entry = {...tile, image, isBlank: false};
+    async function handleLoad() {
+      removeOutdatedTiles();
+      entry.isBlank = await isTileBlank(url);
+      updateBlankClass();
+    }
+    Object.assign(image, {src: url, alt: '', onload: handleLoad});
+    tilesByUrl.set(url, entry);
+  }
+
   function positionTile({image, zoom, x, y}) {
     // Whole pixels leave no seam between tiles.
     const [[left, top], [right, bottom]] = [0, 1]
@@ -46,12 +68,11 @@ export function createTileRenderer(container, camera) {
       const url = `/maps/tiles/${theme}/${tile.zoom}/${tile.x}/${tile.y}`;
       visibleUrls.add(url);
       if (!tilesByUrl.has(url)) {
-        const image = document.createElement('img');
-        Object.assign(image, {src: url, alt: '', onload: removeOutdatedTiles});
-        tilesByUrl.set(url, {...tile, image: container.appendChild(image)});
+        addTile(url, tile);
       }
     }
     removeOutdatedTiles();
+    updateBlankClass();
     tilesByUrl.forEach(positionTile);
   };
 }

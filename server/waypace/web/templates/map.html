@@ -18,6 +18,7 @@
       </svg>
     </button>
   </div>
+  <p class="map-note">We have no street map of this area</p>
   <a class="map-attribution" href="https://www.openstreetmap.org/copyright">
     © OpenStreetMap contributors
   </a>
