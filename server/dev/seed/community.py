@@ -36,15 +36,17 @@ class SampleAthlete:
     run_title: str
     run_profile: TrackProfile
     run_age_hours: int
+    # Chosen for a wide loop, which fills the map of a feed card.
+    track_seed: int
 
 
 ATHLETES = (
-    SampleAthlete("Jonas Okafor", "Three laps of the centre", TrackProfile(9_900, 297), 2),
-    SampleAthlete("Priya Shah", "Easy miles before work", TrackProfile(6_800, 352), 52),
-    SampleAthlete("Aino Mäkelä", "Tempo with the club", TrackProfile(7_400, 281), 21),
-    SampleAthlete("Tomás Ferreira", "First run without walking", TrackProfile(3_500, 415), 30),
-    SampleAthlete("Mei Lin", "Long and slow", TrackProfile(14_600, 368), 75),
-    SampleAthlete("Noah Lindqvist", "Lunch break shakeout", TrackProfile(3_700, 330), 98),
+    SampleAthlete("Jonas Okafor", "Three laps of the centre", TrackProfile(9_900, 297), 2, 19),
+    SampleAthlete("Priya Shah", "Easy miles before work", TrackProfile(6_800, 352), 52, 28),
+    SampleAthlete("Aino Mäkelä", "Tempo with the club", TrackProfile(7_400, 281), 21, 25),
+    SampleAthlete("Tomás Ferreira", "First run without walking", TrackProfile(3_500, 415), 30, 9),
+    SampleAthlete("Mei Lin", "Long and slow", TrackProfile(14_600, 368), 75, 20),
+    SampleAthlete("Noah Lindqvist", "Lunch break shakeout", TrackProfile(3_700, 330), 98, 16),
 )
 COMMENT_TEXTS = (
     "Strong work!",
@@ -55,9 +57,9 @@ COMMENT_TEXTS = (
 )
 
 
-def _rotate_to_southern_start(track: Track) -> Track:
+def _rotate_to_northern_start(track: Track) -> Track:
     """A privacy zone at the edge of a small loop leaves most of it visible."""
-    start_index = int(np.argmin(np.array(track.lat, float)))
+    start_index = int(np.argmax(np.array(track.lat, float)))
     columns = {
         name: np.roll(getattr(track, name), -start_index).tolist()
         for name in ("lat", "lng", "alt_m")
@@ -81,13 +83,13 @@ async def _create_athlete(
     await db_session.flush()
     start_at = now - timedelta(hours=athlete.run_age_hours)
     track = build_seed_track(
-        settings, athlete.run_profile, start_at=start_at, seed=athlete.run_age_hours
+        settings, athlete.run_profile, start_at=start_at, seed=athlete.track_seed
     )
     await create_seed_workout(
         db_session,
         user,
         start_at=start_at,
-        track=_rotate_to_southern_start(track),
+        track=_rotate_to_northern_start(track),
         title=athlete.run_title,
         privacy="public",
     )
