@@ -36,7 +36,7 @@ test('a run is started, paused and finished from the watch', async ({page}) => {
   );
   await expect
     .poll(() => listServerWorkouts(account))
-    .toMatchObject([{id: workoutId, durationS: 130, movingS: 100, avgHr: expect.closeTo(156, -1)}]);
+    .toMatchObject([{id: workoutId, durationS: 130, movingS: 100, avgHr: 156}]);
 });
 
 test('the watch pulses once per cue', async ({page}) => {
