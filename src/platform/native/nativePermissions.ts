@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import {Platform} from 'react-native';
 import notifee from 'react-native-notify-kit';
 import {
@@ -97,9 +98,29 @@ function convertStatus(status: LibraryStatus): PermissionStatus {
   return status === 'limited' ? 'granted' : status;
 }
 
+function getRequestResultKey(name: PermissionName): string {
+  return `permissionRequestResult:${name}`;
+}
+
+/** Android reports `blocked` only as the result of a request; a later check returns `denied`. */
+async function checkPermission(name: PermissionName): Promise<PermissionStatus> {
+  const status = convertStatus(await HANDLERS[name].checkStatus());
+  const isBlocked =
+    status === 'denied' && (await AsyncStorage.getItem(getRequestResultKey(name))) === 'blocked';
+  return isBlocked ? 'blocked' : status;
+}
+
+async function requestPermission(name: PermissionName): Promise<PermissionStatus> {
+  const status = convertStatus(await HANDLERS[name].requestStatus());
+  if (Platform.OS === 'android') {
+    await AsyncStorage.setItem(getRequestResultKey(name), status);
+  }
+  return status;
+}
+
 export const nativePermissions: Permissions = {
-  checkPermission: async name => convertStatus(await HANDLERS[name].checkStatus()),
-  requestPermission: async name => convertStatus(await HANDLERS[name].requestStatus()),
+  checkPermission,
+  requestPermission,
   openSettings: () => openSettings(),
   isBatteryRestricted: () => notifee.isBatteryOptimizationEnabled(),
   openBatterySettings: () => notifee.openBatteryOptimizationSettings(),

@@ -10,14 +10,18 @@ import {
 import type {HealthWorkoutExport} from '../../../domain/connections/healthWorkout';
 import {getHealthTypes} from './activityTypes';
 
+/** Health Connect refuses a record above 1 MB, and a route is part of its session's record. */
+const MAX_ROUTE_POINT_COUNT = 10_000;
+
 function buildLength(valueM: number | null | undefined) {
   return {value: valueM ?? 0, unit: 'meters'} as const;
 }
 
 /** The library requires all three lengths, and Health Connect a route that ends before the session. */
 function buildRoute(workout: HealthWorkoutExport): ExerciseSessionRecord['exerciseRoute'] {
+  const indexStep = Math.ceil(workout.locations.length / MAX_ROUTE_POINT_COUNT);
   const route = workout.locations
-    .filter(({t}) => t < workout.endMs)
+    .filter(({t}, index) => index % indexStep === 0 && t < workout.endMs)
     .map(({t, lat, lng, altM, accuracyM}) => ({
       time: new Date(t).toISOString(),
       latitude: lat,
