@@ -16,7 +16,7 @@ import type {RecordingRow} from '../database/schema';
 import {GpsMonitor} from './GpsMonitor';
 import {PointWriter} from './PointWriter';
 import {RecordingClock} from './RecordingClock';
-import type {SensorMetric, SensorReadings} from './SensorReadings';
+import type {SensorReadings, SensorValues} from './SensorReadings';
 
 const RESUME_WINDOW_MS = 6 * SECONDS_PER_HOUR * 1000;
 /** Without a fix for this long, each tick stores a point with time and sensor values only. */
@@ -26,6 +26,11 @@ export interface RecordingDependencies {
   clock: Clock;
   database: Database;
   sensorReadings: SensorReadings;
+}
+
+/** Captured when a fix, tick or command arrives, since handling it may wait for storage. */
+export interface RecordingEvent extends SensorValues {
+  timeMs: number;
 }
 
 /** One recording: it builds each point, stores it, and only then adds it to the totals. */
@@ -48,14 +53,14 @@ export class Recording {
     this.track = new RecordingTrack(row.options.activityTypeId, row.altitudeSource);
     storedPoints.forEach(point => this.track.addPoint(point));
     this.clock = new RecordingClock(clock, Math.max(clock.getTimeMs(), this.lastPointMs));
-    this.gpsMonitor = new GpsMonitor(this.getTimeMs());
+    this.gpsMonitor = new GpsMonitor(this.clock.getTimeMs());
     this.pointWriter = new PointWriter(database);
     this.sensorReadings = sensorReadings;
     this.deadlineMs = row.startAtMs + MAX_WORKOUT_DURATION_S * 1000;
   }
 
   get canResume(): boolean {
-    const timeMs = this.getTimeMs();
+    const timeMs = this.clock.getTimeMs();
     const isRecent = this.status === 'paused' || timeMs - this.lastPointMs <= RESUME_WINDOW_MS;
     return this.status !== 'recording' && isRecent && timeMs < this.deadlineMs;
   }
@@ -64,56 +69,58 @@ export class Recording {
     return this.track.lastRecordedPoint?.t ?? this.row.startAtMs;
   }
 
-  /** Callers read the time when an event happens, since handling it may wait for storage. */
-  getTimeMs(): number {
-    return this.clock.getTimeMs();
+  captureEvent(): RecordingEvent {
+    return {timeMs: this.clock.getTimeMs(), ...this.sensorReadings.getRoundedValues()};
   }
 
   getFixTimeMs(fix: LocationFix): number {
     return this.clock.convertFixTimestamp(fix.t);
   }
 
-  async startSegment(timeMs: number): Promise<void> {
+  async startSegment(event: RecordingEvent): Promise<void> {
+    const {timeMs} = event;
     if (this.status !== 'paused') {
       this.gpsMonitor = new GpsMonitor(timeMs);
     }
     const {lastRecordedPoint} = this.track;
+    const startMs = lastRecordedPoint ? Math.max(timeMs, lastRecordedPoint.t + 1) : timeMs;
     await this.appendPoint({
-      ...this.buildPoint(lastRecordedPoint ? Math.max(timeMs, lastRecordedPoint.t + 1) : timeMs),
+      ...this.buildPoint(startMs, event),
       segmentIndex: lastRecordedPoint ? lastRecordedPoint.segmentIndex + 1 : 0,
     });
     this.status = 'recording';
   }
 
   /** A recording that is not running keeps the end time of its last point. */
-  async endSegment(timeMs: number, status: 'paused' | 'finished'): Promise<void> {
-    const endMs = this.status === 'recording' ? Math.min(timeMs, this.deadlineMs) : 0;
+  async endSegment(event: RecordingEvent, status: 'paused' | 'finished'): Promise<void> {
+    const endMs = this.status === 'recording' ? Math.min(event.timeMs, this.deadlineMs) : 0;
     // Disabling auto-pause releases the points that the detector still withholds.
     const point = {
-      ...this.buildPoint(Math.max(endMs, this.lastPointMs + 1)),
+      ...this.buildPoint(Math.max(endMs, this.lastPointMs + 1), event),
       isAutoPauseEnabled: false,
     };
     await this.appendPoint(point);
     this.status = status;
   }
 
-  async handleFix(fix: LocationFix, fixTimeMs: number, arrivalTimeMs: number): Promise<void> {
-    this.gpsMonitor.reportFix(fix, arrivalTimeMs);
-    this.lastFixMs = arrivalTimeMs;
+  async handleFix(fix: LocationFix, fixTimeMs: number, event: RecordingEvent): Promise<void> {
+    this.gpsMonitor.reportFix(fix, event.timeMs);
+    this.lastFixMs = event.timeMs;
     if (this.acceptsPointAt(fixTimeMs)) {
-      await this.appendPoint(this.buildPoint(fixTimeMs, fix));
+      await this.appendPoint(this.buildPoint(fixTimeMs, event, fix));
     }
   }
 
-  async handleTick(timeMs: number): Promise<void> {
+  async handleTick(event: RecordingEvent): Promise<void> {
+    const {timeMs} = event;
     if (timeMs >= this.deadlineMs) {
-      await this.endSegment(timeMs, 'finished');
+      await this.endSegment(event, 'finished');
     } else if (this.acceptsPointAt(timeMs) && timeMs - this.lastFixMs > FIX_TIMEOUT_MS) {
-      await this.appendPoint(this.buildPoint(timeMs));
+      await this.appendPoint(this.buildPoint(timeMs, event));
     }
   }
 
-  buildSnapshot(timeMs: number): RecordingSnapshot {
+  buildSnapshot({timeMs, hr, cadence, strideM}: RecordingEvent): RecordingSnapshot {
     const {workoutId, startAtMs, options} = this.row;
     const totals = this.track.getTotals();
     const isRunning = this.status === 'recording';
@@ -132,7 +139,9 @@ export class Recording {
       durationS: (this.lastPointMs - startAtMs) / 1000,
       timerS: totals.movingS + (isRunning ? this.track.getUncountedS(timeMs) : 0),
       currentSpeedMps: isMoving ? totals.currentSpeedMps : null,
-      ...this.readSensors(),
+      hr,
+      cadence,
+      strideM,
       position: this.gpsMonitor.position,
       polylines: this.track.polylines,
     };
@@ -148,7 +157,8 @@ export class Recording {
   }
 
   /** Values are rounded to the precision that their sensors have, which halves the upload. */
-  private buildPoint(timeMs: number, fix?: LocationFix): RecordedPoint {
+  private buildPoint(timeMs: number, sensorValues: SensorValues, fix?: LocationFix): RecordedPoint {
+    const {hr, cadence, strideM, barometricAltM} = sensorValues;
     const {altitudeSource, options} = this.row;
     const gpsAltM = fix && fix.altM !== null ? round(fix.altM, 1) : null;
     return {
@@ -157,25 +167,14 @@ export class Recording {
       lat: fix ? round(fix.lat, 7) : null,
       lng: fix ? round(fix.lng, 7) : null,
       accuracyM: fix ? round(fix.accuracyM, 1) : null,
-      altM: altitudeSource === 'barometer' ? this.readSensor('barometricAltM', 1) : gpsAltM,
-      ...this.readSensors(),
+      altM: altitudeSource === 'barometer' ? barometricAltM : gpsAltM,
+      hr,
+      cadence,
+      strideM,
       isAutoPauseEnabled:
         options.isAutoPauseEnabled &&
         supportsAutoPause(options.activityTypeId) &&
         !this.isAutoPauseSuspended,
     };
-  }
-
-  private readSensors(): Pick<RecordedPoint, 'hr' | 'cadence' | 'strideM'> {
-    return {
-      hr: this.readSensor('hr', 0),
-      cadence: this.readSensor('cadence', 0),
-      strideM: this.readSensor('strideM', 2),
-    };
-  }
-
-  private readSensor(metric: SensorMetric, precision: number): number | null {
-    const value = this.sensorReadings.getValue(metric);
-    return value === null ? null : round(value, precision);
   }
 }

@@ -25,7 +25,7 @@ import {
 import type {RecordingRow} from '../database/schema';
 import type {WorkoutService} from '../workouts/WorkoutService';
 import {buildRecordedWorkout, type WorkoutDetails} from './recordedWorkout';
-import {Recording, type RecordingDependencies} from './Recording';
+import {Recording, type RecordingDependencies, type RecordingEvent} from './Recording';
 
 const TICK_INTERVAL_MS = 1000;
 /** A cached fix from before Start arrives at once. Later, an old timestamp is only clock skew. */
@@ -81,29 +81,29 @@ export class RecordingService {
       };
       await insertRecording(database, row);
       const recording = new Recording(row, [], this.dependencies);
-      await recording.startSegment(startAtMs);
+      await recording.startSegment({...recording.captureEvent(), timeMs: startAtMs});
       this.setRecording(recording);
     });
   }
 
   pauseRecording(): Promise<void> {
-    return this.runOperation(async (recording, timeMs) => {
+    return this.runOperation(async (recording, event) => {
       if (recording.status === 'recording') {
-        await recording.endSegment(timeMs, 'paused');
+        await recording.endSegment(event, 'paused');
       }
     });
   }
 
   resumeRecording(): Promise<void> {
-    return this.runOperation(async (recording, timeMs) => {
+    return this.runOperation(async (recording, event) => {
       if (recording.canResume) {
-        await recording.startSegment(timeMs);
+        await recording.startSegment(event);
       }
     });
   }
 
   finishRecording(): Promise<void> {
-    return this.runOperation((recording, timeMs) => recording.endSegment(timeMs, 'finished'));
+    return this.runOperation((recording, event) => recording.endSegment(event, 'finished'));
   }
 
   updateOptions(changes: Partial<Omit<RecordingOptions, 'activityTypeId'>>): Promise<void> {
@@ -141,19 +141,19 @@ export class RecordingService {
   }
 
   private runOperation(
-    operation: (recording: Recording, timeMs: number) => Promise<void> | void,
+    operation: (recording: Recording, event: RecordingEvent) => Promise<void> | void,
   ): Promise<void> {
-    const eventTimeMs = this.recording?.getTimeMs();
+    const queuedEvent = this.recording?.captureEvent();
     return this.mutex.runExclusive(async () => {
       if (this.recording) {
-        const timeMs = eventTimeMs ?? this.recording.getTimeMs();
-        await operation(this.recording, timeMs);
-        this.setRecording(this.recording, timeMs);
+        const event = queuedEvent ?? this.recording.captureEvent();
+        await operation(this.recording, event);
+        this.setRecording(this.recording, event);
       }
     });
   }
 
-  private setRecording(recording: Recording | null, timeMs?: number): void {
+  private setRecording(recording: Recording | null, event?: RecordingEvent): void {
     this.recording = recording;
     if (recording && isActiveStatus(recording.status)) {
       this.stopUpdates ??= this.startUpdates(recording);
@@ -162,7 +162,7 @@ export class RecordingService {
       this.stopUpdates = null;
     }
     this.store.setState(
-      recording && recording.buildSnapshot(timeMs ?? recording.getTimeMs()),
+      recording && recording.buildSnapshot(event ?? recording.captureEvent()),
       true,
     );
   }
@@ -175,7 +175,7 @@ export class RecordingService {
       .startService({title: name, body: i18n.t('recording.notification'), usesLocation: usesGps})
       .catch(reportFailure);
     const handleTick = (): Promise<void> =>
-      this.runOperation((_, timeMs) => recording.handleTick(timeMs));
+      this.runOperation((_, event) => recording.handleTick(event));
     return combineSubscriptions([
       clock.startInterval(handleTick, TICK_INTERVAL_MS),
       ...(usesGps ? [this.watchLocation(recording)] : []),
@@ -193,7 +193,7 @@ export class RecordingService {
           return;
         }
         const fixTimeMs = recording.getFixTimeMs(fix);
-        this.runOperation((_, timeMs) => recording.handleFix(fix, fixTimeMs, timeMs));
+        this.runOperation((_, event) => recording.handleFix(fix, fixTimeMs, event));
       },
       onUnavailable: () => this.runOperation(() => recording.gpsMonitor.reportUnavailable()),
     });

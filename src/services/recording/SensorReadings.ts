@@ -1,3 +1,5 @@
+import {round} from 'lodash';
+
 import type {Clock} from '../../platform/clock';
 
 const MAX_READING_AGE_MS = 5000;
@@ -13,7 +15,8 @@ const PLAUSIBLE_RANGES = {
 /** Most trusted first. */
 const SOURCES = ['accessory', 'watch', 'phone'] as const;
 
-export type SensorMetric = keyof typeof PLAUSIBLE_RANGES;
+type SensorMetric = keyof typeof PLAUSIBLE_RANGES;
+export type SensorValues = Record<SensorMetric, number | null>;
 export type SensorSource = (typeof SOURCES)[number];
 
 /** The latest value of each sensor. Sensors write here, and the recording reads once per point. */
@@ -34,5 +37,19 @@ export class SensorReadings {
     const oldestMs = this.clock.getMonotonicMs() - MAX_READING_AGE_MS;
     const readings = SOURCES.map(source => this.readings.get(`${metric}:${source}`));
     return readings.find(reading => reading && reading.monotonicMs >= oldestMs)?.value ?? null;
+  }
+
+  /** Each metric's current value, rounded to the precision of its sensor. */
+  getRoundedValues(): SensorValues {
+    const getRoundedValue = (metric: SensorMetric, precision: number): number | null => {
+      const value = this.getValue(metric);
+      return value === null ? null : round(value, precision);
+    };
+    return {
+      hr: getRoundedValue('hr', 0),
+      cadence: getRoundedValue('cadence', 0),
+      strideM: getRoundedValue('strideM', 2),
+      barometricAltM: getRoundedValue('barometricAltM', 1),
+    };
   }
 }

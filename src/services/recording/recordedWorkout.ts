@@ -19,7 +19,9 @@ export function buildRecordedWorkout(
   details: WorkoutDetails,
   athlete: Athlete,
 ): NewWorkout {
-  const {workoutId, startAt, durationS, options} = recording.buildSnapshot(recording.getTimeMs());
+  const {workoutId, startAt, durationS, options} = recording.buildSnapshot(
+    recording.captureEvent(),
+  );
   const track = recording.track.getTrack();
   const summary = {
     activityTypeId: options.activityTypeId,
