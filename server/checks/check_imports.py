@@ -10,8 +10,8 @@ import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.databases import create_temporary_database
-from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID, CATEGORIES_BY_ID
-from waypace.database import create_database_engine, create_session_factory
+from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
+from waypace.database import open_transaction
 from waypace.imports.analysis import AnalyzedWorkout
 from waypace.imports.archive import UploadReader
 from waypace.imports.decoding import DecodedItem
@@ -36,8 +36,7 @@ COMPARED_TOTALS = {
 
 def compare_workout(workout: AnalyzedWorkout, expected: ManifestEntry) -> list[str]:
     actual = dict(workout.metrics)
-    category = CATEGORIES_BY_ID[ACTIVITY_TYPES_BY_ID[workout.activity_type_id].category]
-    if category.is_on_foot and actual["avg_cadence"]:
+    if ACTIVITY_TYPES_BY_ID[workout.activity_type_id].is_on_foot and actual["avg_cadence"]:
         actual["avg_cadence"] /= 2
     differences = [
         f"{key} is {actual[name]}, expected {expected[key]}"
@@ -95,12 +94,8 @@ async def check_files(
 
 
 async def check_directory(database_url: str, directory: Path, manifest: list[ManifestEntry]) -> int:
-    engine = create_database_engine(database_url)
-    try:
-        async with create_session_factory(engine)() as db_session:
-            return await check_files(db_session, directory, manifest)
-    finally:
-        await engine.dispose()
+    async with open_transaction(database_url) as db_session:
+        return await check_files(db_session, directory, manifest)
 
 
 def main(directory: Path) -> None:

@@ -1,15 +1,18 @@
 """Lets a plan reach a later week without waiting for it."""
 
 import asyncio
-from collections.abc import Awaitable, Callable
+from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
 import typer
-from sqlalchemy import update
+from sqlalchemy import Executable, update
 
 from dev.settings import DevSettings
-from waypace.database import create_database_engine, create_session_factory
+from waypace.database import (
+    open_session_factory,
+    open_transaction,
+)
 from waypace.jobs.job import JobContext
 from waypace.plans.models import Plan, PlanSession, WeightEntry
 from waypace.plans.tasks import advance_due_plans
@@ -17,11 +20,16 @@ from waypace.plans.tasks import advance_due_plans
 app = typer.Typer(add_completion=False)
 
 
-async def _run_handler(handler: Callable[[JobContext], Awaitable[None]]) -> None:
+async def _execute_statements(statements: Sequence[Executable]) -> None:
+    async with open_transaction(DevSettings().database_url) as db_session:
+        for statement in statements:
+            await db_session.execute(statement)
+
+
+async def _run_plan_job() -> None:
     settings = DevSettings()
-    engine = create_database_engine(settings.database_url)
-    await handler(JobContext(settings, create_session_factory(engine)))
-    await engine.dispose()
+    async with open_session_factory(settings.database_url) as session_factory:
+        await advance_due_plans(JobContext(settings, session_factory))
 
 
 @app.command("backdate")
@@ -43,19 +51,13 @@ def backdate_plan(plan_id: UUID, week_count: int) -> None:
         .where(WeightEntry.plan_id == plan_id)
         .values(date=WeightEntry.date - offset),
     ]
-
-    async def execute_statements(context: JobContext) -> None:
-        async with context.session_factory.begin() as db_session:
-            for statement in statements:
-                await db_session.execute(statement)
-
-    asyncio.run(_run_handler(execute_statements))
+    asyncio.run(_execute_statements(statements))
 
 
 @app.command("advance")
 def advance_plans() -> None:
     """Run the scheduled job once."""
-    asyncio.run(_run_handler(advance_due_plans))
+    asyncio.run(_run_plan_job())
 
 
 if __name__ == "__main__":

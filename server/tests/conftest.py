@@ -1,3 +1,4 @@
+import asyncio
 import json
 from uuid import uuid4
 
@@ -5,12 +6,14 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 from redis import Redis
 from sqlalchemy.ext.asyncio import async_sessionmaker
+from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database
 from dev.fake_purchase_verifier import FakePurchaseVerifier
 from dev.settings import DevSettings
 from dev.smtp import start_smtp_server
 from tests.factories import create_user
+from waypace import cli
 from waypace.auth.tokens import create_access_token
 from waypace.database import create_database_engine
 from waypace.jobs.job import JobContext
@@ -121,6 +124,13 @@ def other_client(create_client, other_user):
 @pytest.fixture
 def anonymous_client(create_client):
     return create_client()
+
+
+@pytest.fixture
+def run_command(database_url):
+    """Return a function that runs `waypace` in a thread, where it can start its own event loop."""
+    runner = CliRunner(env={"DATABASE_URL": database_url})
+    return lambda *arguments: asyncio.to_thread(runner.invoke, cli.app, list(map(str, arguments)))
 
 
 @pytest.fixture

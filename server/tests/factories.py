@@ -9,6 +9,7 @@ from waypace.workouts import service as workout_service
 from waypace.workouts.schemas import WorkoutFields
 
 START_AT = datetime(2026, 5, 4, 7, 0, tzinfo=UTC)
+PREMIUM_UNTIL = datetime(2100, 1, 1, tzinfo=UTC)
 METERS_PER_LATITUDE_DEGREE = 111_195.08
 
 
@@ -88,3 +89,7 @@ def build_mutation(kind="create", *, workout_id=None, updated_at=None, track=Non
 async def push_mutations(client, *mutations):
     response = await client.post("/workouts/sync", json={"mutations": mutations})
     return response.raise_for_status().json()["results"]
+
+
+async def list_workouts(client):
+    return (await client.get("/workouts/newest")).json()

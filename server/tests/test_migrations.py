@@ -5,7 +5,7 @@ from alembic.migration import MigrationContext
 from sqlalchemy import select
 
 from dev.databases import create_temporary_database
-from waypace.database import create_database_engine, create_session_factory
+from waypace.database import open_session_factory
 from waypace.migration import migrate_database
 from waypace.models import load_metadata
 from waypace.users.models import User
@@ -44,9 +44,8 @@ async def upgraded_session_factory():
         with psycopg.connect(database_url) as connection:
             connection.execute(FIRST_REVISION_ROWS)
         migrate_database(database_url)
-        engine = create_database_engine(database_url)
-        yield create_session_factory(engine)
-        await engine.dispose()
+        async with open_session_factory(database_url) as session_factory:
+            yield session_factory
 
 
 async def test_data_of_the_first_revision_is_served_after_migration(

@@ -3,10 +3,8 @@
 import subprocess
 
 from sqlalchemy import NullPool, create_engine, text
-from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database
-from waypace import cli
 from waypace.database import build_psycopg_url
 from waypace.workouts.sync_epoch import SYNC_EPOCH_QUERY
 
@@ -41,10 +39,10 @@ def test_vacuum_keeps_the_epoch(database_url):
     assert read_sync_epoch(database_url) == original_epoch
 
 
-def test_reset_command_changes_the_epoch(database_url):
+async def test_reset_command_changes_the_epoch(database_url, run_command):
     original_epoch = read_sync_epoch(database_url)
 
-    CliRunner().invoke(cli.app, ["reset-sync-epoch"], env={"DATABASE_URL": database_url})
+    await run_command("reset-sync-epoch")
 
     assert read_sync_epoch(database_url) != original_epoch
 

@@ -2,6 +2,7 @@
 
 import select
 from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Annotated, Literal, cast
 
@@ -84,6 +85,22 @@ def create_database_engine(database_url: str, *, pool_size: int = 10) -> AsyncEn
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactory]:
+    """For a command, which closes its connections before it exits."""
+    engine = create_database_engine(database_url)
+    try:
+        yield create_session_factory(engine)
+    finally:
+        await engine.dispose()
+
+
+@asynccontextmanager
+async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
+    async with open_session_factory(database_url) as factory, factory.begin() as db_session:
+        yield db_session
 
 
 async def get_db_session(request: Request) -> AsyncIterator[AsyncSession]:

@@ -16,12 +16,12 @@ from limits.aio.strategies import FixedWindowRateLimiter
 from limits.errors import StorageError
 
 from waypace.errors import RateLimitedError
+from waypace.redis_options import build_timeout_options
 from waypace.settings import AppSettings, Settings
 
 MAX_USER_REQUESTS_PER_MINUTE = 1_200
 # A mobile carrier puts many phones behind one address.
 MAX_ADDRESS_REQUESTS_PER_MINUTE = 6_000
-REDIS_TIMEOUT_S = 1
 REDIS_RETRY_INTERVAL_S = 10
 
 logger = logging.getLogger(__name__)
@@ -57,8 +57,7 @@ class RateLimiter:
             implementation="redispy",
             key_prefix=f"{settings.redis_key_prefix}:limits",
             wrap_exceptions=True,
-            socket_timeout=REDIS_TIMEOUT_S,
-            socket_connect_timeout=REDIS_TIMEOUT_S,
+            **build_timeout_options(),
         )
         self._redis_strategy = FixedWindowRateLimiter(storage)
         self._fallback_strategy = FixedWindowRateLimiter(MemoryStorage())

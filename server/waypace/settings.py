@@ -2,6 +2,7 @@
 
 from pathlib import Path
 from typing import Annotated, Literal
+from uuid import UUID
 
 from fastapi import Depends, Request
 from pydantic import AfterValidator, Field, SecretStr
@@ -46,6 +47,10 @@ class Settings(MapSettings, DatabaseSettings):
     # Multiplies every HTTP rate limit, for load tests.
     rate_limit_multiplier: int = Field(default=1, ge=1)
     log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
+
+    def get_user_directory(self, user_id: UUID) -> Path:
+        """All files of a user are stored here, so that the account purge removes them."""
+        return self.upload_directory / str(user_id)
 
 
 async def get_settings(request: Request) -> Settings:

@@ -9,7 +9,7 @@ from dev.seed.map_region import import_sample_region
 from dev.seed.plans import seed_plans
 from dev.seed.routes import seed_routes
 from dev.seed.workouts import seed_workouts
-from waypace.database import create_database_engine, create_session_factory
+from waypace.database import open_transaction
 from waypace.settings import Settings
 from waypace.users.models import User
 
@@ -18,10 +18,8 @@ SEED_STEPS = (seed_workouts, seed_devices, seed_routes, seed_plans, seed_communi
 
 async def seed_all(settings: Settings) -> None:
     import_sample_region(settings)
-    engine = create_database_engine(settings.database_url)
-    async with create_session_factory(engine).begin() as db_session:
+    async with open_transaction(settings.database_url) as db_session:
         if await db_session.scalar(select(User.id).limit(1)) is None:
             accounts = await seed_accounts(db_session)
             for run_seed_step in SEED_STEPS:
                 await run_seed_step(db_session, accounts, settings)
-    await engine.dispose()

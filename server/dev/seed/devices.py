@@ -7,7 +7,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import SeedAccounts
-from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
+from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
 from waypace.devices.models import Shoe
 from waypace.settings import Settings
 from waypace.users.models import User
@@ -41,7 +41,7 @@ async def seed_devices(
     runs = [
         workout
         for workout in await db_session.scalars(select(Workout).filter_by(user_id=user.id))
-        if ACTIVITY_TYPES_BY_ID[workout.activity_type_id].activity_family == "run"
+        if workout.activity_type_id in RUN_ACTIVITY_TYPE_IDS
     ]
     runs.sort(key=lambda run: (run.distance_m or 0) / run.moving_s, reverse=True)
     for speed_rank, run in enumerate(runs):

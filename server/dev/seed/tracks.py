@@ -9,7 +9,7 @@ from scipy.signal import lfilter
 
 from dev.seed.streets import build_street_path
 from waypace.settings import Settings
-from waypace.tracks.geo import FloatArray, calculate_haversine_m
+from waypace.tracks.geo import FloatArray, calculate_cumulative_distances_m
 from waypace.tracks.schemas import Track
 
 POINT_SPACING_M = 10
@@ -35,8 +35,7 @@ def _generate_drift(random: np.random.Generator, point_count: int) -> FloatArray
 
 def _resample_path(path: FloatArray) -> list[FloatArray]:
     """Latitudes, longitudes and altitudes at every POINT_SPACING_M of a (lat, lng, alt_m) path."""
-    steps_m = calculate_haversine_m(path[:-1, 0], path[:-1, 1], path[1:, 0], path[1:, 1])
-    path_distances_m = np.concatenate([[0], np.cumsum(steps_m)])
+    path_distances_m = calculate_cumulative_distances_m(path[:, :2])
     distances_m = np.arange(0, path_distances_m[-1], POINT_SPACING_M)
     return [np.interp(distances_m, path_distances_m, column) for column in path.T]
 

@@ -3,7 +3,7 @@
 import pytest
 
 from tests.account.api_requests import delete_account, request_reset_code, send_support_message
-from tests.factories import build_straight_track, create_user, create_workout
+from tests.factories import build_straight_track, create_workout
 from tests.support.table_scan import list_tables_matching, reflect_tables
 from waypace.account.tasks import purge_deleted_accounts
 
@@ -56,8 +56,10 @@ async def test_no_file_of_the_user_remains(client, db_session, job_context, sett
     assert list(settings.upload_directory.rglob("*")) == []
 
 
-async def test_other_users_keep_their_rows_and_files(client, db_session, job_context, settings):
-    pattern = await store_user_data(db_session, settings, await create_user(db_session))
+async def test_other_users_keep_their_rows_and_files(
+    client, other_user, db_session, job_context, settings
+):
+    pattern = await store_user_data(db_session, settings, other_user)
     expected_tables = await list_tables_matching(db_session, pattern)
     await delete_account(client)
 

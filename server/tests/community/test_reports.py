@@ -1,29 +1,18 @@
-import asyncio
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
 import pytest
-from typer.testing import CliRunner
 
 from tests.community.factories import get_json, list_comment_texts, post_comment
 from tests.factories import create_user, create_workout
 from tests.routes.factories import create_route
 from tests.support.committed_data import open_committed_session
-from waypace.cli import app as cli_app
 from waypace.community.moderation import remove_content
 
 
 def build_report(content_kind, content_id, **wire_fields):
     content = {"contentKind": content_kind, "contentId": str(content_id)}
     return {"id": str(uuid4()), "reason": "spam"} | content | wire_fields
-
-
-@pytest.fixture
-def run_command(database_url):
-    runner = CliRunner(env={"DATABASE_URL": database_url})
-    return lambda *arguments: asyncio.to_thread(
-        runner.invoke, cli_app, ["remove-content", *map(str, arguments)]
-    )
 
 
 async def apply_removal(db_session, content_kind, content_id):
@@ -81,14 +70,14 @@ async def test_the_command_unshares_a_workout_and_resets_its_title(engine, run_c
         owner = await create_user(db_session)
         workout = await create_workout(db_session, owner, privacy="public", title="Buy shoes")
 
-        await run_command("workout", workout.id)
+        await run_command("remove-content", "workout", workout.id)
 
         await db_session.refresh(workout)
         assert (workout.privacy, workout.title, workout.revision) == ("private", "Morning run", 2)
 
 
 async def test_the_command_fails_for_an_unknown_id(run_command):
-    result = await run_command("comment", uuid4())
+    result = await run_command("remove-content", "comment", uuid4())
 
     assert result.exit_code == 2
     assert "no comment has the id" in result.output

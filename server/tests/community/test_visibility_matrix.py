@@ -58,8 +58,22 @@ ENDPOINTS = [
     ("/people/suggestions", "Olivia Owner", SUGGESTED),
 ]
 OWNER_ONLY_FIELDS = {
-    *("notes", "effort", "avgHr", "hrHistogram", "hr", "calories", "summaryPolyline", "t"),
-    *("email", "weightKg", "heightCm", "birthYear", "sex", "maxHr", "shareUrl", "radiusM"),
+    "notes",
+    "effort",
+    "avgHr",
+    "hrHistogram",
+    "hr",
+    "calories",
+    "summaryPolyline",
+    "t",
+    "email",
+    "weightKg",
+    "heightCm",
+    "birthYear",
+    "sex",
+    "maxHr",
+    "shareUrl",
+    "radiusM",
 }
 # It starts and ends at the origin, and passes it in the middle.
 SUMMARY_POLYLINE = build_polyline((0, 0), (2000, 0), (0, 10), (-2000, 0), (0, 20))

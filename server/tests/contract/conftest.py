@@ -1,8 +1,6 @@
-from datetime import UTC, datetime
-
 import pytest
 
-from tests.factories import create_user
+from tests.factories import PREMIUM_UNTIL, create_user
 from waypace.auth.passwords import hash_password
 
 
@@ -14,5 +12,4 @@ async def password_hash():
 @pytest.fixture
 async def user(db_session, password_hash):
     """A premium user, so that requests reach every handler."""
-    premium_until = datetime(2100, 1, 1, tzinfo=UTC)
-    return await create_user(db_session, password_hash=password_hash, premium_until=premium_until)
+    return await create_user(db_session, password_hash=password_hash, premium_until=PREMIUM_UNTIL)

@@ -2,7 +2,6 @@ import time
 
 import pytest
 
-from tests.factories import create_user
 from waypace import rate_limit
 from waypace.errors import RateLimitedError
 
@@ -20,9 +19,7 @@ async def test_user_is_limited_to_1200_requests_per_minute(client, exhausted_use
     assert 1 <= int(response.headers["Retry-After"]) <= 60
 
 
-async def test_user_limit_does_not_affect_others(create_client, db_session, exhausted_user_limit):
-    other_client = create_client(await create_user(db_session))
-
+async def test_user_limit_does_not_affect_others(other_client, exhausted_user_limit):
     response = await other_client.get("/me")
 
     assert response.status_code == 200

@@ -2,9 +2,9 @@ from datetime import timedelta
 
 import pytest
 
-from tests.factories import START_AT, build_mutation, push_mutations
+from tests.factories import START_AT, build_mutation, list_workouts, push_mutations
 from tests.imports.activity_files import build_gpx
-from tests.imports.uploads import import_file, list_workouts
+from tests.imports.uploads import import_file
 
 
 def format_start(offset_s):

@@ -8,9 +8,9 @@ from tests.factories import (
     build_mutation,
     build_straight_track,
     create_workout,
+    list_workouts,
     push_mutations,
 )
-from tests.imports.uploads import list_workouts
 
 POLYLINE = "_wemJ_yqwCsD?"
 EITHER_ORDER = pytest.mark.parametrize("step", [1, -1], ids=["import last", "import first"])

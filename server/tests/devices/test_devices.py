@@ -1,7 +1,6 @@
-from datetime import UTC, datetime
 from uuid import uuid4
 
-from tests.factories import create_user
+from tests.factories import PREMIUM_UNTIL, create_user
 
 DEVICE_ID = str(uuid4())
 DEVICE_PATH = f"/devices/{DEVICE_ID}"
@@ -17,9 +16,8 @@ async def test_second_report_updates_the_device(client):
     assert (await client.get("/devices")).json() == [STRAP | {"id": DEVICE_ID, "status": "error"}]
 
 
-async def test_same_id_in_another_account_is_another_device(client, create_client, db_session):
+async def test_same_id_in_another_account_is_another_device(client, other_client):
     await client.put(DEVICE_PATH, json=STRAP)
-    other_client = create_client(await create_user(db_session))
 
     await other_client.put(DEVICE_PATH, json=STRAP | {"name": "Armband"})
 
@@ -33,7 +31,7 @@ async def test_shoe_sensor_needs_premium(client):
 
 
 async def test_premium_account_connects_a_shoe_sensor(create_client, db_session):
-    user = await create_user(db_session, premium_until=datetime(2100, 1, 1, tzinfo=UTC))
+    user = await create_user(db_session, premium_until=PREMIUM_UNTIL)
 
     response = await create_client(user).put(DEVICE_PATH, json=SHOE_SENSOR)
 

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import START_AT, create_user
+from tests.factories import START_AT
 from waypace.devices.models import Shoe
 
 SHOE_ID = str(uuid4())
@@ -39,10 +39,10 @@ async def test_deletion_is_idempotent(client):
     assert (response.status_code, (await client.get("/shoes")).json()) == (204, [])
 
 
-async def test_another_account_cannot_delete_a_pair(client, create_client, db_session):
+async def test_another_account_cannot_delete_a_pair(client, other_client):
     await client.put(SHOE_PATH, json=TRAINERS)
 
-    await create_client(await create_user(db_session)).delete(SHOE_PATH)
+    await other_client.delete(SHOE_PATH)
 
     assert len((await client.get("/shoes")).json()) == 1
 

@@ -8,11 +8,11 @@ import pytest
 from tests.factories import (
     build_mutation,
     build_straight_track,
-    create_user,
     create_workout,
+    list_workouts,
     push_mutations,
 )
-from tests.imports.uploads import import_file, list_workouts
+from tests.imports.uploads import import_file
 from waypace.exports import service
 from waypace.exports.tasks import build_account_export
 
@@ -31,11 +31,6 @@ async def workouts(db_session, user):
 async def archive(client, job_context, workouts):
     await build_account_export(job_context, (await client.post("/me/export")).json()["id"])
     return (await client.get("/me/export/archive")).raise_for_status().content
-
-
-@pytest.fixture
-async def other_client(create_client, db_session):
-    return create_client(await create_user(db_session))
 
 
 async def list_contents(client):
@@ -72,11 +67,16 @@ async def test_the_same_account_gets_back_only_what_it_deleted(
     assert file_import["counts"] == {"imported": 1, "merged": 0, "route": 0, "skipped": 2}
 
 
-async def test_it_holds_the_owners_profile_without_secrets(other_client, archive, user):
-    [profile] = json.loads(ZipFile(io.BytesIO(archive)).read("account/users.json"))
+def read_profiles(archive):
+    return json.loads(ZipFile(io.BytesIO(archive)).read("account/users.json"))
 
-    assert profile["email"] == user.email
-    assert "password_hash" not in profile
+
+def test_it_holds_only_the_owners_profile(other_user, archive, user):
+    assert [profile["email"] for profile in read_profiles(archive)] == [user.email]
+
+
+def test_the_profile_has_no_password_hash(archive):
+    assert "password_hash" not in read_profiles(archive)[0]
 
 
 async def test_another_user_cannot_download_it(other_client, archive):
@@ -95,7 +95,7 @@ async def test_it_is_deleted_after_a_week(client, db_session, settings, archive)
 async def test_an_export_whose_job_was_lost_is_restarted(client, db_session):
     export = (await client.post("/me/export")).json()
 
-    export_ids = await service.list_unattended_exports(db_session, datetime.now(UTC))
+    export_ids = await service.list_stalled_export_ids(db_session, datetime.now(UTC))
 
     assert [str(export_id) for export_id in export_ids] == [export["id"]]
 

@@ -1,11 +1,9 @@
-from uuid import uuid4
-
 import gpxpy
 import pytest
 
 from tests.factories import build_straight_track, build_workout_fields, create_user, create_workout
 from tests.imports.uploads import import_file
-from waypace.routes.models import Route
+from tests.routes.factories import build_polyline, create_route
 
 
 @pytest.fixture
@@ -16,14 +14,6 @@ def export_workout(client, db_session, user):
         return await client.get(f"/workouts/{workout.id}/gpx")
 
     return create_and_export
-
-
-async def create_route(db_session, owner):
-    geometry = {"polyline": "_wemJ_yqwCsD?", "distance_m": 100, "start_lat": 60, "start_lng": 25}
-    route = Route(id=uuid4(), owner_id=owner.id, name="Lake", **geometry)
-    db_session.add(route)
-    await db_session.flush()
-    return route
 
 
 async def test_a_pause_starts_a_new_segment(export_workout):
@@ -76,14 +66,14 @@ async def test_only_the_owner_exports_a_public_workout(client, db_session):
 
 
 async def test_a_route_exports_its_line(client, db_session, user):
-    route = await create_route(db_session, user)
+    route = await create_route(db_session, user, polyline=build_polyline((0, 0), (100, 0)))
 
     gpx = gpxpy.parse((await client.get(f"/routes/{route.id}/gpx")).text)
 
     assert [point.latitude for point in gpx.walk(only_points=True)] == [60, 60.0009]
 
 
-async def test_another_users_private_route_is_not_found(client, db_session):
-    route = await create_route(db_session, await create_user(db_session))
+async def test_another_users_private_route_is_not_found(client, other_user, db_session):
+    route = await create_route(db_session, other_user, privacy="private")
 
     assert (await client.get(f"/routes/{route.id}/gpx")).status_code == 404

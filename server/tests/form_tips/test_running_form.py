@@ -1,8 +1,8 @@
 from datetime import timedelta
 
-from tests.factories import START_AT, create_user, create_workout
+from tests.factories import START_AT, create_workout, list_workouts
 from tests.imports.activity_files import build_fit, encode_fit_records, encode_fit_session
-from tests.imports.uploads import import_file, list_workouts
+from tests.imports.uploads import import_file
 from waypace.form_tips.comparison import compare_form, select_tips
 
 USUAL_FORM = {"cadence": 160, "stepLength": 1.0, "groundContact": 250, "verticalOscillation": 90}
@@ -80,7 +80,7 @@ async def test_a_ride_has_no_running_form(client, db_session, user):
     assert (await get_form(client, ride.id))["metrics"] == []
 
 
-async def test_another_users_form_is_not_found(client, db_session):
-    workout = await create_workout(db_session, await create_user(db_session), privacy="public")
+async def test_another_users_form_is_not_found(client, other_user, db_session):
+    workout = await create_workout(db_session, other_user, privacy="public")
 
     assert (await get_form(client, workout.id))["code"] == "not_found"

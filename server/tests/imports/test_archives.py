@@ -2,6 +2,7 @@ import gzip
 
 import pytest
 
+from tests.factories import list_workouts
 from tests.imports.activity_files import (
     build_daily_gpx,
     build_fit,
@@ -9,7 +10,7 @@ from tests.imports.activity_files import (
     build_zip,
     encode_fit_records,
 )
-from tests.imports.uploads import import_file, list_items, list_workouts
+from tests.imports.uploads import import_file, list_items
 from waypace.imports import decoding, limits
 
 STRAVA_HEADER = (

@@ -73,13 +73,14 @@ async def test_the_upload_is_deleted_when_the_import_ends(job_context, import_id
     assert list(settings.upload_directory.glob("*/imports/*")) == []
 
 
-async def test_only_a_stalled_import_is_restarted(db_session, import_id):
-    now = datetime.now(UTC)
+async def test_a_new_import_is_not_restarted(db_session, import_id):
+    assert await service.claim_stalled_imports(db_session, datetime.now(UTC)) == []
 
-    assert await service.claim_stalled_imports(db_session, now) == []
-    assert await service.claim_stalled_imports(db_session, now + timedelta(minutes=2)) == [
-        import_id
-    ]
+
+async def test_a_stalled_import_is_restarted(db_session, import_id):
+    now = datetime.now(UTC) + timedelta(minutes=2)
+
+    assert await service.claim_stalled_imports(db_session, now) == [import_id]
 
 
 async def test_a_report_is_deleted_after_30_days(client, db_session, job_context, import_id):

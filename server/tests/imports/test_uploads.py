@@ -2,9 +2,9 @@ import json
 
 from typer.testing import CliRunner
 
-from tests.factories import create_user
+from tests.factories import list_workouts
 from tests.imports.activity_files import build_daily_gpx, build_gpx, build_gpx_document, build_zip
-from tests.imports.uploads import import_file, list_items, list_workouts, upload_file
+from tests.imports.uploads import import_file, list_items, upload_file
 from waypace.cli import app as cli_app
 from waypace.imports import limits
 
@@ -51,9 +51,8 @@ async def test_the_report_comes_in_pages(client, job_context):
     assert [item["name"] for item in items] == ["1.gpx", "2.gpx"]
 
 
-async def test_another_users_report_is_not_found(client, create_client, db_session):
+async def test_another_users_report_is_not_found(client, other_client):
     import_id = await upload_file(client, build_gpx())
-    other_client = create_client(await create_user(db_session))
 
     response = await other_client.get(f"/imports/{import_id}/items?outcome=imported")
 

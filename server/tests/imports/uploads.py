@@ -23,7 +23,3 @@ async def import_file(client, job_context, content, file_name="upload"):
 async def list_items(client, file_import, outcome, **params):
     url = f"/imports/{file_import['id']}/items"
     return (await client.get(url, params={"outcome": outcome} | params)).json()
-
-
-async def list_workouts(client):
-    return (await client.get("/workouts/newest")).json()

@@ -1,10 +1,10 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import func, select
 
-from tests.factories import START_AT, build_mutation, create_user, push_mutations
+from tests.factories import PREMIUM_UNTIL, START_AT, build_mutation, create_user, push_mutations
 from waypace.live import service
 from waypace.live.models import LiveTrailPoint
 from waypace.live.positions import RunnerIdentity, store_position
@@ -14,7 +14,7 @@ from waypace.live.viewer_state import find_session_id
 
 @pytest.fixture
 async def user(db_session):
-    return await create_user(db_session, premium_until=datetime(2100, 1, 1, tzinfo=UTC))
+    return await create_user(db_session, premium_until=PREMIUM_UNTIL)
 
 
 @pytest.fixture
@@ -82,9 +82,7 @@ async def test_ended_session_accepts_no_position(client, db_session, session):
     assert await post_position(db_session, session) is None
 
 
-async def test_another_account_cannot_end_a_session(create_client, db_session, session):
-    other_client = create_client(await create_user(db_session))
-
+async def test_another_account_cannot_end_a_session(other_client, db_session, session):
     await other_client.delete(f"/live-sessions/{session.id}")
     await push_mutations(other_client, build_mutation("delete", workout_id=session.workout_id))
 

@@ -43,8 +43,11 @@ def test_loops_differ_from_each_other(grid_loops):
     assert max(len(first & second) / len(first) for first, second in pairs) < 0.6
 
 
-async def test_the_seed_determines_the_loops(client, grid_loops):
+async def test_the_same_seed_gives_the_same_loops(client, grid_loops):
     assert (await request_loops(client, seed=0))["loops"] == grid_loops
+
+
+async def test_another_seed_gives_other_loops(client, grid_loops):
     assert (await request_loops(client, seed=1))["loops"] != grid_loops
 
 

@@ -1,6 +1,3 @@
-from tests.factories import create_user
-
-
 def build_day(date, calories_in=1800):
     return {"date": date, "caloriesIn": calories_in, "caloriesOut": 2100}
 
@@ -27,10 +24,10 @@ async def test_last_item_wins_for_a_repeated_date(client):
     assert await list_days(client) == [build_day("2026-05-06", 900)]
 
 
-async def test_days_are_private(client, create_client, db_session):
+async def test_days_are_private(client, other_client):
     await upload_days(client, build_day("2026-05-06"))
 
-    assert await list_days(create_client(await create_user(db_session))) == []
+    assert await list_days(other_client) == []
 
 
 async def test_negative_calories_are_refused(client):

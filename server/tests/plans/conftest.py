@@ -2,15 +2,13 @@ from datetime import UTC, datetime
 
 import pytest
 
-from tests.factories import create_user
+from tests.factories import PREMIUM_UNTIL, create_user
 from tests.plans.plan_driver import PlanDriver
 
 
 @pytest.fixture
 async def user(db_session):
-    return await create_user(
-        db_session, weight_kg=80, premium_until=datetime(2030, 1, 1, tzinfo=UTC)
-    )
+    return await create_user(db_session, weight_kg=80, premium_until=PREMIUM_UNTIL)
 
 
 @pytest.fixture

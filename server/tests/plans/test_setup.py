@@ -1,6 +1,6 @@
 import pytest
 
-from tests.factories import build_straight_track, create_user, create_workout
+from tests.factories import build_straight_track, create_workout
 from tests.plans.plan_driver import FIXED_PLAN, PLAN_REQUEST
 
 
@@ -119,10 +119,10 @@ async def test_abandoned_plan_is_no_longer_current(driver):
     assert await driver.get_plan() is None
 
 
-async def test_plan_of_another_user_is_not_found(driver, create_client, db_session):
+async def test_plan_of_another_user_is_not_found(other_client, driver):
     await driver.start_plan()
 
-    response = await create_client(await create_user(db_session)).delete(driver.plan_url)
+    response = await other_client.delete(driver.plan_url)
 
     assert response.status_code == 404
 

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import create_user
+from tests.factories import PREMIUM_UNTIL, create_user
 from tests.plans.plan_driver import PLAN_REQUEST
 
 EXPIRED_AT = datetime(2020, 1, 1, tzinfo=UTC)
@@ -29,7 +29,7 @@ async def test_gated_request_needs_premium(
 
 @pytest.mark.parametrize(("method", "path", "body"), GATED_REQUESTS)
 async def test_premium_account_passes_the_gate(create_client, db_session, method, path, body):
-    user = await create_user(db_session, premium_until=datetime(2100, 1, 1, tzinfo=UTC))
+    user = await create_user(db_session, premium_until=PREMIUM_UNTIL)
 
     response = await create_client(user).request(method, path, json=body)
 

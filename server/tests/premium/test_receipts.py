@@ -3,7 +3,6 @@ from datetime import UTC, datetime, timedelta
 
 import pytest
 
-from tests.factories import create_user
 from waypace.main import create_app
 from waypace.premium.service import grant_premium
 
@@ -68,8 +67,7 @@ async def test_production_server_accepts_no_fake_receipt(app, client, settings):
     assert (response.status_code, await get_premium_until(client)) == (403, None)
 
 
-async def test_receipt_is_bound_to_one_account(client, create_client, db_session):
-    other_client = create_client(await create_user(db_session))
+async def test_receipt_is_bound_to_one_account(client, other_client):
     await submit_receipt(client)
 
     response = await submit_receipt(other_client)
@@ -78,16 +76,14 @@ async def test_receipt_is_bound_to_one_account(client, create_client, db_session
     assert await get_premium_until(other_client) is None
 
 
-async def test_receipt_of_a_deleted_account_can_be_restored(
-    client, create_client, db_session, user
-):
+async def test_receipt_of_a_deleted_account_can_be_restored(client, other_client, user):
     await submit_receipt(client)
     user.deleted_at = datetime.now(UTC)
-    new_client = create_client(await create_user(db_session))
+    await db_session.flush()
 
-    await submit_receipt(new_client)
+    await submit_receipt(other_client)
 
-    assert await get_premium_until(new_client) == FUTURE
+    assert await get_premium_until(other_client) == FUTURE
 
 
 async def test_second_trial_is_rejected(client):

@@ -57,3 +57,12 @@ async def test_sharing_a_workout_later_creates_its_zone(db_session, user):
     )
 
     assert len(await load_zones(db_session, user.id)) == 1
+
+
+async def test_protecting_a_position_again_keeps_its_zone(client):
+    expected_zones = (await client.post("/privacy-zones", json={"lat": 60, "lng": 25})).json()
+
+    response = await client.post("/privacy-zones", json={"lat": 60, "lng": 25})
+
+    assert len(expected_zones) == 1
+    assert response.json() == expected_zones

@@ -6,7 +6,6 @@ from tests.factories import (
     START_AT,
     build_mutation,
     build_straight_track,
-    create_user,
     create_workout,
     push_mutations,
 )
@@ -46,8 +45,8 @@ async def test_a_run_without_a_track_can_be_the_longest(client, db_session, user
     assert (await get_records_by_kind(client))["longest"]["distanceM"] == 15_000
 
 
-async def test_runs_of_other_users_do_not_count(client, db_session):
-    await create_run(db_session, await create_user(db_session))
+async def test_runs_of_other_users_do_not_count(client, other_user, db_session):
+    await create_run(db_session, other_user)
 
     assert await get_records_by_kind(client) == {}
 
@@ -103,10 +102,10 @@ async def test_best_efforts_are_the_fastest_since_the_given_time(db_session, use
     assert [round(effort.duration_s) for effort in efforts] == [200]
 
 
-async def test_badges_compare_each_workout_with_its_own_users_runs(db_session, user):
+async def test_badges_compare_each_workout_with_its_own_users_runs(other_user, db_session, user):
     fast_run = await create_run(db_session, user, speed_mps=5)
     slow_run = await create_run(db_session, user, distance_m=1_100)
-    other_users_run = await create_run(db_session, await create_user(db_session), speed_mps=3)
+    other_users_run = await create_run(db_session, other_user, speed_mps=3)
 
     badges = await list_record_badges(db_session, [fast_run, slow_run, other_users_run])
 

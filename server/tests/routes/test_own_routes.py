@@ -2,7 +2,6 @@ from uuid import uuid4
 
 import pytest
 
-from tests.factories import create_user
 from tests.routes.factories import (
     build_polyline,
     build_route_body,
@@ -32,8 +31,8 @@ async def test_a_retry_creates_one_route_with_the_latest_name(client):
     assert await list_route_names(client, "/routes/mine") == ["Second try"]
 
 
-async def test_the_id_of_another_users_route_is_refused(client, db_session):
-    route = await create_route(db_session, await create_user(db_session), privacy="private")
+async def test_the_id_of_another_users_route_is_refused(client, other_user, db_session):
+    route = await create_route(db_session, other_user, privacy="private")
 
     response = await client.post("/routes", json=build_route_body(id=str(route.id)))
 
@@ -83,8 +82,8 @@ async def test_deleting_removes_the_route(client, db_session, user):
 @pytest.mark.parametrize(
     ("method", "suffix"), [("PATCH", ""), ("DELETE", ""), ("PUT", "/link"), ("DELETE", "/link")]
 )
-async def test_only_the_owner_changes_a_route(client, db_session, method, suffix):
-    route = await create_route(db_session, await create_user(db_session))
+async def test_only_the_owner_changes_a_route(client, other_user, db_session, method, suffix):
+    route = await create_route(db_session, other_user)
 
     response = await client.request(method, f"/routes/{route.id}{suffix}", json={})
 

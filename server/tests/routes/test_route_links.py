@@ -7,11 +7,6 @@ from tests.routes.factories import create_route, list_route_names
 
 
 @pytest.fixture
-async def recipient_client(create_client, db_session):
-    return create_client(await create_user(db_session))
-
-
-@pytest.fixture
 async def linked_route(db_session, user):
     return await create_route(db_session, user, privacy="private", share_token="token")
 
@@ -30,25 +25,25 @@ async def test_sharing_again_keeps_the_link(client, linked_route):
     assert await create_link(client, linked_route) == "http://localhost:8000/r/token"
 
 
-async def test_a_recipient_sees_the_route_without_owner_details(recipient_client, linked_route):
-    body = (await recipient_client.get("/shared-routes/token")).json()
+async def test_a_recipient_sees_the_route_without_owner_details(other_client, linked_route):
+    body = (await other_client.get("/shared-routes/token")).json()
 
     assert (body["name"], body["ownerDetails"]) == ("Riverside", None)
 
 
-async def test_a_recipient_can_save_the_route(recipient_client, linked_route):
-    await recipient_client.post("/shared-routes/token/save")
+async def test_a_recipient_can_save_the_route(other_client, linked_route):
+    await other_client.post("/shared-routes/token/save")
 
-    assert await list_route_names(recipient_client, "/routes/saved") == ["Riverside"]
+    assert await list_route_names(other_client, "/routes/saved") == ["Riverside"]
 
 
-async def test_a_new_link_does_not_restore_revoked_access(client, recipient_client, linked_route):
-    await recipient_client.post("/shared-routes/token/save")
+async def test_a_new_link_does_not_restore_revoked_access(client, other_client, linked_route):
+    await other_client.post("/shared-routes/token/save")
 
     await client.delete(f"/routes/{linked_route.id}/link")
     await create_link(client, linked_route)
 
-    assert await list_route_names(recipient_client, "/routes/saved") == []
+    assert await list_route_names(other_client, "/routes/saved") == []
 
 
 async def test_making_a_route_private_revokes_its_link(client, anonymous_client, db_session, user):

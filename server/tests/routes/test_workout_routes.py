@@ -3,7 +3,7 @@ import math
 import polyline
 import pytest
 
-from tests.factories import create_user, create_workout
+from tests.factories import create_workout
 from tests.routes.factories import (
     build_coordinates,
     build_polyline,
@@ -50,14 +50,13 @@ async def test_sharing_hides_both_ends_without_an_earlier_zone(client):
     assert 200 <= start_m < end_m <= 4800
 
 
-async def test_a_stranger_gets_the_longest_stretch(client, create_client, db_session, user):
+async def test_a_stranger_gets_the_longest_stretch(client, other_client, db_session, user):
     await create_zones(db_session, user, 0, 1500, 5000)
     route = await post_workout_route(client)
-    stranger_client = create_client(await create_user(db_session))
 
     await client.patch(f"/routes/{route['id']}", json={"privacy": "public"})
 
-    response = await stranger_client.get(f"/routes/{route['id']}")
+    response = await other_client.get(f"/routes/{route['id']}")
     assert list_north_m(response.json()) == [1900, 4600]
 
 
@@ -96,10 +95,15 @@ async def route_cut_by_later_zone(db_session, user):
     return route
 
 
-async def test_a_later_zone_moves_the_start_and_clears_its_place_name(route_cut_by_later_zone):
+def test_a_later_zone_moves_the_start(route_cut_by_later_zone):
     route = route_cut_by_later_zone
 
     assert math.hypot(*convert_to_meters((route.start_lat, route.start_lng))) >= 200
+
+
+def test_a_later_zone_clears_the_place_name_until_the_job_runs(route_cut_by_later_zone):
+    route = route_cut_by_later_zone
+
     assert (route.start_place_name, route.needs_description) == (None, True)
 
 

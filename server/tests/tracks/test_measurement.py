@@ -27,14 +27,20 @@ def test_trim_keeps_the_points_inside_the_workout():
     assert measure_track(trimmed_track, 1).distance_m == pytest.approx(400)
 
 
-def test_summary_of_a_closed_loop_has_at_most_150_points_and_keeps_its_start():
+@pytest.fixture
+def closed_loop_summary():
     angles = np.append(np.linspace(0, 6.28, 3_000), 0)
     loop = np.column_stack([60 + 0.05 * np.sin(angles), 25 + 0.1 * np.cos(angles)])
-
     [summary] = decode_summary_polyline(encode_summary_polyline([loop]))
+    return summary
 
-    assert 50 < len(summary) <= 150
-    assert summary[[0, -1]].tolist() == [[60, 25.1], [60, 25.1]]
+
+def test_summary_has_at_most_150_points(closed_loop_summary):
+    assert 50 < len(closed_loop_summary) <= 150
+
+
+def test_summary_of_a_closed_loop_keeps_its_start_and_end(closed_loop_summary):
+    assert closed_loop_summary[[0, -1]].tolist() == [[60, 25.1], [60, 25.1]]
 
 
 def test_truncated_summary_polyline_is_refused():

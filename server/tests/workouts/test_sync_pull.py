@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from tests.factories import START_AT, build_mutation, create_user, create_workout, push_mutations
+from tests.factories import START_AT, build_mutation, create_workout, push_mutations
 
 
 @pytest.fixture
@@ -41,8 +41,8 @@ async def test_deletion_arrives_as_a_tombstone_without_content(client, workouts)
     ]
 
 
-async def test_changes_exclude_other_accounts(create_client, db_session, workouts):
-    changes = await get_changes(create_client(await create_user(db_session)))
+async def test_changes_exclude_other_accounts(other_client, workouts):
+    changes = await get_changes(other_client)
 
     assert changes["workouts"] == []
 

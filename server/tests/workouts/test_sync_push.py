@@ -6,8 +6,8 @@ from tests.factories import (
     START_AT,
     build_mutation,
     build_straight_track,
-    create_user,
     create_workout,
+    list_workouts,
     push_mutations,
 )
 
@@ -141,20 +141,14 @@ async def test_track_with_unequal_columns_is_rejected(client):
 
 
 @pytest.mark.parametrize("kind", ["create", "edit", "delete"])
-async def test_another_account_cannot_change_a_workout(
-    client, create_client, db_session, workout, kind
-):
-    other_client = create_client(await create_user(db_session))
-
+async def test_another_account_cannot_change_a_workout(client, other_client, workout, kind):
     await push_mutations(other_client, build_mutation(kind, workout_id=workout.id))
 
-    workouts = (await client.get("/workouts/newest")).json()
+    workouts = await list_workouts(client)
     assert [item["title"] for item in workouts] == ["Original"]
 
 
-async def test_another_account_cannot_download_a_track(create_client, db_session, workout):
-    other_client = create_client(await create_user(db_session))
-
+async def test_another_account_cannot_download_a_track(other_client, workout):
     response = await other_client.get(f"/workouts/{workout.id}/track")
 
     assert response.status_code == 404

@@ -1,9 +1,8 @@
 from datetime import datetime
-from uuid import UUID
 
-from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import UserId
 from waypace.database import Base
 
 
@@ -12,9 +11,7 @@ class PasswordResetCode(Base):
 
     __tablename__ = "password_reset_codes"
 
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
     code_hash: Mapped[str]
     attempt_count: Mapped[int]
     expires_at: Mapped[datetime]

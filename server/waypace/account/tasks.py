@@ -21,7 +21,7 @@ async def _purge_account(context: JobContext, user_id: UUID) -> None:
         # Every row of the user follows by ON DELETE CASCADE.
         await db_session.execute(delete(User).where(User.id == user_id))
         with suppress(FileNotFoundError):
-            await asyncio.to_thread(shutil.rmtree, context.settings.upload_directory / str(user_id))
+            await asyncio.to_thread(shutil.rmtree, context.settings.get_user_directory(user_id))
 
 
 async def purge_deleted_accounts(context: JobContext) -> None:

@@ -26,6 +26,10 @@ class ActivityType(ApiModel):
     # Ascending (minimum speed, MET) pairs, in the compendium's own unit.
     met_by_speed_mph: list[tuple[float, float]] | None = None
 
+    @property
+    def is_on_foot(self) -> bool:
+        return CATEGORIES_BY_ID[self.category].is_on_foot
+
 
 class ActivityCatalog(ApiModel):
     categories: list[ActivityCategory]
@@ -37,3 +41,8 @@ CATALOG = ActivityCatalog.model_validate_json(
 )
 ACTIVITY_TYPES_BY_ID = {activity_type.id: activity_type for activity_type in CATALOG.activity_types}
 CATEGORIES_BY_ID = {category.id: category for category in CATALOG.categories}
+RUN_ACTIVITY_TYPE_IDS = [
+    activity_type.id
+    for activity_type in CATALOG.activity_types
+    if activity_type.activity_family == "run"
+]

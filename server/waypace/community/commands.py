@@ -7,19 +7,15 @@ from sqlalchemy.exc import NoResultFound
 
 from waypace.community.models import ContentKind
 from waypace.community.moderation import remove_content
-from waypace.database import create_database_engine, create_session_factory
+from waypace.database import open_transaction
 from waypace.settings import DatabaseSettings
 
 app = typer.Typer()
 
 
 async def _commit_removal(content_kind: ContentKind, content_id: UUID) -> None:
-    engine = create_database_engine(DatabaseSettings().database_url)
-    try:
-        async with create_session_factory(engine).begin() as db_session:
-            await remove_content(db_session, content_kind, content_id, now=datetime.now(UTC))
-    finally:
-        await engine.dispose()
+    async with open_transaction(DatabaseSettings().database_url) as db_session:
+        await remove_content(db_session, content_kind, content_id, now=datetime.now(UTC))
 
 
 @app.command("remove-content")

@@ -1,20 +1,15 @@
-from datetime import datetime
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, func
+from sqlalchemy import CheckConstraint, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import CreatedAt, UserId, WorkoutId
 from waypace.database import Base
 from waypace.users.models import User
 
 ContentKind = Literal["person", "workout", "comment", "route"]
 ReportReason = Literal["harassment", "inappropriate", "spam", "privacy", "other"]
-
-UserId = Annotated[UUID, mapped_column(ForeignKey("users.id", ondelete="CASCADE"))]
-WorkoutId = Annotated[UUID, mapped_column(ForeignKey("workouts.id", ondelete="CASCADE"))]
-# Unlike now(), clock_timestamp() orders the rows of one transaction.
-CreatedAt = Annotated[datetime, mapped_column(server_default=func.clock_timestamp())]
 
 
 class Follow(Base):

@@ -71,7 +71,7 @@ async def _get_visible_content(
 
 
 def _format_mail_body(reporter: User, report: ReportCreate, content: ReportedContent) -> str:
-    """Users' text comes last and is quoted, so that it cannot pass for the removal command."""
+    """Users' text comes last and is quoted, so that it cannot imitate the removal command."""
     return (
         f"Reporter: {reporter.email} ({reporter.id})\n"
         f"Author: {content.author_id}\n"

@@ -20,8 +20,12 @@ MAX_DURATION_DIFFERENCE_PERCENT = 5
 # Built once, because every create in a sync runs it.
 CANDIDATE_QUERY: Executable = union_all(
     select(
-        *(Workout.id, Workout.activity_type_id),
-        *(Workout.start_at, Workout.duration_s, Workout.moving_s, Workout.trim),
+        Workout.id,
+        Workout.activity_type_id,
+        Workout.start_at,
+        Workout.duration_s,
+        Workout.moving_s,
+        Workout.trim,
     ).where(
         Workout.user_id == bindparam("user_id"),
         # A trim moves start_at later by up to the workout's length.
@@ -32,8 +36,11 @@ CANDIDATE_QUERY: Executable = union_all(
         | Workout.device_name.is_not(None),
     ),
     select(
-        *(ImportFingerprint.workout_id, ImportFingerprint.activity_type_id),
-        *(ImportFingerprint.start_at, ImportFingerprint.duration_s, ImportFingerprint.moving_s),
+        ImportFingerprint.workout_id,
+        ImportFingerprint.activity_type_id,
+        ImportFingerprint.start_at,
+        ImportFingerprint.duration_s,
+        ImportFingerprint.moving_s,
         null(),
     ).where(
         ImportFingerprint.user_id == bindparam("user_id"),

@@ -44,9 +44,9 @@ def merge_workouts(
     return IncomingWorkout(fields, track)
 
 
-def keep_measured_values(edit: EditableWorkoutFields, stored: WorkoutFields) -> None:
+def restore_measured_values(edit: EditableWorkoutFields, stored: WorkoutFields) -> None:
     """Restore what a merge added after the phone last pulled the workout that it has edited."""
-    if _would_reveal_map(edit, stored):
+    if _is_map_newly_shared(edit, stored):
         edit.is_map_hidden = True
     if stored.summary_polyline and not edit.summary_polyline and not edit.trim:
         _fill_missing_metrics(edit, _get_untrimmed_metrics(stored))
@@ -62,7 +62,7 @@ def select_entered_values(edit: EditableWorkoutFields, survivor: WorkoutFields) 
     values = {name: value for name in ENTERED_FIELDS if (value := getattr(edit, name))}
     if not is_default_title(edit.title):
         values["title"] = edit.title
-    if edit.is_map_hidden or _would_reveal_map(edit, survivor):
+    if edit.is_map_hidden or _is_map_newly_shared(edit, survivor):
         values["is_map_hidden"] = True
     return values
 
@@ -82,11 +82,11 @@ def _merge_details(fields: WorkoutFields, other: WorkoutFields) -> None:
     if is_default_title(fields.title) and not is_default_title(other.title):
         fields.title = other.title
     shared, unshared = (other, fields) if fields.privacy == "private" else (fields, other)
-    fields.is_map_hidden |= other.is_map_hidden or _would_reveal_map(shared, unshared)
+    fields.is_map_hidden |= other.is_map_hidden or _is_map_newly_shared(shared, unshared)
     fields.privacy = shared.privacy
 
 
-def _would_reveal_map(fields: EditableWorkoutFields, other: WorkoutFields) -> bool:
+def _is_map_newly_shared(fields: EditableWorkoutFields, other: WorkoutFields) -> bool:
     """Whoever shared a workout without a map did not agree to share where it happened."""
     gains_map = fields.summary_polyline is None and other.summary_polyline is not None
     return gains_map and fields.privacy != "private"

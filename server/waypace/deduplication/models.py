@@ -1,9 +1,10 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import UserId, WorkoutId
 from waypace.database import Base
 
 
@@ -14,11 +15,9 @@ class ImportFingerprint(Base):
     __table_args__ = (Index(None, "user_id", "start_at"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    user_id: Mapped[UserId]
     # Null once the user has deleted the workout.
-    workout_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("workouts.id", ondelete="CASCADE"), index=True
-    )
+    workout_id: Mapped[WorkoutId | None] = mapped_column(index=True)
     start_at: Mapped[datetime]
     duration_s: Mapped[int]
     moving_s: Mapped[int]

@@ -30,7 +30,7 @@ class Duplicate:
 async def merge_into_duplicate(
     db_session: AsyncSession, user: User, incoming: IncomingWorkout
 ) -> Duplicate | None:
-    """Return None if `incoming` is new. The caller holds `lock_user_workouts`."""
+    """Return None if `incoming` is new. The caller holds `lock_user`."""
     duplicate_ids = await list_duplicate_ids(db_session, user.id, incoming)
     workout_id = next(filter(None, duplicate_ids), None)
     if workout_id is None:

@@ -2,9 +2,9 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import UserId
 from waypace.database import Base
 
 DeviceKind = Literal["watch", "shoe", "hrSensor", "thirdPartyAccount"]
@@ -16,9 +16,7 @@ class Equipment(Base):
 
     __abstract__ = True
 
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)
     name: Mapped[str]
 

@@ -6,7 +6,7 @@ from datetime import UTC, datetime
 from itertools import groupby
 from xml.sax.saxutils import escape
 
-from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID, CATEGORIES_BY_ID
+from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.exports.schemas import WAYPACE_NAMESPACE
 from waypace.routes.models import Route
 from waypace.tracks.measurement import MAX_ACCURACY_M
@@ -41,7 +41,7 @@ def build_workout_gpx(workout: Workout, stored_track: Track | None) -> str | Non
         return None
     activity_type = ACTIVITY_TYPES_BY_ID[workout.activity_type_id]
     # GPX counts the cadence of one leg.
-    cadence_divisor = 2 if CATEGORIES_BY_ID[activity_type.category].is_on_foot else 1
+    cadence_divisor = 2 if activity_type.is_on_foot else 1
     lines = [
         f"<trk><name>{_escape_text(workout.title)}</name>",
         f"<type>{_escape_text(SPORT_NAMES.get(activity_type.name, activity_type.name))}</type>",

@@ -2,9 +2,10 @@ from datetime import datetime, timedelta
 from pathlib import Path
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, func
+from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import CreatedAt, UserId
 from waypace.database import Base
 from waypace.exports.schemas import ExportStatus
 from waypace.settings import Settings
@@ -18,9 +19,9 @@ class AccountExport(Base):
     __tablename__ = "account_exports"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), unique=True)
+    user_id: Mapped[UserId] = mapped_column(unique=True)
     status: Mapped[ExportStatus] = mapped_column(default="preparing")
-    created_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
+    created_at: Mapped[CreatedAt]
     # Null while no worker has started. A running one refreshes it.
     heartbeat_at: Mapped[datetime | None]
     size_bytes: Mapped[int | None] = mapped_column(BigInteger)
@@ -32,5 +33,4 @@ class AccountExport(Base):
 
     def get_archive_path(self, settings: Settings) -> Path:
         """Its directory holds nothing but this export's files."""
-        user_directory = settings.upload_directory / str(self.user_id)
-        return user_directory / "exports" / str(self.id) / "waypace.zip"
+        return settings.get_user_directory(self.user_id) / "exports" / str(self.id) / "waypace.zip"

@@ -1,4 +1,4 @@
-"""The life of an account archive: requested, built by the worker, downloaded, expired."""
+"""Requests, builds and expires account archives."""
 
 import shutil
 from datetime import UTC, datetime, timedelta
@@ -12,7 +12,7 @@ from waypace.exports.account_archive import write_account_archive
 from waypace.exports.models import EXPORT_LIFETIME, AccountExport
 from waypace.jobs.job import JobContext
 from waypace.settings import Settings
-from waypace.workouts.service import lock_user_workouts
+from waypace.users.locking import lock_user
 
 STALL_TIMEOUT = timedelta(minutes=2)
 
@@ -25,7 +25,7 @@ async def request_export(
     db_session: AsyncSession, user_id: UUID, settings: Settings
 ) -> AccountExport:
     """Replace the user's previous export, unless it is still being prepared."""
-    await lock_user_workouts(db_session, user_id)
+    await lock_user(db_session, user_id)
     previous_export = await find_export(db_session, user_id)
     if previous_export is not None and previous_export.status == "preparing":
         return previous_export
@@ -47,7 +47,7 @@ async def build_export(context: JobContext, export_id: UUID, now: datetime) -> N
         async with context.session_factory.begin() as db_session:
             return await db_session.scalar(statement.returning(AccountExport))
 
-    export = await update_export(_build_unattended_condition(now))
+    export = await update_export(_build_stalled_condition(now))
     if export is None:
         return
     archive_path = export.get_archive_path(context.settings)
@@ -65,8 +65,8 @@ async def build_export(context: JobContext, export_id: UUID, now: datetime) -> N
     await update_export(status="ready", size_bytes=size_bytes, workout_count=workout_count)
 
 
-async def list_unattended_exports(db_session: AsyncSession, now: datetime) -> list[UUID]:
-    query = select(AccountExport.id).where(_build_unattended_condition(now))
+async def list_stalled_export_ids(db_session: AsyncSession, now: datetime) -> list[UUID]:
+    query = select(AccountExport.id).where(_build_stalled_condition(now))
     return list(await db_session.scalars(query))
 
 
@@ -76,7 +76,7 @@ async def delete_expired_exports(
     await _delete_exports(db_session, settings, AccountExport.created_at < now - EXPORT_LIFETIME)
 
 
-def _build_unattended_condition(now: datetime) -> ColumnElement[bool]:
+def _build_stalled_condition(now: datetime) -> ColumnElement[bool]:
     heartbeat_at = AccountExport.heartbeat_at
     has_no_worker = heartbeat_at.is_(None) | (heartbeat_at < now - STALL_TIMEOUT)
     return (AccountExport.status == "preparing") & has_no_worker

@@ -15,7 +15,7 @@ async def maintain_exports(context: JobContext) -> None:
     now = datetime.now(UTC)
     async with context.session_factory.begin() as db_session:
         await service.delete_expired_exports(db_session, context.settings, now)
-        export_ids = await service.list_unattended_exports(db_session, now)
+        export_ids = await service.list_stalled_export_ids(db_session, now)
     publish_jobs(context.settings, BUILD_EXPORT_JOB, map(str, export_ids))
 
 

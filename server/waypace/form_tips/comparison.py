@@ -16,6 +16,9 @@ class TipRule(NamedTuple):
     min_change: float
     is_increase_better: bool
 
+    def is_improvement(self, change: float) -> bool:
+        return change > 0 if self.is_increase_better else change < 0
+
 
 TIP_RULES: dict[FormMetricName, TipRule] = {
     "cadence": TipRule(0.03, is_increase_better=True),
@@ -42,8 +45,7 @@ def select_tips(metrics: list[FormMetric]) -> list[FormTip]:
             metric=item.metric,
             value=item.value,
             usual_value=item.usual_value,
-            is_improvement=(item.value > item.usual_value)
-            == TIP_RULES[item.metric].is_increase_better,
+            is_improvement=TIP_RULES[item.metric].is_improvement(item.value - item.usual_value),
         )
         for item in metrics
         if item.usual_value

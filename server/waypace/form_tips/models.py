@@ -1,8 +1,6 @@
-from uuid import UUID
-
-from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import WorkoutId
 from waypace.database import Base
 
 
@@ -11,8 +9,6 @@ class WorkoutDynamics(Base):
 
     __tablename__ = "workout_dynamics"
 
-    workout_id: Mapped[UUID] = mapped_column(
-        ForeignKey("workouts.id", ondelete="CASCADE"), primary_key=True
-    )
+    workout_id: Mapped[WorkoutId] = mapped_column(primary_key=True)
     ground_contact_ms: Mapped[float | None]
     vertical_oscillation_mm: Mapped[float | None]

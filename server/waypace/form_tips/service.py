@@ -4,7 +4,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
-from waypace.activities.catalog import CATALOG
+from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
 from waypace.deduplication.matching import is_from_device
 from waypace.form_tips.comparison import FormValues, compare_form, select_tips
 from waypace.form_tips.models import WorkoutDynamics
@@ -13,7 +13,6 @@ from waypace.workouts.models import Workout
 
 MAX_SPEED_DIFFERENCE = 0.05
 MAX_COMPARED_RUN_COUNT = 20
-RUN_TYPE_IDS = [item.id for item in CATALOG.activity_types if item.activity_family == "run"]
 COLUMNS_BY_METRIC: dict[FormMetricName, InstrumentedAttribute[Any]] = {
     "cadence": Workout.avg_cadence,
     "stepLength": Workout.avg_stride_m,
@@ -23,7 +22,7 @@ COLUMNS_BY_METRIC: dict[FormMetricName, InstrumentedAttribute[Any]] = {
 
 
 async def analyze_running_form(db_session: AsyncSession, workout: Workout) -> RunningFormResponse:
-    if workout.activity_type_id not in RUN_TYPE_IDS or not is_from_device(workout):
+    if workout.activity_type_id not in RUN_ACTIVITY_TYPE_IDS or not is_from_device(workout):
         return RunningFormResponse(metrics=[], tips=[])
     [values] = await _list_form_values(db_session, Workout.id == workout.id)
     earlier_runs = []
@@ -33,7 +32,7 @@ async def analyze_running_form(db_session: AsyncSession, workout: Workout) -> Ru
             db_session,
             Workout.user_id == workout.user_id,
             Workout.start_at < workout.start_at,
-            Workout.activity_type_id.in_(RUN_TYPE_IDS),
+            Workout.activity_type_id.in_(RUN_ACTIVITY_TYPE_IDS),
             Workout.avg_cadence > 0,
             Workout.distance_m.between(
                 Workout.moving_s * (speed_mps * (1 - MAX_SPEED_DIFFERENCE)),

@@ -6,7 +6,7 @@ from redis.asyncio import Redis
 from sqlalchemy import select
 
 from waypace.database import DbSession
-from waypace.rate_limit import REDIS_TIMEOUT_S
+from waypace.redis_options import build_timeout_options
 from waypace.schemas import ApiModel
 from waypace.settings import AppSettings
 
@@ -19,9 +19,7 @@ class ReadinessResponse(ApiModel):
 
 async def _ping_redis(redis_url: str) -> bool:
     try:
-        async with Redis.from_url(
-            redis_url, socket_timeout=REDIS_TIMEOUT_S, socket_connect_timeout=REDIS_TIMEOUT_S
-        ) as redis_client:
+        async with Redis.from_url(redis_url, **build_timeout_options()) as redis_client:
             return bool(await redis_client.ping())
     except RedisError:
         return False

@@ -13,16 +13,15 @@ from waypace.imports.formats.decoded import DecodedActivity, Samples
 from waypace.imports.schemas import OfferedRoute
 from waypace.imports.sports import find_activity_type_id, infer_activity_type_id
 from waypace.imports.totals import choose_cadence_factor, combine_totals, select_valid_totals
-from waypace.tracks.geo import calculate_haversine_m
+from waypace.tracks.geo import calculate_length_m
 from waypace.tracks.rounding import round_half_up
 from waypace.tracks.schemas import MAX_TRACK_POINT_COUNT, Track
 from waypace.tracks.summary_polyline import encode_summary_polyline
 from waypace.workouts.metrics import calculate_track_metrics
-from waypace.workouts.schemas import MAX_DURATION_S, WorkoutMetrics
+from waypace.workouts.schemas import MAX_DURATION_S, MAX_TITLE_LENGTH, WorkoutMetrics
 
-MIN_GAP_BETWEEN_OUTINGS_S = 6 * 3600
+MIN_GAP_BETWEEN_WORKOUTS_S = 6 * 3600
 MAX_ROUTE_POINT_COUNT = 3_000
-MAX_NAME_LENGTH = 100
 
 
 @dataclass
@@ -50,11 +49,11 @@ def analyze_activity(
     has_start = sample_rules.is_absolute_time(activity.start_time_s) and has_stated_time
     if not (has_start or _has_distinct_times(timed_samples)):
         return [FileRefusedError("no_date", "the file has no absolute date")]
-    outings = _split_outings(replace(activity, samples=timed_samples))
-    return [_analyze_workout(outing) for outing in outings]
+    parts = _split_activity(replace(activity, samples=timed_samples))
+    return [_analyze_workout(part) for part in parts]
 
 
-def clean_text(text: str, max_length: int = MAX_NAME_LENGTH) -> str:
+def sanitize_text(text: str, max_length: int = MAX_TITLE_LENGTH) -> str:
     return re.sub(r"[\x00-\x08\x0b-\x1f]", "", text).strip()[:max_length]
 
 
@@ -64,20 +63,23 @@ def _has_distinct_times(samples: Samples) -> bool:
 
 
 def _build_route(activity: DecodedActivity) -> OfferedRoute | FileRefusedError:
-    samples = sample_rules.select_positioned(activity.samples)
-    lat, lng = samples["lat"], samples["lng"]
-    polyline = encode_summary_polyline([np.column_stack([lat, lng])], MAX_ROUTE_POINT_COUNT)
+    coordinates = sample_rules.get_coordinates(
+        sample_rules.select_positioned_samples(activity.samples)
+    )
+    polyline = encode_summary_polyline([coordinates], MAX_ROUTE_POINT_COUNT)
     if polyline is None:
         if activity.is_damaged:
             return FileRefusedError("unreadable", "the file is damaged and has no readable part")
         return FileRefusedError("no_workout", "the file has neither times nor positions")
-    distance_m = calculate_haversine_m(lat[:-1], lng[:-1], lat[1:], lng[1:]).sum()
-    return OfferedRoute(name=clean_text(activity.title), polyline=polyline, distance_m=distance_m)
+    distance_m = calculate_length_m(coordinates)
+    return OfferedRoute(
+        name=sanitize_text(activity.title), polyline=polyline, distance_m=distance_m
+    )
 
 
-def _split_outings(activity: DecodedActivity) -> list[DecodedActivity]:
-    """Split a track that spans several outings, and drop stray points with a wrong date."""
-    is_gap = np.diff(activity.samples["time_s"]) > MIN_GAP_BETWEEN_OUTINGS_S
+def _split_activity(activity: DecodedActivity) -> list[DecodedActivity]:
+    """Split a track that spans several workouts, and drop isolated points with a wrong date."""
+    is_gap = np.diff(activity.samples["time_s"]) > MIN_GAP_BETWEEN_WORKOUTS_S
     parts = np.split(activity.samples, np.flatnonzero(is_gap) + 1)
     parts = [part for part in parts if _has_distinct_times(part)]
     if not parts:
@@ -94,7 +96,7 @@ def _choose_start_time_s(activity: DecodedActivity) -> float:
     if len(activity.samples) == 0:
         return activity.start_time_s
     first_time_s = float(activity.samples["time_s"][0])
-    is_plausible = 0 <= first_time_s - activity.start_time_s <= MIN_GAP_BETWEEN_OUTINGS_S
+    is_plausible = 0 <= first_time_s - activity.start_time_s <= MIN_GAP_BETWEEN_WORKOUTS_S
     return activity.start_time_s if is_plausible else first_time_s
 
 

@@ -1,35 +1,28 @@
 """Lists the activity files of an upload, which is one such file or a zip archive."""
 
-import csv
 import re
 import shutil
-import zlib
 from collections.abc import Callable, Generator, Iterator, Sequence
-from contextlib import AbstractContextManager, contextmanager
+from contextlib import AbstractContextManager
 from dataclasses import dataclass
 from functools import partial
 from pathlib import Path, PurePosixPath
 from tempfile import TemporaryFile
 from typing import IO
-from zipfile import ZIP_DEFLATED, ZIP_STORED, BadZipFile, ZipFile, ZipInfo
+from zipfile import ZipFile, ZipInfo
 
 from waypace.exports.schemas import ARCHIVED_WORKOUT_SUFFIX
 from waypace.imports import limits
 from waypace.imports.analysis import analyze_activity
+from waypace.imports.archive_quota import ArchiveLimitError, ArchiveQuota
 from waypace.imports.decoding import DecodedItem, decode_file, read_content
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.formats.decoded import DecodedActivity
 from waypace.imports.formats.strava_index import STRAVA_INDEX_NAME, decode_strava_index
+from waypace.imports.zip_members import open_member, refuse_corrupt_data
 
 ZIP_SIGNATURE = b"PK"
-DIRECTORY_ENTRY_SIGNATURE = b"PK\x01\x02"
-ENCRYPTED_FLAG = 0x1
-SCAN_CHUNK_BYTES = 1024**2
 ACTIVITY_FILE_PATTERN = re.compile(r"\.(fit|gpx|tcx)(\.gz)?$", re.IGNORECASE)
-
-
-class ArchiveLimitError(FileRefusedError):
-    """Refuses the whole upload, whichever of its files exceeded the limit."""
 
 
 @dataclass(frozen=True)
@@ -37,32 +30,6 @@ class UploadEntry:
     name: str
     # Valid until the iteration advances. It returns a refusal of the entry as an item.
     decode: Callable[[], Sequence[DecodedItem]]
-
-
-@contextmanager
-def _refuse_corrupt_data() -> Iterator[None]:
-    try:
-        yield
-    except (
-        BadZipFile,
-        zlib.error,
-        csv.Error,
-        EOFError,
-        NotImplementedError,
-        UnicodeError,
-    ) as error:
-        raise FileRefusedError("unreadable", f"the data is corrupt: {error}") from error
-
-
-@contextmanager
-def _open_member(archive: ZipFile, member: ZipInfo) -> Iterator[IO[bytes]]:
-    if member.flag_bits & ENCRYPTED_FLAG:
-        raise FileRefusedError("encrypted", "the file is encrypted")
-    # zipfile cannot bound the output of its other methods.
-    if member.compress_type not in (ZIP_STORED, ZIP_DEFLATED):
-        raise FileRefusedError("unreadable", f"compress_type {member.compress_type} is unsupported")
-    with _refuse_corrupt_data(), archive.open(member) as stream:
-        yield stream
 
 
 def _build_refused_entry(name: str, error: FileRefusedError) -> UploadEntry:
@@ -84,8 +51,7 @@ class UploadReader:
     def __init__(self, path: Path, name: str) -> None:
         self._path = path
         self._name = name
-        self._entry_count = 0
-        self._unpacked_bytes = 0
+        self._quota = ArchiveQuota()
 
     def iterate_entries(self) -> Generator[UploadEntry, None, None]:
         with self._path.open("rb") as stream:
@@ -96,8 +62,8 @@ class UploadReader:
                 yield UploadEntry(self._name, decode)
 
     def _iterate_archive(self, stream: IO[bytes], depth: int) -> Iterator[UploadEntry]:
-        self._count_entries(stream)
-        with _refuse_corrupt_data():
+        self._quota.count_entries(stream)
+        with refuse_corrupt_data():
             archive = ZipFile(stream)
         # macOS adds a "._" file with the metadata of each real file.
         members = [item for item in archive.infolist() if "/._" not in f"/{item.filename}"]
@@ -106,14 +72,14 @@ class UploadReader:
         for member in members:
             name = PurePosixPath(member.filename).name
             if member.filename.lower().endswith(".zip"):
-                self._add_unpacked_bytes(member.file_size)
+                self._quota.add_unpacked_bytes(member.file_size)
                 try:
                     yield from self._iterate_nested_archive(archive, member, depth + 1)
                 except FileRefusedError as error:
                     yield _build_refused_entry(name, error)
             elif _is_activity_file(member.filename, names):
-                self._add_unpacked_bytes(member.file_size)
-                open_file = partial(_open_member, archive, member)
+                self._quota.add_unpacked_bytes(member.file_size)
+                open_file = partial(open_member, archive, member)
                 details = details_by_path.get(member.filename)
                 yield UploadEntry(name, partial(self._decode_entry, open_file, details))
 
@@ -125,7 +91,7 @@ class UploadReader:
                 "nested_too_deeply", f"archives nest at most {limits.MAX_ARCHIVE_DEPTH} deep"
             )
         with TemporaryFile() as nested_stream:
-            with _open_member(archive, member) as stream:
+            with open_member(archive, member) as stream:
                 shutil.copyfileobj(stream, nested_stream)
             yield from self._iterate_archive(nested_stream, depth)
 
@@ -138,14 +104,14 @@ class UploadReader:
         )
         if (member := next(indexes, None)) is None:
             return {}
-        self._add_unpacked_bytes(member.file_size)
+        self._quota.add_unpacked_bytes(member.file_size)
         try:
-            with _open_member(archive, member) as stream:
+            with open_member(archive, member) as stream:
                 index = decode_strava_index(read_content(stream))
         except FileRefusedError as error:
             yield _build_refused_entry(STRAVA_INDEX_NAME, error)
             return {}
-        self._add_entries(len(index.manual_activities))
+        self._quota.add_entries(len(index.manual_activities))
         for activity in index.manual_activities:
             if activity.stated_totals:
                 yield UploadEntry(activity.title, partial(analyze_activity, activity))
@@ -162,7 +128,7 @@ class UploadReader:
     ) -> list[DecodedItem]:
         expansion_bytes = 0
         try:
-            with _refuse_corrupt_data(), open_file() as stream:
+            with refuse_corrupt_data(), open_file() as stream:
                 content = read_content(stream)
                 expansion_bytes = len(content) - stream.tell()
             items = decode_file(content, details)
@@ -171,26 +137,5 @@ class UploadReader:
             if error.reason == "file_too_large":
                 expansion_bytes = limits.MAX_FILE_BYTES
         # The archive's directory does not say how large a gzipped member becomes.
-        self._add_unpacked_bytes(expansion_bytes)
+        self._quota.add_unpacked_bytes(expansion_bytes)
         return items
-
-    def _count_entries(self, stream: IO[bytes]) -> None:
-        """ZipFile loads its whole directory into memory, so count before opening it."""
-        stream.seek(0)
-        while chunk := stream.read(SCAN_CHUNK_BYTES):
-            self._add_entries(chunk.count(DIRECTORY_ENTRY_SIGNATURE))
-
-    def _add_entries(self, entry_count: int) -> None:
-        self._entry_count += entry_count
-        if self._entry_count > limits.MAX_ENTRY_COUNT:
-            raise ArchiveLimitError(
-                "too_many_entries", f"the archive has over {limits.MAX_ENTRY_COUNT} entries"
-            )
-
-    def _add_unpacked_bytes(self, byte_count: int) -> None:
-        self._unpacked_bytes += byte_count
-        if self._unpacked_bytes > limits.MAX_UNPACKED_BYTES:
-            raise ArchiveLimitError(
-                "archive_too_large",
-                f"the archive unpacks to over {limits.MAX_UNPACKED_BYTES} bytes",
-            )

@@ -8,14 +8,17 @@ from zoneinfo import ZoneInfo
 
 from waypace.deduplication.incoming_workout import IncomingWorkout
 from waypace.exports.schemas import ArchivedWorkout
-from waypace.imports.analysis import AnalyzedWorkout, clean_text
+from waypace.imports.analysis import AnalyzedWorkout, sanitize_text
 from waypace.users.models import User
 from waypace.workouts.calories import calculate_workout_calories
 from waypace.workouts.default_title import build_default_title
-from waypace.workouts.schemas import WorkoutFields
+from waypace.workouts.schemas import (
+    MAX_NOTES_LENGTH,
+    MAX_UTC_OFFSET_MIN,
+    MIN_UTC_OFFSET_MIN,
+    WorkoutFields,
+)
 
-MAX_NOTES_LENGTH = 2_000
-UTC_OFFSET_RANGE_MIN = range(-12 * 60, 14 * 60 + 1)
 # Apps name an untitled track after its file, its number or its start time.
 GENERATED_TITLE_PATTERN = re.compile(r"^[\W\d_]*$|\.(gpx|tcx|fit)$|\d{4}\b.*\d:\d\d(:\d\d|[ap]m)")
 
@@ -38,7 +41,10 @@ def build_incoming_workout(item: AnalyzedWorkout | ArchivedWorkout, user: User) 
 
 def _choose_utc_offset_min(workout: AnalyzedWorkout, user: User) -> int:
     stated_offset_min = workout.activity.utc_offset_min
-    if stated_offset_min is not None and stated_offset_min in UTC_OFFSET_RANGE_MIN:
+    if (
+        stated_offset_min is not None
+        and MIN_UTC_OFFSET_MIN <= stated_offset_min <= MAX_UTC_OFFSET_MIN
+    ):
         return stated_offset_min
     utc_offset = workout.start_at.astimezone(ZoneInfo(user.time_zone)).utcoffset()
     return (utc_offset or timedelta()) // timedelta(minutes=1)
@@ -46,7 +52,7 @@ def _choose_utc_offset_min(workout: AnalyzedWorkout, user: User) -> int:
 
 def _build_fields(workout: AnalyzedWorkout, user: User) -> WorkoutFields:
     utc_offset_min = _choose_utc_offset_min(workout, user)
-    title = clean_text(workout.activity.title)
+    title = sanitize_text(workout.activity.title)
     if GENERATED_TITLE_PATTERN.search(title):
         local_start = workout.start_at + timedelta(minutes=utc_offset_min)
         title = build_default_title(workout.activity_type_id, local_start.hour)
@@ -57,8 +63,8 @@ def _build_fields(workout: AnalyzedWorkout, user: User) -> WorkoutFields:
         start_at=workout.start_at,
         utc_offset_min=utc_offset_min,
         title=title,
-        notes=clean_text(workout.activity.notes, MAX_NOTES_LENGTH),
-        device_name=clean_text(workout.activity.device_name) or None,
+        notes=sanitize_text(workout.activity.notes, MAX_NOTES_LENGTH),
+        device_name=sanitize_text(workout.activity.device_name) or None,
         privacy="private",
         is_map_hidden=False,
         effort=None,

@@ -7,6 +7,7 @@ from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import CreatedAt, UserId, WorkoutId
 from waypace.database import Base
 from waypace.imports.errors import RefusalReason
 from waypace.imports.schemas import ImportOutcome, SkipReason
@@ -14,15 +15,15 @@ from waypace.settings import Settings
 
 
 class FileImport(Base):
-    """One uploaded file or archive, and how far the worker has got with it."""
+    """One uploaded file or archive, and the progress of its import."""
 
     __tablename__ = "file_imports"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    user_id: Mapped[UserId] = mapped_column(index=True)
     file_name: Mapped[str]
     size_bytes: Mapped[int] = mapped_column(BigInteger)
-    created_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
+    created_at: Mapped[CreatedAt]
     finished_at: Mapped[datetime | None] = mapped_column(index=True)
     failure_reason: Mapped[RefusalReason | None]
 
@@ -33,7 +34,7 @@ class FileImport(Base):
     heartbeat_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
 
     def get_upload_path(self, settings: Settings) -> Path:
-        return settings.upload_directory / str(self.user_id) / "imports" / str(self.id)
+        return settings.get_user_directory(self.user_id) / "imports" / str(self.id)
 
 
 class ImportItem(Base):
@@ -49,7 +50,5 @@ class ImportItem(Base):
     outcome: Mapped[ImportOutcome]
     skip_reason: Mapped[SkipReason | None]
     is_damaged: Mapped[bool] = mapped_column(default=False)
-    workout_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("workouts.id", ondelete="CASCADE"), index=True
-    )
+    workout_id: Mapped[WorkoutId | None] = mapped_column(index=True)
     route: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))

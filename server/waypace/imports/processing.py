@@ -1,4 +1,4 @@
-"""Works through an upload, one entry per transaction.
+"""Processes an upload, one entry per transaction.
 
 An entry's workouts commit together with `processed_count`. A killed run therefore resumes at the
 right entry, and of two concurrent runs, the one that finds the count advanced stops. The user's
@@ -19,14 +19,15 @@ from sqlalchemy import update
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.imports.archive import ArchiveLimitError, UploadEntry, UploadReader
+from waypace.imports.archive import UploadEntry, UploadReader
+from waypace.imports.archive_quota import ArchiveLimitError
 from waypace.imports.decoding import DecodedItem
 from waypace.imports.errors import FileRefusedError, RefusalReason
 from waypace.imports.models import FileImport
 from waypace.imports.storing import store_item
 from waypace.jobs.job import JobContext
+from waypace.users.locking import lock_user
 from waypace.users.models import User
-from waypace.workouts.service import lock_user_workouts
 
 logger = logging.getLogger(__name__)
 
@@ -102,9 +103,8 @@ async def _process_entry(
     # A fault of the database or the disk is not the file's, and a later run retries it.
     except (ArchiveLimitError, OperationalError, OSError):
         raise
-    except Exception as error:
-        # The exception's message could quote the file's positions.
-        logger.error("entry %d of import %s failed: %s", index, file_import.id, type(error))
+    except Exception:
+        logger.exception("entry %d of import %s failed", index, file_import.id)
         return await _commit_entry(context, file_import, index, entry.name, [PROCESSING_FAILURE])
 
 
@@ -117,7 +117,7 @@ async def _commit_entry(
 ) -> bool:
     """Return False if another run has stored this entry, or if the account was deleted."""
     async with context.session_factory.begin() as db_session:
-        await lock_user_workouts(db_session, file_import.user_id)
+        await lock_user(db_session, file_import.user_id)
         user = await db_session.get(User, file_import.user_id)
         conditions = {"id": file_import.id, "processed_count": index}
         if user is None or user.deleted_at is not None:

@@ -6,7 +6,7 @@ from typing import Any
 import numpy as np
 
 from waypace.imports.formats.decoded import DecodedActivity, Samples
-from waypace.tracks.geo import FloatArray, calculate_haversine_m
+from waypace.tracks.geo import FloatArray, calculate_steps_m
 from waypace.tracks.measurement import MAX_ACCURACY_M
 from waypace.tracks.schemas import MAX_SEGMENT_INDEX, MAX_TIMESTAMP_MS, Track
 
@@ -41,8 +41,12 @@ def clear_invalid_values(samples: Samples) -> None:
     lat[is_invalid] = lng[is_invalid] = np.nan
 
 
-def select_positioned(samples: Samples) -> Samples:
+def select_positioned_samples(samples: Samples) -> Samples:
     return samples.compress(~np.isnan(samples["lat"]))
+
+
+def get_coordinates(samples: Samples) -> FloatArray:
+    return np.column_stack([samples["lat"], samples["lng"]])
 
 
 def sort_timed_samples(samples: Samples) -> Samples:
@@ -53,14 +57,13 @@ def sort_timed_samples(samples: Samples) -> Samples:
 
 def _measure_steps(samples: Samples) -> tuple[FloatArray, FloatArray]:
     """Return the seconds and the speed between consecutive samples, NaN without positions."""
-    lat, lng = samples["lat"], samples["lng"]
     intervals_s = np.diff(samples["time_s"])
-    distances_m = calculate_haversine_m(lat[:-1], lng[:-1], lat[1:], lng[1:])
+    distances_m = calculate_steps_m(get_coordinates(samples))
     return intervals_s, distances_m / np.where(intervals_s > 0, intervals_s, np.nan)
 
 
 def calculate_median_speed_mps(samples: Samples) -> float | None:
-    _, speeds_mps = _measure_steps(select_positioned(samples))
+    _, speeds_mps = _measure_steps(select_positioned_samples(samples))
     moving_speeds_mps = speeds_mps[speeds_mps >= MIN_MOVING_SPEED_MPS]
     return float(np.median(moving_speeds_mps)) if len(moving_speeds_mps) else None
 

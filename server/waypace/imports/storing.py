@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.deduplication.incoming_workout import IncomingWorkout
 from waypace.deduplication.service import create_unique_workout, merge_into_duplicate
-from waypace.imports.analysis import clean_text
+from waypace.imports.analysis import sanitize_text
 from waypace.imports.decoding import DecodedItem
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.incoming import build_incoming_workout
@@ -20,7 +20,7 @@ from waypace.workouts.models import Workout, WorkoutTombstone
 async def store_item(
     db_session: AsyncSession, user: User, item: DecodedItem, entry_name: str
 ) -> ImportItem:
-    name = clean_text(entry_name)
+    name = sanitize_text(entry_name)
     if isinstance(item, FileRefusedError):
         return ImportItem(name=name, outcome="skipped", skip_reason=item.reason)
     if isinstance(item, OfferedRoute):

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID, CATEGORIES_BY_ID
+from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID, RUN_ACTIVITY_TYPE_IDS
 from waypace.form_tips.schemas import DYNAMICS_RANGES
 from waypace.imports.formats.decoded import DecodedActivity
 from waypace.tracks.rounding import round_half_up
@@ -38,12 +38,12 @@ def choose_cadence_factor(
     activity: DecodedActivity, activity_type_id: int, speed_mps: float | None
 ) -> int:
     """Files usually count one leg on foot, and Waypace counts steps."""
-    activity_type = ACTIVITY_TYPES_BY_ID[activity_type_id]
-    if not CATEGORIES_BY_ID[activity_type.category].is_on_foot:
+    if not ACTIVITY_TYPES_BY_ID[activity_type_id].is_on_foot:
         return 1
     readings = activity.samples["cadence"][activity.samples["cadence"] > 0]
     cadence = np.median(readings) if len(readings) else activity.stated_totals.get("avg_cadence", 0)
-    is_walking = activity_type.activity_family != "run" and (speed_mps or 0) < MAX_WALKING_SPEED_MPS
+    is_run = activity_type_id in RUN_ACTIVITY_TYPE_IDS
+    is_walking = not is_run and (speed_mps or 0) < MAX_WALKING_SPEED_MPS
     max_per_leg = MAX_WALKING_CADENCE_PER_LEG if is_walking else MAX_RUNNING_CADENCE_PER_LEG
     return 1 if cadence > max_per_leg else 2
 

@@ -1,17 +1,15 @@
 from celery import Celery
 
+from waypace.redis_options import REDIS_TIMEOUT_S, build_timeout_options
 from waypace.settings import Settings
 
-PUBLISH_TIMEOUT_S = 1
 
-
-def create_celery_app(settings: Settings, *, redis_timeout_s: float = PUBLISH_TIMEOUT_S) -> Celery:
+def create_celery_app(settings: Settings, *, redis_timeout_s: float = REDIS_TIMEOUT_S) -> Celery:
     app = Celery("waypace", broker=settings.redis_url, set_as_current=False)
     app.conf.update(
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:jobs:",
-            "socket_timeout": redis_timeout_s,
-            "socket_connect_timeout": redis_timeout_s,
+            **build_timeout_options(redis_timeout_s),
             "max_retries": 0,
         },
         broker_connection_max_retries=None,

@@ -2,10 +2,9 @@
 
 from typing import Any
 
+from waypace.redis_options import build_timeout_options
 from waypace.schemas import ApiModel
 from waypace.settings import Settings
-
-REDIS_TIMEOUT_S = 1
 
 
 def build_manager_options(settings: Settings) -> dict[str, Any]:
@@ -13,10 +12,7 @@ def build_manager_options(settings: Settings) -> dict[str, Any]:
     return {
         "url": settings.redis_url,
         "channel": f"{settings.redis_key_prefix}:live",
-        "redis_options": {
-            "socket_timeout": REDIS_TIMEOUT_S,
-            "socket_connect_timeout": REDIS_TIMEOUT_S,
-        },
+        "redis_options": build_timeout_options(),
     }
 
 

@@ -4,6 +4,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import UserId
 from waypace.database import Base
 
 
@@ -17,7 +18,7 @@ class LiveSession(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    user_id: Mapped[UserId]
     # Not a foreign key: the workout reaches the server only after it is saved.
     workout_id: Mapped[UUID]
     viewer_token_hash: Mapped[str] = mapped_column(unique=True)

@@ -10,8 +10,8 @@ from waypace.live import service
 from waypace.live.models import LiveSession
 from waypace.live.schemas import LiveSessionRequest, LiveSessionResponse
 from waypace.settings import AppSettings
+from waypace.users.locking import lock_user
 from waypace.web.pages import render_page
-from waypace.workouts.service import lock_user_workouts
 
 router = APIRouter(tags=["live"])
 
@@ -21,7 +21,7 @@ async def start_live_session(
     body: LiveSessionRequest, user: PremiumUser, db_session: DbSession, settings: AppSettings
 ) -> LiveSessionResponse:
     # A concurrent sync of the workout either sees this session or is seen by it.
-    await lock_user_workouts(db_session, user.id)
+    await lock_user(db_session, user.id)
     session, viewer_token = await service.start_session(
         db_session, user_id=user.id, workout_id=body.workout_id, now=datetime.now(UTC)
     )

@@ -37,7 +37,7 @@ IS_OPEN = LiveSession.ended_at.is_(None)
 async def start_session(
     db_session: AsyncSession, *, user_id: UUID, workout_id: UUID, now: datetime
 ) -> tuple[LiveSession, str]:
-    """Return the session and its viewer token. The caller holds `lock_user_workouts`."""
+    """Return the session and its viewer token. The caller holds `lock_user`."""
     if await _is_workout_synced(db_session, user_id=user_id, workout_id=workout_id):
         raise ConflictError(f"workout {workout_id} is already saved or discarded")
     await _enforce_session_limit(db_session, user_id, now)

@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import UserId
 from waypace.database import Base
 
 
@@ -13,9 +13,7 @@ class OutboxMail(Base):
     __tablename__ = "outbox_mails"
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), index=True
-    )
+    user_id: Mapped[UserId | None] = mapped_column(index=True)
     recipient: Mapped[str]
     reply_to: Mapped[str | None]
     subject: Mapped[str]

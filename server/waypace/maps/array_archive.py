@@ -68,7 +68,7 @@ def pack_blobs(name: str, blobs: list[bytes]) -> Arrays:
     }
 
 
-def read_blobs(name: str, arrays: Arrays, indices: NDArray[np.int64]) -> list[bytes]:
+def read_blobs(name: str, arrays: Arrays, indexes: NDArray[np.int64]) -> list[bytes]:
     content, offsets = arrays[f"{name}_bytes"].data, arrays[f"{name}_offsets"]
-    ranges = zip(offsets[indices].tolist(), offsets[indices + 1].tolist(), strict=True)
+    ranges = zip(offsets[indexes].tolist(), offsets[indexes + 1].tolist(), strict=True)
     return [bytes(content[start:end]) for start, end in ranges]

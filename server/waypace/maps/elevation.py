@@ -72,8 +72,8 @@ def detect_structures(regions: Regions, points: FloatArray) -> BoolArray:
     is_on_structure = np.zeros(len(points), dtype=np.bool_)
     for region in regions:
         structures = region.structures.read_geometries(region.structures.find_intersecting(bounds))
-        _, point_indices = point_tree.query(structures, "dwithin", tolerance)
-        is_on_structure[point_indices] = True
+        _, point_indexes = point_tree.query(structures, "dwithin", tolerance)
+        is_on_structure[point_indexes] = True
     return is_on_structure
 
 

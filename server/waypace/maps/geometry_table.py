@@ -32,22 +32,22 @@ def build_geometry_table(geometries: GeometryArray) -> Arrays:
     min_column, min_row, max_column, max_row = convert_to_cells(bounds).T
     column_counts = max_column - min_column + 1
     cell_counts = column_counts * (max_row - min_row + 1)
-    indices = np.repeat(np.arange(len(geometries)), cell_counts)
-    cell_offsets = np.arange(len(indices)) - (cell_counts.cumsum() - cell_counts)[indices]
-    row_offsets, column_offsets = np.divmod(cell_offsets, column_counts[indices])
-    keys = (min_row[indices] + row_offsets) * CELLS_PER_AXIS + min_column[indices] + column_offsets
+    indexes = np.repeat(np.arange(len(geometries)), cell_counts)
+    cell_offsets = np.arange(len(indexes)) - (cell_counts.cumsum() - cell_counts)[indexes]
+    row_offsets, column_offsets = np.divmod(cell_offsets, column_counts[indexes])
+    keys = (min_row[indexes] + row_offsets) * CELLS_PER_AXIS + min_column[indexes] + column_offsets
     order = keys.argsort(kind="stable")
     return {
         "bounds": bounds,
         "cell_keys": keys[order],
-        "cell_members": indices[order].astype(np.int32),
+        "cell_members": indexes[order].astype(np.int32),
         **pack_blobs("wkb", list(shapely.to_wkb(geometries))),
     }
 
 
 @dataclass(frozen=True)
 class NearbyGeometries:
-    indices: IndexArray
+    indexes: IndexArray
     geometries: GeometryArray
     distances_m: FloatArray
 
@@ -59,24 +59,24 @@ class GeometryTable:
     arrays: Arrays
 
     def find_intersecting(self, bounds: FloatArray) -> IndexArray:
-        """Return the sorted indices of the geometries whose bounds intersect `bounds`."""
+        """Return the sorted indexes of the geometries whose bounds intersect `bounds`."""
         min_column, min_row, max_column, max_row = convert_to_cells(bounds)
         row_keys = np.arange(min_row, max_row + 1)[:, np.newaxis] * CELLS_PER_AXIS
         key_ranges = row_keys + np.array([min_column, max_column + 1])
         ranges = self.arrays["cell_keys"].searchsorted(key_ranges).tolist()
         members = np.concatenate([self.arrays["cell_members"][start:end] for start, end in ranges])
         # With counts, np.unique sorts, which is several times faster here than its hash table.
-        indices, _ = np.unique(members, return_counts=True)
-        candidates = self.arrays["bounds"].take(indices, axis=0)
-        return indices[intersects_bounds(candidates, bounds)].astype(np.int64)
+        indexes, _ = np.unique(members, return_counts=True)
+        candidates = self.arrays["bounds"].take(indexes, axis=0)
+        return indexes[intersects_bounds(candidates, bounds)].astype(np.int64)
 
-    def read_geometries(self, indices: IndexArray) -> GeometryArray:
-        return shapely.from_wkb(np.array(read_blobs("wkb", self.arrays, indices), dtype=object))
+    def read_geometries(self, indexes: IndexArray) -> GeometryArray:
+        return shapely.from_wkb(np.array(read_blobs("wkb", self.arrays, indexes), dtype=object))
 
     def find_nearby(self, point: FloatArray, radius_m: float) -> NearbyGeometries:
         units_per_meter = calculate_units_per_meter(point)
-        indices = self.find_intersecting(calculate_bounds(point, radius_m * units_per_meter))
-        geometries = self.read_geometries(indices)
+        indexes = self.find_intersecting(calculate_bounds(point, radius_m * units_per_meter))
+        geometries = self.read_geometries(indexes)
         distances_m = shapely.distance(geometries, shapely.Point(point)) / units_per_meter
         is_nearby = distances_m <= radius_m
-        return NearbyGeometries(indices[is_nearby], geometries[is_nearby], distances_m[is_nearby])
+        return NearbyGeometries(indexes[is_nearby], geometries[is_nearby], distances_m[is_nearby])

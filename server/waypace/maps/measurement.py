@@ -7,7 +7,11 @@ from waypace.maps.regions import Regions
 from waypace.maps.routing.legs import Leg
 from waypace.maps.schemas import MeasuredPolyline, SnappedLeg
 from waypace.tracks.elevation_gain import sum_rises_m
-from waypace.tracks.geo import FloatArray, calculate_haversine_m
+from waypace.tracks.geo import (
+    FloatArray,
+    calculate_cumulative_distances_m,
+    calculate_length_m,
+)
 
 POLYLINE_PRECISION = 5
 MAX_PROFILE_LENGTH = 200
@@ -18,11 +22,6 @@ def round_coordinates(coordinates: FloatArray) -> FloatArray:
     rounded = coordinates.round(POLYLINE_PRECISION)
     distinct: FloatArray = rounded[np.diff(rounded, axis=0, prepend=np.inf).any(axis=1)]
     return distinct if len(distinct) > 1 else rounded[[0, -1]]
-
-
-def calculate_cumulative_distances_m(coordinates: FloatArray) -> FloatArray:
-    steps_m = calculate_haversine_m(*coordinates[:-1].T, *coordinates[1:].T)
-    return np.cumulative_sum(steps_m, include_initial=True)
 
 
 def measure_polyline(regions: Regions, coordinates: FloatArray) -> MeasuredPolyline:
@@ -41,13 +40,13 @@ def measure_leg(leg: Leg) -> SnappedLeg:
     coordinates = round_coordinates(leg.coordinates)
     return SnappedLeg(
         polyline=polyline.encode(coordinates.tolist(), POLYLINE_PRECISION),
-        distance_m=round(calculate_cumulative_distances_m(coordinates)[-1], 1),
+        distance_m=round(calculate_length_m(coordinates), 1),
         straight_reason=leg.straight_reason,
     )
 
 
 def resample_profile(elevations_m: FloatArray) -> list[float]:
-    indices = np.arange(len(elevations_m))
-    positions = np.linspace(0, indices[-1], min(len(indices), MAX_PROFILE_LENGTH))
-    profile_m: list[float] = np.interp(positions, indices, elevations_m).round(1).tolist()
+    indexes = np.arange(len(elevations_m))
+    positions = np.linspace(0, indexes[-1], min(len(indexes), MAX_PROFILE_LENGTH))
+    profile_m: list[float] = np.interp(positions, indexes, elevations_m).round(1).tolist()
     return profile_m

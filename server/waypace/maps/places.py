@@ -13,8 +13,8 @@ def find_place_name(regions: Regions, point: FloatArray) -> str | None:
         candidates: list[tuple[float, bytes]] = []
         for region in regions:
             nearby = region.places.find_nearby(point, radius_m)
-            is_park = region.places.arrays["is_park"][nearby.indices]
-            names = read_blobs("name", region.places.arrays, nearby.indices)
+            is_park = region.places.arrays["is_park"][nearby.indexes]
+            names = read_blobs("name", region.places.arrays, nearby.indexes)
             candidates += zip(nearby.distances_m - PARK_PREFERENCE_M * is_park, names, strict=True)
         if candidates:
             _, name = min(candidates)

@@ -11,7 +11,7 @@ from waypace.maps.basemap_style import MapTheme
 from waypace.maps.regions import load_regions
 from waypace.maps.schemas import LoopRequest, LoopResponse, SnapRequest, SnapResponse
 from waypace.maps.tiles import render_tile
-from waypace.rate_limit import AppRateLimiter
+from waypace.rate_limit import AppRateLimiter, get_client_address
 from waypace.settings import AppSettings
 from waypace.users.models import User
 
@@ -76,7 +76,7 @@ async def get_map_tile(
     rate_limiter: AppRateLimiter,
 ) -> SvgResponse:
     """A 512 px basemap tile. It is public, and plain land outside the imported regions."""
-    address = request.client.host if request.client else None
+    address = get_client_address(request)
     await rate_limiter.enforce_limit(TILE_LIMIT_PER_ADDRESS, action="get_tile", subject=address)
     svg = await asyncio.wrap_future(
         TILE_EXECUTOR.submit(lambda: render_tile(load_regions(settings), theme, zoom, x, y))

@@ -54,11 +54,11 @@ def read_tile_lines(
     is_polygon_layer = style.stroke_width_px is None
     pixel_size = tile_size / TILE_SIZE_PX
     bounds = calculate_bounds(center, tile_size / 2 + CLIP_MARGIN_PX * pixel_size)
-    indices = layer.find_intersecting(bounds)
+    indexes = layer.find_intersecting(bounds)
     if is_polygon_layer:
-        min_x, min_y, max_x, max_y = layer.arrays["bounds"][indices].T
-        indices = indices[np.hypot(max_x - min_x, max_y - min_y) > MIN_POLYGON_SIZE_PX * pixel_size]
-    clipped = shapely.clip_by_rect(layer.read_geometries(indices), *bounds)
+        min_x, min_y, max_x, max_y = layer.arrays["bounds"][indexes].T
+        indexes = indexes[np.hypot(max_x - min_x, max_y - min_y) > MIN_POLYGON_SIZE_PX * pixel_size]
+    clipped = shapely.clip_by_rect(layer.read_geometries(indexes), *bounds)
     parts = shapely.get_parts(
         shapely.simplify(clipped, SIMPLIFICATION_TOLERANCE_PX * pixel_size, preserve_topology=False)
     )

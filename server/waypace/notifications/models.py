@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.community.models import CreatedAt, UserId, WorkoutId
+from waypace.columns import CreatedAt, UserId, WorkoutId
 from waypace.database import Base
 
 NotificationKind = Literal["like", "comment", "follow", "plan"]

@@ -13,7 +13,7 @@ from waypace.plans.request_schemas import PlanRequest
 from waypace.plans.service import find_current_plan
 from waypace.plans.setup import build_plan
 from waypace.rate_limit import AppRateLimiter
-from waypace.workouts.service import lock_user_workouts
+from waypace.users.locking import lock_user
 
 GENERATION_RATE_LIMIT = "120/hour"
 
@@ -41,7 +41,7 @@ async def lock_own_plan(
     plan_id: UUID, user: CurrentUser, db_session: DbSession, now: RequestTime
 ) -> Plan:
     """Return the caller's current plan, advanced to today in case the job has not run yet."""
-    await lock_user_workouts(db_session, user.id)
+    await lock_user(db_session, user.id)
     plan = await find_current_plan(db_session, user.id, Plan.id == plan_id)
     if plan is None:
         raise NotFoundError(f"plan {plan_id} is not the current plan")

@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
+from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
 from waypace.plans.models import PlanSession
 from waypace.workouts.models import Workout
 
@@ -18,7 +18,7 @@ MATCHED_FIELDS = ("activity_type_id", "start_at", "utc_offset_min", "distance_m"
 
 def is_match(session: PlanSession, workout: Workout) -> bool:
     """Runs match running sessions, and every other activity matches cross-training."""
-    is_run = ACTIVITY_TYPES_BY_ID[workout.activity_type_id].activity_family == "run"
+    is_run = workout.activity_type_id in RUN_ACTIVITY_TYPE_IDS
     if workout.local_date != session.date or is_run == (session.kind == "cross"):
         return False
     content = session.content

@@ -7,6 +7,7 @@ from sqlalchemy import ForeignKey, Index, Integer, SmallInteger, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from waypace.columns import UserId
 from waypace.database import Base
 from waypace.plans.catalog import CatalogId
 from waypace.plans.generator.adaptation import AdjustmentReason
@@ -95,7 +96,7 @@ class Plan(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    user_id: Mapped[UserId] = mapped_column(index=True)
     state: Mapped[PlanState]
     # The plan that the app shows. A completed plan stays current until the user closes it.
     is_current: Mapped[bool]

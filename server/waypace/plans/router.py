@@ -19,7 +19,8 @@ from waypace.plans.request_schemas import (
 from waypace.plans.responses import build_catalog, build_plan_preview, build_plan_response
 from waypace.plans.schemas import CatalogPlan, PlanPreview, PlanResponse
 from waypace.plans.workout_handlers import release_workout_session
-from waypace.workouts.service import get_own_workout, lock_user_workouts
+from waypace.users.locking import lock_user
+from waypace.workouts.service import get_own_workout
 
 router = APIRouter(prefix="/plans", tags=["plans"])
 
@@ -38,7 +39,7 @@ async def preview_plan(plan: RequestedPlan, db_session: DbSession, now: RequestT
 async def create_plan(
     plan: RequestedPlan, user: CurrentUser, db_session: DbSession, now: RequestTime
 ) -> PlanResponse:
-    await lock_user_workouts(db_session, user.id)
+    await lock_user(db_session, user.id)
     await service.start_plan(db_session, plan)
     if plan.goal_type == "weight" and user.weight_kg is not None:
         await weights.store_weight_entry(db_session, plan, user, plan.start_date, user.weight_kg)

@@ -1,4 +1,4 @@
-"""Keeps a stored plan's sessions in step with the generator and the calendar."""
+"""Synchronizes a stored plan's sessions with the generator and the calendar."""
 
 from collections import defaultdict
 from datetime import date

@@ -1,4 +1,4 @@
-"""Loads, starts and closes plans. Writers hold `lock_user_workouts`, as workout sync does."""
+"""Loads, starts and closes plans. Writers hold `lock_user`, as workout sync does."""
 
 from datetime import datetime
 from uuid import UUID

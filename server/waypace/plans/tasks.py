@@ -9,8 +9,8 @@ from waypace.jobs.job import Job, JobContext
 from waypace.plans.adjustments import advance_plan
 from waypace.plans.models import Plan
 from waypace.plans.service import find_current_plan
+from waypace.users.locking import lock_user
 from waypace.users.models import User
-from waypace.workouts.service import lock_user_workouts
 
 BATCH_SIZE = 200
 
@@ -34,7 +34,7 @@ async def _list_due_user_ids(
 
 async def _advance_user_plan(session_factory: SessionFactory, user_id: UUID, now: datetime) -> None:
     async with session_factory.begin() as db_session:
-        await lock_user_workouts(db_session, user_id)
+        await lock_user(db_session, user_id)
         plan = await find_current_plan(db_session, user_id, Plan.next_update_at <= now)
         if plan is not None:
             await advance_plan(db_session, plan, await db_session.get_one(User, user_id), now)

@@ -5,7 +5,7 @@ from typing import Annotated
 import typer
 
 from waypace.auth.service import find_active_user
-from waypace.database import create_database_engine, create_session_factory
+from waypace.database import open_transaction
 from waypace.premium.service import grant_premium
 from waypace.settings import DatabaseSettings
 from waypace.users.models import User
@@ -14,16 +14,12 @@ app = typer.Typer()
 
 
 async def _grant_premium_by_email(email: str, duration: timedelta) -> User:
-    engine = create_database_engine(DatabaseSettings().database_url)
-    try:
-        async with create_session_factory(engine).begin() as db_session:
-            user = await find_active_user(db_session, email.strip().lower())
-            if user is None:
-                raise typer.BadParameter(f"no account has the email {email!r}")
-            await grant_premium(db_session, user, duration=duration, now=datetime.now(UTC))
-            return user
-    finally:
-        await engine.dispose()
+    async with open_transaction(DatabaseSettings().database_url) as db_session:
+        user = await find_active_user(db_session, email.strip().lower())
+        if user is None:
+            raise typer.BadParameter(f"no account has the email {email!r}")
+        await grant_premium(db_session, user, duration=duration, now=datetime.now(UTC))
+        return user
 
 
 @app.command("grant-premium")

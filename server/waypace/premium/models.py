@@ -1,10 +1,9 @@
 from datetime import datetime
 from typing import Literal
-from uuid import UUID
 
-from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import UserId
 from waypace.database import Base
 
 SubscriptionSource = Literal["store", "operator"]
@@ -18,7 +17,7 @@ class Subscription(Base):
     source: Mapped[SubscriptionSource] = mapped_column(primary_key=True)
     # The store's id, or the user's id for an operator's grant.
     subscription_id: Mapped[str] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    user_id: Mapped[UserId] = mapped_column(index=True)
     issued_at: Mapped[datetime]
     expires_at: Mapped[datetime]
     is_trial: Mapped[bool]

@@ -6,12 +6,16 @@ from functools import lru_cache
 from typing import NamedTuple
 
 import numpy as np
-import polyline
 
-from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray, calculate_haversine_m
-from waypace.tracks.summary_polyline import SEGMENT_SEPARATOR, decode_summary_polyline
+from waypace.tracks.geo import (
+    METERS_PER_LATITUDE_DEGREE,
+    FloatArray,
+)
+from waypace.tracks.summary_polyline import (
+    decode_valid_segments,
+    encode_segments,
+)
 
-METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * math.radians(1)
 # Encoding a polyline moves a point by up to 0.8 m, which must not move it into a zone.
 ROUNDING_MARGIN_M = 2
 SUMMARY_CACHE_SIZE = 4_096
@@ -27,10 +31,6 @@ def calculate_offsets_m(coordinates: FloatArray, zone: Circle) -> FloatArray:
     """Return each point's metres north and east of the zone's centre."""
     offsets_degrees = (coordinates - (zone.lat, zone.lng) + 180) % 360 - 180
     return offsets_degrees * (1, math.cos(math.radians(zone.lat))) * METERS_PER_LATITUDE_DEGREE
-
-
-def calculate_length_m(coordinates: FloatArray) -> float:
-    return float(calculate_haversine_m(*coordinates[:-1].T, *coordinates[1:].T).sum())
 
 
 def redact_track(segments: Iterable[FloatArray], zones: Sequence[Circle]) -> list[FloatArray]:
@@ -49,17 +49,7 @@ def redact_track(segments: Iterable[FloatArray], zones: Sequence[Circle]) -> lis
 @lru_cache(maxsize=SUMMARY_CACHE_SIZE)
 def redact_summary_polyline(summary_polyline: str, zones: tuple[Circle, ...]) -> str | None:
     """`redact_track` for the encoded form. Returns None when nothing is left."""
-    segments = redact_track(decode_valid_segments(summary_polyline), zones)
-    return SEGMENT_SEPARATOR.join(polyline.encode(segment.tolist()) for segment in segments) or None
-
-
-def decode_valid_segments(summary_polyline: str) -> list[FloatArray]:
-    """Sync checks only a summary's characters, so a malformed one is treated as empty."""
-    try:
-        segments = decode_summary_polyline(summary_polyline)
-    except ValueError:
-        return []
-    return [segment for segment in segments if (np.abs(segment) <= (90, 180)).all()]
+    return encode_segments(redact_track(decode_valid_segments(summary_polyline), zones))
 
 
 def _find_visible_intervals(

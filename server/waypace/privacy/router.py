@@ -10,7 +10,7 @@ from waypace.privacy.models import PrivacyZone
 from waypace.privacy.schemas import PrivacyZoneCreate, PrivacyZoneResponse
 from waypace.privacy.service import protect_positions
 from waypace.rate_limit import AppRateLimiter
-from waypace.routes.queries import lock_routes_and_zones
+from waypace.users.locking import lock_user
 
 ZONE_RATE_LIMIT = "20/hour"
 
@@ -33,6 +33,6 @@ async def add_privacy_zone(
 ) -> list[PrivacyZoneResponse]:
     """Returns all zones. A position that is already protected adds none."""
     await rate_limiter.enforce_limit(ZONE_RATE_LIMIT, action="add_privacy_zone", subject=user.id)
-    await lock_routes_and_zones(db_session, user.id)
+    await lock_user(db_session, user.id)
     await protect_positions(db_session, user.id, np.array([(body.lat, body.lng)]))
     return await list_privacy_zones(user, db_session)

@@ -1,9 +1,9 @@
 import numpy as np
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.privacy.redaction import calculate_length_m, decode_valid_segments
 from waypace.privacy.service import protect_positions
-from waypace.tracks.geo import FloatArray
+from waypace.tracks.geo import FloatArray, calculate_length_m
+from waypace.tracks.summary_polyline import decode_valid_segments
 from waypace.workouts.events import WorkoutSaved
 
 MIN_SEGMENT_LENGTH_M = 100

@@ -11,8 +11,8 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.privacy.models import PrivacyZone
-from waypace.privacy.redaction import METERS_PER_LATITUDE_DEGREE, Circle, calculate_offsets_m
-from waypace.tracks.geo import FloatArray
+from waypace.privacy.redaction import Circle, calculate_offsets_m
+from waypace.tracks.geo import METERS_PER_LATITUDE_DEGREE, FloatArray
 
 ZONE_RADIUS_M = 400
 MAX_CENTER_OFFSET_M = 200

@@ -15,10 +15,10 @@ def _find_fastest_from_point_s(
     end_distances_m = distances_m + race_distance_m
     end_distances_m = end_distances_m[end_distances_m <= distances_m[-1]]
     # Unlike np.interp, searchsorted takes the arrival time where the runner stood still.
-    after = np.searchsorted(distances_m, end_distances_m)
-    before = after - 1
-    fractions = (end_distances_m - distances_m[before]) / (distances_m[after] - distances_m[before])
-    end_times_s = times_s[before] + fractions * (times_s[after] - times_s[before])
+    step_indexes = np.searchsorted(distances_m, end_distances_m) - 1
+    paces_s_per_m = np.diff(times_s)[step_indexes] / np.diff(distances_m)[step_indexes]
+    remaining_m = end_distances_m - distances_m[step_indexes]
+    end_times_s = times_s[step_indexes] + remaining_m * paces_s_per_m
     return float(np.min(end_times_s - times_s[: len(end_times_s)], initial=np.inf))
 
 

@@ -1,18 +1,19 @@
 from datetime import datetime
 from typing import Literal
-from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import UserId, WorkoutId
 from waypace.database import Base
+from waypace.tracks.geo import METERS_PER_MILE
 from waypace.workouts.models import Workout
 
 RaceDistance = Literal["1k", "mile", "5k", "10k", "half", "marathon"]
 
 RACE_DISTANCES_M: dict[RaceDistance, float] = {
     "1k": 1_000,
-    "mile": 1_609.344,
+    "mile": METERS_PER_MILE,
     "5k": 5_000,
     "10k": 10_000,
     "half": 21_097.5,
@@ -29,13 +30,11 @@ class BestEffort(Base):
         Index(None, "user_id", "start_at"),
     )
 
-    workout_id: Mapped[UUID] = mapped_column(
-        ForeignKey("workouts.id", ondelete="CASCADE"), primary_key=True
-    )
+    workout_id: Mapped[WorkoutId] = mapped_column(primary_key=True)
     race_distance: Mapped[RaceDistance] = mapped_column(primary_key=True)
     duration_s: Mapped[float]
     # Copies of the workout's values, so that a record is one index lookup.
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    user_id: Mapped[UserId]
     start_at: Mapped[datetime]
 
     @property

@@ -1,4 +1,4 @@
-"""Records are derived on each read, so a trim or a deletion needs no further bookkeeping."""
+"""Records are derived on each read, so a trim or a deletion updates only the best efforts."""
 
 from collections.abc import Collection, Sequence
 from datetime import datetime
@@ -10,17 +10,12 @@ from sqlalchemy.dialects.postgresql import ARRAY, array, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql import Subquery
 
-from waypace.activities.catalog import CATALOG
+from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
 from waypace.records.models import RACE_DISTANCES_M, BestEffort
 from waypace.records.schemas import PersonalRecord, RecordKind
 from waypace.users.models import User
 from waypace.workouts.models import Workout
 
-RUN_ACTIVITY_TYPE_IDS = [
-    activity_type.id
-    for activity_type in CATALOG.activity_types
-    if activity_type.activity_family == "run"
-]
 RECORD_KINDS: tuple[RecordKind, ...] = get_args(RecordKind)
 USER_IDS = bindparam("user_ids", type_=ARRAY(Uuid))
 WORKOUT_IDS = bindparam("workout_ids", type_=ARRAY(Uuid))

@@ -3,9 +3,9 @@ import asyncio
 from sqlalchemy import delete, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
 from waypace.records.best_efforts import find_best_efforts_s
 from waypace.records.models import BestEffort, RaceDistance
-from waypace.records.service import RUN_ACTIVITY_TYPE_IDS
 from waypace.tracks.trim import apply_trim
 from waypace.workouts.events import WorkoutSaved
 

@@ -6,13 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.errors import ConflictError, DomainError, InvalidFieldError
 from waypace.maps.service import describe_polyline
-from waypace.privacy.redaction import calculate_length_m, decode_valid_segments
 from waypace.privacy.service import protect_positions
 from waypace.privacy.zones import load_zones
 from waypace.routes.models import Route
 from waypace.routes.redaction import MIN_ROUTE_DISTANCE_M, find_longest_stretch
 from waypace.settings import Settings
-from waypace.tracks.geo import FloatArray
+from waypace.tracks.geo import FloatArray, calculate_length_m
+from waypace.tracks.summary_polyline import decode_valid_segments
 
 MAX_ROUTE_DISTANCE_M = 1_000_000
 

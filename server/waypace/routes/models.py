@@ -1,10 +1,10 @@
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import REAL, Computed, Double, ForeignKey, Index, false, func, text
+from sqlalchemy import REAL, Computed, Double, ForeignKey, Index, false, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import CreatedAt, UserId
 from waypace.database import Base
 from waypace.schemas import Privacy
 
@@ -29,12 +29,12 @@ class Route(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    owner_id: Mapped[UserId] = mapped_column(index=True)
     name: Mapped[str]
     privacy: Mapped[Privacy] = mapped_column(server_default="private")
     # Null while the route has no link.
     share_token: Mapped[str | None] = mapped_column(unique=True)
-    created_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
+    created_at: Mapped[CreatedAt]
 
     # The geometry is already redacted, so whoever may see the route may see all of these columns.
     polyline: Mapped[str]
@@ -75,12 +75,10 @@ class Route(Base):
 class SavedRoute(Base):
     __tablename__ = "saved_routes"
 
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
     route_id: Mapped[UUID] = mapped_column(
         ForeignKey("routes.id", ondelete="CASCADE"), primary_key=True, index=True
     )
     # The link through which the route was saved. It gives access until the owner revokes it.
     share_token: Mapped[str | None]
-    created_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
+    created_at: Mapped[CreatedAt]

@@ -6,6 +6,7 @@ import polyline
 from fastapi.responses import HTMLResponse
 
 from waypace.routes.models import Route
+from waypace.tracks.geo import METERS_PER_MILE
 from waypace.users.models import User
 from waypace.web.pages import render_page
 
@@ -18,7 +19,7 @@ class Unit(NamedTuple):
     meters: float
 
 
-DISTANCE_UNITS = {"metric": Unit("km", 1000), "imperial": Unit("mi", 1609.344)}
+DISTANCE_UNITS = {"metric": Unit("km", 1000), "imperial": Unit("mi", METERS_PER_MILE)}
 ELEVATION_UNITS = {"metric": Unit("m", 1), "imperial": Unit("ft", 0.3048)}
 
 
@@ -41,7 +42,7 @@ def render_route_page(route: Route, owner: User) -> HTMLResponse:
     )
 
 
-def render_dead_link_page() -> HTMLResponse:
+def render_invalid_link_page() -> HTMLResponse:
     return render_page(
         "web/message.html",
         status_code=404,

@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypace.errors import NotFoundError
 from waypace.privacy.visibility import build_visibility_predicate
 from waypace.routes.models import Route, SavedRoute
-from waypace.users.models import User
+from waypace.users.locking import lock_user
 
 
 def select_visible_routes(viewer_id: UUID) -> Select[Route]:
@@ -38,13 +38,8 @@ async def get_visible_route(db_session: AsyncSession, *, route_id: UUID, viewer_
     return await _get_route(db_session, select_visible_routes(viewer_id), Route.id == route_id)
 
 
-async def lock_routes_and_zones(db_session: AsyncSession, owner_id: UUID) -> None:
-    """A workout sync holds the same row lock, so no zone appears while a route is redacted."""
-    await db_session.get(User, owner_id, with_for_update={"key_share": True})
-
-
 async def lock_own_route(db_session: AsyncSession, *, route_id: UUID, owner_id: UUID) -> Route:
-    await lock_routes_and_zones(db_session, owner_id)
+    await lock_user(db_session, owner_id)
     query = select_own_routes(owner_id).with_for_update()
     return await _get_route(db_session, query, Route.id == route_id)
 

@@ -9,9 +9,9 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.maps.measurement import round_coordinates
-from waypace.privacy.redaction import Circle, calculate_length_m, redact_track
+from waypace.privacy.redaction import Circle, redact_track
 from waypace.routes.models import Route
-from waypace.tracks.geo import FloatArray
+from waypace.tracks.geo import FloatArray, calculate_length_m
 
 MIN_ROUTE_DISTANCE_M = 100
 

@@ -28,12 +28,11 @@ async def get_route_response(
 def _build_response(
     route: Route, owner_name: str | None, viewer_id: UUID, settings: Settings
 ) -> RouteResponse:
+    is_owner = route.owner_id == viewer_id
     return RouteResponse(
         **{name: getattr(route, name) for name in RouteFields.model_fields},
         owner_name=owner_name,
-        owner_details=_build_owner_details(route, settings)
-        if route.owner_id == viewer_id
-        else None,
+        owner_details=_build_owner_details(route, settings) if is_owner else None,
     )
 
 

@@ -18,6 +18,8 @@ from waypace.routes.schemas import (
 from waypace.routes.share_router import router as share_router
 from waypace.settings import AppSettings
 
+CREATION_LIMIT_PER_USER = "60/minute"
+
 router = APIRouter(tags=["routes"])
 router.include_router(share_router)
 
@@ -68,7 +70,9 @@ async def create_route(
     settings: AppSettings,
     rate_limiter: AppRateLimiter,
 ) -> RouteResponse:
-    await rate_limiter.enforce_limit("60/minute", action="create_route", subject=user.id)
+    await rate_limiter.enforce_limit(
+        CREATION_LIMIT_PER_USER, action="create_route", subject=user.id
+    )
     route = await service.create_route(db_session, user.id, body, settings)
     return await get_route_response(db_session, route, user.id, settings)
 

@@ -21,7 +21,7 @@ START_CUBE = func.cube(Route.start_vector)
 
 def select_nearby_routes(query: NearbyRoutesQuery, viewer_id: UUID) -> Select[Route]:
     center = _build_cube(query.lat, query.lng)
-    return _keep_nearest(_select_listed_routes(query, viewer_id), center, query.km * 1000)
+    return _filter_by_radius(_select_listed_routes(query, viewer_id), center, query.km * 1000)
 
 
 def select_matching_routes(query: RouteSearchQuery, viewer_id: UUID) -> Select[Route]:
@@ -34,11 +34,11 @@ def select_matching_routes(query: RouteSearchQuery, viewer_id: UUID) -> Select[R
     center = _build_cube(query.lat, query.lng)
     # Text without a trigram cannot use the text index, so a radius bounds the scan instead.
     if not re.search(r"\w{3}", query.text):
-        return _keep_nearest(statement, center, SHORT_TEXT_RADIUS_M)
+        return _filter_by_radius(statement, center, SHORT_TEXT_RADIUS_M)
     return statement.order_by(START_CUBE.op("<->")(center))
 
 
-def _keep_nearest(
+def _filter_by_radius(
     statement: Select[Route], center: ColumnElement[Any], radius_m: float
 ) -> Select[Route]:
     # On the unit sphere a chord and its arc differ by under 3 parts per million up to 50 km.

@@ -12,6 +12,7 @@ from waypace.routes import geometry, queries
 from waypace.routes.models import Route, SavedRoute
 from waypace.routes.schemas import RouteCreate, RouteUpdate
 from waypace.settings import Settings
+from waypace.users.locking import lock_user
 
 # Applies separately to a user's own routes and their saved routes; the phone caches both lists.
 MAX_ROUTE_COUNT = 300
@@ -22,7 +23,7 @@ async def create_route(
     db_session: AsyncSession, owner_id: UUID, fields: RouteCreate, settings: Settings
 ) -> Route:
     """A repeated `fields.id` updates the name and privacy of the route that it created."""
-    await queries.lock_routes_and_zones(db_session, owner_id)
+    await lock_user(db_session, owner_id)
     if await db_session.get(Route, fields.id) is not None:
         route = await queries.lock_own_route(db_session, route_id=fields.id, owner_id=owner_id)
         await update_route(db_session, route, RouteUpdate.model_validate(fields), settings)

@@ -58,5 +58,5 @@ async def get_route_page(share_token: ShareToken, db_session: DbSession) -> HTML
     try:
         route = await queries.get_shared_route(db_session, share_token=share_token, viewer_id=None)
     except NotFoundError:
-        return page.render_dead_link_page()
+        return page.render_invalid_link_page()
     return page.render_route_page(route, await db_session.get_one(User, route.owner_id))

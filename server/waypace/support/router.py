@@ -13,7 +13,7 @@ router = APIRouter(prefix="/support", tags=["support"])
 
 
 def _format_mail_body(user: User, request: SupportMessageRequest) -> str:
-    """The values that the server vouches for come first, before any client input."""
+    """Server-side values come first, so that client input cannot precede them."""
     return (
         f"Account: {user.email} ({user.id})\n"
         f"Membership: {'premium' if user.has_premium() else 'free'}\n"

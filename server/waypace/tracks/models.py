@@ -1,8 +1,6 @@
-from uuid import UUID
-
-from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import WorkoutId
 from waypace.database import Base
 
 
@@ -11,9 +9,7 @@ class WorkoutTrack(Base):
 
     __tablename__ = "workout_tracks"
 
-    workout_id: Mapped[UUID] = mapped_column(
-        ForeignKey("workouts.id", ondelete="CASCADE"), primary_key=True
-    )
+    workout_id: Mapped[WorkoutId] = mapped_column(primary_key=True)
     # A `Track` as the API sends it, so a download converts nothing. A change to the fields of
     # `Track` therefore needs a migration of this column.
     gzipped_json: Mapped[bytes]

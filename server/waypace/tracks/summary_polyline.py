@@ -40,9 +40,11 @@ def simplify_segments(segments: Sequence[FloatArray], max_point_count: int) -> l
 def encode_summary_polyline(
     segments: Sequence[FloatArray], max_point_count: int = SUMMARY_POINT_COUNT
 ) -> str | None:
-    simplified = simplify_segments(segments, max_point_count)
-    encoded_segments = [polyline.encode(segment.tolist()) for segment in simplified]
-    return SEGMENT_SEPARATOR.join(encoded_segments) or None
+    return encode_segments(simplify_segments(segments, max_point_count))
+
+
+def encode_segments(segments: Sequence[FloatArray]) -> str | None:
+    return SEGMENT_SEPARATOR.join(polyline.encode(segment.tolist()) for segment in segments) or None
 
 
 def decode_summary_polyline(summary_polyline: str) -> list[FloatArray]:
@@ -51,3 +53,12 @@ def decode_summary_polyline(summary_polyline: str) -> list[FloatArray]:
         return [np.array(polyline.decode(segment)) for segment in summary_polyline.split()]
     except (IndexError, OverflowError) as error:
         raise ValueError("summary_polyline is not a valid encoded polyline") from error
+
+
+def decode_valid_segments(summary_polyline: str) -> list[FloatArray]:
+    """Sync checks only a summary's characters, so a malformed one is treated as empty."""
+    try:
+        segments = decode_summary_polyline(summary_polyline)
+    except ValueError:
+        return []
+    return [segment for segment in segments if (np.abs(segment) <= (90, 180)).all()]

@@ -3,11 +3,11 @@
 from datetime import UTC, datetime
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
+from waypace.tracks.geo import METERS_PER_MILE
 from waypace.tracks.rounding import round_half_up
 from waypace.users.models import Sex, User
 from waypace.workouts.schemas import WorkoutFields
 
-METERS_PER_MILE = 1_609.344
 KILOJOULES_PER_KILOCALORIE = 4.184
 # Keytel's regression was fitted above this heart rate and goes negative well below it.
 MIN_KEYTEL_HR = 90

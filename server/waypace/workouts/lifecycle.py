@@ -2,7 +2,7 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.deduplication.deleted_workouts import remember_deleted_workout
+from waypace.deduplication.workout_handlers import detach_import_fingerprints
 from waypace.live.workout_handlers import end_live_session_of_workout
 from waypace.plans.workout_handlers import link_workout_to_session, release_workout_session
 from waypace.privacy.workout_handlers import create_zones_for_workout
@@ -23,7 +23,7 @@ async def handle_workout_saved(db_session: AsyncSession, event: WorkoutSaved) ->
 
 async def handle_workout_deleting(db_session: AsyncSession, user: User, workout: Workout) -> None:
     await release_workout_session(db_session, user, workout)
-    await remember_deleted_workout(db_session, workout)
+    await detach_import_fingerprints(db_session, workout)
 
 
 async def handle_tombstone_created(db_session: AsyncSession, tombstone: WorkoutTombstone) -> None:

@@ -2,10 +2,11 @@ from datetime import UTC, date, datetime, timedelta
 from typing import Any, Literal
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, false, text
+from sqlalchemy import BigInteger, Index, false, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.columns import UserId, WorkoutId
 from waypace.database import Base
 from waypace.schemas import Privacy
 
@@ -31,7 +32,7 @@ class Workout(Base):
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    user_id: Mapped[UserId]
     revision: Mapped[int] = mapped_column(BigInteger)
     updated_at: Mapped[datetime]
 
@@ -77,9 +78,7 @@ class WorkoutTombstone(Base):
     __tablename__ = "workout_tombstones"
     __table_args__ = (Index(None, "user_id", "revision"),)
 
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
     workout_id: Mapped[UUID] = mapped_column(primary_key=True)
     revision: Mapped[int] = mapped_column(BigInteger)
     merged_into_id: Mapped[UUID | None]
@@ -90,9 +89,7 @@ class AppliedMutation(Base):
 
     __tablename__ = "applied_mutations"
 
-    workout_id: Mapped[UUID] = mapped_column(
-        ForeignKey("workouts.id", ondelete="CASCADE"), primary_key=True
-    )
+    workout_id: Mapped[WorkoutId] = mapped_column(primary_key=True)
     mutation_id: Mapped[UUID] = mapped_column(primary_key=True)
 
 

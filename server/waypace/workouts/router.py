@@ -8,6 +8,7 @@ from waypace.database import DbSession
 from waypace.errors import NotFoundError
 from waypace.tracks.schemas import Track
 from waypace.tracks.storage import load_gzipped_track
+from waypace.users.locking import lock_user
 from waypace.workouts import service, sync_pull, sync_push
 from waypace.workouts.large_json import LargeJsonRoute, build_gzipped_json_response
 from waypace.workouts.schemas import WorkoutResponse
@@ -22,7 +23,7 @@ router = APIRouter(prefix="/workouts", tags=["workouts"], route_class=LargeJsonR
 async def sync_workouts(
     body: SyncRequest, user: CurrentUser, db_session: DbSession
 ) -> SyncResponse:
-    await service.lock_user_workouts(db_session, user.id)
+    await lock_user(db_session, user.id)
     results = [
         await sync_push.push_mutation(db_session, user, mutation) for mutation in body.mutations
     ]

@@ -9,6 +9,10 @@ from waypace.schemas import ApiModel, Privacy, Timestamp, UserText
 from waypace.workouts.models import WorkoutSource
 
 MAX_DURATION_S = 48 * 3600
+MAX_TITLE_LENGTH = 100
+MAX_NOTES_LENGTH = 2_000
+MIN_UTC_OFFSET_MIN = -12 * 60
+MAX_UTC_OFFSET_MIN = 14 * 60
 
 
 def validate_activity_type_id(activity_type_id: int) -> int:
@@ -74,9 +78,9 @@ class EditableWorkoutFields(WorkoutMetrics):
 
     activity_type_id: Annotated[int, AfterValidator(validate_activity_type_id)]
     start_at: Timestamp
-    utc_offset_min: int = Field(ge=-12 * 60, le=14 * 60)
-    title: UserText = Field(min_length=1, max_length=100)
-    notes: UserText = Field(max_length=2_000)
+    utc_offset_min: int = Field(ge=MIN_UTC_OFFSET_MIN, le=MAX_UTC_OFFSET_MIN)
+    title: UserText = Field(min_length=1, max_length=MAX_TITLE_LENGTH)
+    notes: UserText = Field(max_length=MAX_NOTES_LENGTH)
     effort: Annotated[int, Field(ge=1, le=10)] | None
     privacy: Privacy
     is_map_hidden: bool

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.errors import NotFoundError
@@ -22,13 +22,6 @@ async def get_own_workout(db_session: AsyncSession, *, workout_id: UUID, user_id
     if workout is None or workout.user_id != user_id:
         raise NotFoundError(f"workout {workout_id} does not exist")
     return workout
-
-
-async def lock_user_workouts(db_session: AsyncSession, user_id: UUID) -> None:
-    """Serialize transactions that read a user's workouts in order to write them."""
-    await db_session.execute(
-        select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    )
 
 
 async def allocate_revision(db_session: AsyncSession, user_id: UUID) -> int:

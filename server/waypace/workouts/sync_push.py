@@ -9,7 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.deduplication.incoming_workout import IncomingWorkout
-from waypace.deduplication.merging import keep_measured_values, select_entered_values
+from waypace.deduplication.merging import restore_measured_values, select_entered_values
 from waypace.deduplication.service import create_unique_workout, merge_into_duplicate
 from waypace.errors import InvalidFieldError, InvalidRequestError, build_field_errors
 from waypace.users.models import User
@@ -104,7 +104,7 @@ async def _apply_edit(
         return workout
     validate_workout(mutation.workout, workout.source)
     if mutation.updated_at > workout.updated_at:
-        keep_measured_values(mutation.workout, WorkoutFields.model_validate(workout))
+        restore_measured_values(mutation.workout, WorkoutFields.model_validate(workout))
         values = mutation.workout.model_dump(include=set(EditableWorkoutFields.model_fields))
         await service.update_workout(
             db_session, user, workout, values=values, updated_at=mutation.updated_at

@@ -51,8 +51,10 @@ def decode_fit(content: bytes) -> list[DecodedActivity]:
     sessions = messages.by_name["session"] or [messages.get_first("sport")]
     sessions.sort(key=lambda session: get_number(session, "start_time", 0))
     return [
-        _decode_session(file_activity, session, _select_session_records(records, session, next_one))
-        for session, next_one in zip(sessions, [*sessions[1:], {}], strict=True)
+        _decode_session(
+            file_activity, session, _select_session_records(records, session, next_session)
+        )
+        for session, next_session in zip(sessions, [*sessions[1:], {}], strict=True)
         if session.get("sport") != "transition"
     ]
 

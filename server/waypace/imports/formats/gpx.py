@@ -36,7 +36,7 @@ def decode_gpx(document: XmlDocument) -> list[DecodedActivity]:
 
 
 def _group_tracks(document: XmlDocument) -> list[list[Element]]:
-    """Put a track together with the previous one if it continues the same outing."""
+    """Put a track together with the previous one if it continues the same workout."""
     groups: list[list[Element]] = []
     previous_end_s, previous_sport = np.nan, None
     for track in document.root.findall(".//{*}trk"):

@@ -21,8 +21,8 @@ def build_sea_polygons(coastlines: GeometryArray, bounds: FloatArray) -> Geometr
     faces = shapely.get_parts(shapely.polygonize([linework]))
     faces = faces[shapely.contains(box, shapely.point_on_surface(faces))]
 
-    points, line_indices = shapely.get_coordinates(coastlines, return_index=True)
-    is_segment = np.diff(line_indices) == 0
+    points, line_indexes = shapely.get_coordinates(coastlines, return_index=True)
+    is_segment = np.diff(line_indexes) == 0
     starts, ends = points[:-1][is_segment], points[1:][is_segment]
     right_offsets = (ends - starts)[:, ::-1] * [PROBE_OFFSET_FRACTION, -PROBE_OFFSET_FRACTION]
     sea_counts = count_contained_points(faces, (starts + ends) / 2 + right_offsets)
@@ -33,5 +33,5 @@ def build_sea_polygons(coastlines: GeometryArray, bounds: FloatArray) -> Geometr
 
 def count_contained_points(polygons: GeometryArray, points: FloatArray) -> IndexArray:
     point_tree = shapely.STRtree(np.asarray(shapely.points(points)))
-    polygon_indices, _ = point_tree.query(polygons, "contains")
-    return np.bincount(polygon_indices, minlength=len(polygons))
+    polygon_indexes, _ = point_tree.query(polygons, "contains")
+    return np.bincount(polygon_indexes, minlength=len(polygons))

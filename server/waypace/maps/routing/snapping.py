@@ -22,13 +22,13 @@ class EdgePosition:
 
 def snap_to_region(region: Region, point: FloatArray, radius_m: float) -> EdgePosition | None:
     nearby = region.edges.find_nearby(point, radius_m)
-    if len(nearby.indices) == 0:
+    if len(nearby.indexes) == 0:
         return None
     nearest = int(nearby.distances_m.argmin())
     line = nearby.geometries[nearest]
     fraction = line.project(shapely.Point(point), normalized=True)
     return EdgePosition(
-        edge_index=nearby.indices[nearest],
+        edge_index=nearby.indexes[nearest],
         fraction=fraction,
         point=shapely.get_coordinates(line.interpolate(fraction, normalized=True))[0],
         snap_distance_m=nearby.distances_m[nearest],

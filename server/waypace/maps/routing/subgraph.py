@@ -27,14 +27,14 @@ class Subgraph:
     ) -> None:
         self._table = edges
         # The first rows are reserved for the second parts of the edges that `positions` split.
-        self._table_indices = np.concatenate(
+        self._table_indexes = np.concatenate(
             [[position.edge_index for position in positions], edges.find_intersecting(bounds)]
         )
         vertex_ids, vertices = np.unique(self._read_column("vertices"), return_inverse=True)
         self._edge_vertices = vertices + len(positions)
         self.points: FloatArray = np.empty((len(vertex_ids) + len(positions), 2))
         self.points[self._edge_vertices] = self._read_column("endpoints")
-        self._fractions = np.tile([0.0, 1.0], (len(self._table_indices), 1))
+        self._fractions = np.tile([0.0, 1.0], (len(self._table_indexes), 1))
         self._fractions[: len(positions)] = np.nan
         for index, position in enumerate(positions):
             self._split_edge(index, position)
@@ -42,20 +42,20 @@ class Subgraph:
         proportions = self._fractions[:, 1] - self._fractions[:, 0]
         self.lengths_m: FloatArray = self._read_column("length_m") * proportions
         self.costs: FloatArray = self._read_column("cost") * proportions
-        directed_edges = np.arange(len(self._table_indices)).repeat(2)
+        directed_edges = np.arange(len(self._table_indexes)).repeat(2)
         self._edge_matrix = csr_array(
             (directed_edges, (self._edge_vertices.ravel(), self._edge_vertices[:, ::-1].ravel())),
             shape=(len(self.points), len(self.points)),
         )
 
     def _read_column(self, name: str) -> FloatArray:
-        return self._table.arrays[name].take(self._table_indices, axis=0)
+        return self._table.arrays[name].take(self._table_indexes, axis=0)
 
     def _split_edge(self, index: int, position: EdgePosition) -> None:
         """End the edge at the new vertex `index`, and continue it as the new edge `index`."""
         edge = next(
             edge
-            for edge in np.flatnonzero(self._table_indices == position.edge_index)
+            for edge in np.flatnonzero(self._table_indexes == position.edge_index)
             if self._fractions[edge, 0] <= position.fraction <= self._fractions[edge, 1]
         )
         self.points[index] = position.point
@@ -84,7 +84,7 @@ class Subgraph:
 
     def read_path_points(self, path: IndexArray) -> FloatArray:
         edges = self.get_path_edges(path)
-        lines = self._table.read_geometries(self._table_indices[edges])
+        lines = self._table.read_geometries(self._table_indexes[edges])
         for index in np.flatnonzero(np.diff(self._fractions[edges]) < 1):
             start_fraction, end_fraction = self._fractions[edges[index]]
             lines[index] = substring(lines[index], start_fraction, end_fraction, normalized=True)

@@ -35,10 +35,10 @@ def _list_variants_with_more_days(parameters: PlanParameters) -> list[PlanParame
 
 
 def _find_earliest_feasible_variant(parameters: PlanParameters) -> PlanParameters | None:
-    spare_time = parameters.start_date + MAX_PLAN_LENGTH - parameters.target_date
+    max_extension = parameters.start_date + MAX_PLAN_LENGTH - parameters.target_date
     variants = [
         replace(parameters, target_date=parameters.target_date + timedelta(weeks=week_count))
-        for week_count in range(1, spare_time.days // 7 + 1)
+        for week_count in range(1, max_extension.days // 7 + 1)
     ]
     index = bisect_left(variants, True, key=is_feasible)
     return variants[index] if index < len(variants) else None

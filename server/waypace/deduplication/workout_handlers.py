@@ -5,7 +5,7 @@ from waypace.deduplication.models import ImportFingerprint
 from waypace.workouts.models import Workout
 
 
-async def remember_deleted_workout(db_session: AsyncSession, workout: Workout) -> None:
+async def detach_import_fingerprints(db_session: AsyncSession, workout: Workout) -> None:
     """Detach the workout's fingerprints, so that a device sync does not bring it back."""
     await db_session.execute(
         update(ImportFingerprint).filter_by(workout_id=workout.id).values(workout_id=None)
