@@ -23,4 +23,6 @@ export class FakeSpeech implements Speech {
   async speakText(text: string, voiceId: string | null): Promise<void> {
     this.store.setState({spokenTexts: [...this.spokenTexts, text], lastVoiceId: voiceId});
   }
+
+  async stopSpeaking(): Promise<void> {}
 }

@@ -1,6 +1,6 @@
 import type {AxiosAdapter} from 'axios';
 
-import {createPersistedStore} from '../../src/core/preferences';
+import {createPersistedStore} from '../../src/core/stores';
 import type {PlatformAdapters} from '../../src/platform/adapters';
 import {TrackReplay} from '../replay/TrackReplay';
 import {FakeBackgroundFetch} from './FakeBackgroundFetch';

@@ -2,7 +2,7 @@ import {getAdapter} from 'axios';
 import initSqlJs from 'sql.js';
 import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 
-import {createPersistedStore} from '../../src/core/preferences';
+import {createPersistedStore} from '../../src/core/stores';
 import type {KeyValueStore} from '../../src/platform/storage';
 import {getAppRuntime} from '../../src/services/AppRuntime';
 import {createFakeAdapters} from '../fakes/createFakeAdapters';

@@ -1,10 +1,10 @@
-import {createJSONStorage, persist} from 'zustand/middleware';
-import {createStore, type StoreApi} from 'zustand/vanilla';
+import type {StoreApi} from 'zustand/vanilla';
 
 import {RUN_ACTIVITY_TYPE_ID} from '../domain/activityCatalog';
 import type {RecordingOptions} from '../domain/recording/recording';
 import type {Privacy} from '../domain/workout';
 import type {KeyValueStore} from '../platform/storage';
+import {createPersistedStore} from './stores';
 
 /** One account's choices on this phone. Settings that follow the account are on `User`. */
 export interface Preferences {
@@ -24,23 +24,6 @@ const DEFAULT_PREFERENCES: Preferences = {
   lastActivityTypeId: RUN_ACTIVITY_TYPE_ID,
   lastPrivacy: 'private',
 };
-
-/** A zustand store that is loaded from `storage` and written back on each change. */
-export async function createPersistedStore<State>(
-  storage: KeyValueStore,
-  key: string,
-  defaultState: State,
-): Promise<StoreApi<State>> {
-  const store = createStore(
-    persist(() => defaultState, {
-      name: key,
-      storage: createJSONStorage(() => storage),
-      skipHydration: true,
-    }),
-  );
-  await store.persist.rehydrate();
-  return store;
-}
 
 export function getPreferencesKey(userId: string): string {
   return `preferences:${userId}`;

@@ -27,7 +27,7 @@ export function createQueryClient(): QueryClient {
         retry: (failureCount, error) => failureCount < MAX_RETRY_COUNT && isTransientError(error),
       },
       // Offline, a mutation fails at once. A write that can wait uses `enqueueRequest` instead.
-      mutations: {networkMode: 'always', gcTime: 0},
+      mutations: {networkMode: 'always'},
     },
   });
   queryClient.setQueryDefaults([LOCAL_QUERY_KEY], {

@@ -29,12 +29,9 @@ export const ACTIVITY_TYPES: ActivityType[] = catalog.activityTypes;
 const activityTypesById = new Map(ACTIVITY_TYPES.map(type => [type.id, type]));
 const categoriesById = new Map(ACTIVITY_CATEGORIES.map(category => [category.id, category]));
 
+/** A synced or shared workout can have a type from a newer catalog, which counts as generic. */
 export function getActivityType(activityTypeId: number): ActivityType {
-  const activityType = activityTypesById.get(activityTypeId);
-  if (!activityType) {
-    throw new Error(`activityTypeId must be in the catalog, got ${activityTypeId}`);
-  }
-  return activityType;
+  return activityTypesById.get(activityTypeId) ?? activityTypesById.get(GENERIC_ACTIVITY_TYPE_ID)!;
 }
 
 export function getActivityCategory(activityTypeId: number): ActivityCategory {

@@ -5,7 +5,7 @@ import {WORKOUTS_QUERY_KEY} from '../core/queryClient';
 import {getActivityCategory} from '../domain/activityCatalog';
 import {type ShoeSummary, summarizeShoes} from '../domain/connections/shoes';
 import {buildShoesQuery} from '../services/api/devices.api';
-import {listShoeUsages} from '../services/connections/shoes';
+import {listShoeUsages} from '../services/database/workoutQueries';
 
 interface ShoesQuery extends Pick<UseQueryResult, 'error' | 'isPaused'> {
   data: ShoeSummary[] | undefined;

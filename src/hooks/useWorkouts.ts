@@ -4,6 +4,7 @@ import {useStore} from 'zustand';
 import {useServices} from '../core/contexts';
 import {LOCAL_QUERY_KEY, WORKOUTS_QUERY_KEY} from '../core/queryClient';
 import type {Track} from '../domain/track/trackPoint';
+import {getTrackSignature} from '../domain/trackSignature';
 import type {Workout} from '../domain/workout';
 import {
   findWorkout,
@@ -57,10 +58,11 @@ export function useIsInitialDownload(): boolean {
 }
 
 /** The untrimmed track. The data is null for a workout without one. */
-export function useTrackQuery({id, hasTrack}: Workout): UseQueryResult<Track | null> {
+export function useTrackQuery(workout: Workout): UseQueryResult<Track | null> {
   const {workouts} = useServices();
+  const {id, hasTrack} = workout;
   return useQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'tracks', id, hasTrack],
+    queryKey: [LOCAL_QUERY_KEY, 'tracks', id, hasTrack, getTrackSignature(workout)],
     queryFn: () => (hasTrack ? workouts.loadTrack(id) : null),
     // A stored track loads offline. A download that fails offline pauses until reconnection.
     networkMode: 'offlineFirst',

@@ -7,6 +7,8 @@ export interface Voice {
 
 export interface Speech {
   listVoices(): Promise<Voice[]>;
-  /** Lowers other audio while speaking. Settles when the utterance ends, fails or is interrupted. */
+  /** Lowers other audio while speaking. After a call interrupts it, it may never settle. */
   speakText(text: string, voiceId: string | null): Promise<void>;
+  /** Empties the engine's queue and restores the volume of other audio. */
+  stopSpeaking(): Promise<void>;
 }

@@ -76,7 +76,9 @@ export class AppRuntime {
     if (userId === undefined) {
       this.store.setState({status: 'signedOut'}, true);
       this.stopAccount();
-    } else if (userId !== this.services?.userId) {
+    } else if (userId === this.services?.userId) {
+      this.store.setState({status: 'signedIn', services: this.services}, true);
+    } else {
       this.stopAccount();
       await this.startAccount(userId);
     }

@@ -18,6 +18,16 @@ async function startPhoneWithUnsyncedWorkout() {
   return {phone, userId: phone.services.userId, workoutId: await phone.createWorkout()};
 }
 
+it('returns to the running account when a retry follows a storage failure', async () => {
+  const phone = await startPhone();
+  jest.spyOn(phone.adapters.keyValueStore, 'getItem').mockRejectedValueOnce(new Error('busy'));
+  await phone.runtime.loadServices();
+
+  await phone.runtime.loadServices();
+
+  expect(getRuntimeStatus(phone)).toBe('signedIn');
+});
+
 describe('a 401 that a refresh cannot resolve', () => {
   it('signs out', async () => {
     const phone = await startPhone();

@@ -1,5 +1,7 @@
+import {timeoutManager} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
 
+import {readJsonValue} from '../../src/services/database/keyValueQueries';
 import {HttpError} from '../support/InMemoryServer';
 import {startPhone} from '../support/testPhone';
 import {
@@ -59,6 +61,25 @@ it('retries after a server fault', async () => {
   const phone = await startPhoneWithFailedUpdate(503);
 
   await waitFor(() => expect(listUserUpdates(phone)).toEqual([{units: 'imperial'}]));
+});
+
+it('stores a failed request without its access token', async () => {
+  const phone = await startPhoneWithFailedUpdate(503);
+
+  const storedCache = await readJsonValue(phone.services.database, 'queryCache');
+
+  expect(JSON.stringify(storedCache)).not.toContain('Bearer');
+});
+
+it('runs no timer loop while a restored request waits offline', async () => {
+  const phone = await startPhoneWithOfflineUpdate();
+  await phone.restartApp();
+  await flushRequestQueue();
+  const setTimeoutSpy = jest.spyOn(timeoutManager, 'setTimeout');
+
+  await flushRequestQueue();
+
+  expect(setTimeoutSpy).not.toHaveBeenCalledWith(expect.anything(), 0);
 });
 
 it('drops a refused request and sends the next', async () => {

@@ -4,6 +4,14 @@ import {METERS_PER_DISTANCE_UNIT, type Units} from '../units';
 
 type Progress = Pick<TrackTotals, 'distanceM' | 'movingS'>;
 
+/** In metres or seconds, by `intervalKind`. */
+export function calculateCueInterval(
+  {intervalKind, intervalValue}: VoiceSettings,
+  units: Units,
+): number {
+  return intervalValue * (intervalKind === 'distance' ? METERS_PER_DISTANCE_UNIT[units] : 60);
+}
+
 /**
  * Returns the progress at the last cue boundary between `previous` and `current`, or null.
  * Totals never decrease, so each boundary is crossed exactly once.
@@ -11,12 +19,11 @@ type Progress = Pick<TrackTotals, 'distanceM' | 'movingS'>;
 export function findCueBoundary(
   previous: Progress,
   current: Progress,
-  {intervalKind, intervalValue}: VoiceSettings,
+  voiceSettings: VoiceSettings,
   units: Units,
 ): Progress | null {
-  const field = intervalKind === 'distance' ? 'distanceM' : 'movingS';
-  const interval =
-    intervalValue * (intervalKind === 'distance' ? METERS_PER_DISTANCE_UNIT[units] : 60);
+  const field = voiceSettings.intervalKind === 'distance' ? 'distanceM' : 'movingS';
+  const interval = calculateCueInterval(voiceSettings, units);
   const boundaryCount = Math.floor(current[field] / interval);
   if (boundaryCount <= Math.floor(previous[field] / interval)) {
     return null;

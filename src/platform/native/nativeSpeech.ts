@@ -3,9 +3,6 @@ import Synthesizer from '@mhpdev/react-native-speech';
 import {i18n} from '../../core/i18n';
 import type {Speech} from '../speech';
 
-/** Longer than any cue. An utterance that a call interrupts may never emit a final event. */
-const UTTERANCE_TIMEOUT_MS = 45_000;
-
 function speakText(text: string, voiceId: string | null): Promise<void> {
   return new Promise((resolve, reject) => {
     // A final event can arrive before `speak` has resolved with the utterance's id.
@@ -19,14 +16,8 @@ function speakText(text: string, voiceId: string | null): Promise<void> {
           resolveIfEnded();
         }),
     );
-    const timeoutId = setTimeout(() => {
-      rejectUtterance(new Error(`the utterance did not end within ${UTTERANCE_TIMEOUT_MS} ms`));
-      // Stopping empties the engine's queue and restores the volume of other audio.
-      Synthesizer.stop().catch(reject);
-    }, UTTERANCE_TIMEOUT_MS);
 
     function removeListeners(): void {
-      clearTimeout(timeoutId);
       subscriptions.forEach(subscription => subscription.remove());
     }
 
@@ -60,4 +51,5 @@ export const nativeSpeech: Speech = {
     return voices.map(({identifier, name, language}) => ({id: identifier, name, language}));
   },
   speakText,
+  stopSpeaking: () => Synthesizer.stop(),
 };

@@ -37,6 +37,24 @@ function shouldDehydrateMutation(mutation: Mutation): boolean {
   return isQueuedRequest(mutation) && mutation.state.status === 'pending';
 }
 
+/** A request's error holds its access token, and does not survive JSON as an error. */
+function dehydrateWithoutErrors(queryClient: QueryClient): DehydratedState {
+  const {queries, mutations} = dehydrate(queryClient, {
+    shouldDehydrateQuery,
+    shouldDehydrateMutation,
+  });
+  return {
+    queries: queries.map(query => ({
+      ...query,
+      state: {...query.state, status: 'success', error: null, fetchFailureReason: null},
+    })),
+    mutations: mutations.map(mutation => ({
+      ...mutation,
+      state: {...mutation.state, failureReason: null},
+    })),
+  };
+}
+
 export async function restoreQueryCache(
   queryClient: QueryClient,
   database: Database,
@@ -52,8 +70,7 @@ export function startCachePersistence(queryClient: QueryClient, database: Databa
 
   function writeNow(): void {
     scheduleWrite.cancel();
-    const state = dehydrate(queryClient, {shouldDehydrateQuery, shouldDehydrateMutation});
-    writeJsonValue(database, STORAGE_KEY, state).catch(() => {
+    writeJsonValue(database, STORAGE_KEY, dehydrateWithoutErrors(queryClient)).catch(() => {
       // Storage is full. The cache stays in memory, and the next change writes all of it.
     });
   }
@@ -65,7 +82,8 @@ export function startCachePersistence(queryClient: QueryClient, database: Databa
         event.action.type === 'success' &&
         isServerQuery(event.query)
       ) {
-        (isKeptOffline(event.query) ? writeNow : scheduleWrite)();
+        const writeCache = isKeptOffline(event.query) ? writeNow : scheduleWrite;
+        writeCache();
       }
     }),
     queryClient.getMutationCache().subscribe(({type, mutation}) => {

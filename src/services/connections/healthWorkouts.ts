@@ -1,21 +1,20 @@
 import {compact, difference, truncate} from 'lodash';
 import moment from 'moment';
-import {getActivityType} from '../../domain/activityCatalog';
-import type {Workout, WorkoutFields} from '../../domain/workout';
-import {findWorkout} from '../database/workoutQueries';
-import type {NewWorkout} from '../database/workoutWrites';
 import {v5 as deriveUuid} from 'uuid';
 
+import {getActivityType} from '../../domain/activityCatalog';
 import {findWatchMaker, MAKER_APP_NAMES} from '../../domain/connections/connection';
 import {
   buildHealthExport,
   convertHealthWorkout,
   OWN_SOURCE_ID,
 } from '../../domain/connections/healthWorkout';
+import type {Workout, WorkoutFields} from '../../domain/workout';
 import type {HealthWorkoutEntry} from '../../platform/healthStore';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
 import type {CoreServices} from '../coreServices';
-import {isWorkoutIdUsed} from '../watch/watchCommands';
+import {findWorkout, isWorkoutIdUsed} from '../database/workoutQueries';
+import type {NewWorkout} from '../database/workoutWrites';
 
 const MAX_DEVICE_NAME_LENGTH = 100;
 /** A watch writes a workout's route and heart rate after the workout itself, sometimes hours later. */
@@ -65,7 +64,7 @@ export async function importHealthWorkout(
     return;
   }
   const id = deriveWorkoutId(services, entry);
-  if (!(await isWorkoutIdUsed(services, id))) {
+  if (!(await isWorkoutIdUsed(services.database, id))) {
     return services.workouts.createWorkout({id, ...(await loadEntry(services, entry, deviceId))});
   }
   const storedWorkout = await findWorkout(services.database, id);
@@ -76,7 +75,7 @@ export async function importHealthWorkout(
   const workout = await loadEntry(services, entry, deviceId);
   const gainedSamples = difference(missingSamples, listMissingSamples(workout.fields));
   const duplicateId = deriveUuid(gainedSamples.join(), id);
-  if (gainedSamples.length > 0 && !(await isWorkoutIdUsed(services, duplicateId))) {
+  if (gainedSamples.length > 0 && !(await isWorkoutIdUsed(services.database, duplicateId))) {
     await services.workouts.createWorkout({id: duplicateId, ...workout});
   }
 }

@@ -1,13 +1,11 @@
-import type {CoreServices} from '../coreServices';
 import type {QueryClient} from '@tanstack/react-query';
-import {sql} from 'drizzle-orm';
 import {reject, unionBy} from 'lodash';
 
-import {type Shoe, type ShoeUsage, summarizeShoes} from '../../domain/connections/shoes';
+import {type Shoe, summarizeShoes} from '../../domain/connections/shoes';
 import {buildDeleteShoeRequest, buildSaveShoeRequest, SHOES_QUERY_KEY} from '../api/devices.api';
 import {enqueueRequest} from '../api/requestQueue';
-import type {QueryRunner} from '../database/database';
-import {workouts} from '../database/schema';
+import type {CoreServices} from '../coreServices';
+import {listShoeUsages} from '../database/workoutQueries';
 
 export function saveShoe(queryClient: QueryClient, shoe: Shoe): void {
   enqueueRequest(queryClient, buildSaveShoeRequest(shoe), [SHOES_QUERY_KEY]);
@@ -18,18 +16,6 @@ export function saveShoe(queryClient: QueryClient, shoe: Shoe): void {
 export function deleteShoe(queryClient: QueryClient, shoeId: string): void {
   enqueueRequest(queryClient, buildDeleteShoeRequest(shoeId), [SHOES_QUERY_KEY]);
   queryClient.setQueryData<Shoe[]>(SHOES_QUERY_KEY, shoes => reject(shoes, {id: shoeId}));
-}
-
-export async function listShoeUsages(runner: QueryRunner): Promise<ShoeUsage[]> {
-  const shoeId = sql<string | null>`json_extract(${workouts.fields}, '$.shoeId')`;
-  return runner
-    .select({
-      shoeId,
-      distanceM: sql<number>`total(${workouts.distanceM})`,
-      lastUsedAtMs: sql<number>`max(${workouts.startAtMs})`,
-    })
-    .from(workouts)
-    .groupBy(shoeId);
 }
 
 /** The pair that Pre-record would select. It reads the cached list, so it works offline. */

@@ -6,8 +6,10 @@ import type {Clock} from '../../platform/clock';
 import type {Speech} from '../../platform/speech';
 import type {Unsubscribe} from '../../platform/subscription';
 
-/** A cue that has waited longer, for example behind a phone call, is no longer true. */
+/** A cue that has waited this much longer than expected, as behind a call, is no longer true. */
 const MAX_CUE_DELAY_MS = 20_000;
+/** About 150 words a minute. */
+const SPEECH_MS_PER_CHARACTER = 70;
 /** A speech engine that was interrupted may never report the end of its utterance. */
 const UTTERANCE_TIMEOUT_MS = 40_000;
 
@@ -22,6 +24,7 @@ export class CueSpeaker {
   /** `cue` is also emitted while the voice is off, for the watch's haptic pulse. */
   readonly events = mitt<{cue: string}>();
   private readonly mutex = new Mutex();
+  private queuedCharacterCount = 0;
 
   constructor(private readonly dependencies: Dependencies) {}
 
@@ -32,7 +35,9 @@ export class CueSpeaker {
     if (!enabled) {
       return;
     }
-    const deadlineMs = clock.getMonotonicMs() + MAX_CUE_DELAY_MS;
+    const expectedDelayMs = this.queuedCharacterCount * SPEECH_MS_PER_CHARACTER;
+    const deadlineMs = clock.getMonotonicMs() + expectedDelayMs + MAX_CUE_DELAY_MS;
+    this.queuedCharacterCount += text.length;
     this.mutex
       .runExclusive(async () => {
         if (clock.getMonotonicMs() <= deadlineMs) {
@@ -41,6 +46,9 @@ export class CueSpeaker {
       })
       .catch(() => {
         // A speech failure costs one cue and must not disturb the recording.
+      })
+      .finally(() => {
+        this.queuedCharacterCount -= text.length;
       });
   }
 
@@ -48,7 +56,7 @@ export class CueSpeaker {
     const {clock, speech} = this.dependencies;
     let stopTimer: Unsubscribe;
     const timeout = new Promise<void>(resolve => {
-      stopTimer = clock.startInterval(resolve, UTTERANCE_TIMEOUT_MS);
+      stopTimer = clock.startInterval(() => resolve(speech.stopSpeaking()), UTTERANCE_TIMEOUT_MS);
     });
     return Promise.race([speech.speakText(text, voiceId), timeout]).finally(() => stopTimer());
   }

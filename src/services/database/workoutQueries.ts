@@ -1,13 +1,30 @@
 import {and, between, count, desc, eq, inArray, isNotNull, max, type SQL, sql} from 'drizzle-orm';
 
+import type {ShoeUsage} from '../../domain/connections/shoes';
 import type {DayTotals, WorkoutFilter} from '../../domain/history';
 import type {ColumnarTrack} from '../../domain/track/trackPoint';
 import type {Workout} from '../../domain/workout';
 import type {QueryRunner} from './database';
-import {tombstones, tracks, workouts} from './schema';
+import {tombstones, tracks, type WorkoutRow, workouts} from './schema';
 import {convertRowToWorkout} from './workoutRows';
 
 export type WorkoutCursor = Pick<Workout, 'startAt' | 'id'>;
+
+export async function findWorkoutRow(
+  runner: QueryRunner,
+  workoutId: string,
+): Promise<WorkoutRow | undefined> {
+  return runner.select().from(workouts).where(eq(workouts.id, workoutId)).get();
+}
+
+export async function hasTombstone(runner: QueryRunner, workoutId: string): Promise<boolean> {
+  return (await runner.$count(tombstones, eq(tombstones.workoutId, workoutId))) > 0;
+}
+
+/** True for a workout that exists, was deleted or was merged. */
+export async function isWorkoutIdUsed(runner: QueryRunner, workoutId: string): Promise<boolean> {
+  return (await findWorkoutRow(runner, workoutId)) !== undefined || hasTombstone(runner, workoutId);
+}
 
 /** Follows a merge, so the id of a duplicate finds the workout that it became part of. */
 export async function findWorkout(runner: QueryRunner, workoutId: string): Promise<Workout | null> {
@@ -16,8 +33,7 @@ export async function findWorkout(runner: QueryRunner, workoutId: string): Promi
     .from(tombstones)
     .where(eq(tombstones.workoutId, workoutId))
     .get();
-  const currentId = tombstone?.mergedIntoId ?? workoutId;
-  const row = await runner.select().from(workouts).where(eq(workouts.id, currentId)).get();
+  const row = await findWorkoutRow(runner, tombstone?.mergedIntoId ?? workoutId);
   return row ? convertRowToWorkout(row) : null;
 }
 
@@ -84,6 +100,18 @@ export async function listLoggedActivityTypeIds(runner: QueryRunner): Promise<nu
     .groupBy(workouts.activityTypeId)
     .orderBy(desc(max(workouts.startAtMs)));
   return rows.map(row => row.activityTypeId);
+}
+
+export async function listShoeUsages(runner: QueryRunner): Promise<ShoeUsage[]> {
+  const shoeId = sql<string | null>`json_extract(${workouts.fields}, '$.shoeId')`;
+  return runner
+    .select({
+      shoeId,
+      distanceM: sql<number>`total(${workouts.distanceM})`,
+      lastUsedAtMs: sql<number>`max(${workouts.startAtMs})`,
+    })
+    .from(workouts)
+    .groupBy(shoeId);
 }
 
 export async function countUnsyncedWorkouts(runner: QueryRunner): Promise<number> {

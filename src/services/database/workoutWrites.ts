@@ -5,16 +5,13 @@ import {type ColumnarTrack, encodeTrack, type Track} from '../../domain/track/tr
 import type {EditableWorkoutFields, WorkoutFields} from '../../domain/workout';
 import type {QueryRunner} from './database';
 import {tombstones, tracks, workouts} from './schema';
+import {findWorkoutRow, isWorkoutIdUsed} from './workoutQueries';
 import {buildFieldColumns} from './workoutRows';
 
 export interface NewWorkout {
   id: string;
   fields: WorkoutFields;
   track: Track | null;
-}
-
-export async function hasTombstone(runner: QueryRunner, workoutId: string): Promise<boolean> {
-  return (await runner.$count(tombstones, eq(tombstones.workoutId, workoutId))) > 0;
 }
 
 export async function insertTrack(
@@ -31,20 +28,19 @@ export async function insertWorkout(
   {id, fields, track}: NewWorkout,
   nowMs: number,
 ): Promise<void> {
-  if (await hasTombstone(transaction, id)) {
+  if (await isWorkoutIdUsed(transaction, id)) {
     return;
   }
   const hasTrack = track !== null && track.points.length > 0;
-  await transaction
-    .insert(workouts)
-    .values({
-      ...buildFieldColumns(fields),
-      id,
-      hasTrack,
-      updatedAtMs: nowMs,
-      mutationId: generateUuid(),
-    })
-    .onConflictDoNothing();
+  // After a reinstall a device delivers a known id again, which must lose to the user's edits.
+  const isFromDevice = fields.source === 'import' || fields.deviceName !== null;
+  await transaction.insert(workouts).values({
+    ...buildFieldColumns(fields),
+    id,
+    hasTrack,
+    updatedAtMs: isFromDevice ? Date.parse(fields.startAt) : nowMs,
+    mutationId: generateUuid(),
+  });
   if (hasTrack) {
     await insertTrack(transaction, id, encodeTrack(track));
   }
@@ -56,7 +52,7 @@ export async function updateWorkoutFields(
   changes: Partial<EditableWorkoutFields>,
   nowMs: number,
 ): Promise<void> {
-  const row = await transaction.select().from(workouts).where(eq(workouts.id, workoutId)).get();
+  const row = await findWorkoutRow(transaction, workoutId);
   if (!row) {
     throw new Error(`workout ${workoutId} does not exist`);
   }

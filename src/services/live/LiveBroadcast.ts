@@ -49,7 +49,11 @@ export class LiveBroadcast {
       adapters.clock.startInterval(() => this.handleInterval(), POSITION_INTERVAL_MS),
       onlineManager.subscribe(() => this.updateConnection()),
       // Viewers get the first fix at once, without waiting for the interval.
-      recorder.store.subscribe(() => this.hasPostedPosition || this.postPosition()),
+      recorder.store.subscribe(() => {
+        if (!this.hasPostedPosition) {
+          this.postPosition();
+        }
+      }),
     ]);
     this.handleInterval();
   }

@@ -1,12 +1,15 @@
 import type {Clock} from '../../platform/clock';
 
-/** A fix that appears to be later than this means that its clock was set back. */
-const MAX_FIX_LATENCY_MS = 30_000;
+const MAX_FIX_LATENCY_MS = 2000;
+/** A delayed batch arrives at once. Fixes that stay late this long come from a clock set back. */
+const CLOCK_CHANGE_CONFIRMATION_MS = 3000;
 
 /** Unix time that advances with the monotonic clock, so a change of the phone's time has no effect. */
 export class RecordingClock {
   private readonly monotonicOffsetMs: number;
   private fixOffsetMs = Infinity;
+  /** When the current sequence of late fixes began to arrive. */
+  private lateSinceMs: number | null = null;
 
   constructor(
     private readonly clock: Clock,
@@ -24,10 +27,13 @@ export class RecordingClock {
    * offset of the most promptly delivered fix maps all of them to this clock, spacing intact.
    */
   convertFixTimestamp(fixTimeMs: number): number {
-    const offsetMs = this.getTimeMs() - fixTimeMs;
-    const latencyMs = offsetMs - this.fixOffsetMs;
-    if (latencyMs < 0 || latencyMs > MAX_FIX_LATENCY_MS) {
-      this.fixOffsetMs = offsetMs;
+    const nowMs = this.getTimeMs();
+    const latencyMs = nowMs - fixTimeMs - this.fixOffsetMs;
+    this.lateSinceMs = latencyMs > MAX_FIX_LATENCY_MS ? (this.lateSinceMs ?? nowMs) : null;
+    const lateDurationMs = nowMs - (this.lateSinceMs ?? nowMs);
+    if (latencyMs < 0 || lateDurationMs >= CLOCK_CHANGE_CONFIRMATION_MS) {
+      this.fixOffsetMs = nowMs - fixTimeMs;
+      this.lateSinceMs = null;
     }
     return Math.round(fixTimeMs + this.fixOffsetMs);
   }

@@ -1,9 +1,9 @@
 import {Mutex} from 'async-mutex';
 import moment from 'moment';
 import {v4 as generateUuid} from 'uuid';
-import {createStore} from 'zustand/vanilla';
 
 import {i18n} from '../../core/i18n';
+import {createIsolatedStore} from '../../core/stores';
 import {showErrorMessage} from '../../core/toast';
 import {getActivityType} from '../../domain/activityCatalog';
 import type {Athlete} from '../../domain/athlete';
@@ -44,7 +44,7 @@ interface Dependencies extends RecordingDependencies {
  */
 export class RecordingService {
   /** Screens, cues and coaches subscribe here. The state is null when there is no recording. */
-  readonly store = createStore<RecordingSnapshot | null>(() => null);
+  readonly store = createIsolatedStore<RecordingSnapshot | null>(null);
   private readonly mutex = new Mutex();
   private recording: Recording | null = null;
   private stopUpdates: Unsubscribe | null = null;

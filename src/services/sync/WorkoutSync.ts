@@ -84,13 +84,14 @@ export class WorkoutSync {
 
   private async exchangeChanges(): Promise<void> {
     // The first pull detects a restored server before anything is pushed to it.
-    const hasPulledChanges = await this.pullChanges();
+    let hasChanges = await this.pullChanges();
     this.store.setState({isInitialDownload: false});
-    const hasPushedChanges = await this.pushChanges();
-    if (hasPushedChanges) {
+    // A later pull can detect a restore too, which makes every workout pending again.
+    while (await this.pushChanges()) {
+      hasChanges = true;
       await this.pullChanges();
     }
-    if (hasPulledChanges || hasPushedChanges) {
+    if (hasChanges) {
       // Records, plans and the feed are derived from workouts.
       invalidateServerQueries(this.dependencies.queryClient);
     }

@@ -1,19 +1,14 @@
 import {and, eq, isNull} from 'drizzle-orm';
-import {isEqual, pick} from 'lodash';
+import {isEqual} from 'lodash';
 import {v4 as generateUuid} from 'uuid';
 
-import type {WorkoutFields} from '../../domain/workout';
+import {getTrackSignature} from '../../domain/trackSignature';
 import type {MutationResult, ServerWorkout, Tombstone, WorkoutMutation} from '../api/workouts.api';
 import type {QueryRunner} from '../database/database';
 import {tombstones, tracks, workouts} from '../database/schema';
+import {findWorkoutRow, hasTombstone} from '../database/workoutQueries';
 import {buildFieldColumns} from '../database/workoutRows';
-import {hasTombstone, replaceWithTombstone} from '../database/workoutWrites';
-
-/** Values that change only when a merge on the server has replaced or extended the track. */
-function getTrackSignature(fields: WorkoutFields): Partial<WorkoutFields> {
-  const untrimmedMetrics = fields.trim?.originalMetrics ?? fields;
-  return pick(untrimmedMetrics, 'summaryPolyline', 'avgHr', 'avgCadence', 'avgStrideM');
-}
+import {replaceWithTombstone} from '../database/workoutWrites';
 
 /** Stores the server's version, unless this phone has a change that it has not uploaded yet. */
 export async function applyServerWorkout(
@@ -24,7 +19,7 @@ export async function applyServerWorkout(
   if (await hasTombstone(transaction, id)) {
     return;
   }
-  const row = await transaction.select().from(workouts).where(eq(workouts.id, id)).get();
+  const row = await findWorkoutRow(transaction, id);
   if (row?.mutationId) {
     // A null revision makes the next upload a create, which carries the track that the server lacks.
     const isTrackMissing = row.hasTrack && !hasTrack;
@@ -34,7 +29,7 @@ export async function applyServerWorkout(
       .where(eq(workouts.id, id));
     return;
   }
-  if (row && !isEqual(getTrackSignature(row.fields), getTrackSignature(fields))) {
+  if (row && hasTrack && !isEqual(getTrackSignature(row.fields), getTrackSignature(fields))) {
     await transaction.delete(tracks).where(eq(tracks.workoutId, id));
   }
   const values = {
@@ -49,16 +44,21 @@ export async function applyServerWorkout(
     .onConflictDoUpdate({target: workouts.id, set: values});
 }
 
+/** A merged duplicate stays until its pending edit is uploaded, for the survivor to gain it. */
 export async function applyServerTombstone(
   transaction: QueryRunner,
   {workoutId, mergedIntoId}: Tombstone,
 ): Promise<void> {
+  const duplicateRow = mergedIntoId ? await findWorkoutRow(transaction, workoutId) : undefined;
+  if (duplicateRow?.mutationId && !duplicateRow.fieldErrors) {
+    return;
+  }
   await replaceWithTombstone(transaction, {workoutId, mergedIntoId, isSynced: true});
 }
 
 export async function applyMutationResult(
   transaction: QueryRunner,
-  {workoutId, mutationId}: WorkoutMutation,
+  {kind, workoutId, mutationId}: WorkoutMutation,
   result: MutationResult,
 ): Promise<void> {
   // An edit made during the request has a new mutationId, and stays pending.
@@ -68,8 +68,13 @@ export async function applyMutationResult(
       await transaction.update(workouts).set({mutationId: null}).where(isUploadedVersion);
       return applyServerWorkout(transaction, result.workout);
     case 'deleted':
+      await transaction.update(workouts).set({mutationId: null}).where(isUploadedVersion);
       return applyServerTombstone(transaction, result);
     case 'rejected':
+      if (kind === 'delete') {
+        // The server cannot hold an id that it rejects, and a retry would block every upload.
+        return replaceWithTombstone(transaction, {workoutId, isSynced: true});
+      }
       await transaction
         .update(workouts)
         .set({fieldErrors: result.fieldErrors})

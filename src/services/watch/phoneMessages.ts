@@ -1,20 +1,19 @@
 import {getActivityCategory} from '../../domain/activityCatalog';
 import {type Athlete, getVoiceSettings} from '../../domain/athlete';
+import {calculateCueInterval} from '../../domain/recording/cueSchedule';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
-import {METERS_PER_DISTANCE_UNIT} from '../../domain/units';
 import type {PhoneMessage} from '../../domain/watch/watchMessages';
 
 export function buildSettingsMessage(athlete: Athlete): PhoneMessage {
-  const {enabled, intervalKind, intervalValue} = getVoiceSettings(athlete);
-  const intervalUnit = intervalKind === 'distance' ? METERS_PER_DISTANCE_UNIT[athlete.units] : 60;
+  const voiceSettings = getVoiceSettings(athlete);
   return {
     type: 'settings',
     settings: {
       userId: athlete.id,
       units: athlete.units,
-      isVoiceEnabled: enabled,
-      cueIntervalKind: intervalKind,
-      cueInterval: intervalValue * intervalUnit,
+      isVoiceEnabled: voiceSettings.enabled,
+      cueIntervalKind: voiceSettings.intervalKind,
+      cueInterval: calculateCueInterval(voiceSettings, athlete.units),
     },
   };
 }

@@ -1,4 +1,3 @@
-import {findDefaultShoeId} from '../connections/shoes';
 import {AppState} from 'react-native';
 
 import {buildDefaultRecordingOptions} from '../../core/preferences';
@@ -7,9 +6,9 @@ import type {WatchCommand} from '../../domain/watch/watchMessages';
 import {MIN_WORKOUT_DURATION_S} from '../../domain/workout';
 import type {Permissions} from '../../platform/permissions';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
+import {findDefaultShoeId} from '../connections/shoes';
 import type {CoreServices} from '../coreServices';
-import {findWorkout} from '../database/workoutQueries';
-import {hasTombstone} from '../database/workoutWrites';
+import {isWorkoutIdUsed} from '../database/workoutQueries';
 
 /** From the background, both systems need background location, and Android no battery restriction. */
 async function canStartLocation(permissions: Permissions): Promise<boolean> {
@@ -23,13 +22,9 @@ async function canStartLocation(permissions: Permissions): Promise<boolean> {
   );
 }
 
-export async function isWorkoutIdUsed({database}: CoreServices, id: string): Promise<boolean> {
-  return (await hasTombstone(database, id)) || (await findWorkout(database, id)) !== null;
-}
-
 async function startRun(services: CoreServices, workoutId: string): Promise<void> {
-  const {adapters, preferences, recorder} = services;
-  const isIdUsed = await isWorkoutIdUsed(services, workoutId);
+  const {adapters, database, preferences, recorder} = services;
+  const isIdUsed = await isWorkoutIdUsed(database, workoutId);
   if (!isIdUsed && (await canStartLocation(adapters.permissions))) {
     const options = {
       ...buildDefaultRecordingOptions(preferences.getState()),

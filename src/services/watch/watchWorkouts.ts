@@ -1,4 +1,3 @@
-import {findDefaultShoeId} from '../connections/shoes';
 import {RUN_ACTIVITY_TYPE_ID} from '../../domain/activityCatalog';
 import type {Athlete} from '../../domain/athlete';
 import type {WatchWorkout} from '../../domain/watch/watchMessages';
@@ -11,9 +10,11 @@ import {
   type WorkoutFields,
 } from '../../domain/workout';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
+import {findDefaultShoeId} from '../connections/shoes';
 import type {CoreServices} from '../coreServices';
+import {isWorkoutIdUsed} from '../database/workoutQueries';
 import type {NewWorkout} from '../database/workoutWrites';
-import {finishAndSaveRecording, isWorkoutIdUsed} from './watchCommands';
+import {finishAndSaveRecording} from './watchCommands';
 
 /** A phone that measured less than this fraction of the watch's distance was not carried. */
 const MIN_CARRIED_DISTANCE_RATIO = 0.5;
@@ -67,7 +68,7 @@ export async function storeWatchWorkout(
   services: CoreServices,
   workout: WatchWorkout,
 ): Promise<void> {
-  if (!(await isWorkoutIdUsed(services, workout.workoutId))) {
+  if (!(await isWorkoutIdUsed(services.database, workout.workoutId))) {
     const shoeId = await findDefaultShoeId(services);
     await services.workouts.createWorkout(
       convertWatchWorkout(workout, services.getAthlete(), shoeId),

@@ -8,9 +8,8 @@ import type {Clock} from '../../platform/clock';
 import type {ApiClient} from '../api/apiClient';
 import {fetchTrack} from '../api/workouts.api';
 import type {Database, QueryRunner} from '../database/database';
-import {findTrack} from '../database/workoutQueries';
+import {findTrack, hasTombstone} from '../database/workoutQueries';
 import {
-  hasTombstone,
   insertTrack,
   insertWorkout,
   type NewWorkout,

@@ -108,6 +108,18 @@ it('speaks the next cue after a speech failure', async () => {
   expect(listCues(phone, 'Distance')).toEqual(['Distance 0.5 kilometres.']);
 });
 
+it('speaks a cue that waited 25 s for a long cue due at the same time', async () => {
+  const {services, adapters} = await startPhone();
+  const longUtterance = new Promise<void>(resolve => adapters.clock.startInterval(resolve, 25_000));
+  jest.spyOn(adapters.speech, 'speakText').mockReturnValueOnce(longUtterance);
+
+  services.cueSpeaker.speakCue('Average pace 5 minutes per kilometre. '.repeat(8));
+  services.cueSpeaker.speakCue('Halfway');
+  await adapters.clock.advanceTime(26_000);
+
+  expect(adapters.speech.spokenTexts).toEqual(['Halfway']);
+});
+
 describe('while an utterance does not end', () => {
   async function blockSpeech() {
     const phone = await startPhone();
@@ -123,6 +135,15 @@ describe('while an utterance does not end', () => {
     await adapters.clock.advanceTime(60_000);
 
     expect(adapters.speech.spokenTexts).toEqual([]);
+  });
+
+  it('stops the speech engine after a timeout, which releases the music', async () => {
+    const {adapters} = await blockSpeech();
+    const stopSpy = jest.spyOn(adapters.speech, 'stopSpeaking');
+
+    await adapters.clock.advanceTime(60_000);
+
+    expect(stopSpy).toHaveBeenCalledTimes(1);
   });
 
   it('speaks again after a timeout', async () => {

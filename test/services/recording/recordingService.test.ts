@@ -1,3 +1,5 @@
+import {range} from 'lodash';
+
 import {listWorkouts} from '../../../src/services/database/workoutQueries';
 import {buildCoordinate} from '../../support/builders';
 import {getSnapshot, runNorth, startRecordingPhone} from '../../support/recording';
@@ -68,7 +70,21 @@ it('drops a cached fix from before Start', async () => {
   expect(getSnapshot(phone).position).toBe(position);
 });
 
-it.each([HOUR_MS, -HOUR_MS])(
+it('keeps the distance of fixes that are delivered together a minute late', async () => {
+  const phone = await startRecordingPhone();
+  const {clock, location} = phone.adapters;
+  const startMs = clock.getTimeMs();
+  clock.skipTime(60_000);
+
+  for (const second of range(1, 61)) {
+    const t = startMs + second * 1000;
+    location.emitFix({t, ...buildCoordinate(4 + second * 4), altM: 0, accuracyM: 5});
+  }
+
+  expect((await saveWorkout(phone)).distanceM).toBeCloseTo(240, 0);
+});
+
+it.each([HOUR_MS, -HOUR_MS, -20_000])(
   "is unaffected when the phone's time changes by %d ms",
   async changeMs => {
     const phone = await startRecordingPhone();
@@ -99,6 +115,37 @@ it('finishes at 48 hours', async () => {
   await phone.adapters.clock.advanceTime(1000);
 
   expect(getSnapshot(phone)).toMatchObject({status: 'finished', durationS: 172_800});
+});
+
+describe('with a subscriber that throws', () => {
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+  afterEach(() => jest.mocked(console.error).mockRestore());
+
+  async function startWithFailingSubscriber() {
+    const phone = await startRecordingPhone();
+    phone.services.recorder.store.subscribe(() => {
+      throw new Error('subscriber failed');
+    });
+    return phone;
+  }
+
+  it('notifies the later subscribers', async () => {
+    const {recorder} = (await startWithFailingSubscriber()).services;
+    const listener = jest.fn();
+    recorder.store.subscribe(listener);
+
+    await recorder.pauseRecording();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('saves the workout', async () => {
+    const phone = await startWithFailingSubscriber();
+
+    const workout = await saveWorkout(phone);
+
+    expect(workout.title).toBe('Run');
+  });
 });
 
 describe('after the app is killed', () => {

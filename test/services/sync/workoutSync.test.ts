@@ -85,6 +85,14 @@ it('stamps an edit later than the version it changed, even with a slow clock', a
   expect(Date.parse(phone.server.workouts.get(workoutId).updatedAt)).toBe(NOW_MS + 1);
 });
 
+it('stamps an import with its start, so that it loses to any edit of the same workout', async () => {
+  const phone = await startPhone();
+
+  await phone.createWorkout({source: 'import', startAt: '2026-01-05T07:00:00.000Z'});
+
+  expect(listSentBatches(phone)[0][0].updatedAt).toBe('2026-01-05T07:00:00.000Z');
+});
+
 it('keeps a rejected workout with its field error', async () => {
   const phone = await startPhone();
   const fieldErrors = [{field: 'startAt', code: 'start_in_future', message: ''}];
@@ -107,6 +115,42 @@ it('resolves the id of a merged duplicate to the surviving workout', async () =>
   const duplicateId = await phone.createWorkout();
 
   expect((await readWorkout(phone, duplicateId)).id).toBe(survivorId);
+});
+
+it('uploads an edit that was made while its workout was being merged', async () => {
+  const phone = await startPhone();
+  const mergedIntoId = await phone.createWorkout();
+  interceptNextSync(phone, async ({body}) => {
+    const {workoutId} = body.mutations[0];
+    await phone.services.workouts.updateWorkout(workoutId, {notes: 'Windy'});
+    return {results: [{status: 'deleted', workoutId, mergedIntoId}]};
+  });
+
+  await phone.createWorkout();
+
+  expect(listSentBatches(phone).at(-1)[0].workout.notes).toBe('Windy');
+});
+
+it('does not repeat a rejected deletion', async () => {
+  const phone = await startPhone();
+  interceptNextSync(phone, () => ({results: [{status: 'rejected', fieldErrors: []}]}));
+
+  await phone.services.workouts.deleteWorkout('invalid-id');
+  await syncPhone(phone);
+
+  expect(listSentBatches(phone)).toHaveLength(1);
+});
+
+it('downloads a track again after a merge has added its altitude', async () => {
+  const phone = await startPhone();
+  const {server} = phone;
+  const workoutId = await phone.createWorkout({}, buildStraightTrack({distanceM: 40}));
+  server.tracks.get(workoutId).altM.fill(12);
+  Object.assign(server.workouts.get(workoutId), {elevGainM: 0, revision: ++server.revision});
+
+  await syncPhone(phone);
+
+  expect((await phone.services.workouts.loadTrack(workoutId)).points[0].altM).toBe(12);
 });
 
 it('limits a batch by bytes', async () => {
@@ -148,6 +192,23 @@ describe('a second phone', () => {
 
     expect(await readWorkout(secondPhone, workoutId)).toBeNull();
   });
+});
+
+it('uploads a workout again when the server is restored between a pull and a push', async () => {
+  const phone = await startPhone();
+  const workoutId = await phone.createWorkout();
+  interceptNextSync(phone, (request, defaultHandler) => {
+    phone.server.workouts.clear();
+    phone.server.syncEpoch = 'epoch-2';
+    return defaultHandler(request);
+  });
+  phone.adapters.networkStatus.setOnline(false);
+  await phone.createWorkout();
+
+  phone.adapters.networkStatus.setOnline(true);
+  await syncPhone(phone);
+
+  expect(phone.server.workouts.has(workoutId)).toBe(true);
 });
 
 it('uploads a workout and its track again after the server is restored without them', async () => {
