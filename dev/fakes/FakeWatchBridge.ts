@@ -16,7 +16,7 @@ interface ConnectionState {
   droppedType: string | null;
 }
 
-/** The radio between the app and a `FakeWatch`. Both ends exchange the protocol's JSON. */
+/** The connection between the app and a `FakeWatch`. Both ends exchange the protocol's JSON. */
 export class FakeWatchBridge implements WatchBridge {
   readonly store = createStore<ConnectionState>(() => ({
     isPaired: true,

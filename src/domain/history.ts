@@ -35,7 +35,7 @@ export interface WorkoutWeek extends DateRange {
 }
 
 /** The calendar day, week, month or year that contains `date`. */
-export function getCalendarRange(date: moment.MomentInput, unit: BucketUnit): DateRange {
+function getCalendarRange(date: moment.MomentInput, unit: BucketUnit): DateRange {
   const calendarUnit = unit === 'week' ? 'isoWeek' : unit;
   return {
     firstDate: moment(date).startOf(calendarUnit).format(ISO_DATE_FORMAT),

@@ -6,6 +6,7 @@ import {getActivityType} from './activityCatalog';
 import {type Athlete, calculateAgeYears} from './athlete';
 import {calculateCalories} from './calories';
 import {encodeSummaryPolyline} from './polyline';
+import {roundNullable} from './rounding';
 import {measureTrack, splitIntoPolylines} from './track/measureTrack';
 import type {Track} from './track/trackPoint';
 import {SECONDS_PER_HOUR} from './units';
@@ -71,10 +72,6 @@ export function calculateWorkoutCalories(
 ): number {
   const ageYears = calculateAgeYears(birthYear, Date.parse(workout.startAt));
   return calculateCalories({...workout, weightKg, sex, ageYears});
-}
-
-function roundNullable(value: number | null, precision = 0): number | null {
-  return value === null ? null : round(value, precision);
 }
 
 export function calculateWorkoutMetrics(

@@ -1,6 +1,5 @@
-import {waitFor} from '@testing-library/react-native';
-
 import {buildWorkoutFields} from '../support/builders';
+import {flushPromises} from '../support/flushPromises';
 import {getSnapshot, runNorth, startRecordingPhone} from '../support/recording';
 import {startPhone} from '../support/testPhone';
 import {
@@ -47,18 +46,29 @@ describe('a 401 that a refresh cannot resolve', () => {
     expect(getSnapshot(phone).distanceM).toBeCloseTo(100, -1);
   });
 
-  it('signs out once the recording is saved, and uploads it at the next sign-in', async () => {
+  async function saveRecordingAfterRevocation() {
     const phone = await startRecordingPhone();
     const {workoutId} = getSnapshot(phone);
     await revokeSession(phone);
     phone.adapters.networkStatus.setOnline(false);
     await phone.services.recorder.finishRecording();
-
     await phone.services.recorder.saveRecording(buildWorkoutFields());
+    await flushPromises();
+    return {phone, workoutId};
+  }
 
-    await waitFor(() => expect(getRuntimeStatus(phone)).toBe('signedOut'));
+  it('signs out once the recording is saved', async () => {
+    const {phone} = await saveRecordingAfterRevocation();
+
+    expect(getRuntimeStatus(phone)).toBe('signedOut');
+  });
+
+  it('uploads the saved recording at the next sign-in', async () => {
+    const {phone, workoutId} = await saveRecordingAfterRevocation();
     phone.adapters.networkStatus.setOnline(true);
+
     await phone.signIn();
+
     expect([...phone.server.workouts.keys()]).toEqual([workoutId]);
   });
 });

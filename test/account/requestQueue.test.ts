@@ -2,12 +2,12 @@ import {timeoutManager} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
 
 import {readJsonValue} from '../../src/services/database/keyValueQueries';
+import {flushPromises} from '../support/flushPromises';
 import {HttpError} from '../support/InMemoryServer';
 import {startPhone} from '../support/testPhone';
 import {
   enqueueUserUpdate,
   failEndpoint,
-  flushRequestQueue,
   listUserUpdates,
   SECOND_USER_ID,
   signOut,
@@ -38,9 +38,9 @@ it('sends an offline change once, across restarts', async () => {
   await phone.restartApp();
 
   phone.adapters.networkStatus.setOnline(true);
-  await flushRequestQueue();
+  await flushPromises();
   await phone.restartApp();
-  await flushRequestQueue();
+  await flushPromises();
 
   expect(listUserUpdates(phone)).toEqual([{units: 'imperial'}]);
 });
@@ -52,7 +52,7 @@ it('keeps the order of changes made before and after a restart', async () => {
   await enqueueUserUpdate(phone, {units: 'metric'});
 
   phone.adapters.networkStatus.setOnline(true);
-  await flushRequestQueue();
+  await flushPromises();
 
   expect(listUserUpdates(phone)).toEqual([{units: 'imperial'}, {maxHr: 190}, {units: 'metric'}]);
 });
@@ -74,10 +74,10 @@ it('stores a failed request without its access token', async () => {
 it('runs no timer loop while a restored request waits offline', async () => {
   const phone = await startPhoneWithOfflineUpdate();
   await phone.restartApp();
-  await flushRequestQueue();
+  await flushPromises();
   const setTimeoutSpy = jest.spyOn(timeoutManager, 'setTimeout');
 
-  await flushRequestQueue();
+  await flushPromises();
 
   expect(setTimeoutSpy).not.toHaveBeenCalledWith(expect.anything(), 0);
 });
@@ -105,7 +105,7 @@ it("does not send one account's change as another account", async () => {
   const phone = await startPhoneWithOfflineUpdate();
 
   await switchAccount(phone, SECOND_USER_ID);
-  await flushRequestQueue();
+  await flushPromises();
 
   expect(listUserUpdates(phone)).toEqual([]);
 });

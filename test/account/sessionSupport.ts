@@ -2,6 +2,7 @@ import {enqueueRequest} from '../../src/services/api/requestQueue';
 import {buildUserUpdateRequest, type UserUpdate} from '../../src/services/api/users.api';
 import {listWorkouts} from '../../src/services/database/workoutQueries';
 import {buildAthlete} from '../support/builders';
+import {flushPromises} from '../support/flushPromises';
 import {HttpError} from '../support/InMemoryServer';
 import type {TestPhone} from '../support/testPhone';
 
@@ -51,14 +52,9 @@ export async function listWorkoutIds({services}: TestPhone) {
   return (await listWorkouts(services.database, {limit: 10})).map(workout => workout.id);
 }
 
-/** Lets the request queue start or persist its requests. */
-export function flushRequestQueue() {
-  return new Promise(resolve => setTimeout(resolve, 10));
-}
-
 export async function enqueueUserUpdate({services}: TestPhone, update: UserUpdate) {
   enqueueRequest(services.queryClient, buildUserUpdateRequest(update), []);
-  await flushRequestQueue();
+  await flushPromises();
 }
 
 export function listUserUpdates({server}: TestPhone) {

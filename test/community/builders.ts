@@ -6,7 +6,7 @@ import type {
 } from '../../src/domain/community';
 import {NOW_MS} from '../support/builders';
 
-export const JONAS = {id: 'jonas', displayName: 'Jonas Okafor'};
+const JONAS = {id: 'jonas', displayName: 'Jonas Okafor'};
 const CREATED_AT = new Date(NOW_MS).toISOString();
 
 export function buildPage<Item>(...items: Item[]) {

@@ -2,10 +2,11 @@ import {act, screen} from '@testing-library/react-native';
 
 import {buildNewShoe, type Shoe} from '../../src/domain/connections/shoes';
 import {saveShoe} from '../../src/services/connections/shoes';
+import {flushPromises} from '../support/flushPromises';
 import {getSnapshot} from '../support/recording';
 import {pressControl, renderApp, typeText} from '../support/renderApp';
 import {startPhone, type TestPhone} from '../support/testPhone';
-import {flushMessages, listPhoneWorkouts, startPhoneAndWatch} from '../watch/watchSupport';
+import {listPhoneWorkouts, startPhoneAndWatch} from '../watch/watchSupport';
 
 async function openAccountScreen(phone: TestPhone, name = /Connections/) {
   await renderApp(phone);
@@ -97,11 +98,11 @@ it.each([true, false])(
     addShoe(phone, 'Trainers');
 
     watch.startWorkout();
-    await flushMessages();
+    await flushPromises();
     await replay.simulateRun({distanceM: 280, speedMps: 4});
     watch.controlWorkout('finish');
     connection.setState({isReachable: true});
-    await flushMessages();
+    await flushPromises();
 
     expect(await listPhoneWorkouts(phone)).toMatchObject([{shoeId: 'Trainers'}]);
   },

@@ -2,7 +2,7 @@ import {waitFor} from '@testing-library/react-native';
 
 import {calculateEnergyBalance} from '../../src/domain/connections/nutrition';
 import {buildAthlete} from '../support/builders';
-import {flushUpdates} from '../support/renderApp';
+import {flushPromises} from '../support/flushPromises';
 import {startPhone} from '../support/testPhone';
 
 const INTAKE = {date: '2026-05-06', caloriesIn: 1800};
@@ -50,7 +50,7 @@ it.each([
   phone.adapters.healthStore.store.setState(healthState);
 
   await phone.services.connections.syncAllConnections();
-  await flushUpdates();
+  await flushPromises();
 
   expect(phone.server.listRequests('PUT /nutrition/days')).toHaveLength(1);
 });

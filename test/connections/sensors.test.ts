@@ -1,7 +1,7 @@
 import {buildDefaultRecordingOptions} from '../../src/core/preferences';
 import {NOW_MS} from '../support/builders';
+import {flushPromises} from '../support/flushPromises';
 import {getSnapshot, runNorth, startRecordingPhone} from '../support/recording';
-import {flushUpdates} from '../support/renderApp';
 import {startPhone, type TestPhone} from '../support/testPhone';
 
 const RIDE_TYPE_ID = 4;
@@ -9,7 +9,7 @@ const TREADMILL_TYPE_ID = 6;
 
 async function pairStrap(phone: TestPhone) {
   phone.services.sensors.pairSensor('hrSensor', 'strap', 'Chest strap');
-  await flushUpdates();
+  await flushPromises();
   return phone;
 }
 
@@ -17,7 +17,7 @@ async function startShoeRecording({activityTypeId = 1, premiumDurationMs = 3_600
   const premiumUntil = new Date(NOW_MS + premiumDurationMs).toISOString();
   const phone = await startRecordingPhone({activityTypeId}, {athlete: {premiumUntil}});
   phone.services.sensors.pairSensor('shoeSensor', 'shoes', 'Smart runners');
-  await flushUpdates();
+  await flushPromises();
   return phone;
 }
 
@@ -70,7 +70,7 @@ describe('heart-rate sensor', () => {
     await phone.restartApp();
 
     phone.services.sensors.retainSensors();
-    await flushUpdates();
+    await flushPromises();
 
     expect(phone.services.sensorReadings.getValue('hr')).toBe(72);
   });

@@ -1,11 +1,14 @@
-import {readdirSync} from 'node:fs';
-import path from 'node:path';
-
 import {type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig} from 'axios';
 
 import type {User} from '../../src/domain/athlete';
 import type {Schemas} from '../../src/services/api/schemas';
 import {buildAthlete} from './builders';
+import {registerAuthHandlers} from './handlers/authHandlers';
+import {registerCommunityHandlers} from './handlers/communityHandlers';
+import {registerConnectionHandlers} from './handlers/connectionHandlers';
+import {registerEmptyHandlers} from './handlers/emptyHandlers';
+import {registerPremiumHandlers} from './handlers/premiumHandlers';
+import {registerWorkoutHandlers} from './handlers/workoutHandlers';
 
 export interface ServerRequest {
   /** For example "GET /me". */
@@ -33,10 +36,7 @@ export class HttpError extends Error {
 /** Thrown by a handler to lose the response. */
 export class NetworkError extends AxiosError {}
 
-/**
- * An axios adapter that returns the API's shapes and holds no business rules. Each file in
- * `handlers/` registers the default responses of one resource.
- */
+/** An axios adapter that returns the API's shapes and holds no business rules. */
 export class InMemoryServer {
   readonly requests: ServerRequest[] = [];
   readonly workouts = new Map<string, Schemas['WorkoutResponse']>();
@@ -47,10 +47,12 @@ export class InMemoryServer {
   private readonly handlers = new Map<string, Handler>();
 
   constructor(public user: User = buildAthlete()) {
-    const handlerDirectory = path.join(__dirname, 'handlers');
-    for (const fileName of readdirSync(handlerDirectory)) {
-      require(path.join(handlerDirectory, fileName)).registerHandlers(this);
-    }
+    registerAuthHandlers(this);
+    registerCommunityHandlers(this);
+    registerConnectionHandlers(this);
+    registerEmptyHandlers(this);
+    registerPremiumHandlers(this);
+    registerWorkoutHandlers(this);
   }
 
   /** `pattern` is like "GET /workouts/:workoutId/track". Returns the handler that it replaces. */

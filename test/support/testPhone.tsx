@@ -15,7 +15,7 @@ import {type AppRuntime, getAppRuntime} from '../../src/services/AppRuntime';
 import {buildAthlete, buildWorkoutFields, NOW_MS} from './builders';
 import {InMemoryServer} from './InMemoryServer';
 
-export const CREDENTIALS = {email: 'ada@example.com', password: 'correct horse'};
+const CREDENTIALS = {email: 'ada@example.com', password: 'correct horse'};
 
 export interface TestPhoneOptions {
   athlete?: Partial<Athlete>;

@@ -1,12 +1,7 @@
 import {buildDefaultRecordingOptions} from '../../src/core/preferences';
+import {flushPromises} from '../support/flushPromises';
 import {startPhone} from '../support/testPhone';
-import {
-  deliverMessage,
-  flushMessages,
-  listPhoneWorkouts,
-  startPhoneAndWatch,
-  WORKOUT_ID,
-} from './watchSupport';
+import {deliverMessage, listPhoneWorkouts, startPhoneAndWatch, WORKOUT_ID} from './watchSupport';
 
 const START = {type: 'command', action: 'start', workoutId: WORKOUT_ID} as const;
 
@@ -14,7 +9,7 @@ async function startMirroredRun(options = {}) {
   const devices = await startPhoneAndWatch(options);
   const {recorder, preferences} = devices.phone.services;
   await recorder.startRecording(buildDefaultRecordingOptions(preferences.getState()), WORKOUT_ID);
-  await flushMessages();
+  await flushPromises();
   return {...devices, recorder};
 }
 
@@ -56,7 +51,7 @@ it('leaves a run under 60 s unsaved, for the phone to confirm', async () => {
   await clock.advanceTime(20_000);
 
   watch.controlWorkout('finish');
-  await flushMessages();
+  await flushPromises();
 
   expect(recorder.store.getState().status).toBe('finished');
 });
@@ -65,7 +60,7 @@ it('returns the watch to its start screen when the phone discards', async () => 
   const {watch, recorder} = await startMirroredRun();
 
   await recorder.discardRecording();
-  await flushMessages();
+  await flushPromises();
 
   expect(watch.store.getState().screen).toBe('start');
 });

@@ -1,10 +1,11 @@
-import {flushMessages, listPhoneWorkouts, startPhoneAndWatch} from './watchSupport';
+import {flushPromises} from '../support/flushPromises';
+import {listPhoneWorkouts, startPhoneAndWatch} from './watchSupport';
 
 /** Starts on the watch with the phone in reach, and then runs 400 m with the connection down. */
 async function runAfterLosingPhone({isPhoneCarried}) {
   const devices = await startPhoneAndWatch();
   devices.watch.startWorkout();
-  await flushMessages();
+  await flushPromises();
   devices.connection.setState({isReachable: false});
   devices.replay.store.setState({hasSignal: isPhoneCarried});
   await devices.replay.simulateRun({distanceM: 400, speedMps: 4});
@@ -22,7 +23,7 @@ it('records on the watch when the phone refuses to start', async () => {
   permissions.store.setState({location: 'blocked'});
 
   watch.startWorkout();
-  await flushMessages();
+  await flushPromises();
 
   expect(watch.store.getState()).toMatchObject({screen: 'workout', owner: 'watch'});
 });

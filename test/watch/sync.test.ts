@@ -1,5 +1,6 @@
 import {NOW_MS} from '../support/builders';
-import {flushMessages, listPhoneWorkouts, startPhoneAndWatch} from './watchSupport';
+import {flushPromises} from '../support/flushPromises';
+import {listPhoneWorkouts, startPhoneAndWatch} from './watchSupport';
 
 async function recordWithoutPhone() {
   const devices = await startPhoneAndWatch({isReachable: false});
@@ -14,7 +15,7 @@ it('keeps a workout on the watch while the phone cannot store it', async () => {
   jest.spyOn(phone.services.workouts, 'createWorkout').mockRejectedValue(new Error('SQLITE_FULL'));
 
   connection.setState({isReachable: true});
-  await flushMessages();
+  await flushPromises();
 
   expect(watch.storage.getState().workouts).toHaveLength(1);
   expect(phone.services.watch.store.getState().syncStatus).toBe('failed');
@@ -25,7 +26,7 @@ it("leaves another account's workout on the watch", async () => {
   watch.storage.setState(({workouts}) => ({workouts: [{...workouts[0], userId: 'another'}]}));
 
   connection.setState({isReachable: true});
-  await flushMessages();
+  await flushPromises();
 
   expect(await listPhoneWorkouts(phone)).toEqual([]);
   expect(watch.storage.getState().workouts).toHaveLength(1);
@@ -34,7 +35,7 @@ it("leaves another account's workout on the watch", async () => {
 it('does not restore a deleted workout that is transferred again', async () => {
   const {phone, watch, connection, clock} = await recordWithoutPhone();
   connection.setState({isReachable: true, droppedType: 'workoutAck'});
-  await flushMessages();
+  await flushPromises();
   await phone.services.workouts.deleteWorkout(watch.storage.getState().workouts[0].workoutId);
 
   await clock.advanceTime(5000);
@@ -48,7 +49,7 @@ it('records the time of a sync', async () => {
   await clock.advanceTime(2000);
 
   await phone.services.watch.syncWatch();
-  await flushMessages();
+  await flushPromises();
 
   expect(phone.services.watch.store.getState()).toMatchObject({
     syncStatus: 'idle',
@@ -71,7 +72,7 @@ it('ignores a disconnected watch, also after a restart', async () => {
   await phone.restartApp();
 
   watch.startWorkout();
-  await flushMessages();
+  await flushPromises();
 
   expect(phone.services.recorder.store.getState()).toBeNull();
 });
@@ -80,7 +81,7 @@ it('follows the pairing state', async () => {
   const {phone, connection} = await startPhoneAndWatch();
 
   connection.setState({isPaired: false});
-  await flushMessages();
+  await flushPromises();
 
   expect(phone.services.watch.store.getState().pairedWatch).toBeNull();
 });

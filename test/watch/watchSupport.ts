@@ -1,14 +1,11 @@
 import type {Envelope, WatchMessage} from '../../src/domain/watch/watchMessages';
 import {listWorkouts} from '../../src/services/database/workoutQueries';
+import {flushPromises} from '../support/flushPromises';
 import {startPhone, type TestPhone, type TestPhoneOptions} from '../support/testPhone';
 
 export const WORKOUT_ID = '5b7e1c52-6f0a-4d8b-8a31-2c9d4e6f7a10';
 
 let nextSequence = 1;
-
-export function flushMessages() {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
 
 /** Delivers a message to the phone as a watch would send it now. */
 export async function deliverMessage(phone: TestPhone, message: WatchMessage & Partial<Envelope>) {
@@ -18,7 +15,7 @@ export async function deliverMessage(phone: TestPhone, message: WatchMessage & P
     'toPhone',
     JSON.stringify({...envelope, sentAtMs: clock.getTimeMs(), ...message}),
   );
-  await flushMessages();
+  await flushPromises();
 }
 
 /** Returns a function that lists the messages of one type that the phone has sent from now on. */
@@ -41,7 +38,7 @@ export async function startPhoneAndWatch({
   const phone = await startPhone(options);
   const {watch, store: connection} = phone.adapters.watchBridge;
   watch.openApp();
-  await flushMessages();
+  await flushPromises();
   if (!isReachable) {
     connection.setState({isReachable});
     await phone.adapters.clock.advanceTime(15_000);

@@ -3,9 +3,13 @@ import moment from 'moment';
 
 import type {Athlete} from '../athlete';
 import {measureTrack} from '../track/measureTrack';
+import {
+  buildSampledTrack,
+  type LocationSample,
+  type SensorSample,
+  type TimeSegment,
+} from '../track/sampledTrack';
 import {hasUsablePosition, type Track} from '../track/trackPoint';
-import type {LocationSample, SensorSample, TimeSegment} from '../watch/watchMessages';
-import {buildWatchTrack} from '../watch/watchTrack';
 import {
   calculateWorkoutCalories,
   calculateWorkoutMetrics,
@@ -56,7 +60,7 @@ function subtractPauses({startMs, endMs}: TimeSegment, pauses: TimeSegment[]): T
 function buildTrack({locations, heartRates}: HealthWorkout, segments: TimeSegment[]): Track | null {
   const validHeartRates = heartRates.filter(({value}) => value > 0 && value <= MAX_HR);
   return segments.length > 0 && locations.length + validHeartRates.length > 0
-    ? buildWatchTrack({segments, locations, heartRates: validHeartRates, cadences: []})
+    ? buildSampledTrack({segments, locations, heartRates: validHeartRates, cadences: []})
     : null;
 }
 

@@ -2,7 +2,7 @@ import {clamp, range} from 'lodash';
 
 import {calculateHaversineM, type Coordinate, projectToMeters} from '../geo';
 
-export const MATCH_RADIUS_M = 50;
+const MATCH_RADIUS_M = 50;
 const MAX_EDGE_LENGTH_M = 50;
 /** An edge within the match radius has its midpoint in the same cell or in a neighbouring one. */
 const CELL_SIZE_M = MATCH_RADIUS_M + MAX_EDGE_LENGTH_M / 2;

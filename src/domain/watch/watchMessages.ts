@@ -1,7 +1,7 @@
 /** The messages of docs/watch-protocol.md. */
 import type {VoiceSettings} from '../athlete';
-import type {Coordinate} from '../geo';
 import type {RecordingStatus} from '../recording/recording';
+import type {SampleSeries} from '../track/sampledTrack';
 import type {Units} from '../units';
 
 export const WATCH_PROTOCOL_VERSION = 1;
@@ -36,23 +36,7 @@ export interface LiveRecording {
   cadence: number | null;
 }
 
-export interface TimeSegment {
-  startMs: number;
-  endMs: number;
-}
-
-export interface LocationSample extends Coordinate {
-  t: number;
-  altM?: number | null;
-  accuracyM?: number | null;
-}
-
-export interface SensorSample {
-  t: number;
-  value: number;
-}
-
-export interface WatchWorkout {
+export interface WatchWorkout extends SampleSeries {
   workoutId: string;
   /** The phone's recording that this workout began as, if the watch took ownership of it. */
   replacesWorkoutId?: string;
@@ -60,10 +44,6 @@ export interface WatchWorkout {
   deviceName: string;
   utcOffsetMin: number;
   distanceM: number;
-  segments: TimeSegment[];
-  locations: LocationSample[];
-  heartRates: SensorSample[];
-  cadences: SensorSample[];
 }
 
 export type WatchAction = 'start' | 'pause' | 'resume' | 'finish';

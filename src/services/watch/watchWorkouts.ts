@@ -1,7 +1,7 @@
 import {RUN_ACTIVITY_TYPE_ID} from '../../domain/activityCatalog';
 import type {Athlete} from '../../domain/athlete';
+import {buildSampledTrack} from '../../domain/track/sampledTrack';
 import type {WatchWorkout} from '../../domain/watch/watchMessages';
-import {buildWatchTrack} from '../../domain/watch/watchTrack';
 import {
   calculateWorkoutCalories,
   calculateWorkoutMetrics,
@@ -24,7 +24,7 @@ function convertWatchWorkout(
   athlete: Athlete,
   shoeId: string | null,
 ): NewWorkout {
-  const {altitudeSource, points} = buildWatchTrack(workout);
+  const {altitudeSource, points} = buildSampledTrack(workout);
   const startMs = points[0]!.t;
   const endMs = Math.min(points.at(-1)!.t, startMs + MAX_WORKOUT_DURATION_S * 1000);
   const track = {altitudeSource, points: points.filter(({t}) => t <= endMs)};

@@ -1,6 +1,6 @@
 import type {InMemoryServer} from '../InMemoryServer';
 
-export function registerHandlers(server: InMemoryServer) {
+export function registerAuthHandlers(server: InMemoryServer) {
   let tokenCount = 0;
 
   function issueTokens() {

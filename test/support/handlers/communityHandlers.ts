@@ -9,7 +9,7 @@ const LIST_PATHS = [
   '/shared-workouts/:workoutId/comments',
 ];
 
-export function registerHandlers(server: InMemoryServer) {
+export function registerCommunityHandlers(server: InMemoryServer) {
   for (const listPath of LIST_PATHS) {
     server.setHandler(`GET ${listPath}`, () => ({items: [], nextCursor: null}));
   }

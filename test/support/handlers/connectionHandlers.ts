@@ -1,6 +1,6 @@
 import type {InMemoryServer} from '../InMemoryServer';
 
-export function registerHandlers(server: InMemoryServer) {
+export function registerConnectionHandlers(server: InMemoryServer) {
   const shoesById = new Map();
   const daysByDate = new Map();
   server.setHandler('PUT /devices/:id', () => null);

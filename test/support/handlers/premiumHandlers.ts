@@ -2,7 +2,7 @@ import type {Subscription} from '../../../src/services/api/premium.api';
 import type {InMemoryServer} from '../InMemoryServer';
 
 /** POST /live-sessions has no default: its success makes the app open a socket. */
-export function registerHandlers(server: InMemoryServer) {
+export function registerPremiumHandlers(server: InMemoryServer) {
   function buildSubscription(): Subscription {
     const {premiumUntil} = server.user;
     return {

@@ -50,7 +50,7 @@ function listChanges(server: InMemoryServer, afterRevision: number): WorkoutChan
   };
 }
 
-export function registerHandlers(server: InMemoryServer) {
+export function registerWorkoutHandlers(server: InMemoryServer) {
   server.setHandler('POST /workouts/sync', ({body}) => ({
     results: body.mutations.map(mutation => storeMutation(server, mutation)),
   }));

@@ -9,7 +9,7 @@ import {
 } from 'react-native-health-connect';
 
 import type {HealthWorkout} from '../../../domain/connections/healthWorkout';
-import type {SensorSample, TimeSegment} from '../../../domain/watch/watchMessages';
+import type {SensorSample, TimeSegment} from '../../../domain/track/sampledTrack';
 import type {HealthWorkoutPage} from '../../healthStore';
 import {convertHealthConnectType} from './activityTypes';
 

@@ -7,7 +7,7 @@ import {
 } from '@kingstinct/react-native-healthkit';
 
 import type {HealthWorkout} from '../../../domain/connections/healthWorkout';
-import type {LocationSample, SensorSample, TimeSegment} from '../../../domain/watch/watchMessages';
+import type {LocationSample, SensorSample, TimeSegment} from '../../../domain/track/sampledTrack';
 import type {HealthWorkoutPage} from '../../healthStore';
 import {convertHealthKitType} from './activityTypes';
 

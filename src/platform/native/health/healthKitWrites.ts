@@ -14,7 +14,7 @@ import {
 
 import {getActivityType} from '../../../domain/activityCatalog';
 import type {HealthWorkoutExport} from '../../../domain/connections/healthWorkout';
-import type {LocationSample} from '../../../domain/watch/watchMessages';
+import type {LocationSample} from '../../../domain/track/sampledTrack';
 import {getHealthTypes} from './activityTypes';
 
 const ENERGY_TYPE = 'HKQuantityTypeIdentifierActiveEnergyBurned';

@@ -1,8 +1,8 @@
-import {buildWatchTrack} from '../../src/domain/watch/watchTrack';
+import {buildSampledTrack} from '../../../src/domain/track/sampledTrack';
 
 function buildPoints(series) {
   const emptySeries = {locations: [], heartRates: [], cadences: []};
-  return buildWatchTrack({segments: [{startMs: 0, endMs: 60_000}], ...emptySeries, ...series})
+  return buildSampledTrack({segments: [{startMs: 0, endMs: 60_000}], ...emptySeries, ...series})
     .points;
 }
 

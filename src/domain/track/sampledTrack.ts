@@ -1,10 +1,35 @@
 import {round, sortBy, sortedLastIndexBy, sortedUniqBy, uniqBy} from 'lodash';
 
-import type {Track, TrackPoint} from '../track/trackPoint';
-import type {LocationSample, SensorSample, TimeSegment, WatchWorkout} from './watchMessages';
+import type {Coordinate} from '../geo';
+import {roundNullable} from '../rounding';
+import type {Track, TrackPoint} from './trackPoint';
 
 /** An Apple Watch measures heart rate only about every 5 s. */
 const MAX_SAMPLE_AGE_MS = 10_000;
+
+export interface TimeSegment {
+  startMs: number;
+  endMs: number;
+}
+
+export interface LocationSample extends Coordinate {
+  t: number;
+  altM?: number | null;
+  accuracyM?: number | null;
+}
+
+export interface SensorSample {
+  t: number;
+  value: number;
+}
+
+/** A workout as a watch or the health store delivers it. */
+export interface SampleSeries {
+  segments: TimeSegment[];
+  locations: LocationSample[];
+  heartRates: SensorSample[];
+  cadences: SensorSample[];
+}
 
 type PointSource = Pick<LocationSample, 't'> & Partial<LocationSample>;
 
@@ -13,33 +38,27 @@ function findSampleValue(sortedSamples: SensorSample[], t: number): number | nul
   return sample && t - sample.t <= MAX_SAMPLE_AGE_MS ? Math.round(sample.value) : null;
 }
 
-function roundOptional(value: number | null | undefined, precision: number): number | null {
-  return typeof value === 'number' ? round(value, precision) : null;
-}
-
 /** The segment's bounds get points of their own, so that its whole length counts as moving time. */
 function listSegmentSources(sources: PointSource[], {startMs, endMs}: TimeSegment): PointSource[] {
   const innerSources = sources.filter(({t}) => t >= startMs && t <= endMs);
   return sortedUniqBy(sortBy([...innerSources, {t: startMs}, {t: endMs}], 't'), 't');
 }
 
-/** Merges a watch's separate sample series into one point per second. Samples in a pause are dropped. */
-export function buildWatchTrack(
-  workout: Pick<WatchWorkout, 'segments' | 'locations' | 'heartRates' | 'cadences'>,
-): Track {
-  const heartRates = sortBy(workout.heartRates, 't');
-  const cadences = sortBy(workout.cadences, 't');
-  const sources = uniqBy<PointSource>([...workout.locations, ...heartRates], ({t}) =>
+/** Merges the series into one point per second. Samples in a pause are dropped. */
+export function buildSampledTrack(series: SampleSeries): Track {
+  const heartRates = sortBy(series.heartRates, 't');
+  const cadences = sortBy(series.cadences, 't');
+  const sources = uniqBy<PointSource>([...series.locations, ...heartRates], ({t}) =>
     Math.floor(t / 1000),
   );
-  const points = workout.segments.flatMap((segment, segmentIndex) =>
+  const points = series.segments.flatMap((segment, segmentIndex) =>
     listSegmentSources(sources, segment).map(({t, lat, lng, altM, accuracyM}): TrackPoint => ({
       t,
       segmentIndex,
-      lat: roundOptional(lat, 7),
-      lng: roundOptional(lng, 7),
-      altM: roundOptional(altM, 1),
-      accuracyM: roundOptional(accuracyM, 1),
+      lat: roundNullable(lat, 7),
+      lng: roundNullable(lng, 7),
+      altM: roundNullable(altM, 1),
+      accuracyM: roundNullable(accuracyM, 1),
       hr: findSampleValue(heartRates, t),
       cadence: findSampleValue(cadences, t),
       strideM: null,

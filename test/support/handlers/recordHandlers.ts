@@ -1,5 +1,0 @@
-import type {InMemoryServer} from '../InMemoryServer';
-
-export function registerHandlers(server: InMemoryServer) {
-  server.setHandler('GET /records', () => ({records: [], predictions: []}));
-}
