@@ -178,3 +178,12 @@ async def test_the_survivor_keeps_its_comments(client, db_session, user):
     await merge_mutations(client, build_import())
 
     assert await list_comment_texts(client, workout) == ["Nice run"]
+
+
+async def test_a_third_duplicate_does_not_override_the_users_values(client):
+    recording = build_mutation(notes="Windy")
+    manual_entry = build_mutation(source="manual", notes="From memory")
+
+    workout = await merge_mutations(client, build_import(), recording, manual_entry)
+
+    assert (workout["source"], workout["notes"]) == ("gps", "Windy")

@@ -76,7 +76,7 @@ async def test_receipt_is_bound_to_one_account(client, other_client):
     assert await get_premium_until(other_client) is None
 
 
-async def test_receipt_of_a_deleted_account_can_be_restored(client, other_client, user):
+async def test_receipt_of_a_deleted_account_can_be_restored(client, other_client, db_session, user):
     await submit_receipt(client)
     user.deleted_at = datetime.now(UTC)
     await db_session.flush()

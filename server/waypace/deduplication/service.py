@@ -49,6 +49,10 @@ async def merge_into_duplicate(
         fingerprint = _build_fingerprint(workout, incoming)
         if not any(_is_same_fingerprint(fingerprint, other) for other in fingerprints):
             db_session.add(fingerprint)
+    else:
+        # The workout now holds the user's own values, so it no longer counts as unedited.
+        for fingerprint in fingerprints:
+            fingerprint.workout_updated_at = None
     return Duplicate(workout_id, has_gained_values)
 
 
