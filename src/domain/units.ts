@@ -2,8 +2,8 @@ export type Units = 'metric' | 'imperial';
 
 export const METERS_PER_KILOMETER = 1000;
 export const METERS_PER_MILE = 1609.344;
-export const METERS_PER_FOOT = 0.3048;
-export const KILOGRAMS_PER_POUND = 0.45359237;
+const METERS_PER_FOOT = 0.3048;
+const KILOGRAMS_PER_POUND = 0.45359237;
 export const CENTIMETERS_PER_INCH = 2.54;
 export const INCHES_PER_FOOT = 12;
 export const SECONDS_PER_HOUR = 3600;

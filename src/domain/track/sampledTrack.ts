@@ -1,4 +1,4 @@
-import {round, sortBy, sortedLastIndexBy, sortedUniqBy, uniqBy} from 'lodash';
+import {sortBy, sortedLastIndexBy, sortedUniqBy, uniqBy} from 'lodash';
 
 import type {Coordinate} from '../geo';
 import {roundNullable} from '../rounding';

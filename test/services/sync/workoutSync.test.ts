@@ -131,6 +131,21 @@ it('uploads an edit that was made while its workout was being merged', async () 
   expect(listSentBatches(phone).at(-1)[0].workout.notes).toBe('Windy');
 });
 
+it('uploads a pending edit of a workout whose merge arrives by a pull', async () => {
+  const phone = await startPhone();
+  const {adapters, server, services} = phone;
+  const mergedIntoId = await phone.createWorkout();
+  const workoutId = await phone.createWorkout();
+  adapters.networkStatus.setOnline(false);
+  await services.workouts.updateWorkout(workoutId, {notes: 'Windy'});
+  server.tombstones.set(workoutId, {workoutId, mergedIntoId, revision: ++server.revision});
+
+  adapters.networkStatus.setOnline(true);
+  await syncPhone(phone);
+
+  expect(listSentBatches(phone).at(-1)[0].workout.notes).toBe('Windy');
+});
+
 it('does not repeat a rejected deletion', async () => {
   const phone = await startPhone();
   interceptNextSync(phone, () => ({results: [{status: 'rejected', fieldErrors: []}]}));
