@@ -30,6 +30,21 @@ async function openNearbyList(page: Page) {
   await deliverFixesUntil(page, findUseButton(page, 'Easy first run'));
 }
 
+/** Opens Route detail for a new account's only route, and returns the account. */
+async function openOwnRoute(page: Page, name: string) {
+  const owner = await createAccount();
+  await createRoute(owner, {name});
+  await openApp(page, owner);
+  await openTab(page, 'Routes');
+  await pressButton(page, 'Mine');
+  await pressButton(page, new RegExp(`^${name}`));
+  return owner;
+}
+
+async function waitForSnapWaypoints(page: Page) {
+  return (await page.waitForRequest('**/routes/snap')).postDataJSON().waypoints;
+}
+
 async function listRouteCues(page: Page) {
   return (await listSpokenCues(page)).filter(cue => cue.includes('route'));
 }
@@ -124,12 +139,7 @@ test('a saved route is used offline after a restart', async ({page}) => {
 });
 
 test('a copied link opens the route in a browser and in the app', async ({page, browser}) => {
-  const owner = await createAccount();
-  await createRoute(owner, {name: 'Harbour tour'});
-  await openApp(page, owner);
-  await openTab(page, 'Routes');
-  await pressButton(page, 'Mine');
-  await pressButton(page, /^Harbour tour/);
+  await openOwnRoute(page, 'Harbour tour');
 
   await pressButton(page, 'Share');
   await pressButton(page, 'Copy link');
@@ -160,4 +170,45 @@ test('a workout is saved as a route', async ({page}) => {
 
   await expect(findUseButton(page, 'Short one')).toBeVisible();
   await expect(findMetric(page, /^Distance: 0\.(5[5-9]|60) km$/)).toBeVisible();
+});
+
+test('a renamed route has its new name in Mine', async ({page}) => {
+  await openOwnRoute(page, 'Old name');
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, /^Edit route/);
+  await page.getByRole('textbox', {name: 'Route name'}).fill('New name');
+  await pressButton(page, 'Save route');
+  await page.getByRole('heading', {name: 'New name'}).waitFor();
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', {name: /^New name/})).toBeVisible();
+});
+
+test('a deleted route leaves Mine and the server', async ({page}) => {
+  const owner = await openOwnRoute(page, 'Short-lived');
+
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Delete route');
+  await pressButton(page, 'Delete');
+
+  await expect(findText(page, 'You have not made a route yet')).toBeVisible();
+  expect((await owner.api.get('/routes/mine')).data).toEqual([]);
+});
+
+test('dragging a builder point snaps the route to its new position', async ({page}) => {
+  await openApp(page, await createAccount());
+  await openNearbyList(page);
+  await pressButton(page, 'Draw');
+  await tapMap(page, -100, 0);
+  const [[start, end]] = await Promise.all([waitForSnapWaypoints(page), tapMap(page, 100, 0)]);
+  await page.getByRole('img', {name: 'Elevation profile'}).waitFor();
+
+  await page.locator('.leaflet-marker-draggable').last().hover();
+  await page.mouse.down();
+  await page.mouse.move(300, 150, {steps: 5});
+  const [waypoints] = await Promise.all([waitForSnapWaypoints(page), page.mouse.up()]);
+
+  expect(waypoints).toEqual([start, expect.anything()]);
+  expect(waypoints[1].lat).toBeGreaterThan(end.lat);
 });

@@ -45,6 +45,21 @@ test('a manual entry with a duration of 0 shows an error and saves nothing', asy
   expect((await account.api.get('/workouts/newest')).data).toEqual([]);
 });
 
+test('each failed submission scrolls to the first error', async ({page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await openApp(page, await createAccount());
+  await pressButton(page, 'Log a workout');
+
+  for (const notes of ['First attempt', 'Second attempt']) {
+    await page.getByLabel('Notes').click();
+    await page.getByLabel('Notes').fill(notes);
+    await expect(page.getByLabel('Minutes')).not.toBeInViewport();
+    await pressButton(page, 'Save workout');
+
+    await expect(findText(page, 'Enter a time of at least 1 minute.')).toBeInViewport();
+  }
+});
+
 test('a manual entry reaches the server', async ({page}) => {
   const account = await createAccount();
   await openApp(page, account);

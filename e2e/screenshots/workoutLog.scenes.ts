@@ -35,6 +35,7 @@ async function scrollToTop(locator: Locator) {
 test('history', async ({page}) => {
   await openHistory(page);
   await findText(page, 'Personal records').waitFor();
+  await findText(page, 'Kilometres per week').waitFor();
   await captureScreen(page, 'history');
   for (const period of ['Week', 'Month', 'Year']) {
     await page.getByRole('radio', {name: period, exact: true}).click();

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {View} from 'react-native';
 import {AnimatedCircularProgress} from 'react-native-circular-progress';
 
+import {useIsNarrowWindow} from '../hooks/useIsNarrowWindow';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {SIZES} from '../theme/sizes';
 import {createThemedStyles, useTheme} from '../theme/useTheme';
@@ -39,6 +40,7 @@ export function RingCard({
   const {colors} = useTheme();
   const styles = useStyles();
   const isReducedMotion = useReducedMotion();
+  const isNarrowWindow = useIsNarrowWindow();
   const ring = (
     <View style={styles.ring}>
       <AnimatedCircularProgress
@@ -73,7 +75,13 @@ export function RingCard({
   return (
     <View>
       <Row style={styles.top}>
-        <StatValue {...leftStat} isOnDark align="center" style={styles.stat} />
+        <StatValue
+          {...leftStat}
+          isOnDark
+          isCompact={isNarrowWindow}
+          align="center"
+          style={styles.stat}
+        />
         {ringAction ? (
           <Touchable
             aria-label={`${value} ${caption}. ${ringAction.label}`}
@@ -83,7 +91,13 @@ export function RingCard({
         ) : (
           ring
         )}
-        <StatValue {...rightStat} isOnDark align="center" style={styles.stat} />
+        <StatValue
+          {...rightStat}
+          isOnDark
+          isCompact={isNarrowWindow}
+          align="center"
+          style={styles.stat}
+        />
       </Row>
       <Card style={styles.card}>{children}</Card>
     </View>

@@ -9,12 +9,21 @@ export interface StatValueProps {
   value: string;
   unit?: string;
   isOnDark?: boolean;
+  isCompact?: boolean;
   align?: 'left' | 'center';
   style?: StyleProp<ViewStyle>;
 }
 
 /** A metric above its label. A `Measurement` can be spread into it. */
-export function StatValue({label, value, unit, isOnDark, align = 'left', style}: StatValueProps) {
+export function StatValue({
+  label,
+  value,
+  unit,
+  isOnDark,
+  isCompact,
+  align = 'left',
+  style,
+}: StatValueProps) {
   const mutedColor = isOnDark ? 'white' : 'textMuted';
   return (
     <View
@@ -22,7 +31,10 @@ export function StatValue({label, value, unit, isOnDark, align = 'left', style}:
       role="group"
       aria-label={`${label}: ${value} ${unit ?? ''}`.trim()}
       style={[styles.stat, style]}>
-      <AppText variant="metric" color={isOnDark ? 'white' : 'text'} align={align}>
+      <AppText
+        variant={isCompact ? 'title' : 'metric'}
+        color={isOnDark ? 'white' : 'text'}
+        align={align}>
         {value}
         {unit ? <AppText variant="captionStrong" color={mutedColor}>{` ${unit}`}</AppText> : null}
       </AppText>

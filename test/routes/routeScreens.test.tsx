@@ -1,6 +1,8 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 
 import {ACTIVITY_TYPES} from '../../src/domain/activityCatalog';
+import {encodePolyline} from '../../src/domain/polyline';
 import type {Route} from '../../src/domain/routes/route';
 import {HttpError, NetworkError} from '../support/InMemoryServer';
 import {flushUpdates, pressControl, renderApp, typeText} from '../support/renderApp';
@@ -48,6 +50,31 @@ describe('Routes', () => {
     });
   });
 
+  it('shows the route of the card that the user swiped to', async () => {
+    const polyline = encodePolyline([
+      {lat: 60.1, lng: 25.1},
+      {lat: 60.2, lng: 25.1},
+    ]);
+    await openRoutes(await startPhone(), [
+      buildRoute(),
+      buildRoute({id: 'hill', name: 'Hill', polyline}),
+    ]);
+    const {width} = Dimensions.get('window');
+
+    fireEvent.scroll(await screen.findByText('Riverside'), {
+      nativeEvent: {
+        contentOffset: {x: width, y: 0},
+        contentSize: {width: 2 * width, height: 160},
+        layoutMeasurement: {width, height: 160},
+      },
+    });
+
+    expect(screen.getByTestId('map').props.markers.at(-1).coordinate).toEqual({
+      lat: 60.1,
+      lng: 25.1,
+    });
+  });
+
   it('uses a route for a run when the last activity had no GPS', async () => {
     const phone = await startPhone();
     phone.services.preferences.setState({
@@ -69,6 +96,15 @@ describe('Route detail', () => {
 
     expect(await screen.findByText('Elevation is not available for this area.')).toBeVisible();
     expect(screen.getByLabelText('Climb: – m')).toBeVisible();
+  });
+
+  it('offers the GPX export', async () => {
+    await openRoutes(await startPhone());
+    await pressControl(/^Riverside/);
+
+    await pressControl('More actions');
+
+    expect(await screen.findByRole('button', {name: /Export as GPX/})).toBeOnTheScreen();
   });
 
   it('replaces a cached route that is no longer shared', async () => {

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {range} from 'lodash';
 
 import {NOW_MS} from '../support/builders';
@@ -30,6 +30,27 @@ describe('History', () => {
     await pressControl(period, 'radio');
 
     expect(await screen.findByLabelText(`Distance: ${expectedDistance} km`)).toBeVisible();
+  });
+
+  it('shows no totals until a new phone has every workout', async () => {
+    const firstPhone = await startPhone();
+    await firstPhone.createWorkout({title: 'Run 1'});
+    const phone = await startPhone({server: firstPhone.server, isSignedIn: false});
+    let releaseResponse: () => void;
+    const responseDelay = new Promise<void>(resolve => (releaseResponse = resolve));
+    const listChanges = phone.server.setHandler('GET /workouts/changes', request =>
+      responseDelay.then(() => listChanges(request)),
+    );
+    const signInPromise = phone.signIn();
+    await renderApp(phone);
+    await pressControl('History', 'tab');
+    await screen.findByText('Run 1');
+    expect(screen.queryByLabelText('Workouts: 1')).toBeNull();
+
+    releaseResponse();
+    await act(() => signInPromise);
+
+    expect(await screen.findByLabelText('Workouts: 1')).toBeVisible();
   });
 
   it('loads the next page at the end of the list', async () => {

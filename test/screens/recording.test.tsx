@@ -1,7 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
+import {ACTIVITY_TYPES} from '../../src/domain/activityCatalog';
 import {getSnapshot, runNorth, startRecordingPhone} from '../support/recording';
-import {flushUpdates, pressControl, renderApp} from '../support/renderApp';
+import {flushUpdates, pressControl, renderApp, typeText} from '../support/renderApp';
 import {startPhone} from '../support/testPhone';
 
 async function openPreRecord(permissions = {}) {
@@ -124,6 +125,27 @@ describe('Save workout', () => {
     await pressControl('Save workout');
 
     expect(await screen.findByText('Save such a short workout?')).toBeOnTheScreen();
+  });
+
+  it('shows the recorded track on a map', async () => {
+    await openSaveScreen(100);
+
+    expect(screen.getByTestId('map', {includeHiddenElements: true}).props.polylines).toHaveLength(
+      1,
+    );
+  });
+
+  it('shows the pace of a typed treadmill distance', async () => {
+    const activityTypeId = ACTIVITY_TYPES.find(({name}) => name === 'Treadmill run').id;
+    const phone = await startRecordingPhone({activityTypeId});
+    // startRecordingPhone has already recorded 1 s.
+    await phone.adapters.clock.advanceTime(59_000);
+    await phone.services.recorder.finishRecording();
+    await openRecording(phone);
+
+    await typeText('Distance', '0.2');
+
+    expect(screen.getByLabelText('Avg pace: 5:00 /km')).toBeVisible();
   });
 
   it('saves the chosen effort', async () => {

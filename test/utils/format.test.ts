@@ -37,3 +37,10 @@ it.each([
 ])('formats %s', (_, activityTypeId, expected) => {
   expect(formatPaceOrSpeed(5, activityTypeId, 'metric').text).toBe(expected);
 });
+
+it.each([
+  ['metric', '2:05 /100 m'],
+  ['imperial', '1:54 /100 yd'],
+] as const)('formats a swim in %s units as %s', (units, expected) => {
+  expect(formatPaceOrSpeed(0.8, 8, units).text).toBe(expected);
+});

@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 import type {MeasuredPolyline} from '../../domain/routes/route';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useRunningSpeed} from '../../hooks/useRoutes';
-import {formatDistance, formatElevation, formatNumber} from '../../utils/format';
+import {formatDistance, formatElevation} from '../../utils/format';
 import {StatGrid} from '../StatValue';
+import {formatEstimatedDuration} from './routeText';
 
 export function RouteStats({
   distanceM = 0,
@@ -20,8 +21,7 @@ export function RouteStats({
         {label: t('metrics.elevationGain'), ...formatElevation(elevGainM, units)},
         {
           label: t(isPersonal ? 'routes.atYourPace' : 'routes.atEasyPace'),
-          value: formatNumber(distanceM / speedMps / 60),
-          unit: t('units.minutes'),
+          ...formatEstimatedDuration(distanceM / speedMps),
         },
       ]}
     />

@@ -1,10 +1,10 @@
 import {compact} from 'lodash';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
 
 import {usesPace} from '../../domain/activityCatalog';
 import {calculateAverageSpeedMps, type WorkoutFields} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {
   formatCalories,
   formatDistance,
@@ -14,9 +14,6 @@ import {
   formatPaceOrSpeed,
 } from '../../utils/format';
 import {StatGrid} from '../StatValue';
-
-/** In a narrower window the full heart-rate label does not fit its column. */
-const MIN_FULL_LABEL_WIDTH = 350;
 
 interface WorkoutStatsProps {
   workout: Pick<
@@ -32,8 +29,7 @@ export function WorkoutStats({workout}: WorkoutStatsProps) {
   const {activityTypeId, distanceM, elevGainM, avgHr, calories} = workout;
   const speedMps = calculateAverageSpeedMps(workout);
   const speedLabel = t(usesPace(activityTypeId) ? 'metrics.avgPace' : 'metrics.avgSpeed');
-  const hasFullLabels = useWindowDimensions().width >= MIN_FULL_LABEL_WIDTH;
-  const hrLabel = t(hasFullLabels ? 'metrics.avgHeartRate' : 'cueStats.heartRate');
+  const hrLabel = t(useIsNarrowWindow() ? 'cueStats.heartRate' : 'metrics.avgHeartRate');
   const stats = compact([
     distanceM !== null && {label: t('metrics.distance'), ...formatDistance(distanceM, units)},
     {

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'lodash';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -7,21 +6,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ActivityBadge} from '../../components/activity/ActivityBadge';
 import {ActivityPicker} from '../../components/activity/ActivityPicker';
-import {
-  AppMap,
-  buildPositionMarker,
-  buildStartMarker,
-  buildTrackPolylines,
-} from '../../components/AppMap';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
 import {getActivityIcon, Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
+import {RouteMap} from '../../components/routes/RouteMap';
 import {Touchable} from '../../components/Touchable';
 import {useAdapters} from '../../core/contexts';
 import {getActivityType} from '../../domain/activityCatalog';
 import type {Coordinate} from '../../domain/geo';
-import {decodePolyline} from '../../domain/polyline';
 import {hasUsablePosition} from '../../domain/track/trackPoint';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useLocationFix} from '../../hooks/useLocationFix';
@@ -30,6 +23,7 @@ import {FLOATING_SHADOW, SIZES} from '../../theme/sizes';
 import {createThemedStyles, useTheme} from '../../theme/useTheme';
 import type {RecordingOptionProps} from './optionProps';
 
+/** Shows the whole route, or without one follows `position`. */
 function StartMap({
   polyline,
   position,
@@ -37,24 +31,15 @@ function StartMap({
   polyline: string | undefined;
   position: Coordinate | null;
 }) {
-  const {colors} = useTheme();
   const insets = useSafeAreaInsets();
-  const coordinates = useMemo(() => decodePolyline(polyline ?? ''), [polyline]);
-  const polylines = useMemo(
-    () => buildTrackPolylines([coordinates], colors.primary),
-    [coordinates, colors],
-  );
+  const routes = useMemo(() => (polyline ? [{polyline}] : []), [polyline]);
   return (
-    <AppMap
-      polylines={polyline ? polylines : []}
-      markers={compact([
-        coordinates[0] && buildStartMarker(coordinates[0]),
-        position && buildPositionMarker(position),
-      ])}
-      fitCoordinates={polyline ? coordinates : compact([position])}
+    <RouteMap
+      routes={routes}
+      position={position}
+      center={polyline ? null : position}
       padding={{top: insets.top + 72, right: 32, bottom: 48, left: 32}}
       isInteractive={polyline !== undefined}
-      style={StyleSheet.absoluteFill}
     />
   );
 }
@@ -126,7 +111,7 @@ export function PreRecordMap({options, onChange}: RecordingOptionProps) {
           </AppText>
           <Icon name="chevron-down" size={20} />
         </Touchable>
-        {usesGps && (
+        {usesGps ? (
           <View role="status" style={styles.pill}>
             <Icon
               name={gpsStatus === 'off' ? 'crosshairs-off' : 'crosshairs-gps'}
@@ -137,6 +122,8 @@ export function PreRecordMap({options, onChange}: RecordingOptionProps) {
               {t(`preRecord.gps.${gpsStatus}`)}
             </AppText>
           </View>
+        ) : (
+          <View style={styles.spacer} />
         )}
       </Row>
       <ActivityPicker
@@ -162,5 +149,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: SIZES.pillRadius,
     backgroundColor: colors.surface,
   },
+  spacer: {width: SIZES.minTouchTarget},
   shrinking: {flexShrink: 1},
 }));

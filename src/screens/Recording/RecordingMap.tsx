@@ -1,4 +1,4 @@
-import {compact} from 'lodash';
+import {compact, minBy} from 'lodash';
 import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import useAppState from 'react-native-appstate-hook';
@@ -13,11 +13,19 @@ import {RouteProgress} from '../Routes/RouteProgress';
 
 const CAMERA_STEP_M = 30;
 /** Wide enough that the runner stays in view between two camera steps. */
-const MAP_PADDING = {top: 36, right: 36, bottom: 36, left: 36};
+const MAP_PADDING = {top: 28, right: 28, bottom: 28, left: 28};
 
 /** Moving the camera redraws the whole map, so it moves in steps instead of at each fix. */
-function useFitCoordinates(trace: Coordinate[][], position: Coordinate | null): Coordinate[] {
-  const listCoordinates = (): Coordinate[] => compact([...trace.flat(), position]);
+function useFitCoordinates(
+  trace: Coordinate[][],
+  route: Coordinate[] | undefined,
+  position: Coordinate | null,
+): Coordinate[] {
+  // On a route the runner needs the next turn, or the way back to it, instead of the whole trace.
+  const listCoordinates = (): Coordinate[] =>
+    route && position
+      ? compact([minBy(route, point => calculateHaversineM(point, position)), position])
+      : compact([...trace.flat(), position]);
   const [coordinates, setCoordinates] = useState(listCoordinates);
   const fittedPosition = coordinates.at(-1);
   if (
@@ -38,8 +46,7 @@ function TraceMap() {
     () => (routePolyline ? [decodePolyline(routePolyline)] : []),
     [routePolyline],
   );
-  // On a route the runner needs the next turn, so the camera follows them instead of fitting all.
-  const fitCoordinates = useFitCoordinates(routePolyline && position ? [] : trace, position);
+  const fitCoordinates = useFitCoordinates(trace, routeSegments[0], position);
   return (
     <AppMap
       polylines={[

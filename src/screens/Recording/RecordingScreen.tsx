@@ -60,7 +60,9 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
         <View style={[styles.body, isLocked && styles.locked]}>
           <RecordingTopBar />
           <RecordingStatusBanner />
-          <ScrollView showsVerticalScrollIndicator={false} contentContainerStyle={styles.content}>
+          <ScrollView
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={[styles.content, !usesGps && styles.indoorContent]}>
             {!usesGps && !isShortWindow && activityTypeId !== null && (
               <ActivityBadge activityTypeId={activityTypeId} />
             )}
@@ -91,4 +93,5 @@ const styles = StyleSheet.create({
   body: {flex: 1},
   locked: {pointerEvents: 'none'},
   content: {flexGrow: 1, justifyContent: 'center', gap: 8},
+  indoorContent: {gap: 24},
 });

@@ -8,6 +8,7 @@ import {formatDistance, formatDuration, MISSING_VALUE} from '../../utils/format'
 import {HalfPills, type PillContent} from './HalfPills';
 
 const HEADLINE_DISTANCE_M = 5000;
+const FIRST_EFFORT_KINDS = {metric: '1k', imperial: 'mile'} as const;
 
 /** The best 5K, or a shorter effort, beside the next longer prediction. Hidden before the first run. */
 export function RecordsCard({onOpen}: {onOpen(): void}) {
@@ -24,7 +25,7 @@ export function RecordsCard({onOpen}: {onOpen(): void}) {
   );
   const prediction = effort && predictions.find(({distanceM}) => distanceM > effort.distanceM);
   const left: PillContent = {
-    label: t(`records.badge.${effort?.kind ?? '1k'}`),
+    label: t(`records.badge.${effort?.kind ?? FIRST_EFFORT_KINDS[units]}`),
     value: effort ? formatDuration(effort.durationS) : MISSING_VALUE,
   };
   const right: PillContent = prediction

@@ -9,13 +9,14 @@ import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
 import {PolylineThumbnail} from '../../components/PolylineThumbnail';
 import {RouteButtons} from '../../components/routes/RouteButtons';
-import {formatRouteAscent} from '../../components/routes/routeText';
+import {formatEstimatedDuration, formatRouteAscent} from '../../components/routes/routeText';
 import {Touchable} from '../../components/Touchable';
 import {calculateHaversineM, type Coordinate} from '../../domain/geo';
 import {getRouteStart, type Route} from '../../domain/routes/route';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useRunningSpeed} from '../../hooks/useRoutes';
-import {formatDistance, formatNumber} from '../../utils/format';
+import {formatDistance} from '../../utils/format';
 
 interface RouteCardProps {
   route: Route;
@@ -32,10 +33,11 @@ export const RouteCard = memo(function RouteSummaryCard({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {units} = useAthlete();
-  const minutes = formatNumber(route.distanceM / useRunningSpeed().speedMps / 60);
+  const thumbnailSize = useIsNarrowWindow() ? 40 : 62;
+  const duration = formatEstimatedDuration(route.distanceM / useRunningSpeed().speedMps).text;
   const metrics = compact([
     formatRouteAscent(route.elevGainM, units),
-    t('routes.estimatedDuration', {minutes}),
+    t('routes.estimatedDuration', {duration}),
   ]);
   const startDetails = compact([
     position &&
@@ -49,7 +51,7 @@ export const RouteCard = memo(function RouteSummaryCard({
     <Card style={isCompact ? styles.compactCard : styles.card}>
       <Touchable onPress={() => navigation.navigate('RouteDetail', {routeId: route.id})}>
         <Row gap={12}>
-          {!isCompact && <PolylineThumbnail polyline={route.polyline} size={62} />}
+          {!isCompact && <PolylineThumbnail polyline={route.polyline} size={thumbnailSize} />}
           <Column flex={1}>
             <AppText variant={isCompact ? 'bodyStrong' : 'title'} numberOfLines={1}>
               {route.name}
