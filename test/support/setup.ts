@@ -15,3 +15,11 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: timerId => clearTimeout(timerId),
   clearInterval: timerId => clearInterval(timerId),
 });
+
+// react-native-modal reads the deprecated InteractionManager whenever a dialog opens.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    logWarning(message, ...details);
+  }
+};
