@@ -1,5 +1,6 @@
 """The API. Serve it with `uvicorn waypace.main:create_app --factory`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -30,6 +31,8 @@ def create_app(
 
     @asynccontextmanager
     async def manage_lifespan(_: FastAPI) -> AsyncIterator[None]:
+        # Every full collection would otherwise stall all requests to scan the imported modules.
+        gc.freeze()
         yield
         await engine.dispose()
 

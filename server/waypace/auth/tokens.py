@@ -6,7 +6,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.auth.models import RefreshToken
@@ -18,6 +18,8 @@ from waypace.users.models import User
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
 SIGNING_ALGORITHM = "HS256"
+# Built once, because every authenticated request runs it.
+SELECT_USER = select(User).where(User.id == bindparam("user_id"))
 
 
 def hash_token(token: str) -> str:
@@ -44,7 +46,7 @@ async def authenticate_access_token(
         claims = jwt.decode(access_token, _load_signing_key(settings), [SIGNING_ALGORITHM])
     except jwt.InvalidTokenError as error:
         raise UnauthorizedError("access_token is invalid or expired") from error
-    user = await db_session.get(User, UUID(claims["sub"]))
+    user = await db_session.scalar(SELECT_USER, {"user_id": UUID(claims["sub"])})
     if user is None or user.deleted_at is not None or user.token_version != claims["ver"]:
         raise UnauthorizedError("access_token was revoked")
     return user

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.errors import NotFoundError
@@ -16,6 +16,14 @@ from waypace.workouts.events import WorkoutSaved
 from waypace.workouts.models import Workout, WorkoutTombstone
 from waypace.workouts.schemas import WorkoutFields
 
+INCREMENT_REVISION = (
+    update(User)
+    .where(User.id == bindparam("user_id"))
+    .values(sync_revision=User.sync_revision + 1)
+    .returning(User.sync_revision)
+    .execution_options(synchronize_session=False)
+)
+
 
 async def get_own_workout(db_session: AsyncSession, *, workout_id: UUID, user_id: UUID) -> Workout:
     workout = await db_session.get(Workout, workout_id)
@@ -26,13 +34,7 @@ async def get_own_workout(db_session: AsyncSession, *, workout_id: UUID, user_id
 
 async def allocate_revision(db_session: AsyncSession, user_id: UUID) -> int:
     """The row lock lasts until commit, so revisions become visible in ascending order."""
-    result = await db_session.execute(
-        update(User)
-        .where(User.id == user_id)
-        .values(sync_revision=User.sync_revision + 1)
-        .returning(User.sync_revision)
-        .execution_options(synchronize_session=False)
-    )
+    result = await db_session.execute(INCREMENT_REVISION, {"user_id": user_id})
     return result.scalar_one()
 
 
