@@ -5,39 +5,41 @@ import {createFriends, openFeed, openSetting, sendComment} from '../support/comm
 import {findText, openApp, openTab, pressButton, setOnline, test} from '../support/phone';
 import {tapMap} from '../support/routes';
 import {createAccount} from '../support/server';
-import {captureScreen, failRequests, getSeededAccount, stallRequests} from './capture';
-
-async function captureWithText(page: Page, name: string, text: string | RegExp) {
-  await findText(page, text).first().waitFor();
-  await captureScreen(page, name);
-}
+import {
+  captureAtText,
+  captureScreen,
+  failRequests,
+  getSeededAccount,
+  stallRequests,
+} from './capture';
 
 test('feed and people', async ({page}) => {
   await openFeed(page, await getSeededAccount());
-  await captureWithText(page, 'feed', 'Legs and core');
+  await captureAtText(page, 'Legs and core', 'feed');
   await pressButton(page, /^Three laps of the centre/);
-  await captureWithText(page, 'shared-workout', /^Comments$/);
+  await captureAtText(page, /^Comments$/, 'shared-workout');
   await pressButton(page, 'More actions: Three laps of the centre');
   await captureScreen(page, 'shared-workout-actions');
   await pressButton(page, 'Report workout');
   await pressButton(page, 'Send report');
-  await captureWithText(page, 'report', 'Choose one.');
+  await captureAtText(page, 'Choose one.', 'report');
   await pressButton(page, 'Back');
   await pressButton(page, /^Jonas Okafor/);
-  await captureWithText(page, 'person-profile', /so you are friends/);
+  await captureAtText(page, /so you are friends/, 'person-profile');
   await pressButton(page, /^Followers/);
-  await captureWithText(page, 'people-followers', 'Noah Lindqvist');
+  await captureAtText(page, 'Noah Lindqvist', 'people-followers');
 });
 
 test('notifications and privacy zones', async ({page}) => {
   await openApp(page, await getSeededAccount());
   await page.getByRole('button', {name: /^Notifications, /}).waitFor();
+  await findText(page, 'Recent workouts').waitFor();
   await captureScreen(page, 'notification-bell');
   await pressButton(page, /^Notifications/);
-  await captureWithText(page, 'notifications', 'Started following you');
+  await captureAtText(page, 'Started following you', 'notifications');
   await pressButton(page, 'Back');
   await openSetting(page, /^Privacy zones/);
-  await captureWithText(page, 'privacy-zones', /^Zone \d/);
+  await captureAtText(page, /^Zone \d/, 'privacy-zones');
   await pressButton(page, 'Add a zone');
   await tapMap(page, 40, 20);
   await captureScreen(page, 'privacy-zone-add');
@@ -57,40 +59,40 @@ test('sharing as the owner', async ({page}) => {
   await pressButton(page, 'What others see');
   await captureScreen(page, 'shared-preview');
   await pressButton(page, '0 comments');
-  await captureWithText(page, 'comments-empty', /^No comments yet/);
+  await captureAtText(page, /^No comments yet/, 'comments-empty');
   await setOnline(page, false);
   await sendComment(page, 'Windy on the way back, but the new shoes felt great.');
-  await captureWithText(page, 'comments-offline', 'Waiting to send');
+  await captureAtText(page, 'Waiting to send', 'comments-offline');
   await setOnline(page, true);
   await page.reload();
   await openSetting(page, /^Blocked people/);
-  await captureWithText(page, 'blocked-people', 'Victor Lund');
+  await captureAtText(page, 'Victor Lund', 'blocked-people');
 });
 
 test('community without content', async ({page}) => {
   await openFeed(page, await createAccount());
-  await captureWithText(page, 'feed-empty', 'People to follow');
+  await captureAtText(page, 'People to follow', 'feed-empty');
   await pressButton(page, 'Find people');
   await captureScreen(page, 'people-find');
   await page.getByLabel('Search by name').fill('Zebedee');
-  await captureWithText(page, 'people-no-match', 'Nobody by that name');
+  await captureAtText(page, 'Nobody by that name', 'people-no-match');
   await pressButton(page, 'Your profile');
-  await captureWithText(page, 'person-profile-empty', 'No shared workouts yet');
+  await captureAtText(page, 'No shared workouts yet', 'person-profile-empty');
   await page.evaluate(
     targetId =>
       window.phone.adapters.push.emitMessage({kind: 'like', targetId, text: '', isOpened: true}),
     NIL_UUID,
   );
-  await captureWithText(page, 'shared-workout-missing', 'This workout is not available');
+  await captureAtText(page, 'This workout is not available', 'shared-workout-missing');
   await page.reload();
   await pressButton(page, 'Notifications');
-  await captureWithText(page, 'notifications-empty', 'Nothing new yet');
+  await captureAtText(page, 'Nothing new yet', 'notifications-empty');
   await pressButton(page, 'Back');
   await openSetting(page, /^Privacy zones/);
-  await captureWithText(page, 'privacy-zones-empty', 'No zones yet');
+  await captureAtText(page, 'No zones yet', 'privacy-zones-empty');
   await pressButton(page, 'Back');
   await pressButton(page, /^Blocked people/);
-  await captureWithText(page, 'blocked-people-empty', 'Nobody is blocked');
+  await captureAtText(page, 'Nobody is blocked', 'blocked-people-empty');
 });
 
 test('community without a server', async ({page}) => {
@@ -100,8 +102,8 @@ test('community without a server', async ({page}) => {
   await openTab(page, 'Community');
   await captureScreen(page, 'feed-loading');
   await pressButton(page, 'Find people');
-  await captureWithText(page, 'people-error', 'That did not load');
+  await captureAtText(page, 'That did not load', 'people-error');
   await setOnline(page, false);
   await page.getByLabel('Search by name').fill('Jonas');
-  await captureWithText(page, 'people-offline', /^You are offline$/);
+  await captureAtText(page, /^You are offline$/, 'people-offline');
 });

@@ -20,14 +20,13 @@ import {
 } from '../support/phone';
 import {grantPremium} from '../support/premium';
 import {createAccount, uploadWorkout} from '../support/server';
-import {captureScreen, failRequests, getSeededAccount, stallRequests} from './capture';
-
-async function captureAtText(page: Page, text: string | RegExp, name: string) {
-  await findText(page, text)
-    .first()
-    .evaluate(element => element.scrollIntoView({block: 'center'}));
-  await captureScreen(page, name);
-}
+import {
+  captureAtText,
+  captureScreen,
+  failRequests,
+  getSeededAccount,
+  stallRequests,
+} from './capture';
 
 async function openNutrition(page: Page) {
   await openApp(page, await createAccount());

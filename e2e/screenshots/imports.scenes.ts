@@ -9,7 +9,7 @@ import {
 } from '../support/imports';
 import {findText, openApp, pressButton, setOnline, test} from '../support/phone';
 import {createAccount, uploadWorkout} from '../support/server';
-import {captureScreen, failRequests, stallRequests} from './capture';
+import {captureAtText, captureScreen, failRequests, stallRequests} from './capture';
 
 /** For states that the real server leaves too quickly, or that need a particular watch. */
 async function stubResponse(page: Page, path: string, json: object) {
@@ -18,34 +18,29 @@ async function stubResponse(page: Page, path: string, json: object) {
   );
 }
 
-async function captureText(page: Page, text: string | RegExp, name: string) {
-  await findText(page, text).first().waitFor();
-  await captureScreen(page, name);
-}
-
 test('import and report', async ({page}) => {
   const [account, archivePath] = await Promise.all([createAccount(), writeSampleArchive()]);
   await uploadWorkout(account, {startAt: '2025-06-02T06:00:00Z', durationS: 1800, movingS: 1800});
   await openApp(page, account);
   await openImportScreen(page);
-  await captureText(page, 'Bring your history with you', 'import-empty');
+  await captureAtText(page, 'Bring your history with you', 'import-empty');
   await chooseFile(page, archivePath);
-  await captureText(page, /2 added/, 'import-finished');
+  await captureAtText(page, /2 added/, 'import-finished');
   await pressButton(page, /^history.zip/);
-  await captureText(page, 'Park tempo', 'import-report');
+  await captureAtText(page, 'Park tempo', 'import-report');
   await page.getByRole('radio', {name: 'Routes'}).click();
-  await captureText(page, 'Island circuit', 'import-report-routes');
+  await captureAtText(page, 'Island circuit', 'import-report-routes');
   await page.getByRole('radio', {name: 'Skipped'}).click();
-  await captureText(page, 'broken.fit', 'import-report-skipped');
+  await captureAtText(page, 'broken.fit', 'import-report-skipped');
   await failRequests(page, '/imports');
   await page.getByRole('radio', {name: 'Merged'}).click();
-  await captureText(page, 'That did not load', 'import-report-error');
+  await captureAtText(page, 'That did not load', 'import-report-error');
   await pressButton(page, 'Back');
   await chooseFile(page, archivePath);
-  await captureText(page, /was not uploaded/, 'import-upload-failed');
+  await captureAtText(page, /was not uploaded/, 'import-upload-failed');
   await stallRequests(page, '/imports');
   await pressButton(page, 'Retry');
-  await captureText(page, /^Uploading/, 'import-uploading');
+  await captureAtText(page, /^Uploading/, 'import-uploading');
 });
 
 test('import in progress', async ({page}) => {
@@ -70,7 +65,7 @@ test('import in progress', async ({page}) => {
   ]);
   await openApp(page, await createAccount());
   await openImportScreen(page);
-  await captureText(page, /512 of 1,284/, 'import-progress');
+  await captureAtText(page, /512 of 1,284/, 'import-progress');
   await setOnline(page, false);
   await captureScreen(page, 'import-offline');
 });
@@ -80,14 +75,14 @@ test('export', async ({page}) => {
   await uploadWorkout(account);
   await openApp(page, account);
   await openExportScreen(page);
-  await captureText(page, 'Your training is yours', 'export-empty');
+  await captureAtText(page, 'Your training is yours', 'export-empty');
   await pressButton(page, 'Prepare archive');
-  await captureText(page, 'Your archive is ready', 'export-ready');
+  await captureAtText(page, 'Your archive is ready', 'export-ready');
   await stubResponse(page, '/me/export', {status: 'preparing'});
   await pressButton(page, 'Prepare a new one');
-  await captureText(page, 'Preparing your archive', 'export-preparing');
+  await captureAtText(page, 'Preparing your archive', 'export-preparing');
   await stubResponse(page, '/me/export', {status: 'failed'});
-  await captureText(page, /could not finish/, 'export-failed');
+  await captureAtText(page, /could not finish/, 'export-failed');
 });
 
 test('import and export without a response', async ({page}) => {
@@ -98,7 +93,7 @@ test('import and export without a response', async ({page}) => {
   await captureScreen(page, 'import-loading');
   await pressButton(page, 'Back');
   await pressButton(page, /^Export your data/);
-  await captureText(page, 'That did not load', 'export-error');
+  await captureAtText(page, 'That did not load', 'export-error');
 });
 
 test('running form', async ({page}) => {

@@ -24,15 +24,13 @@ import {
 } from '../support/plans';
 import {expirePremium, grantPremium} from '../support/premium';
 import {createAccount} from '../support/server';
-import {captureScreen, failRequests, getSeededAccount, stallRequests} from './capture';
-
-/** Scrolls `text` to the middle of the screen first. */
-async function captureText(page: Page, text: string | RegExp, name: string) {
-  await findText(page, text)
-    .first()
-    .evaluate(element => element.scrollIntoView({block: 'center'}));
-  await captureScreen(page, name);
-}
+import {
+  captureAtText,
+  captureScreen,
+  failRequests,
+  getSeededAccount,
+  stallRequests,
+} from './capture';
 
 test('active plan', async ({page}) => {
   const account = await getSeededAccount();
@@ -43,7 +41,7 @@ test('active plan', async ({page}) => {
   await findText(page, 'This week').first().waitFor();
   await captureScreen(page, 'plans');
   await pressButton(page, 'Next week');
-  await captureText(page, 'Abandon plan', 'plans-settings');
+  await captureAtText(page, 'Abandon plan', 'plans-settings');
   await pressButton(page, /^Change days/);
   await captureScreen(page, 'plans-change-days');
   await pressButton(page, 'Close');
@@ -52,7 +50,7 @@ test('active plan', async ({page}) => {
   await pressButton(page, 'Move or swap');
   await page.getByRole('radio', {name: /^Sat/}).click();
   await pressButton(page, 'Save');
-  await captureText(page, 'need a day between', 'plan-session-move');
+  await captureAtText(page, 'need a day between', 'plan-session-move');
   await pressButton(page, 'Close');
   await pressButton(page, 'Make it shorter or longer');
   await pressButton(page, 'Shorter');
@@ -61,13 +59,13 @@ test('active plan', async ({page}) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Plan calendar');
   await captureScreen(page, 'plan-calendar');
-  await captureText(page, 'Week 2 of', 'plan-calendar-adjustments');
+  await captureAtText(page, 'Week 2 of', 'plan-calendar-adjustments');
   await pressButton(page, 'Back');
   await pressButton(page, 'Previous week');
   await pressButton(page, 'Previous week');
   await pressButton(page, /Done$/);
   await pressButton(page, 'View workout');
-  await captureText(page, 'Coaching tip', 'plan-workout-link');
+  await captureAtText(page, 'Coaching tip', 'plan-workout-link');
   await pressButton(page, 'Change the plan session');
   await captureScreen(page, 'plan-workout-relink');
 });
@@ -94,35 +92,35 @@ test('session of the day', async ({page}) => {
 test('catalog', async ({page}) => {
   await openApp(page, await createAccount({units: 'imperial'}));
   await openTab(page, 'Plans');
-  await captureText(page, 'Choose a plan', 'plans-catalog');
-  await captureText(page, 'Unlock with Premium', 'plans-locked');
+  await captureAtText(page, 'Choose a plan', 'plans-catalog');
+  await captureAtText(page, 'Unlock with Premium', 'plans-locked');
   await pressButton(page, /^First 5K/);
   await captureScreen(page, 'plan-setup-catalog');
   await pressButton(page, 'Preview plan');
-  await captureText(page, 'Biggest week', 'plan-preview');
+  await captureAtText(page, 'Biggest week', 'plan-preview');
 });
 
 test('personalized setup', async ({page}) => {
   const account = await grantPremium(await createAccount());
   await openApp(page, account);
   await openTab(page, 'Plans');
-  await captureText(page, 'Choose a plan', 'plans-catalog-premium');
+  await captureAtText(page, 'Choose a plan', 'plans-catalog-premium');
   await pressButton(page, 'Build my plan');
   await captureScreen(page, 'plan-setup');
   await page.getByRole('radio', {name: 'Marathon'}).click();
   await page.getByLabel('Current weekly distance').fill('5');
   await chooseTargetDate(page, getFutureDate(21));
   await pressButton(page, 'Preview plan');
-  await captureText(page, 'Choose a date', 'plan-setup-error');
+  await captureAtText(page, 'Choose a date', 'plan-setup-error');
   await chooseTargetDate(page, getFutureDate(30 * 7));
   await pressButton(page, 'Preview plan');
-  await captureText(page, 'not enough training', 'plan-preview-warning');
+  await captureAtText(page, 'not enough training', 'plan-preview-warning');
   await pressButton(page, 'Start anyway');
   await findText(page, 'Days to race').waitFor();
   await expirePremium(account);
   await restartApp(page);
   await openTab(page, 'Plans');
-  await captureText(page, 'Premium has ended', 'plans-premium-ended');
+  await captureAtText(page, 'Premium has ended', 'plans-premium-ended');
 });
 
 test('weight plan', async ({page}) => {
@@ -136,7 +134,7 @@ test('weight plan', async ({page}) => {
   }
   await openApp(page, account);
   await openTab(page, 'Plans');
-  await captureText(page, 'You are losing', 'plans-weight');
+  await captureAtText(page, 'You are losing', 'plans-weight');
   await pressButton(page, 'Log weight');
   await captureScreen(page, 'plans-weight-entry');
 });
@@ -150,7 +148,7 @@ test('completed plan', async ({page}) => {
   await runPlanJob();
   await openApp(page, account);
   await openTab(page, 'Plans');
-  await captureText(page, /^\d+h \d+m$/, 'plans-completed');
+  await captureAtText(page, /^\d+h \d+m$/, 'plans-completed');
 });
 
 test('plans while loading', async ({page}) => {
@@ -164,5 +162,5 @@ test('plans after an error', async ({page}) => {
   await failRequests(page, '/plans');
   await openApp(page, await createAccount());
   await openTab(page, 'Plans');
-  await captureText(page, 'That did not load', 'plans-error');
+  await captureAtText(page, 'That did not load', 'plans-error');
 });

@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import {i18n} from '../core/i18n';
+import type {DateRange} from '../domain/history';
 
 export const DATE_FORMATS = {
   time: 'HH:mm',
@@ -28,12 +29,11 @@ export function formatRelativeDate(date: string, today: string): string {
   return moment(date).format(isThisYear ? DATE_FORMATS.weekdayAndDate : DATE_FORMATS.fullDate);
 }
 
-/** "17–23 May" or "31 May – 6 Jun". */
-export function formatWeekRange(firstDate: string): string {
-  const first = moment(firstDate);
-  const last = moment(firstDate).add(6, 'days');
-  const lastText = last.format(DATE_FORMATS.dayAndMonth);
-  return first.isSame(last, 'month')
-    ? `${first.format(DATE_FORMATS.dayOfMonth)}–${lastText}`
-    : `${first.format(DATE_FORMATS.dayAndMonth)} – ${lastText}`;
+/** "4 May – 10 May", with a year wherever it is not implied. */
+export function formatDateRange({firstDate, lastDate}: DateRange, today: string): string {
+  const formatDate = (date: string, referenceDate: string): string =>
+    moment(date).format(
+      moment(date).isSame(referenceDate, 'year') ? DATE_FORMATS.dayAndMonth : DATE_FORMATS.fullDate,
+    );
+  return `${formatDate(firstDate, lastDate)} – ${formatDate(lastDate, today)}`;
 }

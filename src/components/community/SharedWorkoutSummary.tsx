@@ -2,7 +2,7 @@ import {compact} from 'lodash';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {getActivityCategory} from '../../domain/activityCatalog';
+import {usesPace} from '../../domain/activityCatalog';
 import type {SharedWorkout} from '../../domain/community';
 import {decodeSummaryPolyline} from '../../domain/polyline';
 import {SECONDS_PER_HOUR} from '../../domain/units';
@@ -30,9 +30,7 @@ function useStats(workout: SharedWorkout): (Measurement & {label: string})[] {
   const {units} = useAthlete();
   const {activityTypeId, distanceM, movingS} = workout;
   const speedMps = calculateAverageSpeedMps(workout);
-  const speedLabel = t(
-    getActivityCategory(activityTypeId).isOnFoot ? 'metrics.pace' : 'metrics.speed',
-  );
+  const speedLabel = t(usesPace(activityTypeId) ? 'metrics.pace' : 'metrics.speed');
   const time =
     movingS < SECONDS_PER_HOUR
       ? buildMeasurement(formatNumber(movingS / 60), t('units.minutes'))

@@ -2,6 +2,7 @@ import {compact, sumBy} from 'lodash';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 
+import {addDays} from '../../domain/dates';
 import {
   countWeeks,
   getFirstWeekNumber,
@@ -11,7 +12,7 @@ import {
 import type {Units} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
-import {formatWeekRange} from '../../utils/dateFormats';
+import {formatDateRange} from '../../utils/dateFormats';
 import {formatShortDistance} from '../../utils/format';
 import {formatWeekTitle} from '../../utils/planText';
 import {formatMinutes} from '../../utils/sessionText';
@@ -37,8 +38,9 @@ export function WeekPager({plan, weekNumber, onChange}: WeekPagerProps) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const {startDate} = plan.weeks[weekNumber]!;
-  const isCurrentWeek = moment(useToday()).isSame(startDate, 'isoWeek');
-  const dates = formatWeekRange(startDate);
+  const today = useToday();
+  const isCurrentWeek = moment(today).isSame(startDate, 'isoWeek');
+  const dates = formatDateRange({firstDate: startDate, lastDate: addDays(startDate, 6)}, today);
   return (
     <Pager
       title={isCurrentWeek ? t('plans.thisWeek') : formatWeekTitle(plan, weekNumber)}

@@ -1,4 +1,3 @@
-import {ShoeSheet} from './ShoeSheet';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as generateUuid} from 'uuid';
@@ -9,6 +8,7 @@ import {List} from '../../components/ListRow';
 import {useServices} from '../../core/contexts';
 import {buildNewShoe, type Shoe, type ShoeSummary} from '../../domain/connections/shoes';
 import {ShoeRow} from './ShoeRow';
+import {ShoeSheet} from './ShoeSheet';
 
 export function ShoesCard({shoes}: {shoes: ShoeSummary[]}) {
   const {t} = useTranslation();

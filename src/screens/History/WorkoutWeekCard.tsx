@@ -10,8 +10,8 @@ import type {WorkoutWeek} from '../../domain/history';
 import type {Units} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
+import {formatDateRange} from '../../utils/dateFormats';
 import {formatDistance, formatHoursAndMinutes} from '../../utils/format';
-import {formatDateRange} from './historyFilter';
 
 interface WorkoutWeekCardProps {
   week: WorkoutWeek;

@@ -1,10 +1,7 @@
-import moment from 'moment';
-
 import type {Option} from '../../components/SegmentedControl';
 import {i18n} from '../../core/i18n';
 import {ACTIVITY_CATEGORIES, ACTIVITY_TYPES} from '../../domain/activityCatalog';
 import type {DateRange} from '../../domain/history';
-import {DATE_FORMATS} from '../../utils/dateFormats';
 
 interface ActivityOption extends Option<string> {
   activityTypeIds: number[];
@@ -34,13 +31,4 @@ export function listActivityOptions(loggedTypeIds: number[]): ActivityOption[] {
     };
     return typeOptions.length > 1 ? [categoryOption, ...typeOptions] : typeOptions;
   });
-}
-
-/** "4 May – 10 May", with a year wherever it is not implied. */
-export function formatDateRange({firstDate, lastDate}: DateRange, today: string): string {
-  const formatDate = (date: string, referenceDate: string): string =>
-    moment(date).format(
-      moment(date).isSame(referenceDate, 'year') ? DATE_FORMATS.dayAndMonth : DATE_FORMATS.fullDate,
-    );
-  return `${formatDate(firstDate, lastDate)} – ${formatDate(lastDate, today)}`;
 }

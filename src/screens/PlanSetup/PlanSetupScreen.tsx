@@ -1,10 +1,9 @@
-import {SubmitControls} from '../../components/form/SubmitControls';
 import {useIsFocused} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {Card} from '../../components/Card';
+import {FormScreen} from '../../components/form/FormScreen';
 import {TrainingDaysFields} from '../../components/plans/TrainingDaysFields';
-import {Screen} from '../../components/Screen';
 import {useServices} from '../../core/contexts';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
@@ -32,9 +31,10 @@ export function PlanSetupScreen({route, navigation}: RootScreenProps<'PlanSetup'
   useDiscardGuard(useIsFocused() && form.dirty);
 
   return (
-    <Screen
+    <FormScreen
       title={catalogPlan ? t(`planCatalog.plans.${catalogPlan.id}.title`) : t('planSetup.title')}
-      footer={<SubmitControls form={form} label={t('planSetup.preview')} />}>
+      form={form}
+      submitLabel={t('planSetup.preview')}>
       {catalogPlan ? (
         <CatalogGoalCard form={form} catalogPlan={catalogPlan} />
       ) : (
@@ -47,6 +47,6 @@ export function PlanSetupScreen({route, navigation}: RootScreenProps<'PlanSetup'
           onChange={days => form.setValues({...form.values, ...days})}
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -1,5 +1,3 @@
-import {SubmitControls} from '../../components/form/SubmitControls';
-import {usePremium} from '../../hooks/usePremium';
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,6 +7,7 @@ import {AppText} from '../../components/AppText';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Card} from '../../components/Card';
 import {useConfirmation} from '../../components/ConfirmDialog';
+import {SubmitControls} from '../../components/form/SubmitControls';
 import {List, ListRow} from '../../components/ListRow';
 import {
   formatWeekday,
@@ -19,6 +18,7 @@ import {showErrorToast, showSuccessMessage} from '../../core/toast';
 import type {Plan} from '../../domain/plans/plan';
 import {useForm} from '../../hooks/useForm';
 import {usePlanMutation} from '../../hooks/usePlan';
+import {usePremium} from '../../hooks/usePremium';
 import {closePlan, updateTrainingDays} from '../../services/api/plans.api';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 

@@ -1,4 +1,3 @@
-import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {sortBy} from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -6,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import type {PremiumFeature} from '../../hooks/usePremium';
 import {SIZES} from '../../theme/sizes';
 

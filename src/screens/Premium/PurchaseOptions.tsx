@@ -1,10 +1,9 @@
-import {StyleSheet, View} from 'react-native';
-import {SIZES} from '../../theme/sizes';
 import {useNavigation} from '@react-navigation/native';
 import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {Rect} from 'react-content-loader/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -16,6 +15,7 @@ import {useServices} from '../../core/contexts';
 import {LOCAL_QUERY_KEY} from '../../core/queryClient';
 import type {BillingPeriod, Product} from '../../platform/billing';
 import {calculateYearlySavingPercent} from '../../services/premium/products';
+import {SIZES} from '../../theme/sizes';
 import {ProductOption} from './ProductOption';
 import type {BillingRequest} from './useBillingRequest';
 

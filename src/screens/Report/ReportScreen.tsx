@@ -5,10 +5,9 @@ import {object, string} from 'yup';
 
 import {Card} from '../../components/Card';
 import {Field} from '../../components/form/Field';
-import {SubmitControls} from '../../components/form/SubmitControls';
+import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {RadioRow} from '../../components/ListRow';
-import {Screen} from '../../components/Screen';
 import {useServices} from '../../core/contexts';
 import {i18n} from '../../core/i18n';
 import {showSuccessMessage} from '../../core/toast';
@@ -43,9 +42,10 @@ export function ReportScreen({route, navigation}: RootScreenProps<'Report'>) {
   });
   useDiscardGuard(form.values.details !== '' && !form.isSubmitting);
   return (
-    <Screen
+    <FormScreen
       title={t(`report.title.${route.params.contentKind}`)}
-      footer={<SubmitControls form={form} label={t('report.send')} />}>
+      form={form}
+      submitLabel={t('report.send')}>
       <Card>
         <Field label={t('report.question')} error={form.getFieldError('reason')}>
           {REASONS.map(reason => (
@@ -66,6 +66,6 @@ export function ReportScreen({route, navigation}: RootScreenProps<'Report'>) {
           multiline
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

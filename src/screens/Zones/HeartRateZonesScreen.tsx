@@ -3,8 +3,8 @@ import {isEqual} from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {List, ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
@@ -45,9 +45,7 @@ function ZoneBoundsEditor() {
   const resetAction = {label: t('zones.reset'), onPress: () => form.setValues(defaultValues)};
 
   return (
-    <Screen
-      title={t('zones.title')}
-      footer={<Button label={t('common.save')} onPress={form.submitForm} />}>
+    <FormScreen title={t('zones.title')} form={form} submitLabel={t('common.save')}>
       <Card title={t('zones.boundsTitle')}>
         <List>
           {ZONES.map(zone => (
@@ -76,7 +74,7 @@ function ZoneBoundsEditor() {
           action={isEqual(form.values, defaultValues) ? undefined : resetAction}
         />
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }
 

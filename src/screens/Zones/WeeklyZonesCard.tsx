@@ -1,16 +1,16 @@
-import {Pager} from '../../components/Pager';
-import {formatWeekRange} from '../../utils/dateFormats';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
+import {Pager} from '../../components/Pager';
 import {addDays, listWeekDates} from '../../domain/dates';
 import {calculateZoneDurations, type ZoneDurationsS, ZONES} from '../../domain/heartRateZones';
 import {usePremium} from '../../hooks/usePremium';
 import {useToday} from '../../hooks/useToday';
 import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
+import {formatDateRange} from '../../utils/dateFormats';
 import {formatHoursAndMinutes} from '../../utils/format';
 import {LockedZonesCard} from './LockedZonesCard';
 import {StackedZoneBar} from './StackedZoneBar';
@@ -73,7 +73,7 @@ export function WeeklyZonesCard() {
     <Card>
       <Pager
         title={t('zones.timeInZones')}
-        subtitle={formatWeekRange(firstDate)}
+        subtitle={formatDateRange({firstDate, lastDate}, today)}
         previous={{label: t('zones.previousWeek'), isDisabled: ageWeeks === MAX_AGE_WEEKS}}
         next={{label: t('zones.nextWeek'), isDisabled: ageWeeks === 0}}
         onChange={offset => setAgeWeeks(ageWeeks - offset)}
