@@ -15,7 +15,7 @@ import {
 
 test('feed and people', async ({page}) => {
   await openFeed(page, await getSeededAccount());
-  await captureAtText(page, 'Legs and core', 'feed');
+  await captureAtText(page, 'Three laps of the centre', 'feed');
   await pressButton(page, /^Three laps of the centre/);
   await captureAtText(page, /^Comments$/, 'shared-workout');
   await pressButton(page, 'More actions: Three laps of the centre');
