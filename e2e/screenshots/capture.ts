@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 
 import testLogins from '../../dev/testLogins.json';
 import {API_URL} from '../support/environment';
@@ -15,7 +15,7 @@ const DEVICES = [
 ];
 
 /** Writes NAME-WIDTH-SCHEME.png for both sizes and themes, and leaves the page large and light. */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, centeredLocator?: Locator) {
   const session = await page.context().newCDPSession(page);
   for (const {viewport, insets} of DEVICES) {
     await page.setViewportSize(viewport);
@@ -23,6 +23,7 @@ export async function captureScreen(page: Page, name: string) {
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({colorScheme});
       await page.evaluate(() => new Promise(requestAnimationFrame));
+      await centeredLocator?.evaluate(element => element.scrollIntoView({block: 'center'}));
       await page.waitForTimeout(SETTLE_TIME_MS);
       await page.waitForFunction(
         () => !document.querySelector('.leaflet-tile:not(.leaflet-tile-loaded)'),
@@ -36,10 +37,7 @@ export async function captureScreen(page: Page, name: string) {
 
 /** Waits for `text`, scrolls its first match to the centre, and captures the screen. */
 export async function captureAtText(page: Page, text: string | RegExp, name: string) {
-  await findText(page, text)
-    .first()
-    .evaluate(element => element.scrollIntoView({block: 'center'}));
-  await captureScreen(page, name);
+  await captureScreen(page, name, findText(page, text).first());
 }
 
 const seededAccounts: Record<string, Promise<Account>> = {};

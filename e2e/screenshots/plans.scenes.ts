@@ -81,6 +81,10 @@ test('session of the day', async ({page}) => {
   await setOnline(page, false);
   await captureScreen(page, 'plans-offline');
   await setOnline(page, true);
+  await pressButton(page, /Missed$/);
+  await captureScreen(page, 'plan-session-missed');
+  await pressButton(page, 'Back');
+  await findText(page, 'Days to race').waitFor();
   await pressButton(page, 'Start');
   await captureScreen(page, 'plan-pre-record');
   await startRecording(page);

@@ -25,9 +25,7 @@ async function openPremium(page: Page) {
 }
 
 async function captureCard(page: Page, title: string, name: string) {
-  const heading = page.getByRole('heading', {name: title, exact: true});
-  await heading.evaluate(element => element.scrollIntoView({block: 'center'}));
-  await captureScreen(page, name);
+  await captureScreen(page, name, page.getByRole('heading', {name: title, exact: true}));
 }
 
 async function captureZoneCards(page: Page, account: Account, suffix: string) {

@@ -7,6 +7,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Row} from '../../components/Layout';
+import {Notice} from '../../components/Notice';
 import {LoopButton} from '../../components/plans/LoopButton';
 import {SessionHeading} from '../../components/plans/SessionHeading';
 import {SessionStatusTag} from '../../components/plans/SessionStatusTag';
@@ -50,6 +51,9 @@ function SessionDetails({plan, session}: {plan: Plan; session: PlanSession}) {
             <Button label={t('common.start')} icon="play" onPress={startSession} />
             <LoopButton plan={plan} session={session} />
           </>
+        )}
+        {status === 'missed' && (
+          <Notice icon="calendar-sync-outline" message={t('planSession.missedHint')} />
         )}
         {workoutId !== null && (
           <Button

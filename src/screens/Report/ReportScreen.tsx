@@ -46,8 +46,8 @@ export function ReportScreen({route, navigation}: RootScreenProps<'Report'>) {
       title={t(`report.title.${route.params.contentKind}`)}
       form={form}
       submitLabel={t('report.send')}>
-      <Card>
-        <Field label={t('report.question')} error={form.getFieldError('reason')}>
+      <Card title={t('report.question')}>
+        <Field label={t('report.question')} isLabelHidden error={form.getFieldError('reason')}>
           {REASONS.map(reason => (
             <RadioRow
               key={reason}

@@ -76,20 +76,9 @@
 .map:not(:has(.blank)) .map-note {
   display: none;
 }
-.map-note {
-  position: absolute;
-  bottom: 10px;
-  left: 50%;
-  margin: 0;
-  padding: 4px 12px;
-  border-radius: 25px;
-  background: var(--surface);
-  color: var(--text-muted);
-  font-size: 12px;
-  white-space: nowrap;
-  translate: -50%;
-}
+.map-note,
 .map-attribution {
+  margin: 0;
   position: absolute;
   right: 0;
   bottom: 0;
