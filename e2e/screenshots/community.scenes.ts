@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {NIL as NIL_UUID} from 'uuid';
 
 import {createFriends, openFeed, openSetting, sendComment} from '../support/community';

@@ -9,7 +9,6 @@ import {
 } from '../support/connections';
 import {
   advanceTime,
-  findText,
   finishRecording,
   openApp,
   pressButton,

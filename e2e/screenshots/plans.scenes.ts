@@ -1,5 +1,3 @@
-import type {Page} from '@playwright/test';
-
 import {listWeekSessions} from '../../src/domain/plans/plan';
 import {
   findText,
