@@ -1,16 +1,20 @@
 import {focusManager, onlineManager, type QueryClient} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
+import {chunk} from 'lodash';
 import {createStore} from 'zustand/vanilla';
 
 import {invalidateServerQueries, invalidateWorkoutQueries} from '../../core/queryClient';
 import type {Clock} from '../../platform/clock';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
 import type {ApiClient} from '../api/apiClient';
+import {getErrorStatus} from '../api/apiError';
 import {
   fetchChanges,
   fetchNewestWorkouts,
+  type MutationResult,
   pushMutations,
   type WorkoutChanges,
+  type WorkoutMutation,
 } from '../api/workouts.api';
 import type {Database} from '../database/database';
 import {readJsonValue, writeJsonValue} from '../database/keyValueQueries';
@@ -24,6 +28,10 @@ import {
 
 const RETRY_INTERVAL_MS = 30_000;
 const CURSOR_KEY = 'syncCursor';
+const TOO_LARGE_RESULT: MutationResult = {
+  status: 'rejected',
+  fieldErrors: [{field: 'track', code: 'content_too_large', message: 'the upload got status 413'}],
+};
 
 interface SyncCursor {
   syncEpoch: string;
@@ -98,12 +106,12 @@ export class WorkoutSync {
   }
 
   private async pushChanges(): Promise<boolean> {
-    const {api, clock, database, queryClient} = this.dependencies;
+    const {clock, database, queryClient} = this.dependencies;
     const mutations = await buildNextBatch(database, clock.getTimeMs());
     if (mutations.length === 0) {
       return false;
     }
-    const results = await pushMutations(api, mutations);
+    const results = await this.sendBatch(mutations);
     await database.runTransaction(async transaction => {
       for (const [index, mutation] of mutations.entries()) {
         await applyMutationResult(transaction, mutation, results[index]!);
@@ -112,6 +120,22 @@ export class WorkoutSync {
     invalidateWorkoutQueries(queryClient);
     await this.pushChanges();
     return true;
+  }
+
+  /** A proxy's body limit may be below the batch size, and must not block the other workouts. */
+  private async sendBatch(mutations: WorkoutMutation[]): Promise<MutationResult[]> {
+    try {
+      return await pushMutations(this.dependencies.api, mutations);
+    } catch (error) {
+      if (getErrorStatus(error) !== 413) {
+        throw error;
+      }
+      if (mutations.length === 1) {
+        return [TOO_LARGE_RESULT];
+      }
+      const [firstHalf, secondHalf] = chunk(mutations, Math.ceil(mutations.length / 2));
+      return [...(await this.sendBatch(firstHalf!)), ...(await this.sendBatch(secondHalf!))];
+    }
   }
 
   private async pullChanges(): Promise<boolean> {

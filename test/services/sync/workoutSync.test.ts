@@ -168,6 +168,24 @@ it('downloads a track again after a merge has added its altitude', async () => {
   expect((await phone.services.workouts.loadTrack(workoutId)).points[0].altM).toBe(12);
 });
 
+it('uploads the other workouts when a proxy refuses one as too large', async () => {
+  const phone = await startPhone();
+  const defaultHandler = phone.server.setHandler(SYNC_ENDPOINT, request => {
+    if (request.body.mutations.some(mutation => mutation.track)) {
+      throw new HttpError(413);
+    }
+    return defaultHandler(request);
+  });
+  phone.adapters.networkStatus.setOnline(false);
+  await phone.createWorkout({}, buildStraightTrack({distanceM: 40}));
+  const smallWorkoutId = await phone.createWorkout();
+
+  phone.adapters.networkStatus.setOnline(true);
+  await syncPhone(phone);
+
+  expect([...phone.server.workouts.keys()]).toEqual([smallWorkoutId]);
+});
+
 it('limits a batch by bytes', async () => {
   const phone = await startPhone();
   const track = buildStraightTrack({distanceM: 40_000});
