@@ -1,5 +1,4 @@
 import numpy as np
-import polyline
 
 from waypace.maps.elevation import calculate_elevations_m
 from waypace.maps.projection import project_coordinates
@@ -12,8 +11,8 @@ from waypace.tracks.geo import (
     calculate_cumulative_distances_m,
     calculate_length_m,
 )
+from waypace.tracks.polyline_codec import POLYLINE_PRECISION, encode_polyline
 
-POLYLINE_PRECISION = 5
 MAX_PROFILE_LENGTH = 200
 
 
@@ -29,7 +28,7 @@ def measure_polyline(regions: Regions, coordinates: FloatArray) -> MeasuredPolyl
     distances_m = calculate_cumulative_distances_m(coordinates)
     elevations_m = calculate_elevations_m(regions, project_coordinates(coordinates), distances_m)
     return MeasuredPolyline(
-        polyline=polyline.encode(coordinates.tolist(), POLYLINE_PRECISION),
+        polyline=encode_polyline(coordinates),
         distance_m=round(distances_m[-1], 1),
         elev_gain_m=None if elevations_m is None else round(sum_rises_m(elevations_m.tolist()), 1),
         elevation_profile_m=None if elevations_m is None else resample_profile(elevations_m),
@@ -39,7 +38,7 @@ def measure_polyline(regions: Regions, coordinates: FloatArray) -> MeasuredPolyl
 def measure_leg(leg: Leg) -> SnappedLeg:
     coordinates = round_coordinates(leg.coordinates)
     return SnappedLeg(
-        polyline=polyline.encode(coordinates.tolist(), POLYLINE_PRECISION),
+        polyline=encode_polyline(coordinates),
         distance_m=round(calculate_length_m(coordinates), 1),
         straight_reason=leg.straight_reason,
     )

@@ -1,7 +1,5 @@
 """Sets a route's polyline and the values that follow from it."""
 
-import numpy as np
-import polyline
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.errors import ConflictError, DomainError, InvalidFieldError
@@ -12,6 +10,7 @@ from waypace.routes.models import Route
 from waypace.routes.redaction import MIN_ROUTE_DISTANCE_M, find_longest_stretch
 from waypace.settings import Settings
 from waypace.tracks.geo import FloatArray, calculate_length_m
+from waypace.tracks.polyline_codec import decode_polyline
 from waypace.tracks.summary_polyline import decode_valid_segments
 
 MAX_ROUTE_DISTANCE_M = 1_000_000
@@ -52,7 +51,7 @@ async def apply_privacy_zones(db_session: AsyncSession, route: Route, settings: 
     """A route from a workout is whole while unshared, and its longest visible stretch otherwise."""
     if route.workout_polyline is None:
         return
-    coordinates = np.array(polyline.decode(route.workout_polyline))
+    coordinates = decode_polyline(route.workout_polyline)
     if route.is_shared:
         await protect_positions(db_session, route.owner_id, coordinates[[0, -1]])
         stretch = find_longest_stretch(coordinates, await load_zones(db_session, route.owner_id))

@@ -2,11 +2,11 @@
 
 from typing import NamedTuple
 
-import polyline
 from fastapi.responses import HTMLResponse
 
 from waypace.routes.models import Route
 from waypace.tracks.geo import METERS_PER_MILE
+from waypace.tracks.polyline_codec import decode_polyline
 from waypace.users.models import User
 from waypace.web.pages import render_page
 
@@ -35,7 +35,9 @@ def render_route_page(route: Route, owner: User) -> HTMLResponse:
         "routes/route.html",
         route=route,
         owner_name=owner.display_name,
-        coordinates=[{"lat": lat, "lng": lng} for lat, lng in polyline.decode(route.polyline)],
+        coordinates=[
+            {"lat": lat, "lng": lng} for lat, lng in decode_polyline(route.polyline).tolist()
+        ],
         chart=route.elevation_profile_m and _build_elevation_chart(route.elevation_profile_m),
         distance_unit=DISTANCE_UNITS[owner.units],
         elevation_unit=ELEVATION_UNITS[owner.units],

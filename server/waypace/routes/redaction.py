@@ -3,8 +3,6 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-import numpy as np
-import polyline
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,6 +10,7 @@ from waypace.maps.measurement import round_coordinates
 from waypace.privacy.redaction import Circle, redact_track
 from waypace.routes.models import Route
 from waypace.tracks.geo import FloatArray, calculate_length_m
+from waypace.tracks.polyline_codec import decode_polyline, encode_polyline
 
 MIN_ROUTE_DISTANCE_M = 100
 
@@ -31,7 +30,7 @@ async def redact_shared_routes(
     routes = await db_session.scalars(select(Route).filter_by(owner_id=owner_id).with_for_update())
     for route in routes:
         if route.is_shared and route.workout_polyline is not None:
-            _redact_route(route, np.array(polyline.decode(route.workout_polyline)), zones)
+            _redact_route(route, decode_polyline(route.workout_polyline), zones)
 
 
 def _redact_route(route: Route, workout_coordinates: FloatArray, zones: Sequence[Circle]) -> None:
@@ -45,7 +44,7 @@ def _redact_route(route: Route, workout_coordinates: FloatArray, zones: Sequence
 
 
 def _replace_polyline(route: Route, coordinates: FloatArray) -> None:
-    encoded_polyline = polyline.encode(round_coordinates(coordinates).tolist())
+    encoded_polyline = encode_polyline(round_coordinates(coordinates))
     if encoded_polyline != route.polyline:
         route.polyline = encoded_polyline
         route.distance_m = calculate_length_m(coordinates)

@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 
 import numpy as np
-import polyline
 import shapely
 
 from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray
+from waypace.tracks.polyline_codec import decode_polyline, encode_polyline
 
 SUMMARY_POINT_COUNT = 150
 INITIAL_TOLERANCE_M = 1
@@ -44,21 +44,16 @@ def encode_summary_polyline(
 
 
 def encode_segments(segments: Sequence[FloatArray]) -> str | None:
-    return SEGMENT_SEPARATOR.join(polyline.encode(segment.tolist()) for segment in segments) or None
+    return SEGMENT_SEPARATOR.join(encode_polyline(segment) for segment in segments) or None
 
 
 def decode_summary_polyline(summary_polyline: str) -> list[FloatArray]:
-    """Raise ValueError for a polyline that ends inside a coordinate."""
-    try:
-        return [np.array(polyline.decode(segment)) for segment in summary_polyline.split()]
-    except (IndexError, OverflowError) as error:
-        raise ValueError("summary_polyline is not a valid encoded polyline") from error
+    return [decode_polyline(segment) for segment in summary_polyline.split()]
 
 
 def decode_valid_segments(summary_polyline: str) -> list[FloatArray]:
     """Sync checks only a summary's characters, so a malformed one is treated as empty."""
     try:
-        segments = decode_summary_polyline(summary_polyline)
+        return decode_summary_polyline(summary_polyline)
     except ValueError:
         return []
-    return [segment for segment in segments if (np.abs(segment) <= (90, 180)).all()]
