@@ -19,6 +19,7 @@ import {
   findText,
   finishAndSave,
   openApp,
+  openSecondPhone,
   pressButton,
   simulateRun,
   startRecording,
