@@ -1,5 +1,6 @@
 from datetime import UTC, datetime
 
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.plans.adjustments import reevaluate_week
@@ -11,14 +12,26 @@ from waypace.users.models import User
 from waypace.workouts.events import WorkoutSaved
 from waypace.workouts.models import Workout
 
+# Built once, because it runs for every synced workout.
+HAS_AFFECTED_SESSION = select(
+    exists().where(
+        Plan.user_id == bindparam("user_id"),
+        Plan.is_current,
+        PlanSession.plan_id == Plan.id,
+        (PlanSession.workout_id == bindparam("workout_id"))
+        | (PlanSession.date == bindparam("date")),
+    )
+)
+
 
 async def link_workout_to_session(db_session: AsyncSession, event: WorkoutSaved) -> None:
     """Costs one query unless the workout is linked or has a session on its date."""
     if not event.has_changed("effort", *MATCHED_FIELDS):
         return
     user, workout = event.user, event.workout
-    is_affected = (PlanSession.workout_id == workout.id) | (PlanSession.date == workout.local_date)
-    plan = await find_current_plan(db_session, user.id, Plan.sessions.any(is_affected))
+    parameters = {"user_id": user.id, "workout_id": workout.id, "date": workout.local_date}
+    is_affected = await db_session.scalar(HAS_AFFECTED_SESSION, parameters)
+    plan = await find_current_plan(db_session, user.id) if is_affected else None
     if plan is None:
         return
     now = datetime.now(UTC)
