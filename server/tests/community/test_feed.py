@@ -1,11 +1,14 @@
 from datetime import timedelta
+from uuid import uuid4
 
 import pytest
-from sqlalchemy import event
+from sqlalchemy import event, insert
 
 from tests.community.factories import create_followee, get_json, list_all_values, list_values
-from tests.factories import START_AT, create_workout
+from tests.factories import START_AT, build_workout_fields, create_user, create_workout
 from tests.routes.factories import build_polyline
+from waypace.community.workout_queries import FEED_WINDOW_SIZE
+from waypace.workouts.models import Workout
 from waypace.workouts.service import delete_workout
 
 POLYLINE = build_polyline((0, 0), (4000, 0))
@@ -34,7 +37,7 @@ async def count_feed_queries(client, engine):
     event.listen(engine.sync_engine, "before_cursor_execute", record_statement)
     await get_json(client, "/feed")
     event.remove(engine.sync_engine, "before_cursor_execute", record_statement)
-    return sum(statement.startswith("SELECT") for statement in statements)
+    return sum(statement.startswith(("SELECT", "WITH")) for statement in statements)
 
 
 async def test_pages_merge_all_owners_newest_first(client, db_session, user):
@@ -55,6 +58,32 @@ async def test_workouts_with_the_same_start_appear_once_each(client, db_session,
     workout_ids = await list_all_values(client, "/feed", "id")
 
     assert len(workout_ids) == len(set(workout_ids)) == 13
+
+
+async def test_a_page_is_full_when_strangers_fill_the_window(client, db_session, user):
+    await create_hourly_workouts(db_session, user, [*range(9), 20])
+    stranger = await create_user(db_session)
+    fields = build_workout_fields(privacy="public", start_at=START_AT + timedelta(hours=10))
+    row = fields.model_dump() | {"user_id": stranger.id, "revision": 1, "updated_at": START_AT}
+    await db_session.execute(
+        insert(Workout), [row | {"id": uuid4()} for _ in range(FEED_WINDOW_SIZE)]
+    )
+
+    titles = await list_values(client, "/feed", "title")
+
+    assert titles == ["20", "8", "7", "6", "5", "4", "3", "2", "1", "0"]
+
+
+async def test_a_full_page_holds_only_what_a_follower_may_see(client, db_session, user):
+    followee = await create_followee(db_session, user)
+    await create_hourly_workouts(db_session, followee, range(11))
+    await create_hourly_workouts(db_session, followee, [11], privacy="friends")
+    await create_hourly_workouts(db_session, followee, [12], privacy="private")
+    await create_hourly_workouts(db_session, await create_user(db_session), [13])
+
+    titles = await list_values(client, "/feed", "title")
+
+    assert titles[0] == "10"
 
 
 async def test_a_cursor_outlives_its_workout(client, db_session, user):

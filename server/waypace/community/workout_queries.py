@@ -26,6 +26,7 @@ from waypace.users.models import User
 from waypace.workouts.models import Workout
 
 FEED_PAGE_SIZE = 10
+FEED_WINDOW_SIZE = 1_000
 
 VIEWER_ID = bindparam("viewer_id", type_=Uuid[UUID]())
 CURSOR = tuple_(
@@ -87,10 +88,42 @@ def _merge_streams(streams: Subquery, *, rows_per_stream: int) -> Subquery:
     )
 
 
-def _select_workout_page(owners: Subquery) -> AnySelect:
+def _select_owner_entries(owners: Subquery) -> Subquery:
     """The newest N rows lie in the N streams with the newest first rows, so only those are read."""
     newest_streams = _merge_streams(_select_visible_streams(owners), rows_per_stream=1)
-    entries = _merge_streams(newest_streams, rows_per_stream=FEED_PAGE_SIZE + 1)
+    return _merge_streams(newest_streams, rows_per_stream=FEED_PAGE_SIZE + 1)
+
+
+def _select_feed_entries() -> Subquery:
+    """Merging streams costs an index probe for each, which adds up for a viewer who follows many.
+
+    Such a viewer's page usually lies among everyone's newest workouts, so those are tried first.
+    """
+    followees = select(Follow.followee_id.label("user_id")).where(Follow.follower_id == VIEWER_ID)
+    owners = union_all(followees, select(VIEWER_ID)).subquery()
+    window = (
+        select(Workout.user_id, Workout.privacy, Workout.start_at, Workout.id)
+        .where(IS_SHARED, tuple_(Workout.start_at, Workout.id) < CURSOR)
+        .order_by(Workout.start_at.desc(), Workout.id.desc())
+        .limit(literal_column(str(FEED_WINDOW_SIZE)))
+        .subquery()
+    )
+    window_entries = (
+        select(window)
+        .where(window.c.user_id.in_(followees) | (window.c.user_id == VIEWER_ID))
+        .where(build_visibility_predicate(window.c.user_id, window.c.privacy, viewer_id=VIEWER_ID))
+        .order_by(window.c.start_at.desc(), window.c.id.desc())
+        .limit(literal_column(str(FEED_PAGE_SIZE + 1)))
+        .cte()
+    )
+    entry_count = select(func.count()).select_from(window_entries).scalar_subquery().correlate(None)
+    return union_all(
+        select(window_entries).where(entry_count > FEED_PAGE_SIZE),
+        select(_select_owner_entries(owners)).where(entry_count <= FEED_PAGE_SIZE),
+    ).subquery()
+
+
+def _select_workout_page(entries: Subquery) -> AnySelect:
     return (
         _select_workout_details()
         .add_columns(entries.c.start_at.label("cursor_timestamp"), entries.c.id.label("cursor_id"))
@@ -99,15 +132,10 @@ def _select_workout_page(owners: Subquery) -> AnySelect:
     )
 
 
-FEED_PAGE = _select_workout_page(
-    union_all(
-        select(Follow.followee_id.label("user_id")).where(Follow.follower_id == VIEWER_ID),
-        select(VIEWER_ID),
-    ).subquery()
-)
-PROFILE_PAGE = _select_workout_page(
-    select(bindparam("owner_id", type_=Uuid).label("user_id")).subquery()
-)
+PROFILE_OWNER = select(bindparam("owner_id", type_=Uuid).label("user_id")).subquery()
+
+FEED_PAGE = _select_workout_page(_select_feed_entries())
+PROFILE_PAGE = _select_workout_page(_select_owner_entries(PROFILE_OWNER))
 SINGLE_WORKOUT = _select_workout_details().where(
     Workout.id == bindparam("workout_id"),
     build_visibility_predicate(Workout.user_id, Workout.privacy, viewer_id=VIEWER_ID),

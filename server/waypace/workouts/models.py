@@ -28,6 +28,13 @@ class Workout(Base):
             "id",
             postgresql_where=text("privacy <> 'private'"),
         ),
+        Index(
+            "ix_workouts_shared",
+            "start_at",
+            "id",
+            postgresql_include=["user_id", "privacy"],
+            postgresql_where=text("privacy <> 'private'"),
+        ),
         Index("ix_workouts_public", "start_at", postgresql_where=text("privacy = 'public'")),
     )
 
