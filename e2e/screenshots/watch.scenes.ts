@@ -22,7 +22,8 @@ test('watch', async ({page}) => {
 
   await pressWatchButton(page, 'Start run');
   await expect(page.getByText('Haptic pulses: 1')).toBeVisible();
-  await simulateRun(page, {distanceM: 1100, speedMps: 4});
+  // The second before the first fix and the sample loop's corners take about 8 m off.
+  await simulateRun(page, {distanceM: 1108, speedMps: 4});
   await captureWatch(page, 'mirroring', '1.10 km');
   await page.screenshot({path: path.join(OUTPUT_DIRECTORY, 'preview-with-watch.png')});
   await pressWatchButton(page, 'Pause');
