@@ -4,9 +4,9 @@ import {buildPermissionState} from '../../dev/fakes/FakePermissions';
 import type {RunOptions} from '../../dev/replay/generatedRun';
 import type {Account} from './server';
 
-/** Fails a test in which the page throws or logs an error. */
+/** Fails a test in which the page throws or logs an error, and closes its other phones. */
 export const test = base.extend({
-  page: async ({page}, runTest) => {
+  page: async ({page, browser}, runTest) => {
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.stack));
     page.on('console', message => {
@@ -16,6 +16,8 @@ export const test = base.extend({
       }
     });
     await runTest(page);
+    const otherContexts = browser.contexts().filter(context => context !== page.context());
+    await Promise.all(otherContexts.map(context => context.close()));
     expect(errors).toEqual([]);
   },
 });
@@ -84,7 +86,7 @@ export async function setOnline(page: Page, isOnline: boolean) {
   await page.evaluate(value => window.phone.adapters.networkStatus.setOnline(value), isOnline);
 }
 
-/** Storing points can lag behind the fake clock. An empty update queues behind all of them. */
+/** The fake clock can outrun stored commands and points. An empty update queues behind them. */
 async function waitForRecorder(page: Page) {
   await page.evaluate(async () => {
     const services = await window.phone.runtime.loadServices();
@@ -94,11 +96,13 @@ async function waitForRecorder(page: Page) {
 
 /** The runner stands still meanwhile. */
 export async function advanceTime(page: Page, durationS: number) {
+  await waitForRecorder(page);
   await page.evaluate(value => window.phone.adapters.clock.advanceTime(value * 1000), durationS);
   await waitForRecorder(page);
 }
 
 export async function simulateRun(page: Page, options: RunOptions) {
+  await waitForRecorder(page);
   await page.evaluate(value => window.phone.adapters.replay.simulateRun(value), options);
   await waitForRecorder(page);
 }
