@@ -1,6 +1,6 @@
 import asyncio
 
-from sqlalchemy import bindparam, delete, insert
+from sqlalchemy import delete, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
@@ -8,12 +8,6 @@ from waypace.records.best_efforts import find_best_efforts_s
 from waypace.records.models import BestEffort, RaceDistance
 from waypace.tracks.trim import apply_trim
 from waypace.workouts.events import WorkoutSaved
-
-DELETE_BEST_EFFORTS = (
-    delete(BestEffort)
-    .filter_by(workout_id=bindparam("workout_id"))
-    .execution_options(synchronize_session=False)
-)
 
 
 async def _measure_best_efforts_s(
@@ -34,7 +28,8 @@ async def update_best_efforts(db_session: AsyncSession, event: WorkoutSaved) -> 
     has_changed = event.has_changed("activity_type_id", "start_at", "trim", "track")
     if not (workout.has_track and has_changed):
         return
-    await db_session.execute(DELETE_BEST_EFFORTS, {"workout_id": workout.id})
+    if not event.is_new:
+        await db_session.execute(delete(BestEffort).where(BestEffort.workout_id == workout.id))
     rows = [
         {
             "workout_id": workout.id,

@@ -17,6 +17,7 @@ class WorkoutSaved:
     # Column names, plus "track" when the track was replaced. Every field for a new workout.
     changed_fields: set[str]
     track: Track | None
+    is_new: bool = False
 
     def has_changed(self, *field_names: str) -> bool:
         return not self.changed_fields.isdisjoint(field_names)

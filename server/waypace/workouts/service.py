@@ -60,7 +60,7 @@ async def create_workout(
     await db_session.flush()
     if track is not None:
         await insert_track(db_session, workout.id, track)
-    event = WorkoutSaved(user, workout, changed_fields=set(values), track=track)
+    event = WorkoutSaved(user, workout, changed_fields=set(values), track=track, is_new=True)
     await lifecycle.handle_workout_saved(db_session, event)
     return workout
 

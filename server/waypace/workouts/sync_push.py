@@ -29,6 +29,10 @@ from waypace.workouts.sync_schemas import (
 )
 from waypace.workouts.validation import validate_workout
 
+CLAIM_MUTATION = (
+    insert(AppliedMutation).on_conflict_do_nothing().returning(AppliedMutation.mutation_id)
+)
+
 
 async def push_mutation(
     db_session: AsyncSession, user: User, raw_mutation: object
@@ -141,10 +145,5 @@ async def _claim_mutation(
     db_session: AsyncSession, workout_id: UUID, mutation: WorkoutMutation
 ) -> bool:
     """Record `mutation` as applied to the workout. Return False if it already was."""
-    inserted_id = await db_session.scalar(
-        insert(AppliedMutation)
-        .values(workout_id=workout_id, mutation_id=mutation.mutation_id)
-        .on_conflict_do_nothing()
-        .returning(AppliedMutation.mutation_id)
-    )
-    return inserted_id is not None
+    parameters = {"workout_id": workout_id, "mutation_id": mutation.mutation_id}
+    return await db_session.scalar(CLAIM_MUTATION, parameters) is not None
