@@ -2,6 +2,7 @@ import asyncio
 import gzip
 from uuid import UUID
 
+from isal import igzip
 from sqlalchemy import bindparam, delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -12,7 +13,7 @@ SELECT_TRACK = select(WorkoutTrack.gzipped_json).filter_by(workout_id=bindparam(
 
 
 def _encode_track(track: Track) -> bytes:
-    return gzip.compress(track.model_dump_json(by_alias=True).encode(), compresslevel=1, mtime=0)
+    return igzip.compress(track.model_dump_json(by_alias=True).encode(), compresslevel=1, mtime=0)
 
 
 def _decode_track(gzipped_json: bytes) -> Track:
