@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import pytest
@@ -25,8 +25,9 @@ async def session(db_session, user):
     return session
 
 
-def request_session(client, workout_id=None):
-    return client.post("/live-sessions", json={"workoutId": str(workout_id or uuid4())})
+def request_session(client, workout_id=None, **wire_fields):
+    body = {"workoutId": str(workout_id or uuid4()), **wire_fields}
+    return client.post("/live-sessions", json=body)
 
 
 async def post_position(db_session, session, now=START_AT):
@@ -96,6 +97,34 @@ async def test_premium_expiry_does_not_interrupt_a_session(db_session, session, 
     assert await post_position(db_session, session) is not None
 
 
+@pytest.mark.parametrize(
+    ("recording_age_h", "expiry_age_h", "expected_status_code"),
+    [
+        pytest.param(2, 1, 201, id="started_before_expiry"),
+        pytest.param(47, 46, 201, id="nearly_the_longest_recording"),
+        pytest.param(1, 2, 403, id="started_after_expiry"),
+        pytest.param(49, 1, 403, id="too_old_to_be_in_progress"),
+    ],
+)
+async def test_expired_account_shares_only_a_recording_that_started_with_premium(
+    client, db_session, user, recording_age_h, expiry_age_h, expected_status_code
+):
+    now = datetime.now(UTC)
+    user.premium_until = now - timedelta(hours=expiry_age_h)
+    await db_session.flush()
+    started_at = now - timedelta(hours=recording_age_h)
+
+    response = await request_session(client, recordingStartedAt=started_at.isoformat())
+
+    assert response.status_code == expected_status_code
+
+
+async def test_premium_account_shares_despite_a_wrong_phone_clock(client):
+    response = await request_session(client, recordingStartedAt="2001-01-01T00:00:00Z")
+
+    assert response.status_code == 201
+
+
 async def test_trail_length_is_limited(db_session, session):
     session.position_count = 12_000
 
@@ -128,6 +157,16 @@ async def test_session_ends_after_12_hours(db_session, session, silence_min, exp
 
     await db_session.refresh(session)
     assert (session.ended_at is not None) is expected_is_ended
+
+
+async def test_session_ends_after_48_hours_despite_positions(db_session, session):
+    now = START_AT + timedelta(hours=48)
+    await post_position(db_session, session, now)
+
+    await service.apply_timeouts(db_session, now)
+
+    await db_session.refresh(session)
+    assert session.ended_at == now
 
 
 async def test_viewer_page_is_not_indexed_and_sends_no_referrer(anonymous_client):

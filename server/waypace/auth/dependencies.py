@@ -31,6 +31,3 @@ async def require_premium(user: CurrentUser) -> User:
     if not user.has_premium():
         raise ForbiddenError("premium_until must be in the future", code="premium_required")
     return user
-
-
-PremiumUser = Annotated[User, Depends(require_premium)]

@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, status
 from fastapi.responses import HTMLResponse
 
-from waypace.auth.dependencies import CurrentUser, PremiumUser
+from waypace.auth.dependencies import CurrentUser, require_premium
 from waypace.database import DbSession
 from waypace.live import service
 from waypace.live.models import LiveSession
@@ -18,12 +18,15 @@ router = APIRouter(tags=["live"])
 
 @router.post("/live-sessions", status_code=status.HTTP_201_CREATED)
 async def start_live_session(
-    body: LiveSessionRequest, user: PremiumUser, db_session: DbSession, settings: AppSettings
+    body: LiveSessionRequest, user: CurrentUser, db_session: DbSession, settings: AppSettings
 ) -> LiveSessionResponse:
+    now = datetime.now(UTC)
+    if not service.is_premium_recording(user, body.recording_started_at, now):
+        await require_premium(user)
     # A concurrent sync of the workout either sees this session or is seen by it.
     await lock_user(db_session, user.id)
     session, viewer_token = await service.start_session(
-        db_session, user_id=user.id, workout_id=body.workout_id, now=datetime.now(UTC)
+        db_session, user_id=user.id, workout_id=body.workout_id, now=now
     )
     # Browsers do not send the fragment, so the token reaches no access log.
     viewer_url = f"{settings.public_url}/live#{viewer_token}"

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from waypace.schemas import ApiModel, Latitude, Longitude
+from waypace.schemas import ApiModel, Latitude, Longitude, Timestamp
 from waypace.tracks.schemas import MAX_TIMESTAMP_MS
 
 LiveStatus = Literal["waiting", "live", "stale"]
@@ -12,6 +12,10 @@ LiveStatus = Literal["waiting", "live", "stale"]
 
 class LiveSessionRequest(ApiModel):
     workout_id: UUID
+    recording_started_at: Timestamp | None = Field(
+        default=None,
+        description="A recording that started with Premium in the last 48 hours outlasts expiry.",
+    )
 
 
 class LiveSessionResponse(ApiModel):

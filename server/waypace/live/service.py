@@ -25,13 +25,22 @@ from waypace.errors import ConflictError, RateLimitedError
 from waypace.live.models import LiveSession, LiveTrailPoint
 from waypace.users.models import User
 from waypace.workouts.models import Workout, WorkoutTombstone
+from waypace.workouts.schemas import MAX_DURATION_S
 
 STALE_TIMEOUT = timedelta(minutes=10)
 END_TIMEOUT = timedelta(hours=12)
+MAX_RECORDING_DURATION = timedelta(seconds=MAX_DURATION_S)
 MAX_SESSION_COUNT_PER_HOUR = 30
 
 HAS_ACTIVE_OWNER = and_(LiveSession.user_id == User.id, User.deleted_at.is_(None))
 IS_OPEN = LiveSession.ended_at.is_(None)
+
+
+def is_premium_recording(user: User, started_at: datetime | None, now: datetime) -> bool:
+    """The recording started before `premium_until` and can still be in progress."""
+    if started_at is None or started_at < now - MAX_RECORDING_DURATION:
+        return False
+    return user.has_premium(started_at)
 
 
 async def start_session(
@@ -72,7 +81,9 @@ async def end_sessions(
 
 async def apply_timeouts(db_session: AsyncSession, now: datetime) -> Sequence[LiveSession]:
     """Return the sessions that became stale."""
-    await end_sessions(db_session, LiveSession.updated_at <= now - END_TIMEOUT, now=now)
+    is_inactive = LiveSession.updated_at <= now - END_TIMEOUT
+    is_too_long = LiveSession.started_at <= now - MAX_RECORDING_DURATION
+    await end_sessions(db_session, is_inactive | is_too_long, now=now)
     result = await db_session.scalars(
         update(LiveSession)
         .where(IS_OPEN, ~LiveSession.is_stale, LiveSession.updated_at <= now - STALE_TIMEOUT)
