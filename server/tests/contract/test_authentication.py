@@ -1,8 +1,10 @@
 from datetime import UTC, datetime, timedelta
 
+import pytest
 from fastapi.routing import iter_route_contexts
 
 from tests.contract.openapi import OPERATIONS
+from waypace.middleware import MAX_BODY_BYTES_BY_PATH
 
 PUBLIC_OPERATIONS = {
     "POST /auth/register",
@@ -33,6 +35,19 @@ async def test_only_public_operations_accept_an_expired_token(client, time_machi
     time_machine.move_to(datetime.now(UTC) + timedelta(minutes=16))
 
     assert await find_accessible_operations(client) == PUBLIC_OPERATIONS
+
+
+@pytest.mark.parametrize("path", MAX_BODY_BYTES_BY_PATH)
+@pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}], ids=str)
+async def test_large_body_is_not_read_without_a_valid_token(anonymous_client, path, headers):
+    unread_chunks = [b"{}"]
+
+    async def generate_chunks():
+        yield unread_chunks.pop()
+
+    response = await anonymous_client.post(path, content=generate_chunks(), headers=headers)
+
+    assert (response.status_code, unread_chunks) == (401, [b"{}"])
 
 
 def test_only_public_pages_are_outside_the_openapi_file(shared_app):

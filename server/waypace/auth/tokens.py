@@ -3,6 +3,7 @@
 import hashlib
 import secrets
 from datetime import UTC, datetime, timedelta
+from typing import Any
 from uuid import UUID
 
 import jwt
@@ -39,13 +40,18 @@ def create_access_token(user: User, settings: Settings) -> str:
     return jwt.encode(claims, _load_signing_key(settings), SIGNING_ALGORITHM)
 
 
+def decode_access_token(access_token: str, settings: Settings) -> dict[str, Any]:
+    """Verify the signature and the expiry, but not revocation, and return the claims."""
+    try:
+        return jwt.decode(access_token, _load_signing_key(settings), [SIGNING_ALGORITHM])
+    except jwt.InvalidTokenError as error:
+        raise UnauthorizedError("access_token is invalid or expired") from error
+
+
 async def authenticate_access_token(
     db_session: AsyncSession, access_token: str, settings: Settings
 ) -> User:
-    try:
-        claims = jwt.decode(access_token, _load_signing_key(settings), [SIGNING_ALGORITHM])
-    except jwt.InvalidTokenError as error:
-        raise UnauthorizedError("access_token is invalid or expired") from error
+    claims = decode_access_token(access_token, settings)
     user = await db_session.scalar(SELECT_USER, {"user_id": UUID(claims["sub"])})
     if user is None or user.deleted_at is not None or user.token_version != claims["ver"]:
         raise UnauthorizedError("access_token was revoked")
