@@ -6,6 +6,7 @@ import pytest
 from waypace.plans.catalog import CATALOG
 from waypace.plans.generator.adaptation import WeekResult, adapt_volume
 from waypace.plans.generator.feasibility import is_feasible
+from waypace.plans.generator.goals import RACE_PROFILES_BY_MAX_DISTANCE_M
 from waypace.plans.generator.parameters import PlanParameters
 from waypace.plans.generator.sessions import sum_volume_m
 from waypace.plans.generator.weeks import generate_weeks
@@ -83,6 +84,18 @@ def test_plan_that_starts_on_friday_has_a_lead_in_for_the_weekend():
 @pytest.mark.parametrize("entry", CATALOG.values(), ids=CATALOG)
 def test_catalog_plan_prepares_for_its_goal(entry):
     parameters = entry.build_parameters(date(2026, 5, 6), entry.weekdays, entry.weekdays[-1])
+
+    assert is_feasible(parameters)
+
+
+@pytest.mark.parametrize("race_distance_m", RACE_PROFILES_BY_MAX_DISTANCE_M)
+def test_longest_race_of_each_profile_is_feasible_in_a_year_of_five_days(race_distance_m):
+    parameters = replace(
+        PARAMETERS,
+        race_distance_m=race_distance_m,
+        target_date=date(2027, 5, 2),
+        weekdays=(1, 2, 3, 5, 6),
+    )
 
     assert is_feasible(parameters)
 

@@ -69,14 +69,15 @@ async def test_setup_accepts_4_kg_in_exactly_4_weeks(driver):
     assert response.status_code == 200
 
 
-async def test_preview_suggests_more_days_for_a_three_day_marathon(driver):
+@pytest.mark.parametrize("weekdays", [[1, 3, 6], [1, 3, 5, 6]], ids=str)
+async def test_preview_suggests_five_days_for_a_marathon(driver, weekdays):
     response = await driver.preview_plan(
-        targetValue=42_195, weekdays=[1, 3, 6], weeklyDistanceM=60_000
+        targetValue=42_195, weekdays=weekdays, weeklyDistanceM=60_000
     )
 
     assert response.json()["warning"] == {
-        "recommendedRunM": 25_000,
-        "alternatives": [{"daysPerWeek": 4, "targetDate": "2026-07-26"}],
+        "recommendedRunM": 28_000,
+        "alternatives": [{"daysPerWeek": 5, "targetDate": "2026-07-26"}],
     }
 
 

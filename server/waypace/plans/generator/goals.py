@@ -55,11 +55,11 @@ RACE_PROFILES_BY_MAX_DISTANCE_M = {
         repeat_distances_m=(800, 1_000, 1_200),
     ),
     43_000: GoalProfile(
-        target_volume_m=80_000,
+        target_volume_m=82_000,
         max_volume_m=105_000,
         max_average_run_m=18_000,
         max_long_run_m=32_000,
-        min_peak_run_share=0.6,
+        min_peak_run_share=0.67,
         taper_week_count=2,
         repeat_distances_m=(1_000, 1_200, 1_600),
     ),
