@@ -1,5 +1,6 @@
 import json
 
+import pytest
 from typer.testing import CliRunner
 
 from tests.factories import list_workouts
@@ -25,6 +26,17 @@ async def test_an_untitled_file_is_named_in_the_users_time_zone(client, job_cont
 
     [workout] = await list_workouts(client)
     assert (workout["title"], workout["utcOffsetMin"]) == ("Afternoon run", 540)
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_title"),
+    [("\N{FIRE}", "\N{FIRE}"), ("2026-05-04 #1", "Morning run"), ("", "Morning run")],
+)
+async def test_only_a_generated_title_is_replaced(client, job_context, name, expected_title):
+    await import_file(client, job_context, build_gpx(name=name))
+
+    [workout] = await list_workouts(client)
+    assert workout["title"] == expected_title
 
 
 async def test_a_file_without_times_is_offered_as_a_route(client, job_context):

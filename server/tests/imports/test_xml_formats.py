@@ -8,6 +8,7 @@ from tests.imports.activity_files import (
     build_tcx,
     build_tcx_lap,
 )
+from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
 from waypace.imports.decoding import decode_file
 from waypace.imports.errors import FileRefusedError
 
@@ -75,6 +76,13 @@ def test_sport_names_map_to_the_catalog(sport, expected_id):
     [workout] = decode_file(build_gpx(sport=sport))
 
     assert (workout.activity_type_id, workout.is_type_inferred) == (expected_id, False)
+
+
+@pytest.mark.parametrize("sport", ["Canoe", "Handcycle", "Sail", "Skateboard", "Wheelchair"])
+def test_another_strava_sport_at_running_speed_is_not_a_run(sport):
+    [workout] = decode_file(build_gpx(sport=sport))
+
+    assert workout.activity_type_id not in RUN_ACTIVITY_TYPE_IDS
 
 
 def test_an_unknown_sport_is_inferred_from_speed():

@@ -20,7 +20,9 @@ from waypace.workouts.schemas import (
 )
 
 # Apps name an untitled track after its file, its number or its start time.
-GENERATED_TITLE_PATTERN = re.compile(r"^[\W\d_]*$|\.(gpx|tcx|fit)$|\d{4}\b.*\d:\d\d(:\d\d|[ap]m)")
+GENERATED_TITLE_PATTERN = re.compile(
+    r"^[\d\s_.,:/#()+-]*$|\.(gpx|tcx|fit)$|\d{4}\b.*\d:\d\d(:\d\d|[ap]m)"
+)
 
 
 def build_incoming_workout(item: AnalyzedWorkout | ArchivedWorkout, user: User) -> IncomingWorkout:
