@@ -2,13 +2,7 @@ import {buildWorkoutFields} from '../support/builders';
 import {flushPromises} from '../support/flushPromises';
 import {getSnapshot, runNorth, startRecordingPhone} from '../support/recording';
 import {startPhone} from '../support/testPhone';
-import {
-  getRuntimeStatus,
-  listWorkoutIds,
-  revokeSession,
-  SECOND_USER_ID,
-  switchAccount,
-} from './sessionSupport';
+import {getRuntimeStatus, revokeSession, SECOND_USER_ID, switchAccount} from './sessionSupport';
 
 async function startPhoneWithUnsyncedWorkout() {
   const phone = await startPhone();
@@ -79,7 +73,7 @@ describe('two accounts on one phone', () => {
 
     await switchAccount(phone, SECOND_USER_ID);
 
-    expect(await listWorkoutIds(phone)).toEqual([]);
+    expect(await phone.listWorkouts()).toEqual([]);
     expect(phone.server.workouts.size).toBe(0);
   });
 
@@ -109,7 +103,7 @@ describe('eraseAccount', () => {
     await phone.runtime.eraseAccount(userId);
 
     await switchAccount(phone, userId);
-    expect(await listWorkoutIds(phone)).toEqual([]);
+    expect(await phone.listWorkouts()).toEqual([]);
     expect(phone.services.preferences.getState().lastPrivacy).toBe('private');
   });
 
@@ -121,6 +115,6 @@ describe('eraseAccount', () => {
     await phone.restartApp();
 
     await switchAccount(phone, userId);
-    expect(await listWorkoutIds(phone)).toEqual([]);
+    expect(await phone.listWorkouts()).toEqual([]);
   });
 });

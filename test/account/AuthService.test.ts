@@ -1,12 +1,6 @@
 import {HttpError, NetworkError} from '../support/InMemoryServer';
 import {startPhone} from '../support/testPhone';
-import {
-  failEndpoint,
-  getRuntimeStatus,
-  SECOND_USER_ID,
-  signOut,
-  switchAccount,
-} from './sessionSupport';
+import {getRuntimeStatus, SECOND_USER_ID, signOut, switchAccount} from './sessionSupport';
 
 async function startPhoneWithExpiredAccessToken() {
   const phone = await startPhone();
@@ -51,7 +45,7 @@ it.each([
   ['a 503', new HttpError(503)],
 ])('stays signed in when the refresh fails with %s', async (_, error) => {
   const phone = await startPhoneWithExpiredAccessToken();
-  failEndpoint(phone, 'POST /auth/refresh', error);
+  phone.server.failEndpoint('POST /auth/refresh', error);
 
   await expect(phone.services.api.get('/me')).rejects.toThrow();
   await phone.runtime.loadServices();

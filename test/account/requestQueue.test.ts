@@ -7,7 +7,6 @@ import {HttpError} from '../support/InMemoryServer';
 import {startPhone} from '../support/testPhone';
 import {
   enqueueUserUpdate,
-  failEndpoint,
   listUserUpdates,
   SECOND_USER_ID,
   signOut,
@@ -26,7 +25,7 @@ async function startPhoneWithOfflineUpdate() {
 /** The server's request log is cleared after the failed attempt. */
 async function startPhoneWithFailedUpdate(status: number) {
   const phone = await startPhone();
-  const restoreHandler = failEndpoint(phone, 'PUT /me', new HttpError(status));
+  const restoreHandler = phone.server.failEndpoint('PUT /me', new HttpError(status));
   await enqueueUserUpdate(phone, {units: 'imperial'});
   restoreHandler();
   phone.server.requests.length = 0;

@@ -1,20 +1,11 @@
 import {enqueueRequest} from '../../src/services/api/requestQueue';
 import {buildUserUpdateRequest, type UserUpdate} from '../../src/services/api/users.api';
-import {listWorkouts} from '../../src/services/database/workoutQueries';
 import {buildAthlete} from '../support/builders';
 import {flushPromises} from '../support/flushPromises';
 import {HttpError} from '../support/InMemoryServer';
 import type {TestPhone} from '../support/testPhone';
 
 export const SECOND_USER_ID = '00000000-0000-4000-8000-000000000002';
-
-/** Returns the function that restores the endpoint's previous handler. */
-export function failEndpoint({server}: TestPhone, endpoint: string, error: Error) {
-  const previousHandler = server.setHandler(endpoint, () => {
-    throw error;
-  });
-  return () => server.setHandler(endpoint, previousHandler);
-}
 
 export function buildFieldError(field: string, code: string) {
   return new HttpError(422, 'invalid_request', [{field, code, message: ''}]);
@@ -23,7 +14,7 @@ export function buildFieldError(field: string, code: string) {
 /** Lets the phone meet a 401 that a refresh cannot resolve. */
 export async function revokeSession(phone: TestPhone) {
   const restoreFunctions = ['GET /me', 'POST /auth/refresh'].map(endpoint =>
-    failEndpoint(phone, endpoint, new HttpError(401)),
+    phone.server.failEndpoint(endpoint, new HttpError(401)),
   );
   await Promise.allSettled([phone.services.api.get('/me')]);
   await phone.runtime.loadServices();
@@ -46,10 +37,6 @@ export async function switchAccount(phone: TestPhone, userId: string) {
 
 export function getRuntimeStatus({runtime}: TestPhone) {
   return runtime.store.getState().status;
-}
-
-export async function listWorkoutIds({services}: TestPhone) {
-  return (await listWorkouts(services.database, {limit: 10})).map(workout => workout.id);
 }
 
 export async function enqueueUserUpdate({services}: TestPhone, update: UserUpdate) {

@@ -1,8 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {openAccount} from '../support/navigation';
 import {pressControl, typeText} from '../support/renderApp';
 import {startPhone} from '../support/testPhone';
-import {openAccount} from './screenSupport';
 import {listUserUpdates} from './sessionSupport';
 
 describe('Account', () => {

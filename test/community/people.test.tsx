@@ -43,7 +43,7 @@ describe('people', () => {
       buildProfile({id: phone.server.user.id}),
     );
     phone.server.setHandler('GET /people/:personId/followers', () => buildPage(buildProfile()));
-    phone.server.setHandler('DELETE /me/followers/jonas', () => Promise.reject(new NetworkError()));
+    phone.server.failEndpoint('DELETE /me/followers/jonas', new NetworkError());
     await openFindPeople(phone);
     await pressControl('Your profile');
     await pressControl(/Followers/);

@@ -3,15 +3,14 @@ import {act, screen} from '@testing-library/react-native';
 import {buildNewShoe, type Shoe} from '../../src/domain/connections/shoes';
 import {saveShoe} from '../../src/services/connections/shoes';
 import {flushPromises} from '../support/flushPromises';
+import {openAccount} from '../support/navigation';
 import {getSnapshot} from '../support/recording';
 import {pressControl, renderApp, typeText} from '../support/renderApp';
 import {startPhone, type TestPhone} from '../support/testPhone';
-import {listPhoneWorkouts, startPhoneAndWatch} from '../watch/watchSupport';
+import {startPhoneAndWatch} from '../watch/watchSupport';
 
-async function openAccountScreen(phone: TestPhone, name = /Connections/) {
-  await renderApp(phone);
-  await pressControl('Account');
-  await pressControl(name);
+function openConnections(phone: TestPhone) {
+  return openAccount(phone, /Connections/);
 }
 
 function addShoe(phone: TestPhone, name: string, overrides: Partial<Shoe> = {}) {
@@ -21,7 +20,7 @@ function addShoe(phone: TestPhone, name: string, overrides: Partial<Shoe> = {}) 
 it('pairs a strap after Bluetooth is switched on', async () => {
   const phone = await startPhone();
   phone.adapters.bluetooth.store.setState({isPoweredOn: false});
-  await openAccountScreen(phone);
+  await openConnections(phone);
   await pressControl('Connect: Heart-rate sensor');
   await screen.findByText(/Bluetooth is off/);
 
@@ -33,7 +32,7 @@ it('pairs a strap after Bluetooth is switched on', async () => {
 });
 
 it('opens Premium when a free user connects shoes', async () => {
-  await openAccountScreen(await startPhone());
+  await openConnections(await startPhone());
 
   await pressControl('Connect: Connected shoes');
 
@@ -43,7 +42,7 @@ it('opens Premium when a free user connects shoes', async () => {
 it('says what to do when no watch is paired', async () => {
   const phone = await startPhone();
   phone.adapters.watchBridge.store.setState({isPaired: false});
-  await openAccountScreen(phone);
+  await openConnections(phone);
 
   await pressControl('Connect: Smartwatch');
 
@@ -52,7 +51,7 @@ it('says what to do when no watch is paired', async () => {
 
 it('stores the typed miles of a new pair as metres', async () => {
   const phone = await startPhone({athlete: {units: 'imperial'}});
-  await openAccountScreen(phone);
+  await openConnections(phone);
   await pressControl('Add shoes');
 
   await typeText('Name', 'Racers');
@@ -69,7 +68,7 @@ it("adds a pair's own workouts to its initial distance", async () => {
   await phone.createWorkout({shoeId: 'Racers', distanceM: 12_000});
   await phone.createWorkout({shoeId: null, distanceM: 5000});
 
-  await openAccountScreen(phone);
+  await openConnections(phone);
 
   expect(await screen.findByText('112 km in total')).toBeOnTheScreen();
 });
@@ -104,12 +103,12 @@ it.each([true, false])(
     connection.setState({isReachable: true});
     await flushPromises();
 
-    expect(await listPhoneWorkouts(phone)).toMatchObject([{shoeId: 'Trainers'}]);
+    expect(await phone.listWorkouts()).toMatchObject([{shoeId: 'Trainers'}]);
   },
 );
 
 it('keeps the typed name of a pair when the user declines to discard it', async () => {
-  await openAccountScreen(await startPhone());
+  await openConnections(await startPhone());
   await pressControl('Add shoes');
   await typeText('Name', 'Racers');
 
@@ -135,7 +134,7 @@ it("shows today's calories offline", async () => {
   phone.adapters.networkStatus.setOnline(false);
   await act(() => phone.services.connections.addConnection('nutrition'));
 
-  await openAccountScreen(phone, /Nutrition/);
+  await openAccount(phone, /Nutrition/);
 
   expect(await screen.findByLabelText('Eaten: 1,030')).toBeOnTheScreen();
 });

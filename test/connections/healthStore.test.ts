@@ -2,13 +2,9 @@ import {focusManager} from '@tanstack/react-query';
 import {waitFor} from '@testing-library/react-native';
 import {times} from 'lodash';
 
-import {findWorkout, listWorkouts} from '../../src/services/database/workoutQueries';
-import {buildStraightTrack, NOW_MS} from '../support/builders';
+import {findWorkout} from '../../src/services/database/workoutQueries';
+import {buildStraightTrack, HOUR_MS, NOW_MS} from '../support/builders';
 import {startPhone, type TestPhone} from '../support/testPhone';
-
-function listStoredWorkouts(phone: TestPhone) {
-  return listWorkouts(phone.services.database, {limit: 100});
-}
 
 function getConnection(phone: TestPhone) {
   return phone.services.connections.registry.findConnection('healthStore');
@@ -33,7 +29,7 @@ describe('import', () => {
 
     await phone.services.connections.addConnection('healthStore');
 
-    expect(await listStoredWorkouts(phone)).toHaveLength(5);
+    expect(await phone.listWorkouts()).toHaveLength(5);
   });
 
   it('stores a private workout with its route and heart rate', async () => {
@@ -42,7 +38,7 @@ describe('import', () => {
 
     await phone.services.connections.syncAllConnections();
 
-    expect(await listStoredWorkouts(phone)).toMatchObject([
+    expect(await phone.listWorkouts()).toMatchObject([
       {privacy: 'private', source: 'import', avgHr: 150, summaryPolyline: expect.any(String)},
     ]);
   });
@@ -53,7 +49,7 @@ describe('import', () => {
 
     await phone.services.connections.addConnection('watchAccount', 'polar');
 
-    expect(await listStoredWorkouts(phone)).toMatchObject([{deviceName: 'Polar Flow'}]);
+    expect(await phone.listWorkouts()).toMatchObject([{deviceName: 'Polar Flow'}]);
   });
 
   it('imports a workout once when two connections list it', async () => {
@@ -63,7 +59,7 @@ describe('import', () => {
     await phone.services.connections.addConnection('watchAccount', 'garmin');
     await phone.services.connections.syncAllConnections();
 
-    expect(await listStoredWorkouts(phone)).toHaveLength(1);
+    expect(await phone.listWorkouts()).toHaveLength(1);
   });
 
   it('continues from its cursor after a restart', async () => {
@@ -79,12 +75,12 @@ describe('import', () => {
   it('keeps a deleted import deleted after reconnecting', async () => {
     const phone = await startPhone();
     await phone.services.connections.addConnection('healthStore');
-    await phone.services.workouts.deleteWorkout((await listStoredWorkouts(phone))[0].id);
+    await phone.services.workouts.deleteWorkout((await phone.listWorkouts())[0].id);
     phone.services.connections.removeConnection('healthStore');
 
     await phone.services.connections.addConnection('healthStore');
 
-    expect(await listStoredWorkouts(phone)).toHaveLength(4);
+    expect(await phone.listWorkouts()).toHaveLength(4);
   });
 
   it('stops after Disconnect', async () => {
@@ -94,7 +90,7 @@ describe('import', () => {
 
     await phone.services.connections.syncAllConnections();
 
-    expect(await listStoredWorkouts(phone)).toEqual([]);
+    expect(await phone.listWorkouts()).toEqual([]);
   });
 
   it("leaves out a disconnected maker's workouts while the health store stays connected", async () => {
@@ -106,7 +102,7 @@ describe('import', () => {
 
     await phone.services.connections.syncAllConnections();
 
-    expect(await listStoredWorkouts(phone)).toMatchObject([{deviceName: 'Polar Flow'}]);
+    expect(await phone.listWorkouts()).toMatchObject([{deviceName: 'Polar Flow'}]);
   });
 
   it('uploads a route that arrives after its workout once', async () => {
@@ -129,14 +125,14 @@ describe('import', () => {
 
     await phone.services.connections.syncAllConnections();
 
-    expect(await listStoredWorkouts(phone)).toHaveLength(3);
+    expect(await phone.listWorkouts()).toHaveLength(3);
   });
 
   it('stops waiting for a route after 24 hours', async () => {
     const phone = await startConnectedPhone();
     phone.adapters.healthStore.addRecord({hasRoute: false});
     await phone.services.connections.syncAllConnections();
-    phone.adapters.clock.skipTime(24 * 3_600_000);
+    phone.adapters.clock.skipTime(24 * HOUR_MS);
 
     await phone.services.connections.syncAllConnections();
 
@@ -182,7 +178,7 @@ describe('export', () => {
 
     await phone.services.connections.syncAllConnections();
 
-    expect(await listStoredWorkouts(phone)).toHaveLength(1);
+    expect(await phone.listWorkouts()).toHaveLength(1);
   });
 
   it('retries a failed export after a restart', async () => {

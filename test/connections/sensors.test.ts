@@ -1,11 +1,7 @@
-import {buildDefaultRecordingOptions} from '../../src/core/preferences';
-import {NOW_MS} from '../support/builders';
+import {ACTIVITY_TYPE_IDS, HOUR_MS, NOW_MS} from '../support/builders';
 import {flushPromises} from '../support/flushPromises';
-import {getSnapshot, runNorth, startRecordingPhone} from '../support/recording';
+import {getSnapshot, runNorth, saveRecording, startRecordingPhone} from '../support/recording';
 import {startPhone, type TestPhone} from '../support/testPhone';
-
-const RIDE_TYPE_ID = 4;
-const TREADMILL_TYPE_ID = 6;
 
 async function pairStrap(phone: TestPhone) {
   phone.services.sensors.pairSensor('hrSensor', 'strap', 'Chest strap');
@@ -13,7 +9,10 @@ async function pairStrap(phone: TestPhone) {
   return phone;
 }
 
-async function startShoeRecording({activityTypeId = 1, premiumDurationMs = 3_600_000}) {
+async function startShoeRecording({
+  activityTypeId = ACTIVITY_TYPE_IDS.run,
+  premiumDurationMs = HOUR_MS,
+}) {
   const premiumUntil = new Date(NOW_MS + premiumDurationMs).toISOString();
   const phone = await startRecordingPhone({activityTypeId}, {athlete: {premiumUntil}});
   phone.services.sensors.pairSensor('shoeSensor', 'shoes', 'Smart runners');
@@ -92,7 +91,7 @@ describe('shoe sensor', () => {
   });
 
   it('measures the distance on a treadmill', async () => {
-    const phone = await startShoeRecording({activityTypeId: TREADMILL_TYPE_ID});
+    const phone = await startShoeRecording({activityTypeId: ACTIVITY_TYPE_IDS.treadmillRun});
 
     await runNorth(phone, 400);
 
@@ -129,7 +128,7 @@ describe("phone's sensors", () => {
   });
 
   it('give no cadence on a ride', async () => {
-    const phone = await startRecordingPhone({activityTypeId: RIDE_TYPE_ID});
+    const phone = await startRecordingPhone({activityTypeId: ACTIVITY_TYPE_IDS.ride});
 
     await runNorth(phone, 100);
 
@@ -137,14 +136,13 @@ describe("phone's sensors", () => {
   });
 
   it('supply the altitude although the barometer was unchanged for 30 s before Start', async () => {
-    const {adapters, services} = await startPhone();
-    const options = buildDefaultRecordingOptions(services.preferences.getState());
+    const phone = await startPhone();
+    const {adapters, services} = phone;
     services.sensors.retainSensors();
     await adapters.clock.advanceTime(30_000);
 
-    await services.recorder.startRecording(options, 'run');
-    await services.recorder.finishRecording();
-    await services.recorder.saveRecording({title: 'Hills'});
+    await phone.startRecording({}, 'run');
+    await saveRecording(phone);
 
     expect((await services.workouts.loadTrack('run')).altitudeSource).toBe('barometer');
   });

@@ -1,5 +1,5 @@
 import {calculateGoalPercent, calculateSecondsAhead, listGoalKinds} from '../../src/domain/goals';
-import {ACTIVITY_TYPES} from '../../src/domain/activityCatalog';
+import {ACTIVITY_TYPE_IDS} from '../support/builders';
 
 const TOTALS = {distanceM: 2000, movingS: 600, calories: 150};
 
@@ -26,7 +26,5 @@ describe('calculateGoalPercent', () => {
 });
 
 it('offers no pace or distance goal for an activity without GPS', () => {
-  const {id} = ACTIVITY_TYPES.find(type => !type.usesGps);
-
-  expect(listGoalKinds(id)).toEqual(['duration', 'calories']);
+  expect(listGoalKinds(ACTIVITY_TYPE_IDS.treadmillRun)).toEqual(['duration', 'calories']);
 });

@@ -1,10 +1,8 @@
 import {recalculateCalories, remeasureWorkout} from '../../src/domain/activityTypeChange';
 import {applyTrim, buildTrimChanges, buildUndoTrimChanges} from '../../src/domain/trim';
-import {buildAthlete, buildStraightTrack, NOW_MS} from '../support/builders';
+import {ACTIVITY_TYPE_IDS, buildAthlete, buildStraightTrack, NOW_MS} from '../support/builders';
 import {buildTrackedFields} from '../support/workoutLog';
 
-const WALK_ACTIVITY_TYPE_ID = 2;
-const RIDE_ACTIVITY_TYPE_ID = 4;
 const athlete = buildAthlete();
 const track = buildStraightTrack({distanceM: 2000, speedMps: 4});
 const untrimmedWorkout = buildTrackedFields(track);
@@ -47,14 +45,14 @@ describe('trim', () => {
 
 describe('a change of activity type', () => {
   it('updates the calories that an undo restores', () => {
-    const walk = {...trimWorkout(untrimmedWorkout, 0, 250), activityTypeId: WALK_ACTIVITY_TYPE_ID};
+    const walk = {...trimWorkout(untrimmedWorkout, 0, 250), activityTypeId: ACTIVITY_TYPE_IDS.walk};
 
     expect(recalculateCalories(walk, athlete).trim.originalMetrics.calories).toBe(71);
   });
 
   it('counts the points that were too fast for a run', () => {
     const fastTrack = buildStraightTrack({distanceM: 3000, speedMps: 15});
-    const ride = {...buildTrackedFields(fastTrack), activityTypeId: RIDE_ACTIVITY_TYPE_ID};
+    const ride = {...buildTrackedFields(fastTrack), activityTypeId: ACTIVITY_TYPE_IDS.ride};
 
     expect(remeasureWorkout(ride, fastTrack, athlete).distanceM).toBe(3000);
   });

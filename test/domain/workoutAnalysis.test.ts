@@ -1,7 +1,7 @@
 import {range, sumBy} from 'lodash';
 
 import {analyzeWorkout} from '../../src/domain/analysis/workoutAnalysis';
-import {buildPoint, buildStraightTrack} from '../support/builders';
+import {ACTIVITY_TYPE_IDS, buildPoint, buildStraightTrack} from '../support/builders';
 import {buildTrackedFields} from '../support/workoutLog';
 
 function analyzeTrack(track, {units = 'metric', ...overrides} = {}) {
@@ -63,7 +63,10 @@ describe('analyzeWorkout', () => {
       getOverrides: () => ({lat: null, lng: null, cadence: 180, strideM: 1}),
     });
 
-    const {splits} = analyzeTrack(track, {activityTypeId: 6, distanceM: 1500});
+    const {splits} = analyzeTrack(track, {
+      activityTypeId: ACTIVITY_TYPE_IDS.treadmillRun,
+      distanceM: 1500,
+    });
 
     expect(splits.map(split => Math.round(split.distanceM))).toEqual([1000, 500]);
   });

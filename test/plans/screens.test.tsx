@@ -54,9 +54,7 @@ it('offers only the remaining days of the week for a move', async () => {
 
 it('keeps the chosen size when saving it fails', async () => {
   const phone = await openPlans();
-  phone.server.setHandler('PATCH /plans/plan-1/sessions/session-1', () => {
-    throw new NetworkError();
-  });
+  phone.server.failEndpoint('PATCH /plans/plan-1/sessions/session-1', new NetworkError());
   await pressControl(/Easy run/);
   await pressControl('Make it shorter or longer');
   await pressControl('Shorter');

@@ -1,9 +1,9 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 
-import {ACTIVITY_TYPES} from '../../src/domain/activityCatalog';
 import {encodePolyline} from '../../src/domain/polyline';
 import type {Route} from '../../src/domain/routes/route';
+import {ACTIVITY_TYPE_IDS} from '../support/builders';
 import {HttpError, NetworkError} from '../support/InMemoryServer';
 import {flushUpdates, pressControl, renderApp, typeText} from '../support/renderApp';
 import {startPhone, type TestPhone} from '../support/testPhone';
@@ -77,9 +77,7 @@ describe('Routes', () => {
 
   it('uses a route for a run when the last activity had no GPS', async () => {
     const phone = await startPhone();
-    phone.services.preferences.setState({
-      lastActivityTypeId: ACTIVITY_TYPES.find(activityType => !activityType.usesGps).id,
-    });
+    phone.services.preferences.setState({lastActivityTypeId: ACTIVITY_TYPE_IDS.treadmillRun});
     await openRoutes(phone);
 
     await pressControl('Use: Riverside');
@@ -110,9 +108,7 @@ describe('Route detail', () => {
   it('replaces a cached route that is no longer shared', async () => {
     const phone = await startPhone();
     await openRoutes(phone);
-    phone.server.setHandler('GET /routes/:routeId', () => {
-      throw new HttpError(404, 'not_found');
-    });
+    phone.server.failEndpoint('GET /routes/:routeId', new HttpError(404, 'not_found'));
 
     await pressControl(/^Riverside/);
 
@@ -152,9 +148,7 @@ describe('Route builder', () => {
 
   it('repeats the same id after a lost response', async () => {
     const {server} = await drawStraightLeg();
-    server.setHandler('POST /routes', () => {
-      throw new NetworkError();
-    });
+    server.failEndpoint('POST /routes', new NetworkError());
     await pressControl('Save route');
     await typeText('Route name', 'Northward');
 

@@ -1,11 +1,9 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {range} from 'lodash';
 
-import {NOW_MS} from '../support/builders';
+import {DAY_MS, NOW_MS} from '../support/builders';
 import {pressControl, renderApp} from '../support/renderApp';
 import {startPhone} from '../support/testPhone';
-
-const DAY_MS = 86_400_000;
 
 async function openHistory(agesDays: number[], records = {records: [], predictions: []}) {
   const phone = await startPhone();

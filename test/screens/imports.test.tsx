@@ -2,6 +2,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 
 import {buildStraightTrack} from '../support/builders';
 import {HttpError} from '../support/InMemoryServer';
+import {openAccount} from '../support/navigation';
 import {pressControl, renderApp} from '../support/renderApp';
 import {startPhone, type TestPhone} from '../support/testPhone';
 
@@ -16,12 +17,6 @@ const FINISHED_IMPORT = {
   counts: {imported: 2, merged: 0, route: 0, skipped: 1},
 };
 
-async function openAccountLink(phone: TestPhone, name: RegExp) {
-  await renderApp(phone);
-  await pressControl('Account');
-  await pressControl(name);
-}
-
 describe('Import workouts', () => {
   function acceptUploads({server}: TestPhone) {
     server.setHandler('POST /imports', () => {
@@ -33,7 +28,7 @@ describe('Import workouts', () => {
     const phone = await startPhone();
     phone.adapters.files.selection = [{name: 'history.zip', sizeBytes}];
     acceptUploads(phone);
-    await openAccountLink(phone, /Import workouts/);
+    await openAccount(phone, /Import workouts/);
     return phone;
   }
 
@@ -56,9 +51,7 @@ describe('Import workouts', () => {
 
   it('retries a failed upload without the picker', async () => {
     const phone = await openImports();
-    phone.server.setHandler('POST /imports', () => {
-      throw new HttpError(503);
-    });
+    phone.server.failEndpoint('POST /imports', new HttpError(503));
     await pressControl('Choose files');
     phone.adapters.files.selection = [];
     acceptUploads(phone);
@@ -86,11 +79,9 @@ describe('Export your data', () => {
   it('does not prepare an archive that would lack an unsynced workout', async () => {
     const phone = await startPhone();
     phone.server.setHandler('POST /me/export', () => ({status: 'failed'}));
-    phone.server.setHandler('POST /workouts/sync', () => {
-      throw new HttpError(503);
-    });
+    phone.server.failEndpoint('POST /workouts/sync', new HttpError(503));
     await phone.createWorkout();
-    await openAccountLink(phone, /Export your data/);
+    await openAccount(phone, /Export your data/);
 
     await pressControl('Prepare archive');
 

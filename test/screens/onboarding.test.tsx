@@ -16,9 +16,7 @@ describe('Welcome', () => {
 
   it('says when the credentials are wrong', async () => {
     const {server} = await openWelcome();
-    server.setHandler('POST /auth/session', () => {
-      throw new HttpError(401, 'invalid_credentials');
-    });
+    server.failEndpoint('POST /auth/session', new HttpError(401, 'invalid_credentials'));
 
     await pressControl('Sign in');
 
@@ -36,11 +34,10 @@ describe('Welcome', () => {
 
   it('shows a 422 under its field', async () => {
     const {server} = await openWelcome();
-    server.setHandler('POST /auth/register', () => {
-      throw new HttpError(422, 'invalid_request', [
-        {field: 'email', code: 'email_taken', message: ''},
-      ]);
-    });
+    server.failEndpoint(
+      'POST /auth/register',
+      new HttpError(422, 'invalid_request', [{field: 'email', code: 'email_taken', message: ''}]),
+    );
     await pressControl('Create an account');
     await typeText('Password', 'correct horse');
 

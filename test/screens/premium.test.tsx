@@ -1,6 +1,7 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
 import {NOW_MS} from '../support/builders';
+import {openAccount, openRecording} from '../support/navigation';
 import {startRecordingPhone} from '../support/recording';
 import {pressControl, renderApp, typeText} from '../support/renderApp';
 import {startPhone} from '../support/testPhone';
@@ -91,11 +92,7 @@ describe('goal', () => {
 describe('zones', () => {
   async function openZoneSettings(athlete = {}) {
     const phone = await startPhone({athlete: {...PREMIUM_ATHLETE, ...athlete}});
-    await renderApp(phone);
-    await pressControl('Account');
-    await pressControl(/^Settings/);
-    await pressControl(/Heart-rate zones/);
-    return phone;
+    return openAccount(phone, /^Settings/, /Heart-rate zones/);
   }
 
   it('saves edited bounds', async () => {
@@ -145,8 +142,7 @@ describe('zones', () => {
     phone.services.sensorReadings.reportReading('hr', 'accessory', 156);
     await phone.adapters.clock.advanceTime(1000);
 
-    await renderApp(phone);
-    await pressControl('Return to your recording');
+    await openRecording(phone);
 
     expect(await screen.findByText('Zone 4')).toBeVisible();
   });

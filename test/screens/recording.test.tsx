@@ -1,6 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {ACTIVITY_TYPES} from '../../src/domain/activityCatalog';
+import {ACTIVITY_TYPE_IDS} from '../support/builders';
+import {openRecording} from '../support/navigation';
 import {getSnapshot, runNorth, startRecordingPhone} from '../support/recording';
 import {flushUpdates, pressControl, renderApp, typeText} from '../support/renderApp';
 import {startPhone} from '../support/testPhone';
@@ -11,11 +12,6 @@ async function openPreRecord(permissions = {}) {
   await renderApp(phone);
   await pressControl('Start');
   return phone;
-}
-
-async function openRecording(phone) {
-  await renderApp(phone);
-  await pressControl('Return to your recording');
 }
 
 describe('Pre-record', () => {
@@ -43,7 +39,7 @@ describe('Pre-record', () => {
 
 describe('Recording', () => {
   it('shows speed instead of pace on a ride', async () => {
-    const phone = await startRecordingPhone({activityTypeId: 4});
+    const phone = await startRecordingPhone({activityTypeId: ACTIVITY_TYPE_IDS.ride});
     await runNorth(phone, 100);
 
     await openRecording(phone);
@@ -136,8 +132,7 @@ describe('Save workout', () => {
   });
 
   it('shows the pace of a typed treadmill distance', async () => {
-    const activityTypeId = ACTIVITY_TYPES.find(({name}) => name === 'Treadmill run').id;
-    const phone = await startRecordingPhone({activityTypeId});
+    const phone = await startRecordingPhone({activityTypeId: ACTIVITY_TYPE_IDS.treadmillRun});
     // startRecordingPhone has already recorded 1 s.
     await phone.adapters.clock.advanceTime(59_000);
     await phone.services.recorder.finishRecording();

@@ -1,7 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {listWorkouts} from '../../src/services/database/workoutQueries';
-import {buildStraightTrack, NOW_MS} from '../support/builders';
+import {ACTIVITY_TYPE_IDS, buildStraightTrack, NOW_MS} from '../support/builders';
 import {pressControl, renderApp, typeText} from '../support/renderApp';
 import {startPhone, type TestPhone} from '../support/testPhone';
 import {buildTrackedFields} from '../support/workoutLog';
@@ -9,7 +8,7 @@ import {buildTrackedFields} from '../support/workoutLog';
 async function saveForm(phone: TestPhone, buttonName: string) {
   await pressControl(buttonName);
   await screen.findByText('Details');
-  return (await listWorkouts(phone.services.database, {limit: 1}))[0];
+  return (await phone.listWorkouts())[0];
 }
 
 async function selectActivity(name: string) {
@@ -101,7 +100,7 @@ describe('Edit workout', () => {
   });
 
   it('changes the distance of an indoor workout', async () => {
-    const phone = await openEditor({activityTypeId: 6});
+    const phone = await openEditor({activityTypeId: ACTIVITY_TYPE_IDS.treadmillRun});
 
     await typeText('Distance', '6.2');
 

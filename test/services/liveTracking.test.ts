@@ -167,9 +167,7 @@ describe('session', () => {
   });
 
   it('leaves the recording running when it is refused', async () => {
-    phone.server.setHandler('POST /live-sessions', () => {
-      throw new HttpError(403, 'premium_required');
-    });
+    phone.server.failEndpoint('POST /live-sessions', new HttpError(403, 'premium_required'));
 
     await phone.services.liveTracking.startSharing();
 

@@ -16,9 +16,7 @@ it('offers no trial to an account that has had one', async () => {
 
 it('unlocks nothing when the server rejects the receipt', async () => {
   const {server, services} = await startPhone();
-  server.setHandler(RECEIPT_ENDPOINT, () => {
-    throw new HttpError(409, 'receipt_in_use');
-  });
+  server.failEndpoint(RECEIPT_ENDPOINT, new HttpError(409, 'receipt_in_use'));
 
   await expect(services.subscription.purchaseProduct('yearly')).rejects.toThrow('receipt_in_use');
 

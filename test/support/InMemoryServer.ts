@@ -10,7 +10,7 @@ import {registerEmptyHandlers} from './handlers/emptyHandlers';
 import {registerPremiumHandlers} from './handlers/premiumHandlers';
 import {registerWorkoutHandlers} from './handlers/workoutHandlers';
 
-export interface ServerRequest {
+interface ServerRequest {
   /** For example "GET /me". */
   endpoint: string;
   /** The values of the `:name` segments of the handler's pattern. */
@@ -60,6 +60,14 @@ export class InMemoryServer {
     const previousHandler = this.handlers.get(pattern);
     this.handlers.set(pattern, handler);
     return previousHandler;
+  }
+
+  /** Returns the function that restores the endpoint's previous handler. */
+  failEndpoint(pattern: string, error: Error) {
+    const previousHandler = this.setHandler(pattern, () => {
+      throw error;
+    });
+    return () => this.setHandler(pattern, previousHandler);
   }
 
   listRequests(endpoint: string): ServerRequest[] {

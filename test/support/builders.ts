@@ -7,6 +7,10 @@ import {WORKOUT_DEFAULTS, type WorkoutFields} from '../../src/domain/workout';
 
 /** Wednesday 6 May 2026, 09:00 in the machine's time zone. */
 export const NOW_MS = new Date(2026, 4, 6, 9).getTime();
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const ACTIVITY_TYPE_IDS = {run: 1, walk: 2, ride: 4, treadmillRun: 6, swim: 8};
 
 export function buildAthlete(overrides: Partial<Athlete> = {}): Athlete {
   return {

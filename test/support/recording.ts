@@ -1,4 +1,3 @@
-import {buildDefaultRecordingOptions} from '../../src/core/preferences';
 import type {RecordingOptions} from '../../src/domain/recording/recording';
 import {buildCoordinate} from './builders';
 import {startPhone, type TestPhone, type TestPhoneOptions} from './testPhone';
@@ -17,16 +16,19 @@ export async function startRecordingPhone(
   phoneOptions?: TestPhoneOptions,
 ) {
   const phone = await startPhone(phoneOptions);
-  const {recorder, preferences} = phone.services;
   await phone.adapters.replay.simulateRun({distanceM: 4, speedMps: 4, path: STRAIGHT_PATH});
-  await recorder.startRecording({
-    ...buildDefaultRecordingOptions(preferences.getState()),
-    ...options,
-  });
+  await phone.startRecording(options);
   await phone.adapters.clock.advanceTime(1000);
   return phone;
 }
 
 export function getSnapshot(phone: TestPhone) {
   return phone.services.recorder.store.getState();
+}
+
+/** Finishes and saves the recording, and returns its workout. */
+export async function saveRecording(phone: TestPhone) {
+  await phone.services.recorder.finishRecording();
+  await phone.services.recorder.saveRecording({title: 'Run'});
+  return (await phone.listWorkouts())[0];
 }

@@ -7,11 +7,14 @@ import {FakeClock} from '../../dev/fakes/FakeClock';
 import {FakeFiles} from '../../dev/fakes/FakeFiles';
 import {buildPermissionState} from '../../dev/fakes/FakePermissions';
 import {MemorySqlite} from '../../dev/fakes/MemorySqlite';
+import {buildDefaultRecordingOptions} from '../../src/core/preferences';
 import type {Athlete} from '../../src/domain/athlete';
+import type {RecordingOptions} from '../../src/domain/recording/recording';
 import type {Track} from '../../src/domain/track/trackPoint';
 import type {WorkoutFields} from '../../src/domain/workout';
 import type {AccountServices} from '../../src/services/accountServices';
 import {type AppRuntime, getAppRuntime} from '../../src/services/AppRuntime';
+import {listWorkouts} from '../../src/services/database/workoutQueries';
 import {buildAthlete, buildWorkoutFields, NOW_MS} from './builders';
 import {InMemoryServer} from './InMemoryServer';
 
@@ -79,6 +82,16 @@ export class TestPhone {
     await this.services.workouts.createWorkout({id, fields: buildWorkoutFields(overrides), track});
     await this.services.workoutSync.syncWorkouts();
     return id;
+  }
+
+  /** Newest first. */
+  listWorkouts() {
+    return listWorkouts(this.services.database, {limit: 100});
+  }
+
+  startRecording(overrides: Partial<RecordingOptions> = {}, workoutId?: string) {
+    const options = buildDefaultRecordingOptions(this.services.preferences.getState());
+    return this.services.recorder.startRecording({...options, ...overrides}, workoutId);
   }
 }
 

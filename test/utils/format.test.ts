@@ -6,6 +6,7 @@ import {
   formatPace,
   formatPaceOrSpeed,
 } from '../../src/utils/format';
+import {ACTIVITY_TYPE_IDS} from '../support/builders';
 
 it.each([
   [359.6, '6:00'],
@@ -32,8 +33,8 @@ it('shows a dash for the pace of standing still', () => {
 });
 
 it.each([
-  ['a run as pace', 1, '3:20 /km'],
-  ['a ride as speed', 4, '18.0 km/h'],
+  ['a run as pace', ACTIVITY_TYPE_IDS.run, '3:20 /km'],
+  ['a ride as speed', ACTIVITY_TYPE_IDS.ride, '18.0 km/h'],
 ])('formats %s', (_, activityTypeId, expected) => {
   expect(formatPaceOrSpeed(5, activityTypeId, 'metric').text).toBe(expected);
 });
@@ -42,5 +43,5 @@ it.each([
   ['metric', '2:05 /100 m'],
   ['imperial', '1:54 /100 yd'],
 ] as const)('formats a swim in %s units as %s', (units, expected) => {
-  expect(formatPaceOrSpeed(0.8, 8, units).text).toBe(expected);
+  expect(formatPaceOrSpeed(0.8, ACTIVITY_TYPE_IDS.swim, units).text).toBe(expected);
 });

@@ -1,16 +1,14 @@
-import {buildDefaultRecordingOptions} from '../../src/core/preferences';
 import {flushPromises} from '../support/flushPromises';
 import {startPhone} from '../support/testPhone';
-import {deliverMessage, listPhoneWorkouts, startPhoneAndWatch, WORKOUT_ID} from './watchSupport';
+import {deliverMessage, startPhoneAndWatch, WORKOUT_ID} from './watchSupport';
 
 const START = {type: 'command', action: 'start', workoutId: WORKOUT_ID} as const;
 
 async function startMirroredRun(options = {}) {
   const devices = await startPhoneAndWatch(options);
-  const {recorder, preferences} = devices.phone.services;
-  await recorder.startRecording(buildDefaultRecordingOptions(preferences.getState()), WORKOUT_ID);
+  await devices.phone.startRecording({}, WORKOUT_ID);
   await flushPromises();
-  return {...devices, recorder};
+  return {...devices, recorder: devices.phone.services.recorder};
 }
 
 it("supplies the watch's heart rate to the phone's recording", async () => {
@@ -83,5 +81,5 @@ it('does not start a saved workout again', async () => {
   await deliverMessage(phone, START);
 
   expect(phone.services.recorder.store.getState()).toBeNull();
-  expect(await listPhoneWorkouts(phone)).toMatchObject([{id: WORKOUT_ID}]);
+  expect(await phone.listWorkouts()).toMatchObject([{id: WORKOUT_ID}]);
 });

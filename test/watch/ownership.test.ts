@@ -1,5 +1,5 @@
 import {flushPromises} from '../support/flushPromises';
-import {listPhoneWorkouts, startPhoneAndWatch} from './watchSupport';
+import {startPhoneAndWatch} from './watchSupport';
 
 /** Starts on the watch with the phone in reach, and then runs 400 m with the connection down. */
 async function runAfterLosingPhone({isPhoneCarried}) {
@@ -55,7 +55,7 @@ it('replaces the recording of a phone that was left behind with the whole run', 
   await reconnectWatch(devices);
 
   expect(devices.phone.services.recorder.store.getState()).toBeNull();
-  expect(await listPhoneWorkouts(devices.phone)).toMatchObject([
+  expect(await devices.phone.listWorkouts()).toMatchObject([
     {durationS: 100, distanceM: expect.closeTo(400, -1.5)},
   ]);
 });
@@ -66,7 +66,7 @@ it("keeps the watch's run when the user has discarded the phone's recording", as
 
   await reconnectWatch(devices);
 
-  expect(await listPhoneWorkouts(devices.phone)).toMatchObject([{deviceName: 'Preview watch'}]);
+  expect(await devices.phone.listWorkouts()).toMatchObject([{deviceName: 'Preview watch'}]);
 });
 
 it('uploads both copies for deduplication when the phone was carried', async () => {

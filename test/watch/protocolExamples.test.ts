@@ -4,7 +4,7 @@ import path from 'node:path';
 import {keyBy, omit} from 'lodash';
 
 import {startPhone} from '../support/testPhone';
-import {captureSentMessages, deliverMessage, listPhoneWorkouts} from './watchSupport';
+import {captureSentMessages, deliverMessage} from './watchSupport';
 
 const page = readFileSync(path.join(__dirname, '../../docs/watch-protocol.md'), 'utf8');
 const [envelope, ...messages] = [...page.matchAll(/```json\n(.*?)```/gs)].map(([, json]) =>
@@ -77,7 +77,7 @@ it("stores a workout with the watch's own distance and without its pause", async
 
   await deliverMessage(phone, examples.workout);
 
-  expect(await listPhoneWorkouts(phone)).toMatchObject([
+  expect(await phone.listWorkouts()).toMatchObject([
     {
       id: 'c41d9f06-7a2b-4e93-b5c8-0f1e2d3c4b5a',
       startAt: '2026-05-05T03:00:00.000Z',

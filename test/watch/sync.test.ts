@@ -1,6 +1,6 @@
 import {NOW_MS} from '../support/builders';
 import {flushPromises} from '../support/flushPromises';
-import {listPhoneWorkouts, startPhoneAndWatch} from './watchSupport';
+import {startPhoneAndWatch} from './watchSupport';
 
 async function recordWithoutPhone() {
   const devices = await startPhoneAndWatch({isReachable: false});
@@ -28,7 +28,7 @@ it("leaves another account's workout on the watch", async () => {
   connection.setState({isReachable: true});
   await flushPromises();
 
-  expect(await listPhoneWorkouts(phone)).toEqual([]);
+  expect(await phone.listWorkouts()).toEqual([]);
   expect(watch.storage.getState().workouts).toHaveLength(1);
 });
 
@@ -40,7 +40,7 @@ it('does not restore a deleted workout that is transferred again', async () => {
 
   await clock.advanceTime(5000);
 
-  expect(await listPhoneWorkouts(phone)).toEqual([]);
+  expect(await phone.listWorkouts()).toEqual([]);
   expect(watch.storage.getState().workouts).toEqual([]);
 });
 

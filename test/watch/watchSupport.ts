@@ -1,5 +1,4 @@
 import type {Envelope, WatchMessage} from '../../src/domain/watch/watchMessages';
-import {listWorkouts} from '../../src/services/database/workoutQueries';
 import {flushPromises} from '../support/flushPromises';
 import {startPhone, type TestPhone, type TestPhoneOptions} from '../support/testPhone';
 
@@ -25,10 +24,6 @@ export function captureSentMessages(phone: TestPhone) {
     sendMessage.mock.calls
       .map(([json]) => JSON.parse(json))
       .filter(message => message.type === type);
-}
-
-export function listPhoneWorkouts(phone: TestPhone) {
-  return listWorkouts(phone.services.database, {limit: 10});
 }
 
 export async function startPhoneAndWatch({

@@ -1,12 +1,9 @@
 import {range} from 'lodash';
 
 import {measureTrack, splitIntoPolylines} from '../../../src/domain/track/measureTrack';
-import {buildPoint} from '../../support/builders';
+import {ACTIVITY_TYPE_IDS, buildPoint} from '../../support/builders';
 
-const RUN = 1;
-const RIDE = 4;
-
-function measurePoints(points, activityTypeId = RUN) {
+function measurePoints(points, activityTypeId = ACTIVITY_TYPE_IDS.run) {
   return measureTrack({altitudeSource: 'gps', points}, activityTypeId);
 }
 
@@ -36,7 +33,7 @@ it('drops a point on foot that implies more than 12 m/s', () => {
 });
 
 it('allows a ride to be faster than 12 m/s', () => {
-  const track = measurePoints([buildPoint(0, 0), buildPoint(1, 18)], RIDE);
+  const track = measurePoints([buildPoint(0, 0), buildPoint(1, 18)], ACTIVITY_TYPE_IDS.ride);
 
   expect(track.distanceM).toBeCloseTo(18);
 });

@@ -1,16 +1,7 @@
 import {range} from 'lodash';
 
-import {listWorkouts} from '../../../src/services/database/workoutQueries';
-import {buildCoordinate} from '../../support/builders';
-import {getSnapshot, runNorth, startRecordingPhone} from '../../support/recording';
-
-const HOUR_MS = 3_600_000;
-
-async function saveWorkout({services}) {
-  await services.recorder.finishRecording();
-  await services.recorder.saveRecording({title: 'Run'});
-  return (await listWorkouts(services.database, {limit: 1}))[0];
-}
+import {buildCoordinate, HOUR_MS} from '../../support/builders';
+import {getSnapshot, runNorth, saveRecording, startRecordingPhone} from '../../support/recording';
 
 it('creates one recording when Start is pressed twice', async () => {
   const phone = await startRecordingPhone();
@@ -29,7 +20,7 @@ it('counts a pause in elapsed time only', async () => {
   await phone.services.recorder.resumeRecording();
   await runNorth(phone, 200);
 
-  const workout = await saveWorkout(phone);
+  const workout = await saveRecording(phone);
 
   expect(workout).toMatchObject({durationS: 201, movingS: 101});
 });
@@ -81,7 +72,7 @@ it('keeps the distance of fixes that are delivered together a minute late', asyn
     location.emitFix({t, ...buildCoordinate(4 + second * 4), altM: 0, accuracyM: 5});
   }
 
-  expect((await saveWorkout(phone)).distanceM).toBeCloseTo(240, 0);
+  expect((await saveRecording(phone)).distanceM).toBeCloseTo(240, 0);
 });
 
 it.each([HOUR_MS, -HOUR_MS, -20_000])(
@@ -93,7 +84,7 @@ it.each([HOUR_MS, -HOUR_MS, -20_000])(
     clock.setTime(clock.getTimeMs() + changeMs);
     await runNorth(phone, 200);
 
-    const workout = await saveWorkout(phone);
+    const workout = await saveRecording(phone);
 
     expect(workout).toMatchObject({durationS: 101, distanceM: 400});
   },
@@ -142,7 +133,7 @@ describe('with a subscriber that throws', () => {
   it('saves the workout', async () => {
     const phone = await startWithFailingSubscriber();
 
-    const workout = await saveWorkout(phone);
+    const workout = await saveRecording(phone);
 
     expect(workout.title).toBe('Run');
   });
@@ -182,7 +173,7 @@ describe('after the app is killed', () => {
     phone.adapters.clock.skipTime(HOUR_MS);
     await phone.restartApp();
 
-    const workout = await saveWorkout(phone);
+    const workout = await saveRecording(phone);
 
     expect(workout.durationS).toBe(101);
   });
@@ -227,7 +218,7 @@ describe('with full storage', () => {
   it('keeps the recording when saving fails', async () => {
     const phone = await recordWithFullStorage();
 
-    await expect(saveWorkout(phone)).rejects.toThrow();
+    await expect(saveRecording(phone)).rejects.toThrow();
 
     expect(getSnapshot(phone).status).toBe('finished');
   });

@@ -36,11 +36,9 @@ it('keeps a workout pending while offline', async () => {
 
 it('retries by itself after a server fault', async () => {
   const phone = await startPhone();
-  const defaultHandler = phone.server.setHandler(SYNC_ENDPOINT, () => {
-    throw new HttpError(503);
-  });
+  const restoreHandler = phone.server.failEndpoint(SYNC_ENDPOINT, new HttpError(503));
   const workoutId = await phone.createWorkout();
-  phone.server.setHandler(SYNC_ENDPOINT, defaultHandler);
+  restoreHandler();
 
   await phone.adapters.clock.advanceTime(31_000);
 
