@@ -1,7 +1,11 @@
 import Synthesizer from '@mhpdev/react-native-speech';
+import {Platform} from 'react-native';
 
 import {i18n} from '../../core/i18n';
 import type {Speech} from '../speech';
+
+/** The library defaults to 0.5 on both platforms, which on Android is half the normal rate. */
+const NORMAL_SPEECH_RATE = Platform.select({android: 1, ios: 0.5});
 
 function speakText(text: string, voiceId: string | null): Promise<void> {
   return new Promise((resolve, reject) => {
@@ -37,6 +41,7 @@ function speakText(text: string, voiceId: string | null): Promise<void> {
       ducking: true,
       silentMode: 'ignore',
       language: i18n.language,
+      rate: NORMAL_SPEECH_RATE,
       ...(voiceId !== null && {voice: voiceId}),
     }).then(id => {
       utteranceId = id;
