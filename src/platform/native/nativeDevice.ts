@@ -2,9 +2,9 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import {Vibration} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {getModel, getSystemName, getSystemVersion, getVersion} from 'react-native-device-info';
-import HapticFeedback from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
 
 import type {Clock} from '../clock';
@@ -14,6 +14,9 @@ import type {Haptics} from '../haptics';
 import type {NetworkStatus} from '../network';
 import type {Sharing} from '../sharing';
 import NativeAppSystem from './specs/NativeAppSystem';
+
+/** iOS ignores the duration. */
+const PULSE_DURATION_MS = 300;
 
 export const nativeClock: Clock = {
   getTimeMs: () => Date.now(),
@@ -37,8 +40,9 @@ export const nativeDisplay: Display = {
   setKeepAwake: isEnabled => (isEnabled ? activateKeepAwake() : deactivateKeepAwake()),
 };
 
+/** Not Core Haptics, which plays nothing while the screen is locked. */
 export const nativeHaptics: Haptics = {
-  triggerPulse: () => HapticFeedback.trigger('impactMedium'),
+  triggerPulse: () => Vibration.vibrate(PULSE_DURATION_MS),
 };
 
 export function createNativeNetworkStatus(): NetworkStatus {
