@@ -13,6 +13,8 @@ import {
 } from './mapOverlays';
 
 const STREET_LEVEL_RADIUS_DEGREES = 150 / METERS_PER_LATITUDE_DEGREE;
+/** Google Maps throws if the padding leaves no area, as it can when the keyboard shrinks a map. */
+const MAX_VERTICAL_PADDING_FRACTION = 0.9;
 
 /** Widens a single position or a very short track, which would otherwise fit at maximum zoom. */
 function buildFitPoints(coordinates: Coordinate[]): LatLng[] {
@@ -29,21 +31,23 @@ function ThemedMap(props: MapViewProps) {
   const {polylines, markers, circles, fitCoordinates, isInteractive, isDark} = props;
   const {top, right, bottom, left} = props.padding;
   const mapRef = useRef<MapView>(null);
-  // Apple Maps does not report `isGesture`, so a touch since the last fit stands for it.
+  // Apple Maps does not report `isGesture`, so a touch since the last fit replaces it.
   const wasTouchedRef = useRef(false);
   const [isMapReady, setIsMapReady] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
+  const [height, setHeight] = useState(0);
+  // Google Maps throws when it is asked to fit before it has a size.
+  const canFit = isMapReady && height > 0;
+  const paddingScale = Math.min(1, (height * MAX_VERTICAL_PADDING_FRACTION) / (top + bottom));
 
   useEffect(() => {
-    // Google Maps throws when it is asked to fit before it has a size.
-    if (isMapReady && hasSize && fitCoordinates.length > 0) {
+    if (canFit && fitCoordinates.length > 0) {
       wasTouchedRef.current = false;
       mapRef.current?.fitToCoordinates(buildFitPoints(fitCoordinates), {
-        edgePadding: {top, right, bottom, left},
+        edgePadding: {top: top * paddingScale, right, bottom: bottom * paddingScale, left},
         animated: false,
       });
     }
-  }, [isMapReady, hasSize, fitCoordinates, top, right, bottom, left]);
+  }, [canFit, fitCoordinates, paddingScale, top, right, bottom, left]);
 
   function handlePress({nativeEvent}: MapPressEvent): void {
     if (nativeEvent.action !== 'marker-press') {
@@ -59,9 +63,9 @@ function ThemedMap(props: MapViewProps) {
 
   return (
     <View
-      onLayout={event => setHasSize(event.nativeEvent.layout.height > 0)}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
       onTouchStart={() => (wasTouchedRef.current = true)}
-      style={[styles.container, !isInteractive && styles.inert, props.style]}>
+      style={[styles.container, !isInteractive && styles.nonInteractive, props.style]}>
       <MapView
         ref={mapRef}
         userInterfaceStyle={isDark ? 'dark' : 'light'}
@@ -96,5 +100,5 @@ export function NativeMap(props: MapViewProps) {
 
 const styles = StyleSheet.create({
   container: {overflow: 'hidden'},
-  inert: {pointerEvents: 'none'},
+  nonInteractive: {pointerEvents: 'none'},
 });
