@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type {PlatformAdapters} from '../adapters';
-import {createNativeBackgroundFetch} from './nativeBackgroundFetch';
-import {createNativeBluetooth} from './nativeBluetooth';
+import {nativeBackgroundFetch} from './nativeBackgroundFetch';
+import {nativeBluetooth} from './nativeBluetooth';
 import {
   createNativeDeviceInfo,
   createNativeNetworkStatus,
@@ -11,9 +11,9 @@ import {
   nativeHaptics,
   nativeSharing,
 } from './nativeDevice';
-import {createNativeFiles} from './nativeFiles';
+import {nativeFiles} from './nativeFiles';
 import {createNativeForegroundService} from './nativeForegroundService';
-import {createNativeHealthStore} from './nativeHealthStore';
+import {nativeHealthStore} from './nativeHealthStore';
 import {createNativeLocation} from './nativeLocation';
 import {NativeMap} from './NativeMap';
 import {createNativeMotionSensors} from './nativeMotionSensors';
@@ -21,22 +21,22 @@ import {nativePermissions} from './nativePermissions';
 import {nativeSpeech} from './nativeSpeech';
 import {createNativeSqlite} from './nativeSqlite';
 import {NativeDatePicker, NativeGradient} from './nativeViews';
-import {createNativeWatchBridge} from './nativeWatchBridge';
+import {nativeWatchBridge} from './nativeWatchBridge';
 import NativeAppSystem from './specs/NativeAppSystem';
 
 export function createNativeAdapters(): PlatformAdapters {
   return {
     apiTransport: {baseURL: NativeAppSystem.getApiUrl()},
-    backgroundFetch: createNativeBackgroundFetch(),
+    backgroundFetch: nativeBackgroundFetch,
     billing: null,
-    bluetooth: createNativeBluetooth(),
+    bluetooth: nativeBluetooth,
     clock: nativeClock,
     deviceInfo: createNativeDeviceInfo(),
     display: nativeDisplay,
-    files: createNativeFiles(),
+    files: nativeFiles,
     foregroundService: createNativeForegroundService(),
     haptics: nativeHaptics,
-    healthStore: createNativeHealthStore(),
+    healthStore: nativeHealthStore,
     // It holds the tokens. The library excludes this default instance from iOS backups.
     keyValueStore: AsyncStorage,
     location: createNativeLocation(),
@@ -47,7 +47,7 @@ export function createNativeAdapters(): PlatformAdapters {
     sharing: nativeSharing,
     speech: nativeSpeech,
     sqlite: createNativeSqlite(),
-    watchBridge: createNativeWatchBridge(),
+    watchBridge: nativeWatchBridge,
     DatePicker: NativeDatePicker,
     Gradient: NativeGradient,
     MapView: NativeMap,

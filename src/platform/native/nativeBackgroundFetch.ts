@@ -10,17 +10,15 @@ const FETCH_CONFIG = {
   enableHeadless: true,
 };
 
-export function createNativeBackgroundFetch(): BackgroundFetch {
-  return {
-    scheduleTask(task) {
-      BackgroundFetchModule.configure(
-        FETCH_CONFIG,
-        taskId => task().finally(() => BackgroundFetchModule.finish(taskId)),
-        taskId => BackgroundFetchModule.finish(taskId),
-      ).catch(() => {
-        // The user has disabled Background App Refresh; the app still syncs in the foreground.
-      });
-      return () => BackgroundFetchModule.stop();
-    },
-  };
-}
+export const nativeBackgroundFetch: BackgroundFetch = {
+  scheduleTask(task) {
+    BackgroundFetchModule.configure(
+      FETCH_CONFIG,
+      taskId => task().finally(() => BackgroundFetchModule.finish(taskId)),
+      taskId => BackgroundFetchModule.finish(taskId),
+    ).catch(() => {
+      // The user has disabled Background App Refresh; the app still syncs in the foreground.
+    });
+    return () => BackgroundFetchModule.stop();
+  },
+};

@@ -23,12 +23,18 @@ const startManager = once(async () => {
 /** Runs `steps` in order. The returned function skips the remaining steps and `onFailure`. */
 function runSteps(steps: (() => Promise<unknown>)[], onFailure: () => void): Unsubscribe {
   let isCancelled = false;
-  steps
-    .reduce<Promise<unknown>>(
-      (previousStep, runStep) => previousStep.then(() => isCancelled || runStep()),
-      startManager(),
-    )
-    .catch(() => isCancelled || onFailure());
+  async function runUntilCancelled(): Promise<void> {
+    for (const runStep of [startManager, ...steps]) {
+      if (!isCancelled) {
+        await runStep();
+      }
+    }
+  }
+  runUntilCancelled().catch(() => {
+    if (!isCancelled) {
+      onFailure();
+    }
+  });
   return () => {
     isCancelled = true;
   };
@@ -85,13 +91,11 @@ function watchCharacteristic(
   };
 }
 
-export function createNativeBluetooth(): Bluetooth {
-  return {
-    async isPoweredOn() {
-      await startManager();
-      return (await BleManager.checkState()) === BleState.On;
-    },
-    scanPeripherals,
-    watchCharacteristic,
-  };
-}
+export const nativeBluetooth: Bluetooth = {
+  async isPoweredOn() {
+    await startManager();
+    return (await BleManager.checkState()) === BleState.On;
+  },
+  scanPeripherals,
+  watchCharacteristic,
+};

@@ -36,36 +36,34 @@ async function shareCachedFile(file: SharedFile): Promise<void> {
   await Share.open({url, type: file.mimeType, failOnCancel: false});
 }
 
-export function createNativeFiles(): Files {
-  return {
-    async pickFiles() {
-      try {
-        // Neither system has a registered type for FIT or TCX, so every file can be picked.
-        return (await pick({allowMultiSelection: true})).map(convertToPickedFile);
-      } catch (error) {
-        if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
-          return [];
-        }
-        throw error;
+export const nativeFiles: Files = {
+  async pickFiles() {
+    try {
+      // Neither system has a registered type for FIT or TCX, so every file can be picked.
+      return (await pick({allowMultiSelection: true})).map(convertToPickedFile);
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+        return [];
       }
-    },
+      throw error;
+    }
+  },
 
-    async shareTextFile(file, text) {
-      await writeFile(buildCachePath(file), text, 'utf8');
-      await shareCachedFile(file);
-    },
+  async shareTextFile(file, text) {
+    await writeFile(buildCachePath(file), text, 'utf8');
+    await shareCachedFile(file);
+  },
 
-    async shareDownloadedFile(file, {url, headers}) {
-      const {statusCode} = await downloadFile({
-        fromUrl: url,
-        toFile: buildCachePath(file),
-        headers,
-        readTimeout: DOWNLOAD_READ_TIMEOUT_MS,
-      }).promise;
-      if (statusCode !== 200) {
-        throw new Error(`the download's statusCode must be 200, got ${statusCode}`);
-      }
-      await shareCachedFile(file);
-    },
-  };
-}
+  async shareDownloadedFile(file, {url, headers}) {
+    const {statusCode} = await downloadFile({
+      fromUrl: url,
+      toFile: buildCachePath(file),
+      headers,
+      readTimeout: DOWNLOAD_READ_TIMEOUT_MS,
+    }).promise;
+    if (statusCode !== 200) {
+      throw new Error(`the download's statusCode must be 200, got ${statusCode}`);
+    }
+    await shareCachedFile(file);
+  },
+};

@@ -9,6 +9,4 @@ const implementation = Platform.OS === 'ios' ? healthKit : healthConnect;
 
 export const {checkHealthPermission, requestHealthPermission} = implementation;
 
-export function createNativeHealthStore(): HealthStore {
-  return implementation.healthStore;
-}
+export const nativeHealthStore: HealthStore = implementation.healthStore;

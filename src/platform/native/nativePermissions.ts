@@ -32,11 +32,15 @@ type PlatformHandlers = Record<
   PermissionHandler
 >;
 
-/** `permission` decides the status. `companions` must be requested in the same dialog. */
-function createHandler(permission: Permission, ...companions: Permission[]): PermissionHandler {
+/** `permission` decides the status. `otherPermissions` must be requested in the same dialog. */
+function createHandler(
+  permission: Permission,
+  ...otherPermissions: Permission[]
+): PermissionHandler {
   return {
     checkStatus: () => check(permission),
-    requestStatus: async () => (await requestMultiple([permission, ...companions]))[permission],
+    requestStatus: async () =>
+      (await requestMultiple([permission, ...otherPermissions]))[permission],
   };
 }
 
