@@ -6,12 +6,12 @@
 
     <string name="start_run">Start run</string>
     <string name="phone_connected">Phone connected</string>
-    <string name="no_phone">No phone. Your watch will record.</string>
+    <string name="phone_disconnected">No phone. Your watch will record.</string>
     <string name="waiting_to_sync">Waiting to sync: %1$d</string>
 
     <string name="recording_on_phone">Recording on phone</string>
     <string name="recording_on_watch">Recording on watch</string>
-    <string name="phone_out_of_reach">Phone out of reach</string>
+    <string name="phone_unreachable">Phone out of reach</string>
     <string name="paused">Paused</string>
     <string name="auto_paused">Auto-paused</string>
     <string name="sensors_stopped">The sensors have stopped</string>
@@ -21,7 +21,7 @@
     <string name="finish">Finish</string>
     <string name="workout_in_progress">Workout in progress</string>
 
-    <string name="well_done">Well done</string>
+    <string name="summary_title">Well done</string>
     <string name="saved_on_watch">Saved until your phone is near</string>
     <string name="saved_on_phone">Now on your phone</string>
     <string name="done">Done</string>
