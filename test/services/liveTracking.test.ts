@@ -128,6 +128,16 @@ describe('session', () => {
     await waitForState({session: {id: 'session-1'}, isConnected: true});
   });
 
+  it("is requested with the recording's start, at which the server judges Premium", async () => {
+    await runNorth(phone, 20);
+
+    await startSharing();
+
+    expect(phone.server.listRequests('POST /live-sessions')).toMatchObject([
+      {body: {recordingStartedAt: getSnapshot(phone).startAt}},
+    ]);
+  });
+
   it('keeps its link across a restart', async () => {
     await startSharing();
 

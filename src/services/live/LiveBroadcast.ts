@@ -2,7 +2,7 @@ import {onlineManager} from '@tanstack/react-query';
 
 import {describeError} from '../../core/errorText';
 import {i18n} from '../../core/i18n';
-import {isActiveStatus} from '../../domain/recording/recording';
+import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
 import {isTransientError} from '../api/apiError';
 import {type LiveSession, startLiveSession} from '../api/live.api';
@@ -34,7 +34,7 @@ export class LiveBroadcast {
   private isStopped = false;
 
   constructor(
-    private readonly workoutId: string,
+    private readonly recording: Pick<RecordingSnapshot, 'workoutId' | 'startAt'>,
     private readonly services: CoreServices,
     private readonly listener: Listener,
   ) {
@@ -92,11 +92,12 @@ export class LiveBroadcast {
 
   private async loadSession(): Promise<void> {
     const {api, database} = this.services;
+    const {workoutId, startAt} = this.recording;
     this.isLoadingSession = true;
     try {
       const session =
-        (await findStoredSession(database, this.workoutId)) ??
-        (await startLiveSession(api, {workoutId: this.workoutId}));
+        (await findStoredSession(database, workoutId)) ??
+        (await startLiveSession(api, {workoutId, recordingStartedAt: startAt}));
       if (!this.isStopped) {
         this.session = session;
         this.listener.onStateChange({session});

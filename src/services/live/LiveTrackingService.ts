@@ -52,7 +52,7 @@ export class LiveTrackingService {
       this.stopBroadcast();
     } else if (!this.broadcast) {
       this.store.setState({isSharing: true});
-      this.broadcast = new LiveBroadcast(snapshot.workoutId, this.services, {
+      this.broadcast = new LiveBroadcast(snapshot, this.services, {
         onStateChange: changes => this.store.setState(changes),
         onRefused: message => {
           showErrorMessage(message);
