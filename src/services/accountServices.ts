@@ -52,10 +52,14 @@ export async function startAccountServices(
   tokens: AccessTokenSource,
 ): Promise<AccountServices> {
   const core = await createCoreServices(adapters, userId, tokens);
+  // Stored state loads before any service starts: none acts without it, and a failure leaks none.
+  await core.workoutSync.loadState();
+  await core.recorder.loadRecording();
   const features = createFeatureServices(core);
   const stopServices = combineSubscriptions([
     ...Object.values(features).map(feature => feature.startService()),
     core.workoutSync.startService(),
+    // Features have subscribed by now, so they see a recovered recording like any other update.
     core.recorder.startService(),
     startCachePersistence(core.queryClient, core.database),
     () => core.queryClient.unmount(),
@@ -64,7 +68,5 @@ export async function startAccountServices(
   // Mounted here, so that the request queue reacts to reconnection without any screen.
   core.queryClient.mount();
   resumeRequestQueue(core.queryClient);
-  // Features have subscribed by now, so they see a recovered recording like any other update.
-  await core.recorder.recoverRecording();
   return {...core, ...features, stopServices};
 }

@@ -1,8 +1,15 @@
 import {buildWorkoutFields} from '../support/builders';
 import {flushPromises} from '../support/flushPromises';
+import {interceptStatements} from '../support/interceptStatements';
 import {getSnapshot, runNorth, startRecordingPhone} from '../support/recording';
 import {startPhone} from '../support/testPhone';
-import {getRuntimeStatus, revokeSession, SECOND_USER_ID, switchAccount} from './sessionSupport';
+import {
+  getRuntimeStatus,
+  revokeSession,
+  SECOND_USER_ID,
+  signOut,
+  switchAccount,
+} from './sessionSupport';
 
 async function startPhoneWithUnsyncedWorkout() {
   const phone = await startPhone();
@@ -19,6 +26,26 @@ it('returns to the running account when a retry follows a storage failure', asyn
   await phone.runtime.loadServices();
 
   expect(getRuntimeStatus(phone)).toBe('signedIn');
+});
+
+it('runs no service after a launch that fails', async () => {
+  const phone = await startPhone();
+  interceptStatements(phone, /from "recordings"/, () => Promise.reject(new Error('busy')));
+  await phone.restartApp();
+  await flushPromises();
+  phone.server.requests.length = 0;
+
+  await phone.adapters.backgroundFetch.runTask();
+
+  expect(phone.server.requests).toEqual([]);
+});
+
+it('does not record when a sign-out overtakes Start', async () => {
+  const phone = await startPhone();
+
+  await Promise.all([phone.startRecording(), signOut(phone)]);
+
+  expect(phone.adapters.foregroundService.store.getState().isRunning).toBe(false);
 });
 
 describe('a 401 that a refresh cannot resolve', () => {

@@ -1,4 +1,5 @@
 import {type AxiosAdapter, AxiosError, type InternalAxiosRequestConfig} from 'axios';
+import {v4 as generateUuid} from 'uuid';
 
 import type {User} from '../../src/domain/athlete';
 import type {Schemas} from '../../src/services/api/schemas';
@@ -68,6 +69,14 @@ export class InMemoryServer {
       throw error;
     });
     return () => this.setHandler(pattern, previousHandler);
+  }
+
+  /** Stores a workout as if another phone had uploaded it. */
+  addWorkout(fields: Schemas['WorkoutFields']) {
+    const id = generateUuid();
+    const hasTrack = fields.summaryPolyline !== null;
+    const revision = ++this.revision;
+    this.workouts.set(id, {...fields, id, revision, updatedAt: fields.startAt, hasTrack});
   }
 
   listRequests(endpoint: string): ServerRequest[] {

@@ -10,7 +10,14 @@ export const NOW_MS = new Date(2026, 4, 6, 9).getTime();
 export const HOUR_MS = 3_600_000;
 export const DAY_MS = 24 * HOUR_MS;
 
-export const ACTIVITY_TYPE_IDS = {run: 1, walk: 2, ride: 4, treadmillRun: 6, swim: 8};
+export const ACTIVITY_TYPE_IDS = {
+  run: 1,
+  walk: 2,
+  ride: 4,
+  treadmillRun: 6,
+  poolSwim: 8,
+  openWaterSwim: 9,
+};
 
 export function buildAthlete(overrides: Partial<Athlete> = {}): Athlete {
   return {

@@ -43,5 +43,5 @@ it.each([
   ['metric', '2:05 /100 m'],
   ['imperial', '1:54 /100 yd'],
 ] as const)('formats a swim in %s units as %s', (units, expected) => {
-  expect(formatPaceOrSpeed(0.8, ACTIVITY_TYPE_IDS.swim, units).text).toBe(expected);
+  expect(formatPaceOrSpeed(0.8, ACTIVITY_TYPE_IDS.poolSwim, units).text).toBe(expected);
 });

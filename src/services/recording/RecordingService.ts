@@ -48,27 +48,32 @@ export class RecordingService {
   private readonly mutex = new Mutex();
   private recording: Recording | null = null;
   private stopUpdates: Unsubscribe | null = null;
+  private isStopped = false;
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  /** Returns the function that stops location updates; the stored recording stays. */
-  startService(): Unsubscribe {
-    return () => this.setRecording(null);
-  }
-
   /** Loads the recording that was in progress when the app was killed, as `interrupted`. */
-  async recoverRecording(): Promise<void> {
+  async loadRecording(): Promise<void> {
     const {database} = this.dependencies;
     const row = await findRecording(database);
     if (row) {
-      this.setRecording(new Recording(row, await listRecordedPoints(database), this.dependencies));
+      this.recording = new Recording(row, await listRecordedPoints(database), this.dependencies);
     }
+  }
+
+  /** Publishes the loaded recording. Stopping ends location updates; the stored recording stays. */
+  startService(): Unsubscribe {
+    this.setRecording(this.recording);
+    return () => {
+      this.isStopped = true;
+      this.setRecording(null);
+    };
   }
 
   startRecording(options: RecordingOptions, workoutId: string = generateUuid()): Promise<void> {
     const {clock, database, sensorReadings} = this.dependencies;
     return this.mutex.runExclusive(async () => {
-      if (this.recording) {
+      if (this.recording || this.isStopped) {
         return;
       }
       const startAtMs = clock.getTimeMs();
@@ -82,7 +87,8 @@ export class RecordingService {
       await insertRecording(database, row);
       const recording = new Recording(row, [], this.dependencies);
       await recording.startSegment({...recording.captureEvent(), timeMs: startAtMs});
-      this.setRecording(recording);
+      // The account may have signed out during the writes.
+      this.setRecording(this.isStopped ? null : recording);
     });
   }
 

@@ -1,64 +1,38 @@
-import {focusManager, onlineManager, type QueryClient} from '@tanstack/react-query';
+import {focusManager, onlineManager} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
-import {chunk} from 'lodash';
 import {createStore} from 'zustand/vanilla';
 
-import {invalidateServerQueries, invalidateWorkoutQueries} from '../../core/queryClient';
-import type {Clock} from '../../platform/clock';
+import {invalidateServerQueries} from '../../core/queryClient';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
-import type {ApiClient} from '../api/apiClient';
-import {getErrorStatus} from '../api/apiError';
-import {
-  fetchChanges,
-  fetchNewestWorkouts,
-  type MutationResult,
-  pushMutations,
-  type WorkoutChanges,
-  type WorkoutMutation,
-} from '../api/workouts.api';
-import type {Database} from '../database/database';
-import {readJsonValue, writeJsonValue} from '../database/keyValueQueries';
-import {buildNextBatch} from './pendingMutations';
-import {
-  applyMutationResult,
-  applyServerTombstone,
-  applyServerWorkout,
-  markEverythingUnsynced,
-} from './serverChanges';
+import {pullChanges} from './pullChanges';
+import {pushChanges} from './pushChanges';
+import {isInitialDownload, readSyncCursor} from './syncCursor';
+import type {SyncDependencies} from './syncDependencies';
 
 const RETRY_INTERVAL_MS = 30_000;
-const CURSOR_KEY = 'syncCursor';
-const TOO_LARGE_RESULT: MutationResult = {
-  status: 'rejected',
-  fieldErrors: [{field: 'track', code: 'content_too_large', message: 'the upload got status 413'}],
-};
 
-interface SyncCursor {
-  syncEpoch: string;
-  revision: number;
-}
-
-export interface SyncState {
-  /** A new phone is fetching the account's workouts, so its database holds only some of them. */
+interface SyncState {
+  /**
+   * The database may hold only some of the account's workouts. It stays true through failures,
+   * offline periods and restarts, until this phone has stored the last page once.
+   */
   isInitialDownload: boolean;
-  /** Why the last attempt failed. */
+  /** Why the last attempt failed. Offline there is no attempt. */
   error: unknown;
-}
-
-interface Dependencies {
-  api: ApiClient;
-  clock: Clock;
-  database: Database;
-  queryClient: QueryClient;
 }
 
 /** Keeps the workouts in SQLite and on the server equal. docs/sync.md describes the protocol. */
 export class WorkoutSync {
-  readonly store = createStore<SyncState>(() => ({isInitialDownload: false, error: null}));
+  readonly store = createStore<SyncState>(() => ({isInitialDownload: true, error: null}));
   private readonly mutex = new Mutex();
   private queuedSync: Promise<void> | null = null;
 
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: SyncDependencies) {}
+
+  async loadState(): Promise<void> {
+    const cursor = await readSyncCursor(this.dependencies.database);
+    this.store.setState({isInitialDownload: isInitialDownload(cursor)});
+  }
 
   /** Syncs now, on reconnection, on return to the foreground, and periodically after a failure. */
   startService(): Unsubscribe {
@@ -84,7 +58,7 @@ export class WorkoutSync {
         await this.exchangeChanges();
         this.store.setState({error: null});
       } catch (error) {
-        this.store.setState({error, isInitialDownload: false});
+        this.store.setState({error});
       }
     });
     return this.queuedSync;
@@ -92,107 +66,16 @@ export class WorkoutSync {
 
   private async exchangeChanges(): Promise<void> {
     // The first pull detects a restored server before anything is pushed to it.
-    let hasChanges = await this.pullChanges();
+    let hasChanges = await pullChanges(this.dependencies);
     this.store.setState({isInitialDownload: false});
     // A later pull can detect a restore too, which makes every workout pending again.
-    while (await this.pushChanges()) {
+    while (await pushChanges(this.dependencies)) {
       hasChanges = true;
-      await this.pullChanges();
+      await pullChanges(this.dependencies);
     }
     if (hasChanges) {
       // Records, plans and the feed are derived from workouts.
       invalidateServerQueries(this.dependencies.queryClient);
     }
-  }
-
-  private async pushChanges(): Promise<boolean> {
-    const {clock, database, queryClient} = this.dependencies;
-    const mutations = await buildNextBatch(database, clock.getTimeMs());
-    if (mutations.length === 0) {
-      return false;
-    }
-    const results = await this.sendBatch(mutations);
-    await database.runTransaction(async transaction => {
-      for (const [index, mutation] of mutations.entries()) {
-        await applyMutationResult(transaction, mutation, results[index]!);
-      }
-    });
-    invalidateWorkoutQueries(queryClient);
-    await this.pushChanges();
-    return true;
-  }
-
-  /** A proxy's body limit may be below the batch size, and must not block the other workouts. */
-  private async sendBatch(mutations: WorkoutMutation[]): Promise<MutationResult[]> {
-    try {
-      return await pushMutations(this.dependencies.api, mutations);
-    } catch (error) {
-      if (getErrorStatus(error) !== 413) {
-        throw error;
-      }
-      if (mutations.length === 1) {
-        return [TOO_LARGE_RESULT];
-      }
-      const [firstHalf, secondHalf] = chunk(mutations, Math.ceil(mutations.length / 2));
-      return [...(await this.sendBatch(firstHalf!)), ...(await this.sendBatch(secondHalf!))];
-    }
-  }
-
-  private async pullChanges(): Promise<boolean> {
-    const {api, database} = this.dependencies;
-    const cursor = await readJsonValue<SyncCursor>(database, CURSOR_KEY);
-    if (!cursor) {
-      await this.pullNewestWorkouts();
-    }
-    const changes = await fetchChanges(api, cursor?.revision ?? 0);
-    if (
-      cursor &&
-      (cursor.syncEpoch !== changes.syncEpoch || cursor.revision > changes.lastRevision)
-    ) {
-      await this.restartFromEpoch(changes.syncEpoch);
-      return this.pullChanges();
-    }
-    if (cursor?.revision === changes.lastRevision) {
-      return false;
-    }
-    await this.storeChanges(changes);
-    if (changes.hasMore) {
-      await this.pullChanges();
-    }
-    return changes.lastRevision > 0;
-  }
-
-  private async pullNewestWorkouts(): Promise<void> {
-    const {api, database, queryClient} = this.dependencies;
-    this.store.setState({isInitialDownload: true});
-    const newestWorkouts = await fetchNewestWorkouts(api);
-    await database.runTransaction(async transaction => {
-      for (const workout of newestWorkouts) {
-        await applyServerWorkout(transaction, workout);
-      }
-    });
-    await invalidateWorkoutQueries(queryClient);
-  }
-
-  private async storeChanges(changes: WorkoutChanges): Promise<void> {
-    const cursor: SyncCursor = {syncEpoch: changes.syncEpoch, revision: changes.lastRevision};
-    await this.dependencies.database.runTransaction(async transaction => {
-      for (const workout of changes.workouts) {
-        await applyServerWorkout(transaction, workout);
-      }
-      for (const tombstone of changes.tombstones) {
-        await applyServerTombstone(transaction, tombstone);
-      }
-      await writeJsonValue(transaction, CURSOR_KEY, cursor);
-    });
-    invalidateWorkoutQueries(this.dependencies.queryClient);
-  }
-
-  private async restartFromEpoch(syncEpoch: string): Promise<void> {
-    const cursor: SyncCursor = {syncEpoch, revision: 0};
-    await this.dependencies.database.runTransaction(async transaction => {
-      await markEverythingUnsynced(transaction);
-      await writeJsonValue(transaction, CURSOR_KEY, cursor);
-    });
   }
 }

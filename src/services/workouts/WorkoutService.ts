@@ -1,13 +1,10 @@
-import type {QueryClient} from '@tanstack/react-query';
 import mitt from 'mitt';
 
 import {invalidateWorkoutQueries} from '../../core/queryClient';
 import {decodeTrack, type Track} from '../../domain/track/trackPoint';
 import type {EditableWorkoutFields} from '../../domain/workout';
-import type {Clock} from '../../platform/clock';
-import type {ApiClient} from '../api/apiClient';
 import {fetchTrack} from '../api/workouts.api';
-import type {Database, QueryRunner} from '../database/database';
+import type {QueryRunner} from '../database/database';
 import {findTrack, hasTombstone} from '../database/workoutQueries';
 import {
   insertTrack,
@@ -16,13 +13,10 @@ import {
   replaceWithTombstone,
   updateWorkoutFields,
 } from '../database/workoutWrites';
+import type {SyncDependencies} from '../sync/syncDependencies';
 import type {WorkoutSync} from '../sync/WorkoutSync';
 
-interface Dependencies {
-  api: ApiClient;
-  clock: Clock;
-  database: Database;
-  queryClient: QueryClient;
+interface Dependencies extends SyncDependencies {
   workoutSync: WorkoutSync;
 }
 

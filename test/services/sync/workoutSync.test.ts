@@ -34,6 +34,27 @@ it('keeps a workout pending while offline', async () => {
   expect(await readWorkout(phone, workoutId)).toMatchObject({syncStatus: 'pending'});
 });
 
+it('files a workout under the date at its own UTC offset', async () => {
+  const phone = await startPhone();
+
+  const workoutId = await phone.createWorkout({startAt: '2026-05-03T16:00:00Z', utcOffsetMin: 540});
+
+  expect((await readWorkout(phone, workoutId)).localDate).toBe('2026-05-04');
+});
+
+it.each(['track', 'workout.source', 'workout.goal'])(
+  'sends an edit without %s',
+  async fieldPath => {
+    const phone = await startPhone();
+    const workoutId = await phone.createWorkout({}, buildStraightTrack({distanceM: 40}));
+
+    await phone.services.workouts.updateWorkout(workoutId, {title: 'Edited'});
+    await syncPhone(phone);
+
+    expect(listSentBatches(phone)[1][0]).not.toHaveProperty(fieldPath);
+  },
+);
+
 it('retries by itself after a server fault', async () => {
   const phone = await startPhone();
   const restoreHandler = phone.server.failEndpoint(SYNC_ENDPOINT, new HttpError(503));
@@ -91,14 +112,40 @@ it('stamps an import with its start, so that it loses to any edit of the same wo
   expect(listSentBatches(phone)[0][0].updatedAt).toBe('2026-01-05T07:00:00.000Z');
 });
 
-it('keeps a rejected workout with its field error', async () => {
-  const phone = await startPhone();
+describe('a rejected workout', () => {
   const fieldErrors = [{field: 'startAt', code: 'start_in_future', message: ''}];
-  interceptNextSync(phone, () => ({results: [{status: 'rejected', fieldErrors}]}));
 
-  const workoutId = await phone.createWorkout();
+  async function createRejectedWorkout() {
+    const phone = await startPhone();
+    interceptNextSync(phone, () => ({results: [{status: 'rejected', fieldErrors}]}));
+    return {phone, workoutId: await phone.createWorkout()};
+  }
 
-  expect(await readWorkout(phone, workoutId)).toMatchObject({syncStatus: 'rejected', fieldErrors});
+  it('stays on the phone with its field error', async () => {
+    const {phone, workoutId} = await createRejectedWorkout();
+
+    expect(await readWorkout(phone, workoutId)).toMatchObject({
+      syncStatus: 'rejected',
+      fieldErrors,
+    });
+  });
+
+  it('does not block a later workout', async () => {
+    const {phone} = await createRejectedWorkout();
+
+    const laterWorkoutId = await phone.createWorkout();
+
+    expect([...phone.server.workouts.keys()]).toEqual([laterWorkoutId]);
+  });
+
+  it('is sent again after an edit', async () => {
+    const {phone, workoutId} = await createRejectedWorkout();
+
+    await phone.services.workouts.updateWorkout(workoutId, {title: 'Edited'});
+    await syncPhone(phone);
+
+    expect((await readWorkout(phone, workoutId)).syncStatus).toBe('synced');
+  });
 });
 
 it('resolves the id of a merged duplicate to the surviving workout', async () => {
@@ -214,6 +261,17 @@ describe('a second phone', () => {
     expect(track.points).toHaveLength(11);
   });
 
+  it('drops its pending edit of a workout that the first phone deleted', async () => {
+    const {firstPhone, secondPhone, workoutId} = await startTwoPhones();
+    await firstPhone.services.workouts.deleteWorkout(workoutId);
+    await syncPhone(firstPhone);
+
+    await secondPhone.services.workouts.updateWorkout(workoutId, {title: 'Edited'});
+    await syncPhone(secondPhone);
+
+    expect(await readWorkout(secondPhone, workoutId)).toBeNull();
+  });
+
   it('removes a workout that the first phone deleted', async () => {
     const {firstPhone, secondPhone, workoutId} = await startTwoPhones();
     await firstPhone.services.workouts.deleteWorkout(workoutId);
@@ -252,4 +310,19 @@ it('uploads a workout and its track again after the server is restored without t
   await syncPhone(phone);
 
   expect(phone.server.tracks.get(workoutId).t).toHaveLength(11);
+});
+
+it('repeats a deletion after the server is restored from before it', async () => {
+  const phone = await startPhone();
+  const workoutId = await phone.createWorkout();
+  const backedUpWorkout = phone.server.workouts.get(workoutId);
+  await phone.services.workouts.deleteWorkout(workoutId);
+  await syncPhone(phone);
+  phone.server.workouts.set(workoutId, backedUpWorkout);
+  phone.server.tombstones.clear();
+  phone.server.syncEpoch = 'epoch-2';
+
+  await syncPhone(phone);
+
+  expect(phone.server.workouts.has(workoutId)).toBe(false);
 });

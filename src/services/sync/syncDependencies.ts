@@ -1,0 +1,12 @@
+import type {QueryClient} from '@tanstack/react-query';
+
+import type {Clock} from '../../platform/clock';
+import type {ApiClient} from '../api/apiClient';
+import type {Database} from '../database/database';
+
+export interface SyncDependencies {
+  api: ApiClient;
+  clock: Clock;
+  database: Database;
+  queryClient: QueryClient;
+}
