@@ -35,13 +35,13 @@ function createDatabase(executeSql: SqlExecutor): Database {
   );
   const runTransaction: Database['runTransaction'] = work =>
     connectionMutex.runExclusive(async () => {
-      await executeSql('BEGIN', []);
+      await transaction.run(sql`BEGIN`);
       try {
         const result = await work(transaction);
-        await executeSql('COMMIT', []);
+        await transaction.run(sql`COMMIT`);
         return result;
       } catch (error) {
-        await executeSql('ROLLBACK', []).catch(() => {
+        await transaction.run(sql`ROLLBACK`).catch(() => {
           // SQLite has already rolled back after some errors, such as SQLITE_FULL.
         });
         throw error;

@@ -1,3 +1,5 @@
+import {buildIntervalCue} from '../../../src/services/cues/intervalCue';
+import {ACTIVITY_TYPE_IDS, buildAthlete} from '../../support/builders';
 import {runNorth, startRecordingPhone} from '../../support/recording';
 import {startPhone} from '../../support/testPhone';
 
@@ -36,6 +38,26 @@ it('speaks miles to an imperial user', async () => {
   await runNorth(phone, 420);
 
   expect(listCues(phone, 'Distance')).toEqual(['Distance 0.25 miles.']);
+});
+
+it.each([
+  ['openWaterSwim', 'metric', 'Average pace 2 minutes 5 seconds per 100 metres.'],
+  ['openWaterSwim', 'imperial', 'Average pace 1 minute 54 seconds per 100 yards.'],
+  ['ride', 'metric', 'Average speed 2.9 kilometres an hour.'],
+  ['ride', 'imperial', 'Average speed 1.8 miles an hour.'],
+] as const)('speaks 0.8 m/s for %s in %s units as "%s"', (activityName, units, expectedCue) => {
+  const athlete = buildAthlete({units, voiceSettings: {...VOICE_SETTINGS, stats: ['pace']}});
+  const options = {activityTypeId: ACTIVITY_TYPE_IDS[activityName]};
+
+  expect(buildIntervalCue({distanceM: 400, movingS: 500, options}, athlete)).toBe(expectedCue);
+});
+
+it('speaks feet to an imperial user', () => {
+  const voiceSettings = {...VOICE_SETTINGS, stats: ['elevation']};
+
+  const cue = buildIntervalCue({elevGainM: 100}, buildAthlete({units: 'imperial', voiceSettings}));
+
+  expect(cue).toContain('328 feet');
 });
 
 it('speaks at a time interval', async () => {

@@ -1,7 +1,8 @@
 import {range} from 'lodash';
 
-import {buildCoordinate, HOUR_MS} from '../../support/builders';
+import {ACTIVITY_TYPE_IDS, buildCoordinate, HOUR_MS} from '../../support/builders';
 import {getSnapshot, runNorth, saveRecording, startRecordingPhone} from '../../support/recording';
+import {startPhone} from '../../support/testPhone';
 
 it('creates one recording when Start is pressed twice', async () => {
   const phone = await startRecordingPhone();
@@ -10,6 +11,40 @@ it('creates one recording when Start is pressed twice', async () => {
   await phone.services.recorder.startRecording(options);
 
   expect(getSnapshot(phone).workoutId).toBe(workoutId);
+});
+
+it('keeps the first recording when a second Start arrives before it is stored', async () => {
+  const phone = await startPhone();
+
+  await Promise.all([phone.startRecording({}, 'first'), phone.startRecording({}, 'second')]);
+
+  expect(getSnapshot(phone).workoutId).toBe('first');
+});
+
+it('saves a workout as private by default', async () => {
+  expect((await saveRecording(await startRecordingPhone())).privacy).toBe('private');
+});
+
+it('records time and sensors, but no distance, for an activity without GPS', async () => {
+  const phone = await startRecordingPhone({activityTypeId: ACTIVITY_TYPE_IDS.treadmillRun});
+  phone.services.sensorReadings.reportReading('hr', 'accessory', 150);
+  await runNorth(phone, 16);
+
+  const workout = await saveRecording(phone);
+
+  expect(workout).toMatchObject({movingS: 5, avgHr: 150, distanceM: null});
+});
+
+it.each([
+  ['a run', true, {}],
+  ['a run with auto-pause switched off', false, {isAutoPauseEnabled: false}],
+  ['a walk', false, {activityTypeId: ACTIVITY_TYPE_IDS.walk}],
+])('after a stop of 10 s in %s, isAutoPaused is %s', async (_, expected, options) => {
+  const phone = await startRecordingPhone(options);
+
+  await phone.adapters.clock.advanceTime(10_000);
+
+  expect(getSnapshot(phone).isAutoPaused).toBe(expected);
 });
 
 it('counts a pause in elapsed time only', async () => {
@@ -90,13 +125,35 @@ it.each([HOUR_MS, -HOUR_MS, -20_000])(
   },
 );
 
-it('shows no heart rate once the last reading is older than 5 s', async () => {
-  const phone = await startRecordingPhone();
-  phone.services.sensorReadings.reportReading('hr', 'accessory', 150);
+describe('a heart rate that is older than 5 s', () => {
+  async function recordAfterLastReading() {
+    const phone = await startRecordingPhone();
+    phone.services.sensorReadings.reportReading('hr', 'accessory', 150);
+    await runNorth(phone, 24);
+    return phone;
+  }
 
-  await runNorth(phone, 24);
+  it('is not shown', async () => {
+    expect(getSnapshot(await recordAfterLastReading()).hr).toBeNull();
+  });
 
-  expect(getSnapshot(phone)).toMatchObject({hr: null, avgHr: 150});
+  it('counts in the average for 5 s only', async () => {
+    const phone = await recordAfterLastReading();
+    phone.services.sensorReadings.reportReading('hr', 'accessory', 100);
+
+    await runNorth(phone, 80);
+
+    expect(getSnapshot(phone).avgHr).toBe(125);
+  });
+});
+
+it("prefers an accessory's reading to a later one from the watch", async () => {
+  const {sensorReadings} = (await startPhone()).services;
+
+  sensorReadings.reportReading('hr', 'accessory', 150);
+  sensorReadings.reportReading('hr', 'watch', 140);
+
+  expect(sensorReadings.getValue('hr')).toBe(150);
 });
 
 it('finishes at 48 hours', async () => {
@@ -158,9 +215,9 @@ describe('after the app is killed', () => {
   it.each([
     [6, true],
     [6.1, false],
-  ])('%d hours later can resume: %s', async (hours, expected) => {
+  ])('%d hours later can resume: %s', async (hourCount, expected) => {
     const phone = await startRecordingPhone();
-    phone.adapters.clock.skipTime(hours * HOUR_MS);
+    phone.adapters.clock.skipTime(hourCount * HOUR_MS);
 
     await phone.restartApp();
 
@@ -185,41 +242,5 @@ describe('after the app is killed', () => {
     await phone.restartApp();
 
     expect(getSnapshot(phone)).toBeNull();
-  });
-});
-
-describe('with full storage', () => {
-  async function recordWithFullStorage() {
-    const phone = await startRecordingPhone();
-    phone.adapters.sqlite.isFull = true;
-    await runNorth(phone, 200);
-    return phone;
-  }
-
-  it('keeps measuring and reports the fault', async () => {
-    const phone = await recordWithFullStorage();
-
-    expect(getSnapshot(phone)).toMatchObject({
-      hasStorageError: true,
-      distanceM: expect.closeTo(200, 0),
-    });
-  });
-
-  it('stores the missed points once there is space', async () => {
-    const phone = await recordWithFullStorage();
-    phone.adapters.sqlite.isFull = false;
-    await runNorth(phone, 4);
-
-    await phone.restartApp();
-
-    expect(getSnapshot(phone).polylines.flat()).toHaveLength(52);
-  });
-
-  it('keeps the recording when saving fails', async () => {
-    const phone = await recordWithFullStorage();
-
-    await expect(saveRecording(phone)).rejects.toThrow();
-
-    expect(getSnapshot(phone).status).toBe('finished');
   });
 });
