@@ -1,4 +1,5 @@
 import {flushPromises} from '../support/flushPromises';
+import {interceptStatements} from '../support/interceptStatements';
 import {startPhoneAndWatch} from './watchSupport';
 
 /** Starts on the watch with the phone in reach, and then runs 400 m with the connection down. */
@@ -49,6 +50,32 @@ it('continues on the watch when the phone app is killed', async () => {
   expect(watch.store.getState()).toMatchObject({screen: 'workout', owner: 'watch'});
 });
 
+it('continues on the watch when its hello reaches a phone that is still loading the run', async () => {
+  const {phone, watch, clock} = await startPhoneAndWatch();
+  watch.startWorkout();
+  await clock.advanceTime(5000);
+  interceptStatements(phone, /from "recorded_points"/, () => clock.advanceTime(5000));
+
+  await phone.restartApp();
+  await clock.advanceTime(5000);
+
+  expect(watch.store.getState()).toMatchObject({screen: 'workout', owner: 'watch'});
+});
+
+it('stores the run once when the phone app is killed after more than half of it', async () => {
+  const {phone, watch, replay} = await startPhoneAndWatch();
+  watch.startWorkout();
+  await flushPromises();
+  await replay.simulateRun({distanceM: 280, speedMps: 4});
+  await phone.restartApp();
+  await replay.simulateRun({distanceM: 120, speedMps: 4});
+
+  watch.controlWorkout('finish');
+  await flushPromises();
+
+  expect(await phone.listWorkouts()).toMatchObject([{durationS: 100}]);
+});
+
 it('replaces the recording of a phone that was left behind with the whole run', async () => {
   const devices = await runAfterLosingPhone({isPhoneCarried: false});
 
@@ -58,6 +85,15 @@ it('replaces the recording of a phone that was left behind with the whole run', 
   expect(await devices.phone.listWorkouts()).toMatchObject([
     {durationS: 100, distanceM: expect.closeTo(400, -1.5)},
   ]);
+});
+
+it("compares a phone that was left behind with the watch's track if no distance is stated", async () => {
+  const devices = await runAfterLosingPhone({isPhoneCarried: false});
+  devices.watch.storage.setState(({workouts}) => ({workouts: [{...workouts[0], distanceM: 0}]}));
+
+  await reconnectWatch(devices);
+
+  expect(await devices.phone.listWorkouts()).toMatchObject([{deviceName: 'Preview watch'}]);
 });
 
 it("keeps the watch's run when the user has discarded the phone's recording", async () => {

@@ -14,17 +14,17 @@ const examples = keyBy(messages, 'type');
 
 async function startCapturingPhone() {
   const phone = await startPhone({athlete: {units: 'imperial'}});
-  const listSent = captureSentMessages(phone);
-  const getFirstBody = type => omit(listSent(type)[0], Object.keys(envelope));
-  return {phone, listSent, getFirstBody};
+  const listSentMessages = captureSentMessages(phone);
+  const getFirstBody = type => omit(listSentMessages(type)[0], Object.keys(envelope));
+  return {phone, listSentMessages, getFirstBody};
 }
 
 it('wraps a message in the documented envelope', async () => {
-  const {phone, listSent} = await startCapturingPhone();
+  const {phone, listSentMessages} = await startCapturingPhone();
 
   await phone.services.watch.syncWatch();
 
-  expect(listSent('syncRequest')).toEqual([
+  expect(listSentMessages('syncRequest')).toEqual([
     {
       ...envelope,
       ...examples.syncRequest,

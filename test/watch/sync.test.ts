@@ -1,5 +1,9 @@
-import {NOW_MS} from '../support/builders';
+import {buildNewShoe} from '../../src/domain/connections/shoes';
+import {CURRENT_USER_QUERY_KEY} from '../../src/services/api/users.api';
+import {saveShoe} from '../../src/services/connections/shoes';
+import {buildAthlete, NOW_MS} from '../support/builders';
 import {flushPromises} from '../support/flushPromises';
+import {startPhone} from '../support/testPhone';
 import {startPhoneAndWatch} from './watchSupport';
 
 async function recordWithoutPhone() {
@@ -10,15 +14,37 @@ async function recordWithoutPhone() {
   return devices;
 }
 
-it('keeps a workout on the watch while the phone cannot store it', async () => {
-  const {phone, watch, connection} = await recordWithoutPhone();
-  jest.spyOn(phone.services.workouts, 'createWorkout').mockRejectedValue(new Error('SQLITE_FULL'));
+describe('while the phone cannot store a workout', () => {
+  async function failTransfer() {
+    const devices = await recordWithoutPhone();
+    jest
+      .spyOn(devices.phone.services.workouts, 'createWorkout')
+      .mockRejectedValue(new Error('SQLITE_FULL'));
+    devices.connection.setState({isReachable: true});
+    await flushPromises();
+    return devices;
+  }
 
-  connection.setState({isReachable: true});
+  it('keeps it on the watch', async () => {
+    const {watch} = await failTransfer();
+
+    expect(watch.storage.getState().workouts).toHaveLength(1);
+  });
+
+  it('reports a failed sync', async () => {
+    const {phone} = await failTransfer();
+
+    expect(phone.services.watch.store.getState().syncStatus).toBe('failed');
+  });
+});
+
+it('tells a closed watch app about a change of units', async () => {
+  const {adapters, services} = await startPhone();
+
+  services.queryClient.setQueryData(CURRENT_USER_QUERY_KEY, buildAthlete({units: 'imperial'}));
   await flushPromises();
 
-  expect(watch.storage.getState().workouts).toHaveLength(1);
-  expect(phone.services.watch.store.getState().syncStatus).toBe('failed');
+  expect(adapters.watchBridge.watch.storage.getState().settings.units).toBe('imperial');
 });
 
 it("leaves another account's workout on the watch", async () => {
@@ -85,3 +111,20 @@ it('follows the pairing state', async () => {
 
   expect(phone.services.watch.store.getState().pairedWatch).toBeNull();
 });
+
+it.each([true, false])(
+  'gives a watch run the default pair when isReachable is %s',
+  async isReachable => {
+    const {phone, watch, connection, replay} = await startPhoneAndWatch({isReachable});
+    saveShoe(phone.services.queryClient, buildNewShoe('trainers', 'Trainers', 0));
+
+    watch.startWorkout();
+    await flushPromises();
+    await replay.simulateRun({distanceM: 280, speedMps: 4});
+    watch.controlWorkout('finish');
+    connection.setState({isReachable: true});
+    await flushPromises();
+
+    expect(await phone.listWorkouts()).toMatchObject([{shoeId: 'trainers'}]);
+  },
+);

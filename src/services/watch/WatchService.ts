@@ -2,6 +2,7 @@ import {Mutex} from 'async-mutex';
 import {pick} from 'lodash';
 import {createStore} from 'zustand/vanilla';
 
+import type {Athlete} from '../../domain/athlete';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
 import type {
   PhoneMessage,
@@ -51,6 +52,8 @@ export class WatchService {
   private readonly mutex = new Mutex();
   private readonly codec: MessageCodec<PhoneMessage, WatchMessage>;
   private lastStateMs = -Infinity;
+  /** The profile from which the latest `settings` was built. */
+  private settingsAthlete: Athlete | null = null;
   private cancelSyncTimeout: Unsubscribe | null = null;
 
   constructor(private readonly services: CoreServices) {
@@ -58,7 +61,7 @@ export class WatchService {
   }
 
   startService(): Unsubscribe {
-    const {adapters, cueSpeaker, database, recorder} = this.services;
+    const {adapters, cueSpeaker, database, queryClient, recorder} = this.services;
     const sendCue = (text: string): void => this.sendCue(text);
     cueSpeaker.events.on('cue', sendCue);
     this.runOperation(async () => {
@@ -71,6 +74,7 @@ export class WatchService {
         onPairingChange: () => this.runOperation(() => this.refreshPairing()),
       }),
       recorder.store.subscribe((current, previous) => this.handleSnapshot(current, previous)),
+      queryClient.getQueryCache().subscribe(() => this.sendChangedSettings()),
       () => cueSpeaker.events.off('cue', sendCue),
       () => this.cancelSyncTimeout?.(),
     ]);
@@ -177,10 +181,17 @@ export class WatchService {
     }
   }
 
+  /** A watch that next runs without the phone needs the current `userId` and units before then. */
+  private sendChangedSettings(): void {
+    if (this.services.findAthlete() !== this.settingsAthlete) {
+      this.sendSettings();
+    }
+  }
+
   private sendSettings(): void {
-    const athlete = this.services.findAthlete();
-    if (athlete) {
-      this.sendMessage(buildSettingsMessage(athlete));
+    this.settingsAthlete = this.services.findAthlete();
+    if (this.settingsAthlete) {
+      this.sendMessage(buildSettingsMessage(this.settingsAthlete));
     }
   }
 

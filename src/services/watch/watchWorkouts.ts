@@ -1,5 +1,6 @@
 import {RUN_ACTIVITY_TYPE_ID} from '../../domain/activityCatalog';
 import type {Athlete} from '../../domain/athlete';
+import type {RecordingSnapshot} from '../../domain/recording/recording';
 import {buildSampledTrack} from '../../domain/track/sampledTrack';
 import type {WatchWorkout} from '../../domain/watch/watchMessages';
 import {
@@ -12,7 +13,7 @@ import {
 import {buildDefaultTitle} from '../../utils/workoutTitle';
 import {findDefaultShoeId} from '../connections/shoes';
 import type {CoreServices} from '../coreServices';
-import {isWorkoutIdUsed} from '../database/workoutQueries';
+import {findWorkout, isWorkoutIdUsed} from '../database/workoutQueries';
 import type {NewWorkout} from '../database/workoutWrites';
 import {finishAndSaveRecording} from './watchCommands';
 
@@ -50,13 +51,23 @@ function convertWatchWorkout(
   return {id: workout.workoutId, fields: {...fields, calories}, track};
 }
 
+/** Such a recording is too short for the server to merge, so saving it would count the run twice. */
+function isPartialRecording(
+  {status, distanceM}: RecordingSnapshot,
+  watchDistanceM: number,
+): boolean {
+  const minDistanceRatio = status === 'interrupted' ? 1 : MIN_CARRIED_DISTANCE_RATIO;
+  return distanceM < watchDistanceM * minDistanceRatio;
+}
+
 /** The server's deduplication merges a saved recording with the watch's workout. */
 async function endReplacedRecording(services: CoreServices, workout: WatchWorkout): Promise<void> {
   const snapshot = services.recorder.store.getState();
   if (!snapshot || snapshot.workoutId !== workout.replacesWorkoutId) {
     return;
   }
-  if (snapshot.distanceM < workout.distanceM * MIN_CARRIED_DISTANCE_RATIO) {
+  const storedWorkout = await findWorkout(services.database, workout.workoutId);
+  if (isPartialRecording(snapshot, storedWorkout?.distanceM ?? workout.distanceM)) {
     await services.recorder.discardRecording();
   } else if (snapshot.status !== 'finished') {
     await finishAndSaveRecording(services);
