@@ -1,3 +1,6 @@
+// A zone with an offset and daylight saving time reveals date faults that UTC hides.
+process.env.TZ ??= 'America/Los_Angeles';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/test', '<rootDir>/src', '<rootDir>/dev'],

@@ -56,7 +56,8 @@ export const WORKOUT_DEFAULTS = {
 export function getLocalStart(
   workout: Pick<WorkoutFields, 'startAt' | 'utcOffsetMin'>,
 ): moment.Moment {
-  return moment(workout.startAt).utcOffset(workout.utcOffsetMin);
+  // moment reads a value between -16 and 16 as hours, so 15 minutes must be passed as 0.25.
+  return moment(workout.startAt).utcOffset(workout.utcOffsetMin / 60);
 }
 
 export function calculateAverageSpeedMps({

@@ -74,7 +74,8 @@ describe('feed', () => {
 });
 
 describe('likes', () => {
-  it('shows a like at once and rolls it back when the server refuses', async () => {
+  /** Returns the function that refuses the request, which has no response until then. */
+  async function likeWorkout() {
     const phone = await startPhone();
     let rejectRequest;
     phone.server.setHandler(
@@ -83,9 +84,20 @@ describe('likes', () => {
     );
     await openFeed(phone);
     await pressControl('Like, 0 likes');
+    return async () => rejectRequest(new HttpError(403));
+  }
+
+  it('shows a like before the server responds', async () => {
+    await likeWorkout();
+
+    expect(await screen.findByLabelText('Unlike, 1 like')).toBeVisible();
+  });
+
+  it('rolls a like back when the server refuses', async () => {
+    const refuseRequest = await likeWorkout();
     await screen.findByLabelText('Unlike, 1 like');
 
-    await act(async () => rejectRequest(new HttpError(403)));
+    await act(refuseRequest);
 
     expect(await screen.findByLabelText('Like, 0 likes')).toBeVisible();
   });

@@ -1,4 +1,5 @@
 import {calculateCalories} from '../../src/domain/calories';
+import {ACTIVITY_TYPE_IDS} from '../support/builders';
 
 const HALF_HOUR_RUN = {
   activityTypeId: 1,
@@ -14,8 +15,14 @@ it('multiplies MET, weight and hours', () => {
   expect(calculateCalories(HALF_HOUR_RUN)).toBe(225);
 });
 
-it('chooses the MET of a run by its speed', () => {
-  expect(calculateCalories({...HALF_HOUR_RUN, distanceM: 6000})).toBe(330);
+it.each([
+  ['run', 6000, 330],
+  ['walk', 3000, 144],
+  ['ride', 12_000, 300],
+])('chooses the MET of a %s of %d m by its speed', (activityName, distanceM, expected) => {
+  const activityTypeId = ACTIVITY_TYPE_IDS[activityName];
+
+  expect(calculateCalories({...HALF_HOUR_RUN, activityTypeId, distanceM})).toBe(expected);
 });
 
 it.each([
@@ -28,4 +35,8 @@ it.each([
 
 it('uses MET below 90 bpm', () => {
   expect(calculateCalories({...HALF_HOUR_RUN, avgHr: 89})).toBe(225);
+});
+
+it('uses MET where the heart-rate formula is negative', () => {
+  expect(calculateCalories({...HALF_HOUR_RUN, avgHr: 90, weightKg: 200})).toBe(750);
 });

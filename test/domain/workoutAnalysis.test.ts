@@ -9,16 +9,24 @@ function analyzeTrack(track, {units = 'metric', ...overrides} = {}) {
 }
 
 describe('analyzeWorkout', () => {
-  it('draws at most 1,000 points per map or chart for ten hours', () => {
+  describe('for ten hours', () => {
     const track = buildStraightTrack({
       distanceM: 144_000,
       getOverrides: northM => ({lng: 25 + Math.sin(northM / 100) / 1000}),
     });
+    let analysis;
 
-    const {paceSegments, samples} = analyzeTrack(track);
+    beforeAll(() => {
+      analysis = analyzeTrack(track);
+    });
 
-    expect(sumBy(paceSegments, 'coordinates.length')).toBeLessThanOrEqual(1000);
-    expect(samples).toHaveLength(301);
+    it('draws at most 1,000 points on the map', () => {
+      expect(sumBy(analysis.paceSegments, 'coordinates.length')).toBeLessThanOrEqual(1000);
+    });
+
+    it('draws 301 points per chart', () => {
+      expect(analysis.samples).toHaveLength(301);
+    });
   });
 
   it('colours the slow and the fast half at opposite ends of the scale', () => {

@@ -10,6 +10,13 @@ describe('filterRoutes', () => {
     expect(filterRoutes(routes, 'TOOLO', {})).toMatchObject([{name: 'Riverside'}]);
   });
 
+  it.each([
+    ['cismigiu', 'Cișmigiu'],
+    ['ho tay', 'Hồ Tây'],
+  ])('finds "%s" in %s, whose accents are outside Latin-1', (text, name) => {
+    expect(filterRoutes([buildRoute({name})], text, {})).toHaveLength(1);
+  });
+
   it('applies the distance range', () => {
     expect(filterRoutes(routes, '', {minDistanceM: 6000})).toMatchObject([{name: 'Hills'}]);
   });

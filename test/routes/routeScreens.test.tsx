@@ -131,10 +131,15 @@ describe('Route builder', () => {
     return phone;
   }
 
-  it('draws a leg outside the map dashed, and says why', async () => {
+  it('draws a leg outside the map dashed', async () => {
     await drawStraightLeg();
 
     expect(screen.getByTestId('map').props.polylines).toMatchObject([{isDashed: true}]);
+  });
+
+  it('says why a leg is dashed', async () => {
+    await drawStraightLeg();
+
     expect(screen.getByText(/no paths for the dashed part/)).toBeVisible();
   });
 

@@ -23,10 +23,17 @@ it('unlocks nothing when the server rejects the receipt', async () => {
   expect(services.getAthlete().premiumUntil).toBeNull();
 });
 
+it('reports a purchase as unconfirmed while offline', async () => {
+  const {adapters, services} = await startPhone();
+  adapters.networkStatus.setOnline(false);
+
+  expect(await services.subscription.purchaseProduct('yearly')).toBe('unconfirmed');
+});
+
 it('submits an unconfirmed purchase on reconnection', async () => {
   const {adapters, services} = await startPhone();
   adapters.networkStatus.setOnline(false);
-  expect(await services.subscription.purchaseProduct('yearly')).toBe('unconfirmed');
+  await services.subscription.purchaseProduct('yearly');
 
   adapters.networkStatus.setOnline(true);
 

@@ -43,11 +43,11 @@ describe('auto-pause', () => {
   });
 
   it.each([
-    ['3 s above 1 m/s', {durationS: 3, speedMps: 1.5}, false],
-    ['2 s above 1 m/s', {durationS: 2, speedMps: 1.5}, true],
-    ['more than 15 m at a slow walk', {durationS: 22, speedMps: 0.8}, false],
-    ['one GPS spike', {durationS: 1, speedMps: 40}, true],
-  ])('after %s', (_, phase, expected) => {
+    ['3 s above 1 m/s', false, {durationS: 3, speedMps: 1.5}],
+    ['2 s above 1 m/s', true, {durationS: 2, speedMps: 1.5}],
+    ['more than 15 m at a slow walk', false, {durationS: 22, speedMps: 0.8}],
+    ['one GPS spike', true, {durationS: 1, speedMps: 40}],
+  ])('after a stop and %s is %s', (_, expected, phase) => {
     expect(recordPhases(RUNNING, STANDING, phase).isAutoPaused).toBe(expected);
   });
 

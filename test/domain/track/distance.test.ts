@@ -16,7 +16,8 @@ it('sums the distances between points', () => {
 it.each([
   [30, 70],
   [31, 10],
-])('with a middle point of accuracy %d m measures %d m', (accuracyM, expectedM) => {
+  [null, 70],
+])('with a middle point whose accuracyM is %s measures %d m', (accuracyM, expectedM) => {
   const track = measurePoints([
     buildPoint(0, 0),
     buildPoint(10, 40, {accuracyM}),
@@ -102,6 +103,17 @@ it('recovers from a bad first fix without counting the jump', () => {
   const track = measurePoints([buildPoint(0, 5000), ...runPoints]);
 
   expect(track.distanceM).toBeCloseTo(40);
+});
+
+it.each([
+  [4, 1],
+  [5, 2],
+])('after %d rejected points that agree has %d polylines', (pointCount, expectedCount) => {
+  const runPoints = range(1, pointCount + 1).map(second => buildPoint(second, second * 4));
+
+  const track = measurePoints([buildPoint(0, 5000), ...runPoints]);
+
+  expect(splitIntoPolylines(track.points)).toHaveLength(expectedCount);
 });
 
 it('does not restart at rejected points that disagree with each other', () => {

@@ -25,6 +25,15 @@ it.each(['barometer', 'gps'])('counts a steady 100 m rise from a %s', altitudeSo
   expect(gainM).toBeCloseTo(100, 0);
 });
 
+it('adds each rise from a valley to a peak', () => {
+  const gainM = measureGainM({
+    distanceM: 1800,
+    getOverrides: northM => ({altM: [0, 10, 4, 9][Math.floor(northM / 500)]}),
+  });
+
+  expect(gainM).toBeCloseTo(15);
+});
+
 it('ignores rises of 2 m or less', () => {
   const gainM = measureGainM({
     distanceM: 5000,
