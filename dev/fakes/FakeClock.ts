@@ -9,7 +9,7 @@ interface Interval {
   dueMs: number;
 }
 
-/** A clock that moves only when it is told to. */
+/** A clock that advances only in `advanceTime` and `skipTime`. */
 export class FakeClock implements Clock {
   private monotonicMs = 0;
   private readonly intervals = new Set<Interval>();
@@ -46,17 +46,15 @@ export class FakeClock implements Clock {
   /** Fires the due intervals in order, and lets the promises that each one starts settle. */
   async advanceTime(durationMs: number): Promise<void> {
     const endMs = this.monotonicMs + durationMs;
-    for (
-      let next = this.findNextInterval();
-      next && next.dueMs <= endMs;
-      next = this.findNextInterval()
-    ) {
-      this.monotonicMs = Math.max(this.monotonicMs, next.dueMs);
-      next.dueMs += next.intervalMs;
-      next.callback();
+    let interval = this.findNextInterval();
+    while (interval && interval.dueMs <= endMs) {
+      this.monotonicMs = Math.max(this.monotonicMs, interval.dueMs);
+      interval.dueMs += interval.intervalMs;
+      interval.callback();
       if (this.findNextInterval()?.dueMs !== this.monotonicMs) {
         await new Promise(resolve => setTimeout(resolve, 0));
       }
+      interval = this.findNextInterval();
     }
     this.monotonicMs = Math.max(this.monotonicMs, endMs);
   }

@@ -2,7 +2,7 @@ import type {StoreApi} from 'zustand/vanilla';
 
 import type {PermissionName, Permissions, PermissionStatus} from '../../src/platform/permissions';
 
-export type FakePermissionState = Record<PermissionName, PermissionStatus> & {
+type FakePermissionState = Record<PermissionName, PermissionStatus> & {
   isBatteryRestricted: boolean;
 };
 

@@ -29,22 +29,22 @@ export interface FakeHealthRecord extends Pick<
 }
 
 const SAMPLE_WORKOUTS = [
-  {ageDays: 12, sourceId: WATCH_SOURCE_ID, activityTypeId: 1, minutes: 34, distanceM: 6020},
-  {ageDays: 9, sourceId: GARMIN_SOURCE_ID, activityTypeId: 4, minutes: 62, distanceM: 24_300},
-  {ageDays: 6, sourceId: WATCH_SOURCE_ID, activityTypeId: 10, minutes: 40, distanceM: null},
-  {ageDays: 4, sourceId: GARMIN_SOURCE_ID, activityTypeId: 1, minutes: 47, distanceM: 8440},
-  {ageDays: 2, sourceId: WATCH_SOURCE_ID, activityTypeId: 1, minutes: 28, distanceM: 5110},
+  {ageDays: 12, sourceId: WATCH_SOURCE_ID, activityTypeId: 1, durationMin: 34, distanceM: 6020},
+  {ageDays: 9, sourceId: GARMIN_SOURCE_ID, activityTypeId: 4, durationMin: 62, distanceM: 24_300},
+  {ageDays: 6, sourceId: WATCH_SOURCE_ID, activityTypeId: 10, durationMin: 40, distanceM: null},
+  {ageDays: 4, sourceId: GARMIN_SOURCE_ID, activityTypeId: 1, durationMin: 47, distanceM: 8440},
+  {ageDays: 2, sourceId: WATCH_SOURCE_ID, activityTypeId: 1, durationMin: 28, distanceM: 5110},
 ];
 
 export function buildSampleRecords(nowMs: number): FakeHealthRecord[] {
-  return SAMPLE_WORKOUTS.map(({ageDays, minutes, ...workout}) => {
+  return SAMPLE_WORKOUTS.map(({ageDays, durationMin, ...workout}) => {
     const startMs = moment(nowMs).subtract(ageDays, 'days').startOf('day').hour(13).valueOf();
     return {
       ...workout,
       externalId: `sample-${startMs}`,
       startMs,
-      endMs: startMs + minutes * 60_000,
-      calories: minutes * 9,
+      endMs: startMs + durationMin * 60_000,
+      calories: durationMin * 9,
       hasRoute: workout.sourceId === WATCH_SOURCE_ID && workout.distanceM !== null,
     };
   });

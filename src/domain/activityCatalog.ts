@@ -1,6 +1,6 @@
 import catalog from '../../server/waypace/activities/catalog.json';
 
-export interface ActivityCategory {
+interface ActivityCategory {
   id: string;
   name: string;
   icon: string;

@@ -8,7 +8,7 @@ const KILOJOULES_PER_KILOCALORIE = 4.184;
 /** Keytel's regression was fitted above this heart rate and goes negative well below it. */
 const MIN_KEYTEL_HR = 90;
 
-export interface CalorieInput {
+interface CalorieInput {
   activityTypeId: number;
   movingS: number;
   distanceM: number | null;
@@ -20,10 +20,14 @@ export interface CalorieInput {
 
 /** Keytel et al., 2005. */
 function calculateKeytelKcalPerMinute({weightKg, ageYears, sex}: CalorieInput, hr: number): number {
-  const male = -55.0969 + 0.6309 * hr + 0.1988 * weightKg + 0.2017 * ageYears;
-  const female = -20.4022 + 0.4472 * hr - 0.1263 * weightKg + 0.074 * ageYears;
-  const kilojoulesPerMinute = {male, female, other: (male + female) / 2}[sex];
-  return kilojoulesPerMinute / KILOJOULES_PER_KILOCALORIE;
+  const maleKjPerMinute = -55.0969 + 0.6309 * hr + 0.1988 * weightKg + 0.2017 * ageYears;
+  const femaleKjPerMinute = -20.4022 + 0.4472 * hr - 0.1263 * weightKg + 0.074 * ageYears;
+  const kjPerMinuteBySex = {
+    male: maleKjPerMinute,
+    female: femaleKjPerMinute,
+    other: (maleKjPerMinute + femaleKjPerMinute) / 2,
+  };
+  return kjPerMinuteBySex[sex] / KILOJOULES_PER_KILOCALORIE;
 }
 
 function selectMet({activityTypeId, distanceM, movingS}: CalorieInput): number {

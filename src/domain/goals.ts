@@ -7,7 +7,7 @@ import {METERS_PER_KILOMETER} from './units';
 import {calculateWorkoutCalories, type RunGoal, type WorkoutMetrics} from './workout';
 
 export type GoalKind = RunGoal['kind'];
-export type GoalTotals = Pick<WorkoutMetrics, 'distanceM' | 'movingS' | 'calories'>;
+type GoalTotals = Pick<WorkoutMetrics, 'distanceM' | 'movingS' | 'calories'>;
 
 export function listGoalKinds(activityTypeId: number): GoalKind[] {
   const {usesGps} = getActivityType(activityTypeId);

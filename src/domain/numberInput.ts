@@ -1,4 +1,4 @@
-export type NumberInputResult = {value: number} | {error: 'invalid' | 'ambiguous'};
+type NumberInputResult = {value: number} | {error: 'invalid' | 'ambiguous'};
 
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 /** "1,000" is one thousand in some countries and one in others. */

@@ -1,5 +1,5 @@
 import {decode, encode} from '@googlemaps/polyline-codec';
-import {sumBy} from 'lodash';
+import {orderBy, sumBy} from 'lodash';
 import simplify from 'simplify-js';
 
 import {type Coordinate, projectToMeters} from './geo';
@@ -28,9 +28,7 @@ export function simplifySegments<T extends Coordinate>(
   maxPointCount: number,
 ): T[][] {
   // Each segment keeps its two ends, so only the longest `maxPointCount / 2` segments can fit.
-  const longestSegments = new Set(
-    [...segments].sort((a, b) => b.length - a.length).slice(0, maxPointCount / 2),
-  );
+  const longestSegments = new Set(orderBy(segments, 'length', 'desc').slice(0, maxPointCount / 2));
   let simplified = segments.filter(segment => segment.length > 1 && longestSegments.has(segment));
   let toleranceM = INITIAL_TOLERANCE_M;
   while (sumBy(simplified, 'length') > maxPointCount) {

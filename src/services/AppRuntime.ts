@@ -14,7 +14,7 @@ import {getDatabaseName} from './database/database';
 /** Holds a deleted account's id until its data is erased, so that a restart finishes the erasure. */
 const PENDING_ERASURE_KEY = 'pendingErasure';
 
-export type RuntimeState =
+type RuntimeState =
   | {status: 'starting' | 'signedOut'}
   | {status: 'signedIn'; services: AccountServices}
   | {status: 'failed'; error: unknown};

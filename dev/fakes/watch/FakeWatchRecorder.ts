@@ -1,11 +1,10 @@
 import {RUN_ACTIVITY_TYPE_ID} from '../../../src/domain/activityCatalog';
+import type {SampleSeries} from '../../../src/domain/track/sampledTrack';
 import {TrackAccumulator} from '../../../src/domain/track/TrackAccumulator';
 import type {TrackPoint} from '../../../src/domain/track/trackPoint';
-import type {LiveRecording, WatchWorkout} from '../../../src/domain/watch/watchMessages';
+import type {LiveRecording} from '../../../src/domain/watch/watchMessages';
 import {calculateAverageSpeedMps} from '../../../src/domain/workout';
 import type {Clock} from '../../../src/platform/clock';
-
-type SampleSeries = Pick<WatchWorkout, 'segments' | 'locations' | 'heartRates' | 'cadences'>;
 
 /** The watch's own sensors, in the role of a HealthKit or Health Services workout session. */
 export class FakeWatchRecorder {

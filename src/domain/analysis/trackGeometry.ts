@@ -55,7 +55,7 @@ export function buildPaceSegments(track: MeasuredTrack): PaceSegment[] {
   }));
 }
 
-/** Where laps pass the same place, the earliest marker stays. */
+/** Where laps pass the same position, the earliest marker stays. */
 function removeOverlappingMarkers(
   markers: DistanceMarker[],
   points: Coordinate[],

@@ -6,11 +6,11 @@ export const RUNNING_CHARACTERISTIC = {serviceUuid: '1814', characteristicUuid: 
 const HEART_RATE_FLAGS = {is16Bit: 0x01, contactDetected: 0x02, contactSupported: 0x04};
 const RUNNING_FLAGS = {stridePresent: 0x01, distancePresent: 0x02};
 
-/** Nobody takes steps this long at a cadence this low, so such a sensor counts pairs of steps. */
+/** A lower `cadence` with a greater `strideM` is implausible: that sensor counts pairs of steps. */
 const PER_LEG_MAX_CADENCE = 120;
 const PER_LEG_MIN_STRIDE_M = 1;
 
-export interface RunningMeasurement {
+interface RunningMeasurement {
   speedMps: number;
   cadence: number;
   strideM: number | null;

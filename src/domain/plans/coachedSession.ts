@@ -1,7 +1,6 @@
 import type {PlanStep, ScheduledSession, SessionKind, TrainingSpeeds} from './plan';
 
-/** How far a recording has come. */
-export interface RecordingTotals {
+interface RecordingTotals {
   timerS: number;
   distanceM: number;
 }

@@ -10,7 +10,7 @@ const TREND_WINDOW_DAYS = 28;
 const MIN_TREND_DAYS = 7;
 const TARGET_TOLERANCE_KG = 0.5;
 
-export interface WeightTrend {
+interface WeightTrend {
   weeklyChangeKg: number;
   /** The weight on the target date if the trend continues. */
   projectedKg: number;
@@ -20,9 +20,12 @@ export interface WeightTrend {
 /** A least-squares line through the last four weeks of entries; null while they span too little. */
 export function calculateWeightTrend(plan: WeightPlan): WeightTrend | null {
   const lastDate = plan.weightEntries.at(-1)?.date;
-  const points = plan.weightEntries
-    .map(({date, weightKg}) => ({day: moment(date).diff(lastDate, 'days'), weightKg}))
-    .filter(({day}, index, {length}) => day >= -TREND_WINDOW_DAYS || index >= length - 2);
+  const allPoints = plan.weightEntries.map(({date, weightKg}) => ({
+    day: moment(date).diff(lastDate, 'days'),
+    weightKg,
+  }));
+  const recentPoints = allPoints.filter(({day}) => day >= -TREND_WINDOW_DAYS);
+  const points = recentPoints.length >= 2 ? recentPoints : allPoints.slice(-2);
   if (!points.some(({day}) => day <= -MIN_TREND_DAYS)) {
     return null;
   }

@@ -7,8 +7,8 @@ import {hasUsablePosition, type PositionedPoint, type TrackPoint} from '../track
 const STOP_DURATION_MS = 5000;
 /** 0.5 m/s for STOP_DURATION_MS. */
 const STOP_RADIUS_M = 2.5;
-/** A rise of this much within STOP_DURATION_MS (540 m an hour) is steep climbing, not a stop. */
-const CLIMB_RISE_M = 0.75;
+/** A rise of this much within STOP_DURATION_MS (540 m an hour) is a steep ascent, not a stop. */
+const STEEP_ASCENT_RISE_M = 0.75;
 const RESUME_SPEED_MPS = 1;
 const RESUME_DURATION_MS = 3000;
 const RESUME_RADIUS_M = 15;
@@ -57,7 +57,7 @@ export class AutoPauseDetector {
     }
     const riseM =
       point.altM === null || anchorPoint.altM === null ? 0 : point.altM - anchorPoint.altM;
-    if (riseM >= CLIMB_RISE_M) {
+    if (riseM >= STEEP_ASCENT_RISE_M) {
       return this.releasePoints(0);
     }
     this.isPaused = true;

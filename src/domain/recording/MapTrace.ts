@@ -6,7 +6,7 @@ import {simplifySegments} from '../polyline';
 const MAX_POINT_COUNT = 600;
 const SIMPLIFIED_POINT_COUNT = 400;
 
-/** The line on the Recording map. Its size is bounded, so that drawing it does not slow down. */
+/** The polylines on the Recording map. Their point count is bounded, and so is the render time. */
 export class MapTrace {
   /** Replaced, never mutated, so that React can compare it by reference. */
   polylines: Coordinate[][] = [];

@@ -11,7 +11,7 @@ import {applyTrim} from '../trim';
 import {calculateAverageSpeedMps, type Workout} from '../workout';
 
 const MAX_ROUTE_POINT_COUNT = 1000;
-/** A pause during which the runner moved further than this is not bridged with a line. */
+/** A pause during which the runner moved further than this ends a polyline. */
 const MAX_BRIDGED_GAP_M = 200;
 
 export type Route = Schemas['RouteResponse'];
@@ -52,20 +52,27 @@ export function calculateRunningSpeedMps(workouts: Workout[]): number | null {
   });
 }
 
-/** The longest continuous line of the workout's trimmed and filtered track. */
+function joinNearbyPolylines<Point extends Coordinate>(polylines: Point[][]): Point[][] {
+  const groups: Point[][][] = [];
+  polylines.forEach((polyline, index) => {
+    const previousEnd = polylines[index - 1]?.at(-1);
+    if (previousEnd && calculateHaversineM(previousEnd, polyline[0]!) <= MAX_BRIDGED_GAP_M) {
+      groups.at(-1)!.push(polyline);
+    } else {
+      groups.push([polyline]);
+    }
+  });
+  return groups.map(group => group.flat());
+}
+
+/** The longest continuous polyline of the workout's trimmed and filtered track. */
 export function buildWorkoutRoutePolyline(
   track: Track,
   workout: Pick<Workout, 'activityTypeId' | 'startAt' | 'trim'>,
 ): string {
   const {points} = measureTrack(applyTrim(track, workout), workout.activityTypeId);
-  const segments = splitIntoPolylines(points);
-  const lines: typeof segments = [];
-  for (const segment of segments) {
-    const previousEnd = lines.at(-1)?.at(-1);
-    const isBridged =
-      previousEnd && calculateHaversineM(previousEnd, segment[0]!) <= MAX_BRIDGED_GAP_M;
-    lines.push(isBridged ? lines.pop()!.concat(segment) : segment);
-  }
-  const longestLine = maxBy(lines, line => line.at(-1)!.distanceM - line[0]!.distanceM) ?? [];
-  return encodePolyline(simplifySegments([longestLine], MAX_ROUTE_POINT_COUNT).flat());
+  const polylines = joinNearbyPolylines(splitIntoPolylines(points));
+  const longestPolyline =
+    maxBy(polylines, polyline => polyline.at(-1)!.distanceM - polyline[0]!.distanceM) ?? [];
+  return encodePolyline(simplifySegments([longestPolyline], MAX_ROUTE_POINT_COUNT).flat());
 }

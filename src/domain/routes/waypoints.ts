@@ -6,7 +6,7 @@ import {decodePolyline} from '../polyline';
 
 export const MAX_WAYPOINT_COUNT = 100;
 
-export interface WaypointHistory {
+interface WaypointHistory {
   versions: Coordinate[][];
   currentIndex: number;
 }
@@ -19,7 +19,7 @@ export type WaypointAction =
 /** The server's response, with the waypoints that were sent. */
 export type SnappedRoute = Schemas['SnapResponse'] & {waypoints: Coordinate[]};
 
-export interface DrawnLeg {
+interface DrawnLeg {
   coordinates: Coordinate[];
   isStraight: boolean;
 }

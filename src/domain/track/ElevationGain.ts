@@ -31,7 +31,7 @@ export class ElevationGain {
   private readonly sampleSpacingM: number;
   private readonly windowSamples: number[] = [];
   private riseState: RiseState = {gainM: 0, isRising: false, extremeM: Infinity};
-  private previous: {distanceM: number; altM: number} | null = null;
+  private previousReading: {distanceM: number; altM: number} | null = null;
   private nextSampleDistanceM = 0;
   /** Cancels the altitude changes that happened during pauses. */
   private offsetM = 0;
@@ -47,27 +47,27 @@ export class ElevationGain {
   }
 
   addAltitude(distanceM: number, measuredAltM: number): void {
-    if (this.previous && this.isInterrupted) {
-      this.offsetM = this.previous.altM - measuredAltM;
+    if (this.previousReading && this.isInterrupted) {
+      this.offsetM = this.previousReading.altM - measuredAltM;
     }
     this.isInterrupted = false;
     const altM = measuredAltM + this.offsetM;
-    if (!this.previous) {
+    if (!this.previousReading) {
       this.nextSampleDistanceM = distanceM;
       this.addSample(altM);
     }
-    while (this.previous && this.nextSampleDistanceM <= distanceM) {
+    while (this.previousReading && this.nextSampleDistanceM <= distanceM) {
       const fraction =
-        (this.nextSampleDistanceM - this.previous.distanceM) /
-        (distanceM - this.previous.distanceM);
-      this.addSample(this.previous.altM + fraction * (altM - this.previous.altM));
+        (this.nextSampleDistanceM - this.previousReading.distanceM) /
+        (distanceM - this.previousReading.distanceM);
+      this.addSample(this.previousReading.altM + fraction * (altM - this.previousReading.altM));
     }
-    this.previous = {distanceM, altM};
+    this.previousReading = {distanceM, altM};
   }
 
   /** Null without any altitude. The window shrinks at the end, so a final rise counts in full. */
   getGainM(): number | null {
-    if (!this.previous) {
+    if (!this.previousReading) {
       return null;
     }
     const trailingMeans = this.windowSamples.map((_, index) =>

@@ -7,7 +7,7 @@ const RESTART_POINT_COUNT = 5;
 
 export interface PositionStep {
   distanceM: number;
-  /** No line connects this position to the previous one. */
+  /** No polyline connects this position to the previous one. */
   isPolylineStart: boolean;
 }
 

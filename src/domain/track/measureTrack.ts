@@ -15,7 +15,7 @@ export function measureTrack(track: Track, activityTypeId: number): MeasuredTrac
   return {...accumulator.getTotals(), points, hrHistogram: accumulator.getHrHistogram()};
 }
 
-/** Groups the counted positions into the lines that a map draws. */
+/** Groups the counted positions into the polylines that a map draws. */
 export function splitIntoPolylines(points: MeasuredPoint[]): (MeasuredPoint & Coordinate)[][] {
   const polylines: (MeasuredPoint & Coordinate)[][] = [];
   for (const point of points.filter(hasUsablePosition)) {

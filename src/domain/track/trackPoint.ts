@@ -32,9 +32,9 @@ export interface Track {
 export function hasUsablePosition<T extends Pick<TrackPoint, 'lat' | 'lng' | 'accuracyM'>>(
   point: T,
 ): point is T & Coordinate {
-  const isNullIsland = point.lat === 0 && point.lng === 0;
+  const isZeroCoordinate = point.lat === 0 && point.lng === 0;
   const isAccurate = point.accuracyM === null || point.accuracyM <= MAX_ACCURACY_M;
-  return point.lat !== null && point.lng !== null && !isNullIsland && isAccurate;
+  return point.lat !== null && point.lng !== null && !isZeroCoordinate && isAccurate;
 }
 
 export function encodeTrack({altitudeSource, points}: Track): ColumnarTrack {

@@ -66,9 +66,9 @@ export async function restoreQueryCache(
 
 /** Queued requests and data kept for offline use are written at once, and the rest is throttled. */
 export function startCachePersistence(queryClient: QueryClient, database: Database): Unsubscribe {
-  const scheduleWrite = throttle(writeNow, WRITE_THROTTLE_MS, {leading: false});
+  const scheduleWrite = throttle(writeCache, WRITE_THROTTLE_MS, {leading: false});
 
-  function writeNow(): void {
+  function writeCache(): void {
     scheduleWrite.cancel();
     writeJsonValue(database, STORAGE_KEY, dehydrateWithoutErrors(queryClient)).catch(() => {
       // Storage is full. The cache stays in memory, and the next change writes all of it.
@@ -82,15 +82,18 @@ export function startCachePersistence(queryClient: QueryClient, database: Databa
         event.action.type === 'success' &&
         isServerQuery(event.query)
       ) {
-        const writeCache = isKeptOffline(event.query) ? writeNow : scheduleWrite;
-        writeCache();
+        if (isKeptOffline(event.query)) {
+          writeCache();
+        } else {
+          scheduleWrite();
+        }
       }
     }),
     queryClient.getMutationCache().subscribe(({type, mutation}) => {
       if (type === 'updated' && isQueuedRequest(mutation)) {
-        writeNow();
+        writeCache();
       }
     }),
-    writeNow,
+    writeCache,
   ]);
 }

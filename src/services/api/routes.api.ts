@@ -8,7 +8,7 @@ import type {Schemas} from './schemas';
 
 export type RouteListName = 'saved' | 'mine';
 export type RouteReference = {routeId: string} | {shareToken: string};
-export type RouteSearch = DistanceRange & Partial<Coordinate> & {text?: string};
+type RouteSearch = DistanceRange & Partial<Coordinate> & {text?: string};
 
 function getRouteUrl(reference: RouteReference): string {
   return 'routeId' in reference

@@ -21,11 +21,11 @@ import {
 
 const SESSION_STORAGE_KEY = 'session';
 
-export interface AuthSession extends Tokens {
+interface AuthSession extends Tokens {
   userId: string;
 }
 
-export interface AuthState {
+interface AuthState {
   isRestored: boolean;
   session: AuthSession | null;
   /** The server has refused the refresh token. Stays true until the next sign-in. */

@@ -6,11 +6,11 @@ import type {StoreApi} from 'zustand/vanilla';
 import {i18n} from '../../core/i18n';
 import {
   type Connection,
-  includesSource,
-  type SourceFilter,
   HEALTH_CONNECTION_IDS,
   type HealthConnectionId,
+  includesSource,
   MAKER_APP_NAMES,
+  type SourceFilter,
   type WatchMaker,
 } from '../../domain/connections/connection';
 import type {Workout} from '../../domain/workout';
@@ -52,10 +52,14 @@ export class ConnectionService {
     return combineSubscriptions([
       focusManager.subscribe(isFocused => isFocused && this.syncAllConnections()),
       adapters.backgroundFetch.scheduleTask(() => this.syncInBackground()),
-      this.watchStore.subscribe((...states) => {
-        const [current, previous] = states.map(findWatchConnection);
-        reportDeviceChange(this.services, 'watch', current, previous);
-      }),
+      this.watchStore.subscribe((state, previousState) =>
+        reportDeviceChange(
+          this.services,
+          'watch',
+          findWatchConnection(state),
+          findWatchConnection(previousState),
+        ),
+      ),
       () => workouts.events.off('created', queueExport),
       () => this.registry.closeRegistry(),
     ]);

@@ -18,7 +18,7 @@ import {selectProducts} from './products';
 const SYNC_INTERVAL_MS = 60_000;
 
 /** `unconfirmed`: the store took the payment, and its receipt has yet to reach the server. */
-export type BillingOutcome = 'unlocked' | 'dismissed' | 'refused' | 'unconfirmed' | 'notFound';
+type BillingOutcome = 'unlocked' | 'dismissed' | 'refused' | 'unconfirmed' | 'notFound';
 
 /** Carries the store's receipts to the server, which alone decides `premiumUntil`. */
 export class SubscriptionService {

@@ -1,5 +1,3 @@
-import {round} from 'lodash';
-
 import {getActivityType} from '../../domain/activityCatalog';
 import {
   type RecordingSnapshot,
@@ -7,6 +5,7 @@ import {
   supportsAutoPause,
 } from '../../domain/recording/recording';
 import {type RecordedPoint, RecordingTrack} from '../../domain/recording/RecordingTrack';
+import {roundNullable} from '../../domain/rounding';
 import {SECONDS_PER_HOUR} from '../../domain/units';
 import {MAX_WORKOUT_DURATION_S} from '../../domain/workout';
 import type {Clock} from '../../platform/clock';
@@ -160,14 +159,13 @@ export class Recording {
   private buildPoint(timeMs: number, sensorValues: SensorValues, fix?: LocationFix): RecordedPoint {
     const {hr, cadence, strideM, barometricAltM} = sensorValues;
     const {altitudeSource, options} = this.row;
-    const gpsAltM = fix && fix.altM !== null ? round(fix.altM, 1) : null;
     return {
       t: timeMs,
       segmentIndex: this.track.lastRecordedPoint?.segmentIndex ?? 0,
-      lat: fix ? round(fix.lat, 7) : null,
-      lng: fix ? round(fix.lng, 7) : null,
-      accuracyM: fix ? round(fix.accuracyM, 1) : null,
-      altM: altitudeSource === 'barometer' ? barometricAltM : gpsAltM,
+      lat: roundNullable(fix?.lat, 7),
+      lng: roundNullable(fix?.lng, 7),
+      accuracyM: roundNullable(fix?.accuracyM, 1),
+      altM: altitudeSource === 'barometer' ? barometricAltM : roundNullable(fix?.altM, 1),
       hr,
       cadence,
       strideM,

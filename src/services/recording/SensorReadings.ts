@@ -1,5 +1,4 @@
-import {round} from 'lodash';
-
+import {roundNullable} from '../../domain/rounding';
 import type {Clock} from '../../platform/clock';
 
 const MAX_READING_AGE_MS = 5000;
@@ -17,7 +16,7 @@ const SOURCES = ['accessory', 'watch', 'phone'] as const;
 
 type SensorMetric = keyof typeof PLAUSIBLE_RANGES;
 export type SensorValues = Record<SensorMetric, number | null>;
-export type SensorSource = (typeof SOURCES)[number];
+type SensorSource = (typeof SOURCES)[number];
 
 /** The latest value of each sensor. Sensors write here, and the recording reads once per point. */
 export class SensorReadings {
@@ -41,15 +40,11 @@ export class SensorReadings {
 
   /** Each metric's current value, rounded to the precision of its sensor. */
   getRoundedValues(): SensorValues {
-    const getRoundedValue = (metric: SensorMetric, precision: number): number | null => {
-      const value = this.getValue(metric);
-      return value === null ? null : round(value, precision);
-    };
     return {
-      hr: getRoundedValue('hr', 0),
-      cadence: getRoundedValue('cadence', 0),
-      strideM: getRoundedValue('strideM', 2),
-      barometricAltM: getRoundedValue('barometricAltM', 1),
+      hr: roundNullable(this.getValue('hr')),
+      cadence: roundNullable(this.getValue('cadence')),
+      strideM: roundNullable(this.getValue('strideM'), 2),
+      barometricAltM: roundNullable(this.getValue('barometricAltM'), 1),
     };
   }
 }

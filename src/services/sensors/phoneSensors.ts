@@ -22,7 +22,7 @@ export function watchPhoneSensors({adapters, recorder, sensorReadings}: CoreServ
       },
       onCadence: cadence => {
         const snapshot = recorder.store.getState();
-        // On a bicycle, the step counter counts bumps.
+        // Unless `isOnFoot`, the step counter reports vibration as steps.
         if (snapshot && getActivityCategory(snapshot.options.activityTypeId).isOnFoot) {
           sensorReadings.reportReading('cadence', 'phone', cadence);
         }

@@ -35,7 +35,7 @@ async function startRun(services: CoreServices, workoutId: string): Promise<void
   }
 }
 
-/** The phone may stay in a pocket, so this saves too. A very short recording awaits confirmation. */
+/** Saves without the Save screen. Under MIN_WORKOUT_DURATION_S, the user must confirm there. */
 export async function finishAndSaveRecording({recorder}: CoreServices): Promise<void> {
   await recorder.finishRecording();
   const snapshot = recorder.store.getState();

@@ -51,7 +51,7 @@ function convertWatchWorkout(
   return {id: workout.workoutId, fields: {...fields, calories}, track};
 }
 
-/** Such a recording is too short for the server to merge, so saving it would count the run twice. */
+/** The server does not merge a partial recording, so saving it would count that part twice. */
 function isPartialRecording(
   {status, distanceM}: RecordingSnapshot,
   watchDistanceM: number,
