@@ -79,6 +79,27 @@ def test_a_truncated_file_keeps_its_readable_part():
     assert (workout.metrics.duration_s, workout.activity.is_damaged) == (590, True)
 
 
+def test_a_file_whose_data_size_was_never_written_keeps_its_records():
+    content = build_fit(encode_fit_records())
+
+    [workout] = decode_file(content[:4] + bytes(4) + content[8:-2])
+
+    assert (workout.metrics.duration_s, workout.activity.is_damaged) == (600, True)
+
+
+@pytest.mark.parametrize("padding", [b"\n", bytes(512)], ids=["newline", "zeros"])
+def test_padding_after_a_complete_file_is_not_damage(padding):
+    [workout] = decode_file(build_fit(encode_fit_records()) + padding)
+
+    assert not workout.activity.is_damaged
+
+
+def test_a_repeated_session_is_one_workout_with_all_records():
+    workout = decode_workout(encode_fit_records(), encode_fit_session(), encode_fit_session())
+
+    assert len(workout.track.t) == 61
+
+
 @pytest.mark.parametrize(
     ("file_id", "expected_name"),
     [

@@ -10,13 +10,14 @@ from numpy.typing import NDArray
 from waypace.tracks.schemas import AltitudeSource
 
 SAMPLE_COLUMNS = ("time_s", "lat", "lng", "alt_m", "accuracy_m", "hr", "cadence", "stride_m")
+SAMPLE_DTYPE = [(name, float) for name in SAMPLE_COLUMNS]
 
-# A structured array with the fields SAMPLE_COLUMNS. `time_s` is Unix time; NaN is a missing value.
+# A structured array of SAMPLE_DTYPE. `time_s` is Unix time; NaN is a missing value.
 Samples = NDArray[Any]
 
 
 def build_samples(rows: Iterable[tuple[float, ...]] = ()) -> Samples:
-    return np.fromiter(rows, [(name, float) for name in SAMPLE_COLUMNS])
+    return np.fromiter(rows, SAMPLE_DTYPE)
 
 
 @dataclass

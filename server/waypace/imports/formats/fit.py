@@ -7,7 +7,7 @@ import numpy as np
 from fitdecode import FIT_UTC_REFERENCE
 
 from waypace.form_tips.schemas import DYNAMICS_RANGES
-from waypace.imports.formats.decoded import SAMPLE_COLUMNS, DecodedActivity, Samples
+from waypace.imports.formats.decoded import SAMPLE_DTYPE, DecodedActivity, Samples
 from waypace.imports.formats.fit_device import resolve_device_name
 from waypace.imports.formats.fit_heart_rate import iterate_heartbeats
 from waypace.imports.formats.fit_messages import (
@@ -47,9 +47,8 @@ def decode_fit(content: bytes) -> list[DecodedActivity]:
         is_course=file_id.get("type") == "course",
         is_damaged=messages.is_damaged,
     )
-    # A session is written last, so a file that was cut short has none.
-    sessions = messages.by_name["session"] or [messages.get_first("sport")]
-    sessions.sort(key=lambda session: get_number(session, "start_time", 0))
+    # A session is written last, so a truncated file has none.
+    sessions = _list_sessions(messages) or [messages.get_first("sport")]
     return [
         _decode_session(
             file_activity, session, _select_session_records(records, session, next_session)
@@ -57,6 +56,17 @@ def decode_fit(content: bytes) -> list[DecodedActivity]:
         for session, next_session in zip(sessions, [*sessions[1:], {}], strict=True)
         if session.get("sport") != "transition"
     ]
+
+
+def _list_sessions(messages: FitMessages) -> list[Message]:
+    """Return the sessions in start order. A repeated session replaces its earlier message."""
+    sessions_by_key = {
+        (session.get("start_time"), session.get("sport")): session
+        for session in messages.by_name["session"]
+    }
+    return sorted(
+        sessions_by_key.values(), key=lambda session: get_number(session, "start_time", 0)
+    )
 
 
 def _list_pauses(messages: FitMessages) -> FloatArray:
@@ -115,7 +125,7 @@ def _decode_session(
 
 
 def _convert_to_samples(records: Samples) -> Samples:
-    samples = np.empty(len(records), [(name, float) for name in SAMPLE_COLUMNS])
+    samples = np.empty(len(records), SAMPLE_DTYPE)
     samples["time_s"] = records["timestamp"] + FIT_UTC_REFERENCE
     samples["lat"] = np.round(records["position_lat"] * DEGREES_PER_SEMICIRCLE, 7)
     samples["lng"] = np.round(records["position_long"] * DEGREES_PER_SEMICIRCLE, 7)
@@ -161,4 +171,7 @@ def _read_dynamics(session: Message, records: Samples) -> dict[str, float]:
 def _read_utc_offset_min(activity: Message) -> int | None:
     """Devices without a time zone write an offset of 0, so 0 counts as unknown."""
     offset_s = get_number(activity, "local_timestamp") - get_number(activity, "timestamp")
-    return None if isnan(offset_s) else round(offset_s / 900) * 15 or None
+    if isnan(offset_s):
+        return None
+    quarter_hour_count = round(offset_s / 900)
+    return quarter_hour_count * 15 if quarter_hour_count else None

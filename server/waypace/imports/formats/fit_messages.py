@@ -12,6 +12,7 @@ from waypace.imports.errors import FileRefusedError
 Message = dict[str, Any]
 
 MAX_MESSAGE_COUNT = 300_000
+HEADER_DATA_SIZE = slice(4, 8)
 # The fields that are kept, by message name.
 FIELD_NAMES = {
     "file_id": {"type", "manufacturer", "garmin_product", "product_name"},
@@ -80,7 +81,7 @@ def get_number(message: Message, field_name: str, default: float = nan) -> float
 def read_fit_messages(content: bytes) -> FitMessages:
     messages = FitMessages()
     reader = fitdecode.FitReader(
-        content,
+        _repair_data_size(content),
         processor=None,
         check_crc=fitdecode.CrcCheck.READONLY,
         error_handling=fitdecode.ErrorHandling.IGNORE,
@@ -91,10 +92,23 @@ def read_fit_messages(content: bytes) -> FitMessages:
                 _add_message(messages, frame)
             elif frame.frame_type == fitdecode.FIT_FRAME_CRC and not frame.matched:
                 messages.is_damaged = True
+    # After a complete file, bytes that start no chained file are padding.
+    except fitdecode.FitHeaderError:
+        messages.is_damaged |= not messages.get_first("file_id")
     # fitdecode reports some corrupt input through assertions and built-in errors.
     except (fitdecode.FitError, AssertionError, LookupError, TypeError, ValueError):
         messages.is_damaged = True
     return messages
+
+
+def _repair_data_size(content: bytes) -> bytes:
+    """A device writes the header's data size on saving, so it is 0 after a crash or power loss."""
+    if any(content[HEADER_DATA_SIZE]):
+        return content
+    header_size = content[0]
+    repaired_content = bytearray(content)
+    repaired_content[HEADER_DATA_SIZE] = len(content[header_size:]).to_bytes(4, "little")
+    return bytes(repaired_content)
 
 
 def _add_message(messages: FitMessages, frame: Any) -> None:
