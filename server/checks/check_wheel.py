@@ -2,7 +2,6 @@
 
 import os
 import secrets
-import socket
 import subprocess
 import venv
 from collections.abc import Iterator
@@ -15,8 +14,10 @@ import httpx
 import polyline
 
 from dev.databases import create_temporary_database
+from dev.loopback import create_loopback_listener
+from dev.redis_keys import create_temporary_key_prefix
 from dev.settings import DevSettings
-from waypace.workouts.schemas import WorkoutFields
+from dev.workout_fields import complete_workout_fields
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 REQUEST_TIMEOUT_S = 120
@@ -46,7 +47,7 @@ def install_wheel(directory: Path) -> Path:
 
 @contextmanager
 def serve_api(bin_directory: Path) -> Iterator[httpx.Client]:
-    with socket.create_server(("127.0.0.1", 0)) as listener:
+    with create_loopback_listener() as listener:
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         arguments = ["waypace.main:create_app", "--factory", f"--fd={listener.fileno()}"]
         process = subprocess.Popen(
@@ -73,25 +74,13 @@ def register_account(client: httpx.Client) -> None:
 
 def check_workout_sync(client: httpx.Client) -> None:
     workout_id = str(uuid4())
-    workout = dict.fromkeys(WorkoutFields.model_json_schema()["properties"]) | {
-        "activityTypeId": 1,
-        "source": "gps",
-        "startAt": START_AT,
-        "utcOffsetMin": 0,
-        "title": "Morning run",
-        "notes": "",
-        "privacy": "private",
-        "isMapHidden": False,
-        "durationS": 60,
-        "movingS": 60,
-        "distanceM": 222,
-    }
+    fields = complete_workout_fields(start_at=START_AT, duration_s=60, moving_s=60, distance_m=222)
     mutation = {
         "kind": "create",
         "mutationId": str(uuid4()),
         "workoutId": workout_id,
         "updatedAt": START_AT,
-        "workout": workout,
+        "workout": fields.model_dump(mode="json", by_alias=True),
         "track": TRACK,
     }
     [result] = client.post("/workouts/sync", json={"mutations": [mutation]}).json()["results"]
@@ -121,12 +110,13 @@ def main() -> None:
         TemporaryDirectory() as directory,
         chdir(directory),
         create_temporary_database() as database_url,
+        create_temporary_key_prefix() as redis_key_prefix,
     ):
         bin_directory = install_wheel(Path(directory))
         os.environ.update(
             DATABASE_URL=database_url,
             REDIS_URL=DevSettings().redis_url,
-            REDIS_KEY_PREFIX=f"waypace-wheel-{uuid4().hex}",
+            REDIS_KEY_PREFIX=redis_key_prefix,
             SIGNING_SECRET=secrets.token_hex(32),
             LOG_LEVEL="WARNING",
         )

@@ -4,12 +4,12 @@ from uuid import uuid4
 
 import pytest
 from httpx import ASGITransport, AsyncClient
-from redis import Redis
 from sqlalchemy.ext.asyncio import async_sessionmaker
 from typer.testing import CliRunner
 
 from dev.databases import create_temporary_database
 from dev.fake_purchase_verifier import FakePurchaseVerifier
+from dev.redis_keys import create_temporary_key_prefix
 from dev.settings import DevSettings
 from dev.smtp import start_smtp_server
 from tests.factories import create_user
@@ -37,11 +37,17 @@ async def engine(database_url):
     await engine.dispose()
 
 
+@pytest.fixture(scope="session")
+def redis_key_prefix():
+    with create_temporary_key_prefix() as key_prefix:
+        yield key_prefix
+
+
 @pytest.fixture
-def settings(database_url, tmp_path):
+def settings(database_url, redis_key_prefix, tmp_path):
     return DevSettings(
         database_url=database_url,
-        redis_key_prefix=f"waypace-test-{uuid4().hex}",
+        redis_key_prefix=f"{redis_key_prefix}:{uuid4().hex}",
         public_url="http://localhost:8000",
         upload_directory=tmp_path / "uploads",
         map_data_directory=tmp_path / "maps",
@@ -65,14 +71,8 @@ async def db_session(session_factory):
 
 
 @pytest.fixture(scope="session")
-def shared_app(database_url):
-    settings = DevSettings(
-        database_url=database_url, redis_key_prefix=f"waypace-test-{uuid4().hex}"
-    )
-    yield create_app(settings)
-    redis_client = Redis.from_url(settings.redis_url)
-    for key in redis_client.scan_iter(f"{settings.redis_key_prefix}*"):
-        redis_client.delete(key)
+def shared_app(database_url, redis_key_prefix):
+    return create_app(DevSettings(database_url=database_url, redis_key_prefix=redis_key_prefix))
 
 
 @pytest.fixture

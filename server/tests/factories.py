@@ -3,10 +3,10 @@
 from datetime import UTC, datetime
 from uuid import uuid4
 
+from dev.workout_fields import complete_workout_fields
 from waypace.tracks.schemas import Track
 from waypace.users.models import User
 from waypace.workouts import service as workout_service
-from waypace.workouts.schemas import WorkoutFields
 
 START_AT = datetime(2026, 5, 4, 7, 0, tzinfo=UTC)
 PREMIUM_UNTIL = datetime(2100, 1, 1, tzinfo=UTC)
@@ -45,20 +45,13 @@ def build_straight_track(
 
 
 def build_workout_fields(**overrides):
-    defaults = dict.fromkeys(WorkoutFields.model_fields) | {
-        "activity_type_id": 1,
-        "source": "gps",
+    defaults = {
         "start_at": START_AT,
-        "utc_offset_min": 0,
-        "title": "Morning run",
-        "notes": "",
-        "privacy": "private",
-        "is_map_hidden": False,
         "duration_s": 1_800,
         "moving_s": overrides.get("duration_s", 1_800),
         "distance_m": 5_000,
     }
-    return WorkoutFields(**defaults | overrides)
+    return complete_workout_fields(**defaults | overrides)
 
 
 async def create_workout(db_session, user, *, track=None, updated_at=START_AT, **overrides):

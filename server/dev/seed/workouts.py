@@ -10,13 +10,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.seed.accounts import SeedAccounts
 from dev.seed.tracks import build_seed_track
 from dev.seed.training_schedule import list_beginner_workouts, list_training_workouts
+from dev.workout_fields import complete_workout_fields
 from waypace.settings import Settings
 from waypace.tracks.schemas import Track
 from waypace.users.models import User
 from waypace.workouts.calories import calculate_calories
 from waypace.workouts.metrics import calculate_workout_metrics
 from waypace.workouts.models import Workout
-from waypace.workouts.schemas import WorkoutFields
 from waypace.workouts.service import create_workout
 
 
@@ -37,14 +37,11 @@ async def create_seed_workout(
     else:
         duration_s = math.ceil((track.t[-1] - track.t[0]) / 1000)
         metrics = dict(calculate_workout_metrics(track, user, duration_s=duration_s, **summary))
-    defaults = dict.fromkeys(WorkoutFields.model_fields) | {
-        "source": "manual" if track is None else "gps",
-        "utc_offset_min": (start_at.utcoffset() or timedelta()) // timedelta(minutes=1),
-        "notes": "",
-        "privacy": "private",
-        "is_map_hidden": False,
-    }
-    fields = WorkoutFields.model_validate(defaults | summary | metrics | values)
+    fields = complete_workout_fields(
+        source="manual" if track is None else "gps",
+        utc_offset_min=(start_at.utcoffset() or timedelta()) // timedelta(minutes=1),
+        **(summary | metrics | values),
+    )
     return await create_workout(
         db_session, user, workout_id=uuid4(), fields=fields, track=track, updated_at=start_at
     )

@@ -1,7 +1,6 @@
 """Real API processes on loopback, for tests that need sockets or more than one process."""
 
 import os
-import socket
 import subprocess
 import sys
 from contextlib import contextmanager
@@ -9,6 +8,8 @@ from dataclasses import dataclass
 from pathlib import Path
 
 import httpx
+
+from dev.loopback import create_loopback_listener
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 STARTUP_TIMEOUT_S = 120
@@ -29,13 +30,8 @@ def build_environment(**setting_values):
 
 @contextmanager
 def start_api_process(app_factory="dev.api:create_dev_app", log_file=None, **setting_values):
-    """Serve the app on a free port. `setting_values` are fields of `Settings`.
-
-    The port accepts connections at once, and requests wait until the app has loaded.
-    """
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        # uvicorn takes an inherited socket for a Unix one and would leave Nagle's algorithm on.
-        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+    """Serve the app on a free port. `setting_values` are fields of `Settings`."""
+    with create_loopback_listener() as listener:
         url = f"http://127.0.0.1:{listener.getsockname()[1]}"
         command = [sys.executable, "-m", "uvicorn", app_factory, "--factory"]
         process = subprocess.Popen(
