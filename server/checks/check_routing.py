@@ -81,8 +81,8 @@ def check_loops(settings: MapSettings, extract_path: Path, seed: int) -> list[bo
 
 def report_results(label: str, results: list[bool], min_pass_rate: float) -> bool:
     is_met = sum(results) / len(results) >= min_pass_rate
-    verdict = "met" if is_met else "MISSED"
-    print(f"{label}: {sum(results)} of {len(results)} (target {min_pass_rate:.0%}: {verdict})")
+    status = "met" if is_met else "MISSED"
+    print(f"{label}: {sum(results)} of {len(results)} (target {min_pass_rate:.0%}: {status})")
     return is_met
 
 
@@ -99,11 +99,11 @@ def main(
         import_region(settings, extract_path, list(directory.glob("*.hgt*")))
         leg_results = check_legs(settings, reference_path)
         loop_results = check_loops(settings, extract_path, seed)
-    verdicts = [
+    target_results = [
         report_results("Legs within 10% of the reference", leg_results, MIN_LEG_PASS_RATE),
         report_results("Loops within 5% that repeat under 20%", loop_results, MIN_LOOP_PASS_RATE),
     ]
-    raise typer.Exit(0 if all(verdicts) else 1)
+    raise typer.Exit(0 if all(target_results) else 1)
 
 
 if __name__ == "__main__":

@@ -4,11 +4,7 @@ from alembic import command
 from alembic.config import Config
 
 
-def build_alembic_config(database_url: str) -> Config:
+def migrate_database(database_url: str, revision: str = "head") -> None:
     config = Config(attributes={"database_url": database_url})
     config.set_main_option("script_location", "waypace:migrations")
-    return config
-
-
-def migrate_database(database_url: str, revision: str = "head") -> None:
-    command.upgrade(build_alembic_config(database_url), revision)
+    command.upgrade(config, revision)

@@ -1,4 +1,4 @@
-"""Sample athletes who share workouts with the test logins, follow them and cheer them on."""
+"""Sample athletes who share workouts with the test logins, follow them, like and comment."""
 
 import random
 from dataclasses import dataclass

@@ -27,9 +27,9 @@ class TrackProfile:
     speed_factors: tuple[float, ...] = (1,)
 
 
-def _generate_drift(random: np.random.Generator, point_count: int) -> FloatArray:
+def _generate_drift(generator: np.random.Generator, point_count: int) -> FloatArray:
     """Slowly changing noise with a standard deviation of 1."""
-    drift: FloatArray = gaussian_filter1d(random.normal(size=point_count), sigma=12)
+    drift: FloatArray = gaussian_filter1d(generator.normal(size=point_count), sigma=12)
     return drift / float(drift.std())
 
 
@@ -52,17 +52,17 @@ def build_seed_track(
     settings: Settings, profile: TrackProfile, *, start_at: datetime, seed: int
 ) -> Track:
     """`seed` chooses the streets and the variation in pace."""
-    random = np.random.default_rng(seed)
+    generator = np.random.default_rng(seed)
     path = np.array(build_street_path(settings, distance_m=profile.distance_m, seed=seed))
     lat, lng, alt_m = _resample_path(path)
     point_count = len(lat)
     part_indexes = np.arange(point_count) * len(profile.speed_factors) // point_count
     intensities = gaussian_filter1d(np.array(profile.speed_factors, float)[part_indexes], sigma=2)
-    intensities += 0.02 * _generate_drift(random, point_count)
+    intensities += 0.02 * _generate_drift(generator, point_count)
     grades = np.clip(np.gradient(gaussian_filter1d(alt_m, sigma=4), POINT_SPACING_M), -0.06, 0.06)
     speeds_mps = 1000 / profile.pace_s_per_km * intensities * (1 - 1.5 * grades)
     elapsed_s = np.concatenate([[0], np.cumsum(POINT_SPACING_M / speeds_mps[1:])])
-    cadences = np.round(136 + 11 * speeds_mps + _generate_drift(random, point_count))
+    cadences = np.round(136 + 11 * speeds_mps + _generate_drift(generator, point_count))
     no_readings = [None] * point_count
     return Track(
         altitude_source="barometer",

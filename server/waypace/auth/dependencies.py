@@ -5,7 +5,6 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from waypace.auth.tokens import authenticate_access_token
 from waypace.database import DbSession
-from waypace.errors import ForbiddenError
 from waypace.rate_limit import AppRateLimiter
 from waypace.settings import AppSettings
 from waypace.users.models import User
@@ -25,9 +24,3 @@ async def get_current_user(
 
 
 CurrentUser = Annotated[User, Depends(get_current_user)]
-
-
-async def require_premium(user: CurrentUser) -> User:
-    if not user.has_premium():
-        raise ForbiddenError("premium_until must be in the future", code="premium_required")
-    return user

@@ -1,6 +1,6 @@
 """Removes reported content on the operator's behalf."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -34,8 +34,7 @@ async def remove_content(
 
 async def _unshare_workout(db_session: AsyncSession, workout: Workout, now: datetime) -> None:
     """The owner keeps the training data."""
-    local_start = workout.start_at.astimezone(UTC) + timedelta(minutes=workout.utc_offset_min)
-    title = build_default_title(workout.activity_type_id, local_start.hour)
+    title = build_default_title(workout.activity_type_id, workout.local_start_at.hour)
     owner = await db_session.get_one(User, workout.user_id)
     await update_workout(
         db_session, owner, workout, values={"privacy": "private", "title": title}, updated_at=now

@@ -82,7 +82,7 @@ def _build_shared_workouts(
             privacy=workout.privacy,
             start_at=workout.start_at,
             # Exact totals would tell how far the track continues inside a zone.
-            distance_m=workout.distance_m and round(workout.distance_m, -2),
+            distance_m=None if workout.distance_m is None else round(workout.distance_m, -2),
             moving_s=max(round(workout.moving_s / 60), 1) * 60,
             polyline=_redact_polyline(workout, zones_by_user[workout.user_id]),
             record_kinds=record_kinds_by_workout[workout.id],

@@ -81,7 +81,7 @@ async def list_duplicate_ids(
         if not _is_same_family(incoming, type_id):
             continue
         candidate_timings = _list_timings(
-            Timing(*timing), trim and WorkoutTrim.model_validate(trim)
+            Timing(*timing), WorkoutTrim.model_validate(trim) if trim else None
         )
         matches += [
             (abs(first.start_at - second.start_at), workout_id)

@@ -87,7 +87,7 @@ def _merge_details(fields: WorkoutFields, other: WorkoutFields) -> None:
 
 
 def _is_map_newly_shared(fields: EditableWorkoutFields, other: WorkoutFields) -> bool:
-    """Whoever shared a workout without a map did not agree to share where it happened."""
+    """A user who shared `fields` without a polyline did not agree to share that of `other`."""
     gains_map = fields.summary_polyline is None and other.summary_polyline is not None
     return gains_map and fields.privacy != "private"
 
@@ -98,7 +98,8 @@ def _merge_metrics(fields: WorkoutFields, other: WorkoutFields, track: Track | N
         _fill_missing_metrics(fields, other_metrics)
         return
     _fill_missing_metrics(fields.trim.original_metrics, other_metrics)
-    if trimmed_track := track and apply_trim(track, fields):
+    trimmed_track = apply_trim(track, fields) if track else None
+    if trimmed_track is not None:
         trimmed_metrics = calculate_track_metrics(
             trimmed_track, activity_type_id=fields.activity_type_id, duration_s=fields.duration_s
         )

@@ -4,9 +4,9 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from starlette.concurrency import run_in_threadpool
 
 from waypace.deduplication.incoming_workout import IncomingWorkout
 from waypace.deduplication.matching import is_from_device, list_duplicate_ids
@@ -84,7 +84,7 @@ async def create_unique_workout(
 def _is_incoming_primary(
     incoming: IncomingWorkout, workout: Workout, fingerprints: list[ImportFingerprint]
 ) -> bool:
-    """A device's unedited workout yields to the user's own version, or to a stated sport."""
+    """The user's own version, or one with a stated sport, overrides an unedited device workout."""
     is_unedited = any(item.workout_updated_at == workout.updated_at for item in fingerprints)
     if not is_unedited:
         return False

@@ -3,11 +3,12 @@ from uuid import UUID
 from fastapi import APIRouter, status
 from sqlalchemy import delete, select
 
-from waypace.auth.dependencies import CurrentUser, require_premium
+from waypace.auth.dependencies import CurrentUser
 from waypace.database import DbSession
 from waypace.devices.models import Device, Shoe
 from waypace.devices.schemas import DeviceFields, DeviceResponse, ShoeFields, ShoeResponse
 from waypace.devices.service import upsert_equipment
+from waypace.premium.gate import require_premium
 
 router = APIRouter(tags=["devices"])
 
@@ -24,7 +25,7 @@ async def save_device(
 ) -> None:
     """A device of kind `shoe` needs Premium, except to disconnect it."""
     if fields.kind == "shoe" and fields.status != "disconnected":
-        await require_premium(user)
+        require_premium(user)
     await upsert_equipment(
         db_session, Device, user_id=user.id, equipment_id=device_id, fields=fields
     )

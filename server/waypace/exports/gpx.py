@@ -10,8 +10,8 @@ from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.exports.schemas import WAYPACE_NAMESPACE
 from waypace.routes.models import Route
 from waypace.tracks.measurement import MAX_ACCURACY_M
+from waypace.tracks.polyline_codec import decode_polyline
 from waypace.tracks.schemas import Track
-from waypace.tracks.summary_polyline import decode_summary_polyline
 from waypace.tracks.trim import apply_trim
 from waypace.workouts.models import Workout
 
@@ -36,7 +36,7 @@ NON_XML_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 def build_workout_gpx(workout: Workout, stored_track: Track | None) -> str | None:
     """Return None for a workout without positions. Notes stay out: the file is for sharing."""
-    track = stored_track and apply_trim(stored_track, workout)
+    track = apply_trim(stored_track, workout) if stored_track else None
     if track is None or not any(track.lat):
         return None
     activity_type = ACTIVITY_TYPES_BY_ID[workout.activity_type_id]
@@ -55,7 +55,7 @@ def build_workout_gpx(workout: Workout, stored_track: Track | None) -> str | Non
 
 def build_route_gpx(route: Route) -> str:
     """Watches follow a track exactly, whereas they reroute between the points of a GPX route."""
-    [coordinates] = decode_summary_polyline(route.polyline)
+    coordinates = decode_polyline(route.polyline)
     lines = [
         f"<trk><name>{_escape_text(route.name)}</name><trkseg>",
         *(f'<trkpt lat="{lat:.5f}" lon="{lng:.5f}"/>' for lat, lng in coordinates),

@@ -1,8 +1,8 @@
 from uuid import UUID
 
 from fastapi import APIRouter, Response, status
+from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
-from starlette.concurrency import run_in_threadpool
 
 from waypace.auth.dependencies import CurrentUser
 from waypace.database import DbSession

@@ -39,7 +39,7 @@ def compare_form(values: FormValues, earlier_runs: list[FormValues]) -> list[For
 
 
 def select_tips(metrics: list[FormMetric]) -> list[FormTip]:
-    """Return the most significant changes, advice before praise."""
+    """Return the most significant changes, with improvements last."""
     tips = [
         FormTip(
             metric=item.metric,

@@ -1,6 +1,5 @@
 """Applies Waypace's rules to a decoded activity. Nothing here needs a user or a database."""
 
-import re
 from dataclasses import dataclass, replace
 from datetime import UTC, datetime
 
@@ -12,13 +11,14 @@ from waypace.imports.errors import FileRefusedError
 from waypace.imports.formats.decoded import DecodedActivity, Samples
 from waypace.imports.schemas import OfferedRoute
 from waypace.imports.sports import find_activity_type_id, infer_activity_type_id
+from waypace.imports.text import sanitize_text
 from waypace.imports.totals import choose_cadence_factor, combine_totals, select_valid_totals
 from waypace.tracks.geo import calculate_length_m
 from waypace.tracks.rounding import round_half_up
 from waypace.tracks.schemas import MAX_TRACK_POINT_COUNT, Track
 from waypace.tracks.summary_polyline import encode_summary_polyline
 from waypace.workouts.metrics import calculate_track_metrics
-from waypace.workouts.schemas import MAX_DURATION_S, MAX_TITLE_LENGTH, WorkoutMetrics
+from waypace.workouts.schemas import MAX_DURATION_S, WorkoutMetrics
 
 MIN_GAP_BETWEEN_WORKOUTS_S = 6 * 3600
 MAX_ROUTE_POINT_COUNT = 3_000
@@ -51,10 +51,6 @@ def analyze_activity(
         return [FileRefusedError("no_date", "the file has no absolute date")]
     parts = _split_activity(replace(activity, samples=timed_samples))
     return [_analyze_workout(part) for part in parts]
-
-
-def sanitize_text(text: str, max_length: int = MAX_TITLE_LENGTH) -> str:
-    return re.sub(r"[\x00-\x08\x0b-\x1f]", "", text).strip()[:max_length]
 
 
 def _has_distinct_times(samples: Samples) -> bool:

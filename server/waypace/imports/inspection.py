@@ -31,12 +31,13 @@ def iterate_file_items(
 
 def inspect_workout(workout: IncomingWorkout) -> InspectedWorkout:
     fields, track = workout.fields, workout.track
-    measured = track and measure_track(track, fields.activity_type_id)
+    measured = measure_track(track, fields.activity_type_id) if track else None
+    elev_gain_m = measured.elev_gain_m if measured else None
     return InspectedWorkout(
         **dict(fields),
-        point_count=len(track.lat) - track.lat.count(None) if track else 0,
-        track_distance_m=measured and round(measured.distance_m, 1),
-        track_elev_gain_m=measured and measured.elev_gain_m and round(measured.elev_gain_m, 1),
+        point_count=sum(lat is not None for lat in track.lat) if track else 0,
+        track_distance_m=round(measured.distance_m, 1) if measured else None,
+        track_elev_gain_m=None if elev_gain_m is None else round(elev_gain_m, 1),
         activity_type=ACTIVITY_TYPES_BY_ID[fields.activity_type_id].name,
         is_damaged=workout.is_damaged,
     )

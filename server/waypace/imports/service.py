@@ -5,9 +5,9 @@ from pathlib import Path
 from typing import IO, get_args
 from uuid import UUID
 
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
-from starlette.concurrency import run_in_threadpool
 from starlette.datastructures import UploadFile
 
 from waypace.errors import ConflictError, NotFoundError

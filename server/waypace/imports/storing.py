@@ -7,12 +7,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.deduplication.incoming_workout import IncomingWorkout
 from waypace.deduplication.service import create_unique_workout, merge_into_duplicate
-from waypace.imports.analysis import sanitize_text
 from waypace.imports.decoding import DecodedItem
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.incoming import build_incoming_workout
 from waypace.imports.models import ImportItem
 from waypace.imports.schemas import ImportOutcome, OfferedRoute
+from waypace.imports.text import sanitize_text
 from waypace.users.models import User
 from waypace.workouts.models import Workout, WorkoutTombstone
 
@@ -46,9 +46,10 @@ async def _store_workout(
         if await db_session.get(Workout, workout_id) is not None:
             return "skipped", workout_id
     duplicate = await merge_into_duplicate(db_session, user, incoming)
-    # Unlike a device sync, choosing a file is a request to have a deleted workout back.
+    # Unlike a device sync, a file import restores a deleted workout.
     if duplicate is not None and duplicate.workout_id is not None:
-        return "merged" if duplicate.has_gained_values else "skipped", duplicate.workout_id
+        outcome: ImportOutcome = "merged" if duplicate.has_gained_values else "skipped"
+        return outcome, duplicate.workout_id
     await create_unique_workout(
         db_session, user, incoming, workout_id=workout_id, updated_at=datetime.now(UTC)
     )
@@ -58,7 +59,8 @@ async def _store_workout(
 async def _resolve_exported_id(db_session: AsyncSession, user: User, exported_id: UUID) -> UUID:
     """Return the id that an exported workout has, or gets, in this account.
 
-    The id is derived, so a second import finds the first one's workout however it was edited.
+    A new id is derived from `exported_id`, so a second import finds the first one's workout however
+    it was edited. An id that is deleted, or belongs to another account, leads to the next in turn.
     """
     workout_id = exported_id
     while True:

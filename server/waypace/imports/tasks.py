@@ -6,7 +6,7 @@ from waypace.imports.processing import run_import
 from waypace.jobs.job import Job, JobContext
 from waypace.jobs.publishing import publish_jobs
 
-# A long import goes to the back of the queue this often, so that mail and other jobs can run.
+# A long import enqueues itself again at this interval, so that mail and other jobs can run.
 TIME_SLICE_S = 20
 
 

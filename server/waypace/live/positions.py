@@ -12,7 +12,7 @@ from waypace.live.schemas import LivePosition, PositionPayload, UpdatePayload
 from waypace.live.service import HAS_ACTIVE_OWNER, IS_OPEN
 from waypace.users.models import User
 
-# 50 hours at one position per 15 s. Later positions move the runner but leave no trail.
+# 50 hours at one position per 15 s. Later positions add no trail point.
 MAX_TRAIL_POINT_COUNT = 12_000
 
 UPDATED_SESSION = (

@@ -4,11 +4,12 @@ from uuid import UUID
 from fastapi import APIRouter, status
 from fastapi.responses import HTMLResponse
 
-from waypace.auth.dependencies import CurrentUser, require_premium
+from waypace.auth.dependencies import CurrentUser
 from waypace.database import DbSession
 from waypace.live import service
 from waypace.live.models import LiveSession
 from waypace.live.schemas import LiveSessionRequest, LiveSessionResponse
+from waypace.premium.gate import require_premium
 from waypace.settings import AppSettings
 from waypace.users.locking import lock_user
 from waypace.web.pages import render_page
@@ -22,7 +23,7 @@ async def start_live_session(
 ) -> LiveSessionResponse:
     now = datetime.now(UTC)
     if not service.is_premium_recording(user, body.recording_started_at, now):
-        await require_premium(user)
+        require_premium(user)
     # A concurrent sync of the workout either sees this session or is seen by it.
     await lock_user(db_session, user.id)
     session, viewer_token = await service.start_session(

@@ -54,7 +54,7 @@ class UpdatePayload(ApiModel):
 
 
 class StoredStatePayload(UpdatePayload):
-    """The `live:update` that answers `live:join`."""
+    """The `live:update` in response to `live:join`."""
 
     display_name: str | None
     started_at: datetime

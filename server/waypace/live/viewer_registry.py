@@ -51,9 +51,9 @@ class ViewerRegistry:
                 logger.warning("the query for ended live sessions failed; retrying")
 
     async def _notify_ended_sessions(self) -> None:
-        watched_ids = set(self._session_ids_by_sid.values())
+        viewed_ids = set(self._session_ids_by_sid.values())
         async with self._session_factory() as db_session:
-            ended_ids = watched_ids - await filter_open_session_ids(db_session, watched_ids)
+            ended_ids = viewed_ids - await filter_open_session_ids(db_session, viewed_ids)
         for sid, session_id in list(self._session_ids_by_sid.items()):
             if session_id in ended_ids:
                 await self.emit_end(sid)

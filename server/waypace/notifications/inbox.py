@@ -22,6 +22,12 @@ def _build_inbox_predicate(user_id: UUID) -> ColumnElement[bool]:
     return (Notification.user_id == user_id) & (Notification.actor_id.is_(None) | is_actor_visible)
 
 
+def _build_actor(actor_id: UUID | None, display_name: str | None) -> PersonSummary | None:
+    if actor_id is None or display_name is None:
+        return None
+    return PersonSummary(id=actor_id, display_name=display_name)
+
+
 async def list_notifications(
     db_session: AsyncSession, user_id: UUID, cursor: Cursor
 ) -> NotificationPage:
@@ -43,7 +49,7 @@ async def list_notifications(
             target_id=notification.workout_id or notification.actor_id or notification.plan_id,
             is_read=notification.is_read,
             created_at=notification.created_at,
-            actor=actor_name and PersonSummary(id=notification.actor_id, display_name=actor_name),
+            actor=_build_actor(notification.actor_id, actor_name),
             workout_title=workout_title,
             comment_text=comment_text,
             plan_adjustment=plan_adjustment,

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from fastapi import Depends
 
-from waypace.auth.dependencies import CurrentUser, require_premium
+from waypace.auth.dependencies import CurrentUser
 from waypace.database import DbSession
 from waypace.errors import NotFoundError
 from waypace.plans.adjustments import advance_plan
@@ -12,6 +12,7 @@ from waypace.plans.models import Plan
 from waypace.plans.request_schemas import PlanRequest
 from waypace.plans.service import find_current_plan
 from waypace.plans.setup import build_plan
+from waypace.premium.gate import require_premium
 from waypace.rate_limit import AppRateLimiter
 from waypace.users.locking import lock_user
 
@@ -29,7 +30,7 @@ async def build_requested_plan(
     body: PlanRequest, user: CurrentUser, rate_limiter: AppRateLimiter, now: RequestTime
 ) -> Plan:
     if body.kind == "personalized":
-        await require_premium(user)
+        require_premium(user)
     await rate_limiter.enforce_limit(GENERATION_RATE_LIMIT, action="generate_plan", subject=user.id)
     return build_plan(user, body, now)
 

@@ -47,5 +47,5 @@ def calculate_training_speeds(
     return TrainingSpeeds(
         easy=_build_range(reference, EASY_PACE_FACTORS),
         fast=_build_range(reference, FAST_PACE_FACTORS),
-        race=race and _build_range(race, RACE_PACE_FACTORS),
+        race=_build_range(race, RACE_PACE_FACTORS) if race else None,
     )

@@ -27,7 +27,7 @@ async def describe_subscription(
 
 
 async def record_purchase(db_session: AsyncSession, user: User, purchase: VerifiedPurchase) -> None:
-    await _lock_user(db_session, user)
+    await _lock_premium_until(db_session, user)
     store_ids = _collect_store_ids(await _list_subscriptions(db_session, user))
     if purchase.is_trial and store_ids and purchase.subscription_id not in store_ids:
         raise ConflictError(f"user {user.id} has subscribed before", code="trial_already_used")
@@ -39,7 +39,7 @@ async def grant_premium(
     db_session: AsyncSession, user: User, *, duration: timedelta, now: datetime
 ) -> None:
     """Replace the user's previous grant. A store subscription that lasts longer is kept."""
-    await _lock_user(db_session, user)
+    await _lock_premium_until(db_session, user)
     grant = VerifiedPurchase(
         subscription_id=str(user.id),
         issued_at=now,
@@ -64,7 +64,8 @@ def _collect_store_ids(subscriptions: Sequence[Subscription]) -> set[str]:
     return {row.subscription_id for row in subscriptions if row.source == "store"}
 
 
-async def _lock_user(db_session: AsyncSession, user: User) -> None:
+async def _lock_premium_until(db_session: AsyncSession, user: User) -> None:
+    """Take the lock of `lock_user`, and read `premium_until` again under it."""
     await db_session.refresh(user, ["premium_until"], with_for_update={"key_share": True})
 
 

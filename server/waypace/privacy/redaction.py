@@ -34,9 +34,9 @@ def calculate_offsets_m(coordinates: FloatArray, zone: Circle) -> FloatArray:
 
 
 def redact_track(segments: Iterable[FloatArray], zones: Sequence[Circle]) -> list[FloatArray]:
-    """Return the continuous stretches of `segments` that lie outside all `zones`.
+    """Return the continuous parts of `segments` that lie outside all `zones`.
 
-    A line is cut where it enters a zone, also when both of its end points are outside.
+    An edge is cut where it enters a zone, also when both of its end points are outside.
     """
     return [
         _slice_segment(segment, start, end)

@@ -1,4 +1,4 @@
-"""Finds the fastest stretch of each race distance inside a track."""
+"""Finds the fastest section of each race distance inside a track."""
 
 import numpy as np
 
@@ -11,7 +11,7 @@ from waypace.tracks.schemas import Track
 def _find_fastest_from_point_s(
     distances_m: FloatArray, times_s: FloatArray, race_distance_m: float
 ) -> float:
-    """The fastest stretch that starts at a point. Its end is interpolated."""
+    """The fastest section that starts at a point. Its end is interpolated."""
     end_distances_m = distances_m + race_distance_m
     end_distances_m = end_distances_m[end_distances_m <= distances_m[-1]]
     # Unlike np.interp, searchsorted takes the arrival time where the runner stood still.
@@ -26,7 +26,7 @@ def find_best_efforts_s(track: Track, activity_type_id: int) -> dict[RaceDistanc
     """Durations are moving time, like the splits that the runner sees."""
     measured = measure_track(track, activity_type_id)
     distances_m, times_s = measured.cumulative_distances_m, measured.cumulative_moving_s
-    # The fastest stretch starts or ends at a point, so both directions are searched.
+    # The fastest section starts or ends at a point, so both directions are searched.
     return {
         race_distance: min(
             _find_fastest_from_point_s(distances_m, times_s, race_distance_m),

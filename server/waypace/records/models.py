@@ -22,7 +22,7 @@ RACE_DISTANCES_M: dict[RaceDistance, float] = {
 
 
 class BestEffort(Base):
-    """The fastest stretch of one race distance inside one run."""
+    """The fastest section of one race distance inside one run."""
 
     __tablename__ = "best_efforts"
     __table_args__ = (

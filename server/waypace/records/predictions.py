@@ -19,7 +19,7 @@ def predict_duration_s(effort: BestEffort, distance_m: float) -> float:
 
 
 def _select_reference_effort(efforts: Sequence[BestEffort]) -> BestEffort:
-    """A fast kilometre says little about endurance, so it counts only without a longer effort."""
+    """An effort under 5 km overestimates endurance, so it is used only without a longer one."""
     long_efforts = [effort for effort in efforts if effort.race_distance in PREDICTED_DISTANCES]
     if not long_efforts:
         return min(efforts, key=lambda effort: (-effort.distance_m, effort.duration_s))

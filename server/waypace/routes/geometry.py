@@ -7,7 +7,7 @@ from waypace.maps.service import describe_polyline
 from waypace.privacy.service import protect_positions
 from waypace.privacy.zones import load_zones
 from waypace.routes.models import Route
-from waypace.routes.redaction import MIN_ROUTE_DISTANCE_M, find_longest_stretch
+from waypace.routes.redaction import MIN_ROUTE_DISTANCE_M, find_longest_visible_segment
 from waypace.settings import Settings
 from waypace.tracks.geo import FloatArray, calculate_length_m
 from waypace.tracks.polyline_codec import decode_polyline
@@ -48,17 +48,18 @@ async def set_geometry(route: Route, coordinates: FloatArray, settings: Settings
 
 
 async def apply_privacy_zones(db_session: AsyncSession, route: Route, settings: Settings) -> None:
-    """A route from a workout is whole while unshared, and its longest visible stretch otherwise."""
+    """A route from a workout is whole while unshared, and its longest visible segment otherwise."""
     if route.workout_polyline is None:
         return
     coordinates = decode_polyline(route.workout_polyline)
     if route.is_shared:
         await protect_positions(db_session, route.owner_id, coordinates[[0, -1]])
-        stretch = find_longest_stretch(coordinates, await load_zones(db_session, route.owner_id))
-        if stretch is None:
+        zones = await load_zones(db_session, route.owner_id)
+        segment = find_longest_visible_segment(coordinates, zones)
+        if segment is None:
             raise ConflictError(
-                f"no stretch of {MIN_ROUTE_DISTANCE_M} m lies outside the owner's privacy zones",
+                f"no segment of {MIN_ROUTE_DISTANCE_M} m lies outside the owner's privacy zones",
                 code="route_inside_privacy_zones",
             )
-        coordinates = stretch
+        coordinates = segment
     await set_geometry(route, coordinates, settings)

@@ -47,7 +47,7 @@ class Route(Base):
     # A new privacy zone has cut the polyline; a job restores the elevation and the place name.
     needs_description: Mapped[bool] = mapped_column(server_default=false())
 
-    # The unredacted line of a route that was made from a workout. No response contains it.
+    # The unredacted polyline of a route that was made from a workout. No response contains it.
     workout_polyline: Mapped[str | None]
 
     # The start as a point on the unit sphere, where no meridian or pole is a special case.

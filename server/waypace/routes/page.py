@@ -31,6 +31,7 @@ class ElevationChart(NamedTuple):
 
 
 def render_route_page(route: Route, owner: User) -> HTMLResponse:
+    profile_m = route.elevation_profile_m
     return render_page(
         "routes/route.html",
         route=route,
@@ -38,7 +39,7 @@ def render_route_page(route: Route, owner: User) -> HTMLResponse:
         coordinates=[
             {"lat": lat, "lng": lng} for lat, lng in decode_polyline(route.polyline).tolist()
         ],
-        chart=route.elevation_profile_m and _build_elevation_chart(route.elevation_profile_m),
+        chart=_build_elevation_chart(profile_m) if profile_m else None,
         distance_unit=DISTANCE_UNITS[owner.units],
         elevation_unit=ELEVATION_UNITS[owner.units],
     )

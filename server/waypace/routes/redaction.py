@@ -15,12 +15,14 @@ from waypace.tracks.polyline_codec import decode_polyline, encode_polyline
 MIN_ROUTE_DISTANCE_M = 100
 
 
-def find_longest_stretch(coordinates: FloatArray, zones: Sequence[Circle]) -> FloatArray | None:
-    """Return None when no stretch outside `zones` is long enough to be a route."""
-    stretch = max(redact_track([coordinates], zones), key=calculate_length_m, default=None)
-    if stretch is None or calculate_length_m(stretch) < MIN_ROUTE_DISTANCE_M:
+def find_longest_visible_segment(
+    coordinates: FloatArray, zones: Sequence[Circle]
+) -> FloatArray | None:
+    """Return None when no segment outside `zones` is long enough to be a route."""
+    segment = max(redact_track([coordinates], zones), key=calculate_length_m, default=None)
+    if segment is None or calculate_length_m(segment) < MIN_ROUTE_DISTANCE_M:
         return None
-    return stretch
+    return segment
 
 
 async def redact_shared_routes(
@@ -34,13 +36,13 @@ async def redact_shared_routes(
 
 
 def _redact_route(route: Route, workout_coordinates: FloatArray, zones: Sequence[Circle]) -> None:
-    stretch = find_longest_stretch(workout_coordinates, zones)
-    if stretch is None:
+    segment = find_longest_visible_segment(workout_coordinates, zones)
+    if segment is None:
         route.privacy = "private"
         route.share_token = None
         _replace_polyline(route, workout_coordinates)
     else:
-        _replace_polyline(route, stretch)
+        _replace_polyline(route, segment)
 
 
 def _replace_polyline(route: Route, coordinates: FloatArray) -> None:

@@ -38,6 +38,6 @@ def _build_response(
 
 def _build_owner_details(route: Route, settings: Settings) -> RouteOwnerDetails:
     return RouteOwnerDetails(
-        share_url=route.share_token and f"{settings.public_url}/r/{route.share_token}",
+        share_url=f"{settings.public_url}/r/{route.share_token}" if route.share_token else None,
         is_from_workout=route.workout_polyline is not None,
     )

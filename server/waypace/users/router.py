@@ -1,6 +1,7 @@
 from fastapi import APIRouter
 
-from waypace.auth.dependencies import CurrentUser, require_premium
+from waypace.auth.dependencies import CurrentUser
+from waypace.premium.gate import require_premium
 from waypace.users.schemas import UserResponse, UserUpdate
 
 router = APIRouter(prefix="/me", tags=["users"])
@@ -14,7 +15,7 @@ async def get_me(user: CurrentUser) -> UserResponse:
 @router.put("")
 async def update_me(update: UserUpdate, user: CurrentUser) -> UserResponse:
     if update.hr_zone_bounds is not None:
-        await require_premium(user)
+        require_premium(user)
     for field_name, value in update.model_dump(exclude_unset=True).items():
         setattr(user, field_name, value)
     return UserResponse.model_validate(user)

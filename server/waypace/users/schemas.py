@@ -42,6 +42,7 @@ HrZoneBounds = Annotated[
     Field(min_length=5, max_length=5),
     AfterValidator(validate_zone_bounds),
 ]
+TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(validate_time_zone)]
 WeightKg = Annotated[float, Field(ge=25, le=350)]
 
 
@@ -64,9 +65,7 @@ class UserUpdate(ApiModel):
     weight_kg: WeightKg | None = None
     height_cm: Annotated[float, Field(ge=90, le=250)] | None = None
     units: Units | None = None
-    time_zone: Annotated[str, Field(max_length=64), AfterValidator(validate_time_zone)] | None = (
-        None
-    )
+    time_zone: TimeZoneName | None = None
     max_hr: Annotated[int, Field(ge=100, le=230)] | None = None
     hr_zone_bounds: HrZoneBounds | None = None
     weekly_goal_m: Annotated[float, Field(ge=1_000, le=1_000_000)] | None = None

@@ -1,4 +1,4 @@
-from datetime import UTC, date, datetime, timedelta
+from datetime import date, datetime, timedelta, timezone
 from typing import Any, Literal
 from uuid import UUID
 
@@ -75,8 +75,12 @@ class Workout(Base):
     device_name: Mapped[str | None]
 
     @property
+    def local_start_at(self) -> datetime:
+        return self.start_at.astimezone(timezone(timedelta(minutes=self.utc_offset_min)))
+
+    @property
     def local_date(self) -> date:
-        return (self.start_at.astimezone(UTC) + timedelta(minutes=self.utc_offset_min)).date()
+        return self.local_start_at.date()
 
 
 class WorkoutTombstone(Base):

@@ -1,4 +1,4 @@
-"""Turns the identifiers of the FIT profile's product table into the names on the box."""
+"""Turns the identifiers of the FIT profile's product table into display names."""
 
 import re
 

@@ -13,18 +13,18 @@ PACKED_TIME_PERIOD_S = 2**PACKED_TIME_BITS / TICKS_PER_SECOND
 
 def iterate_heartbeats(hr_messages: list[Message]) -> Iterator[tuple[float, float]]:
     """Yield (FIT timestamp, bpm). A message with a timestamp anchors the strap's own clock."""
-    strap_time_s = strap_offset_s = nan
+    previous_beat_time_s = strap_offset_s = nan
     for message in hr_messages:
         if "timestamp" in message:
-            time_s = get_number(message, "timestamp") + get_number(
-                message, "fractional_timestamp", 0
-            )
+            fraction_s = get_number(message, "fractional_timestamp", 0)
+            time_s = get_number(message, "timestamp") + fraction_s
             strap_offset_s = time_s - get_number(message, "event_timestamp")
-        beat_times_s = _read_beat_times_s(message, strap_time_s)
+        beat_times_s = _read_beat_times_s(message, previous_beat_time_s)
         rates = _convert_to_tuple(message.get("filtered_bpm"))
-        for strap_time_s, bpm in zip(beat_times_s, rates, strict=False):
-            if bpm and not isnan(strap_time_s + strap_offset_s):
-                yield strap_time_s + strap_offset_s, bpm
+        for beat_time_s, bpm in zip(beat_times_s, rates, strict=False):
+            previous_beat_time_s = beat_time_s
+            if bpm and not isnan(beat_time_s + strap_offset_s):
+                yield beat_time_s + strap_offset_s, bpm
 
 
 def _read_beat_times_s(message: Message, previous_time_s: float) -> list[float]:

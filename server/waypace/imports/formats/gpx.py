@@ -50,7 +50,9 @@ def _group_tracks(document: XmlDocument) -> list[list[Element]]:
             groups[-1].append(track)
         else:
             groups.append([track])
-        previous_end_s, previous_sport = np.nan if is_standalone else times_s[-1], sport
+        # NaN makes `is_adjacent` false for the next track.
+        previous_end_s = np.nan if is_standalone else times_s[-1]
+        previous_sport = sport
     return groups
 
 

@@ -3,8 +3,8 @@ const SOCKET_PATH = '/socket.io/?EIO=4&transport=websocket';
 const PACKET_PREFIXES = {open: '0', ping: '2', pong: '3', connect: '40', event: '42'};
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
-/** The server pings every 25 s, so a longer silence means that the connection is dead. */
-const SILENCE_TIMEOUT_MS = 35_000;
+/** The server pings every 25 s, so a connection that is idle for longer has failed. */
+const IDLE_TIMEOUT_MS = 35_000;
 
 /** `listeners` maps event names, `connect` and `disconnect` to functions. Reconnects with backoff. */
 export function openSocket(listeners) {
@@ -18,7 +18,7 @@ export function openSocket(listeners) {
   }
 
   function handlePacket({data: packet}) {
-    restartTimer(handleDisconnect, SILENCE_TIMEOUT_MS);
+    restartTimer(handleDisconnect, IDLE_TIMEOUT_MS);
     if (packet.startsWith(PACKET_PREFIXES.open)) {
       webSocket.send(PACKET_PREFIXES.connect);
     } else if (packet.startsWith(PACKET_PREFIXES.ping)) {
@@ -34,20 +34,24 @@ export function openSocket(listeners) {
 
   function handleDisconnect() {
     closeSocket();
-    const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** retryCount++, MAX_RETRY_DELAY_MS);
+    const delayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** retryCount, MAX_RETRY_DELAY_MS);
+    retryCount += 1;
     restartTimer(connectSocket, delayMs * (0.5 + Math.random()));
     listeners.disconnect();
   }
 
   function connectSocket() {
     webSocket = new WebSocket(window.location.origin.replace('http', 'ws') + SOCKET_PATH);
-    Object.assign(webSocket, {onmessage: handlePacket, onclose: handleDisconnect});
-    restartTimer(handleDisconnect, SILENCE_TIMEOUT_MS);
+    webSocket.onmessage = handlePacket;
+    webSocket.onclose = handleDisconnect;
+    restartTimer(handleDisconnect, IDLE_TIMEOUT_MS);
   }
 
   function closeSocket() {
     clearTimeout(timerId);
-    Object.assign(webSocket, {onmessage: null, onclose: null}).close();
+    webSocket.onmessage = null;
+    webSocket.onclose = null;
+    webSocket.close();
   }
 
   function emitEvent(eventName, payload) {

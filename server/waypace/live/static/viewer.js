@@ -24,14 +24,21 @@ function refreshSessionCard() {
   }
 }
 
-/** Only the update that answers a join has a trail; each later position extends it. */
+function hasMissedUpdate(update) {
+  if (session === null) {
+    return true;
+  }
+  const addedCount = update.positionCount - session.positionCount;
+  return addedCount !== 0 && addedCount !== 1;
+}
+
+/** Only the response to a join has a trail; each later position extends it. */
 function handleUpdate(update) {
-  const addedCount = update.positionCount - session?.positionCount;
-  if (!update.trail && addedCount !== 0 && addedCount !== 1) {
+  if (!update.trail && hasMissedUpdate(update)) {
     joinSession();
     return;
   }
-  if (!update.trail && addedCount === 1) {
+  if (!update.trail && update.positionCount > session.positionCount) {
     session.trail.push([update.position.lat, update.position.lng]);
   }
   session = {...session, ...update, receivedAtMs: Date.now()};

@@ -70,9 +70,9 @@ def adapt_volume(
     if phase == "taper":
         return scheduled_m, "taper"
     if phase == "final":
-        return decreased_m if is_low_completion else scheduled_m, "final_week"
+        return (decreased_m if is_low_completion else scheduled_m), "final_week"
     if is_low_completion:
-        return decreased_m, "low_completion" if decreased_m < baseline_m else "minimum_volume"
+        return decreased_m, ("low_completion" if decreased_m < baseline_m else "minimum_volume")
     if phase == "recovery":
         return baseline_m, "recovery_week"
     if hold_reason := _find_hold_reason(result):

@@ -52,5 +52,8 @@ def list_feasible_variants(parameters: PlanParameters) -> list[PlanParameters]:
         _find_earliest_feasible_variant(parameters),
     ]
     if any(single_changes):
-        return list(filter(None, single_changes))
-    return list(filter(None, map(_find_earliest_feasible_variant, more_days)))[:1]
+        return [variant for variant in single_changes if variant]
+    for variant in more_days:
+        if extended_variant := _find_earliest_feasible_variant(variant):
+            return [extended_variant]
+    return []

@@ -111,10 +111,12 @@ def _build_runs(
 
     interval_weekday = max(gaps, key=lambda weekday: gaps[weekday])
     repeat_distances_m = parameters.profile.repeat_distances_m
+    # 0 in a recovery week and in the lead-in.
+    cycle_week_number = week_number % RECOVERY_WEEK_INTERVAL
     if (
         repeat_distances_m
         and main_run.kind == "long"
-        and (cycle_week_number := week_number % RECOVERY_WEEK_INTERVAL)
+        and cycle_week_number > 0
         and gaps[interval_weekday] > 1
         and distances_m[interval_weekday] >= sessions.MIN_INTERVAL_SESSION_M
     ):
@@ -127,7 +129,7 @@ def _build_runs(
 def _build_race_week_runs(
     parameters: PlanParameters, week_number: int, volume_m: int
 ) -> dict[int, SessionContent]:
-    """A few short runs, sized from the preceding `volume_m`, and none on the eve of the race."""
+    """A few short runs, sized from the preceding `volume_m`, and none the day before the race."""
     if week_number > parameters.final_week_number:
         return {}
     run_count = volume.count_runs(parameters, volume_m)

@@ -10,6 +10,13 @@ function clampValue(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
 
+/** Returns the centre and the zoom at which the world coordinates `values` span `sizePx`. */
+function fitAxis(values, sizePx) {
+  const min = Math.min(...values);
+  const max = Math.max(...values);
+  return {center: (min + max) / 2, zoom: Math.log2(Math.max(sizePx, 1) / 256 / (max - min))};
+}
+
 export function projectCoordinate({lat, lng}) {
   const y = 0.5 - Math.asinh(Math.tan((lat * Math.PI) / 180)) / (2 * Math.PI);
   return {x: lng / 360 + 0.5, y: clampValue(y, 0, 1)};
@@ -48,13 +55,10 @@ export class MapCamera {
   }
 
   fitPoints(points) {
-    const [horizontal, vertical] = [
-      [points.map(point => point.x), this.width - 2 * FIT_PADDING_PX.x],
-      [points.map(point => point.y), this.height - 2 * FIT_PADDING_PX.y],
-    ].map(([values, sizePx]) => {
-      const [min, max] = [Math.min(...values), Math.max(...values)];
-      return {center: (min + max) / 2, zoom: Math.log2(Math.max(sizePx, 1) / 256 / (max - min))};
-    });
+    const xValues = points.map(point => point.x);
+    const yValues = points.map(point => point.y);
+    const horizontal = fitAxis(xValues, this.width - 2 * FIT_PADDING_PX.x);
+    const vertical = fitAxis(yValues, this.height - 2 * FIT_PADDING_PX.y);
     this.center = {x: horizontal.center, y: vertical.center};
     this.zoom = clampValue(Math.min(horizontal.zoom, vertical.zoom), MIN_ZOOM, MAX_FIT_ZOOM);
   }

@@ -52,14 +52,18 @@ export function createTileRenderer(container, camera) {
     tilesByUrl.set(url, entry);
   }
 
+  /** Returns a tile's top left corner in whole pixels, which leave no gap between tiles. */
+  function getTileCorner(zoom, x, y) {
+    const corner = camera.convertToScreen({x: x / 2 ** zoom, y: y / 2 ** zoom});
+    return {x: Math.round(corner.x), y: Math.round(corner.y)};
+  }
+
   function positionTile({image, zoom, x, y}) {
-    // Whole pixels leave no seam between tiles.
-    const [[left, top], [right, bottom]] = [0, 1]
-      .map(step => camera.convertToScreen({x: (x + step) / 2 ** zoom, y: (y + step) / 2 ** zoom}))
-      .map(corner => [Math.round(corner.x), Math.round(corner.y)]);
-    image.style.translate = `${left}px ${top}px`;
-    image.width = right - left;
-    image.height = bottom - top;
+    const topLeft = getTileCorner(zoom, x, y);
+    const bottomRight = getTileCorner(zoom, x + 1, y + 1);
+    image.style.translate = `${topLeft.x}px ${topLeft.y}px`;
+    image.width = bottomRight.x - topLeft.x;
+    image.height = bottomRight.y - topLeft.y;
   }
 
   return function renderTiles(theme) {
