@@ -60,10 +60,13 @@ def test_unhandled_exception_gets_the_error_shape(production_run):
     assert (response.status_code, response.json()["code"]) == (500, "internal_error")
 
 
-def test_traceback_has_the_request_id_and_no_exception_message(production_run):
+def test_traceback_has_the_request_id(production_run):
     request_id = production_run.failed_response.headers["X-Request-ID"]
 
     assert f"request_id={request_id} Exception in ASGI application" in production_run.log_text
+
+
+def test_traceback_has_no_exception_message(production_run):
     assert "psycopg.errors.UndefinedTable\n" in production_run.log_text
 
 

@@ -83,10 +83,15 @@ async def test_new_code_replaces_the_previous_one(anonymous_client, code):
     assert get_field_error(response) == INVALID_CODE_ERROR
 
 
-async def test_unknown_address_gets_the_same_response_and_no_mail(anonymous_client, deliver_mails):
+async def test_unknown_address_gets_the_same_response(anonymous_client):
     response = await request_reset_code(anonymous_client, "unknown@example.com")
 
     assert response.status_code == 204
+
+
+async def test_unknown_address_gets_no_mail(anonymous_client, deliver_mails):
+    await request_reset_code(anonymous_client, "unknown@example.com")
+
     assert await deliver_mails() == []
 
 

@@ -28,9 +28,9 @@ def list_cascading_tables(tables, parent_names):
         for key in table.foreign_key_constraints
         if key.ondelete == "CASCADE" and key.referred_table.name in parent_names
     }
-    return (
-        parent_names if table_names == parent_names else list_cascading_tables(tables, table_names)
-    )
+    if table_names == parent_names:
+        return table_names
+    return list_cascading_tables(tables, table_names)
 
 
 @pytest.mark.usefixtures("tokens")

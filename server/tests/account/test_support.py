@@ -4,13 +4,19 @@ from tests.account.api_requests import send_support_message
 from tests.factories import create_user
 
 
-async def test_operator_can_reply_to_the_user(client, settings, deliver_mails):
+async def test_mail_goes_to_the_support_address(client, settings, deliver_mails):
     settings.support_email = "help@example.com"
 
     await send_support_message(client)
 
     [mail] = await deliver_mails()
     assert mail["recipients"] == ["help@example.com"]
+
+
+async def test_operator_can_reply_to_the_user(client, deliver_mails):
+    await send_support_message(client)
+
+    [mail] = await deliver_mails()
     assert mail["headers"]["Reply-To"] == "ada@example.com"
 
 

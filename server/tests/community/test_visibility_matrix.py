@@ -152,6 +152,7 @@ async def responses(client, owner, workout, route):
 
 
 def list_json_objects(responses):
+    """Return the objects at every depth. The JSON parser passes each to `object_hook`."""
     json_objects = []
     for response in responses.values():
         if response.headers["content-type"] == "application/json":

@@ -16,6 +16,11 @@ async def test_user_is_limited_to_1200_requests_per_minute(client, exhausted_use
     response = await client.get("/me")
 
     assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+
+
+async def test_limited_request_has_a_retry_after_header(client, exhausted_user_limit):
+    response = await client.get("/me")
+
     assert 1 <= int(response.headers["Retry-After"]) <= 60
 
 

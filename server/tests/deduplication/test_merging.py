@@ -13,7 +13,9 @@ from tests.factories import (
 )
 
 POLYLINE = "_wemJ_yqwCsD?"
-EITHER_ORDER = pytest.mark.parametrize("step", [1, -1], ids=["import last", "import first"])
+EITHER_ORDER = pytest.mark.parametrize(
+    "order_mutations", [list, reversed], ids=["device last", "device first"]
+)
 
 
 def build_import(**fields):
@@ -29,52 +31,53 @@ async def merge_mutations(client, *mutations):
 
 
 @EITHER_ORDER
-async def test_the_first_workout_keeps_its_id(client, step):
-    mutations = [build_mutation(), build_import()][::step]
+async def test_the_first_workout_keeps_its_id(client, order_mutations):
+    first_mutation, second_mutation = order_mutations([build_mutation(), build_import()])
 
-    workout = await merge_mutations(client, *mutations)
+    workout = await merge_mutations(client, first_mutation, second_mutation)
 
-    assert workout["id"] == mutations[0]["workoutId"]
+    assert workout["id"] == first_mutation["workoutId"]
 
 
 @EITHER_ORDER
-async def test_the_users_values_override_the_imports(client, step):
+async def test_the_users_values_override_the_imports(client, order_mutations):
     entered = {"title": "Hill reps", "effort": 7, "privacy": "friends", "distanceM": 5_000}
+    mutations = [build_mutation(**entered), build_import()]
 
-    workout = await merge_mutations(client, *[build_mutation(**entered), build_import()][::step])
+    workout = await merge_mutations(client, *order_mutations(mutations))
 
     assert {name: workout[name] for name in entered} == entered
 
 
 @EITHER_ORDER
-async def test_the_phones_values_override_the_watchs(client, step):
+async def test_the_phones_values_override_the_watchs(client, order_mutations):
     mutations = [build_mutation(activityTypeId=5), build_mutation(deviceName="Apple Watch")]
 
-    workout = await merge_mutations(client, *mutations[::step])
+    workout = await merge_mutations(client, *order_mutations(mutations))
 
     assert workout["activityTypeId"] == 5
 
 
 @EITHER_ORDER
-async def test_a_recorded_track_keeps_its_positions_and_gains_heart_rate(client, step):
+async def test_a_recorded_track_keeps_its_positions_and_gains_heart_rate(client, order_mutations):
     recording = build_mutation(track=build_straight_track(start_lng=24.94))
 
-    workout = await merge_mutations(client, *[recording, build_import()][::step])
+    workout = await merge_mutations(client, *order_mutations([recording, build_import()]))
 
     track = (await client.get(f"/workouts/{workout['id']}/track")).json()
     assert (workout["avgHr"], track["hr"][0], track["lng"][0]) == (150, 150, 24.94)
 
 
 @EITHER_ORDER
-async def test_a_shared_manual_entry_hides_the_map_that_it_gains(client, step):
+async def test_a_shared_manual_entry_hides_the_map_that_it_gains(client, order_mutations):
     entry = build_mutation(source="manual", privacy="public")
 
-    workout = await merge_mutations(client, *[entry, build_import()][::step])
+    workout = await merge_mutations(client, *order_mutations([entry, build_import()]))
 
     assert (workout["hasTrack"], workout["isMapHidden"]) == (True, True)
 
 
-async def test_a_default_title_yields_to_a_real_one(client):
+async def test_an_entered_title_replaces_a_default_one(client):
     workout = await merge_mutations(client, build_mutation(), build_import(title="City 5K"))
 
     assert workout["title"] == "City 5K"

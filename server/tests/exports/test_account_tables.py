@@ -20,8 +20,10 @@ def test_the_archive_covers_every_table_with_user_data():
 
 
 async def test_no_table_exports_rows_of_another_user(db_session, user, other_user):
-    line = build_polyline((0, 0), (2000, 0))
-    await create_workout(db_session, other_user, privacy="public", summary_polyline=line)
+    encoded_polyline = build_polyline((0, 0), (2000, 0))
+    await create_workout(
+        db_session, other_user, privacy="public", summary_polyline=encoded_polyline
+    )
     await create_route(db_session, other_user)
 
     table_names = [

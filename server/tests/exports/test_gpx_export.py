@@ -65,7 +65,7 @@ async def test_only_the_owner_exports_a_public_workout(client, db_session):
     assert (await client.get(f"/workouts/{workout.id}/gpx")).status_code == 404
 
 
-async def test_a_route_exports_its_line(client, db_session, user):
+async def test_a_route_exports_its_polyline(client, db_session, user):
     route = await create_route(db_session, user, polyline=build_polyline((0, 0), (100, 0)))
 
     gpx = gpxpy.parse((await client.get(f"/routes/{route.id}/gpx")).text)

@@ -5,16 +5,11 @@ from contextlib import asynccontextmanager
 
 from sqlalchemy import text
 
-WAIT_TIMEOUT_S = 120
+from tests.support.polling import wait_until
+
 BLOCKED_LOCK_QUERY = text(
     "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
 )
-
-
-async def wait_until(check_condition):
-    async with asyncio.timeout(WAIT_TIMEOUT_S):
-        while not await check_condition():  # noqa: ASYNC110
-            await asyncio.sleep(0.05)
 
 
 @asynccontextmanager

@@ -2,11 +2,12 @@ import pytest
 from httpx import AsyncClient, TransportError
 
 from tests.factories import build_mutation, build_straight_track, push_mutations
-from tests.faults.blocked_sync import WAIT_TIMEOUT_S, list_workout_titles, start_blocked_sync
+from tests.faults.blocked_sync import list_workout_titles, start_blocked_sync
 from tests.support.api_process import start_api_process
+from tests.support.polling import WAIT_TIMEOUT_S
 
 
-async def test_kill_during_a_sync_loses_and_doubles_nothing(client, engine, database_url):
+async def test_kill_during_a_sync_loses_and_duplicates_nothing(client, engine, database_url):
     acknowledged = build_mutation(title="Acknowledged", startAt="2026-05-01T07:00:00Z")
     interrupted = build_mutation(title="Interrupted", track=build_straight_track(distance_m=400))
     with start_api_process(database_url=database_url) as api:

@@ -9,8 +9,8 @@ import pytest
 from sqlalchemy import func, select
 
 from tests.factories import create_user
-from tests.faults.blocked_sync import WAIT_TIMEOUT_S, wait_until
 from tests.support.api_process import SERVER_DIRECTORY, build_environment
+from tests.support.polling import WAIT_TIMEOUT_S, wait_until
 from waypace.account.tasks import PURGE_ACCOUNTS_JOB
 from waypace.jobs.celery_app import create_celery_app
 from waypace.users.models import User

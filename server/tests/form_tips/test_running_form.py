@@ -32,7 +32,7 @@ def test_the_two_largest_changes_become_tips():
     assert tips == [("groundContact", False), ("verticalOscillation", False)]
 
 
-def test_advice_comes_before_praise():
+def test_improvements_come_last():
     assert list_tips(cadence=154, groundContact=200) == [
         ("cadence", False),
         ("groundContact", True),

@@ -32,7 +32,7 @@ def fail_after_storing_second_entry(monkeypatch, error):
     monkeypatch.setattr(processing, "store_item", store_and_fail)
 
 
-async def test_a_killed_run_resumes_without_loss_or_doubles(
+async def test_a_killed_run_resumes_without_loss_or_duplicates(
     client, job_context, import_id, monkeypatch
 ):
     fail_after_storing_second_entry(monkeypatch, WorkerKilled)

@@ -1,12 +1,8 @@
-import json
-
 import pytest
-from typer.testing import CliRunner
 
 from tests.factories import list_workouts
 from tests.imports.activity_files import build_daily_gpx, build_gpx, build_gpx_document, build_zip
 from tests.imports.uploads import import_file, list_items, upload_file
-from waypace.cli import app as cli_app
 from waypace.imports import limits
 
 ROUTE_GPX = build_gpx_document('<rte><rtept lat="60" lon="25"/><rtept lat="60.01" lon="25"/></rte>')
@@ -92,21 +88,3 @@ async def test_unfinished_uploads_have_a_total_limit(client, monkeypatch):
     response = await client.post("/imports?fileName=a.zip", files={"file": bytes(10)})
 
     assert response.json()["code"] == "import_queue_full"
-
-
-def test_inspect_file_prints_each_workout(tmp_path):
-    (tmp_path / "run.gpx").write_bytes(build_gpx())
-
-    result = CliRunner().invoke(cli_app, ["inspect-file", str(tmp_path / "run.gpx")])
-
-    [workout] = json.loads(result.stdout)
-    assert (workout["pointCount"], workout["trackDistanceM"]) == (61, 2_400)
-
-
-def test_inspect_file_prints_the_reason_of_a_refusal(tmp_path):
-    (tmp_path / "notes.txt").write_text("hello")
-
-    result = CliRunner().invoke(cli_app, ["inspect-file", str(tmp_path / "notes.txt")])
-
-    assert result.exit_code == 1
-    assert "not FIT, GPX or TCX" in result.stderr

@@ -133,12 +133,12 @@ async def test_trail_length_is_limited(db_session, session):
     assert (session.last_lat, await count_trail_points(db_session)) == (60, 0)
 
 
-@pytest.mark.parametrize(("silence_s", "expected_is_stale"), [(599, False), (600, True)])
-async def test_session_is_stale_after_10_minutes(db_session, session, silence_s, expected_is_stale):
+@pytest.mark.parametrize(("idle_s", "expected_is_stale"), [(599, False), (600, True)])
+async def test_session_is_stale_after_10_minutes(db_session, session, idle_s, expected_is_stale):
     updated_at = START_AT + timedelta(hours=1)
     await post_position(db_session, session, updated_at)
 
-    await service.apply_timeouts(db_session, updated_at + timedelta(seconds=silence_s))
+    await service.apply_timeouts(db_session, updated_at + timedelta(seconds=idle_s))
 
     assert session.is_stale is expected_is_stale
 
@@ -151,9 +151,9 @@ async def test_position_makes_a_stale_session_live(db_session, session):
     assert session.is_stale is False
 
 
-@pytest.mark.parametrize(("silence_min", "expected_is_ended"), [(719, False), (720, True)])
-async def test_session_ends_after_12_hours(db_session, session, silence_min, expected_is_ended):
-    await service.apply_timeouts(db_session, START_AT + timedelta(minutes=silence_min))
+@pytest.mark.parametrize(("idle_min", "expected_is_ended"), [(719, False), (720, True)])
+async def test_session_ends_after_12_hours(db_session, session, idle_min, expected_is_ended):
+    await service.apply_timeouts(db_session, START_AT + timedelta(minutes=idle_min))
 
     await db_session.refresh(session)
     assert (session.ended_at is not None) is expected_is_ended

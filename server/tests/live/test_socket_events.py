@@ -24,8 +24,8 @@ from waypace.live.tasks import apply_live_session_timeouts
 
 
 @pytest.fixture(scope="module")
-def settings(database_url):
-    return DevSettings(database_url=database_url, redis_key_prefix=f"waypace-test-{uuid4().hex}")
+def settings(database_url, redis_key_prefix):
+    return DevSettings(database_url=database_url, redis_key_prefix=redis_key_prefix)
 
 
 @pytest.fixture(scope="module")
@@ -195,12 +195,20 @@ async def test_ended_session_shows_no_position(connect_client, runner, session, 
     assert event == ("live:end", None)
 
 
-async def test_account_deletion_invalidates_the_link(db_session, viewer, session, user):
+async def test_account_deletion_notifies_viewers_of_the_end(db_session, viewer, user):
     user.deleted_at = datetime.now(UTC)
     await db_session.flush()
 
     assert await viewer.receive_event() == ("live:end", None)
-    assert await viewer.join_session(session.viewer_token) == ("live:denied", None)
+
+
+async def test_account_deletion_invalidates_the_link(connect_client, db_session, session, user):
+    user.deleted_at = datetime.now(UTC)
+    await db_session.flush()
+
+    event = await (await connect_client()).join_session(session.viewer_token)
+
+    assert event == ("live:denied", None)
 
 
 async def test_timeout_job_notifies_viewers_of_a_stale_session(engine, settings, viewer):

@@ -58,14 +58,22 @@ async def test_joins_several_tiles(client, run_import, extract_path, tmp_path):
 
 
 @pytest.mark.parametrize("end_index", [0, 10, -20])
-async def test_a_truncated_extract_keeps_the_region(client, run_import, extract_path, end_index):
-    run_import(extract_path)
+def test_rejects_a_truncated_extract(run_import, extract_path, end_index):
     extract_path.write_bytes(extract_path.read_bytes()[:end_index])
 
     result = run_import(extract_path)
 
     assert result.exit_code == 1
     assert "town.osm.pbf is damaged or not an OpenStreetMap extract" in result.stderr
+
+
+@pytest.mark.parametrize("end_index", [0, 10, -20])
+async def test_a_truncated_extract_keeps_the_region(client, run_import, extract_path, end_index):
+    run_import(extract_path)
+    extract_path.write_bytes(extract_path.read_bytes()[:end_index])
+
+    run_import(extract_path)
+
     assert await get_straight_reason(client) is None
 
 

@@ -81,8 +81,8 @@ async def test_prefers_a_slightly_longer_path_to_a_main_road(client, import_ways
 
 
 async def test_finds_a_crossing_far_from_both_waypoints(client, import_ways):
-    banks = [build_highway((0, north_m), (3000, north_m)) for north_m in (0, 100)]
-    import_ways(*banks, build_highway((3000, 0), (3000, 100)))
+    parallel_ways = [build_highway((0, north_m), (3000, north_m)) for north_m in (0, 100)]
+    import_ways(*parallel_ways, build_highway((3000, 0), (3000, 100)))
 
     route = await request_snap(client, (0, 0), (0, 100))
 

@@ -54,10 +54,15 @@ def test_two_day_plan_has_only_easy_runs_before_the_race():
     assert {session.kind for week in weeks for session in week} == {"easy", "race"}
 
 
-def test_half_marathon_ends_in_a_two_week_taper_and_race_day():
+def test_half_marathon_ends_in_a_two_week_taper():
     weeks = generate_sessions(race_distance_m=21_098, weekly_distance_m=40_000)
 
     assert [sum_volume_m(week) for week in weeks[-3:]] == [52_000, 36_500, 11_000]
+
+
+def test_the_race_is_the_last_session():
+    weeks = generate_sessions(race_distance_m=21_098, weekly_distance_m=40_000)
+
     assert weeks[-1][-1].target_distance_m == 21_098
 
 

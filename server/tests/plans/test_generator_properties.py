@@ -31,14 +31,14 @@ def draw_parameters(draw):
 def draw_adapted_weeks(draw):
     """The weeks of a plan after each was adapted to a random result of the one before."""
     parameters = draw(draw_parameters())
-    random = draw(st.randoms(use_true_random=True))
+    generator = draw(st.randoms(use_true_random=True))
     completion_rate = draw(st.sampled_from([0.2, 0.7, 0.95]))
     volume_m = generate_volumes(parameters)[1]
     weeks = generate_weeks(parameters)[:2]
     for week_number in range(2, parameters.week_count + 1):
         if week_number <= parameters.final_week_number:
-            done_count = sum(random.random() < completion_rate for _ in weeks[-1])
-            result = WeekResult(len(weeks[-1]), done_count, random.choice([None, 3, 4, 5, 6, 8]))
+            done_count = sum(generator.random() < completion_rate for _ in weeks[-1])
+            result = WeekResult(len(weeks[-1]), done_count, generator.choice([None, 3, 4, 5, 6, 8]))
             baseline_m = calculate_baseline(parameters, volume_m, weeks[-1].values())
             volume_m, _ = adapt_volume(parameters, week_number, baseline_m, result)
         weeks.append(build_week(parameters, week_number, volume_m))
@@ -118,7 +118,11 @@ def test_intervals_are_never_next_to_a_long_run(weeks):
 
 
 @check_all_plans
-def test_every_fourth_week_has_no_rise_and_no_intervals(weeks):
+def test_no_fourth_week_rises(weeks):
     for previous_week, week in zip(weeks[3::4], weeks[4::4], strict=False):
         assert sum_volume_m(week.values()) <= sum_volume_m(previous_week.values())
-        assert list_dates([week], "interval") == []
+
+
+@check_all_plans
+def test_no_fourth_week_has_intervals(weeks):
+    assert list_dates(weeks[4::4], "interval") == []

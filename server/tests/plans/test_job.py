@@ -128,23 +128,23 @@ async def test_failing_plan_does_not_stop_the_other_batches(create_driver, db_se
 
 @pytest.mark.parametrize("seed", range(10))
 async def test_running_the_job_twice_changes_nothing(driver, db_session, seed):
-    random = Random(seed)
-    weekdays = random.sample(range(7), random.randint(2, 6))
-    goal_type, target_value = random.choice(
+    generator = Random(seed)
+    weekdays = generator.sample(range(7), generator.randint(2, 6))
+    goal_type, target_value = generator.choice(
         [("weight", 77), ("distance", 5_000), ("distance", 42_195)]
     )
     plan = await driver.start_plan(
         goalType=goal_type,
         targetValue=target_value,
-        targetDate=str(date(2026, 5, 4) + timedelta(days=random.randint(28, 364))),
+        targetDate=str(date(2026, 5, 4) + timedelta(days=generator.randint(28, 364))),
         weekdays=weekdays,
         longRunWeekday=weekdays[0],
-        weeklyDistanceM=random.choice([0, 8_000, 40_000, 120_000]),
+        weeklyDistanceM=generator.choice([0, 8_000, 40_000, 120_000]),
     )
     for week in plan["weeks"][2:5]:
         for session in await driver.list_week_sessions(week["number"] - 1):
-            if random.random() < 0.7:
-                await driver.complete_session(session, effort=random.randint(3, 8))
+            if generator.random() < 0.7:
+                await driver.complete_session(session, effort=generator.randint(3, 8))
         await driver.run_job(f"{week['startDate']}T00:05")
     plan_after_first_run = await driver.get_plan()
     # Make the plan due again, as it is for a second worker that listed it at the same time.

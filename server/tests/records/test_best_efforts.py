@@ -20,12 +20,12 @@ def find_efforts(steps_m, interval_s=1):
     return find_best_efforts_s(track, RUN_ACTIVITY_TYPE_ID)
 
 
-def test_the_fastest_stretch_need_not_align_with_a_split():
+def test_the_fastest_section_need_not_align_with_a_split():
     assert find_efforts([4] * 100 + [5] * 200 + [4] * 100)["1k"] == pytest.approx(200)
 
 
 @pytest.mark.parametrize("steps_m", [[800, 400], [400, 800]])
-def test_either_end_of_a_stretch_is_interpolated(steps_m):
+def test_either_end_of_a_section_is_interpolated(steps_m):
     assert find_efforts(steps_m, interval_s=200)["1k"] == pytest.approx(300)
 
 

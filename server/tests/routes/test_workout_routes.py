@@ -50,7 +50,7 @@ async def test_sharing_hides_both_ends_without_an_earlier_zone(client):
     assert 200 <= start_m < end_m <= 4800
 
 
-async def test_a_stranger_gets_the_longest_stretch(client, other_client, db_session, user):
+async def test_a_stranger_gets_the_longest_segment(client, other_client, db_session, user):
     await create_zones(db_session, user, 0, 1500, 5000)
     route = await post_workout_route(client)
 
@@ -115,15 +115,17 @@ async def test_the_job_describes_a_cut_route(db_session, job_context, route_cut_
 
 
 async def test_a_later_zone_that_covers_a_route_makes_it_private(db_session, user):
-    line = build_polyline((0, 0), (150, 0))
-    route = await create_route(db_session, user, polyline=line, workout_polyline=line)
+    encoded_polyline = build_polyline((0, 0), (150, 0))
+    route = await create_route(
+        db_session, user, polyline=encoded_polyline, workout_polyline=encoded_polyline
+    )
 
     await share_workout_from_origin(db_session, user)
 
     assert route.privacy == "private"
 
 
-async def test_a_later_zone_can_make_another_stretch_the_longest(client, db_session, user):
+async def test_a_later_zone_can_make_another_segment_the_longest(client, db_session, user):
     await create_zones(db_session, user, 0, 2400, 5000)
     route = await post_workout_route(client, privacy="public")
     [(lat, lng)] = build_coordinates((3700, 0))
@@ -135,8 +137,10 @@ async def test_a_later_zone_can_make_another_stretch_the_longest(client, db_sess
 
 async def test_a_route_that_a_zone_makes_private_is_whole_again(client, db_session, user):
     await create_zones(db_session, user, -500, 500)
-    line = build_polyline((-500, 0), (500, 0))
-    route = await post_route(client, polyline=line, isFromWorkout=True, privacy="public")
+    encoded_polyline = build_polyline((-500, 0), (500, 0))
+    route = await post_route(
+        client, polyline=encoded_polyline, isFromWorkout=True, privacy="public"
+    )
 
     await share_workout_from_origin(db_session, user)
 
