@@ -139,6 +139,36 @@ describe('import', () => {
     expect(getConnection(phone).cursor).toBe('1');
   });
 
+  describe('of a workout that cannot be read', () => {
+    async function syncWithUnreadableWorkout() {
+      const phone = await startPhone();
+      const {healthStore} = phone.adapters;
+      const firstPage = await healthStore.listWorkouts(null);
+      firstPage.entries[0].loadWorkout = () => Promise.reject(new Error('route query failed'));
+      jest.spyOn(healthStore, 'listWorkouts').mockResolvedValueOnce(firstPage);
+      await phone.services.connections.addConnection('healthStore');
+      return phone;
+    }
+
+    it('does not block the later workouts', async () => {
+      const phone = await syncWithUnreadableWorkout();
+
+      expect(await phone.listWorkouts()).toHaveLength(4);
+    });
+
+    it('sets the error', async () => {
+      expect(getConnection(await syncWithUnreadableWorkout()).errorCode).toBe('healthFailed');
+    });
+
+    it('is repeated at the next sync', async () => {
+      const phone = await syncWithUnreadableWorkout();
+
+      await phone.services.connections.syncAllConnections();
+
+      expect(await phone.listWorkouts()).toHaveLength(5);
+    });
+  });
+
   it('runs on return to the foreground', async () => {
     const phone = await startConnectedPhone();
     focusManager.setFocused(false);

@@ -22,9 +22,6 @@ import {
 /** The bundle id and package name under which the health store files our exports. */
 export const OWN_SOURCE_ID = 'app.waypace';
 
-/** The server's limit for a track's heart rate. */
-const MAX_HR = 300;
-
 interface HealthWorkoutSummary extends TimeSegment {
   activityTypeId: number;
   distanceM: number | null;
@@ -58,9 +55,8 @@ function subtractPauses({startMs, endMs}: TimeSegment, pauses: TimeSegment[]): T
 }
 
 function buildTrack({locations, heartRates}: HealthWorkout, segments: TimeSegment[]): Track | null {
-  const validHeartRates = heartRates.filter(({value}) => value > 0 && value <= MAX_HR);
-  return segments.length > 0 && locations.length + validHeartRates.length > 0
-    ? buildSampledTrack({segments, locations, heartRates: validHeartRates, cadences: []})
+  return segments.length > 0 && locations.length + heartRates.length > 0
+    ? buildSampledTrack({segments, locations, heartRates, cadences: []})
     : null;
 }
 

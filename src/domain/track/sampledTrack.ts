@@ -6,6 +6,9 @@ import type {Track, TrackPoint} from './trackPoint';
 
 /** An Apple Watch measures heart rate only about every 5 s. */
 const MAX_SAMPLE_AGE_MS = 10_000;
+/** The server rejects a workout whose track has a greater value. */
+const MAX_HR = 300;
+const MAX_CADENCE = 600;
 
 export interface TimeSegment {
   startMs: number;
@@ -33,6 +36,11 @@ export interface SampleSeries {
 
 type PointSource = Pick<LocationSample, 't'> & Partial<LocationSample>;
 
+function sortValidSamples(samples: SensorSample[], maxValue: number): SensorSample[] {
+  const validSamples = samples.filter(({value}) => value >= 0 && value <= maxValue);
+  return sortBy(validSamples, 't');
+}
+
 function findSampleValue(sortedSamples: SensorSample[], t: number): number | null {
   const sample = sortedSamples[sortedLastIndexBy(sortedSamples, {t, value: 0}, 't') - 1];
   return sample && t - sample.t <= MAX_SAMPLE_AGE_MS ? Math.round(sample.value) : null;
@@ -46,8 +54,8 @@ function listSegmentSources(sources: PointSource[], {startMs, endMs}: TimeSegmen
 
 /** Merges the series into one point per second. Samples in a pause are dropped. */
 export function buildSampledTrack(series: SampleSeries): Track {
-  const heartRates = sortBy(series.heartRates, 't');
-  const cadences = sortBy(series.cadences, 't');
+  const heartRates = sortValidSamples(series.heartRates, MAX_HR);
+  const cadences = sortValidSamples(series.cadences, MAX_CADENCE);
   const sources = uniqBy<PointSource>([...series.locations, ...heartRates], ({t}) =>
     Math.floor(t / 1000),
   );

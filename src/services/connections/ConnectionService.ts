@@ -158,7 +158,8 @@ export class ConnectionService {
 
   /**
    * The cursor is stored after each page, so an interrupted import continues from there. It stays
-   * before a workout that awaits samples; the pages after that one are read from `unstoredCursor`.
+   * before a workout that failed or awaits samples; later pages are read from `unstoredCursor`.
+   * A workout's error is thrown only after the last page.
    */
   private async importWorkouts(id: HealthConnectionId, unstoredCursor?: string): Promise<void> {
     const connection = this.registry.findConnection(id);
@@ -170,10 +171,17 @@ export class ConnectionService {
       isMatch(this.registry.findConnection(id) ?? {}, {cursor, maker});
     const page = await this.services.adapters.healthStore.listWorkouts(unstoredCursor ?? cursor);
     let canStoreCursor = unstoredCursor === undefined;
+    const errors: unknown[] = [];
     for (const entry of page.entries) {
-      if (isCurrent() && includesSource(connection, entry.sourceId)) {
+      if (!isCurrent() || !includesSource(connection, entry.sourceId)) {
+        continue;
+      }
+      try {
         await importHealthWorkout(this.services, entry, getDeviceId(this.services, id));
         canStoreCursor &&= !(await isAwaitingSamples(this.services, entry));
+      } catch (error) {
+        errors.push(error);
+        canStoreCursor = false;
       }
     }
     // The user may have disconnected, or connected another maker, during the page.
@@ -185,6 +193,9 @@ export class ConnectionService {
     }
     if (page.hasMore) {
       await this.importWorkouts(id, canStoreCursor ? undefined : page.nextCursor);
+    }
+    if (errors.length > 0) {
+      throw errors[0];
     }
   }
 

@@ -26,6 +26,15 @@ it('keeps heart rates without a location, in time order', () => {
   expect(points.map(point => point.hr)).toEqual([null, 140, 150, null]);
 });
 
+it.each([
+  ['heartRates', 301],
+  ['cadences', 601],
+])('drops a sample in %s of %d, for which the server rejects the workout', (seriesName, value) => {
+  const points = buildPoints({[seriesName]: [{t: 0, value}]});
+
+  expect(points[0]).toMatchObject({hr: null, cadence: null});
+});
+
 it('drops the samples of a pause', () => {
   const points = buildPoints({
     segments: [
