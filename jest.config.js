@@ -11,4 +11,6 @@ module.exports = {
     'node_modules/(?!(.*react-native.*|@react-navigation|standard-navigation|uuid|d3-.*|internmap)/)',
   ],
   testTimeout: 60000,
+  // A worker of over 1 GB needs longer to exit than the 500 ms after which Jest reports a leak.
+  workerIdleMemoryLimit: '400MB',
 };
