@@ -31,6 +31,8 @@ async def list_nearby_routes(
     db_session: DbSession,
     settings: AppSettings,
 ) -> list[RouteResponse]:
+    if query.min_distance_m is not None or query.max_distance_m is not None:
+        await search.prefer_index_order(db_session)
     statement = search.select_nearby_routes(query, user.id)
     return await list_route_responses(db_session, statement, user.id, settings)
 
