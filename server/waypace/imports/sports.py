@@ -24,7 +24,7 @@ ALIASES_BY_CATALOG_NAME = {
     "Walk": ("walking", "casual walking", "speed walking", "10"),
     "Treadmill walk": ("walking treadmill", "indoor walking"),
     "Hike": ("hiking", "4"),
-    "Ride": ("cycling", "biking", "bike", "road biking", "road cycling", "1"),
+    "Ride": ("cycling", "biking", "bike", "road biking", "road cycling", "handcycle", "1"),
     "Gravel ride": ("gravel cycling",),
     "E-bike ride": ("e biking", "e bike fitness", "e mountain bike ride", "18"),
     "Virtual ride": ("cycling virtual activity", "17"),
@@ -35,8 +35,8 @@ ALIASES_BY_CATALOG_NAME = {
     "Open water swim": ("swimming open water", "open water swimming", "16"),
     "Strength training": ("weight training", "30"),
     "Yoga": ("31",),
-    # The catalog lacks these sports, and their speed would make them runs that set records.
-    "Workout": ("handcycle", "wheelchair", "11"),
+    # The catalog has no wheelchair sport, and its speed would make it a run that sets records.
+    "Workout": ("wheelchair", "11"),
     "Rowing": ("23",),
     "Indoor rowing": ("virtual row",),
     "Elliptical": ("27",),
