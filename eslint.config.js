@@ -1,4 +1,5 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
+const importSortPlugin = require('eslint-plugin-simple-import-sort');
 
 const NATIVE_ONLY_LIBRARIES = [
   '@dr.pogodin/react-native-fs',
@@ -33,17 +34,20 @@ const NATIVE_CODE = {
   group: [...NATIVE_ONLY_LIBRARIES, '**/platform/native/**'],
   message: 'Use the capability through PlatformAdapters.',
 };
+const OTHER_SCREENS = {
+  regex: '^\\.\\./[A-Z]',
+  caseSensitive: true,
+  message: 'Move code that two screen directories share to components/, hooks/ or utils/.',
+};
 
-function restrictImports(files, forbiddenImports) {
+function restrictImports(files, forbiddenImports, ...otherPatterns) {
   const layerPattern = {
     group: forbiddenImports,
     allowTypeImports: true,
     message: 'Imports run one way: navigation, screens, hooks and components, services, domain.',
   };
-  return {
-    files,
-    rules: {'no-restricted-imports': ['error', {patterns: [DEV_CODE, NATIVE_CODE, layerPattern]}]},
-  };
+  const patterns = [DEV_CODE, NATIVE_CODE, layerPattern, ...otherPatterns];
+  return {files, rules: {'no-restricted-imports': ['error', {patterns}]}};
 }
 
 const SCREEN_LAYERS = ['**/navigation/**', '**/screens/**'];
@@ -63,7 +67,9 @@ module.exports = [
   },
   ...reactNativeConfig,
   {
+    plugins: {'simple-import-sort': importSortPlugin},
     rules: {
+      'simple-import-sort/imports': 'error',
       'react/react-in-jsx-scope': 'off',
       'react/no-unstable-nested-components': ['error', {allowAsProps: true}],
     },
@@ -80,7 +86,7 @@ module.exports = [
     files: ['src/platform/native/**'],
     rules: {'no-restricted-imports': ['error', {patterns: [DEV_CODE]}]},
   },
-  restrictImports(['src/screens/**'], ['**/navigation/**']),
+  restrictImports(['src/screens/**'], ['**/navigation/**'], OTHER_SCREENS),
   restrictImports(['src/components/**', 'src/hooks/**'], SCREEN_LAYERS),
   restrictImports(['src/services/**'], REACT_LAYERS),
   restrictImports(

@@ -1,11 +1,11 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import type {PagedList} from '../hooks/usePagedQuery';
 import {SIZES} from '../theme/sizes';
-import {createThemedStyles} from '../theme/useTheme';
 import {Button} from './Button';
+import {CardCell} from './CardCell';
 import {MAP_LIST_PROPS} from './CardMap';
 import {QueryBoundary} from './QueryBoundary';
 import {ListScreen} from './Screen';
@@ -22,24 +22,6 @@ interface PagedListScreenProps<Item> extends Omit<
   renderItem(item: Item): ReactElement;
 }
 
-interface CardCellProps {
-  isFirst?: boolean;
-  isLast?: boolean;
-  children: ReactElement;
-}
-
-/** One slice of a card whose rows are virtualized. */
-export function CardCell({isFirst, isLast, children}: CardCellProps) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
-      <View style={styles.clip}>
-        <View style={isFirst && styles.withoutDivider}>{children}</View>
-      </View>
-    </View>
-  );
-}
-
 /** A list that loads its next page on scrolling, with its loading, error and offline states. */
 export function PagedListScreen<Item extends {id: string}>({
   list: {query, refreshList},
@@ -49,7 +31,6 @@ export function PagedListScreen<Item extends {id: string}>({
   ...screenProps
 }: PagedListScreenProps<Item>) {
   const {t} = useTranslation();
-  const styles = useStyles();
   const items = query.data ?? [];
   const hasRows = layout === 'rows';
 
@@ -86,7 +67,7 @@ export function PagedListScreen<Item extends {id: string}>({
       ListFooterComponent={
         query.hasNextPage ? (
           <Button
-            label={t(query.isFetchNextPageError ? 'common.retry' : 'feed.showMore')}
+            label={t(query.isFetchNextPageError ? 'common.retry' : 'common.showMore')}
             variant="floating"
             isLoading={query.isFetchingNextPage}
             isDisabled={query.isPaused}
@@ -101,21 +82,8 @@ export function PagedListScreen<Item extends {id: string}>({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   rows: {gap: 0},
   header: {marginBottom: SIZES.cardMargin},
   footer: {marginTop: SIZES.cardMargin},
-  cell: {paddingHorizontal: SIZES.cardPadding, backgroundColor: colors.surface},
-  firstCell: {
-    paddingTop: 8,
-    borderTopLeftRadius: SIZES.cardRadius,
-    borderTopRightRadius: SIZES.cardRadius,
-  },
-  lastCell: {
-    paddingBottom: 8,
-    borderBottomLeftRadius: SIZES.cardRadius,
-    borderBottomRightRadius: SIZES.cardRadius,
-  },
-  clip: {overflow: 'hidden'},
-  withoutDivider: {marginTop: -1},
-}));
+});

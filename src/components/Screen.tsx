@@ -11,12 +11,12 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAdapters} from '../core/contexts';
+import {useRefreshControl} from '../hooks/useRefreshControl';
 import {DARK_GRADIENT, LIGHT_GRADIENT} from '../theme/colors';
 import {SIZES} from '../theme/sizes';
 import {createThemedStyles, useTheme} from '../theme/useTheme';
 import {Header, type HeaderProps} from './Header';
 import {StatusBars} from './StatusBars';
-import {useRefreshControl} from './useRefreshControl';
 
 /** Content extends this far under the rounded corners of the header and the tab bar. */
 export const CORNER_OVERLAP = SIZES.cardRadius;

@@ -3,14 +3,13 @@ import {compact} from 'lodash';
 
 import {useServices} from '../core/contexts';
 import {KEEP_OFFLINE} from '../core/queryClient';
-import {calculateRunningSpeedMps, type Route} from '../domain/routes/route';
+import type {Route} from '../domain/routes/route';
 import {
   fetchRoute,
   fetchRouteList,
   type RouteListName,
   type RouteReference,
 } from '../services/api/routes.api';
-import {useRecentWorkoutsQuery} from './useWorkouts';
 
 export const ROUTE_LISTS_QUERY_KEY = ['routes', 'lists'];
 export const ROUTE_DETAILS_QUERY_KEY = ['routes', 'details'];
@@ -21,10 +20,6 @@ export const TRANSIENT_QUERY_OPTIONS = {
   staleTime: Infinity,
   gcTime: 60_000,
 } as const;
-
-const PACE_WORKOUT_COUNT = 20;
-/** 6:40 per kilometre. */
-const DEFAULT_SPEED_MPS = 2.5;
 
 export function useRouteListQuery(listName: RouteListName): UseQueryResult<Route[]> {
   const {api} = useServices();
@@ -48,10 +43,4 @@ export function useRouteQuery(reference: RouteReference): UseQueryResult<Route |
     },
     initialDataUpdatedAt: 0,
   });
-}
-
-/** The speed of the user's recent runs, or an easy one if there are none. */
-export function useRunningSpeed(): {speedMps: number; isPersonal: boolean} {
-  const speedMps = calculateRunningSpeedMps(useRecentWorkoutsQuery(PACE_WORKOUT_COUNT).data ?? []);
-  return {speedMps: speedMps ?? DEFAULT_SPEED_MPS, isPersonal: speedMps !== null};
 }

@@ -71,12 +71,3 @@ export function useTrackQuery(workout: Workout): UseQueryResult<Track | null> {
     structuralSharing: false,
   });
 }
-
-/** For pull to refresh on a screen that shows workouts. */
-export function useRefreshAll(): () => Promise<void> {
-  const {workoutSync, queryClient} = useServices();
-  return async () => {
-    await workoutSync.syncWorkouts();
-    await queryClient.invalidateQueries();
-  };
-}

@@ -37,3 +37,10 @@ export function formatDateRange({firstDate, lastDate}: DateRange, today: string)
     );
   return `${formatDate(firstDate, lastDate)} – ${formatDate(lastDate, today)}`;
 }
+
+/** Monday is 0. */
+export function formatWeekday(weekday: number, format = DATE_FORMATS.shortWeekday): string {
+  return moment()
+    .isoWeekday(weekday + 1)
+    .format(format);
+}

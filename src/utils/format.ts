@@ -35,8 +35,8 @@ export function formatNumber(value: number | null, fractionDigits = 0): string {
   return value === null ? MISSING_VALUE : getNumberFormat(fractionDigits).format(value);
 }
 
-export function buildMeasurement(value: string, unit: string): Measurement {
-  return {value, unit, text: `${value} ${unit}`};
+export function buildMeasurement(value: string, unit = ''): Measurement {
+  return {value, unit, text: `${value} ${unit}`.trim()};
 }
 
 export function splitDuration(durationS: number): {
@@ -68,6 +68,13 @@ export function formatDuration(durationS: number): string {
 export function formatHoursAndMinutes(durationS: number): string {
   const {hours, minutes} = splitDuration(Math.round(durationS / 60) * 60);
   return i18n.t(hours > 0 ? 'units.hoursAndMinutes' : 'units.minutesOnly', {hours, minutes});
+}
+
+/** "28 min" or "1h 6m". */
+export function formatRoundedDuration(durationS: number): Measurement {
+  return durationS < SECONDS_PER_HOUR
+    ? buildMeasurement(formatNumber(durationS / 60), i18n.t('units.minutes'))
+    : buildMeasurement(formatHoursAndMinutes(durationS));
 }
 
 export function formatDistance(distanceM: number, units: Units, fractionDigits = 2): Measurement {

@@ -79,7 +79,7 @@ function WorkoutScreen(props: RecordingScreenProps) {
       <p className={isLive ? 'watch-success' : 'watch-warning'}>{describeStatus(props)}</p>
       <Metric {...formatDistance(recording.distanceM, units)} className="watch-primary" />
       <div className="watch-grid">
-        <Metric {...buildMeasurement(formatDuration(Math.floor(recording.timerS)), '')} />
+        <Metric {...buildMeasurement(formatDuration(Math.floor(recording.timerS)))} />
         <Metric {...formatRate(recording.speedMps, units)} />
         <Metric {...formatHeartRate(recording.hr)} />
         <Metric {...buildMeasurement(formatNumber(recording.cadence), 'spm')} />
@@ -105,7 +105,7 @@ function SummaryScreen({watch, recording, units, owner, pendingCount}: Recording
       <h3 className="watch-success">Well done</h3>
       <Metric {...formatDistance(distanceM, units)} className="watch-primary" />
       <div className="watch-grid">
-        <Metric {...buildMeasurement(formatDuration(timerS), '')} />
+        <Metric {...buildMeasurement(formatDuration(timerS))} />
         <Metric {...(isOnFoot ? formatPace : formatSpeed)(speedMps, units)} />
       </div>
       <p>{isPending ? 'Saved until your phone is near' : 'Now on your phone'}</p>

@@ -5,24 +5,21 @@ import {useTranslation} from 'react-i18next';
 import {usesPace} from '../../domain/activityCatalog';
 import type {SharedWorkout} from '../../domain/community';
 import {decodeSummaryPolyline} from '../../domain/polyline';
-import {SECONDS_PER_HOUR} from '../../domain/units';
 import {calculateAverageSpeedMps} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {SIZES} from '../../theme/sizes';
 import {createThemedStyles, useTheme} from '../../theme/useTheme';
 import {
-  buildMeasurement,
   formatDistance,
-  formatHoursAndMinutes,
-  formatNumber,
   formatPaceOrSpeed,
+  formatRoundedDuration,
   type Measurement,
 } from '../../utils/format';
-import {buildTrackPolylines} from '../AppMap';
 import {AppText} from '../AppText';
 import {CardMap} from '../CardMap';
 import {getActivityIcon, IconBadge} from '../Icon';
 import {Column, Row} from '../Layout';
+import {buildTrackPolylines} from '../mapShapes';
 import {StatGrid} from '../StatValue';
 
 function useStats(workout: SharedWorkout): (Measurement & {label: string})[] {
@@ -31,14 +28,10 @@ function useStats(workout: SharedWorkout): (Measurement & {label: string})[] {
   const {activityTypeId, distanceM, movingS} = workout;
   const speedMps = calculateAverageSpeedMps(workout);
   const speedLabel = t(usesPace(activityTypeId) ? 'metrics.pace' : 'metrics.speed');
-  const time =
-    movingS < SECONDS_PER_HOUR
-      ? buildMeasurement(formatNumber(movingS / 60), t('units.minutes'))
-      : buildMeasurement(formatHoursAndMinutes(movingS), '');
   return compact([
     distanceM && {label: t('metrics.distance'), ...formatDistance(distanceM, units, 1)},
     speedMps && {label: speedLabel, ...formatPaceOrSpeed(speedMps, activityTypeId, units)},
-    {label: t('metrics.time'), ...time},
+    {label: t('metrics.time'), ...formatRoundedDuration(movingS)},
   ]);
 }
 

@@ -1,5 +1,4 @@
 import {range, sortBy, xor} from 'lodash';
-import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {array} from 'yup';
@@ -8,11 +7,11 @@ import {i18n} from '../../core/i18n';
 import type {TrainingDays} from '../../domain/plans/plan';
 import {SIZES} from '../../theme/sizes';
 import {createThemedStyles} from '../../theme/useTheme';
-import {DATE_FORMATS} from '../../utils/dateFormats';
+import {DATE_FORMATS, formatWeekday} from '../../utils/dateFormats';
 import {AppText} from '../AppText';
 import {Field} from '../form/Field';
+import {SegmentedField} from '../form/SegmentedField';
 import {Row} from '../Layout';
-import {SegmentedControl} from '../SegmentedControl';
 import {Touchable} from '../Touchable';
 
 const MIN_DAY_COUNT = 2;
@@ -23,13 +22,6 @@ const MIN_SINGLE_ROW_WIDTH = 360;
 export const weekdaysSchema = array()
   .min(MIN_DAY_COUNT, i18n.t('trainingDays.tooFew'))
   .max(MAX_DAY_COUNT, i18n.t('trainingDays.tooMany'));
-
-/** Monday is 0. */
-export function formatWeekday(weekday: number, format = DATE_FORMATS.shortWeekday): string {
-  return moment()
-    .isoWeekday(weekday + 1)
-    .format(format);
-}
 
 interface TrainingDaysFieldsProps {
   value: TrainingDays;
@@ -77,14 +69,12 @@ export function TrainingDaysFields({value, error, onChange}: TrainingDaysFieldsP
         </Row>
       </Field>
       {weekdays.length >= MIN_DAY_COUNT && (
-        <Field label={t('trainingDays.longRun')}>
-          <SegmentedControl
-            label={t('trainingDays.longRun')}
-            options={weekdays.map(weekday => ({value: weekday, label: formatWeekday(weekday)}))}
-            value={longRunWeekday}
-            onChange={weekday => onChange({weekdays, longRunWeekday: weekday})}
-          />
-        </Field>
+        <SegmentedField
+          label={t('trainingDays.longRun')}
+          options={weekdays.map(weekday => ({value: weekday, label: formatWeekday(weekday)}))}
+          value={longRunWeekday}
+          onChange={weekday => onChange({weekdays, longRunWeekday: weekday})}
+        />
       )}
     </>
   );

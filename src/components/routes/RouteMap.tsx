@@ -6,7 +6,8 @@ import type {Coordinate} from '../../domain/geo';
 import {decodePolyline} from '../../domain/polyline';
 import type {MapViewProps} from '../../platform/mapView';
 import {useTheme} from '../../theme/useTheme';
-import {AppMap, buildPositionMarker, buildStartMarker, buildTrackPolylines} from '../AppMap';
+import {AppMap} from '../AppMap';
+import {buildPositionMarker, buildStartMarker, buildTrackPolylines} from '../mapShapes';
 
 const MUTED_ALPHA_HEX = '59';
 

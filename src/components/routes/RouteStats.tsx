@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import type {MeasuredPolyline} from '../../domain/routes/route';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useRunningSpeed} from '../../hooks/useRoutes';
-import {formatDistance, formatElevation} from '../../utils/format';
+import {useRunningSpeed} from '../../hooks/useRunningSpeed';
+import {formatDistance, formatElevation, formatRoundedDuration} from '../../utils/format';
 import {StatGrid} from '../StatValue';
-import {formatEstimatedDuration} from './routeText';
 
 export function RouteStats({
   distanceM = 0,
@@ -21,7 +20,7 @@ export function RouteStats({
         {label: t('metrics.elevationGain'), ...formatElevation(elevGainM, units)},
         {
           label: t(isPersonal ? 'routes.atYourPace' : 'routes.atEasyPace'),
-          ...formatEstimatedDuration(distanceM / speedMps),
+          ...formatRoundedDuration(distanceM / speedMps),
         },
       ]}
     />

@@ -27,7 +27,7 @@ function MissingWorkoutState() {
       icon="trash-can-outline"
       title={t('workoutDetail.deletedTitle')}
       message={t('workoutDetail.deletedMessage')}>
-      <Button label={t('workoutDetail.goBack')} variant="secondary" onPress={navigation.goBack} />
+      <Button label={t('common.goBack')} variant="secondary" onPress={navigation.goBack} />
     </EmptyState>
   );
 }

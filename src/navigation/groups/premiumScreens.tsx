@@ -1,6 +1,6 @@
 import type {PremiumFeature} from '../../hooks/usePremium';
+import {HeartRateZonesScreen} from '../../screens/HeartRateZones/HeartRateZonesScreen';
 import {PremiumScreen} from '../../screens/Premium/PremiumScreen';
-import {HeartRateZonesScreen} from '../../screens/Zones/HeartRateZonesScreen';
 import {COVER_OPTIONS, RootStack} from '../RootStack';
 
 export type PremiumParamList = {

@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 
-import {EmptyState} from '../../components/EmptyState';
+import {Card} from '../../components/Card';
 import {CurrentPasswordField, NewPasswordField} from '../../components/form/PasswordFields';
 import {SubmitControls} from '../../components/form/SubmitControls';
+import {IllustratedHeading} from '../../components/IllustratedHeading';
 import {Screen} from '../../components/Screen';
 import {useRuntime, useServices} from '../../core/contexts';
 import {showSuccessMessage} from '../../core/toast';
@@ -35,14 +36,16 @@ export function ChangePasswordScreen({navigation}: RootScreenProps<'ChangePasswo
   useDiscardGuard(form.dirty && !form.isSubmitting);
   return (
     <Screen title={t('changePassword.title')}>
-      <EmptyState
-        icon="lock-outline"
-        title={t('changePassword.heading')}
-        message={t('changePassword.message')}>
+      <Card>
+        <IllustratedHeading
+          icon="lock-outline"
+          title={t('changePassword.heading')}
+          message={t('changePassword.message')}
+        />
         <CurrentPasswordField {...form.bindTextField('currentPassword')} />
         <NewPasswordField {...form.bindTextField('newPassword')} />
         <SubmitControls form={form} label={t('changePassword.submit')} />
-      </EmptyState>
+      </Card>
     </Screen>
   );
 }

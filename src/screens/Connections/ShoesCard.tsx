@@ -5,9 +5,9 @@ import {v4 as generateUuid} from 'uuid';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {List} from '../../components/ListRow';
+import {ShoeRow} from '../../components/workout/ShoeRow';
 import {useServices} from '../../core/contexts';
 import {buildNewShoe, type Shoe, type ShoeSummary} from '../../domain/connections/shoes';
-import {ShoeRow} from './ShoeRow';
 import {ShoeSheet} from './ShoeSheet';
 
 export function ShoesCard({shoes}: {shoes: ShoeSummary[]}) {

@@ -11,17 +11,18 @@ import {ListScreen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
 import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
 import type {HistoryPeriod} from '../../domain/history';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useToday} from '../../hooks/useToday';
-import {useIsInitialDownload, useRefreshAll} from '../../hooks/useWorkouts';
+import {useIsInitialDownload} from '../../hooks/useWorkouts';
 import type {HistoryStackParamList} from '../../navigation/tabs/HistoryStack';
 import {SIZES} from '../../theme/sizes';
 import {formatDateRange} from '../../utils/dateFormats';
-import {RecordsCard} from '../Records/RecordsCard';
-import {WeeklyZonesCard} from '../Zones/WeeklyZonesCard';
 import {FilterSheet} from './FilterSheet';
-import {type FilterProps, type HistoryFilter} from './historyFilter';
+import type {FilterProps, HistoryFilter} from './historyFilter';
+import {RecordsCard} from './RecordsCard';
 import {TotalsCard} from './TotalsCard';
 import {useWorkoutWeeksQuery} from './useHistoryQueries';
+import {WeeklyZonesCard} from './WeeklyZonesCard';
 import {WorkoutWeekCard} from './WorkoutWeekCard';
 
 /** Pressing a chip removes its part of the filter. */

@@ -10,11 +10,12 @@ import {ListSkeleton} from '../../components/Skeleton';
 import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
 import {WorkoutRow} from '../../components/workout/WorkoutRow';
 import type {Workout} from '../../domain/workout';
-import {useIsInitialDownload, useRecentWorkoutsQuery, useRefreshAll} from '../../hooks/useWorkouts';
-import {NotificationBell} from '../Notifications/NotificationBell';
-import {CoachingTipCard} from '../Plans/CoachingTipCard';
-import {TodaySessionCard} from '../Plans/TodaySessionCard';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
+import {useIsInitialDownload, useRecentWorkoutsQuery} from '../../hooks/useWorkouts';
+import {LatestTipCard} from './LatestTipCard';
+import {NotificationBell} from './NotificationBell';
 import {StartCard} from './StartCard';
+import {TodaySessionCard} from './TodaySessionCard';
 import {WeekCard} from './WeekCard';
 
 const RECENT_WORKOUT_COUNT = 5;
@@ -51,7 +52,7 @@ export function HomeScreen() {
     <Screen kind="tab" title={<Logo />} actions={<NotificationBell />} onRefresh={refreshAll}>
       <WeekCard />
       <TodaySessionCard fallback={!isEmpty && !workoutsQuery.isPending && <StartCard />} />
-      <CoachingTipCard />
+      <LatestTipCard />
       <QueryBoundary query={workoutsQuery} skeleton={<ListSkeleton />}>
         {workouts => (isEmpty ? <NoWorkoutsState /> : <RecentWorkouts workouts={workouts} />)}
       </QueryBoundary>

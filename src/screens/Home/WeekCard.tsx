@@ -10,7 +10,6 @@ import {WeeklyGoalSheet} from '../../components/WeeklyGoalSheet';
 import {listWeekDates} from '../../domain/dates';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
-import {usePlannedWeek} from '../../hooks/usePlannedWeek';
 import {useToday} from '../../hooks/useToday';
 import {useIsInitialDownload, useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
 import {DATE_FORMATS} from '../../utils/dateFormats';
@@ -21,6 +20,7 @@ import {
   formatShortDistance,
   MISSING_VALUE,
 } from '../../utils/format';
+import {usePlannedWeek} from './usePlannedWeek';
 
 function sumMetric(workouts: Workout[], metric: 'distanceM' | 'movingS' | 'calories'): number {
   return sumBy(workouts, workout => workout[metric] ?? 0);

@@ -12,7 +12,8 @@ import {ListSkeleton} from '../../components/Skeleton';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import type {FileImport} from '../../services/api/imports.api';
 import {formatNumber} from '../../utils/format';
-import {ImportRow, ProgressRow} from './ImportRow';
+import {ImportRow} from './ImportRow';
+import {ProgressRow} from './ProgressRow';
 import {type FileUpload, useFileUpload} from './useFileUpload';
 import {useImportsQuery} from './useImports';
 

@@ -1,34 +1,28 @@
 import {useNavigation} from '@react-navigation/native';
-import type {TFunction} from 'i18next';
+import {compact} from 'lodash';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 
 import {IconBadge, type IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
-import {ProgressBar} from '../../components/ProgressBar';
 import {type Tone, TONES} from '../../components/Tag';
+import {i18n} from '../../core/i18n';
 import type {FileImport, ImportOutcome} from '../../services/api/imports.api';
 import {formatNumber} from '../../utils/format';
+import {ProgressRow} from './ProgressRow';
 
 const OUTCOMES: ImportOutcome[] = ['imported', 'merged', 'route', 'skipped'];
-
-interface ProgressRowProps {
-  title: string;
-  subtitle: string;
-  icon: IconName;
-  fraction: number;
-}
 
 export function listOutcomes({counts}: FileImport): ImportOutcome[] {
   return OUTCOMES.filter(outcome => counts[outcome] > 0);
 }
 
-function describeResult(fileImport: FileImport, t: TFunction): string {
+function describeResult(fileImport: FileImport): string {
   const {counts, failureReason} = fileImport;
-  const parts = listOutcomes(fileImport).map(outcome =>
-    t(`imports.counts.${outcome}`, {count: counts[outcome]}),
+  const countTexts = listOutcomes(fileImport).map(outcome =>
+    i18n.t(`imports.counts.${outcome}`, {count: counts[outcome]}),
   );
-  return [...parts, ...(failureReason ? [t(`imports.reasons.${failureReason}`)] : [])].join(' · ');
+  const failureText = failureReason && i18n.t(`imports.reasons.${failureReason}`);
+  return compact([...countTexts, failureText]).join(' · ');
 }
 
 function selectBadge({counts, failureReason}: FileImport): [IconName, Tone] {
@@ -39,16 +33,6 @@ function selectBadge({counts, failureReason}: FileImport): [IconName, Tone] {
     return ['check', 'success'];
   }
   return counts.route > 0 ? ['map-marker-path', 'info'] : ['file-cancel-outline', 'neutral'];
-}
-
-export function ProgressRow({fraction, ...rowProps}: ProgressRowProps) {
-  return (
-    <ListRow {...rowProps}>
-      <View style={styles.progress}>
-        <ProgressBar fraction={fraction} />
-      </View>
-    </ListRow>
-  );
 }
 
 export function ImportRow({fileImport}: {fileImport: FileImport}) {
@@ -72,7 +56,7 @@ export function ImportRow({fileImport}: {fileImport: FileImport}) {
   return (
     <ListRow
       title={fileName}
-      subtitle={describeResult(fileImport, t) || t('imports.noResults')}
+      subtitle={describeResult(fileImport) || t('imports.noResults')}
       leading={
         <IconBadge name={icon} color={TONES[tone].foreground} background={TONES[tone].background} />
       }
@@ -80,7 +64,3 @@ export function ImportRow({fileImport}: {fileImport: FileImport}) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  progress: {marginTop: 8},
-});

@@ -14,7 +14,7 @@ import {
   fetchAccountExport,
   requestAccountExport,
 } from '../../services/api/exports.api';
-import {syncBeforeExport} from './syncBeforeExport';
+import {syncBeforeExport} from '../../services/sync/syncBeforeExport';
 
 const EXPORT_QUERY_KEY = ['accountExport'];
 const POLL_INTERVAL_MS = 1500;

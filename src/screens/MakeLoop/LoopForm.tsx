@@ -2,11 +2,10 @@ import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {Chip} from '../../components/Chip';
-import {FormError} from '../../components/form/FormError';
+import {FormError, RequestError} from '../../components/form/FormError';
 import {TextField} from '../../components/form/TextField';
 import {Column, Row} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
-import {describeError} from '../../core/errorText';
 import {useAthlete} from '../../hooks/useAthlete';
 import type {LoopSearch} from './useLoopSearch';
 
@@ -44,7 +43,7 @@ export function LoopForm({search: {form, query}, startSource, onDraw}: LoopFormP
         />
       )}
       {query.isPaused && <FormError message={t('makeLoop.offline')} />}
-      {query.error && <FormError message={describeError(query.error)} />}
+      <RequestError error={query.error} />
       <TextField
         {...form.bindTextField('distance')}
         label={t('makeLoop.distance')}

@@ -14,16 +14,18 @@ import {Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
 import {useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
+import type {Connection} from '../../domain/connections/connection';
 import {calculateEnergyBalance, type NutritionDay} from '../../domain/connections/nutrition';
 import {listWeekDates} from '../../domain/dates';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useToday} from '../../hooks/useToday';
-import {useRefreshAll, useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
+import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
 import {buildNutritionQuery} from '../../services/api/nutrition.api';
 import {TodayBalanceCard} from './TodayBalanceCard';
 import {WeekBalanceCard} from './WeekBalanceCard';
 
-function useNutritionConnection() {
+function useNutritionConnection(): Connection | undefined {
   return useStore(useServices().connections.registry.store, state => state.connections.nutrition);
 }
 

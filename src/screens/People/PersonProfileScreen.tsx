@@ -70,7 +70,7 @@ export function PersonProfileScreen({route, navigation}: RootScreenProps<'Person
           <EmptyState
             icon="account-off-outline"
             {...t('personProfile.missing', {returnObjects: true})}>
-            <Button label={t('feed.goBack')} variant="secondary" onPress={navigation.goBack} />
+            <Button label={t('common.goBack')} variant="secondary" onPress={navigation.goBack} />
           </EmptyState>
         )}
       </QueryBoundary>

@@ -9,7 +9,7 @@ import {Screen} from '../../components/Screen';
 import type {Plan} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useCurrentPlanQuery} from '../../hooks/usePlan';
-import {useRefreshAll} from '../../hooks/useWorkouts';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
 import type {RootScreenProps} from '../../navigation/types';
 import {describeAdjustment, formatWeekTitle} from '../../utils/planText';
 import {MonthCard} from './MonthCard';

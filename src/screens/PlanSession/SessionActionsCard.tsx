@@ -10,7 +10,8 @@ import {listMoveTargets, type Plan, type PlanSession} from '../../domain/plans/p
 import {usePlanMutation} from '../../hooks/usePlan';
 import {useToday} from '../../hooks/useToday';
 import {updatePlanSession} from '../../services/api/plans.api';
-import {MoveSessionForm, ResizeSessionForm} from './sessionForms';
+import {MoveSessionForm} from './MoveSessionForm';
+import {ResizeSessionForm} from './ResizeSessionForm';
 
 export function SessionActionsCard({plan, session}: {plan: Plan; session: PlanSession}) {
   const {t} = useTranslation();

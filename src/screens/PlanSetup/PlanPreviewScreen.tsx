@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {FormError} from '../../components/form/FormError';
+import {RequestError} from '../../components/form/FormError';
 import {List} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {SessionRow} from '../../components/plans/SessionRow';
@@ -13,7 +13,6 @@ import {VolumeChart} from '../../components/plans/VolumeChart';
 import {WeekPager} from '../../components/plans/WeekPager';
 import {Screen} from '../../components/Screen';
 import {StatGrid} from '../../components/StatValue';
-import {describeError} from '../../core/errorText';
 import {
   countWeeks,
   listWeekSessions,
@@ -73,7 +72,7 @@ export function PlanPreviewScreen({route, navigation}: RootScreenProps<'PlanPrev
       title={t('planPreview.title')}
       footer={
         <>
-          {error && <FormError message={describeError(error)} />}
+          <RequestError error={error} />
           {preview.warning && (
             <Button label={t('planPreview.change')} onPress={navigation.goBack} />
           )}

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {DateField} from '../../components/form/DateField';
-import {Field} from '../../components/form/Field';
+import {SegmentedField} from '../../components/form/SegmentedField';
 import {TextField} from '../../components/form/TextField';
 import {Notice} from '../../components/Notice';
 import {VolumeChart} from '../../components/plans/VolumeChart';
@@ -14,11 +14,11 @@ import {addDays, getLocalDate} from '../../domain/dates';
 import type {CatalogPlan} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import type {Form} from '../../hooks/useForm';
+import {isRun} from '../../hooks/useRunTip';
 import {useToday} from '../../hooks/useToday';
 import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
 import {formatDistance, formatWeight} from '../../utils/format';
 import {NAMED_RACES} from '../../utils/planText';
-import {isRun} from '../Plans/useRunTip';
 import {CUSTOM_DISTANCE, type PlanSetupValues} from './planSetupForm';
 
 const RECENT_WEEK_COUNT = 4;
@@ -50,14 +50,12 @@ function RaceDistanceFields({form}: FormProps) {
   }));
   return (
     <>
-      <Field label={t('metrics.distance')}>
-        <SegmentedControl
-          label={t('metrics.distance')}
-          options={[...races, {value: CUSTOM_DISTANCE, label: t('planSetup.races.custom')}]}
-          value={form.values.raceDistanceM}
-          onChange={distanceM => form.setFieldValue('raceDistanceM', distanceM)}
-        />
-      </Field>
+      <SegmentedField
+        label={t('metrics.distance')}
+        options={[...races, {value: CUSTOM_DISTANCE, label: t('planSetup.races.custom')}]}
+        value={form.values.raceDistanceM}
+        onChange={distanceM => form.setFieldValue('raceDistanceM', distanceM)}
+      />
       {form.values.raceDistanceM === CUSTOM_DISTANCE && (
         <TextField
           {...form.bindTextField('targetValue')}

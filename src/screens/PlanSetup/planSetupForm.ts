@@ -16,7 +16,7 @@ export const CUSTOM_DISTANCE = 0;
 const DEFAULT_DAYS: TrainingDays = {weekdays: [1, 3, 5, 6], longRunWeekday: 6};
 const DEFAULT_RACE_DISTANCE_M = 10_000;
 const DEFAULT_WEEK_COUNT = 12;
-const MAX_TYPED_DISTANCE_M = 300_000;
+const MAX_PLAN_DISTANCE_M = 300_000;
 
 export interface PlanSetupValues extends TrainingDays {
   goalType: Plan['goalType'];
@@ -43,7 +43,7 @@ export function buildInitialValues(today: string, catalogPlan?: CatalogPlan): Pl
 
 /** Checks that the input is readable. The server judges whether the goal is within the limits. */
 export function buildPlanSetupSchema(units: Units, catalogPlan?: CatalogPlan): AnyObjectSchema {
-  const max = Math.floor(MAX_TYPED_DISTANCE_M / METERS_PER_DISTANCE_UNIT[units]);
+  const max = Math.floor(MAX_PLAN_DISTANCE_M / METERS_PER_DISTANCE_UNIT[units]);
   const distanceSchema = buildNumberSchema({min: 0, max});
   return object({
     weekdays: weekdaysSchema,

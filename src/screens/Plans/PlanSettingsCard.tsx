@@ -9,18 +9,14 @@ import {Card} from '../../components/Card';
 import {useConfirmation} from '../../components/ConfirmDialog';
 import {SubmitControls} from '../../components/form/SubmitControls';
 import {List, ListRow} from '../../components/ListRow';
-import {
-  formatWeekday,
-  TrainingDaysFields,
-  weekdaysSchema,
-} from '../../components/plans/TrainingDaysFields';
+import {TrainingDaysFields, weekdaysSchema} from '../../components/plans/TrainingDaysFields';
 import {showErrorToast, showSuccessMessage} from '../../core/toast';
 import type {Plan} from '../../domain/plans/plan';
 import {useForm} from '../../hooks/useForm';
 import {usePlanMutation} from '../../hooks/usePlan';
 import {usePremium} from '../../hooks/usePremium';
 import {closePlan, updateTrainingDays} from '../../services/api/plans.api';
-import {DATE_FORMATS} from '../../utils/dateFormats';
+import {DATE_FORMATS, formatWeekday} from '../../utils/dateFormats';
 
 function TrainingDaysForm({plan, onClose}: {plan: Plan; onClose(): void}) {
   const {t} = useTranslation();

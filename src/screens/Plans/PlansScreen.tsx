@@ -8,7 +8,7 @@ import {CardSkeleton, ListSkeleton} from '../../components/Skeleton';
 import type {Plan} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useCurrentPlanQuery} from '../../hooks/usePlan';
-import {useRefreshAll} from '../../hooks/useWorkouts';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {formatPlanTitle} from '../../utils/planText';
 import {PlanCatalog} from './PlanCatalog';
 import {PlanCompletion} from './PlanCompletion';

@@ -9,11 +9,11 @@ import {getActivityType} from '../../domain/activityCatalog';
 import {supportsAutoPause} from '../../domain/recording/recording';
 import {useAthlete, useVoiceSettings} from '../../hooks/useAthlete';
 import {usePreferences} from '../../hooks/usePreferences';
-import {GoalOptionRow} from '../Goals/GoalOptionRow';
-import {LiveTrackingOptionRow} from '../LiveTracking/LiveTrackingOptionRow';
-import {PlanSessionOptionRow} from '../Plans/PlanSessionOptionRow';
-import {RouteOptionRow} from '../Routes/RouteOptionRow';
+import {GoalOptionRow} from './GoalOptionRow';
+import {LiveTrackingOptionRow} from './LiveTrackingOptionRow';
 import type {RecordingOptionProps} from './optionProps';
+import {PlanSessionOptionRow} from './PlanSessionOptionRow';
+import {RouteOptionRow} from './RouteOptionRow';
 
 function CueRows() {
   const {t} = useTranslation();

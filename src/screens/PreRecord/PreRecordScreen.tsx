@@ -15,12 +15,12 @@ import type {RootScreenProps} from '../../navigation/types';
 import {FLOATING_SHADOW, SIZES} from '../../theme/sizes';
 import {createThemedStyles, useTheme} from '../../theme/useTheme';
 import {formatInlineActivityName} from '../../utils/workoutTitle';
-import {SensorChips} from '../Connections/SensorChips';
 import {Countdown} from './Countdown';
 import {LocationDeniedSheet} from './LocationDeniedSheet';
 import {LocationWarnings} from './LocationWarnings';
 import {OptionRows} from './OptionRows';
 import {PreRecordMap} from './PreRecordMap';
+import {SensorChips} from './SensorChips';
 
 export function PreRecordScreen({route, navigation}: RootScreenProps<'PreRecord'>) {
   const {t} = useTranslation();

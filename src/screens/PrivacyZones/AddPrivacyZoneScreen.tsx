@@ -4,21 +4,21 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {AppMap, buildPositionMarker} from '../../components/AppMap';
+import {AppMap} from '../../components/AppMap';
 import {AppText} from '../../components/AppText';
 import {Button, IconButton} from '../../components/Button';
-import {FormError} from '../../components/form/FormError';
+import {RequestError} from '../../components/form/FormError';
+import {buildPositionMarker} from '../../components/mapShapes';
 import {MapPanelLayout} from '../../components/routes/MapPanelLayout';
 import {useServices} from '../../core/contexts';
-import {describeError} from '../../core/errorText';
 import {invalidateServerQueries} from '../../core/queryClient';
 import {showSuccessMessage} from '../../core/toast';
 import type {Coordinate} from '../../domain/geo';
 import {usePosition} from '../../hooks/usePosition';
-import {usePrivacyZonesQuery} from '../../hooks/usePrivacyZones';
 import type {RootScreenProps} from '../../navigation/types';
 import {addPrivacyZone} from '../../services/api/privacyZones.api';
 import {BRAND_COLORS} from '../../theme/colors';
+import {usePrivacyZonesQuery} from './usePrivacyZones';
 import {buildZoneCircle} from './zoneCircle';
 
 const PIN = {id: 'pin', size: 26, fillColor: BRAND_COLORS.violet, borderColor: BRAND_COLORS.white};
@@ -89,7 +89,7 @@ export function AddPrivacyZoneScreen({navigation}: RootScreenProps<'AddPrivacyZo
         {t('privacyZones.pickTitle')}
       </AppText>
       <AppText color="textMuted">{t('privacyZones.pickHint')}</AppText>
-      <FormError message={mutation.error ? describeError(mutation.error) : undefined} />
+      <RequestError error={mutation.error} />
     </MapPanelLayout>
   );
 }

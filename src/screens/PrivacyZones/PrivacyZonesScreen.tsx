@@ -11,9 +11,9 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {ListScreen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
 import {calculateZoneBounds, type PrivacyZone} from '../../domain/privacyZones';
-import {usePrivacyZonesQuery} from '../../hooks/usePrivacyZones';
 import type {RootScreenProps} from '../../navigation/types';
 import {DATE_FORMATS} from '../../utils/dateFormats';
+import {usePrivacyZonesQuery} from './usePrivacyZones';
 import {buildZoneCircle} from './zoneCircle';
 
 function ZoneCard({zone, zoneNumber}: {zone: PrivacyZone; zoneNumber: number}) {

@@ -20,7 +20,7 @@ import {
   formatPaceOrSpeed,
   formatStride,
 } from '../../utils/format';
-import {CurrentZoneLabel} from '../Zones/CurrentZoneLabel';
+import {CurrentZoneLabel} from './CurrentZoneLabel';
 
 const COLUMN_COUNT = 3;
 const SCREEN_GUTTER = 64;

@@ -3,13 +3,14 @@ import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import useAppState from 'react-native-appstate-hook';
 
-import {AppMap, buildPositionMarker, buildTrackPolylines} from '../../components/AppMap';
+import {AppMap} from '../../components/AppMap';
+import {buildPositionMarker, buildTrackPolylines} from '../../components/mapShapes';
 import {calculateHaversineM, type Coordinate} from '../../domain/geo';
 import {decodePolyline} from '../../domain/polyline';
 import {useRecording} from '../../hooks/useRecording';
 import {DARK_COLORS} from '../../theme/colors';
 import {SIZES} from '../../theme/sizes';
-import {RouteProgress} from '../Routes/RouteProgress';
+import {RouteProgress} from './RouteProgress';
 
 const CAMERA_STEP_M = 30;
 /** Wide enough that the runner stays in view between two camera steps. */

@@ -14,14 +14,14 @@ import type {RootScreenProps} from '../../navigation/types';
 import {BRAND_COLORS} from '../../theme/colors';
 import {SIZES} from '../../theme/sizes';
 import {DarkThemeContext} from '../../theme/useTheme';
-import {GoalProgress} from '../Goals/GoalProgress';
-import {StepProgress} from '../Plans/StepProgress';
+import {GoalProgress} from './GoalProgress';
 import {PrimaryMetric, SecondaryMetrics} from './LiveMetrics';
 import {RecordingControls} from './RecordingControls';
 import {RecordingMap} from './RecordingMap';
 import {RecordingStatusBanner} from './RecordingStatusBanner';
 import {RecordingTopBar} from './RecordingTopBar';
 import {RecoveryControls} from './RecoveryControls';
+import {StepProgress} from './StepProgress';
 
 function useKeepAwake(): void {
   const {display} = useAdapters();

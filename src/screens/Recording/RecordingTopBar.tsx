@@ -10,7 +10,7 @@ import {Tag} from '../../components/Tag';
 import {getActivityType} from '../../domain/activityCatalog';
 import {isActiveStatus} from '../../domain/recording/recording';
 import {useRecording} from '../../hooks/useRecording';
-import {LiveIndicator} from '../LiveTracking/LiveIndicator';
+import {LiveIndicator} from './LiveIndicator';
 
 export function RecordingTopBar() {
   const {t} = useTranslation();

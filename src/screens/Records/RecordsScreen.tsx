@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
+import {HalfPills} from '../../components/HalfPills';
 import {IconBadge} from '../../components/Icon';
 import {Column} from '../../components/Layout';
 import {List, ListRow} from '../../components/ListRow';
@@ -14,12 +15,11 @@ import {ListSkeleton} from '../../components/Skeleton';
 import {RowMetrics} from '../../components/workout/WorkoutRow';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useRecordsQuery} from '../../hooks/useRecords';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useToday} from '../../hooks/useToday';
-import {useRefreshAll} from '../../hooks/useWorkouts';
 import type {Records} from '../../services/api/records.api';
 import {formatRelativeDate} from '../../utils/dateFormats';
 import {formatDistance, formatDuration, formatPace} from '../../utils/format';
-import {HalfPills} from './HalfPills';
 
 function RecordRow({record}: {record: Records['records'][number]}) {
   const {t} = useTranslation();

@@ -3,10 +3,11 @@ import {useTranslation} from 'react-i18next';
 import {object, string} from 'yup';
 
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
+import {Card} from '../../components/Card';
 import {NewPasswordField} from '../../components/form/PasswordFields';
 import {SubmitControls} from '../../components/form/SubmitControls';
 import {TextField} from '../../components/form/TextField';
+import {IllustratedHeading} from '../../components/IllustratedHeading';
 import {Screen} from '../../components/Screen';
 import {useRuntime} from '../../core/contexts';
 import {i18n} from '../../core/i18n';
@@ -60,10 +61,12 @@ export function NewPasswordScreen({route}: RootScreenProps<'NewPassword'>) {
   });
   return (
     <Screen title={t('resetPassword.title')}>
-      <EmptyState
-        icon="email-outline"
-        title={t('resetPassword.codeHeading')}
-        message={t('resetPassword.codeMessage', {email})}>
+      <Card>
+        <IllustratedHeading
+          icon="email-outline"
+          title={t('resetPassword.codeHeading')}
+          message={t('resetPassword.codeMessage', {email})}
+        />
         <TextField
           {...form.bindTextField('code')}
           label={t('resetPassword.code')}
@@ -73,7 +76,7 @@ export function NewPasswordScreen({route}: RootScreenProps<'NewPassword'>) {
         <NewPasswordField {...form.bindTextField('newPassword')} />
         <SubmitControls form={form} label={t('resetPassword.submit')} />
         <ResendCodeButton email={email} />
-      </EmptyState>
+      </Card>
     </Screen>
   );
 }

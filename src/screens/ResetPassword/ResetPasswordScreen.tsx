@@ -1,9 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 
-import {EmptyState} from '../../components/EmptyState';
+import {Card} from '../../components/Card';
 import {SubmitControls} from '../../components/form/SubmitControls';
 import {EMAIL_INPUT_PROPS, TextField} from '../../components/form/TextField';
+import {IllustratedHeading} from '../../components/IllustratedHeading';
 import {Screen} from '../../components/Screen';
 import {useRuntime} from '../../core/contexts';
 import {useForm} from '../../hooks/useForm';
@@ -26,17 +27,19 @@ export function ResetPasswordScreen({navigation, route}: RootScreenProps<'ResetP
   });
   return (
     <Screen title={t('resetPassword.title')}>
-      <EmptyState
-        icon="lock-reset"
-        title={t('resetPassword.emailHeading')}
-        message={t('resetPassword.emailMessage')}>
+      <Card>
+        <IllustratedHeading
+          icon="lock-reset"
+          title={t('resetPassword.emailHeading')}
+          message={t('resetPassword.emailMessage')}
+        />
         <TextField
           {...form.bindTextField('email')}
           {...EMAIL_INPUT_PROPS}
           label={t('welcome.email')}
         />
         <SubmitControls form={form} label={t('resetPassword.sendCode')} />
-      </EmptyState>
+      </Card>
     </Screen>
   );
 }

@@ -3,7 +3,8 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {AppMap, buildPositionMarker} from '../../components/AppMap';
+import {AppMap} from '../../components/AppMap';
+import {buildPositionMarker} from '../../components/mapShapes';
 import {showErrorMessage} from '../../core/toast';
 import type {Coordinate} from '../../domain/geo';
 import {buildDrawnLegs, MAX_WAYPOINT_COUNT} from '../../domain/routes/waypoints';

@@ -9,10 +9,10 @@ import {useConfirmation} from '../../components/ConfirmDialog';
 import {useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
 import type {Route} from '../../domain/routes/route';
+import {useRouteGpxExportAction} from '../../hooks/useGpxExportAction';
 import {useModerationActions, useProfileAction} from '../../hooks/useModerationActions';
 import {updateCachedRoute, useSavedRoute} from '../../hooks/useRouteMutations';
 import {deleteRoute, type RouteReference} from '../../services/api/routes.api';
-import {useRouteGpxExportAction} from '../Imports/useGpxExportAction';
 import {ShareRouteSheet} from './ShareRouteSheet';
 
 function useDeleteRoute({id, name}: Route): () => Promise<void> {

@@ -4,10 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
 import {BottomSheet, type SheetProps} from '../../components/BottomSheet';
 import {Button, type ButtonProps} from '../../components/Button';
-import {FormError} from '../../components/form/FormError';
+import {RequestError} from '../../components/form/FormError';
 import {SharingNotice} from '../../components/routes/RouteForm';
 import {useServices} from '../../core/contexts';
-import {describeError} from '../../core/errorText';
 import {showSuccessMessage} from '../../core/toast';
 import type {Route} from '../../domain/routes/route';
 import {updateCachedRoute} from '../../hooks/useRouteMutations';
@@ -58,7 +57,7 @@ function ShareControls({route, onClose}: ShareRouteProps) {
     <>
       <AppText color="textMuted">{t('shareRoute.message')}</AppText>
       <SharingNotice isFromWorkout={route.ownerDetails?.isFromWorkout} />
-      {mutation.error && <FormError message={describeError(mutation.error)} />}
+      <RequestError error={mutation.error} />
       <Button {...bindButton('sendLink')} icon="share-variant-outline" />
       <Button {...bindButton('copyLink')} icon="content-copy" variant="secondary" />
       {route.ownerDetails?.shareUrl ? (

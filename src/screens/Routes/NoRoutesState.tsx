@@ -10,7 +10,7 @@ import {Column, Row} from '../../components/Layout';
 import {ListSkeleton} from '../../components/Skeleton';
 import {describeError} from '../../core/errorText';
 import type {PositionState} from '../../hooks/usePosition';
-import type {RouteFilter, RouteResults} from './useRouteResults';
+import type {RouteFilter, RouteResults} from '../../hooks/useRouteResults';
 
 interface NoRoutesStateProps {
   query: RouteResults['query'];

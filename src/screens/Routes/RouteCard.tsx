@@ -9,14 +9,14 @@ import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
 import {PolylineThumbnail} from '../../components/PolylineThumbnail';
 import {RouteButtons} from '../../components/routes/RouteButtons';
-import {formatEstimatedDuration, formatRouteAscent} from '../../components/routes/routeText';
 import {Touchable} from '../../components/Touchable';
 import {calculateHaversineM, type Coordinate} from '../../domain/geo';
 import {getRouteStart, type Route} from '../../domain/routes/route';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
-import {useRunningSpeed} from '../../hooks/useRoutes';
-import {formatDistance} from '../../utils/format';
+import {useRunningSpeed} from '../../hooks/useRunningSpeed';
+import {formatDistance, formatRoundedDuration} from '../../utils/format';
+import {formatRouteAscent} from '../../utils/routeText';
 
 interface RouteCardProps {
   route: Route;
@@ -34,7 +34,7 @@ export const RouteCard = memo(function RouteSummaryCard({
   const navigation = useNavigation();
   const {units} = useAthlete();
   const thumbnailSize = useIsNarrowWindow() ? 40 : 62;
-  const duration = formatEstimatedDuration(route.distanceM / useRunningSpeed().speedMps).text;
+  const duration = formatRoundedDuration(route.distanceM / useRunningSpeed().speedMps).text;
   const metrics = compact([
     formatRouteAscent(route.elevGainM, units),
     t('routes.estimatedDuration', {duration}),

@@ -12,9 +12,9 @@ import {i18n} from '../../core/i18n';
 import type {DistanceRange} from '../../domain/routes/route';
 import {METERS_PER_DISTANCE_UNIT, type Units} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
+import type {RouteFilter} from '../../hooks/useRouteResults';
 import {SIZES} from '../../theme/sizes';
 import {formatShortDistance} from '../../utils/format';
-import type {RouteFilter} from './useRouteResults';
 
 const LIST_NAMES = ['nearby', 'saved', 'mine'] as const;
 const RANGE_BOUNDS = {metric: [3, 6, 12, 20], imperial: [2, 4, 8, 12]};

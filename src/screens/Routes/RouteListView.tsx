@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
 import {CORNER_OVERLAP} from '../../components/Screen';
-import {useRefreshControl} from '../../components/useRefreshControl';
 import type {Coordinate} from '../../domain/geo';
 import type {Route} from '../../domain/routes/route';
+import {useRefreshControl} from '../../hooks/useRefreshControl';
 import {SIZES} from '../../theme/sizes';
 import {NewRouteButtons} from './NewRouteButtons';
 import {RouteCard} from './RouteCard';

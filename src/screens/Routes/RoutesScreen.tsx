@@ -6,12 +6,12 @@ import {ScreenFrame} from '../../components/Screen';
 import type {Coordinate} from '../../domain/geo';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {usePosition} from '../../hooks/usePosition';
-import {useRefreshAll} from '../../hooks/useWorkouts';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
+import {NEARBY_FILTER, type RouteFilter, useRouteResults} from '../../hooks/useRouteResults';
 import {NoRoutesState} from './NoRoutesState';
 import {RouteFilters} from './RouteFilters';
 import {RouteListView} from './RouteListView';
 import {RouteMapView} from './RouteMapView';
-import {NEARBY_FILTER, type RouteFilter, useRouteResults} from './useRouteResults';
 
 export function RoutesScreen() {
   const {t} = useTranslation();

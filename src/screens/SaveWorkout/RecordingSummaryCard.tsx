@@ -1,10 +1,10 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {buildStartMarker, buildTrackPolylines} from '../../components/AppMap';
 import {Card} from '../../components/Card';
 import {CardMap} from '../../components/CardMap';
 import {TextField} from '../../components/form/TextField';
+import {buildStartMarker, buildTrackPolylines} from '../../components/mapShapes';
 import {parseDistanceInput} from '../../components/workout/workoutDetailsForm';
 import {WorkoutStats} from '../../components/workout/WorkoutStats';
 import {useServices} from '../../core/contexts';

@@ -3,10 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {type FlatList, StyleSheet, type TextInput} from 'react-native';
 
 import {Button} from '../../components/Button';
+import {CardCell} from '../../components/CardCell';
 import {SharedWorkoutCard} from '../../components/community/SharedWorkoutCard';
 import {EmptyState} from '../../components/EmptyState';
 import {Column} from '../../components/Layout';
-import {CardCell} from '../../components/PagedListScreen';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ListScreen, Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
@@ -27,11 +27,11 @@ function WorkoutThread({workout, onRefresh}: {workout: SharedWorkout; onRefresh(
   const comments = [...(query.data ?? [])].reverse();
   const inputRef = useRef<TextInput>(null);
   const listRef = useRef<FlatList<WorkoutComment>>(null);
-  const hasNewComment = useRef(false);
+  const hasNewCommentRef = useRef(false);
 
   function scrollToNewComment(_width: number, height: number): void {
-    if (hasNewComment.current) {
-      hasNewComment.current = false;
+    if (hasNewCommentRef.current) {
+      hasNewCommentRef.current = false;
       listRef.current?.scrollToOffset({offset: height, animated: false});
     }
   }
@@ -61,7 +61,7 @@ function WorkoutThread({workout, onRefresh}: {workout: SharedWorkout; onRefresh(
         <CommentComposer
           inputRef={inputRef}
           onSubmit={text => {
-            hasNewComment.current = true;
+            hasNewCommentRef.current = true;
             addComment(text);
           }}
         />
@@ -92,7 +92,7 @@ export function SharedWorkoutScreen({route, navigation}: RootScreenProps<'Shared
       <QueryBoundary query={workoutQuery} skeleton={<CardSkeleton height={320} />}>
         {() => (
           <EmptyState icon="eye-off-outline" {...t('sharedWorkout.missing', {returnObjects: true})}>
-            <Button label={t('feed.goBack')} variant="secondary" onPress={navigation.goBack} />
+            <Button label={t('common.goBack')} variant="secondary" onPress={navigation.goBack} />
           </EmptyState>
         )}
       </QueryBoundary>

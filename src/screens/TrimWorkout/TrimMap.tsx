@@ -1,12 +1,12 @@
 import {memo, useMemo} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 
+import {AppMap} from '../../components/AppMap';
 import {
-  AppMap,
   buildPositionMarker,
   buildStartMarker,
   buildTrackPolylines,
-} from '../../components/AppMap';
+} from '../../components/mapShapes';
 import type {Coordinate} from '../../domain/geo';
 import {decodeSummaryPolyline} from '../../domain/polyline';
 import {SIZES} from '../../theme/sizes';

@@ -2,14 +2,15 @@ import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 
 import {Button} from '../../components/Button';
-import {EmptyState} from '../../components/EmptyState';
+import {Card} from '../../components/Card';
+import {IllustratedHeading} from '../../components/IllustratedHeading';
 import {Screen} from '../../components/Screen';
 import {useRuntime} from '../../core/contexts';
 import {useForm} from '../../hooks/useForm';
 import type {RootScreenProps} from '../../navigation/types';
 import {emailSchema, newPasswordSchema} from '../../utils/validation';
-import {LegalConsent} from '../Help/LegalConsent';
 import {CredentialFields} from './CredentialFields';
+import {LegalConsent} from './LegalConsent';
 
 const createAccountSchema = object({email: emailSchema, password: newPasswordSchema});
 
@@ -23,10 +24,12 @@ export function CreateAccountScreen({route}: RootScreenProps<'CreateAccount'>) {
   });
   return (
     <Screen title={t('welcome.createAccount')}>
-      <EmptyState
-        icon="run-fast"
-        title={t('createAccount.title')}
-        message={t('createAccount.message')}>
+      <Card>
+        <IllustratedHeading
+          icon="run-fast"
+          title={t('createAccount.title')}
+          message={t('createAccount.message')}
+        />
         <CredentialFields form={form} isNewAccount />
         <Button
           label={t('createAccount.submit')}
@@ -34,7 +37,7 @@ export function CreateAccountScreen({route}: RootScreenProps<'CreateAccount'>) {
           onPress={form.submitForm}
         />
         <LegalConsent />
-      </EmptyState>
+      </Card>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import {ActivityBadge} from '../../components/activity/ActivityBadge';
 import {Screen} from '../../components/Screen';
 import {getActivityType} from '../../domain/activityCatalog';
 import type {Workout} from '../../domain/workout';
-import {useRefreshAll} from '../../hooks/useWorkouts';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {WorkoutActions} from './WorkoutActions';
 
 /** For a workout without a map: the activity's icon stands above the cards. */

@@ -9,11 +9,11 @@ import {showErrorToast} from '../../core/toast';
 import {isTrimmable} from '../../domain/trim';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useSharedPreviewAction} from '../Community/useSharedPreviewAction';
-import {useHealthExportAction} from '../Connections/useHealthExportAction';
-import {useGpxExportAction} from '../Imports/useGpxExportAction';
-import {useSaveAsRouteAction} from '../Routes/useSaveAsRouteAction';
+import {useGpxExportAction} from '../../hooks/useGpxExportAction';
 import {buildShareText} from './shareText';
+import {useHealthExportAction} from './useHealthExportAction';
+import {useSaveAsRouteAction} from './useSaveAsRouteAction';
+import {useSharedPreviewAction} from './useSharedPreviewAction';
 
 interface WorkoutActionsProps {
   workout: Workout;

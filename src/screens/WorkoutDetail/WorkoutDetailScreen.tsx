@@ -7,19 +7,19 @@ import {WorkoutBoundary} from '../../components/workout/WorkoutBoundary';
 import type {Workout} from '../../domain/workout';
 import {useTrackQuery} from '../../hooks/useWorkouts';
 import type {RootScreenProps} from '../../navigation/types';
-import {WorkoutSocialCard} from '../Community/WorkoutSocialCard';
-import {WorkoutShoeCard} from '../Connections/WorkoutShoeCard';
-import {GoalResultCard} from '../Goals/GoalResultCard';
-import {RunningFormCard} from '../Imports/RunningFormCard';
-import {WorkoutPlanCard} from '../Plans/WorkoutPlanCard';
-import {WorkoutZonesCard} from '../Zones/WorkoutZonesCard';
 import {ChartCards} from './ChartCards';
 import {DetailsCard} from './DetailsCard';
+import {GoalResultCard} from './GoalResultCard';
 import {IconLayout} from './IconLayout';
 import {MapLayout} from './MapLayout';
+import {RunningFormCard} from './RunningFormCard';
 import {SplitsCard} from './SplitsCard';
 import {SummaryCard} from './SummaryCard';
 import {useWorkoutAnalysis} from './useWorkoutAnalysis';
+import {WorkoutPlanCard} from './WorkoutPlanCard';
+import {WorkoutShoeCard} from './WorkoutShoeCard';
+import {WorkoutSocialCard} from './WorkoutSocialCard';
+import {WorkoutZonesCard} from './WorkoutZonesCard';
 
 // Memoized, so that moving the chart cursor renders only the charts and the map.
 const UpperCards = memo(function UpperCardGroup({workout}: {workout: Workout}) {

@@ -2,12 +2,12 @@ import {scaleLinear} from 'd3-scale';
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 
+import {AppMap} from '../../components/AppMap';
 import {
-  AppMap,
   buildPositionMarker,
   buildStartMarker,
   buildTrackPolylines,
-} from '../../components/AppMap';
+} from '../../components/mapShapes';
 import type {ChartSample} from '../../domain/analysis/chartSamples';
 import type {DistanceMarker} from '../../domain/analysis/trackGeometry';
 import type {WorkoutAnalysis} from '../../domain/analysis/workoutAnalysis';

@@ -1,0 +1,57 @@
+import {View} from 'react-native';
+
+import {SIZES} from '../theme/sizes';
+import {createThemedStyles} from '../theme/useTheme';
+import {AppText} from './AppText';
+import {Row} from './Layout';
+
+export interface PillContent {
+  label: string;
+  value: string;
+}
+
+function HalfPill({label, value, side}: PillContent & {side: 'left' | 'right'}) {
+  const styles = useStyles();
+  const isFilled = side === 'right';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.pill, styles[side]]}>
+      <AppText variant="caption" color={isFilled ? 'onPrimary' : 'textMuted'}>
+        {label}
+      </AppText>
+      <AppText variant="title" color={isFilled ? 'onPrimary' : 'text'}>
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+/** Two metrics that run from the edges of a card and meet in its middle. */
+export function HalfPills({left, right}: {left: PillContent; right: PillContent}) {
+  const styles = useStyles();
+  return (
+    <Row gap={12} align="stretch" style={styles.row}>
+      <HalfPill {...left} side="left" />
+      <HalfPill {...right} side="right" />
+    </Row>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {marginHorizontal: -SIZES.cardPadding},
+  pill: {flex: 1, justifyContent: 'center', paddingHorizontal: 24, paddingVertical: 8},
+  left: {
+    alignItems: 'flex-end',
+    borderTopRightRadius: SIZES.pillRadius,
+    borderBottomRightRadius: SIZES.pillRadius,
+    backgroundColor: colors.surfaceMuted,
+  },
+  right: {
+    borderTopLeftRadius: SIZES.pillRadius,
+    borderBottomLeftRadius: SIZES.pillRadius,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,36 @@
+import type {Coordinate} from '../domain/geo';
+import type {MapMarker, MapPolyline} from '../platform/mapView';
+import {BRAND_COLORS} from '../theme/colors';
+
+export function buildTrackPolylines(
+  segments: Coordinate[][],
+  color: string,
+  id = 'track',
+): MapPolyline[] {
+  return segments.map((coordinates, index) => ({
+    id: `${id}-${index}`,
+    coordinates,
+    color,
+    width: 4.5,
+  }));
+}
+
+export function buildStartMarker(coordinate: Coordinate): MapMarker {
+  return {
+    id: 'start',
+    coordinate,
+    size: 18,
+    fillColor: BRAND_COLORS.green,
+    borderColor: BRAND_COLORS.white,
+  };
+}
+
+export function buildPositionMarker(coordinate: Coordinate): MapMarker {
+  return {
+    id: 'position',
+    coordinate,
+    size: 20,
+    fillColor: BRAND_COLORS.sky,
+    borderColor: BRAND_COLORS.white,
+  };
+}

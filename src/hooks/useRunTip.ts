@@ -1,0 +1,46 @@
+import {useMemo} from 'react';
+
+import {getActivityType} from '../domain/activityCatalog';
+import {addDays} from '../domain/dates';
+import {type CoachingTip, findRunTip} from '../domain/plans/coachingTips';
+import {measureTrack} from '../domain/track/measureTrack';
+import {calculateSplits} from '../domain/track/splits';
+import {applyTrim} from '../domain/trim';
+import {METERS_PER_DISTANCE_UNIT} from '../domain/units';
+import type {Workout} from '../domain/workout';
+import {useAthlete} from './useAthlete';
+import {useCurrentPlanQuery} from './usePlan';
+import {useTrackQuery, useWorkoutsBetweenQuery} from './useWorkouts';
+
+const HISTORY_DAYS = 180;
+
+export function isRun(workout: Workout): boolean {
+  return getActivityType(workout.activityTypeId).activityFamily === 'run';
+}
+
+/** The runs of the six months up to `lastDate`, newest first. Undefined while they load. */
+export function useRunHistory(lastDate: string): Workout[] | undefined {
+  const workouts = useWorkoutsBetweenQuery(addDays(lastDate, -HISTORY_DAYS), lastDate).data;
+  return useMemo(() => workouts?.filter(isRun), [workouts]);
+}
+
+export function useRunTip(run: Workout): CoachingTip | null {
+  const {units} = useAthlete();
+  const runs = useRunHistory(run.localDate);
+  const {data: track, isLoading: isTrackLoading} = useTrackQuery(run);
+  const sessions = useCurrentPlanQuery().data?.sessions;
+  const sessionKind = sessions?.find(session => session.workoutId === run.id)?.kind;
+  return useMemo(() => {
+    if (!runs || isTrackLoading) {
+      return null;
+    }
+    const splits = track
+      ? calculateSplits(
+          measureTrack(applyTrim(track, run), run.activityTypeId),
+          METERS_PER_DISTANCE_UNIT[units],
+        )
+      : [];
+    const earlierRuns = runs.filter(({startAt}) => Date.parse(startAt) < Date.parse(run.startAt));
+    return findRunTip({run, earlierRuns, splits, sessionKind});
+  }, [run, runs, track, isTrackLoading, sessionKind, units]);
+}

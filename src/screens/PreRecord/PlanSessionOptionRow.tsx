@@ -1,0 +1,30 @@
+import {useTranslation} from 'react-i18next';
+
+import {SwitchRow} from '../../components/ListRow';
+import {buildCoachedSession} from '../../domain/plans/coachedSession';
+import {findPlannedSession} from '../../domain/plans/plan';
+import {useAthlete} from '../../hooks/useAthlete';
+import {useActivePlan} from '../../hooks/usePlan';
+import {useToday} from '../../hooks/useToday';
+import {describeSession, formatSessionKind} from '../../utils/sessionText';
+import type {RecordingOptionProps} from './optionProps';
+
+/** Switches the coaching of today's session on or off. */
+export function PlanSessionOptionRow({options, onChange}: RecordingOptionProps) {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const plan = useActivePlan();
+  const today = useToday();
+  const todaySession = plan && findPlannedSession(plan, today);
+  const session =
+    options.planSession ?? (todaySession && buildCoachedSession(todaySession, plan.speeds));
+  return session ? (
+    <SwitchRow
+      icon="calendar-check"
+      title={t('planSession.coachOption', {kind: formatSessionKind(session.kind)})}
+      subtitle={describeSession(session, session.speeds, units)}
+      isOn={options.planSession !== null}
+      onChange={isOn => onChange({planSession: isOn ? session : null})}
+    />
+  ) : null;
+}

@@ -1,7 +1,0 @@
-import {Icon} from '../../components/Icon';
-import type {Zone} from '../../domain/heartRateZones';
-import {ZONE_COLORS} from './zoneColors';
-
-export function ZoneDot({zone, size = 10}: {zone: Zone; size?: number}) {
-  return <Icon name="circle" size={size} color={ZONE_COLORS[zone]} />;
-}
