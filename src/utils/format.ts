@@ -23,6 +23,12 @@ export interface Measurement {
   text: string;
 }
 
+export interface DistanceUnit {
+  label: string;
+  lengthM: number;
+  fractionDigits: number;
+}
+
 const getNumberFormat = memoize(
   (digits: number) =>
     new Intl.NumberFormat(i18n.language, {
@@ -83,6 +89,30 @@ export function formatDistance(distanceM: number, units: Units, fractionDigits =
     formatNumber(distance, fractionDigits),
     i18n.t(`units.distance.${units}`),
   );
+}
+
+/** Kilometres or miles, except that swims are measured in whole metres or yards. */
+export function getDistanceUnit(activityTypeId: number, units: Units): DistanceUnit {
+  return isSwim(activityTypeId)
+    ? {
+        label: i18n.t(`units.swimDistance.${units}`),
+        lengthM: SWIM_PACE_DISTANCE_M[units] / 100,
+        fractionDigits: 0,
+      }
+    : {
+        label: i18n.t(`units.distance.${units}`),
+        lengthM: METERS_PER_DISTANCE_UNIT[units],
+        fractionDigits: 2,
+      };
+}
+
+export function formatWorkoutDistance(
+  distanceM: number,
+  activityTypeId: number,
+  units: Units,
+): Measurement {
+  const {label, lengthM, fractionDigits} = getDistanceUnit(activityTypeId, units);
+  return buildMeasurement(formatNumber(distanceM / lengthM, fractionDigits), label);
 }
 
 /** For goals and targets: "32 km" or "6.5 km". */

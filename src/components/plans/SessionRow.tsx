@@ -10,7 +10,7 @@ import {Column, Row} from '../Layout';
 import {ListRow} from '../ListRow';
 import {useSessionColors} from './useSessionColors';
 
-type SessionRowProps = Omit<ComponentProps<typeof ListRow>, 'title'> & {session: ScheduledSession};
+type SessionRowProps = Partial<ComponentProps<typeof ListRow>> & {session: ScheduledSession};
 
 /** A list row that starts with the session's date and colour. */
 export function SessionRow({session, ...rowProps}: SessionRowProps) {

@@ -5,14 +5,18 @@ import {SIZES} from '../../theme/sizes';
 import {Button, IconButton} from '../Button';
 import {Column, Row} from '../Layout';
 
-/** Start, with manual entry beside it. */
-export function StartButtons({onStart}: {onStart(): void}) {
+/** Start, with manual entry beside it. Without `onStart` it opens Pre-record with no options. */
+export function StartButtons({onStart}: {onStart?(): void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
     <Row gap={12}>
       <Column flex={1}>
-        <Button label={t('common.start')} icon="play" onPress={onStart} />
+        <Button
+          label={t('common.start')}
+          icon="play"
+          onPress={onStart ?? (() => navigation.navigate('PreRecord'))}
+        />
       </Column>
       <IconButton
         icon="plus"

@@ -6,9 +6,9 @@ import {useToday} from '../../hooks/useToday';
 import {formatRelativeDate} from '../../utils/dateFormats';
 import {
   formatCalories,
-  formatDistance,
   formatDuration,
   formatPaceOrSpeed,
+  formatWorkoutDistance,
 } from '../../utils/format';
 import {AppText} from '../AppText';
 import {getActivityIcon} from '../Icon';
@@ -50,7 +50,9 @@ export function WorkoutRow({workout}: {workout: Workout}) {
       }
       trailing={
         <RowMetrics
-          primary={distanceM ? formatDistance(distanceM, units).text : duration}
+          primary={
+            distanceM ? formatWorkoutDistance(distanceM, activityTypeId, units).text : duration
+          }
           secondary={secondaryMetric.text}
         />
       }

@@ -7,11 +7,11 @@ import {useAthlete} from '../../hooks/useAthlete';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {
   formatCalories,
-  formatDistance,
   formatDuration,
   formatElevation,
   formatHeartRate,
   formatPaceOrSpeed,
+  formatWorkoutDistance,
 } from '../../utils/format';
 import {StatGrid} from '../StatValue';
 
@@ -31,7 +31,10 @@ export function WorkoutStats({workout}: WorkoutStatsProps) {
   const speedLabel = t(usesPace(activityTypeId) ? 'metrics.avgPace' : 'metrics.avgSpeed');
   const hrLabel = t(useIsNarrowWindow() ? 'cueStats.heartRate' : 'metrics.avgHeartRate');
   const stats = compact([
-    distanceM !== null && {label: t('metrics.distance'), ...formatDistance(distanceM, units)},
+    distanceM !== null && {
+      label: t('metrics.distance'),
+      ...formatWorkoutDistance(distanceM, activityTypeId, units),
+    },
     {
       label: t(distanceM ? 'metrics.movingTime' : 'metrics.time'),
       value: formatDuration(workout.movingS),

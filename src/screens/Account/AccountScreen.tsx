@@ -21,7 +21,7 @@ const DATA_LINKS = [
 
 export function AccountScreen({navigation}: RootScreenProps<'Account'>) {
   const {t} = useTranslation();
-  const {premiumUntil} = useAthlete();
+  const {id: userId, premiumUntil} = useAthlete();
   const {isPremium} = usePremium();
   const refreshAll = useRefreshAll();
   const signOut = useSignOut();
@@ -33,6 +33,12 @@ export function AccountScreen({navigation}: RootScreenProps<'Account'>) {
       <ProfileCard />
       <Card>
         <List>
+          <ListRow
+            icon="account-circle-outline"
+            title={t('personProfile.own')}
+            subtitle={t('account.profileHint')}
+            onPress={() => navigation.navigate('PersonProfile', {personId: userId})}
+          />
           <ListRow
             icon="crown-outline"
             title={t('account.premium')}

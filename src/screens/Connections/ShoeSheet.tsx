@@ -8,13 +8,15 @@ import {useConfirmation} from '../../components/ConfirmDialog';
 import {SubmitControls} from '../../components/form/SubmitControls';
 import {TextField} from '../../components/form/TextField';
 import {List, SwitchRow} from '../../components/ListRow';
-import {formatDistanceInput, parseDistanceInput} from '../../components/workout/workoutDetailsForm';
 import {useServices} from '../../core/contexts';
+import {RUN_ACTIVITY_TYPE_ID} from '../../domain/activityCatalog';
 import {MAX_SHOE_NAME_LENGTH, type Shoe} from '../../domain/connections/shoes';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useDiscardConfirmation} from '../../hooks/useDiscardGuard';
 import {type Form, useForm} from '../../hooks/useForm';
 import {deleteShoe, saveShoe} from '../../services/connections/shoes';
+import {formatDistanceInput, parseDistanceInput} from '../../utils/distanceInput';
+import {getDistanceUnit} from '../../utils/format';
 import {buildNumberSchema, buildRequiredTextSchema} from '../../utils/validation';
 
 type ShoeValues = Pick<Shoe, 'name' | 'isRetired'> & {distance: string};
@@ -57,7 +59,7 @@ function ShoeFields({form, isNew}: {form: Form<ShoeValues>; isNew: boolean}) {
 
 export function ShoeSheet({shoe, onClose}: {shoe: Shoe; onClose(): void}) {
   const {t} = useTranslation();
-  const {units} = useAthlete();
+  const unit = getDistanceUnit(RUN_ACTIVITY_TYPE_ID, useAthlete().units);
   const {queryClient} = useServices();
   const requestConfirmation = useConfirmation();
   const confirmDiscard = useDiscardConfirmation();
@@ -67,12 +69,12 @@ export function ShoeSheet({shoe, onClose}: {shoe: Shoe; onClose(): void}) {
   const form = useForm<ShoeValues>({
     initialValues: {
       name: shoe.name,
-      distance: formatDistanceInput(shoe.initialDistanceM, units),
+      distance: formatDistanceInput(shoe.initialDistanceM, unit),
       isRetired: shoe.isRetired,
     },
     validationSchema: shoeSchema,
     onSubmit: ({name, distance, isRetired}) => {
-      const initialDistanceM = parseDistanceInput(distance, units) ?? 0;
+      const initialDistanceM = parseDistanceInput(distance, unit) ?? 0;
       saveShoe(queryClient, {id, addedAt, name: name.trim(), initialDistanceM, isRetired});
       onClose();
     },

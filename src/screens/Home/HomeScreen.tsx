@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {List} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
@@ -8,14 +9,15 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
 import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
+import {StartButtons} from '../../components/workout/StartButtons';
 import {WorkoutRow} from '../../components/workout/WorkoutRow';
 import type {Workout} from '../../domain/workout';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useIsInitialDownload, useRecentWorkoutsQuery} from '../../hooks/useWorkouts';
 import {LatestTipCard} from './LatestTipCard';
 import {NotificationBell} from './NotificationBell';
-import {StartCard} from './StartCard';
-import {TodaySessionCard} from './TodaySessionCard';
+import {TodayCard} from './TodayCard';
 import {WeekCard} from './WeekCard';
 
 const RECENT_WORKOUT_COUNT = 5;
@@ -42,19 +44,31 @@ function RecentWorkouts({workouts}: {workouts: Workout[]}) {
   );
 }
 
+/** In a short window the ring leaves no room for the illustration above Start. */
+function FirstWorkoutCard() {
+  const {t} = useTranslation();
+  return useIsShortWindow() ? (
+    <Card title={t('home.emptyTitle')}>
+      <StartButtons />
+      <AppText color="textMuted">{t('home.emptyMessage')}</AppText>
+    </Card>
+  ) : (
+    <NoWorkoutsState />
+  );
+}
+
 export function HomeScreen() {
   const workoutsQuery = useRecentWorkoutsQuery(RECENT_WORKOUT_COUNT);
   const refreshAll = useRefreshAll();
   const isInitialDownload = useIsInitialDownload();
-  // The empty state has a Start button of its own.
   const isEmpty = workoutsQuery.data?.length === 0 && !isInitialDownload;
   return (
     <Screen kind="tab" title={<Logo />} actions={<NotificationBell />} onRefresh={refreshAll}>
       <WeekCard />
-      <TodaySessionCard fallback={!isEmpty && !workoutsQuery.isPending && <StartCard />} />
+      {!workoutsQuery.isPending && <TodayCard isHistoryEmpty={isEmpty} />}
       <LatestTipCard />
       <QueryBoundary query={workoutsQuery} skeleton={<ListSkeleton />}>
-        {workouts => (isEmpty ? <NoWorkoutsState /> : <RecentWorkouts workouts={workouts} />)}
+        {workouts => (isEmpty ? <FirstWorkoutCard /> : <RecentWorkouts workouts={workouts} />)}
       </QueryBoundary>
     </Screen>
   );

@@ -19,7 +19,12 @@ import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useToday} from '../../hooks/useToday';
 import type {Records} from '../../services/api/records.api';
 import {formatRelativeDate} from '../../utils/dateFormats';
-import {formatDistance, formatDuration, formatPace} from '../../utils/format';
+import {
+  formatDistance,
+  formatDuration,
+  formatHoursAndMinutes,
+  formatPace,
+} from '../../utils/format';
 
 function RecordRow({record}: {record: Records['records'][number]}) {
   const {t} = useTranslation();
@@ -49,13 +54,13 @@ function PredictionPills({prediction}: {prediction: Records['predictions'][numbe
   const pace = formatPace(distanceM / durationS, units);
   const right = maxDurationS
     ? {
-        label: t('workoutDetail.range', {
+        label: t('common.range', {
           from: pace.value,
           to: formatPace(distanceM / maxDurationS, units).text,
         }),
-        value: t('records.durationRange', {
-          from: formatDuration(durationS),
-          to: formatDuration(maxDurationS),
+        value: t('common.range', {
+          from: formatHoursAndMinutes(durationS),
+          to: formatHoursAndMinutes(maxDurationS),
         }),
       }
     : {label: pace.text, value: formatDuration(durationS)};

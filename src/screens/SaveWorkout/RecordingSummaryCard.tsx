@@ -5,7 +5,6 @@ import {Card} from '../../components/Card';
 import {CardMap} from '../../components/CardMap';
 import {TextField} from '../../components/form/TextField';
 import {buildStartMarker, buildTrackPolylines} from '../../components/mapShapes';
-import {parseDistanceInput} from '../../components/workout/workoutDetailsForm';
 import {WorkoutStats} from '../../components/workout/WorkoutStats';
 import {useServices} from '../../core/contexts';
 import {hasDistance} from '../../domain/activityCatalog';
@@ -15,6 +14,8 @@ import {calculateWorkoutCalories} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import type {Form} from '../../hooks/useForm';
 import {useTheme} from '../../theme/useTheme';
+import {parseDistanceInput} from '../../utils/distanceInput';
+import {getDistanceUnit} from '../../utils/format';
 import type {SaveWorkoutValues} from './useSaveWorkoutForm';
 
 interface RecordingSummaryCardProps {
@@ -42,8 +43,9 @@ export function RecordingSummaryCard({snapshot, form}: RecordingSummaryCardProps
   const athlete = useAthlete();
   const {activityTypeId} = snapshot.options;
   const hasDistanceField = snapshot.gpsStatus === 'unused' && hasDistance(activityTypeId);
+  const distanceUnit = getDistanceUnit(activityTypeId, athlete.units);
   const distanceM = hasDistanceField
-    ? parseDistanceInput(form.values.distance, athlete.units)
+    ? parseDistanceInput(form.values.distance, distanceUnit)
     : snapshot.distanceM || null;
   const summary = {...snapshot, activityTypeId, distanceM};
   const resumeAction = {label: t('recording.resume'), onPress: () => recorder.resumeRecording()};
@@ -60,7 +62,7 @@ export function RecordingSummaryCard({snapshot, form}: RecordingSummaryCardProps
           label={t('metrics.distance')}
           placeholder={t('workoutForm.optional')}
           hint={t('saveWorkout.distanceHint')}
-          unit={t(`units.distance.${athlete.units}`)}
+          unit={distanceUnit.label}
           inputMode="decimal"
         />
       )}

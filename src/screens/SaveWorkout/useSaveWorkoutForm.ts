@@ -2,9 +2,6 @@ import {useTranslation} from 'react-i18next';
 
 import {useConfirmation} from '../../components/ConfirmDialog';
 import {
-  buildDistanceSchema,
-  formatDistanceInput,
-  parseDistanceInput,
   workoutDetailsSchema,
   type WorkoutDetailsValues,
 } from '../../components/workout/workoutDetailsForm';
@@ -14,6 +11,12 @@ import {MIN_WORKOUT_DURATION_S} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {type Form, useForm} from '../../hooks/useForm';
 import {usePreferences} from '../../hooks/usePreferences';
+import {
+  buildDistanceSchema,
+  formatDistanceInput,
+  parseDistanceInput,
+} from '../../utils/distanceInput';
+import {getDistanceUnit} from '../../utils/format';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
 
 export type SaveWorkoutValues = WorkoutDetailsValues & {distance: string};
@@ -24,7 +27,7 @@ export function useSaveWorkoutForm(
 ): Form<SaveWorkoutValues> {
   const {t} = useTranslation();
   const {recorder} = useServices();
-  const {units} = useAthlete();
+  const unit = getDistanceUnit(snapshot.options.activityTypeId, useAthlete().units);
   const [{lastPrivacy}, updatePreferences] = usePreferences();
   const requestConfirmation = useConfirmation();
 
@@ -45,9 +48,9 @@ export function useSaveWorkoutForm(
       isMapHidden: false,
       shoeId: snapshot.options.shoeId,
       distance:
-        snapshot.gpsStatus === 'unused' ? formatDistanceInput(snapshot.distanceM, units) : '',
+        snapshot.gpsStatus === 'unused' ? formatDistanceInput(snapshot.distanceM, unit) : '',
     },
-    validationSchema: workoutDetailsSchema.shape({distance: buildDistanceSchema(units)}),
+    validationSchema: workoutDetailsSchema.shape({distance: buildDistanceSchema(unit)}),
     onSubmit: async ({distance, ...details}) => {
       if (snapshot.durationS < MIN_WORKOUT_DURATION_S && !(await confirmShortWorkout())) {
         return;
@@ -55,7 +58,7 @@ export function useSaveWorkoutForm(
       await recorder.saveRecording({
         ...details,
         title: details.title.trim(),
-        ...(snapshot.gpsStatus === 'unused' && {distanceM: parseDistanceInput(distance, units)}),
+        ...(snapshot.gpsStatus === 'unused' && {distanceM: parseDistanceInput(distance, unit)}),
       });
       updatePreferences({lastPrivacy: details.privacy});
       onSaved();

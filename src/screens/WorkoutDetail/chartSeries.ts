@@ -134,7 +134,7 @@ export function buildChartSeries(
         x: getX(measuredSamples[index]!),
         y: convertToY(value),
       })),
-      rangeText: i18n.t('workoutDetail.range', {
+      rangeText: i18n.t('common.range', {
         from: formatValue(min(values)!).value,
         to: formatValue(max(values)!).text,
       }),

@@ -1,7 +1,7 @@
 import {i18n} from '../../core/i18n';
 import type {Units} from '../../domain/units';
 import {calculateAverageSpeedMps, type WorkoutFields} from '../../domain/workout';
-import {formatDistance, formatDuration, formatPaceOrSpeed} from '../../utils/format';
+import {formatDuration, formatPaceOrSpeed, formatWorkoutDistance} from '../../utils/format';
 
 /** It holds no position, notes, effort or heart rate, which are for the owner only. */
 export function buildShareText(workout: WorkoutFields, units: Units): string {
@@ -13,7 +13,7 @@ export function buildShareText(workout: WorkoutFields, units: Units): string {
   return i18n.t('workoutDetail.shareDistance', {
     title,
     duration,
-    distance: formatDistance(distanceM, units).text,
+    distance: formatWorkoutDistance(distanceM, activityTypeId, units).text,
     pace: formatPaceOrSpeed(calculateAverageSpeedMps(workout), activityTypeId, units).text,
   });
 }

@@ -15,6 +15,7 @@ import {useAdapters} from '../../core/contexts';
 import {getActivityType, hasDistance} from '../../domain/activityCatalog';
 import {useAthlete} from '../../hooks/useAthlete';
 import type {Form} from '../../hooks/useForm';
+import {getDistanceUnit} from '../../utils/format';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
 import {changeActivityType, type DurationInput, type WorkoutFormValues} from './workoutForm';
 
@@ -41,6 +42,7 @@ function setValuesWithTitle(form: FormProps['form'], values: WorkoutFormValues):
 
 function ActivityTypeField({form}: FormProps) {
   const {t} = useTranslation();
+  const {units} = useAthlete();
   const fieldStyles = useFieldStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const {id, name} = getActivityType(form.values.activityTypeId);
@@ -58,7 +60,10 @@ function ActivityTypeField({form}: FormProps) {
         isVisible={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         onSelect={selectedId =>
-          setValuesWithTitle(form, changeActivityType(form.values, form.initialValues, selectedId))
+          setValuesWithTitle(
+            form,
+            changeActivityType(form.values, form.initialValues, selectedId, units),
+          )
         }
       />
     </Field>
@@ -92,7 +97,7 @@ function MetricFields({form}: FormProps) {
           {...form.bindTextField('distance')}
           label={t('metrics.distance')}
           placeholder={t('workoutForm.optional')}
-          unit={t(`units.distance.${units}`)}
+          unit={getDistanceUnit(form.values.activityTypeId, units).label}
           inputMode="decimal"
         />
       )}

@@ -1,12 +1,9 @@
 /** The values and rules that manual entry and editing share. */
 import {mapValues} from 'lodash';
 import moment from 'moment';
-import {type AnyObjectSchema, mixed, number} from 'yup';
+import {type AnyObjectSchema, mixed, number, string} from 'yup';
 
 import {
-  buildDistanceSchema,
-  formatDistanceInput,
-  parseDistanceInput,
   workoutDetailsSchema,
   type WorkoutDetailsValues,
 } from '../../components/workout/workoutDetailsForm';
@@ -21,7 +18,13 @@ import {
   MIN_WORKOUT_DURATION_S,
   type WorkoutFields,
 } from '../../domain/workout';
-import {splitDuration} from '../../utils/format';
+import {
+  buildDistanceSchema,
+  convertDistanceInput,
+  formatDistanceInput,
+  parseDistanceInput,
+} from '../../utils/distanceInput';
+import {getDistanceUnit, splitDuration} from '../../utils/format';
 import {buildNumberSchema, formatNumberInput} from '../../utils/validation';
 
 const MAX_TYPED_CALORIES = 50_000;
@@ -74,7 +77,9 @@ export function buildWorkoutFormSchema(
       const message = findDurationError(input, original?.movingS);
       return message === null || context.createError({message});
     }),
-    distance: buildDistanceSchema(units),
+    distance: string().when('activityTypeId', ([activityTypeId]) =>
+      buildDistanceSchema(getDistanceUnit(activityTypeId, units)),
+    ),
     calories: buildNumberSchema({
       min: 0,
       max: MAX_TYPED_CALORIES,
@@ -93,13 +98,14 @@ export function convertWorkoutToValues(
   workout: WorkoutFields,
   athlete: Athlete,
 ): WorkoutFormValues {
+  const distanceUnit = getDistanceUnit(workout.activityTypeId, athlete.units);
   const isEstimate = workout.calories === calculateWorkoutCalories(workout, athlete);
   return {
     ...pickDetails(workout),
     activityTypeId: workout.activityTypeId,
     startAtMs: Date.parse(workout.startAt),
     duration: mapValues(splitDuration(workout.movingS), part => formatNumberInput(part || null)),
-    distance: formatDistanceInput(workout.distanceM, athlete.units),
+    distance: formatDistanceInput(workout.distanceM, distanceUnit),
     calories: isEstimate ? '' : formatNumberInput(workout.calories),
   };
 }
@@ -114,11 +120,12 @@ export function parseTypedFields(
   const startAt = new Date(startAtMs).toISOString();
   const movingS = parseDurationInput(values.duration);
   const isSameStart = original && Date.parse(original.startAt) === startAtMs;
+  const distanceUnit = getDistanceUnit(activityTypeId, athlete.units);
   const isSameDistance =
-    original && formatDistanceInput(original.distanceM, athlete.units) === distance;
+    original && formatDistanceInput(original.distanceM, distanceUnit) === distance;
   const distanceM = isSameDistance
     ? original.distanceM
-    : parseDistanceInput(distance, athlete.units);
+    : parseDistanceInput(distance, distanceUnit);
   const summary = {activityTypeId, startAt, movingS, distanceM, avgHr: original?.avgHr ?? null};
   return {
     startAt,
@@ -135,14 +142,20 @@ export function changeActivityType(
   values: WorkoutFormValues,
   initialValues: WorkoutFormValues,
   activityTypeId: number,
+  units: Units,
 ): WorkoutFormValues {
   if (activityTypeId === values.activityTypeId) {
     return values;
   }
+  const distance = convertDistanceInput(
+    values.distance,
+    getDistanceUnit(values.activityTypeId, units),
+    getDistanceUnit(activityTypeId, units),
+  );
   return {
     ...values,
     activityTypeId,
-    distance: hasDistance(activityTypeId) ? values.distance : '',
+    distance: hasDistance(activityTypeId) ? distance : '',
     calories: values.calories === initialValues.calories ? '' : values.calories,
   };
 }
