@@ -29,8 +29,14 @@ function OpenSheet({title, hasOwnScrolling, onClose, children}: BottomSheetProps
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<ComponentRef<typeof RBSheet>>(null);
+  // RBSheet's drag handler keeps the `onClose` of its first render.
+  const onCloseRef = useRef(onClose);
 
   useEffect(() => sheetRef.current?.open(), []);
+
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  }, [onClose]);
 
   return (
     <RBSheet
@@ -39,7 +45,7 @@ function OpenSheet({title, hasOwnScrolling, onClose, children}: BottomSheetProps
       closeOnPressBack
       openDuration={0}
       closeDuration={0}
-      onClose={onClose}
+      onClose={() => onCloseRef.current()}
       customModalProps={{
         animationType: 'fade',
         statusBarTranslucent: true,

@@ -1,3 +1,4 @@
+import {StatusBar} from 'react-native';
 import {Dropdown} from 'react-native-element-dropdown';
 
 import {SIZES} from '../../theme/sizes';
@@ -40,6 +41,8 @@ export function DropdownField<Value extends string | number>({
 
 const useStyles = createThemedStyles(colors => ({
   menu: {
+    // The library adds Android's status bar height, which an edge-to-edge window already includes.
+    transform: [{translateY: -(StatusBar.currentHeight ?? 0)}],
     overflow: 'hidden',
     borderRadius: SIZES.insetRadius,
     borderColor: colors.border,

@@ -1,10 +1,12 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import useAppState from 'react-native-appstate-hook';
 import {CircularProgress} from 'react-native-circular-progress';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {FocusedStatusBar} from '../../components/FocusedStatusBar';
 import {Column} from '../../components/Layout';
 import {useAdapters} from '../../core/contexts';
 import {DARK_COLORS} from '../../theme/colors';
@@ -17,6 +19,8 @@ export function Countdown({onFinish, onCancel}: {onFinish(): void; onCancel(): v
   const {clock, haptics} = useAdapters();
   const [remainingS, setRemainingS] = useState(COUNTDOWN_S);
   const finishCountdown = useEffectEvent(onFinish);
+  // Timers stop while the screen is locked, so locking it starts the recording at once.
+  useAppState({onBackground: onFinish});
 
   useEffect(
     () => clock.startInterval(() => setRemainingS(seconds => Math.max(0, seconds - 1)), 1000),
@@ -33,6 +37,7 @@ export function Countdown({onFinish, onCancel}: {onFinish(): void; onCancel(): v
   return (
     <DarkThemeContext value>
       <Column aria-modal justify="center" gap={8} style={styles.overlay}>
+        <FocusedStatusBar isOnDark />
         <CircularProgress
           size={220}
           width={12}

@@ -8,6 +8,7 @@ import {ActivityBadge} from '../../components/activity/ActivityBadge';
 import {ActivityPicker} from '../../components/activity/ActivityPicker';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
+import {FocusedStatusBar} from '../../components/FocusedStatusBar';
 import {getActivityIcon, Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
 import {RouteMap} from '../../components/routes/RouteMap';
@@ -73,6 +74,7 @@ function ActivityBackdrop({activityTypeId, message}: {activityTypeId: number; me
 export function PreRecordMap({options, onChange}: RecordingOptionProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {isDark} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -83,10 +85,12 @@ export function PreRecordMap({options, onChange}: RecordingOptionProps) {
   const signalStatus = fix && hasUsablePosition(fix) ? 'ready' : 'searching';
   const gpsStatus = isLocationOff ? 'off' : signalStatus;
   const gpsColor = gpsStatus === 'ready' ? 'successText' : 'warningText';
+  const hasMap = usesGps && Boolean(fix ?? route);
 
   return (
     <View style={styles.area}>
-      {usesGps && (fix || route) ? (
+      <FocusedStatusBar isOnDark={isDark || !hasMap} />
+      {hasMap ? (
         <StartMap polyline={route?.polyline} position={fix} />
       ) : (
         <ActivityBackdrop

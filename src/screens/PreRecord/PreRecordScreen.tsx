@@ -4,16 +4,16 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '../../components/Button';
-import {FocusedStatusBar} from '../../components/FocusedStatusBar';
 import {useServices} from '../../core/contexts';
 import {buildDefaultRecordingOptions} from '../../core/preferences';
 import {showErrorMessage} from '../../core/toast';
 import {getActivityType} from '../../domain/activityCatalog';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useRecording} from '../../hooks/useRecording';
 import type {RootScreenProps} from '../../navigation/types';
 import {FLOATING_SHADOW, SIZES} from '../../theme/sizes';
-import {createThemedStyles, useTheme} from '../../theme/useTheme';
+import {createThemedStyles} from '../../theme/useTheme';
 import {formatInlineActivityName} from '../../utils/workoutTitle';
 import {Countdown} from './Countdown';
 import {LocationDeniedSheet} from './LocationDeniedSheet';
@@ -24,9 +24,9 @@ import {SensorChips} from './SensorChips';
 
 export function PreRecordScreen({route, navigation}: RootScreenProps<'PreRecord'>) {
   const {t} = useTranslation();
-  const {isDark} = useTheme();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const {recorder, adapters} = useServices();
   const [preferences, updatePreferences] = usePreferences();
   const [step, setStep] = useState<'options' | 'locationDenied' | 'countdown'>('options');
@@ -58,20 +58,23 @@ export function PreRecordScreen({route, navigation}: RootScreenProps<'PreRecord'
 
   return (
     <View style={styles.screen}>
-      <FocusedStatusBar isOnDark={isDark || !usesGps || step === 'countdown'} />
       <PreRecordMap {...optionProps} />
       <View style={[styles.panel, {paddingBottom: insets.bottom + 12}]}>
-        <ScrollView contentContainerStyle={styles.options}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.options}>
           {usesGps && <LocationWarnings />}
           <SensorChips {...optionProps} />
           <OptionRows {...optionProps} />
         </ScrollView>
-        <Button
-          label={t('preRecord.start', {activity: formatInlineActivityName(options.activityTypeId)})}
-          icon="play"
-          onPress={handleStart}
-          style={styles.startButton}
-        />
+        <View style={styles.footer}>
+          <Button
+            label={t('preRecord.start', {
+              activity: formatInlineActivityName(options.activityTypeId),
+            })}
+            icon="play"
+            onPress={handleStart}
+            style={!isShortWindow && styles.tallButton}
+          />
+        </View>
       </View>
       <LocationDeniedSheet
         isVisible={step === 'locationDenied'}
@@ -99,5 +102,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   options: {gap: 12, paddingHorizontal: 20, paddingVertical: 12},
-  startButton: {minHeight: 64, marginHorizontal: 20, marginTop: 4},
+  footer: {paddingTop: 12, paddingHorizontal: 20, borderTopWidth: 1, borderTopColor: colors.border},
+  tallButton: {minHeight: 64},
 }));

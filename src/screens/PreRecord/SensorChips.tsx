@@ -57,5 +57,5 @@ export function SensorChips(optionProps: RecordingOptionProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: {columnGap: 8, marginVertical: -8},
+  chips: {columnGap: 8, marginTop: -8, marginBottom: -4},
 });

@@ -5,13 +5,21 @@ import {Button} from '../../components/Button';
 import {DropdownField} from '../../components/form/DropdownField';
 import {Notice} from '../../components/Notice';
 import {useAdapters} from '../../core/contexts';
+import {i18n} from '../../core/i18n';
 import {LOCAL_QUERY_KEY} from '../../core/queryClient';
 import {showErrorMessage} from '../../core/toast';
 import {useAthlete, useVoiceSettings} from '../../hooks/useAthlete';
+import type {Voice} from '../../platform/speech';
 import {buildSampleCue} from '../../services/cues/sampleCue';
 
 /** The dropdown's value for a `voiceId` of null. */
 const DEFAULT_VOICE_VALUE = 'systemDefault';
+
+/** Android names a voice by its id, such as "en-gb-x-gba-local". */
+function formatVoiceLabel({id, name, language}: Voice, index: number): string {
+  const title = name === id ? i18n.t('voiceSettings.numberedVoice', {number: index + 1}) : name;
+  return `${title} (${language})`;
+}
 
 export function VoiceChoice() {
   const {t} = useTranslation();
@@ -43,7 +51,10 @@ export function VoiceChoice() {
         error={isError ? t('voiceSettings.voicesFailed') : undefined}
         options={[
           {value: DEFAULT_VOICE_VALUE, label: t('voiceSettings.defaultVoice')},
-          ...voices.map(({id, name, language}) => ({value: id, label: `${name} (${language})`})),
+          ...voices.map((voice, index) => ({
+            value: voice.id,
+            label: formatVoiceLabel(voice, index),
+          })),
         ]}
         value={selectedVoiceId ?? DEFAULT_VOICE_VALUE}
         onChange={selectVoice}
