@@ -1,10 +1,10 @@
-import {createContext, type ReactNode, useCallback, useContext, useEffect, useState} from 'react';
+import {createContext, type ReactNode, useContext, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, Pressable, View} from 'react-native';
 import Modal from 'react-native-modal';
 
 import {SIZES} from '../theme/sizes';
-import {createThemedStyles} from '../theme/useTheme';
+import {createThemedStyles, DarkThemeContext, useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Column} from './Layout';
@@ -17,14 +17,25 @@ interface Confirmation {
   isDestructive?: boolean;
 }
 
-type RequestConfirmation = (confirmation: Confirmation) => Promise<boolean>;
-type PendingConfirmation = Confirmation & {onResult(isConfirmed: boolean): void};
+interface PendingConfirmation extends Confirmation {
+  /** The theme of the requesting screen, which can differ from the app's. */
+  isDark: boolean;
+  onResult(isConfirmed: boolean): void;
+}
 
-const ConfirmationContext = createContext<RequestConfirmation>(async () => false);
+const ConfirmationContext = createContext<(pending: PendingConfirmation | null) => void>(() => {});
 
 /** Returns a function that asks the user, and resolves with true if they confirm. */
-export function useConfirmation(): RequestConfirmation {
-  return useContext(ConfirmationContext);
+export function useConfirmation(): (confirmation: Confirmation) => Promise<boolean> {
+  const setPending = useContext(ConfirmationContext);
+  const {isDark} = useTheme();
+  return async confirmation => {
+    const isConfirmed = await new Promise<boolean>(onResult =>
+      setPending({...confirmation, isDark, onResult}),
+    );
+    setPending(null);
+    return isConfirmed;
+  };
 }
 
 /** Not a native modal, so it would open behind a `BottomSheet`: close the sheet first. */
@@ -47,8 +58,10 @@ function ConfirmDialog({
       coverScreen={false}
       animationIn="fadeIn"
       animationInTiming={150}
-      backdropOpacity={0.6}
-      onBackdropPress={() => onResult(false)}
+      backdropOpacity={1}
+      customBackdrop={
+        <Pressable aria-hidden tabIndex={-1} onPress={() => onResult(false)} style={styles.scrim} />
+      }
       onBackButtonPress={() => onResult(false)}>
       <Column role="alertdialog" aria-label={title} gap={8} style={styles.dialog}>
         <AppText role="heading" variant="title" align="center">
@@ -75,31 +88,23 @@ function ConfirmDialog({
 export function ConfirmationProvider({children}: {children: ReactNode}) {
   const styles = useStyles();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
-  const requestConfirmation = useCallback<RequestConfirmation>(
-    confirmation =>
-      new Promise(resolve => {
-        setPending({
-          ...confirmation,
-          onResult: isConfirmed => {
-            setPending(null);
-            resolve(isConfirmed);
-          },
-        });
-      }),
-    [],
-  );
   return (
-    <ConfirmationContext value={requestConfirmation}>
+    <ConfirmationContext value={setPending}>
       <View aria-hidden={pending !== null} collapsable={false} style={styles.content}>
         {children}
       </View>
-      {pending && <ConfirmDialog {...pending} />}
+      {pending && (
+        <DarkThemeContext value={pending.isDark}>
+          <ConfirmDialog {...pending} />
+        </DarkThemeContext>
+      )}
     </ConfirmationContext>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   content: {flex: 1},
+  scrim: {flex: 1, backgroundColor: colors.scrim},
   dialog: {padding: 24, borderRadius: SIZES.cardRadius, backgroundColor: colors.surface},
   message: {marginBottom: 12},
 }));
