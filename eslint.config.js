@@ -17,7 +17,6 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-date-picker',
   'react-native-device-info',
   'react-native-geolocation-service',
-  'react-native-haptic-feedback',
   'react-native-health-connect',
   'react-native-linear-gradient',
   'react-native-maps',
