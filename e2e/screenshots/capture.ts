@@ -18,8 +18,10 @@ const DEVICES = [
 export async function captureScreen(page: Page, name: string, centeredLocator?: Locator) {
   const session = await page.context().newCDPSession(page);
   for (const {viewport, insets} of DEVICES) {
-    await page.setViewportSize(viewport);
+    // A map fits its content when its width changes, so the insets must be in effect by then.
     await session.send('Emulation.setSafeAreaInsetsOverride', {insets});
+    await page.waitForTimeout(SETTLE_TIME_MS);
+    await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({colorScheme});
       await page.evaluate(() => new Promise(requestAnimationFrame));

@@ -54,6 +54,7 @@ test('home', async ({page}) => {
 test('home while loading', async ({page}) => {
   await stallRequests(page, '/workouts');
   await openApp(page, await createAccount());
+  await findText(page, 'Ready when you are').waitFor();
   await captureScreen(page, 'home-loading');
 });
 

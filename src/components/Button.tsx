@@ -41,11 +41,9 @@ function useVariant(variant: ButtonVariant): {foreground: ColorName; variantStyl
   const {colors} = useTheme();
   const {background, foreground} = BUTTON_VARIANTS[variant];
   const backgroundColor = background ? colors[background] : undefined;
-  // The shadow does not show on a dark card.
-  const floatingStyle = {...FLOATING_SHADOW, borderWidth: 1, borderColor: colors.border};
   return {
     foreground,
-    variantStyle: {backgroundColor, ...(variant === 'floating' && floatingStyle)},
+    variantStyle: {backgroundColor, ...(variant === 'floating' && FLOATING_SHADOW)},
   };
 }
 

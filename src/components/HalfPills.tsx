@@ -42,14 +42,18 @@ export function HalfPills({left, right}: {left: PillContent; right: PillContent}
 
 const useStyles = createThemedStyles(colors => ({
   row: {marginHorizontal: -SIZES.cardPadding},
-  pill: {flex: 1, justifyContent: 'center', paddingHorizontal: 24, paddingVertical: 8},
+  pill: {flex: 1, justifyContent: 'center', paddingVertical: 8},
   left: {
+    paddingLeft: 4,
+    paddingRight: 20,
     alignItems: 'flex-end',
     borderTopRightRadius: SIZES.pillRadius,
     borderBottomRightRadius: SIZES.pillRadius,
     backgroundColor: colors.surfaceMuted,
   },
   right: {
+    paddingLeft: 20,
+    paddingRight: 4,
     borderTopLeftRadius: SIZES.pillRadius,
     borderBottomLeftRadius: SIZES.pillRadius,
     backgroundColor: colors.primary,

@@ -13,12 +13,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useAdapters} from '../core/contexts';
 import {useRefreshControl} from '../hooks/useRefreshControl';
 import {DARK_GRADIENT, LIGHT_GRADIENT} from '../theme/colors';
-import {SIZES} from '../theme/sizes';
+import {FLOATING_SHADOW, SIZES} from '../theme/sizes';
 import {createThemedStyles, useTheme} from '../theme/useTheme';
 import {Header, type HeaderProps} from './Header';
 import {StatusBars} from './StatusBars';
 
-/** Content extends this far under the rounded corners of the header and the tab bar. */
+/** Content extends this far under the rounded corners of the header, the footer and the tab bar. */
 export const CORNER_OVERLAP = SIZES.cardRadius;
 
 interface ScreenFrameProps extends HeaderProps {
@@ -33,9 +33,10 @@ interface ScreenProps extends ScreenFrameProps {
 /** Header, gradient and status bars around a body that does its own scrolling, such as a map. */
 export function ScreenFrame({
   footer,
+  hasCards,
   children,
   ...headerProps
-}: ScreenFrameProps & {children: ReactNode}) {
+}: ScreenFrameProps & {hasCards?: boolean; children: ReactNode}) {
   const {Gradient} = useAdapters();
   const {isDark} = useTheme();
   const styles = useStyles();
@@ -47,7 +48,7 @@ export function ScreenFrame({
       <Gradient {...(isDark ? DARK_GRADIENT : LIGHT_GRADIENT)} style={styles.gradient} />
       <Header {...headerProps} />
       <View style={styles.body}>{children}</View>
-      <StatusBars bottomInset={footer ? 0 : bottomInset} />
+      <StatusBars bottomInset={footer ? CORNER_OVERLAP : bottomInset} isOverlapping={hasCards} />
       {footer ? (
         <View style={[styles.footer, {paddingBottom: bottomInset + 12}]}>{footer}</View>
       ) : null}
@@ -75,7 +76,7 @@ export function Screen({
 }: ScreenProps & {ref?: Ref<ScrollView>; children: ReactNode}) {
   const scrollProps = useScrollProps(onRefresh);
   return (
-    <ScreenFrame {...frameProps}>
+    <ScreenFrame {...frameProps} hasCards>
       <ScrollView ref={ref} {...scrollProps}>
         {children}
       </ScrollView>
@@ -95,7 +96,7 @@ export function ListScreen<Item>({
 }: ScreenProps & Omit<FlatListProps<Item>, 'onRefresh'> & {ref?: Ref<FlatList<Item>>}) {
   const scrollProps = useScrollProps(onRefresh);
   return (
-    <ScreenFrame title={title} kind={kind} actions={actions} footer={footer}>
+    <ScreenFrame title={title} kind={kind} actions={actions} footer={footer} hasCards>
       <FlatList
         {...scrollProps}
         {...listProps}
@@ -116,7 +117,9 @@ const useStyles = createThemedStyles(colors => ({
     paddingBottom: 56,
   },
   footer: {
+    ...FLOATING_SHADOW,
     gap: 4,
+    marginTop: -CORNER_OVERLAP,
     paddingTop: 12,
     paddingHorizontal: SIZES.cardPadding,
     borderTopLeftRadius: SIZES.cardRadius,

@@ -37,8 +37,14 @@ function RecordingBar() {
   );
 }
 
+interface StatusBarsProps {
+  bottomInset: number;
+  /** For cards that scroll: they pass under the first bar instead of being cut above it. */
+  isOverlapping?: boolean;
+}
+
 /** The offline bar, and the bar that returns to a recording. */
-export function StatusBars({bottomInset}: {bottomInset: number}) {
+export function StatusBars({bottomInset, isOverlapping}: StatusBarsProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const isOnline = useIsOnline();
@@ -48,7 +54,9 @@ export function StatusBars({bottomInset}: {bottomInset: number}) {
     return null;
   }
   return (
-    <Column gap={8} style={[styles.bars, {paddingBottom: bottomInset + 8}]}>
+    <Column
+      gap={8}
+      style={[styles.bars, isOverlapping && styles.overlapping, {paddingBottom: bottomInset + 8}]}>
       {!isOnline && (
         <Row role="status" style={styles.bar}>
           <Icon name="cloud-off-outline" size={18} color="surface" />
@@ -64,6 +72,7 @@ export function StatusBars({bottomInset}: {bottomInset: number}) {
 
 const useStyles = createThemedStyles(colors => ({
   bars: {paddingTop: 8, paddingHorizontal: SIZES.cardMargin},
+  overlapping: {marginTop: -SIZES.minTouchTarget / 2, paddingTop: 0},
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

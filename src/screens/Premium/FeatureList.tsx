@@ -23,7 +23,7 @@ export function FeatureList({leadingFeature}: {leadingFeature?: PremiumFeature})
   // Shoe data shares the row of zones.
   const firstFeature = leadingFeature === 'shoes' ? 'zones' : leadingFeature;
   return (
-    <Column role="list" gap={isCompact ? 4 : 12} style={styles.list}>
+    <Column role="list" gap={isCompact ? 4 : 12}>
       {sortBy(FEATURE_ROWS, row => row.feature !== firstFeature).map(({feature, icon}) => (
         <Row key={feature} role="listitem" gap={12}>
           <View style={!isCompact && styles.badge}>
@@ -46,7 +46,6 @@ export function FeatureList({leadingFeature}: {leadingFeature?: PremiumFeature})
 }
 
 const styles = StyleSheet.create({
-  list: {alignSelf: 'stretch'},
   badge: {
     width: 40,
     height: 40,

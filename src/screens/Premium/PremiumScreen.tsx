@@ -7,10 +7,11 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
 import {FocusedStatusBar} from '../../components/FocusedStatusBar';
-import {Column} from '../../components/Layout';
+import {Column, Row} from '../../components/Layout';
 import {StatusBars} from '../../components/StatusBars';
 import {Tag} from '../../components/Tag';
 import {useAdapters} from '../../core/contexts';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {usePremium} from '../../hooks/usePremium';
 import type {RootScreenProps} from '../../navigation/types';
 import {BRAND_COLORS} from '../../theme/colors';
@@ -24,6 +25,7 @@ export function PremiumScreen({route, navigation}: RootScreenProps<'Premium'>) {
   const {Gradient} = useAdapters();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   const {isPremium} = usePremium();
   const [wasPremium] = useState(isPremium);
   const feature = route.params?.feature;
@@ -38,22 +40,27 @@ export function PremiumScreen({route, navigation}: RootScreenProps<'Premium'>) {
   return (
     <View style={[styles.screen, {paddingTop: insets.top}]}>
       <FocusedStatusBar isOnDark />
-      <IconButton
-        icon="close"
-        label={t('common.close')}
-        variant="onDark"
-        onPress={navigation.goBack}
-        style={styles.closeButton}
-      />
+      <Row justify="space-between" style={styles.toolbar}>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          variant="onDark"
+          onPress={navigation.goBack}
+        />
+        <Tag label={t('premium.name')} icon="crown" tone="warning" />
+      </Row>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <Column gap={12} align="flex-start" style={styles.introduction}>
+        <Column gap={12} justify="center" style={styles.introduction}>
           <Gradient
             colors={[BRAND_COLORS.ink, BRAND_COLORS.navy, BRAND_COLORS.blue]}
             locations={[0, 0.42, 1]}
             style={StyleSheet.absoluteFill}
           />
-          <Tag label={t('premium.name')} icon="crown" tone="warning" />
-          <AppText role="heading" variant="headline" color="white" maxFontSizeMultiplier={1.2}>
+          <AppText
+            role="heading"
+            variant={isShortWindow ? 'metric' : 'headline'}
+            color="white"
+            maxFontSizeMultiplier={1.2}>
             {t(`premium.headline.${isPremium ? 'member' : (feature ?? 'general')}`)}
           </AppText>
           <FeatureList leadingFeature={feature} />
@@ -71,9 +78,9 @@ export function PremiumScreen({route, navigation}: RootScreenProps<'Premium'>) {
 
 const useStyles = createThemedStyles(colors => ({
   screen: {flex: 1, backgroundColor: colors.ink},
-  closeButton: {marginLeft: 12},
+  toolbar: {paddingLeft: 12, paddingRight: 20},
   content: {flexGrow: 1},
-  introduction: {flexGrow: 1, paddingHorizontal: 24, paddingBottom: SIZES.cardRadius + 20},
+  introduction: {flexGrow: 1, paddingHorizontal: 24, paddingBottom: SIZES.cardRadius + 16},
   panel: {
     marginTop: -SIZES.cardRadius,
     padding: 20,

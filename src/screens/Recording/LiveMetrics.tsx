@@ -1,6 +1,6 @@
 import type {ComponentProps, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Column, Row} from '../../components/Layout';
@@ -39,6 +39,7 @@ interface LiveMetricProps extends ComponentProps<typeof TickingNumber> {
 function LiveMetric({label, children, ...numberProps}: LiveMetricProps) {
   const {width} = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
+  const isPrimary = numberProps.variant === 'heroMetric';
   return (
     <Column
       accessible
@@ -52,9 +53,10 @@ function LiveMetric({label, children, ...numberProps}: LiveMetricProps) {
         {...numberProps}
       />
       <AppText
-        variant={numberProps.variant === 'heroMetric' ? 'body' : 'caption'}
+        variant={isPrimary ? 'body' : 'caption'}
         color="textMuted"
-        align="center">
+        align="center"
+        style={isPrimary ? styles.primaryLabel : styles.label}>
         {children}
         {label}
       </AppText>
@@ -185,3 +187,9 @@ export function SecondaryMetrics() {
     )
   );
 }
+
+// Digits have no descenders, so a label moves up into their line.
+const styles = StyleSheet.create({
+  primaryLabel: {marginTop: -10},
+  label: {marginTop: -4},
+});

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: SIZES.cardRadius,
     backgroundColor: DARK_COLORS.surface,
   },
-  map: {flexGrow: 1, minHeight: 96},
+  map: {flexGrow: 1, minHeight: 72},
 });

@@ -62,7 +62,11 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
           <RecordingStatusBanner />
           <ScrollView
             showsVerticalScrollIndicator={false}
-            contentContainerStyle={[styles.content, !usesGps && styles.indoorContent]}>
+            contentContainerStyle={[
+              styles.content,
+              isShortWindow && styles.shortContent,
+              !usesGps && styles.indoorContent,
+            ]}>
             {!usesGps && !isShortWindow && activityTypeId !== null && (
               <ActivityBadge activityTypeId={activityTypeId} />
             )}
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
   },
   body: {flex: 1},
   locked: {pointerEvents: 'none'},
-  content: {flexGrow: 1, justifyContent: 'center', gap: 8},
+  content: {flexGrow: 1, justifyContent: 'center', gap: 12},
+  shortContent: {gap: 4},
   indoorContent: {gap: 24},
 });

@@ -10,6 +10,7 @@ import {Tag} from '../../components/Tag';
 import {getActivityType} from '../../domain/activityCatalog';
 import {isActiveStatus} from '../../domain/recording/recording';
 import {useRecording} from '../../hooks/useRecording';
+import {SIZES} from '../../theme/sizes';
 import {LiveIndicator} from './LiveIndicator';
 
 export function RecordingTopBar() {
@@ -47,7 +48,7 @@ export function RecordingTopBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: {minHeight: 52, paddingRight: 8},
+  bar: {minHeight: SIZES.minTouchTarget, paddingRight: 8},
   minimize: {marginHorizontal: -6},
   name: {flex: 1},
 });

@@ -33,7 +33,7 @@ function CurrentStep({session, step}: {session: CoachedSession; step: PlanStep})
     : buildMeasurement(formatDuration(remainingSize));
   const remainingLabel = t('stepProgress.remaining', {unit: remaining.unit}).trim();
   return (
-    <Column gap={8} style={styles.card}>
+    <Column gap={4} style={styles.card}>
       <Row gap={8}>
         <Column flex={1}>
           <AppText variant="title">{formatStepTitle(session, session.stepIndex)}</AppText>
@@ -85,7 +85,8 @@ export function StepProgress() {
 const useStyles = createThemedStyles(colors => ({
   card: {
     paddingHorizontal: 16,
-    paddingVertical: 12,
+    paddingTop: 8,
+    paddingBottom: 12,
     borderRadius: SIZES.cardRadius,
     backgroundColor: colors.surface,
   },

@@ -7,7 +7,7 @@ import {Card} from '../../components/Card';
 import {Field} from '../../components/form/Field';
 import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
-import {RadioRow} from '../../components/ListRow';
+import {List, RadioRow} from '../../components/ListRow';
 import {useServices} from '../../core/contexts';
 import {i18n} from '../../core/i18n';
 import {showSuccessMessage} from '../../core/toast';
@@ -48,14 +48,16 @@ export function ReportScreen({route, navigation}: RootScreenProps<'Report'>) {
       submitLabel={t('report.send')}>
       <Card title={t('report.question')}>
         <Field label={t('report.question')} isLabelHidden error={form.getFieldError('reason')}>
-          {REASONS.map(reason => (
-            <RadioRow
-              key={reason}
-              title={t(`report.reasons.${reason}`)}
-              isSelected={form.values.reason === reason}
-              onPress={() => form.setFieldValue('reason', reason)}
-            />
-          ))}
+          <List>
+            {REASONS.map(reason => (
+              <RadioRow
+                key={reason}
+                title={t(`report.reasons.${reason}`)}
+                isSelected={form.values.reason === reason}
+                onPress={() => form.setFieldValue('reason', reason)}
+              />
+            ))}
+          </List>
         </Field>
       </Card>
       <Card>

@@ -93,11 +93,11 @@ export function MapLayout({children, onClearCursor, ...mapProps}: MapLayoutProps
           onPress={() => navigation.navigate('WorkoutMap', {workoutId: workout.id})}
           style={{height: spacerHeight}}
         />
-        <View style={[styles.page, {paddingBottom: insets.bottom + SIZES.cardPadding}]}>
+        <View style={[styles.page, {paddingBottom: insets.bottom + 32}]}>
           <View style={styles.cards}>{children}</View>
         </View>
       </ScrollView>
-      <StatusBars bottomInset={insets.bottom} />
+      <StatusBars bottomInset={insets.bottom} isOverlapping />
     </View>
   );
 }

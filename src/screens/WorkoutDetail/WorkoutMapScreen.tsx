@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Row} from '../../components/Layout';
-import {CORNER_OVERLAP, ScreenFrame} from '../../components/Screen';
+import {ScreenFrame} from '../../components/Screen';
 import {WorkoutBoundary} from '../../components/workout/WorkoutBoundary';
 import type {Workout} from '../../domain/workout';
 import type {RootScreenProps} from '../../navigation/types';
@@ -50,7 +50,7 @@ export function WorkoutMapScreen({route}: RootScreenProps<'WorkoutMap'>) {
 }
 
 const styles = StyleSheet.create({
-  map: {flex: 1, marginBottom: -CORNER_OVERLAP},
+  map: {flex: 1},
   legend: {paddingVertical: 8},
   swatch: {flex: 1, height: 8, borderRadius: 4},
 });
