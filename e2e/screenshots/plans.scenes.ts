@@ -1,3 +1,4 @@
+import {addDays} from '../../src/domain/dates';
 import {listWeekSessions} from '../../src/domain/plans/plan';
 import {
   findText,
@@ -72,8 +73,11 @@ test('session of the day', async ({page}) => {
   const account = await getSeededAccount();
   const sessions = listWeekSessions(await getPlan(account), 6);
   await openApp(page, account);
-  await setPhoneDate(page, sessions.find(session => session.kind === 'interval').date);
+  const {date} = sessions.find(session => session.kind === 'interval');
+  await setPhoneDate(page, addDays(date, -1));
   await findText(page, 'Coaching tip').waitFor();
+  await captureScreen(page, 'plan-home-rest-day');
+  await setPhoneDate(page, date);
   await captureScreen(page, 'plan-home');
   await openTab(page, 'Plans');
   await setOnline(page, false);

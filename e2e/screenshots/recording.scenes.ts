@@ -88,6 +88,11 @@ test('recording', async ({page}) => {
   await startRecording(page);
   await simulateRun(page, {distanceM: 1420, speedMps: 3.2});
   await captureScreen(page, 'recording');
+  await pressButton(page, 'Finish');
+  await captureScreen(page, 'recording-finish');
+  await pressButton(page, 'Keep going');
+  await advanceTime(page, 10);
+  await captureAtText(page, 'Auto-paused', 'recording-auto-paused');
   await pressButton(page, 'Pause');
   await captureScreen(page, 'recording-paused');
   await pressButton(page, 'Keep recording and go to Home');

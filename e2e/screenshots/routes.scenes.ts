@@ -129,6 +129,8 @@ test('shared route', async ({page}) => {
   await openApp(page, await createAccount(), new URL(shareUrl).pathname);
   await findText(page, /By Ada Runner/).waitFor();
   await captureScreen(page, 'route-detail-shared');
+  await pressButton(page, 'More actions');
+  await captureScreen(page, 'route-detail-shared-actions');
   await page.goto('/r/revoked');
   await findText(page, 'This route is no longer available').waitFor();
   await captureScreen(page, 'route-detail-missing');

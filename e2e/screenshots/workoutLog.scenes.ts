@@ -51,6 +51,9 @@ test('history', async ({page}) => {
   await pressButton(page, 'Filter workouts');
   await page.getByRole('switch', {name: 'Choose dates'}).click();
   await captureScreen(page, 'history-filter');
+  await page.getByRole('combobox', {name: 'Activity'}).click();
+  await captureScreen(page, 'history-filter-activity');
+  await page.getByRole('radio', {name: 'All activities'}).click();
   await pressButton(page, 'Show workouts');
   await captureScreen(page, 'history-filtered');
 });
@@ -110,6 +113,10 @@ test('workout detail', async ({page}) => {
   await captureScreen(page, 'workout-edit');
   await pressButton(page, 'Back');
   await pressButton(page, 'More actions');
+  await pressButton(page, 'Save as a route');
+  await captureAtText(page, 'Route name', 'workout-save-as-route');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'More actions');
   await pressButton(page, 'Trim workout');
   await page.getByTestId('rangeSlider').click({position: {x: 240, y: 20}});
   await captureScreen(page, 'workout-trim');
@@ -138,6 +145,9 @@ test('manual entry', async ({page}) => {
   await captureScreen(page, 'history-empty');
   await pressButton(page, 'Log a workout');
   await captureScreen(page, 'manual-entry');
+  await pressButton(page, /^Start time/);
+  await captureScreen(page, 'manual-entry-start-time');
+  await pressButton(page, 'Done');
   await pressButton(page, 'Save workout');
   await captureScreen(page, 'manual-entry-error');
   await pressButton(page, 'Activity: Run');
