@@ -12,24 +12,30 @@ interface VolumeChartProps {
   volumesM: number[];
   /** Omitted for a plan that has not started. */
   currentWeekNumber?: number;
+  /** Past weeks in this list are grey instead of green. */
+  missedWeekNumbers?: number[];
 }
 
-function getBarColor(weekNumber: number, currentWeekNumber = weekNumber): Bar['color'] {
-  if (weekNumber === currentWeekNumber) {
-    return 'primary';
+function getBarColor(
+  weekNumber: number,
+  currentWeekNumber = weekNumber,
+  missedWeekNumbers: number[] = [],
+): Bar['color'] {
+  if (weekNumber < currentWeekNumber) {
+    return missedWeekNumbers.includes(weekNumber) ? 'controlOff' : 'success';
   }
-  return weekNumber < currentWeekNumber ? 'success' : 'border';
+  return weekNumber === currentWeekNumber ? 'primary' : 'border';
 }
 
 /** One bar per week, with week numbers below and the distance above the biggest. */
-export function VolumeChart({volumesM, currentWeekNumber}: VolumeChartProps) {
+export function VolumeChart({volumesM, currentWeekNumber, missedWeekNumbers}: VolumeChartProps) {
   const {t} = useTranslation();
   const peakM = max(volumesM) ?? 0;
   const peak = formatShortDistance(peakM, useAthlete().units).text;
   const labelInterval = Math.ceil(volumesM.length / MAX_LABEL_COUNT);
   const bars = volumesM.map((value, index) => ({
     value,
-    color: getBarColor(index + 1, currentWeekNumber),
+    color: getBarColor(index + 1, currentWeekNumber, missedWeekNumbers),
     label: index % labelInterval === 0 ? String(index + 1) : undefined,
     valueLabel: index === volumesM.indexOf(peakM) ? peak : undefined,
     isCurrent: index + 1 === currentWeekNumber,

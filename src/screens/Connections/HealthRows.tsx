@@ -10,9 +10,10 @@ import {Notice} from '../../components/Notice';
 import {useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
 import {
+  getConnectionStatus,
   type HealthConnectionId,
-  WATCH_MAKERS,
   MAKER_APP_NAMES,
+  WATCH_MAKERS,
   type WatchMaker,
 } from '../../domain/connections/connection';
 import {ConnectionRow} from './ConnectionRow';
@@ -62,6 +63,8 @@ export function WatchAccountRow() {
   const {adapters, connections} = useServices();
   const {healthStore, watchAccount} = useStore(connections.registry.store).connections;
   const store = adapters.healthStore.name;
+  const isCoveredByHealthStore =
+    getConnectionStatus(healthStore) === 'connected' && !healthStore?.excludedMakers?.length;
   const [isChoosing, setIsChoosing] = useState(false);
 
   /** Asks first, because iOS cannot present its permission sheet while ours is closing. */
@@ -79,7 +82,7 @@ export function WatchAccountRow() {
   return (
     <>
       <HealthRow id="watchAccount" onConnect={openMakerSheet}>
-        {!watchAccount && healthStore && !healthStore.excludedMakers?.length && (
+        {!watchAccount && isCoveredByHealthStore && (
           <Notice
             icon="check"
             tone="neutral"

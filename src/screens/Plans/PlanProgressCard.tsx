@@ -9,6 +9,7 @@ import {
   countDoneSessions,
   countWeeks,
   getWeekNumber,
+  listWeekSessions,
   listWeekVolumesM,
   type Plan,
 } from '../../domain/plans/plan';
@@ -16,6 +17,16 @@ import {useAthlete} from '../../hooks/useAthlete';
 import {usePremium} from '../../hooks/usePremium';
 import {useToday} from '../../hooks/useToday';
 import {describeAdjustment} from '../../utils/planText';
+
+/** The weeks in which under half of the sessions are done. */
+function listMissedWeekNumbers(plan: Plan): number[] {
+  return plan.weeks
+    .map(week => week.number)
+    .filter(weekNumber => {
+      const sessions = listWeekSessions(plan, weekNumber);
+      return sessions.filter(({status}) => status === 'done').length < sessions.length / 2;
+    });
+}
 
 function WeekNotice({plan, today}: {plan: Plan; today: string}) {
   const {t} = useTranslation();
@@ -62,7 +73,11 @@ export function PlanProgressCard({plan}: {plan: Plan}) {
         value: `${countDoneSessions(plan)}/${plan.sessions.length}`,
       }}
       rightStat={{label: t(`plans.daysLeft.${plan.goalType}`), value: String(remainingDayCount)}}>
-      <VolumeChart volumesM={listWeekVolumesM(plan)} currentWeekNumber={weekNumber} />
+      <VolumeChart
+        volumesM={listWeekVolumesM(plan)}
+        currentWeekNumber={weekNumber}
+        missedWeekNumbers={listMissedWeekNumbers(plan)}
+      />
       <WeekNotice plan={plan} today={today} />
     </RingCard>
   );

@@ -16,6 +16,7 @@ import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useCurrentPlanQuery, usePlanMutation} from '../../hooks/usePlan';
 import {isRun} from '../../hooks/useRunTip';
+import {useToday} from '../../hooks/useToday';
 import {updateWorkoutLink} from '../../services/api/plans.api';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatPlanTitle, formatWeekTitle} from '../../utils/planText';
@@ -23,6 +24,8 @@ import {formatSessionLabel, formatSessionSize} from '../../utils/sessionText';
 
 /** A workout can count for a session up to this many days before or after it. */
 const RELINK_WINDOW_DAYS = 6;
+/** A tip is advice for the next runs, so an older run gets none. */
+const MAX_TIP_AGE_DAYS = 14;
 
 interface WorkoutLinkProps {
   plan: Plan;
@@ -122,12 +125,13 @@ function WorkoutLinkCard({plan, workout}: WorkoutLinkProps) {
 export function WorkoutPlanCard({workout}: {workout: Workout}) {
   const plan = useCurrentPlanQuery().data;
   const {localDate} = workout;
+  const isRecent = localDate >= addDays(useToday(), -MAX_TIP_AGE_DAYS);
   return (
     <>
       {plan && localDate >= plan.startDate && localDate <= plan.targetDate && (
         <WorkoutLinkCard plan={plan} workout={workout} />
       )}
-      {isRun(workout) && <RunTipCard run={workout} />}
+      {isRun(workout) && isRecent && <RunTipCard run={workout} />}
     </>
   );
 }
