@@ -16,7 +16,7 @@ import {setPhoneDate, startPlan} from '../support/plans';
 import {grantPremium, setPaceGoal} from '../support/premium';
 import {createRoute} from '../support/routes';
 import {buildCredentials, createAccount} from '../support/server';
-import {captureScreen, getSeededAccount, stallRequests} from './capture';
+import {captureAtText, captureScreen, getSeededAccount, stallRequests} from './capture';
 
 test('onboarding', async ({page}) => {
   const {email, password} = buildCredentials();
