@@ -79,6 +79,25 @@ describe('analyzeWorkout', () => {
     expect(splits.map(split => Math.round(split.distanceM))).toEqual([1000, 500]);
   });
 
+  it('has no indoor splits when the shoe sensor covered only the start', () => {
+    const track = buildStraightTrack({
+      distanceM: 2400,
+      getOverrides: northM => ({
+        lat: null,
+        lng: null,
+        cadence: 180,
+        strideM: northM < 500 ? 1 : null,
+      }),
+    });
+
+    const {splits} = analyzeTrack(track, {
+      activityTypeId: ACTIVITY_TYPE_IDS.treadmillRun,
+      distanceM: 2400,
+    });
+
+    expect(splits).toEqual([]);
+  });
+
   it('is empty for a track of one point', () => {
     expect(analyzeTrack(buildStraightTrack({distanceM: 0}))).toEqual({
       splits: [],

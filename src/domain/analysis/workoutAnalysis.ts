@@ -12,6 +12,9 @@ import {
   type PaceSegment,
 } from './trackGeometry';
 
+/** With less coverage, the whole distance would be spread over too small a part of the time. */
+const MIN_SENSOR_COVERAGE = 0.95;
+
 /** Everything that Workout detail draws from a track. */
 export interface WorkoutAnalysis {
   splits: Split[];
@@ -20,12 +23,21 @@ export interface WorkoutAnalysis {
   distanceMarkers: DistanceMarker[];
 }
 
-/** Indoors, a distance typed from the treadmill's display corrects the shoe sensor's. */
+/** The fraction of the points at which a shoe sensor measured distance. */
+function calculateSensorCoverage(track: MeasuredTrack): number {
+  return track.points.filter(point => point.strideM && point.cadence).length / track.points.length;
+}
+
+/**
+ * Indoors, a distance typed from the treadmill's display corrects the shoe sensor's.
+ * A track below MIN_SENSOR_COVERAGE gets no distance, and so no splits and no pace chart.
+ */
 function calibrateDistance(track: MeasuredTrack, workout: WorkoutFields): MeasuredTrack {
   if (workout.summaryPolyline !== null || track.distanceM === 0) {
     return track;
   }
-  const distanceM = workout.distanceM ?? 0;
+  const isCovered = calculateSensorCoverage(track) >= MIN_SENSOR_COVERAGE;
+  const distanceM = isCovered ? (workout.distanceM ?? 0) : 0;
   const scale = distanceM / track.distanceM;
   const points = track.points.map(point => ({...point, distanceM: point.distanceM * scale}));
   return {...track, distanceM, points};
