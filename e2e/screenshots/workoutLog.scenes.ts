@@ -64,6 +64,12 @@ test('history while loading', async ({page}) => {
   await captureScreen(page, 'history-loading');
 });
 
+test('history after a failed first download', async ({page}) => {
+  await failRequests(page, '/workouts/changes');
+  await openHistory(page);
+  await captureAtText(page, 'That did not load', 'history-error');
+});
+
 test('history without a match', async ({page}) => {
   const account = await createAccount();
   await uploadWorkout(account, {startAt: '2024-05-04T07:00:00Z'});

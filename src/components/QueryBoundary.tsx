@@ -1,9 +1,8 @@
 import type {UseQueryResult} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {EmptyState} from './EmptyState';
 import {ErrorState} from './ErrorState';
+import {OfflineState} from './OfflineState';
 
 interface QueryBoundaryProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'isPaused'> & {refetch(): unknown};
@@ -17,18 +16,11 @@ export function QueryBoundary<Data>({
   skeleton,
   children,
 }: QueryBoundaryProps<Data>): ReactNode {
-  const {t} = useTranslation();
   if (query.data !== undefined) {
     return children(query.data);
   }
   if (query.isPaused) {
-    return (
-      <EmptyState
-        icon="cloud-off-outline"
-        title={t('errors.offlineTitle')}
-        message={t('errors.offlineMessage')}
-      />
-    );
+    return <OfflineState />;
   }
   return query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : skeleton;
 }

@@ -3,12 +3,13 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Workout} from '../../domain/workout';
-import {useIsInitialDownload, useWorkoutQuery} from '../../hooks/useWorkouts';
+import {useWorkoutQuery} from '../../hooks/useWorkouts';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {QueryBoundary} from '../QueryBoundary';
 import {Screen} from '../Screen';
 import {CardSkeleton} from '../Skeleton';
+import {InitialDownloadBoundary} from './InitialDownloadBoundary';
 
 interface WorkoutBoundaryProps {
   workoutId: string;
@@ -20,15 +21,15 @@ interface WorkoutBoundaryProps {
 function MissingWorkoutState() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  return useIsInitialDownload() ? (
-    <CardSkeleton />
-  ) : (
-    <EmptyState
-      icon="trash-can-outline"
-      title={t('workoutDetail.deletedTitle')}
-      message={t('workoutDetail.deletedMessage')}>
-      <Button label={t('common.goBack')} variant="secondary" onPress={navigation.goBack} />
-    </EmptyState>
+  return (
+    <InitialDownloadBoundary skeleton={<CardSkeleton />}>
+      <EmptyState
+        icon="trash-can-outline"
+        title={t('workoutDetail.deletedTitle')}
+        message={t('workoutDetail.deletedMessage')}>
+        <Button label={t('common.goBack')} variant="secondary" onPress={navigation.goBack} />
+      </EmptyState>
+    </InitialDownloadBoundary>
   );
 }
 

@@ -8,12 +8,12 @@ import {EmptyState} from '../../components/EmptyState';
 import {Column, Row} from '../../components/Layout';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ListScreen} from '../../components/Screen';
-import {ListSkeleton} from '../../components/Skeleton';
+import {CardSkeleton, ListSkeleton} from '../../components/Skeleton';
+import {InitialDownloadBoundary} from '../../components/workout/InitialDownloadBoundary';
 import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
 import type {HistoryPeriod} from '../../domain/history';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useToday} from '../../hooks/useToday';
-import {useIsInitialDownload} from '../../hooks/useWorkouts';
 import type {HistoryStackParamList} from '../../navigation/tabs/HistoryStack';
 import {SIZES} from '../../theme/sizes';
 import {formatDateRange} from '../../utils/dateFormats';
@@ -62,10 +62,6 @@ function NoMatchesState({onClear}: {onClear(): void}) {
   );
 }
 
-function EmptyHistoryState() {
-  return useIsInitialDownload() ? <ListSkeleton /> : <NoWorkoutsState />;
-}
-
 export function HistoryScreen({
   navigation,
 }: NativeStackScreenProps<HistoryStackParamList, 'History'>) {
@@ -85,7 +81,9 @@ export function HistoryScreen({
     <Column gap={SIZES.cardMargin}>
       {isFiltered && <FilterChips filter={filter} onChange={setFilter} />}
       {weeks.length > 0 && (
-        <TotalsCard filter={workoutFilter} period={period} onPeriodChange={setPeriod} />
+        <InitialDownloadBoundary skeleton={<CardSkeleton />}>
+          <TotalsCard filter={workoutFilter} period={period} onPeriodChange={setPeriod} />
+        </InitialDownloadBoundary>
       )}
       {!isFiltered && <RecordsCard onOpen={openRecords} />}
     </Column>
@@ -130,7 +128,13 @@ export function HistoryScreen({
         ListEmptyComponent={
           <QueryBoundary query={weeksQuery} skeleton={<ListSkeleton />}>
             {() =>
-              isFiltered ? <NoMatchesState onClear={() => setFilter({})} /> : <EmptyHistoryState />
+              isFiltered ? (
+                <NoMatchesState onClear={() => setFilter({})} />
+              ) : (
+                <InitialDownloadBoundary skeleton={<ListSkeleton />}>
+                  <NoWorkoutsState />
+                </InitialDownloadBoundary>
+              )
             }
           </QueryBoundary>
         }

@@ -16,7 +16,6 @@ import {
 } from '../../domain/history';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
-import {useIsInitialDownload} from '../../hooks/useWorkouts';
 import {formatDistance, formatHoursAndMinutes, formatNumber} from '../../utils/format';
 import {TotalsChart} from './TotalsChart';
 import {useRangeTotalsQuery} from './useHistoryQueries';
@@ -52,11 +51,6 @@ export function TotalsCard({filter, period, onPeriodChange}: TotalsCardProps) {
   const today = useToday();
   const dateRange = filter.dateRange ?? getPeriodRange(period, today);
   const totalsQuery = useRangeTotalsQuery({...filter, dateRange});
-  const isInitialDownload = useIsInitialDownload();
-
-  if (isInitialDownload) {
-    return <CardSkeleton />;
-  }
   return (
     <QueryBoundary query={totalsQuery} skeleton={<CardSkeleton />}>
       {totals => (

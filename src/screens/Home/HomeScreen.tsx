@@ -8,6 +8,7 @@ import {Logo} from '../../components/Logo';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
+import {InitialDownloadBoundary} from '../../components/workout/InitialDownloadBoundary';
 import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
 import {StartButtons} from '../../components/workout/StartButtons';
 import {WorkoutRow} from '../../components/workout/WorkoutRow';
@@ -25,9 +26,6 @@ const RECENT_WORKOUT_COUNT = 5;
 function RecentWorkouts({workouts}: {workouts: Workout[]}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  if (workouts.length === 0) {
-    return <ListSkeleton />;
-  }
   return (
     <Card
       title={t('home.recentWorkouts')}
@@ -68,7 +66,15 @@ export function HomeScreen() {
       {!workoutsQuery.isPending && <TodayCard isHistoryEmpty={isEmpty} />}
       <LatestTipCard />
       <QueryBoundary query={workoutsQuery} skeleton={<ListSkeleton />}>
-        {workouts => (isEmpty ? <FirstWorkoutCard /> : <RecentWorkouts workouts={workouts} />)}
+        {workouts =>
+          workouts.length > 0 ? (
+            <RecentWorkouts workouts={workouts} />
+          ) : (
+            <InitialDownloadBoundary skeleton={<ListSkeleton />}>
+              <FirstWorkoutCard />
+            </InitialDownloadBoundary>
+          )
+        }
       </QueryBoundary>
     </Screen>
   );

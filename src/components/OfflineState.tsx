@@ -1,0 +1,14 @@
+import {useTranslation} from 'react-i18next';
+
+import {EmptyState} from './EmptyState';
+
+export function OfflineState() {
+  const {t} = useTranslation();
+  return (
+    <EmptyState
+      icon="cloud-off-outline"
+      title={t('errors.offlineTitle')}
+      message={t('errors.offlineMessage')}
+    />
+  );
+}
