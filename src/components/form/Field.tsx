@@ -6,6 +6,8 @@ import {FONTS} from '../../theme/typography';
 import {createThemedStyles} from '../../theme/useTheme';
 import {AppText} from '../AppText';
 
+export const PILL_PADDING = 18;
+
 export interface FieldProps {
   label: string;
   /** For a field whose placeholder says the same, such as a search field. */
@@ -68,7 +70,7 @@ export const useFieldStyles = createThemedStyles(colors => ({
   caption: {paddingHorizontal: 8},
   pill: {
     minHeight: SIZES.controlHeight,
-    paddingHorizontal: 18,
+    paddingHorizontal: PILL_PADDING,
     borderWidth: 2,
     borderRadius: SIZES.controlHeight / 2,
     borderColor: colors.border,

@@ -6,7 +6,7 @@ import {useTheme} from '../../theme/useTheme';
 import {AppText} from '../AppText';
 import {IconButton} from '../Button';
 import {Icon, type IconName} from '../Icon';
-import {Field, type FieldProps, useFieldStyles} from './Field';
+import {Field, type FieldProps, PILL_PADDING, useFieldStyles} from './Field';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
@@ -53,6 +53,7 @@ export function TextField({
           aria-label={label}
           placeholder={isLabelHidden ? label : undefined}
           placeholderTextColor={colors.textMuted}
+          hitSlop={PILL_PADDING}
           {...(isPassword && {
             secureTextEntry: !isRevealed,
             autoCapitalize: 'none',

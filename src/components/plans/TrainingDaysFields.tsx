@@ -17,7 +17,7 @@ import {Touchable} from '../Touchable';
 const MIN_DAY_COUNT = 2;
 const MAX_DAY_COUNT = 6;
 /** On a narrower screen, seven touch targets do not fit into one row. */
-const MIN_SINGLE_ROW_WIDTH = 360;
+const MIN_SINGLE_ROW_WIDTH = 386;
 
 export const weekdaysSchema = array()
   .min(MIN_DAY_COUNT, i18n.t('trainingDays.tooFew'))
