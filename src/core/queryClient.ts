@@ -18,6 +18,13 @@ export function isServerQuery(query: Query): boolean {
 /** Spread into the options of a query whose data must stay available offline indefinitely. */
 export const KEEP_OFFLINE = {gcTime: Infinity, meta: {isKeptOffline: true}};
 
+/** For a server query under `LOCAL_QUERY_KEY`, whose result is not worth persisting. */
+export const TRANSIENT_QUERY_OPTIONS = {
+  networkMode: 'online',
+  staleTime: Infinity,
+  gcTime: 60_000,
+} as const;
+
 export function createQueryClient(): QueryClient {
   const queryClient = new QueryClient({
     defaultOptions: {

@@ -44,6 +44,10 @@ export function hasDistance(activityTypeId: number): boolean {
   return usesGps || ['run', 'walk', 'ride', 'swim', 'row'].includes(activityFamily);
 }
 
+export function isRun(activityTypeId: number): boolean {
+  return getActivityType(activityTypeId).activityFamily === 'run';
+}
+
 export function isSwim(activityTypeId: number): boolean {
   return getActivityType(activityTypeId).activityFamily === 'swim';
 }

@@ -14,13 +14,6 @@ import {
 export const ROUTE_LISTS_QUERY_KEY = ['routes', 'lists'];
 export const ROUTE_DETAILS_QUERY_KEY = ['routes', 'details'];
 
-/** For a server query under `LOCAL_QUERY_KEY`, whose result is not worth persisting. */
-export const TRANSIENT_QUERY_OPTIONS = {
-  networkMode: 'online',
-  staleTime: Infinity,
-  gcTime: 60_000,
-} as const;
-
 export function useRouteListQuery(listName: RouteListName): UseQueryResult<Route[]> {
   const {api} = useServices();
   return useQuery({

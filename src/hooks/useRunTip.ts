@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 
-import {getActivityType} from '../domain/activityCatalog';
+import {isRun} from '../domain/activityCatalog';
 import {addDays} from '../domain/dates';
 import {type CoachingTip, findRunTip} from '../domain/plans/coachingTips';
 import {measureTrack} from '../domain/track/measureTrack';
@@ -14,14 +14,10 @@ import {useTrackQuery, useWorkoutsBetweenQuery} from './useWorkouts';
 
 const HISTORY_DAYS = 180;
 
-export function isRun(workout: Workout): boolean {
-  return getActivityType(workout.activityTypeId).activityFamily === 'run';
-}
-
 /** The runs of the six months up to `lastDate`, newest first. Undefined while they load. */
 export function useRunHistory(lastDate: string): Workout[] | undefined {
   const workouts = useWorkoutsBetweenQuery(addDays(lastDate, -HISTORY_DAYS), lastDate).data;
-  return useMemo(() => workouts?.filter(isRun), [workouts]);
+  return useMemo(() => workouts?.filter(workout => isRun(workout.activityTypeId)), [workouts]);
 }
 
 export function useRunTip(run: Workout): CoachingTip | null {

@@ -1,7 +1,7 @@
 import {maxBy, sumBy} from 'lodash';
 
 import type {Schemas} from '../../services/api/schemas';
-import {getActivityType} from '../activityCatalog';
+import {isRun} from '../activityCatalog';
 import {calculateHaversineM, type Coordinate} from '../geo';
 import {encodePolyline, simplifySegments} from '../polyline';
 import {splitIntoTerms} from '../searchTerms';
@@ -42,10 +42,7 @@ export function filterRoutes(
 
 /** Null when `workouts` holds no run with a distance. */
 export function calculateRunningSpeedMps(workouts: Workout[]): number | null {
-  const runs = workouts.filter(
-    ({activityTypeId, distanceM}) =>
-      distanceM && getActivityType(activityTypeId).activityFamily === 'run',
-  );
+  const runs = workouts.filter(({activityTypeId, distanceM}) => distanceM && isRun(activityTypeId));
   return calculateAverageSpeedMps({
     distanceM: sumBy(runs, 'distanceM'),
     movingS: sumBy(runs, 'movingS'),

@@ -5,13 +5,12 @@ import {Keyboard} from 'react-native';
 import {object} from 'yup';
 
 import {useServices} from '../../core/contexts';
-import {LOCAL_QUERY_KEY} from '../../core/queryClient';
+import {LOCAL_QUERY_KEY, TRANSIENT_QUERY_OPTIONS} from '../../core/queryClient';
 import type {Coordinate} from '../../domain/geo';
 import {parseOptionalNumber} from '../../domain/numberInput';
 import {METERS_PER_DISTANCE_UNIT} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
 import {type Form, useForm} from '../../hooks/useForm';
-import {TRANSIENT_QUERY_OPTIONS} from '../../hooks/useRoutes';
 import {generateLoops} from '../../services/api/routes.api';
 import type {Schemas} from '../../services/api/schemas';
 import {buildNumberSchema, formatNumberInput} from '../../utils/validation';

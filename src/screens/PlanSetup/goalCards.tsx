@@ -10,11 +10,11 @@ import {TextField} from '../../components/form/TextField';
 import {Notice} from '../../components/Notice';
 import {VolumeChart} from '../../components/plans/VolumeChart';
 import {SegmentedControl} from '../../components/SegmentedControl';
+import {isRun} from '../../domain/activityCatalog';
 import {addDays, getLocalDate} from '../../domain/dates';
 import type {CatalogPlan} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import type {Form} from '../../hooks/useForm';
-import {isRun} from '../../hooks/useRunTip';
 import {useToday} from '../../hooks/useToday';
 import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
 import {formatDistance, formatWeight} from '../../utils/format';
@@ -73,7 +73,8 @@ function WeeklyDistanceField({form}: FormProps) {
   const {units} = useAthlete();
   const today = useToday();
   const workouts = useWorkoutsBetweenQuery(addDays(today, 1 - 7 * RECENT_WEEK_COUNT), today).data;
-  const averageM = sumBy(workouts?.filter(isRun), run => run.distanceM ?? 0) / RECENT_WEEK_COUNT;
+  const runs = workouts?.filter(workout => isRun(workout.activityTypeId));
+  const averageM = sumBy(runs, run => run.distanceM ?? 0) / RECENT_WEEK_COUNT;
   return (
     <TextField
       {...form.bindTextField('weeklyDistance')}

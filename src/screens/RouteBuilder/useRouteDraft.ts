@@ -2,7 +2,7 @@ import {keepPreviousData, useQuery, type UseQueryResult} from '@tanstack/react-q
 import {type Dispatch, useReducer} from 'react';
 
 import {useServices} from '../../core/contexts';
-import {LOCAL_QUERY_KEY} from '../../core/queryClient';
+import {LOCAL_QUERY_KEY, TRANSIENT_QUERY_OPTIONS} from '../../core/queryClient';
 import type {Coordinate} from '../../domain/geo';
 import {
   EMPTY_HISTORY,
@@ -11,7 +11,6 @@ import {
   type SnappedRoute,
   type WaypointAction,
 } from '../../domain/routes/waypoints';
-import {TRANSIENT_QUERY_OPTIONS} from '../../hooks/useRoutes';
 import {snapWaypoints} from '../../services/api/routes.api';
 
 export interface RouteDraft {

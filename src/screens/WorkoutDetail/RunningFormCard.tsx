@@ -10,7 +10,7 @@ import {Notice} from '../../components/Notice';
 import {StatValue} from '../../components/StatValue';
 import {useServices} from '../../core/contexts';
 import {i18n} from '../../core/i18n';
-import {getActivityType} from '../../domain/activityCatalog';
+import {isRun} from '../../domain/activityCatalog';
 import {CENTIMETERS_PER_INCH, type Units} from '../../domain/units';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
@@ -70,14 +70,14 @@ export function RunningFormCard({workout}: {workout: Workout}): ReactNode {
   const {t} = useTranslation();
   const {api} = useServices();
   const {units} = useAthlete();
-  const isRun = getActivityType(workout.activityTypeId).activityFamily === 'run';
+  const isRunWorkout = isRun(workout.activityTypeId);
   const isFromDevice = workout.source === 'import' || workout.deviceName !== null;
   const {data: form} = useQuery({
     queryKey: ['runningForm', workout.id],
     queryFn: () => fetchRunningForm(api, workout.id),
-    enabled: isRun && isFromDevice && workout.syncStatus === 'synced',
+    enabled: isRunWorkout && isFromDevice && workout.syncStatus === 'synced',
   });
-  if (!isRun || !form?.metrics.length) {
+  if (!isRunWorkout || !form?.metrics.length) {
     return null;
   }
   return (

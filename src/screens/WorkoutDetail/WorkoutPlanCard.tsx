@@ -10,12 +10,12 @@ import {List, ListRow, RadioRow} from '../../components/ListRow';
 import {SessionRow} from '../../components/plans/SessionRow';
 import {SessionStatusTag} from '../../components/plans/SessionStatusTag';
 import {RunTipCard} from '../../components/workout/TipCard';
+import {isRun} from '../../domain/activityCatalog';
 import {addDays} from '../../domain/dates';
 import type {Plan, PlanSession} from '../../domain/plans/plan';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useCurrentPlanQuery, usePlanMutation} from '../../hooks/usePlan';
-import {isRun} from '../../hooks/useRunTip';
 import {useToday} from '../../hooks/useToday';
 import {updateWorkoutLink} from '../../services/api/plans.api';
 import {DATE_FORMATS} from '../../utils/dateFormats';
@@ -131,7 +131,7 @@ export function WorkoutPlanCard({workout}: {workout: Workout}) {
       {plan && localDate >= plan.startDate && localDate <= plan.targetDate && (
         <WorkoutLinkCard plan={plan} workout={workout} />
       )}
-      {isRun(workout) && isRecent && <RunTipCard run={workout} />}
+      {isRun(workout.activityTypeId) && isRecent && <RunTipCard run={workout} />}
     </>
   );
 }
