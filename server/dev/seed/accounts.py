@@ -12,6 +12,7 @@ from waypace.premium.service import grant_premium
 from waypace.users.models import User
 from waypace.users.schemas import UserUpdate
 
+ACCOUNT_AGE = timedelta(weeks=13)
 TEST_LOGINS = json.loads((Path(__file__).parents[3] / "dev" / "testLogins.json").read_text())
 
 
@@ -33,6 +34,7 @@ async def _create_account(db_session: AsyncSession, login_name: str) -> User:
         email=login["email"],
         password_hash=await hash_password(login["password"]),
         time_zone=_get_local_time_zone(),
+        created_at=datetime.now(UTC) - ACCOUNT_AGE,
         **UserUpdate.model_validate(login["profile"]).model_dump(exclude_unset=True),
     )
     db_session.add(user)

@@ -1,7 +1,7 @@
 """Sample athletes who share workouts with the test logins, follow them, like and comment."""
 
 import random
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import UTC, datetime, timedelta
 from itertools import cycle
 from uuid import UUID, uuid4
@@ -10,7 +10,7 @@ import numpy as np
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from dev.seed.accounts import SeedAccounts
+from dev.seed.accounts import ACCOUNT_AGE, SeedAccounts
 from dev.seed.tracks import TrackProfile, build_seed_track
 from dev.seed.workouts import create_seed_workout
 from waypace.community.models import Comment
@@ -28,6 +28,8 @@ STRENGTH_TYPE_ID = 10
 YOGA_TYPE_ID = 11
 REACTION_WINDOW = timedelta(days=10)
 UNREAD_WINDOW = timedelta(days=4)
+EARLIER_RUN_COUNT = 4
+WEEKLY_PACE_GAIN_S_PER_KM = 7
 
 
 @dataclass(frozen=True)
@@ -47,6 +49,16 @@ ATHLETES = (
     SampleAthlete("Tomás Ferreira", "First run without walking", TrackProfile(3_500, 415), 30, 9),
     SampleAthlete("Mei Lin", "Long and slow", TrackProfile(14_600, 368), 75, 20),
     SampleAthlete("Noah Lindqvist", "Lunch break shakeout", TrackProfile(3_700, 330), 98, 16),
+)
+EARLIER_RUN_TITLES = (
+    "The usual loop",
+    "Out before the rain",
+    "Heavy legs today",
+    "Round the bay",
+    "Clearing my head",
+    "Windy one",
+    "Trying new shoes",
+    "Steady does it",
 )
 COMMENT_TEXTS = (
     "Strong work!",
@@ -78,21 +90,24 @@ async def _create_athlete(
         sex="other",
         weight_kg=68,
         height_cm=174,
+        created_at=now - ACCOUNT_AGE,
     )
     db_session.add(user)
     await db_session.flush()
-    start_at = now - timedelta(hours=athlete.run_age_hours)
-    track = build_seed_track(
-        settings, athlete.run_profile, start_at=start_at, seed=athlete.track_seed
-    )
-    await create_seed_workout(
-        db_session,
-        user,
-        start_at=start_at,
-        track=_rotate_to_northern_start(track),
-        title=athlete.run_title,
-        privacy="public",
-    )
+    earlier_titles = random.Random(athlete.track_seed).sample(EARLIER_RUN_TITLES, EARLIER_RUN_COUNT)
+    for age_weeks, title in enumerate([athlete.run_title, *earlier_titles]):
+        start_at = now - timedelta(weeks=age_weeks, hours=athlete.run_age_hours)
+        pace_s_per_km = athlete.run_profile.pace_s_per_km + age_weeks * WEEKLY_PACE_GAIN_S_PER_KM
+        profile = replace(athlete.run_profile, pace_s_per_km=pace_s_per_km)
+        track = build_seed_track(settings, profile, start_at=start_at, seed=athlete.track_seed)
+        await create_seed_workout(
+            db_session,
+            user,
+            start_at=start_at,
+            track=_rotate_to_northern_start(track),
+            title=title,
+            privacy="public",
+        )
     return user
 
 
