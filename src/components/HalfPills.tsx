@@ -13,16 +13,17 @@ export interface PillContent {
 function HalfPill({label, value, side}: PillContent & {side: 'left' | 'right'}) {
   const styles = useStyles();
   const isFilled = side === 'right';
+  const align = side === 'left' ? 'right' : 'left';
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
       style={[styles.pill, styles[side]]}>
-      <AppText variant="caption" color={isFilled ? 'onPrimary' : 'textMuted'}>
+      <AppText variant="caption" color={isFilled ? 'onPrimary' : 'textMuted'} align={align}>
         {label}
       </AppText>
-      <AppText variant="title" color={isFilled ? 'onPrimary' : 'text'}>
+      <AppText variant="title" color={isFilled ? 'onPrimary' : 'text'} align={align}>
         {value}
       </AppText>
     </View>

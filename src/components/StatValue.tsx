@@ -1,8 +1,10 @@
 import type {ReactNode} from 'react';
-import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
+import {type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle} from 'react-native';
 
 import {AppText} from './AppText';
 import {Row} from './Layout';
+
+const MIN_THREE_COLUMN_WIDTH = 310;
 
 export interface StatValueProps {
   label: string;
@@ -45,12 +47,14 @@ export function StatValue({
   );
 }
 
-/** Three columns of stats; a value too wide for its column pushes the next one to a new row. */
+/** Three columns, or two with large text. A value too wide pushes the next one to a new row. */
 export function StatGrid({stats}: {stats: StatValueProps[]}): ReactNode {
+  const {width, fontScale} = useWindowDimensions();
+  const cellStyle = width / fontScale < MIN_THREE_COLUMN_WIDTH ? styles.halfCell : styles.thirdCell;
   return (
     <Row isWrapping align="flex-start" style={styles.grid}>
       {stats.map(stat => (
-        <StatValue key={stat.label} {...stat} style={styles.cell} />
+        <StatValue key={stat.label} {...stat} style={cellStyle} />
       ))}
     </Row>
   );
@@ -59,5 +63,6 @@ export function StatGrid({stats}: {stats: StatValueProps[]}): ReactNode {
 const styles = StyleSheet.create({
   stat: {flexShrink: 1},
   grid: {rowGap: 12},
-  cell: {minWidth: '33.3%', paddingRight: 4},
+  thirdCell: {minWidth: '33.3%', paddingRight: 4},
+  halfCell: {minWidth: '49.9%', paddingRight: 4},
 });

@@ -78,6 +78,7 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     gap: 8,
     minHeight: SIZES.minTouchTarget,
+    paddingVertical: 6,
     paddingHorizontal: 16,
     borderRadius: SIZES.pillRadius,
     backgroundColor: colors.text,

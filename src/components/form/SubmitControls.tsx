@@ -1,6 +1,6 @@
+import type {Form} from '../../hooks/useForm';
 import {Button, type ButtonProps} from '../Button';
 import {FormError} from './FormError';
-import type {Form} from '../../hooks/useForm';
 
 /** The submit button of `form`, under the reason why its last submission failed. */
 export function SubmitControls<Values>({

@@ -32,8 +32,9 @@ interface TrainingDaysFieldsProps {
 export function TrainingDaysFields({value, error, onChange}: TrainingDaysFieldsProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const {width, fontScale} = useWindowDimensions();
   const widthStyle =
-    useWindowDimensions().width < MIN_SINGLE_ROW_WIDTH ? styles.quarterWidth : styles.equalWidth;
+    width / fontScale < MIN_SINGLE_ROW_WIDTH ? styles.quarterWidth : styles.equalWidth;
   const {weekdays, longRunWeekday} = value;
 
   function toggleWeekday(weekday: number): void {
