@@ -131,7 +131,7 @@ export class FakeWatch {
       if (session.stateAgeMs > OWNERSHIP_TIMEOUT_MS) {
         session.takeOwnership();
       }
-      const {hr} = session.ownRecording;
+      const {hr} = session.watchRecording;
       if (session.owner === 'phone' && hr !== null) {
         this.sendMessage({type: 'heartRate', hr});
       }

@@ -32,12 +32,12 @@ export class FakeWatchSession {
     this.lastStateMs = clock.getMonotonicMs();
   }
 
-  get ownRecording(): LiveRecording {
+  get watchRecording(): LiveRecording {
     return this.recorder.buildRecording(this.workoutId);
   }
 
   get recording(): LiveRecording {
-    return this.phoneRecording ?? this.ownRecording;
+    return this.phoneRecording ?? this.watchRecording;
   }
 
   get stateAgeMs(): number {
@@ -66,7 +66,7 @@ export class FakeWatchSession {
 
   /** Returns the cue's text if a workout that the watch owns has crossed an interval boundary. */
   advanceCueProgress({cueIntervalKind, cueInterval, units}: WatchSettings): string | null {
-    const {distanceM, timerS} = this.ownRecording;
+    const {distanceM, timerS} = this.watchRecording;
     const previousCount = Math.floor(this.cueProgress[cueIntervalKind] / cueInterval);
     this.cueProgress = {distance: distanceM, time: timerS};
     const hasCrossed = Math.floor(this.cueProgress[cueIntervalKind] / cueInterval) > previousCount;
@@ -87,7 +87,7 @@ export class FakeWatchSession {
       userId,
       deviceName: FAKE_WATCH_NAME,
       utcOffsetMin: moment(this.clock.getTimeMs()).utcOffset(),
-      distanceM: this.ownRecording.distanceM,
+      distanceM: this.watchRecording.distanceM,
     };
   }
 }

@@ -1,6 +1,6 @@
 import 'leaflet/dist/leaflet.css';
 
-import {latLngBounds, type Layer, layerGroup, map as createMap, type Map} from 'leaflet';
+import {latLngBounds, type Layer, layerGroup, type Map, map as createMap} from 'leaflet';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {type LayoutRectangle, View} from 'react-native';
 
