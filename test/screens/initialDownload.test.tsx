@@ -5,15 +5,15 @@ import {InMemoryServer, NetworkError} from '../support/InMemoryServer';
 import {pressControl, renderApp} from '../support/renderApp';
 import {startPhone} from '../support/testPhone';
 
-const CHANGES_ENDPOINT = 'GET /workouts/changes';
+const NEWEST_ENDPOINT = 'GET /workouts/newest';
 
 /** The account has one workout, and requests for it fail until `restoreEndpoint`. */
 async function startFailedDownload() {
   const server = new InMemoryServer();
   server.addWorkout(buildWorkoutFields({title: 'Harbour loop'}));
-  const listChanges = server.setHandler(CHANGES_ENDPOINT, () => Promise.reject(new NetworkError()));
+  const listNewest = server.setHandler(NEWEST_ENDPOINT, () => Promise.reject(new NetworkError()));
   const phone = await startPhone({server});
-  return {phone, restoreEndpoint: () => server.setHandler(CHANGES_ENDPOINT, listChanges)};
+  return {phone, restoreEndpoint: () => server.setHandler(NEWEST_ENDPOINT, listNewest)};
 }
 
 it('shows an error, not an empty history, when the first download fails', async () => {
