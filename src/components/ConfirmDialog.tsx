@@ -87,6 +87,7 @@ function ConfirmDialog({
 
 export function ConfirmationProvider({children}: {children: ReactNode}) {
   const styles = useStyles();
+  const {isDark} = useTheme();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
   return (
     <ConfirmationContext value={setPending}>
@@ -94,7 +95,7 @@ export function ConfirmationProvider({children}: {children: ReactNode}) {
         {children}
       </View>
       {pending && (
-        <DarkThemeContext value={pending.isDark}>
+        <DarkThemeContext value={isDark || pending.isDark}>
           <ConfirmDialog {...pending} />
         </DarkThemeContext>
       )}

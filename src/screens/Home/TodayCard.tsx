@@ -13,6 +13,7 @@ import {StepChart} from '../../components/plans/StepChart';
 import {StartButtons} from '../../components/workout/StartButtons';
 import {findPlannedSession, type Plan, type PlanSession} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useActivePlan} from '../../hooks/usePlan';
 import {useSessionStart} from '../../hooks/useSessionStart';
 import {useToday} from '../../hooks/useToday';
@@ -23,6 +24,7 @@ import {describeSession, formatSessionKind} from '../../utils/sessionText';
 function SessionCard({plan, session}: {plan: Plan; session: PlanSession}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
+  const isShortWindow = useIsShortWindow();
   const {startSession} = useSessionStart(plan, session);
   const workouts = useWorkoutsBetweenQuery(session.date, session.date).data;
   return (
@@ -31,7 +33,7 @@ function SessionCard({plan, session}: {plan: Plan; session: PlanSession}) {
         session={session}
         caption={`${t('common.today')} · ${formatWeekTitle(plan, session.weekNumber)}`}
       />
-      <StepChart session={session} />
+      {!isShortWindow && <StepChart session={session} />}
       {session.steps.length === 1 && (
         <AppText color="textMuted">{describeSession(session, plan.speeds, units)}</AppText>
       )}

@@ -39,6 +39,7 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
   const usesGps = useRecording(snapshot => snapshot.gpsStatus !== 'unused');
   const activityTypeId = useRecording(snapshot => snapshot.options.activityTypeId);
   const isShortWindow = useIsShortWindow();
+  const canFitMap = !isShortWindow || status !== 'interrupted';
   const [isLocked, setIsLocked] = useState(false);
   useKeepAwake();
   // The touch lock also disables Android's back button.
@@ -74,7 +75,7 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
             <StepProgress />
             <GoalProgress />
             <SecondaryMetrics />
-            {usesGps && <RecordingMap />}
+            {usesGps && canFitMap && <RecordingMap />}
           </ScrollView>
         </View>
         {status === 'interrupted' ? (
