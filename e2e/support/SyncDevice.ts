@@ -21,7 +21,7 @@ export const NETWORK_FAULTS = ['lostRequest', 'lostResponse', 'repeatedRequest']
 type NetworkFault = (typeof NETWORK_FAULTS)[number] | null;
 
 /** The app's own database and sync code, without a browser, on a faulty link to the real server. */
-export class SyncDevice {
+class SyncDevice {
   readonly clock = new FakeClock(Date.now());
   workoutSync: WorkoutSync;
   workouts: WorkoutService;

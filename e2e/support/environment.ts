@@ -7,7 +7,7 @@ export const API_URL = `http://127.0.0.1:${BASE_PORT}`;
 export const PREVIEW_URL = `http://127.0.0.1:${BASE_PORT + 1}`;
 /** Of the phones, the accounts and the seed, so that all of them agree on today's date. */
 export const TIME_ZONE = 'Europe/Helsinki';
-export const DATA_DIRECTORY = path.resolve(__dirname, '../../.cache/e2e');
+const DATA_DIRECTORY = path.resolve(__dirname, '../../.cache/e2e');
 
 const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql://localhost:5432');
 databaseUrl.pathname = `waypace_e2e_${BASE_PORT}`;
