@@ -10,6 +10,7 @@ import {WeeklyGoalSheet} from '../../components/WeeklyGoalSheet';
 import {listWeekDates} from '../../domain/dates';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useToday} from '../../hooks/useToday';
 import {useIsInitialDownload, useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
 import {DATE_FORMATS} from '../../utils/dateFormats';
@@ -35,6 +36,7 @@ export function WeekCard() {
   const {data: workouts = [], isPending} = useWorkoutsBetweenQuery(weekDates[0]!, weekDates[6]!);
   const isLoading = (useIsInitialDownload() && workouts.length === 0) || isPending;
   const plannedWeek = usePlannedWeek();
+  const isShortWindow = useIsShortWindow();
   const [isGoalSheetOpen, setIsGoalSheetOpen] = useState(false);
 
   const distanceM = sumMetric(workouts, 'distanceM');
@@ -81,7 +83,7 @@ export function WeekCard() {
         bars={weekDates.map(buildDayBar)}
         height={40}
       />
-      {!targetM && distanceM > 0 && (
+      {!targetM && distanceM > 0 && !isShortWindow && (
         <Button {...goalAction} icon="flag-checkered" variant="secondary" isCompact />
       )}
       <WeeklyGoalSheet isVisible={isGoalSheetOpen} onClose={() => setIsGoalSheetOpen(false)} />
