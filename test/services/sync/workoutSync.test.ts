@@ -1,29 +1,13 @@
-import {findWorkout} from '../../../src/services/database/workoutQueries';
 import {buildStraightTrack, NOW_MS} from '../../support/builders';
 import {HttpError, NetworkError} from '../../support/InMemoryServer';
 import {startPhone} from '../../support/testPhone';
-
-const SYNC_ENDPOINT = 'POST /workouts/sync';
-
-function readWorkout({services}, workoutId) {
-  return findWorkout(services.database, workoutId);
-}
-
-function syncPhone({services}) {
-  return services.workoutSync.syncWorkouts();
-}
-
-function listSentBatches({server}) {
-  return server.listRequests(SYNC_ENDPOINT).map(request => request.body.mutations);
-}
-
-/** Handles the next sync request only. `handler` also receives the default handler. */
-function interceptNextSync({server}, handler) {
-  const defaultHandler = server.setHandler(SYNC_ENDPOINT, request => {
-    server.setHandler(SYNC_ENDPOINT, defaultHandler);
-    return handler(request, defaultHandler);
-  });
-}
+import {
+  interceptNextSync,
+  listSentBatches,
+  readWorkout,
+  SYNC_ENDPOINT,
+  syncPhone,
+} from './syncHelpers';
 
 it('keeps a workout pending while offline', async () => {
   const phone = await startPhone();
@@ -148,49 +132,6 @@ describe('a rejected workout', () => {
   });
 });
 
-it('resolves the id of a merged duplicate to the surviving workout', async () => {
-  const phone = await startPhone();
-  const survivorId = await phone.createWorkout();
-  interceptNextSync(phone, ({body}) => ({
-    results: [
-      {status: 'deleted', workoutId: body.mutations[0].workoutId, mergedIntoId: survivorId},
-    ],
-  }));
-
-  const duplicateId = await phone.createWorkout();
-
-  expect((await readWorkout(phone, duplicateId)).id).toBe(survivorId);
-});
-
-it('uploads an edit that was made while its workout was being merged', async () => {
-  const phone = await startPhone();
-  const mergedIntoId = await phone.createWorkout();
-  interceptNextSync(phone, async ({body}) => {
-    const {workoutId} = body.mutations[0];
-    await phone.services.workouts.updateWorkout(workoutId, {notes: 'Windy'});
-    return {results: [{status: 'deleted', workoutId, mergedIntoId}]};
-  });
-
-  await phone.createWorkout();
-
-  expect(listSentBatches(phone).at(-1)[0].workout.notes).toBe('Windy');
-});
-
-it('uploads a pending edit of a workout whose merge arrives by a pull', async () => {
-  const phone = await startPhone();
-  const {adapters, server, services} = phone;
-  const mergedIntoId = await phone.createWorkout();
-  const workoutId = await phone.createWorkout();
-  adapters.networkStatus.setOnline(false);
-  await services.workouts.updateWorkout(workoutId, {notes: 'Windy'});
-  server.tombstones.set(workoutId, {workoutId, mergedIntoId, revision: ++server.revision});
-
-  adapters.networkStatus.setOnline(true);
-  await syncPhone(phone);
-
-  expect(listSentBatches(phone).at(-1)[0].workout.notes).toBe('Windy');
-});
-
 it('does not repeat a rejected deletion', async () => {
   const phone = await startPhone();
   interceptNextSync(phone, () => ({results: [{status: 'rejected', fieldErrors: []}]}));
@@ -199,18 +140,6 @@ it('does not repeat a rejected deletion', async () => {
   await syncPhone(phone);
 
   expect(listSentBatches(phone)).toHaveLength(1);
-});
-
-it('downloads a track again after a merge has added its altitude', async () => {
-  const phone = await startPhone();
-  const {server} = phone;
-  const workoutId = await phone.createWorkout({}, buildStraightTrack({distanceM: 40}));
-  server.tracks.get(workoutId).altM.fill(12);
-  Object.assign(server.workouts.get(workoutId), {elevGainM: 0, revision: ++server.revision});
-
-  await syncPhone(phone);
-
-  expect((await phone.services.workouts.loadTrack(workoutId)).points[0].altM).toBe(12);
 });
 
 it('uploads the other workouts when a proxy refuses one as too large', async () => {
@@ -281,48 +210,4 @@ describe('a second phone', () => {
 
     expect(await readWorkout(secondPhone, workoutId)).toBeNull();
   });
-});
-
-it('uploads a workout again when the server is restored between a pull and a push', async () => {
-  const phone = await startPhone();
-  const workoutId = await phone.createWorkout();
-  interceptNextSync(phone, (request, defaultHandler) => {
-    phone.server.workouts.clear();
-    phone.server.syncEpoch = 'epoch-2';
-    return defaultHandler(request);
-  });
-  phone.adapters.networkStatus.setOnline(false);
-  await phone.createWorkout();
-
-  phone.adapters.networkStatus.setOnline(true);
-  await syncPhone(phone);
-
-  expect(phone.server.workouts.has(workoutId)).toBe(true);
-});
-
-it('uploads a workout and its track again after the server is restored without them', async () => {
-  const phone = await startPhone();
-  const workoutId = await phone.createWorkout({}, buildStraightTrack({distanceM: 40}));
-  phone.server.workouts.clear();
-  phone.server.tracks.clear();
-  phone.server.syncEpoch = 'epoch-2';
-
-  await syncPhone(phone);
-
-  expect(phone.server.tracks.get(workoutId).t).toHaveLength(11);
-});
-
-it('repeats a deletion after the server is restored from before it', async () => {
-  const phone = await startPhone();
-  const workoutId = await phone.createWorkout();
-  const backedUpWorkout = phone.server.workouts.get(workoutId);
-  await phone.services.workouts.deleteWorkout(workoutId);
-  await syncPhone(phone);
-  phone.server.workouts.set(workoutId, backedUpWorkout);
-  phone.server.tombstones.clear();
-  phone.server.syncEpoch = 'epoch-2';
-
-  await syncPhone(phone);
-
-  expect(phone.server.workouts.has(workoutId)).toBe(false);
 });
