@@ -11,13 +11,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.databases import create_temporary_database
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
-from waypace.database import open_transaction
 from waypace.imports.analysis import AnalyzedWorkout
 from waypace.imports.archive import UploadReader
 from waypace.imports.decoding import DecodedItem
 from waypace.imports.models import ImportItem
 from waypace.imports.storing import store_item
-from waypace.migration import migrate_database
+from waypace.kit.database import open_transaction
+from waypace.migrations.runner import migrate_database
 from waypace.users.models import User
 
 ManifestEntry = dict[str, Any]

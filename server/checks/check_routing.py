@@ -12,10 +12,10 @@ import osmium
 import polyline
 import typer
 
+from waypace.kit.settings import MapSettings
 from waypace.maps.importing.region_import import import_region
 from waypace.maps.schemas import LoopRequest, MeasuredPolyline, Waypoint
 from waypace.maps.service import find_loops, snap_waypoints
-from waypace.settings import MapSettings
 from waypace.tracks.geo import calculate_haversine_m
 
 MAX_LEG_ERROR = 0.1

@@ -7,8 +7,8 @@ import typer
 from sqlalchemy import create_engine, update
 
 from dev.settings import DevSettings
-from waypace.database import build_psycopg_url
-from waypace.jobs.celery_app import create_celery_app
+from waypace.kit.database import build_psycopg_url
+from waypace.kit.jobs.celery_app import create_celery_app
 from waypace.live.models import LiveSession
 from waypace.live.tasks import TIMEOUT_JOB
 

@@ -1,7 +1,7 @@
 from pydantic import Field, ValidationError
 
+from waypace.kit.schemas import ApiModel, Timestamp, UserText
 from waypace.premium.verifier import VerifiedPurchase
-from waypace.schemas import ApiModel, Timestamp, UserText
 
 
 class FakeReceipt(ApiModel):

@@ -9,11 +9,11 @@ import typer
 from sqlalchemy import Executable, update
 
 from dev.settings import DevSettings
-from waypace.database import (
+from waypace.kit.database import (
     open_session_factory,
     open_transaction,
 )
-from waypace.jobs.job import JobContext
+from waypace.kit.jobs.job import JobContext
 from waypace.plans.models import Plan, PlanSession, WeightEntry
 from waypace.plans.tasks import advance_due_plans
 

@@ -10,7 +10,7 @@ import typer
 from dev.databases import create_database_if_missing, drop_database
 from dev.seed.all import seed_all
 from dev.settings import DevSettings
-from waypace.migration import migrate_database
+from waypace.migrations.runner import migrate_database
 
 
 def main(reset: bool = False) -> None:

@@ -4,7 +4,7 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from dev.settings import DevSettings
-from waypace.jobs.worker_app import create_worker_app
+from waypace.worker_app import create_worker_app
 
 if __name__ == "__main__":
     with TemporaryDirectory() as state_directory:

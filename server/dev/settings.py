@@ -4,7 +4,7 @@ from pathlib import Path
 
 from pydantic import SecretStr
 
-from waypace.settings import Settings
+from waypace.kit.settings import Settings
 
 
 class DevSettings(Settings):

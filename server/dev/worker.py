@@ -1,7 +1,7 @@
 """The development entry point of the worker."""
 
 from dev.settings import DevSettings
-from waypace.jobs.worker_app import create_worker_app
+from waypace.worker_app import create_worker_app
 
 if __name__ == "__main__":
     create_worker_app(DevSettings()).start(

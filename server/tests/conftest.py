@@ -15,12 +15,12 @@ from dev.smtp import start_smtp_server
 from tests.factories import create_user
 from waypace import cli
 from waypace.auth.tokens import create_access_token
-from waypace.database import create_database_engine
-from waypace.jobs.job import JobContext
+from waypace.kit.database import create_database_engine
+from waypace.kit.jobs.job import JobContext
+from waypace.kit.rate_limit import RateLimiter
 from waypace.mail.tasks import send_queued_mail
 from waypace.main import create_app
-from waypace.migration import migrate_database
-from waypace.rate_limit import RateLimiter
+from waypace.migrations.runner import migrate_database
 
 
 @pytest.fixture(scope="session")

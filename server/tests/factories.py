@@ -4,9 +4,9 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 from dev.workout_fields import complete_workout_fields
+from waypace.sync import workout_writes
 from waypace.tracks.schemas import Track
 from waypace.users.models import User
-from waypace.workouts import service as workout_service
 
 START_AT = datetime(2026, 5, 4, 7, 0, tzinfo=UTC)
 PREMIUM_UNTIL = datetime(2100, 1, 1, tzinfo=UTC)
@@ -55,7 +55,7 @@ def build_workout_fields(**overrides):
 
 
 async def create_workout(db_session, user, *, track=None, updated_at=START_AT, **overrides):
-    workout = await workout_service.create_workout(
+    workout = await workout_writes.create_workout(
         db_session,
         user,
         workout_id=uuid4(),

@@ -7,7 +7,7 @@ from celery import Celery
 from dev.databases import create_temporary_database
 from dev.settings import DevSettings
 from tests.support.api_process import STARTUP_TIMEOUT_S, start_api_process
-from waypace.logs import LOG_FORMAT, RedactingFormatter
+from waypace.kit.logs import LOG_FORMAT, RedactingFormatter
 
 POSITION = "60.17123"
 

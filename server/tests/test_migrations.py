@@ -5,9 +5,9 @@ from alembic.migration import MigrationContext
 from sqlalchemy import select
 
 from dev.databases import create_temporary_database
-from waypace.database import open_session_factory
-from waypace.migration import migrate_database
-from waypace.models import load_metadata
+from waypace.kit.database import open_session_factory
+from waypace.kit.metadata import load_metadata
+from waypace.migrations.runner import migrate_database
 from waypace.users.models import User
 
 # Rows as the first revision stored them. They are never updated to a later schema.

@@ -5,8 +5,8 @@ import subprocess
 from sqlalchemy import NullPool, create_engine, text
 
 from dev.databases import create_temporary_database
-from waypace.database import build_psycopg_url
-from waypace.workouts.sync_epoch import SYNC_EPOCH_QUERY
+from waypace.kit.database import build_psycopg_url
+from waypace.sync.epoch import SYNC_EPOCH_QUERY
 
 
 def connect_database(database_url):

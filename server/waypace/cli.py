@@ -3,17 +3,17 @@
 import typer
 from sqlalchemy import NullPool, create_engine
 
-from waypace.community.commands import app as community_commands
-from waypace.database import build_psycopg_url
 from waypace.imports.commands import app as imports_commands
+from waypace.kit.database import build_psycopg_url
+from waypace.kit.settings import DatabaseSettings
 from waypace.maps.commands import app as maps_commands
-from waypace.migration import migrate_database
+from waypace.migrations.runner import migrate_database
+from waypace.moderation.commands import app as moderation_commands
 from waypace.premium.commands import app as premium_commands
-from waypace.settings import DatabaseSettings
-from waypace.workouts.sync_epoch import RESET_SYNC_EPOCH_STATEMENT
+from waypace.sync.epoch import RESET_SYNC_EPOCH_STATEMENT
 
 app = typer.Typer(help="Operate a Waypace server.", no_args_is_help=True, add_completion=False)
-app.add_typer(community_commands)
+app.add_typer(moderation_commands)
 app.add_typer(imports_commands)
 app.add_typer(maps_commands)
 app.add_typer(premium_commands)

@@ -7,18 +7,26 @@ from importlib.metadata import version
 
 from fastapi import FastAPI
 
-from waypace.database import create_database_engine, create_session_factory
-from waypace.error_handlers import register_error_handlers
-from waypace.jobs.celery_app import create_celery_app
+from waypace.imports.limits import MAX_UPLOAD_BYTES, UPLOAD_PATH
+from waypace.kit.database import create_database_engine, create_session_factory
+from waypace.kit.error_handlers import register_error_handlers
+from waypace.kit.jobs.celery_app import create_celery_app
+from waypace.kit.logs import configure_logging
+from waypace.kit.middleware import add_middleware
+from waypace.kit.rate_limit import RateLimiter
+from waypace.kit.schemas import ErrorResponse
+from waypace.kit.settings import Settings
 from waypace.live.socket_server import mount_socket_server
-from waypace.logs import configure_logging
-from waypace.middleware import add_middleware
 from waypace.premium.verifier import PurchaseVerifier
-from waypace.rate_limit import RateLimiter
 from waypace.routers import ROUTERS
-from waypace.schemas import ErrorResponse
-from waypace.settings import Settings
 from waypace.web.static_files import mount_static_files
+
+MULTIPART_OVERHEAD_BYTES = 4096
+MAX_BODY_BYTES_BY_PATH = {
+    # A 48-hour track with every sensor column is about 12 MB of JSON.
+    "/workouts/sync": 20 * 1024**2,
+    UPLOAD_PATH: MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
+}
 
 
 def create_app(
@@ -53,7 +61,7 @@ def create_app(
     app.state.job_publisher = create_celery_app(settings)
     app.state.purchase_verifier = purchase_verifier
     register_error_handlers(app)
-    add_middleware(app, settings)
+    add_middleware(app, settings, MAX_BODY_BYTES_BY_PATH)
     for router in ROUTERS:
         app.include_router(router)
     mount_static_files(app)

@@ -2,9 +2,9 @@
 
 from celery.signals import setup_logging
 
-from waypace.jobs.worker_app import create_worker_app
-from waypace.logs import configure_logging
-from waypace.settings import Settings
+from waypace.kit.logs import configure_logging
+from waypace.kit.settings import Settings
+from waypace.worker_app import create_worker_app
 
 settings = Settings()
 app = create_worker_app(settings)

@@ -9,8 +9,8 @@ from dev.seed.map_region import import_sample_region
 from dev.seed.plans import seed_plans
 from dev.seed.routes import seed_routes
 from dev.seed.workouts import seed_workouts
-from waypace.database import open_transaction
-from waypace.settings import Settings
+from waypace.kit.database import open_transaction
+from waypace.kit.settings import Settings
 from waypace.users.models import User
 
 SEED_STEPS = (seed_workouts, seed_devices, seed_routes, seed_plans, seed_community)

@@ -17,11 +17,11 @@ from waypace.community.models import Comment
 from waypace.community.reactions import add_comment, add_like
 from waypace.community.relationships import add_follow
 from waypace.community.schemas import CommentCreate
+from waypace.kit.settings import Settings
 from waypace.notifications.models import Notification
-from waypace.privacy.visibility import build_visibility_predicate
-from waypace.settings import Settings
 from waypace.tracks.schemas import Track
 from waypace.users.models import User
+from waypace.visibility.predicates import build_visibility_predicate
 from waypace.workouts.models import Workout
 
 STRENGTH_TYPE_ID = 10

@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import SeedAccounts
 from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
-from waypace.devices.models import Shoe
-from waypace.settings import Settings
+from waypace.kit.settings import Settings
+from waypace.shoes.models import Shoe
 from waypace.users.models import User
 from waypace.workouts.models import Workout
 

@@ -5,8 +5,8 @@ from tempfile import TemporaryDirectory
 
 import numpy as np
 
+from waypace.kit.settings import MapSettings
 from waypace.maps.importing.region_import import get_region_path, import_region
-from waypace.settings import MapSettings
 
 SAMPLE_EXTRACT_PATH = Path(__file__).parent / "sample_map" / "helsinki.osm.pbf"
 

@@ -6,11 +6,11 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import SeedAccounts
+from waypace.kit.settings import Settings
 from waypace.plans.adjustments import advance_plan
 from waypace.plans.request_schemas import PersonalizedPlanRequest
 from waypace.plans.service import start_plan
 from waypace.plans.setup import build_plan
-from waypace.settings import Settings
 
 
 async def seed_plans(db_session: AsyncSession, accounts: SeedAccounts, settings: Settings) -> None:

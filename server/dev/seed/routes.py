@@ -7,11 +7,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import SeedAccounts
 from dev.seed.streets import build_street_path
+from waypace.kit.schemas import Privacy
+from waypace.kit.settings import Settings
 from waypace.routes import service
 from waypace.routes.models import Route
 from waypace.routes.schemas import RouteCreate
-from waypace.schemas import Privacy
-from waypace.settings import Settings
 from waypace.users.models import User
 
 

@@ -6,13 +6,13 @@ import random
 import numpy as np
 
 from dev.seed.map_region import import_sample_region
+from waypace.kit.settings import MapSettings
 from waypace.maps.elevation import sample_terrain_m
 from waypace.maps.measurement import round_coordinates
 from waypace.maps.projection import project_coordinates
 from waypace.maps.regions import open_region
 from waypace.maps.routing.loops import generate_loops
 from waypace.maps.routing.snapping import snap_point
-from waypace.settings import MapSettings
 
 # Longer loops all follow the edge of the small sample.
 MAX_LAP_DISTANCE_M = 3_800

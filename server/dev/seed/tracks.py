@@ -8,7 +8,7 @@ from scipy.ndimage import gaussian_filter1d
 from scipy.signal import lfilter
 
 from dev.seed.streets import build_street_path
-from waypace.settings import Settings
+from waypace.kit.settings import Settings
 from waypace.tracks.geo import FloatArray, calculate_cumulative_distances_m
 from waypace.tracks.schemas import Track
 

@@ -11,13 +11,13 @@ from dev.seed.accounts import SeedAccounts
 from dev.seed.tracks import build_seed_track
 from dev.seed.training_schedule import list_beginner_workouts, list_training_workouts
 from dev.workout_fields import complete_workout_fields
-from waypace.settings import Settings
+from waypace.kit.settings import Settings
+from waypace.sync.workout_writes import create_workout
 from waypace.tracks.schemas import Track
 from waypace.users.models import User
 from waypace.workouts.calories import calculate_calories
 from waypace.workouts.metrics import calculate_workout_metrics
 from waypace.workouts.models import Workout
-from waypace.workouts.service import create_workout
 
 
 async def create_seed_workout(

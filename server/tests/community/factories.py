@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from tests.factories import START_AT, create_user
-from waypace.community.models import Follow
+from waypace.visibility.models import Follow
 
 
 async def create_follow(db_session, follower, followee):

@@ -8,8 +8,8 @@ from tests.community.factories import create_followee, get_json, list_all_values
 from tests.factories import START_AT, build_workout_fields, create_user, create_workout
 from tests.routes.factories import build_polyline
 from waypace.community.workout_queries import FEED_WINDOW_SIZE
+from waypace.sync.workout_writes import delete_workout
 from waypace.workouts.models import Workout
-from waypace.workouts.service import delete_workout
 
 POLYLINE = build_polyline((0, 0), (4000, 0))
 

@@ -5,7 +5,7 @@ from tests.community.factories import get_json, list_comment_texts, post_comment
 from tests.factories import create_user, create_workout
 from tests.routes.factories import create_route
 from tests.support.committed_data import open_committed_session
-from waypace.community.moderation import remove_content
+from waypace.moderation.service import remove_content
 
 
 async def apply_removal(db_session, content_kind, content_id):

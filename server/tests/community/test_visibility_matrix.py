@@ -10,12 +10,12 @@ import pytest
 from tests.community.factories import create_follow, create_followee
 from tests.factories import build_straight_track, create_user, create_workout
 from tests.routes.factories import ORIGIN, build_polyline, post_route
-from waypace.community.models import Block
 from waypace.community.reactions import add_comment, add_like
 from waypace.community.schemas import CommentCreate
-from waypace.privacy.zones import load_zones
 from waypace.routes.service import add_saved_route
 from waypace.tracks.geo import calculate_haversine_m
+from waypace.visibility.models import Block
+from waypace.visibility.zones import load_zones
 
 ROLES = ["owner", "friend", "follower", "followee", "stranger", "blocked", "blocker", "signed_out"]
 UNBLOCKED_ROLES = {"owner", "friend", "follower", "followee", "stranger"}

@@ -4,7 +4,7 @@ import pytest
 from fastapi.routing import iter_route_contexts
 
 from tests.contract.openapi import OPERATIONS
-from waypace.middleware import MAX_BODY_BYTES_BY_PATH
+from waypace.kit.middleware import MAX_BODY_BYTES_BY_PATH
 
 PUBLIC_OPERATIONS = {
     "POST /auth/register",

@@ -18,7 +18,7 @@ from tests.contract.openapi import DOCUMENT, OPERATIONS
 from tests.factories import build_straight_track, create_user, create_workout
 from tests.plans.plan_driver import PLAN_REQUEST
 from tests.routes.factories import create_route
-from waypace.settings import MapSettings
+from waypace.kit.settings import MapSettings
 
 EXAMPLE_COUNT = int(os.environ.get("FUZZ_EXAMPLE_COUNT", "12"))
 SEED = int(os.environ.get("FUZZ_SEED", "1"))

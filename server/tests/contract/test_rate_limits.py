@@ -2,8 +2,8 @@ import time
 
 import pytest
 
-from waypace import rate_limit
-from waypace.errors import RateLimitedError
+from waypace.kit import rate_limit
+from waypace.kit.errors import RateLimitedError
 
 
 @pytest.fixture

@@ -1,7 +1,7 @@
 from tests.factories import create_workout
 from tests.routes.factories import build_polyline, create_route
 from waypace.exports.account_tables import OWNER_COLUMNS_BY_TABLE, build_table_queries
-from waypace.models import load_metadata
+from waypace.kit.metadata import load_metadata
 
 TABLES_IN_WORKOUT_FILES = {"workouts", "workout_tracks", "workout_dynamics"}
 CREDENTIAL_TABLES = {"refresh_tokens", "password_reset_codes", "outbox_mails"}

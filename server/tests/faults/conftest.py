@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.committed_data import open_committed_session
 from tests.support.tcp_proxy import start_tcp_proxy
-from waypace.database import create_database_engine, create_session_factory
+from waypace.kit.database import create_database_engine, create_session_factory
 
 
 @pytest.fixture

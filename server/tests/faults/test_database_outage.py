@@ -5,7 +5,7 @@ from sqlalchemy import text
 
 from tests.factories import build_mutation, build_straight_track, push_mutations
 from tests.faults.blocked_sync import list_workout_titles, start_blocked_sync
-from waypace import database
+from waypace.kit import database
 
 
 @pytest.fixture

@@ -2,10 +2,10 @@ import pytest
 from sqlalchemy import select
 
 from tests.factories import build_mutation, push_mutations
-from waypace import rate_limit
 from waypace.auth.tokens import issue_tokens
-from waypace.errors import RateLimitedError
-from waypace.jobs.celery_app import create_celery_app
+from waypace.kit import rate_limit
+from waypace.kit.errors import RateLimitedError
+from waypace.kit.jobs.celery_app import create_celery_app
 from waypace.mail.models import OutboxMail
 
 

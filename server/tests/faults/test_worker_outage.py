@@ -12,7 +12,7 @@ from tests.factories import create_user
 from tests.support.api_process import SERVER_DIRECTORY, build_environment
 from tests.support.polling import WAIT_TIMEOUT_S, wait_until
 from waypace.account.tasks import PURGE_ACCOUNTS_JOB
-from waypace.jobs.celery_app import create_celery_app
+from waypace.kit.jobs.celery_app import create_celery_app
 from waypace.users.models import User
 
 

@@ -17,8 +17,8 @@ from tests.live.socket_client import EVENT_TIMEOUT_S, SocketClient
 from tests.support.api_process import start_api_process
 from tests.support.committed_data import open_committed_session
 from waypace.auth.tokens import create_access_token, revoke_all_tokens
-from waypace.database import create_session_factory
-from waypace.jobs.job import JobContext
+from waypace.kit.database import create_session_factory
+from waypace.kit.jobs.job import JobContext
 from waypace.live.service import start_session
 from waypace.live.tasks import apply_live_session_timeouts
 

@@ -6,7 +6,7 @@ from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from tests.routes.factories import build_coordinates, build_polyline, convert_to_meters
-from waypace.privacy.redaction import Circle, redact_summary_polyline, redact_track
+from waypace.visibility.redaction import Circle, redact_summary_polyline, redact_track
 
 
 def build_zone(north_m=0, east_m=0):

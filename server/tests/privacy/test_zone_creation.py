@@ -2,8 +2,8 @@ import math
 
 from tests.factories import START_AT, create_workout
 from tests.routes.factories import build_polyline, convert_to_meters
-from waypace.privacy.zones import load_zones
-from waypace.workouts.service import update_workout
+from waypace.sync.workout_writes import update_workout
+from waypace.visibility.zones import load_zones
 
 LOOP = build_polyline((0, 0), (2000, 0), (0, 20))
 

@@ -4,8 +4,8 @@ from sqlalchemy import select
 
 from dev.databases import create_temporary_database
 from tests.released.fixture_files import FIXTURE_DIRECTORY, RELEASED_AT
-from waypace.database import create_database_engine
-from waypace.migration import migrate_database
+from waypace.kit.database import create_database_engine
+from waypace.migrations.runner import migrate_database
 from waypace.users.models import User
 
 

@@ -8,7 +8,7 @@ from tests.released.fixture_files import (
     read_json_fixture,
     select_released_fields,
 )
-from waypace.models import load_metadata
+from waypace.kit.metadata import load_metadata
 
 RESPONSES = read_json_fixture("responses.json")
 DUMP = (FIXTURE_DIRECTORY / "database_0011.sql").read_text()

@@ -12,8 +12,8 @@ from tests.routes.factories import (
     create_route,
     post_route,
 )
-from waypace.privacy.models import PrivacyZone
 from waypace.routes.tasks import describe_redacted_routes
+from waypace.visibility.models import PrivacyZone
 
 NORTHWARD_5_KM = build_polyline((0, 0), (5000, 0))
 

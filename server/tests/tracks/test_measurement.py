@@ -4,8 +4,8 @@ import pytest
 
 from tests.factories import START_AT, build_straight_track
 from waypace.tracks.measurement import measure_track
-from waypace.tracks.trim import apply_trim
 from waypace.workouts.models import Workout
+from waypace.workouts.trim import apply_trim
 
 
 def test_cumulative_totals_do_not_advance_across_a_pause():

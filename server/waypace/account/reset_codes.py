@@ -11,7 +11,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.account.models import PasswordResetCode
-from waypace.settings import Settings
+from waypace.kit.settings import Settings
 
 CODE_LENGTH = 6
 CODE_LIFETIME = timedelta(minutes=15)

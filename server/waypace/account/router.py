@@ -15,12 +15,12 @@ from waypace.auth.dependencies import CurrentUser
 from waypace.auth.schemas import TokenResponse
 from waypace.auth.service import find_active_user
 from waypace.auth.tokens import issue_tokens
-from waypace.database import DbSession
-from waypace.errors import InvalidFieldError
-from waypace.jobs.queue import AppJobQueue
+from waypace.kit.database import DbSession
+from waypace.kit.errors import InvalidFieldError
+from waypace.kit.jobs.queue import AppJobQueue
+from waypace.kit.rate_limit import AppRateLimiter, enforce_address_limit
+from waypace.kit.settings import AppSettings
 from waypace.mail.outbox import AppMailOutbox
-from waypace.rate_limit import AppRateLimiter, enforce_address_limit
-from waypace.settings import AppSettings
 
 # Each new code allows more guesses, so the daily limit bounds the chance of guessing one.
 RESET_CODE_LIMITS_PER_EMAIL = ("3/5 minutes", "10/day")

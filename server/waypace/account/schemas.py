@@ -3,7 +3,7 @@ from typing import Annotated
 from pydantic import AfterValidator, Field
 
 from waypace.auth.schemas import NewPassword, NormalizedEmail, Password
-from waypace.schemas import ApiModel
+from waypace.kit.schemas import ApiModel
 
 
 def remove_whitespace(text: str) -> str:

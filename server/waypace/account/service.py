@@ -5,8 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypace.account.reset_codes import revoke_reset_code
 from waypace.auth.passwords import hash_password, verify_password
 from waypace.auth.tokens import revoke_all_tokens
-from waypace.errors import InvalidFieldError
-from waypace.rate_limit import RateLimiter
+from waypace.kit.errors import InvalidFieldError
+from waypace.kit.rate_limit import RateLimiter
 from waypace.users.models import User
 
 PASSWORD_CHECK_LIMIT_PER_USER = "10/5 minutes"

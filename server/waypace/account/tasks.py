@@ -9,7 +9,7 @@ from sqlalchemy import delete, select
 
 from waypace.account.models import PasswordResetCode
 from waypace.auth.models import RefreshToken
-from waypace.jobs.job import Job, JobContext
+from waypace.kit.jobs.job import Job, JobContext
 from waypace.users.models import User
 
 logger = logging.getLogger(__name__)

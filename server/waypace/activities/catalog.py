@@ -2,7 +2,7 @@
 
 from importlib.resources import files
 
-from waypace.schemas import ApiModel
+from waypace.kit.schemas import ApiModel
 
 
 class ActivityCategory(ApiModel):

@@ -4,9 +4,9 @@ from fastapi import Depends
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from waypace.auth.tokens import authenticate_access_token
-from waypace.database import DbSession
-from waypace.rate_limit import AppRateLimiter
-from waypace.settings import AppSettings
+from waypace.kit.database import DbSession
+from waypace.kit.rate_limit import AppRateLimiter
+from waypace.kit.settings import AppSettings
 from waypace.users.models import User
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials, Depends(HTTPBearer())]

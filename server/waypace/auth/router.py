@@ -2,9 +2,9 @@ from fastapi import APIRouter, Depends, status
 
 from waypace.auth import service, tokens
 from waypace.auth.schemas import RefreshRequest, RegisterRequest, SignInRequest, TokenResponse
-from waypace.database import DbSession
-from waypace.rate_limit import AppRateLimiter, enforce_address_limit
-from waypace.settings import AppSettings
+from waypace.kit.database import DbSession
+from waypace.kit.rate_limit import AppRateLimiter, enforce_address_limit
+from waypace.kit.settings import AppSettings
 
 SIGN_IN_LIMIT_PER_EMAIL = "10/5 minutes"
 

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, EmailStr, Field
 
-from waypace.schemas import ApiModel
+from waypace.kit.schemas import ApiModel
 
 NormalizedEmail = Annotated[EmailStr, AfterValidator(str.lower)]
 Password = Annotated[str, Field(min_length=1, max_length=128)]

@@ -3,7 +3,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.auth.passwords import hash_password, verify_password
-from waypace.errors import InvalidFieldError, UnauthorizedError
+from waypace.kit.errors import InvalidFieldError, UnauthorizedError
 from waypace.users.models import User
 
 

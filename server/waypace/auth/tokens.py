@@ -12,8 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.auth.models import RefreshToken
 from waypace.auth.schemas import TokenResponse
-from waypace.errors import UnauthorizedError
-from waypace.settings import Settings
+from waypace.kit.errors import UnauthorizedError
+from waypace.kit.settings import Settings
 from waypace.users.models import User
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)

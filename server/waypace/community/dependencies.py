@@ -3,8 +3,8 @@ from typing import Annotated
 from fastapi import Depends
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.errors import ForbiddenError
-from waypace.rate_limit import AppRateLimiter
+from waypace.kit.errors import ForbiddenError
+from waypace.kit.rate_limit import AppRateLimiter
 from waypace.users.models import User
 
 INTERACTION_RATE_LIMIT = "120/minute"

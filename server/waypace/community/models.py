@@ -1,36 +1,15 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Index, func
+from sqlalchemy import Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import CreatedAt, UserId, WorkoutId
-from waypace.database import Base
+from waypace.kit.columns import CreatedAt, UserId, WorkoutId
+from waypace.kit.database import Base
 from waypace.users.models import User
 
 ContentKind = Literal["person", "workout", "comment", "route"]
 ReportReason = Literal["harassment", "inappropriate", "spam", "privacy", "other"]
-
-
-class Follow(Base):
-    __tablename__ = "follows"
-    __table_args__ = (
-        CheckConstraint("follower_id <> followee_id", name="distinct_users"),
-        Index(None, "followee_id", "created_at", "follower_id"),
-    )
-
-    follower_id: Mapped[UserId] = mapped_column(primary_key=True)
-    followee_id: Mapped[UserId] = mapped_column(primary_key=True)
-    created_at: Mapped[CreatedAt]
-
-
-class Block(Base):
-    __tablename__ = "blocks"
-    __table_args__ = (CheckConstraint("blocker_id <> blocked_id", name="distinct_users"),)
-
-    blocker_id: Mapped[UserId] = mapped_column(primary_key=True)
-    blocked_id: Mapped[UserId] = mapped_column(primary_key=True, index=True)
-    created_at: Mapped[CreatedAt]
 
 
 class Like(Base):
@@ -74,5 +53,3 @@ Index(
     postgresql_using="gin",
     postgresql_ops={"search_name": "gin_trgm_ops"},
 )
-# Nearly empty, since deleted accounts are purged. Every visibility check probes it.
-Index("ix_users_deleted", User.id, postgresql_where=User.deleted_at.is_not(None))

@@ -6,18 +6,19 @@ from uuid import UUID
 from sqlalchemy import ScalarSelect, func, literal_column, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.community.models import SEARCH_NAME, Block, Follow, Like
+from waypace.community.models import SEARCH_NAME, Like
 from waypace.community.schemas import PeopleSearchQuery, Person, PersonPage, PersonProfile
 from waypace.community.workout_queries import IS_SHARED
-from waypace.errors import NotFoundError
-from waypace.pagination import PAGE_SIZE, AnySelect, Cursor, Rows, fetch_page
-from waypace.privacy.visibility import (
+from waypace.kit.errors import NotFoundError
+from waypace.kit.pagination import PAGE_SIZE, AnySelect, Cursor, Rows, fetch_page
+from waypace.kit.text_search import build_word_conditions
+from waypace.users.models import User
+from waypace.visibility.models import Block, Follow
+from waypace.visibility.predicates import (
     build_follow_predicate,
     build_user_visibility_predicate,
     build_visibility_predicate,
 )
-from waypace.text_search import build_word_conditions
-from waypace.users.models import User
 from waypace.workouts.models import Workout
 
 SUGGESTION_COUNT = 8

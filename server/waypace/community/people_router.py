@@ -16,8 +16,8 @@ from waypace.community.schemas import (
     SharedWorkoutPage,
 )
 from waypace.community.shared_workouts import list_shared_workouts
-from waypace.database import DbSession
-from waypace.pagination import PageCursor
+from waypace.kit.database import DbSession
+from waypace.kit.pagination import PageCursor
 
 router = APIRouter()
 

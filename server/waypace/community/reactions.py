@@ -8,12 +8,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.community.models import Comment, Like
 from waypace.community.schemas import CommentCreate, CommentPage, CommentResponse, PersonSummary
-from waypace.errors import NotFoundError
+from waypace.kit.errors import NotFoundError
+from waypace.kit.pagination import AnySelect, Cursor, fetch_page
 from waypace.notifications.models import Notification
 from waypace.notifications.service import NotificationEvent, add_notification
-from waypace.pagination import AnySelect, Cursor, fetch_page
-from waypace.privacy.visibility import build_user_visibility_predicate, build_visibility_predicate
 from waypace.users.models import User
+from waypace.visibility.predicates import (
+    build_user_visibility_predicate,
+    build_visibility_predicate,
+)
 from waypace.workouts.models import Workout
 
 

@@ -6,14 +6,14 @@ from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.community.models import Block, Follow
-from waypace.errors import ConflictError, NotFoundError
+from waypace.kit.errors import ConflictError, NotFoundError
 from waypace.notifications.service import (
     NotificationEvent,
     add_notification,
     remove_notification,
 )
 from waypace.users.models import User
+from waypace.visibility.models import Block, Follow
 
 # A feed page reads the index once or twice per followee.
 MAX_FOLLOWEE_COUNT = 2_000

@@ -12,10 +12,10 @@ from waypace.community.people import get_visible_person
 from waypace.community.reactions import select_visible_comments
 from waypace.community.schemas import ReportCreate
 from waypace.community.shared_workouts import get_visible_workout
-from waypace.errors import NotFoundError
+from waypace.kit.errors import NotFoundError
+from waypace.kit.settings import Settings
 from waypace.mail.outbox import MailOutbox
 from waypace.routes.queries import get_visible_route
-from waypace.settings import Settings
 from waypace.users.models import User
 
 

@@ -5,10 +5,10 @@ from waypace.community.people_router import router as people_router
 from waypace.community.reports import submit_report
 from waypace.community.schemas import ReportCreate
 from waypace.community.workouts_router import router as workouts_router
-from waypace.database import DbSession
+from waypace.kit.database import DbSession
+from waypace.kit.rate_limit import AppRateLimiter
+from waypace.kit.settings import AppSettings
 from waypace.mail.outbox import AppMailOutbox
-from waypace.rate_limit import AppRateLimiter
-from waypace.settings import AppSettings
 
 REPORT_RATE_LIMIT = "10/10 minutes"
 

@@ -4,9 +4,9 @@ from uuid import UUID
 from pydantic import Field
 
 from waypace.community.models import ContentKind, ReportReason
-from waypace.pagination import Page
+from waypace.kit.pagination import Page
+from waypace.kit.schemas import ApiModel, Privacy, UserText
 from waypace.records.schemas import RecordKind
-from waypace.schemas import ApiModel, Privacy, UserText
 
 
 class PersonSummary(ApiModel):

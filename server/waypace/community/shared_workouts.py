@@ -13,13 +13,13 @@ from waypace.community.workout_queries import (
     PROFILE_PAGE,
     SINGLE_WORKOUT,
 )
-from waypace.errors import NotFoundError
-from waypace.pagination import Cursor, Rows, split_page
-from waypace.privacy.redaction import Circle, redact_summary_polyline
-from waypace.privacy.visibility import build_visibility_predicate
-from waypace.privacy.zones import load_zones_by_user
+from waypace.kit.errors import NotFoundError
+from waypace.kit.pagination import Cursor, Rows, split_page
 from waypace.records.schemas import RecordKind
 from waypace.records.service import list_record_badges
+from waypace.visibility.predicates import build_visibility_predicate
+from waypace.visibility.redaction import Circle, redact_summary_polyline
+from waypace.visibility.zones import load_zones_by_user
 from waypace.workouts.models import Workout
 
 

@@ -19,10 +19,14 @@ from sqlalchemy import (
     union_all,
 )
 
-from waypace.community.models import Comment, Follow, Like
-from waypace.pagination import AnySelect
-from waypace.privacy.visibility import build_user_visibility_predicate, build_visibility_predicate
+from waypace.community.models import Comment, Like
+from waypace.kit.pagination import AnySelect
 from waypace.users.models import User
+from waypace.visibility.models import Follow
+from waypace.visibility.predicates import (
+    build_user_visibility_predicate,
+    build_visibility_predicate,
+)
 from waypace.workouts.models import Workout
 
 FEED_PAGE_SIZE = 10

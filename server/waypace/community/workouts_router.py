@@ -15,8 +15,8 @@ from waypace.community.schemas import (
     SharedWorkoutPage,
 )
 from waypace.community.shared_workouts import get_visible_workout
-from waypace.database import DbSession
-from waypace.pagination import PageCursor
+from waypace.kit.database import DbSession
+from waypace.kit.pagination import PageCursor
 
 router = APIRouter()
 

@@ -1,24 +1,12 @@
 from datetime import datetime
 from typing import Literal
-from uuid import UUID
 
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped
 
-from waypace.columns import UserId
-from waypace.database import Base
+from waypace.users.equipment import Equipment
 
 DeviceKind = Literal["watch", "shoe", "hrSensor", "thirdPartyAccount"]
 DeviceStatus = Literal["connected", "disconnected", "error"]
-
-
-class Equipment(Base):
-    """The phone generates `id`, so it is unique only together with `user_id`."""
-
-    __abstract__ = True
-
-    user_id: Mapped[UserId] = mapped_column(primary_key=True)
-    id: Mapped[UUID] = mapped_column(primary_key=True)
-    name: Mapped[str]
 
 
 class Device(Equipment):
@@ -29,13 +17,3 @@ class Device(Equipment):
     kind: Mapped[DeviceKind]
     status: Mapped[DeviceStatus]
     last_sync_at: Mapped[datetime | None]
-
-
-class Shoe(Equipment):
-    """A pair of shoes, with or without a sensor. `Workout.shoe_id` refers to it."""
-
-    __tablename__ = "shoes"
-
-    initial_distance_m: Mapped[float]
-    is_retired: Mapped[bool]
-    added_at: Mapped[datetime]

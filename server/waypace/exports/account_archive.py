@@ -9,11 +9,11 @@ from pydantic_core import to_json
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.database import SessionFactory
 from waypace.exports.account_tables import build_table_queries
 from waypace.exports.gpx import build_route_gpx, build_workout_gpx
 from waypace.exports.schemas import ARCHIVED_WORKOUT_SUFFIX, ArchivedWorkout
 from waypace.form_tips.storage import load_dynamics
+from waypace.kit.database import SessionFactory
 from waypace.routes.queries import select_own_routes
 from waypace.tracks.storage import load_track
 from waypace.workouts.models import Workout

@@ -6,7 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Table, select
 
-from waypace.models import load_metadata
+from waypace.kit.metadata import load_metadata
 
 # The column holds the user's id, or is a foreign key to another table in this list.
 OWNER_COLUMNS_BY_TABLE = {

@@ -12,8 +12,8 @@ from waypace.routes.models import Route
 from waypace.tracks.measurement import MAX_ACCURACY_M
 from waypace.tracks.polyline_codec import decode_polyline
 from waypace.tracks.schemas import Track
-from waypace.tracks.trim import apply_trim
 from waypace.workouts.models import Workout
+from waypace.workouts.trim import apply_trim
 
 GPX_MEDIA_TYPE = "application/gpx+xml"
 NAMESPACES = (

@@ -5,10 +5,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import BigInteger
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import CreatedAt, UserId
-from waypace.database import Base
 from waypace.exports.schemas import ExportStatus
-from waypace.settings import Settings
+from waypace.kit.columns import CreatedAt, UserId
+from waypace.kit.database import Base
+from waypace.kit.settings import Settings
 
 EXPORT_LIFETIME = timedelta(days=7)
 

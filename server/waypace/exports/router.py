@@ -5,18 +5,18 @@ from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import FileResponse
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
-from waypace.errors import NotFoundError
 from waypace.exports import service
 from waypace.exports.gpx import GPX_MEDIA_TYPE, build_route_gpx, build_workout_gpx
 from waypace.exports.schemas import AccountExportResponse
 from waypace.exports.tasks import BUILD_EXPORT_JOB
-from waypace.jobs.queue import AppJobQueue
-from waypace.rate_limit import AppRateLimiter
+from waypace.kit.database import DbSession
+from waypace.kit.errors import NotFoundError
+from waypace.kit.jobs.queue import AppJobQueue
+from waypace.kit.rate_limit import AppRateLimiter
+from waypace.kit.settings import AppSettings
 from waypace.routes.queries import get_visible_route
-from waypace.settings import AppSettings
 from waypace.tracks.storage import load_track
-from waypace.workouts.service import get_own_workout
+from waypace.workouts.queries import get_own_workout
 
 EXPORT_RATE_LIMIT = "5/hour"
 ZIP_MEDIA_TYPE = "application/zip"

@@ -3,7 +3,7 @@ from typing import Literal
 from uuid import UUID
 
 from waypace.form_tips.schemas import RunningDynamics
-from waypace.schemas import ApiModel
+from waypace.kit.schemas import ApiModel
 from waypace.tracks.schemas import Track
 from waypace.workouts.schemas import WorkoutFields
 

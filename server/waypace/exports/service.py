@@ -10,8 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.exports.account_archive import write_account_archive
 from waypace.exports.models import EXPORT_LIFETIME, AccountExport
-from waypace.jobs.job import JobContext
-from waypace.settings import Settings
+from waypace.kit.jobs.job import JobContext
+from waypace.kit.settings import Settings
 from waypace.users.locking import lock_user
 
 STALL_TIMEOUT = timedelta(minutes=2)

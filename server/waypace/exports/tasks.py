@@ -2,8 +2,8 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from waypace.exports import service
-from waypace.jobs.job import Job, JobContext
-from waypace.jobs.publishing import publish_jobs
+from waypace.kit.jobs.job import Job, JobContext
+from waypace.kit.jobs.publishing import publish_jobs
 
 
 async def build_account_export(context: JobContext, export_id: str) -> None:

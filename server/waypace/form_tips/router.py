@@ -3,10 +3,10 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
 from waypace.form_tips.schemas import RunningFormResponse
 from waypace.form_tips.service import analyze_running_form
-from waypace.workouts.service import get_own_workout
+from waypace.kit.database import DbSession
+from waypace.workouts.queries import get_own_workout
 
 router = APIRouter(tags=["form_tips"])
 

@@ -2,7 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field
 
-from waypace.schemas import ApiModel
+from waypace.kit.schemas import ApiModel
 
 FormMetricName = Literal["cadence", "stepLength", "groundContact", "verticalOscillation"]
 

@@ -5,11 +5,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
-from waypace.deduplication.matching import is_from_device
 from waypace.form_tips.comparison import FormValues, compare_form, select_tips
 from waypace.form_tips.models import WorkoutDynamics
 from waypace.form_tips.schemas import FormMetricName, RunningFormResponse
 from waypace.workouts.models import Workout
+from waypace.workouts.origin import is_from_device
 
 MAX_SPEED_DIFFERENCE = 0.05
 MAX_COMPARED_RUN_COUNT = 20

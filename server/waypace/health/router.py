@@ -5,10 +5,10 @@ from redis import RedisError
 from redis.asyncio import Redis
 from sqlalchemy import select
 
-from waypace.database import DbSession
-from waypace.redis_options import build_timeout_options
-from waypace.schemas import ApiModel
-from waypace.settings import AppSettings
+from waypace.kit.database import DbSession
+from waypace.kit.redis_options import build_timeout_options
+from waypace.kit.schemas import ApiModel
+from waypace.kit.settings import AppSettings
 
 router = APIRouter(prefix="/health", tags=["health"])
 

@@ -5,7 +5,6 @@ from typing import IO
 
 from pydantic import ValidationError
 
-from waypace.errors import InvalidRequestError
 from waypace.exports.schemas import ArchivedWorkout
 from waypace.imports.analysis import AnalyzedWorkout, analyze_activity
 from waypace.imports.errors import FileRefusedError
@@ -17,6 +16,7 @@ from waypace.imports.formats.xml_document import XmlDocument
 from waypace.imports.limits import MAX_ACTIVITY_COUNT, MAX_FILE_BYTES
 from waypace.imports.schemas import OfferedRoute
 from waypace.imports.sports import find_activity_family
+from waypace.kit.errors import InvalidRequestError
 from waypace.tracks.schemas import MAX_TRACK_POINT_COUNT, Track
 from waypace.workouts.validation import validate_workout
 

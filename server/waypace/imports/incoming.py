@@ -6,10 +6,10 @@ from datetime import timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from waypace.deduplication.incoming_workout import IncomingWorkout
 from waypace.exports.schemas import ArchivedWorkout
 from waypace.imports.analysis import AnalyzedWorkout
 from waypace.imports.text import sanitize_text
+from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.users.models import User
 from waypace.workouts.calories import calculate_workout_calories
 from waypace.workouts.default_title import build_default_title

@@ -4,11 +4,11 @@ from collections.abc import Iterator
 from pathlib import Path
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
-from waypace.deduplication.incoming_workout import IncomingWorkout
 from waypace.imports.archive import UploadReader
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.incoming import build_incoming_workout
 from waypace.imports.schemas import InspectedWorkout, OfferedRoute
+from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.tracks.measurement import measure_track
 from waypace.users.models import User
 

@@ -7,11 +7,11 @@ from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import CreatedAt, UserId, WorkoutId
-from waypace.database import Base
 from waypace.imports.errors import RefusalReason
 from waypace.imports.schemas import ImportOutcome, SkipReason
-from waypace.settings import Settings
+from waypace.kit.columns import CreatedAt, UserId, WorkoutId
+from waypace.kit.database import Base
+from waypace.kit.settings import Settings
 
 
 class FileImport(Base):

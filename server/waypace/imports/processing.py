@@ -25,7 +25,7 @@ from waypace.imports.decoding import DecodedItem
 from waypace.imports.errors import FileRefusedError, RefusalReason
 from waypace.imports.models import FileImport
 from waypace.imports.storing import store_item
-from waypace.jobs.job import JobContext
+from waypace.kit.jobs.job import JobContext
 from waypace.users.locking import lock_user
 from waypace.users.models import User
 

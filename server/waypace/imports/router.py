@@ -5,8 +5,6 @@ from fastapi import APIRouter, Depends, Query, Request, status
 from starlette.datastructures import UploadFile
 
 from waypace.auth.dependencies import BearerCredentials, CurrentUser, get_current_user
-from waypace.database import DbSession
-from waypace.errors import InvalidFieldError
 from waypace.imports import service
 from waypace.imports.limits import UPLOAD_PATH, UPLOAD_RATE_LIMIT
 from waypace.imports.schemas import (
@@ -16,10 +14,12 @@ from waypace.imports.schemas import (
     ImportResponse,
 )
 from waypace.imports.tasks import PROCESS_IMPORT_JOB
-from waypace.jobs.queue import AppJobQueue
-from waypace.rate_limit import AppRateLimiter
-from waypace.schemas import UserText
-from waypace.settings import AppSettings
+from waypace.kit.database import DbSession
+from waypace.kit.errors import InvalidFieldError
+from waypace.kit.jobs.queue import AppJobQueue
+from waypace.kit.rate_limit import AppRateLimiter
+from waypace.kit.schemas import UserText
+from waypace.kit.settings import AppSettings
 from waypace.users.models import User
 
 UPLOAD_BODY_SCHEMA = {

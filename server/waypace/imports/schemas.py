@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import Field
 
 from waypace.imports.errors import RefusalReason
-from waypace.schemas import ApiModel
+from waypace.kit.schemas import ApiModel
 
 ImportOutcome = Literal["imported", "merged", "route", "skipped"]
 SkipReason = Literal[RefusalReason, "already_imported"]

@@ -10,7 +10,6 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import UploadFile
 
-from waypace.errors import ConflictError, NotFoundError
 from waypace.imports import limits
 from waypace.imports.models import FileImport, ImportItem
 from waypace.imports.schemas import (
@@ -20,7 +19,8 @@ from waypace.imports.schemas import (
     ImportProgress,
     ImportResponse,
 )
-from waypace.settings import Settings
+from waypace.kit.errors import ConflictError, NotFoundError
+from waypace.kit.settings import Settings
 
 LISTED_IMPORT_COUNT = 100
 STALL_TIMEOUT = timedelta(minutes=1)

@@ -5,14 +5,14 @@ from uuid import UUID, uuid4, uuid5
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.deduplication.incoming_workout import IncomingWorkout
-from waypace.deduplication.service import create_unique_workout, merge_into_duplicate
 from waypace.imports.decoding import DecodedItem
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.incoming import build_incoming_workout
 from waypace.imports.models import ImportItem
 from waypace.imports.schemas import ImportOutcome, OfferedRoute
 from waypace.imports.text import sanitize_text
+from waypace.sync.deduplication import create_unique_workout, merge_into_duplicate
+from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.users.models import User
 from waypace.workouts.models import Workout, WorkoutTombstone
 

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from waypace.imports import service
 from waypace.imports.processing import run_import
-from waypace.jobs.job import Job, JobContext
-from waypace.jobs.publishing import publish_jobs
+from waypace.kit.jobs.job import Job, JobContext
+from waypace.kit.jobs.publishing import publish_jobs
 
 # A long import enqueues itself again at this interval, so that mail and other jobs can run.
 TIME_SLICE_S = 20

@@ -2,9 +2,9 @@
 
 from typing import Any
 
-from waypace.redis_options import build_timeout_options
-from waypace.schemas import ApiModel
-from waypace.settings import Settings
+from waypace.kit.redis_options import build_timeout_options
+from waypace.kit.schemas import ApiModel
+from waypace.kit.settings import Settings
 
 
 def build_manager_options(settings: Settings) -> dict[str, Any]:

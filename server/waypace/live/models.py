@@ -4,8 +4,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import UserId
-from waypace.database import Base
+from waypace.kit.columns import UserId
+from waypace.kit.database import Base
 
 
 class LiveSession(Base):

@@ -5,13 +5,13 @@ from fastapi import APIRouter, status
 from fastapi.responses import HTMLResponse
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
+from waypace.kit.database import DbSession
+from waypace.kit.settings import AppSettings
 from waypace.live import service
 from waypace.live.models import LiveSession
 from waypace.live.schemas import LiveSessionRequest, LiveSessionResponse
-from waypace.premium.gate import require_premium
-from waypace.settings import AppSettings
 from waypace.users.locking import lock_user
+from waypace.users.premium_gate import require_premium
 from waypace.web.pages import render_page
 
 router = APIRouter(tags=["live"])

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from waypace.schemas import ApiModel, Latitude, Longitude, Timestamp
+from waypace.kit.schemas import ApiModel, Latitude, Longitude, Timestamp
 from waypace.tracks.schemas import MAX_TIMESTAMP_MS
 
 LiveStatus = Literal["waiting", "live", "stale"]

@@ -21,7 +21,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.auth.tokens import hash_token
-from waypace.errors import ConflictError, RateLimitedError
+from waypace.kit.errors import ConflictError, RateLimitedError
 from waypace.live.models import LiveSession, LiveTrailPoint
 from waypace.users.models import User
 from waypace.workouts.models import Workout, WorkoutTombstone

@@ -14,14 +14,14 @@ from pydantic import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
 from waypace.auth.tokens import authenticate_access_token
-from waypace.database import SessionFactory
-from waypace.errors import UnauthorizedError
+from waypace.kit.database import SessionFactory
+from waypace.kit.errors import UnauthorizedError
+from waypace.kit.settings import Settings
 from waypace.live import viewer_state
 from waypace.live.broadcast import build_manager_options, serialize_payload
 from waypace.live.positions import RunnerIdentity, store_position
 from waypace.live.schemas import ConnectPayload, JoinPayload, PositionPayload
 from waypace.live.viewer_registry import ViewerRegistry
-from waypace.settings import Settings
 
 MAX_MESSAGE_BYTES = 4096
 # A burst of events must leave most of the pool to HTTP requests.

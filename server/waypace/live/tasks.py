@@ -2,7 +2,7 @@ from datetime import UTC, datetime, timedelta
 
 from socketio import RedisManager
 
-from waypace.jobs.job import Job, JobContext
+from waypace.kit.jobs.job import Job, JobContext
 from waypace.live.broadcast import build_manager_options, serialize_payload
 from waypace.live.service import apply_timeouts
 from waypace.live.viewer_state import build_update

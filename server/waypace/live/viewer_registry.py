@@ -5,7 +5,7 @@ from uuid import UUID
 from socketio import AsyncServer
 from sqlalchemy.exc import SQLAlchemyError
 
-from waypace.database import SessionFactory
+from waypace.kit.database import SessionFactory
 from waypace.live.service import filter_open_session_ids
 
 POLL_INTERVAL_S = 1

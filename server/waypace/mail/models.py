@@ -3,8 +3,8 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import UserId
-from waypace.database import Base
+from waypace.kit.columns import UserId
+from waypace.kit.database import Base
 
 
 class OutboxMail(Base):

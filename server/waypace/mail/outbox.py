@@ -7,8 +7,8 @@ from uuid import UUID
 from fastapi import Depends
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.database import DbSession
-from waypace.jobs.queue import AppJobQueue, JobQueue
+from waypace.kit.database import DbSession
+from waypace.kit.jobs.queue import AppJobQueue, JobQueue
 from waypace.mail.models import OutboxMail
 from waypace.mail.tasks import SEND_MAIL_JOB
 

@@ -3,8 +3,8 @@ from email.utils import formatdate
 
 import aiosmtplib
 
+from waypace.kit.settings import Settings
 from waypace.mail.models import OutboxMail
-from waypace.settings import Settings
 
 SMTP_TIMEOUT_S = 20
 IMPLICIT_TLS_PORT = 465

@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.jobs.job import Job, JobContext
+from waypace.kit.jobs.job import Job, JobContext
 from waypace.mail.models import OutboxMail
 from waypace.mail.smtp import send_mail
 

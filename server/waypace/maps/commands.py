@@ -3,9 +3,9 @@ from typing import Annotated
 
 import typer
 
+from waypace.kit.settings import MapSettings
 from waypace.maps.importing.errors import MapImportError
 from waypace.maps.importing.region_import import import_region
-from waypace.settings import MapSettings
 
 app = typer.Typer()
 

@@ -6,11 +6,11 @@ from dataclasses import dataclass
 from functools import lru_cache
 from pathlib import Path
 
+from waypace.kit.settings import MapSettings
 from waypace.maps.array_archive import map_array_archive, select_prefix
 from waypace.maps.basemap_style import LAYER_STYLES, LayerName
 from waypace.maps.geometry_table import GeometryTable
 from waypace.maps.terrain import TerrainGrid
-from waypace.settings import MapSettings
 from waypace.tracks.geo import FloatArray
 
 FORMAT_VERSION = 1

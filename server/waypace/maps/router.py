@@ -5,14 +5,14 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Path, Request, Response
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
+from waypace.kit.database import DbSession
+from waypace.kit.rate_limit import AppRateLimiter, get_client_address
+from waypace.kit.settings import AppSettings
 from waypace.maps import service
 from waypace.maps.basemap_style import MapTheme
 from waypace.maps.regions import load_regions
 from waypace.maps.schemas import LoopRequest, LoopResponse, SnapRequest, SnapResponse
 from waypace.maps.tiles import render_tile
-from waypace.rate_limit import AppRateLimiter, get_client_address
-from waypace.settings import AppSettings
 from waypace.users.models import User
 
 SNAP_LIMIT_PER_USER = "300/minute"

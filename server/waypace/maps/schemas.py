@@ -2,7 +2,7 @@ from typing import Literal
 
 from pydantic import Field
 
-from waypace.schemas import ApiModel, Latitude, Longitude
+from waypace.kit.schemas import ApiModel, Latitude, Longitude
 
 MAX_WAYPOINT_COUNT = 100
 

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 import numpy as np
 from fastapi.concurrency import run_in_threadpool
 
+from waypace.kit.settings import MapSettings
 from waypace.maps.measurement import measure_leg, measure_polyline
 from waypace.maps.places import find_place_name
 from waypace.maps.projection import project_coordinates
@@ -19,7 +20,6 @@ from waypace.maps.schemas import (
     SnapResponse,
     Waypoint,
 )
-from waypace.settings import MapSettings
 
 
 class PolylineDescription(MeasuredPolyline):

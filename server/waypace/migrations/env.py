@@ -1,9 +1,9 @@
 from alembic import context
 from sqlalchemy import NullPool, create_engine
 
-from waypace.database import build_psycopg_url
-from waypace.models import load_metadata
-from waypace.settings import DatabaseSettings
+from waypace.kit.database import build_psycopg_url
+from waypace.kit.metadata import load_metadata
+from waypace.kit.settings import DatabaseSettings
 
 database_url = context.config.attributes.get("database_url") or DatabaseSettings().database_url
 

@@ -4,8 +4,8 @@ from uuid import UUID
 from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import CreatedAt, UserId, WorkoutId
-from waypace.database import Base
+from waypace.kit.columns import CreatedAt, UserId, WorkoutId
+from waypace.kit.database import Base
 
 NotificationKind = Literal["like", "comment", "follow", "plan"]
 

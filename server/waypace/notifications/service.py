@@ -8,7 +8,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.notifications.models import Notification, NotificationKind
-from waypace.plans.models import Plan
 
 
 @dataclass(frozen=True)
@@ -38,10 +37,3 @@ async def add_notification(db_session: AsyncSession, event: NotificationEvent) -
 
 async def remove_notification(db_session: AsyncSession, event: NotificationEvent) -> None:
     await db_session.execute(delete(Notification).filter_by(id=event.notification_id))
-
-
-async def notify_plan_adjustment(db_session: AsyncSession, plan: Plan, week_number: int) -> None:
-    """Replaces the week's earlier notification, so that a revised adjustment is unread again."""
-    event = NotificationEvent(plan.user_id, "plan", plan_id=plan.id, week_number=week_number)
-    await remove_notification(db_session, event)
-    await add_notification(db_session, event)

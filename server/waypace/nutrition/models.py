@@ -2,8 +2,8 @@ import datetime
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import UserId
-from waypace.database import Base
+from waypace.kit.columns import UserId
+from waypace.kit.database import Base
 
 
 class NutritionDay(Base):

@@ -3,7 +3,7 @@ from typing import Annotated
 
 from pydantic import Field
 
-from waypace.schemas import ApiModel
+from waypace.kit.schemas import ApiModel
 
 MAX_DAY_COUNT = 31
 

@@ -5,7 +5,7 @@ from datetime import datetime
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.notifications.service import notify_plan_adjustment
+from waypace.notifications.service import NotificationEvent, add_notification, remove_notification
 from waypace.plans.generator.adaptation import WeekResult, adapt_volume
 from waypace.plans.generator.sessions import convert_volume_to_duration_s, sum_volume_m
 from waypace.plans.generator.volume import is_run_walk_volume
@@ -51,7 +51,7 @@ async def _store_adjustment(
     for field_name, value in adjustment:
         setattr(row, field_name, value)
     if has_changed:
-        await notify_plan_adjustment(db_session, plan, adjustment.week_number)
+        await _notify_plan_adjustment(db_session, plan, adjustment.week_number)
 
 
 async def _adapt_week(db_session: AsyncSession, plan: Plan, week_number: int) -> None:
@@ -101,3 +101,10 @@ async def reevaluate_week(
             if plan.find_adjustment(later_number) and has_current_training_days(plan, later_number):
                 await _adapt_week(db_session, plan, later_number)
     update_statuses(plan, get_local_date(user, now))
+
+
+async def _notify_plan_adjustment(db_session: AsyncSession, plan: Plan, week_number: int) -> None:
+    """Replaces the week's earlier notification, so that a revised adjustment is unread again."""
+    event = NotificationEvent(plan.user_id, "plan", plan_id=plan.id, week_number=week_number)
+    await remove_notification(db_session, event)
+    await add_notification(db_session, event)

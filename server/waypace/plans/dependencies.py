@@ -5,16 +5,16 @@ from uuid import UUID
 from fastapi import Depends
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
-from waypace.errors import NotFoundError
+from waypace.kit.database import DbSession
+from waypace.kit.errors import NotFoundError
+from waypace.kit.rate_limit import AppRateLimiter
 from waypace.plans.adjustments import advance_plan
 from waypace.plans.models import Plan
 from waypace.plans.request_schemas import PlanRequest
 from waypace.plans.service import find_current_plan
 from waypace.plans.setup import build_plan
-from waypace.premium.gate import require_premium
-from waypace.rate_limit import AppRateLimiter
 from waypace.users.locking import lock_user
+from waypace.users.premium_gate import require_premium
 
 GENERATION_RATE_LIMIT = "120/hour"
 

@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from waypace.errors import ConflictError, InvalidFieldError, NotFoundError
+from waypace.kit.errors import ConflictError, InvalidFieldError, NotFoundError
 from waypace.plans.generator import sessions
 from waypace.plans.generator.volume import calculate_next_volume, generate_volumes
 from waypace.plans.models import Plan, PlanSession

@@ -7,8 +7,8 @@ from sqlalchemy import ForeignKey, Index, Integer, SmallInteger, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from waypace.columns import UserId
-from waypace.database import Base
+from waypace.kit.columns import UserId
+from waypace.kit.database import Base
 from waypace.plans.catalog import CatalogId
 from waypace.plans.generator.adaptation import AdjustmentReason
 from waypace.plans.generator.parameters import PlanParameters

@@ -4,10 +4,10 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
+from waypace.kit.schemas import ApiModel
 from waypace.plans.catalog import CatalogId
 from waypace.plans.generator.feasibility import MAX_DAYS_PER_WEEK
 from waypace.plans.models import GoalType
-from waypace.schemas import ApiModel
 from waypace.users.schemas import WeightKg
 
 Weekday = Annotated[int, Field(ge=0, le=6, description="Monday is 0.")]

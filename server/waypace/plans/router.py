@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, status
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
+from waypace.kit.database import DbSession
 from waypace.plans import editing, service, weights
 from waypace.plans.adjustments import reevaluate_week
 from waypace.plans.dependencies import OwnPlan, RequestedPlan, RequestTime
@@ -20,7 +20,7 @@ from waypace.plans.responses import build_catalog, build_plan_preview, build_pla
 from waypace.plans.schemas import CatalogPlan, PlanPreview, PlanResponse
 from waypace.plans.workout_handlers import release_workout_session
 from waypace.users.locking import lock_user
-from waypace.workouts.service import get_own_workout
+from waypace.workouts.queries import get_own_workout
 
 router = APIRouter(prefix="/plans", tags=["plans"])
 

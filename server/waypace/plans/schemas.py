@@ -3,12 +3,12 @@ from uuid import UUID
 
 from pydantic import Field
 
+from waypace.kit.schemas import ApiModel
 from waypace.plans.catalog import CatalogId
 from waypace.plans.generator.adaptation import AdjustmentReason
 from waypace.plans.generator.parameters import WeekPhase
 from waypace.plans.generator.sessions import SessionKind, StepKind
 from waypace.plans.models import GoalType, PlanState, SessionStatus
-from waypace.schemas import ApiModel
 
 
 class PlanStep(ApiModel):

@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
-from waypace.errors import ConflictError
+from waypace.kit.errors import ConflictError
 from waypace.plans.linking import link_stored_workouts
 from waypace.plans.models import Plan
 from waypace.users.models import User

@@ -2,7 +2,7 @@
 
 from datetime import date, datetime, timedelta
 
-from waypace.errors import InvalidFieldError
+from waypace.kit.errors import InvalidFieldError
 from waypace.plans.catalog import CATALOG
 from waypace.plans.generator.feasibility import MAX_PLAN_LENGTH, MIN_PLAN_LENGTH
 from waypace.plans.generator.goals import RACE_PROFILES_BY_MAX_DISTANCE_M

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from waypace.database import SessionFactory
-from waypace.jobs.job import Job, JobContext
+from waypace.kit.database import SessionFactory
+from waypace.kit.jobs.job import Job, JobContext
 from waypace.plans.adjustments import advance_plan
 from waypace.plans.models import Plan
 from waypace.plans.service import find_current_plan

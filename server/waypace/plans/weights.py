@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.errors import InvalidFieldError
+from waypace.kit.errors import InvalidFieldError
 from waypace.plans.models import Plan, WeightEntry
 from waypace.users.models import User
 

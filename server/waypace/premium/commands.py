@@ -5,9 +5,9 @@ from typing import Annotated
 import typer
 
 from waypace.auth.service import find_active_user
-from waypace.database import open_transaction
+from waypace.kit.database import open_transaction
+from waypace.kit.settings import DatabaseSettings
 from waypace.premium.service import grant_premium
-from waypace.settings import DatabaseSettings
 from waypace.users.models import User
 
 app = typer.Typer()

@@ -3,8 +3,8 @@ from typing import Literal
 
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import UserId
-from waypace.database import Base
+from waypace.kit.columns import UserId
+from waypace.kit.database import Base
 
 SubscriptionSource = Literal["store", "operator"]
 

@@ -3,12 +3,12 @@ from datetime import UTC, datetime
 from fastapi import APIRouter
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
-from waypace.errors import InvalidFieldError
+from waypace.kit.database import DbSession
+from waypace.kit.errors import InvalidFieldError
+from waypace.kit.rate_limit import AppRateLimiter
 from waypace.premium import service
 from waypace.premium.schemas import ReceiptRequest, SubscriptionResponse
 from waypace.premium.verifier import AppPurchaseVerifier
-from waypace.rate_limit import AppRateLimiter
 
 RECEIPT_LIMIT_PER_USER = "30/minute"
 

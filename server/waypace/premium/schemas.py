@@ -3,7 +3,7 @@ from typing import Literal
 
 from pydantic import Field
 
-from waypace.schemas import ApiModel, UserText
+from waypace.kit.schemas import ApiModel, UserText
 
 SubscriptionStatus = Literal["none", "trial", "active", "cancelled", "granted", "expired"]
 

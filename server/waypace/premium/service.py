@@ -8,7 +8,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.errors import ConflictError
+from waypace.kit.errors import ConflictError
 from waypace.premium.models import Subscription, SubscriptionSource
 from waypace.premium.schemas import SubscriptionResponse, SubscriptionStatus
 from waypace.premium.verifier import VerifiedPurchase

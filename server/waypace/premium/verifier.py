@@ -6,7 +6,7 @@ from typing import Annotated, Protocol
 
 from fastapi import Depends, Request
 
-from waypace.errors import ForbiddenError
+from waypace.kit.errors import ForbiddenError
 
 
 @dataclass(frozen=True)

@@ -5,12 +5,12 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
-from waypace.privacy.models import PrivacyZone
+from waypace.kit.database import DbSession
+from waypace.kit.rate_limit import AppRateLimiter
 from waypace.privacy.schemas import PrivacyZoneCreate, PrivacyZoneResponse
-from waypace.privacy.service import protect_positions
-from waypace.rate_limit import AppRateLimiter
+from waypace.routes.redaction import protect_positions
 from waypace.users.locking import lock_user
+from waypace.visibility.models import PrivacyZone
 
 ZONE_RATE_LIMIT = "20/hour"
 

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from waypace.schemas import ApiModel, Latitude, Longitude
+from waypace.kit.schemas import ApiModel, Latitude, Longitude
 
 
 class PrivacyZoneCreate(ApiModel):

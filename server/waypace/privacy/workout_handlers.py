@@ -1,7 +1,7 @@
 import numpy as np
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.privacy.service import protect_positions
+from waypace.routes.redaction import protect_positions
 from waypace.tracks.geo import FloatArray, calculate_length_m
 from waypace.tracks.summary_polyline import decode_valid_segments
 from waypace.workouts.events import WorkoutSaved

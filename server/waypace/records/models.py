@@ -4,8 +4,8 @@ from typing import Literal
 from sqlalchemy import Index
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import UserId, WorkoutId
-from waypace.database import Base
+from waypace.kit.columns import UserId, WorkoutId
+from waypace.kit.database import Base
 from waypace.tracks.geo import METERS_PER_MILE
 from waypace.workouts.models import Workout
 

@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 from fastapi import APIRouter
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
+from waypace.kit.database import DbSession
 from waypace.records import service
 from waypace.records.predictions import PREDICTION_WINDOW, predict_races
 from waypace.records.schemas import RecordsResponse

@@ -4,8 +4,8 @@ from uuid import UUID
 
 from pydantic import Field
 
+from waypace.kit.schemas import ApiModel
 from waypace.records.models import RaceDistance
-from waypace.schemas import ApiModel
 
 RecordKind = Literal[RaceDistance, "longest"]
 

@@ -6,8 +6,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
 from waypace.records.best_efforts import find_best_efforts_s
 from waypace.records.models import BestEffort, RaceDistance
-from waypace.tracks.trim import apply_trim
 from waypace.workouts.events import WorkoutSaved
+from waypace.workouts.trim import apply_trim
 
 
 async def _measure_best_efforts_s(

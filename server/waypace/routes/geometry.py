@@ -2,16 +2,19 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.errors import ConflictError, DomainError, InvalidFieldError
+from waypace.kit.errors import ConflictError, DomainError, InvalidFieldError
+from waypace.kit.settings import Settings
 from waypace.maps.service import describe_polyline
-from waypace.privacy.service import protect_positions
-from waypace.privacy.zones import load_zones
 from waypace.routes.models import Route
-from waypace.routes.redaction import MIN_ROUTE_DISTANCE_M, find_longest_visible_segment
-from waypace.settings import Settings
+from waypace.routes.redaction import (
+    MIN_ROUTE_DISTANCE_M,
+    find_longest_visible_segment,
+    protect_positions,
+)
 from waypace.tracks.geo import FloatArray, calculate_length_m
 from waypace.tracks.polyline_codec import decode_polyline
 from waypace.tracks.summary_polyline import decode_valid_segments
+from waypace.visibility.zones import load_zones
 
 MAX_ROUTE_DISTANCE_M = 1_000_000
 

@@ -4,9 +4,9 @@ from sqlalchemy import REAL, Computed, Double, ForeignKey, Index, false, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import CreatedAt, UserId
-from waypace.database import Base
-from waypace.schemas import Privacy
+from waypace.kit.columns import CreatedAt, UserId
+from waypace.kit.database import Base
+from waypace.kit.schemas import Privacy
 
 
 class Route(Base):

@@ -5,10 +5,10 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, Select, case, literal, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.errors import NotFoundError
-from waypace.privacy.visibility import build_visibility_predicate
+from waypace.kit.errors import NotFoundError
 from waypace.routes.models import Route, SavedRoute
 from waypace.users.locking import lock_user
+from waypace.visibility.predicates import build_visibility_predicate
 
 
 def select_visible_routes(viewer_id: UUID) -> Select[Route]:

@@ -7,10 +7,11 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.maps.measurement import round_coordinates
-from waypace.privacy.redaction import Circle, redact_track
 from waypace.routes.models import Route
 from waypace.tracks.geo import FloatArray, calculate_length_m
 from waypace.tracks.polyline_codec import decode_polyline, encode_polyline
+from waypace.visibility.redaction import Circle, redact_track
+from waypace.visibility.zones import create_missing_zones, load_zones
 
 MIN_ROUTE_DISTANCE_M = 100
 
@@ -53,3 +54,9 @@ def _replace_polyline(route: Route, coordinates: FloatArray) -> None:
         route.start_lat, route.start_lng = coordinates[0].tolist()
         route.elev_gain_m = route.elevation_profile_m = route.start_place_name = None
         route.needs_description = True
+
+
+async def protect_positions(db_session: AsyncSession, user_id: UUID, positions: FloatArray) -> None:
+    """Make sure that each position has a zone, and apply new zones to the user's shared routes."""
+    if await create_missing_zones(db_session, user_id, positions):
+        await redact_shared_routes(db_session, user_id, await load_zones(db_session, user_id))

@@ -3,9 +3,9 @@ from uuid import UUID
 from sqlalchemy import Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypace.kit.settings import Settings
 from waypace.routes.models import Route
 from waypace.routes.schemas import RouteFields, RouteOwnerDetails, RouteResponse
-from waypace.settings import Settings
 from waypace.users.models import User
 
 

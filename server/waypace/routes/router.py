@@ -4,8 +4,9 @@ from uuid import UUID
 from fastapi import APIRouter, Query, status
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
-from waypace.rate_limit import AppRateLimiter
+from waypace.kit.database import DbSession
+from waypace.kit.rate_limit import AppRateLimiter
+from waypace.kit.settings import AppSettings
 from waypace.routes import queries, search, service
 from waypace.routes.responses import get_route_response, list_route_responses
 from waypace.routes.schemas import (
@@ -16,7 +17,6 @@ from waypace.routes.schemas import (
     RouteUpdate,
 )
 from waypace.routes.share_router import router as share_router
-from waypace.settings import AppSettings
 
 CREATION_LIMIT_PER_USER = "60/minute"
 

@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field, StringConstraints
 
+from waypace.kit.schemas import ApiModel, Latitude, Longitude, Privacy, UserText
 from waypace.maps.schemas import MeasuredPolyline
-from waypace.schemas import ApiModel, Latitude, Longitude, Privacy, UserText
 
 RouteName = Annotated[UserText, Field(min_length=1, max_length=100)]
 ShareToken = Annotated[UserText, StringConstraints(max_length=100)]

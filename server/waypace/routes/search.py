@@ -9,11 +9,11 @@ from sqlalchemy import ColumnElement, Double, Select, func, literal, literal_col
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.privacy.visibility import build_visibility_predicate
+from waypace.kit.text_search import build_word_conditions
 from waypace.routes.models import Route
 from waypace.routes.schemas import NearbyRoutesQuery, RouteDistanceFilter, RouteSearchQuery
-from waypace.text_search import build_word_conditions
 from waypace.tracks.geo import EARTH_RADIUS_M, convert_to_unit_vectors
+from waypace.visibility.predicates import build_visibility_predicate
 
 MAX_RESULT_COUNT = 30
 SHORT_TEXT_RADIUS_M = 10_000

@@ -7,11 +7,11 @@ from sqlalchemy import Select, delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.errors import ConflictError
+from waypace.kit.errors import ConflictError
+from waypace.kit.settings import Settings
 from waypace.routes import geometry, queries
 from waypace.routes.models import Route, SavedRoute
 from waypace.routes.schemas import RouteCreate, RouteUpdate
-from waypace.settings import Settings
 from waypace.users.locking import lock_user
 
 # Applies separately to a user's own routes and their saved routes; the phone caches both lists.

@@ -6,12 +6,12 @@ from fastapi import APIRouter, status
 from fastapi.responses import HTMLResponse
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.database import DbSession
-from waypace.errors import NotFoundError
+from waypace.kit.database import DbSession
+from waypace.kit.errors import NotFoundError
+from waypace.kit.settings import AppSettings
 from waypace.routes import page, queries, service
 from waypace.routes.responses import get_route_response
 from waypace.routes.schemas import RouteResponse, ShareToken
-from waypace.settings import AppSettings
 from waypace.users.models import User
 
 router = APIRouter()

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from sqlalchemy import select
 
-from waypace.jobs.job import Job, JobContext
+from waypace.kit.jobs.job import Job, JobContext
 from waypace.routes.geometry import set_geometry
 from waypace.routes.models import Route
 from waypace.tracks.polyline_codec import decode_polyline

@@ -1,9 +1,9 @@
 from fastapi import APIRouter, status
 
 from waypace.auth.dependencies import CurrentUser
+from waypace.kit.rate_limit import AppRateLimiter
+from waypace.kit.settings import AppSettings
 from waypace.mail.outbox import AppMailOutbox
-from waypace.rate_limit import AppRateLimiter
-from waypace.settings import AppSettings
 from waypace.support.schemas import SupportMessageRequest
 from waypace.users.models import User
 

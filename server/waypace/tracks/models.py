@@ -1,7 +1,7 @@
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import WorkoutId
-from waypace.database import Base
+from waypace.kit.columns import WorkoutId
+from waypace.kit.database import Base
 
 
 class WorkoutTrack(Base):

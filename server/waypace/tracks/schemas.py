@@ -2,7 +2,7 @@ from typing import Annotated, Literal, Self
 
 from pydantic import Field, model_validator
 
-from waypace.schemas import ApiModel, Latitude, Longitude
+from waypace.kit.schemas import ApiModel, Latitude, Longitude
 
 # 48 hours at one point per second, with a margin for the points that mark pauses.
 MAX_TRACK_POINT_COUNT = 200_000

@@ -6,7 +6,7 @@ from sqlalchemy import BigInteger, SmallInteger, func
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.database import Base
+from waypace.kit.database import Base
 
 Sex = Literal["female", "male", "other"]
 Units = Literal["metric", "imperial"]

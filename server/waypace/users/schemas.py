@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 
-from waypace.schemas import ApiModel, UserText
+from waypace.kit.schemas import ApiModel, UserText
 from waypace.users.models import Sex, Units
 
 MIN_AGE_YEARS = 13

@@ -6,9 +6,9 @@ from sqlalchemy import BigInteger, Index, false, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.columns import UserId, WorkoutId
-from waypace.database import Base
-from waypace.schemas import Privacy
+from waypace.kit.columns import UserId
+from waypace.kit.database import Base
+from waypace.kit.schemas import Privacy
 
 WorkoutSource = Literal["gps", "manual", "import"]
 
@@ -93,20 +93,3 @@ class WorkoutTombstone(Base):
     workout_id: Mapped[UUID] = mapped_column(primary_key=True)
     revision: Mapped[int] = mapped_column(BigInteger)
     merged_into_id: Mapped[UUID | None]
-
-
-class AppliedMutation(Base):
-    """Makes a repeated mutation a no-op, even after later edits from another phone."""
-
-    __tablename__ = "applied_mutations"
-
-    workout_id: Mapped[WorkoutId] = mapped_column(primary_key=True)
-    mutation_id: Mapped[UUID] = mapped_column(primary_key=True)
-
-
-class SyncState(Base):
-    """One row. A new `sync_epoch` tells phones that the database was restored from a backup."""
-
-    __tablename__ = "sync_state"
-
-    sync_epoch: Mapped[UUID] = mapped_column(primary_key=True)

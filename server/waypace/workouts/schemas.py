@@ -5,7 +5,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
-from waypace.schemas import ApiModel, Privacy, Timestamp, UserText
+from waypace.kit.schemas import ApiModel, Privacy, Timestamp, UserText
 from waypace.workouts.models import WorkoutSource
 
 MAX_DURATION_S = 48 * 3600

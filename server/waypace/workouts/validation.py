@@ -2,7 +2,7 @@
 
 from datetime import UTC, datetime, timedelta
 
-from waypace.errors import InvalidFieldError
+from waypace.kit.errors import InvalidFieldError
 from waypace.workouts.models import WorkoutSource
 from waypace.workouts.schemas import MAX_DURATION_S, EditableWorkoutFields
 

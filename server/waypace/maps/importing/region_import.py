@@ -5,6 +5,7 @@ import numpy as np
 import shapely
 from shapely.geometry.base import BaseGeometry
 
+from waypace.kit.settings import MapSettings
 from waypace.maps.array_archive import Arrays, add_prefix, pack_blobs, write_array_archive
 from waypace.maps.basemap_style import LAYER_STYLES
 from waypace.maps.geometry_table import GeometryArray, build_geometry_table
@@ -16,7 +17,6 @@ from waypace.maps.importing.sea import build_sea_polygons
 from waypace.maps.importing.srtm import read_terrain_grid
 from waypace.maps.projection import calculate_bounds, project_coordinates
 from waypace.maps.regions import FORMAT_VERSION, REGION_SUFFIX
-from waypace.settings import MapSettings
 from waypace.tracks.geo import FloatArray
 
 

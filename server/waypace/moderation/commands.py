@@ -1,0 +1,28 @@
+import asyncio
+from datetime import UTC, datetime
+from uuid import UUID
+
+import typer
+from sqlalchemy.exc import NoResultFound
+
+from waypace.community.models import ContentKind
+from waypace.kit.database import open_transaction
+from waypace.kit.settings import DatabaseSettings
+from waypace.moderation.service import remove_content
+
+app = typer.Typer()
+
+
+async def _commit_removal(content_kind: ContentKind, content_id: UUID) -> None:
+    async with open_transaction(DatabaseSettings().database_url) as db_session:
+        await remove_content(db_session, content_kind, content_id, now=datetime.now(UTC))
+
+
+@app.command("remove-content")
+def run_remove_content(content_kind: ContentKind, content_id: UUID) -> None:
+    """Delete a comment or route, make a workout private and untitled, or reset a person's name."""
+    try:
+        asyncio.run(_commit_removal(content_kind, content_id))
+    except NoResultFound as error:
+        raise typer.BadParameter(f"no {content_kind} has the id {content_id}") from error
+    typer.echo(f"{content_kind} {content_id}: content removed")

@@ -1,0 +1,44 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from waypace.kit.columns import UserId, WorkoutId
+from waypace.kit.database import Base
+
+
+class ImportFingerprint(Base):
+    """A device's workout as it arrived, so that it is recognized after an edit or a deletion."""
+
+    __tablename__ = "import_fingerprints"
+    __table_args__ = (Index(None, "user_id", "start_at"),)
+
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    user_id: Mapped[UserId]
+    # Null once the user has deleted the workout.
+    workout_id: Mapped[WorkoutId | None] = mapped_column(index=True)
+    start_at: Mapped[datetime]
+    duration_s: Mapped[int]
+    moving_s: Mapped[int]
+    # Null when the source named no sport.
+    activity_type_id: Mapped[int | None]
+    # Set if this import created the workout: a later `updated_at` there means a user's edit.
+    workout_updated_at: Mapped[datetime | None]
+
+
+class AppliedMutation(Base):
+    """Makes a repeated mutation a no-op, even after later edits from another phone."""
+
+    __tablename__ = "applied_mutations"
+
+    workout_id: Mapped[WorkoutId] = mapped_column(primary_key=True)
+    mutation_id: Mapped[UUID] = mapped_column(primary_key=True)
+
+
+class SyncState(Base):
+    """One row. A new `sync_epoch` tells phones that the database was restored from a backup."""
+
+    __tablename__ = "sync_state"
+
+    sync_epoch: Mapped[UUID] = mapped_column(primary_key=True)
