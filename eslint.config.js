@@ -60,6 +60,7 @@ module.exports = [
       'ios/',
       'server/.venv/',
       'server/var/',
+      'server/waypace/web/static/vendor/',
       'vendor/',
       'src/services/api/schema.generated.ts',
     ],

@@ -11,11 +11,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.databases import create_temporary_database
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
-from waypace.imports.analysis import AnalyzedWorkout
-from waypace.imports.archive import UploadReader
-from waypace.imports.decoding import DecodedItem
 from waypace.imports.models import ImportItem
-from waypace.imports.storing import store_item
+from waypace.imports.pipeline import import_item, read_entry
+from waypace.imports.stages.stage1_unpack import UploadReader
+from waypace.imports.stages.stage3_analyze import AnalyzedItem, AnalyzedWorkout
 from waypace.kit.database import open_transaction
 from waypace.migrations.runner import migrate_database
 from waypace.users.models import User
@@ -49,7 +48,7 @@ def compare_workout(workout: AnalyzedWorkout, expected: ManifestEntry) -> list[s
 
 
 def compare_file(
-    entry: ManifestEntry, items: list[DecodedItem], report: list[ImportItem]
+    entry: ManifestEntry, items: list[AnalyzedItem], report: list[ImportItem]
 ) -> list[str]:
     if entry["startAt"] is None:
         is_expected = all(
@@ -78,9 +77,9 @@ async def check_files(
     for index, entry in enumerate(manifest):
         reader = UploadReader(directory / entry["file"], entry["file"])
         items = [
-            item for upload_entry in reader.iterate_entries() for item in upload_entry.decode()
+            item for upload_entry in reader.iterate_entries() for item in read_entry(upload_entry)
         ]
-        report = [await store_item(db_session, user, item, entry["file"]) for item in items]
+        report = [await import_item(db_session, user, item, entry["file"]) for item in items]
         differences = compare_file(entry, items, report)
         # The manifest marks a duplicate pair by naming each file in the other's note.
         is_duplicate_expected = any(other["file"] in entry["note"] for other in manifest[:index])

@@ -57,7 +57,8 @@ def test_log_has_no_token_or_position(production_run, private_text):
 def test_unhandled_exception_gets_the_error_shape(production_run):
     response = production_run.failed_response
 
-    assert (response.status_code, response.json()["code"]) == (500, "internal_error")
+    assert response.status_code == 500
+    assert response.json()["code"] == "internal_error"
 
 
 def test_traceback_has_the_request_id(production_run):

@@ -58,7 +58,9 @@ async def test_data_of_the_first_revision_is_served_after_migration(
     changes = (await client.get("/workouts/changes")).json()
 
     [workout] = changes["workouts"]
-    assert (workout["title"], workout["distanceM"], len(changes["tombstones"])) == ("Töölö", 111, 1)
+    assert workout["title"] == "Töölö"
+    assert workout["distanceM"] == 111
+    assert len(changes["tombstones"]) == 1
     assert (await client.get(f"/workouts/{workout['id']}/track")).json() == {
         "altitudeSource": "gps",
         "t": [1_000, 61_000],

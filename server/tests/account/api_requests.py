@@ -30,4 +30,8 @@ async def send_support_message(client, **overrides):
 
 def get_field_error(response):
     [field_error] = response.json()["fieldErrors"]
-    return response.status_code, field_error["field"], field_error["code"]
+    return {
+        "status": response.status_code,
+        "field": field_error["field"],
+        "code": field_error["code"],
+    }

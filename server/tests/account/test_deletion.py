@@ -4,7 +4,11 @@ from tests.account.api_requests import EMAIL, PASSWORD, delete_account, get_fiel
 async def test_wrong_password_deletes_nothing(client):
     response = await delete_account(client, "wrong")
 
-    assert get_field_error(response) == (422, "currentPassword", "wrong_password")
+    assert get_field_error(response) == {
+        "status": 422,
+        "field": "currentPassword",
+        "code": "wrong_password",
+    }
     assert (await client.get("/me")).status_code == 200
 
 

@@ -20,7 +20,11 @@ async def test_new_password_replaces_the_old_one(client, anonymous_client):
 async def test_wrong_current_password_is_a_field_error(client):
     response = await change_password(client, current_password="wrong")
 
-    assert get_field_error(response) == (422, "currentPassword", "wrong_password")
+    assert get_field_error(response) == {
+        "status": 422,
+        "field": "currentPassword",
+        "code": "wrong_password",
+    }
 
 
 async def test_only_the_calling_phone_stays_signed_in(client, anonymous_client, tokens):

@@ -14,7 +14,7 @@ from tests.account.api_requests import (
 from tests.support.table_scan import list_tables_matching
 from waypace.account.tasks import delete_expired_credentials
 
-INVALID_CODE_ERROR = (422, "code", "invalid_reset_code")
+INVALID_CODE_ERROR = {"status": 422, "field": "code", "code": "invalid_reset_code"}
 
 
 @pytest.fixture

@@ -40,7 +40,8 @@ async def test_sign_in_ignores_email_case_and_surrounding_spaces(anonymous_clien
 async def test_sign_in_rejects_wrong_credentials(anonymous_client, tokens, override):
     response = await anonymous_client.post("/auth/session", json=CREDENTIALS | override)
 
-    assert (response.status_code, response.json()["code"]) == (401, "invalid_credentials")
+    assert response.status_code == 401
+    assert response.json()["code"] == "invalid_credentials"
 
 
 async def test_eleventh_sign_in_attempt_is_rate_limited(anonymous_client):

@@ -7,7 +7,6 @@ from sqlalchemy import event, insert
 from tests.community.factories import create_followee, get_json, list_all_values, list_values
 from tests.factories import START_AT, build_workout_fields, create_user, create_workout
 from tests.routes.factories import build_polyline
-from waypace.community.workout_queries import FEED_WINDOW_SIZE
 from waypace.sync.workout_writes import delete_workout
 from waypace.workouts.models import Workout
 
@@ -60,14 +59,12 @@ async def test_workouts_with_the_same_start_appear_once_each(client, db_session,
     assert len(workout_ids) == len(set(workout_ids)) == 13
 
 
-async def test_a_page_is_full_when_strangers_fill_the_window(client, db_session, user):
+async def test_a_page_is_full_however_much_strangers_post(client, db_session, user):
     await create_hourly_workouts(db_session, user, [*range(9), 20])
     stranger = await create_user(db_session)
     fields = build_workout_fields(privacy="public", start_at=START_AT + timedelta(hours=10))
     row = fields.model_dump() | {"user_id": stranger.id, "revision": 1, "updated_at": START_AT}
-    await db_session.execute(
-        insert(Workout), [row | {"id": uuid4()} for _ in range(FEED_WINDOW_SIZE)]
-    )
+    await db_session.execute(insert(Workout), [row | {"id": uuid4()} for _ in range(1_000)])
 
     titles = await list_values(client, "/feed", "title")
 
@@ -116,7 +113,8 @@ async def test_distance_and_time_are_rounded(client, db_session, user):
 
     (item,) = (await get_json(client, "/feed"))["items"]
 
-    assert (item["distanceM"], item["movingS"]) == (9_900, 2_940)
+    assert item["distanceM"] == 9_900
+    assert item["movingS"] == 2_940
 
 
 async def test_a_hidden_map_is_not_sent(client, db_session, user):

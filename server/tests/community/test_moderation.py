@@ -21,7 +21,9 @@ async def test_the_command_unshares_a_workout_and_resets_its_title(engine, run_c
         await run_command("remove-content", "workout", workout.id)
 
         await db_session.refresh(workout)
-        assert (workout.privacy, workout.title, workout.revision) == ("private", "Morning run", 2)
+        assert workout.privacy == "private"
+        assert workout.title == "Morning run"
+        assert workout.revision == 2
 
 
 async def test_the_command_fails_for_an_unknown_id(run_command):

@@ -81,7 +81,11 @@ async def test_a_profile_counts_what_the_viewer_may_see(client, db_session, othe
 
 
 @pytest.mark.parametrize(
-    ("list_name", "expected_flags"), [("followees", (False, True)), ("followers", (True, False))]
+    ("list_name", "expected_flags"),
+    [
+        ("followees", {"isFollowee": False, "isFollower": True}),
+        ("followers", {"isFollowee": True, "isFollower": False}),
+    ],
 )
 async def test_removing_a_follow_keeps_the_opposite_one(
     client, db_session, user, list_name, expected_flags
@@ -92,7 +96,7 @@ async def test_removing_a_follow_keeps_the_opposite_one(
     await client.delete(f"/me/{list_name}/{friend.id}")
 
     profile = await get_json(client, f"/people/{friend.id}")
-    assert (profile["isFollowee"], profile["isFollower"]) == expected_flags
+    assert {name: profile[name] for name in expected_flags} == expected_flags
 
 
 @pytest.mark.parametrize("list_name", ["followees", "blocks"])
@@ -119,7 +123,8 @@ async def test_unblocking_does_not_restore_follows(client, db_session, user):
     await client.delete(f"/me/blocks/{friend.id}")
 
     profile = await get_json(client, f"/people/{friend.id}")
-    assert (profile["isFollowee"], profile["isFollower"]) == (False, False)
+    assert profile["isFollowee"] is False
+    assert profile["isFollower"] is False
 
 
 async def test_a_blocked_user_cannot_follow(client, other_client, user, other_user):

@@ -20,7 +20,8 @@ async def test_a_repeated_like_counts_once(other_client, workout):
     await other_client.put(f"{url}/like")
 
     shared_workout = await get_json(other_client, url)
-    assert (shared_workout["likeCount"], shared_workout["isLiked"]) == (1, True)
+    assert shared_workout["likeCount"] == 1
+    assert shared_workout["isLiked"] is True
 
 
 async def test_unliking_keeps_the_likes_of_others(client, other_client, workout):
@@ -94,7 +95,8 @@ async def test_a_block_hides_reactions_on_a_third_users_workout(
     await blocker_client.put(f"/me/blocks/{other_user.id}")
 
     shared_workout = await get_json(blocker_client, url)
-    assert (shared_workout["likeCount"], shared_workout["commentCount"]) == (0, 0)
+    assert shared_workout["likeCount"] == 0
+    assert shared_workout["commentCount"] == 0
     assert await list_comment_texts(blocker_client, workout) == []
     assert await list_values(blocker_client, f"{url}/likes", "id") == []
 

@@ -4,7 +4,7 @@ import pytest
 from fastapi.routing import iter_route_contexts
 
 from tests.contract.openapi import OPERATIONS
-from waypace.kit.middleware import MAX_BODY_BYTES_BY_PATH
+from waypace.main import MAX_BODY_BYTES_BY_PATH
 
 PUBLIC_OPERATIONS = {
     "POST /auth/register",
@@ -47,7 +47,8 @@ async def test_large_body_is_not_read_without_a_valid_token(anonymous_client, pa
 
     response = await anonymous_client.post(path, content=generate_chunks(), headers=headers)
 
-    assert (response.status_code, unread_chunks) == (401, [b"{}"])
+    assert response.status_code == 401
+    assert unread_chunks == [b"{}"]
 
 
 def test_only_public_pages_are_outside_the_openapi_file(shared_app):

@@ -39,7 +39,8 @@ def test_every_request_string_and_list_has_a_limit():
 async def test_declared_size_over_the_limit_is_refused_without_the_body(client, path, size_bytes):
     response = await client.post(path, headers={"Content-Length": str(size_bytes)})
 
-    assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
+    assert response.status_code == 413
+    assert response.json()["code"] == "content_too_large"
 
 
 async def test_endless_chunked_body_is_refused(client):
@@ -49,7 +50,8 @@ async def test_endless_chunked_body_is_refused(client):
 
     response = await client.post("/routes", content=generate_chunks(), headers=JSON_HEADERS)
 
-    assert (response.status_code, response.json()["code"]) == (413, "content_too_large")
+    assert response.status_code == 413
+    assert response.json()["code"] == "content_too_large"
 
 
 async def test_sync_accepts_20_mib(client):

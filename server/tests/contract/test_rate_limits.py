@@ -7,15 +7,16 @@ from waypace.kit.errors import RateLimitedError
 
 
 @pytest.fixture
-def exhausted_user_limit(app, user):
+async def exhausted_user_limit(app, user):
     for _ in range(1_200):
-        app.state.rate_limiter.count_user_request(user.id)
+        await app.state.rate_limiter.count_user_request(user.id)
 
 
 async def test_user_is_limited_to_1200_requests_per_minute(client, exhausted_user_limit):
     response = await client.get("/me")
 
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert response.status_code == 429
+    assert response.json()["code"] == "rate_limited"
 
 
 async def test_limited_request_has_a_retry_after_header(client, exhausted_user_limit):
@@ -32,15 +33,16 @@ async def test_user_limit_does_not_affect_others(other_client, exhausted_user_li
 
 async def test_address_is_limited_to_6000_requests_per_minute(app, anonymous_client):
     for _ in range(6_000):
-        app.state.rate_limiter.count_address_request("127.0.0.1")
+        await app.state.rate_limiter.count_address_request("127.0.0.1")
 
     response = await anonymous_client.post("/auth/refresh", json={"refreshToken": "unknown"})
 
-    assert (response.status_code, response.json()["code"]) == (429, "rate_limited")
+    assert response.status_code == 429
+    assert response.json()["code"] == "rate_limited"
 
 
-async def test_limit_ends_after_a_minute(client, exhausted_user_limit, monkeypatch):
-    monkeypatch.setattr(rate_limit, "monotonic", lambda: time.monotonic() + 60)
+async def test_limit_ends_after_a_minute(client, exhausted_user_limit, time_machine):
+    time_machine.move_to(time.time() + 60)
 
     response = await client.get("/me")
 

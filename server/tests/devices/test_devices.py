@@ -27,7 +27,8 @@ async def test_same_id_in_another_account_is_another_device(client, other_client
 async def test_shoe_sensor_needs_premium(client):
     response = await client.put(DEVICE_PATH, json=SHOE_SENSOR)
 
-    assert (response.status_code, response.json()["code"]) == (403, "premium_required")
+    assert response.status_code == 403
+    assert response.json()["code"] == "premium_required"
 
 
 async def test_premium_account_connects_a_shoe_sensor(create_client, db_session):

@@ -28,7 +28,8 @@ async def test_request_during_an_outage_gets_503(client, database_proxy):
 
     response = await client.get("/me")
 
-    assert (response.status_code, response.json()["code"]) == (503, "service_unavailable")
+    assert response.status_code == 503
+    assert response.json()["code"] == "service_unavailable"
 
 
 async def test_first_requests_after_a_restart_succeed(client, database_proxy):
@@ -67,7 +68,8 @@ async def test_sync_interrupted_by_a_restart_succeeds_on_retry(client, engine, d
 async def test_commit_on_a_full_disk_is_not_acknowledged(client, full_database_disk):
     response = await client.post("/workouts/sync", json={"mutations": [build_mutation()]})
 
-    assert (response.status_code, response.json()["code"]) == (507, "insufficient_storage")
+    assert response.status_code == 507
+    assert response.json()["code"] == "insufficient_storage"
     assert await list_workout_titles(client) == []
 
 

@@ -73,7 +73,8 @@ async def test_mail_waits_in_the_outbox(anonymous_client, db_session, user):
 async def test_readiness_is_degraded(anonymous_client):
     response = await anonymous_client.get("/health/ready")
 
-    assert (response.status_code, response.json()) == (200, {"status": "degraded"})
+    assert response.status_code == 200
+    assert response.json() == {"status": "degraded"}
 
 
 async def test_readiness_recovers_after_the_outage(anonymous_client, redis_proxy):

@@ -16,7 +16,8 @@ async def test_upload_that_does_not_reach_the_disk_is_refused(
 
     response = await client.post("/imports?fileName=run.gpx", files={"file": b"<gpx/>"})
 
-    assert (response.status_code, response.json()["code"]) == (expected_status, expected_code)
+    assert response.status_code == expected_status
+    assert response.json()["code"] == expected_code
 
 
 async def test_refused_upload_leaves_no_file_and_no_import(client, settings, monkeypatch):

@@ -9,6 +9,8 @@ from fitdecode import FIT_UTC_REFERENCE, profile
 from fitdecode.utils import compute_crc
 
 from tests.factories import METERS_PER_LATITUDE_DEGREE, START_AT
+from waypace.imports.pipeline import read_file
+from waypace.imports.stages.stage1_unpack import UnpackedFile
 
 FIT_START = round(START_AT.timestamp()) - FIT_UTC_REFERENCE
 FIT_MESSAGE_TYPES = {item.name: item for item in profile.MESSAGE_TYPES.values()}
@@ -125,3 +127,7 @@ def build_zip(contents_by_name):
         for name, content in contents_by_name.items():
             archive.writestr(name, content)
     return stream.getvalue()
+
+
+def analyze_file(content):
+    return read_file(UnpackedFile(content))

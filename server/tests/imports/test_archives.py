@@ -11,7 +11,7 @@ from tests.imports.activity_files import (
     encode_fit_records,
 )
 from tests.imports.uploads import import_file, list_items
-from waypace.imports import decoding, limits
+from waypace.imports import limits
 
 STRAVA_HEADER = (
     "Activity ID,Activity Date,Activity Name,Activity Type,Activity Description,"
@@ -57,11 +57,9 @@ async def test_a_strava_index_names_its_files(client, job_context):
     await import_file(client, job_context, build_zip(files))
 
     [workout] = await list_workouts(client)
-    assert (workout["title"], workout["notes"], workout["activityTypeId"]) == (
-        "Park loop",
-        "Muddy",
-        3,
-    )
+    assert workout["title"] == "Park loop"
+    assert workout["notes"] == "Muddy"
+    assert workout["activityTypeId"] == 3
 
 
 async def test_a_strava_row_without_a_file_is_a_workout(client, job_context):
@@ -70,7 +68,8 @@ async def test_a_strava_row_without_a_file_is_a_workout(client, job_context):
     await import_file(client, job_context, build_zip({"activities.csv": STRAVA_HEADER + row}))
 
     [workout] = await list_workouts(client)
-    assert (workout["startAt"], workout["distanceM"]) == ("2026-05-04T19:30:00Z", 5_000)
+    assert workout["startAt"] == "2026-05-04T19:30:00Z"
+    assert workout["distanceM"] == 5_000
 
 
 async def test_a_strava_index_saved_by_a_spreadsheet_is_reported(client, job_context):
@@ -99,7 +98,7 @@ async def test_a_third_level_of_archives_is_skipped(client, job_context):
 
 
 async def test_a_file_that_unpacks_beyond_the_limit_is_skipped(client, job_context, monkeypatch):
-    monkeypatch.setattr(decoding, "MAX_FILE_BYTES", 2_000)
+    monkeypatch.setattr(limits, "MAX_FILE_BYTES", 2_000)
 
     file_import = await import_file(client, job_context, gzip.compress(build_gpx()), "run.gpx.gz")
 

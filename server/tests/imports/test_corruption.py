@@ -4,6 +4,7 @@ from contextlib import suppress
 import pytest
 
 from tests.imports.activity_files import (
+    analyze_file,
     build_fit,
     build_gpx,
     build_tcx,
@@ -11,7 +12,6 @@ from tests.imports.activity_files import (
     encode_fit_records,
     encode_fit_session,
 )
-from waypace.imports.decoding import decode_file
 from waypace.imports.errors import FileRefusedError
 
 
@@ -30,4 +30,4 @@ def test_corrupted_bytes_give_an_item_or_a_refusal(content):
         corrupted[generator.randrange(len(content))] = generator.randrange(256)
 
         with suppress(FileRefusedError):
-            assert decode_file(bytes(corrupted)) != []
+            assert analyze_file(bytes(corrupted)) != []

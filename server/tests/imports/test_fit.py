@@ -2,17 +2,17 @@ import pytest
 
 from tests.imports.activity_files import (
     FIT_START,
+    analyze_file,
     build_fit,
     encode_fit_message,
     encode_fit_records,
     encode_fit_session,
     encode_fit_timer,
 )
-from waypace.imports.decoding import decode_file
 
 
 def decode_workout(*messages, **file_id):
-    [workout] = decode_file(build_fit(*messages, **file_id))
+    [workout] = analyze_file(build_fit(*messages, **file_id))
     return workout
 
 
@@ -21,7 +21,9 @@ def test_stated_totals_are_kept():
 
     metrics = decode_workout(encode_fit_records(), session).metrics
 
-    assert (metrics.distance_m, metrics.moving_s, metrics.elev_gain_m) == (2_500, 590, 12)
+    assert metrics.distance_m == 2_500
+    assert metrics.moving_s == 590
+    assert metrics.elev_gain_m == 12
 
 
 def test_records_between_timer_events_do_not_count():
@@ -29,7 +31,8 @@ def test_records_between_timer_events_do_not_count():
 
     metrics = decode_workout(encode_fit_records(), *timer_events, encode_fit_session()).metrics
 
-    assert (metrics.moving_s, metrics.distance_m) == (400, 1_600)
+    assert metrics.moving_s == 400
+    assert metrics.distance_m == 1_600
 
 
 @pytest.mark.parametrize(
@@ -48,41 +51,43 @@ def test_a_multisport_file_gives_one_workout_per_sport():
     sports_by_second = {0: "cycling", 200: "transition", 300: "running"}
     sessions = [encode_fit_session(*item) for item in sports_by_second.items()]
 
-    workouts = decode_file(build_fit(encode_fit_records(), *sessions))
+    workouts = analyze_file(build_fit(encode_fit_records(), *sessions))
 
     summaries = [(workout.activity_type_id, workout.metrics.distance_m) for workout in workouts]
     assert summaries == [(4, 800), (1, 1_200)]
 
 
 def test_device_relative_times_are_refused():
-    [error] = decode_file(build_fit(encode_fit_records(start=17_000_000)))
+    [error] = analyze_file(build_fit(encode_fit_records(start=17_000_000)))
 
     assert error.reason == "no_date"
 
 
 def test_a_course_is_offered_as_a_route():
-    [route] = decode_file(build_fit(encode_fit_records(), type="course"))
+    [route] = analyze_file(build_fit(encode_fit_records(), type="course"))
 
     assert round(route.distance_m) == 2_400
 
 
 def test_a_truncated_file_keeps_its_readable_part():
-    [workout] = decode_file(build_fit(encode_fit_records())[:-10])
+    [workout] = analyze_file(build_fit(encode_fit_records())[:-10])
 
-    assert (workout.metrics.duration_s, workout.activity.is_damaged) == (590, True)
+    assert workout.metrics.duration_s == 590
+    assert workout.activity.is_damaged is True
 
 
 def test_a_file_whose_data_size_was_never_written_keeps_its_records():
     content = build_fit(encode_fit_records())
 
-    [workout] = decode_file(content[:4] + bytes(4) + content[8:-2])
+    [workout] = analyze_file(content[:4] + bytes(4) + content[8:-2])
 
-    assert (workout.metrics.duration_s, workout.activity.is_damaged) == (600, True)
+    assert workout.metrics.duration_s == 600
+    assert workout.activity.is_damaged is True
 
 
 @pytest.mark.parametrize("padding", [b"\n", bytes(512)], ids=["newline", "zeros"])
 def test_padding_after_a_complete_file_is_not_damage(padding):
-    [workout] = decode_file(build_fit(encode_fit_records()) + padding)
+    [workout] = analyze_file(build_fit(encode_fit_records()) + padding)
 
     assert not workout.activity.is_damaged
 

@@ -12,7 +12,8 @@ def test_inspect_file_prints_each_workout(tmp_path):
     result = CliRunner().invoke(cli_app, ["inspect-file", str(tmp_path / "run.gpx")])
 
     [workout] = json.loads(result.stdout)
-    assert (workout["pointCount"], workout["trackDistanceM"]) == (61, 2_400)
+    assert workout["pointCount"] == 61
+    assert workout["trackDistanceM"] == 2_400
 
 
 def test_inspect_file_prints_the_reason_of_a_refusal(tmp_path):

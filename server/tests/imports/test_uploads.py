@@ -12,7 +12,8 @@ async def test_an_imported_workout_is_private(client, job_context):
     await import_file(client, job_context, build_gpx())
 
     [workout] = await list_workouts(client)
-    assert (workout["source"], workout["privacy"]) == ("import", "private")
+    assert workout["source"] == "import"
+    assert workout["privacy"] == "private"
 
 
 async def test_an_untitled_file_is_named_in_the_users_time_zone(client, job_context):
@@ -21,7 +22,8 @@ async def test_an_untitled_file_is_named_in_the_users_time_zone(client, job_cont
     await import_file(client, job_context, build_gpx(name="20260504_0700.gpx"))
 
     [workout] = await list_workouts(client)
-    assert (workout["title"], workout["utcOffsetMin"]) == ("Afternoon run", 540)
+    assert workout["title"] == "Afternoon run"
+    assert workout["utcOffsetMin"] == 540
 
 
 @pytest.mark.parametrize(
@@ -39,7 +41,8 @@ async def test_a_file_without_times_is_offered_as_a_route(client, job_context):
     file_import = await import_file(client, job_context, ROUTE_GPX, "Lake loop.gpx")
 
     [item] = await list_items(client, file_import, "route")
-    assert (item["route"]["name"], round(item["route"]["distanceM"])) == ("Lake loop", 1_112)
+    assert item["route"]["name"] == "Lake loop"
+    assert round(item["route"]["distanceM"]) == 1_112
 
 
 async def test_the_report_says_that_a_file_was_damaged(client, job_context):

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.imports.activity_files import (
+    analyze_file,
     build_gpx,
     build_gpx_document,
     build_gpx_segment,
@@ -9,19 +10,20 @@ from tests.imports.activity_files import (
     build_tcx_lap,
 )
 from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
-from waypace.imports.decoding import decode_file
 from waypace.imports.errors import FileRefusedError
 
 
 def decode_metrics(content):
-    [workout] = decode_file(content)
+    [workout] = analyze_file(content)
     return workout.metrics
 
 
 def test_missing_totals_come_from_the_track():
     metrics = decode_metrics(build_gpx(extensions="<hr>150</hr>"))
 
-    assert (metrics.duration_s, metrics.distance_m, metrics.avg_hr) == (600, 2_400, 150)
+    assert metrics.duration_s == 600
+    assert metrics.distance_m == 2_400
+    assert metrics.avg_hr == 150
 
 
 @pytest.mark.parametrize(
@@ -36,9 +38,10 @@ def test_missing_totals_come_from_the_track():
     ],
 )
 def test_exporter_quirks_give_the_same_result(content):
-    [workout] = decode_file(content)
+    [workout] = analyze_file(content)
 
-    assert (workout.metrics.duration_s, workout.metrics.distance_m) == (600, 2_400)
+    assert workout.metrics.duration_s == 600
+    assert workout.metrics.distance_m == 2_400
     assert not workout.activity.is_damaged
 
 
@@ -51,7 +54,9 @@ def test_a_new_gpx_segment_is_a_pause():
 
     metrics = decode_metrics(build_gpx_document(build_gpx_track(*segments)))
 
-    assert (metrics.duration_s, metrics.moving_s, metrics.distance_m) == (300, 200, 800)
+    assert metrics.duration_s == 300
+    assert metrics.moving_s == 200
+    assert metrics.distance_m == 800
 
 
 def test_a_long_gap_without_movement_is_a_pause():
@@ -68,35 +73,38 @@ def test_a_long_gap_with_movement_is_lost_signal():
 def test_only_adjacent_gpx_tracks_form_one_workout(gap_s, expected_count):
     later_track = build_gpx_track(build_gpx_segment([600 + gap_s, 700 + gap_s]))
 
-    assert len(decode_file(build_gpx_document(build_gpx_track() + later_track))) == expected_count
+    assert len(analyze_file(build_gpx_document(build_gpx_track() + later_track))) == expected_count
 
 
 @pytest.mark.parametrize(("sport", "expected_id"), [("9", 1), ("1", 4), ("Trail Running", 5)])
 def test_sport_names_map_to_the_catalog(sport, expected_id):
-    [workout] = decode_file(build_gpx(sport=sport))
+    [workout] = analyze_file(build_gpx(sport=sport))
 
-    assert (workout.activity_type_id, workout.is_type_inferred) == (expected_id, False)
+    assert workout.activity_type_id == expected_id
+    assert workout.is_type_inferred is False
 
 
 @pytest.mark.parametrize("sport", ["Canoe", "Handcycle", "Sail", "Skateboard", "Wheelchair"])
 def test_another_strava_sport_at_running_speed_is_not_a_run(sport):
-    [workout] = decode_file(build_gpx(sport=sport))
+    [workout] = analyze_file(build_gpx(sport=sport))
 
     assert workout.activity_type_id not in RUN_ACTIVITY_TYPE_IDS
 
 
 def test_an_unknown_sport_is_inferred_from_speed():
-    [workout] = decode_file(build_gpx(sport="other"))
+    [workout] = analyze_file(build_gpx(sport="other"))
 
-    assert (workout.activity_type_id, workout.is_type_inferred) == (1, True)
+    assert workout.activity_type_id == 1
+    assert workout.is_type_inferred is True
 
 
 def test_a_truncated_file_keeps_its_readable_part():
     content = build_gpx()
 
-    [workout] = decode_file(content[: content.index(b"<time>2026-05-04T07:05:10")])
+    [workout] = analyze_file(content[: content.index(b"<time>2026-05-04T07:05:10")])
 
-    assert (workout.metrics.duration_s, workout.activity.is_damaged) == (300, True)
+    assert workout.metrics.duration_s == 300
+    assert workout.activity.is_damaged is True
 
 
 def test_entities_stay_unresolved(tmp_path):
@@ -104,14 +112,14 @@ def test_entities_stay_unresolved(tmp_path):
     secret_path.write_text("secret")
     doctype = f'<!DOCTYPE gpx [<!ENTITY file SYSTEM "{secret_path.as_uri()}">]>'.encode()
 
-    [workout] = decode_file(build_gpx(name="Run&file;").replace(b"<gpx", doctype + b"<gpx"))
+    [workout] = analyze_file(build_gpx(name="Run&file;").replace(b"<gpx", doctype + b"<gpx"))
 
     assert workout.activity.title == "Run"
 
 
 def test_a_document_with_too_many_nodes_is_refused():
     with pytest.raises(FileRefusedError, match="points or nodes"):
-        decode_file(build_gpx_document("<a/>" * 600_000))
+        analyze_file(build_gpx_document("<a/>" * 600_000))
 
 
 def test_tcx_laps_add_up_to_the_stated_totals():
@@ -120,7 +128,9 @@ def test_tcx_laps_add_up_to_the_stated_totals():
 
     metrics = decode_metrics(build_tcx(*laps))
 
-    assert (metrics.duration_s, metrics.moving_s, metrics.distance_m) == (600, 580, 2_000)
+    assert metrics.duration_s == 600
+    assert metrics.moving_s == 580
+    assert metrics.distance_m == 2_000
 
 
 def test_a_second_tcx_track_in_a_lap_is_a_pause():
@@ -140,6 +150,6 @@ def test_a_tcx_lap_without_points_is_a_workout():
 
 
 def test_a_workout_over_48_hours_is_refused():
-    [error] = decode_file(build_gpx(range(0, 180_000, 3_600)))
+    [error] = analyze_file(build_gpx(range(0, 180_000, 3_600)))
 
     assert error.reason == "too_long"

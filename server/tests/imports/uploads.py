@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from waypace.imports.processing import run_import
+from waypace.imports.runs import run_import
 
 
 async def upload_file(client, content, file_name="upload"):

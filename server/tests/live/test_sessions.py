@@ -74,7 +74,8 @@ async def test_ending_erases_the_positions(client, db_session, session):
     await client.delete(f"/live-sessions/{session.id}")
 
     await db_session.refresh(session)
-    assert (session.last_lat, await count_trail_points(db_session)) == (None, 0)
+    assert session.last_lat is None
+    assert await count_trail_points(db_session) == 0
 
 
 async def test_ended_session_accepts_no_position(client, db_session, session):
@@ -130,7 +131,8 @@ async def test_trail_length_is_limited(db_session, session):
 
     await post_position(db_session, session)
 
-    assert (session.last_lat, await count_trail_points(db_session)) == (60, 0)
+    assert session.last_lat == 60
+    assert await count_trail_points(db_session) == 0
 
 
 @pytest.mark.parametrize(("idle_s", "expected_is_stale"), [(599, False), (600, True)])
@@ -172,4 +174,5 @@ async def test_session_ends_after_48_hours_despite_positions(db_session, session
 async def test_viewer_page_is_not_indexed_and_sends_no_referrer(anonymous_client):
     headers = (await anonymous_client.get("/live")).headers
 
-    assert (headers["X-Robots-Tag"], headers["Referrer-Policy"]) == ("noindex", "no-referrer")
+    assert headers["X-Robots-Tag"] == "noindex"
+    assert headers["Referrer-Policy"] == "no-referrer"

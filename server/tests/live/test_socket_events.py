@@ -108,14 +108,17 @@ async def test_position_reaches_a_viewer_on_another_process(runner, viewer, sess
 
     event_name, update = await viewer.receive_event()
 
-    assert (event_name, update["status"]) == ("live:update", "live")
-    assert (update["position"]["lat"], update["position"]["lng"]) == (60.2, 24.9)
+    assert event_name == "live:update"
+    assert update["status"] == "live"
+    assert update["position"]["lat"] == 60.2
+    assert update["position"]["lng"] == 24.9
 
 
 async def test_viewer_waits_for_the_first_position(connect_client, session):
     _, state = await (await connect_client()).join_session(session.viewer_token)
 
-    assert (state["status"], state["position"]) == ("waiting", None)
+    assert state["status"] == "waiting"
+    assert state["position"] is None
 
 
 async def test_late_viewer_gets_the_stored_state(connect_client, runner, session):
@@ -124,7 +127,8 @@ async def test_late_viewer_gets_the_stored_state(connect_client, runner, session
 
     _, state = await (await connect_client()).join_session(session.viewer_token)
 
-    assert (state["displayName"], state["trail"]) == ("Test Runner", [[60.1, 24.1], [60.2, 24.2]])
+    assert state["displayName"] == "Test Runner"
+    assert state["trail"] == [[60.1, 24.1], [60.2, 24.2]]
 
 
 @pytest.mark.parametrize(("offset_s", "expected_age_s"), [(-300, 300), (3600, 0)])

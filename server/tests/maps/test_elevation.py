@@ -46,7 +46,8 @@ async def test_elevation_is_null_without_a_tile(client, import_ways):
 
     route = await request_snap(client, (0, 0), (0, 2000))
 
-    assert (route["elevGainM"], route["elevationProfileM"]) == (None, None)
+    assert route["elevGainM"] is None
+    assert route["elevationProfileM"] is None
 
 
 @pytest.mark.parametrize(("void_length_m", "expected_gain_m"), [(200, 100), (700, None)])

@@ -7,7 +7,8 @@ async def test_a_plan_adjustment_notifies_its_owner(driver):
     await driver.run_job("2026-05-11T00:05")
 
     (adjustment,) = await list_values(driver.client, "/notifications", "planAdjustment")
-    assert (adjustment["weekNumber"], adjustment["volumeM"]) == (2, 18_000)
+    assert adjustment["weekNumber"] == 2
+    assert adjustment["volumeM"] == 18_000
 
 
 async def test_a_revised_adjustment_makes_its_notification_unread_again(driver):

@@ -181,4 +181,5 @@ async def test_skipped_session_counts_as_not_done(driver):
     await driver.run_job(SECOND_MONDAY)
 
     [adjustment] = (await driver.get_plan())["adjustments"]
-    assert (adjustment["doneCount"], adjustment["sessionCount"]) == (3, 4)
+    assert adjustment["doneCount"] == 3
+    assert adjustment["sessionCount"] == 4

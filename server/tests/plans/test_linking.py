@@ -49,7 +49,8 @@ async def test_deleting_a_workout_releases_its_session(driver, today, expected_s
     await driver.delete_workout(workout_id)
 
     session = await driver.get_session(TUESDAY)
-    assert (session["status"], session["workoutId"]) == (expected_status, None)
+    assert session["status"] == expected_status
+    assert session["workoutId"] is None
 
 
 async def test_link_follows_a_workout_to_its_new_date(driver):

@@ -21,7 +21,9 @@ async def test_free_user_starts_a_fixed_plan(driver):
 
     plan = await driver.start_plan(**FIXED_PLAN)
 
-    assert (plan["state"], plan["adaptive"], plan["targetDate"]) == ("active", False, "2026-07-26")
+    assert plan["state"] == "active"
+    assert plan["adaptive"] is False
+    assert plan["targetDate"] == "2026-07-26"
 
 
 async def test_preview_stores_nothing(driver):

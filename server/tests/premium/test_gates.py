@@ -24,7 +24,8 @@ async def test_gated_request_needs_premium(
 
     response = await client.request(method, path, json=body)
 
-    assert (response.status_code, response.json()["code"]) == (403, "premium_required")
+    assert response.status_code == 403
+    assert response.json()["code"] == "premium_required"
 
 
 @pytest.mark.parametrize(("method", "path", "body"), GATED_REQUESTS)

@@ -64,7 +64,8 @@ async def test_production_server_accepts_no_fake_receipt(app, client, settings):
 
     response = await submit_receipt(client)
 
-    assert (response.status_code, await get_premium_until(client)) == (403, None)
+    assert response.status_code == 403
+    assert await get_premium_until(client) is None
 
 
 async def test_receipt_is_bound_to_one_account(client, other_client):

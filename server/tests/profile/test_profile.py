@@ -6,7 +6,8 @@ async def test_update_changes_only_the_sent_fields(client):
 
     profile = (await client.get("/me")).json()
 
-    assert (profile["weightKg"], profile["displayName"]) == (72.5, "Test Runner")
+    assert profile["weightKg"] == 72.5
+    assert profile["displayName"] == "Test Runner"
 
 
 async def test_update_cannot_set_premium_until(client):

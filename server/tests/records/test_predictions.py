@@ -17,7 +17,8 @@ def test_5k_in_25_minutes_predicts_10k_in_52_07():
 def test_the_marathon_is_a_range():
     marathon = predict_from({"half": 7_200})["marathon"]
 
-    assert (round(marathon.duration_s), round(marathon.max_duration_s)) == (15_012, 15_978)
+    assert round(marathon.duration_s) == 15_012
+    assert round(marathon.max_duration_s) == 15_978
 
 
 def test_the_strongest_effort_is_the_reference():

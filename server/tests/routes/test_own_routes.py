@@ -19,7 +19,8 @@ async def test_a_new_route_is_private(client):
 async def test_a_route_outside_the_map_has_a_distance_and_no_elevation(client):
     route = await post_route(client, polyline=build_polyline((0, 0), (1500, 0)))
 
-    assert (round(route["distanceM"]), route["elevGainM"]) == (1500, None)
+    assert round(route["distanceM"]) == 1500
+    assert route["elevGainM"] is None
 
 
 async def test_a_retry_creates_one_route_with_the_latest_name(client):
@@ -51,7 +52,8 @@ async def test_the_id_of_another_users_route_is_refused(client, other_user, db_s
 async def test_an_unusable_polyline_is_refused(client, encoded_polyline, expected_code):
     response = await client.post("/routes", json=build_route_body(polyline=encoded_polyline))
 
-    assert (response.status_code, response.json()["code"]) == (422, expected_code)
+    assert response.status_code == 422
+    assert response.json()["code"] == expected_code
 
 
 async def test_the_route_count_is_limited(client, monkeypatch):
@@ -68,7 +70,8 @@ async def test_renaming_keeps_the_privacy(client, db_session, user):
 
     body = (await client.patch(f"/routes/{route.id}", json={"name": " Hills "})).json()
 
-    assert (body["name"], body["privacy"]) == ("Hills", "friends")
+    assert body["name"] == "Hills"
+    assert body["privacy"] == "friends"
 
 
 async def test_deleting_removes_the_route(client, db_session, user):

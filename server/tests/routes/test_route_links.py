@@ -28,7 +28,8 @@ async def test_sharing_again_keeps_the_link(client, linked_route):
 async def test_a_recipient_sees_the_route_without_owner_details(other_client, linked_route):
     body = (await other_client.get("/shared-routes/token")).json()
 
-    assert (body["name"], body["ownerDetails"]) == ("Riverside", None)
+    assert body["name"] == "Riverside"
+    assert body["ownerDetails"] is None
 
 
 async def test_a_recipient_can_save_the_route(other_client, linked_route):

@@ -104,7 +104,8 @@ def test_a_later_zone_moves_the_start(route_cut_by_later_zone):
 def test_a_later_zone_clears_the_place_name_until_the_job_runs(route_cut_by_later_zone):
     route = route_cut_by_later_zone
 
-    assert (route.start_place_name, route.needs_description) == (None, True)
+    assert route.start_place_name is None
+    assert route.needs_description is True
 
 
 async def test_the_job_describes_a_cut_route(db_session, job_context, route_cut_by_later_zone):

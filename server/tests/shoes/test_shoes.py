@@ -36,7 +36,8 @@ async def test_deletion_is_idempotent(client):
 
     response = await client.delete(SHOE_PATH)
 
-    assert (response.status_code, (await client.get("/shoes")).json()) == (204, [])
+    assert response.status_code == 204
+    assert (await client.get("/shoes")).json() == []
 
 
 async def test_another_account_cannot_delete_a_pair(client, other_client):
@@ -56,7 +57,8 @@ async def test_blank_name_is_refused(client):
 async def test_pair_beyond_the_limit_is_refused(full_account_client):
     response = await full_account_client.put(f"/shoes/{uuid4()}", json=TRAINERS)
 
-    assert (response.status_code, response.json()["code"]) == (409, "equipment_limit_reached")
+    assert response.status_code == 409
+    assert response.json()["code"] == "equipment_limit_reached"
 
 
 async def test_pair_can_be_edited_at_the_limit(full_account_client):

@@ -65,7 +65,9 @@ async def test_a_recorded_track_keeps_its_positions_and_gains_heart_rate(client,
     workout = await merge_mutations(client, *order_mutations([recording, build_import()]))
 
     track = (await client.get(f"/workouts/{workout['id']}/track")).json()
-    assert (workout["avgHr"], track["hr"][0], track["lng"][0]) == (150, 150, 24.94)
+    assert workout["avgHr"] == 150
+    assert track["hr"][0] == 150
+    assert track["lng"][0] == 24.94
 
 
 @EITHER_ORDER
@@ -74,7 +76,8 @@ async def test_a_shared_manual_entry_hides_the_map_that_it_gains(client, order_m
 
     workout = await merge_mutations(client, *order_mutations([entry, build_import()]))
 
-    assert (workout["hasTrack"], workout["isMapHidden"]) == (True, True)
+    assert workout["hasTrack"] is True
+    assert workout["isMapHidden"] is True
 
 
 async def test_an_entered_title_replaces_a_default_one(client):
@@ -98,7 +101,8 @@ async def test_an_edited_import_keeps_its_values(client):
 
     workout = await merge_mutations(client, create, edit, build_mutation(effort=7))
 
-    assert (workout["activityTypeId"], workout["effort"]) == (5, 7)
+    assert workout["activityTypeId"] == 5
+    assert workout["effort"] == 7
 
 
 async def test_an_offline_edit_from_before_a_merge_keeps_both(client):
@@ -108,7 +112,8 @@ async def test_an_offline_edit_from_before_a_merge_keeps_both(client):
 
     workout = await merge_mutations(client, create, build_import(), edit)
 
-    assert (workout["effort"], workout["avgHr"]) == (7, 150)
+    assert workout["effort"] == 7
+    assert workout["avgHr"] == 150
 
 
 async def test_an_offline_edit_of_a_manual_entry_keeps_the_gained_distance(client):
@@ -135,7 +140,8 @@ async def test_a_trimmed_workout_matches_its_original_and_stays_trimmed(client):
 
     workout = await merge_mutations(client, recording, build_import())
 
-    assert (workout["durationS"], workout["avgHr"]) == (100, 150)
+    assert workout["durationS"] == 100
+    assert workout["avgHr"] == 150
 
 
 async def test_an_edit_of_a_merged_id_reaches_the_merge_target(client):
@@ -154,7 +160,9 @@ async def test_an_edit_of_a_merged_id_does_not_clear_the_merge_targets_values(cl
 
     workout = await merge_mutations(client, recording, duplicate, edit)
 
-    assert (workout["title"], workout["notes"], workout["effort"]) == ("Hill reps", "Windy", 7)
+    assert workout["title"] == "Hill reps"
+    assert workout["notes"] == "Windy"
+    assert workout["effort"] == 7
 
 
 async def test_a_retry_of_a_merged_create_changes_nothing(client):
@@ -189,4 +197,5 @@ async def test_a_third_duplicate_does_not_override_the_users_values(client):
 
     workout = await merge_mutations(client, build_import(), recording, manual_entry)
 
-    assert (workout["source"], workout["notes"]) == ("gps", "Windy")
+    assert workout["source"] == "gps"
+    assert workout["notes"] == "Windy"

@@ -28,7 +28,8 @@ async def test_changes_start_after_the_given_revision(client, workouts):
 async def test_full_page_points_to_the_next_page(client, workouts):
     changes = await get_changes(client, limit=2)
 
-    assert (changes["lastRevision"], changes["hasMore"]) == (2, True)
+    assert changes["lastRevision"] == 2
+    assert changes["hasMore"] is True
 
 
 async def test_deletion_arrives_as_a_tombstone_without_content(client, workouts):

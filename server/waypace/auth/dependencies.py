@@ -19,7 +19,7 @@ async def get_current_user(
     rate_limiter: AppRateLimiter,
 ) -> User:
     user = await authenticate_access_token(db_session, credentials.credentials, settings)
-    rate_limiter.count_user_request(user.id)
+    await rate_limiter.count_user_request(user.id)
     return user
 
 

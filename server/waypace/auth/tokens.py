@@ -7,7 +7,7 @@ from typing import Any
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.auth.models import RefreshToken
@@ -19,8 +19,6 @@ from waypace.users.models import User
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
 SIGNING_ALGORITHM = "HS256"
-# Built once, because every authenticated request runs it.
-SELECT_USER = select(User).where(User.id == bindparam("user_id"))
 
 
 def hash_token(token: str) -> str:
@@ -52,7 +50,7 @@ async def authenticate_access_token(
     db_session: AsyncSession, access_token: str, settings: Settings
 ) -> User:
     claims = decode_access_token(access_token, settings)
-    user = await db_session.scalar(SELECT_USER, {"user_id": UUID(claims["sub"])})
+    user = await db_session.get(User, UUID(claims["sub"]))
     if user is None or user.deleted_at is not None or user.token_version != claims["ver"]:
         raise UnauthorizedError("access_token was revoked")
     return user

@@ -8,10 +8,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.community.schemas import PersonSummary, SharedWorkout, SharedWorkoutPage
 from waypace.community.workout_queries import (
-    FEED_PAGE,
     FEED_PAGE_SIZE,
-    PROFILE_PAGE,
-    SINGLE_WORKOUT,
+    select_feed_page,
+    select_profile_page,
+    select_shared_workout,
 )
 from waypace.kit.errors import NotFoundError
 from waypace.kit.pagination import Cursor, Rows, split_page
@@ -36,8 +36,8 @@ async def get_visible_workout(
 async def get_shared_workout(
     db_session: AsyncSession, *, workout_id: UUID, viewer_id: UUID
 ) -> SharedWorkout:
-    parameters = {"workout_id": workout_id, "viewer_id": viewer_id}
-    rows = (await db_session.execute(SINGLE_WORKOUT, parameters)).all()
+    statement = select_shared_workout(workout_id=workout_id, viewer_id=viewer_id)
+    rows = (await db_session.execute(statement)).all()
     if not rows:
         raise NotFoundError(f"workout {workout_id} does not exist")
     return (await _load_shared_workouts(db_session, rows))[0]
@@ -48,13 +48,9 @@ async def list_shared_workouts(
 ) -> SharedWorkoutPage:
     """A page of the workouts of `owner_id`, or without one, of the viewer's feed."""
     result = await db_session.execute(
-        FEED_PAGE if owner_id is None else PROFILE_PAGE,
-        {
-            "viewer_id": viewer_id,
-            "owner_id": owner_id,
-            "cursor_timestamp": cursor.timestamp,
-            "cursor_id": cursor.id,
-        },
+        select_feed_page(cursor, viewer_id=viewer_id)
+        if owner_id is None
+        else select_profile_page(cursor, owner_id=owner_id, viewer_id=viewer_id)
     )
     rows, next_cursor = split_page(result.all(), FEED_PAGE_SIZE)
     items = await _load_shared_workouts(db_session, rows)

@@ -10,14 +10,18 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.exports.account_tables import build_table_queries
+from waypace.exports.archive_format import (
+    ARCHIVED_WORKOUT_SUFFIX,
+    ArchivedDynamics,
+    ArchivedFields,
+    ArchivedWorkout,
+)
 from waypace.exports.gpx import build_route_gpx, build_workout_gpx
-from waypace.exports.schemas import ARCHIVED_WORKOUT_SUFFIX, ArchivedWorkout
 from waypace.form_tips.storage import load_dynamics
 from waypace.kit.database import SessionFactory
 from waypace.routes.queries import select_own_routes
 from waypace.tracks.storage import load_track
 from waypace.workouts.models import Workout
-from waypace.workouts.schemas import WorkoutFields
 
 WORKOUTS_PER_TRANSACTION = 10
 COMPRESSION_LEVEL = 3
@@ -50,7 +54,7 @@ async def write_account_archive(
 async def _write_account_data(db_session: AsyncSession, user_id: UUID, archive: ZipFile) -> None:
     for table_name, query in build_table_queries(user_id).items():
         rows = [dict(row) for row in (await db_session.execute(query)).mappings()]
-        archive.writestr(f"account/{table_name}.json", to_json(rows, indent=2))
+        archive.writestr(f"account/{table_name}.json", to_json(rows, indent=2, by_alias=False))
     for route in await db_session.scalars(select_own_routes(user_id)):
         archive.writestr(f"routes/{route.id}.gpx", build_route_gpx(route))
 
@@ -59,8 +63,8 @@ async def _write_workout(db_session: AsyncSession, workout: Workout, archive: Zi
     archived_workout = ArchivedWorkout(
         format_version=1,
         id=workout.id,
-        workout=WorkoutFields.model_validate(workout),
-        dynamics=await load_dynamics(db_session, workout.id),
+        workout=ArchivedFields.model_validate(workout),
+        dynamics=ArchivedDynamics.model_validate(await load_dynamics(db_session, workout.id)),
         track=await load_track(db_session, workout.id),
     )
     stem = f"workouts/{workout.local_date}-{workout.id}"

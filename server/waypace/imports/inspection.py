@@ -4,10 +4,11 @@ from collections.abc import Iterator
 from pathlib import Path
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
-from waypace.imports.archive import UploadReader
 from waypace.imports.errors import FileRefusedError
-from waypace.imports.incoming import build_incoming_workout
-from waypace.imports.schemas import InspectedWorkout, OfferedRoute
+from waypace.imports.pipeline import read_entry
+from waypace.imports.schemas import InspectedWorkout
+from waypace.imports.stages.stage1_unpack import UploadReader
+from waypace.imports.stages.stage4_personalize import PersonalizedItem, personalize_item
 from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.tracks.measurement import measure_track
 from waypace.users.models import User
@@ -15,16 +16,13 @@ from waypace.users.models import User
 
 def iterate_file_items(
     path: Path,
-) -> Iterator[tuple[str, IncomingWorkout | OfferedRoute | FileRefusedError]]:
+) -> Iterator[tuple[str, PersonalizedItem]]:
     """Yield each item with the name of the file that it came from."""
     user = User(time_zone="UTC")
     try:
         for entry in UploadReader(path, path.name).iterate_entries():
-            for item in entry.decode():
-                if isinstance(item, OfferedRoute | FileRefusedError):
-                    yield entry.name, item
-                else:
-                    yield entry.name, build_incoming_workout(item, user)
+            for item in read_entry(entry):
+                yield entry.name, personalize_item(item, user)
     except FileRefusedError as error:
         yield path.name, error
 

@@ -1,15 +1,13 @@
 from datetime import datetime
 from pathlib import Path
-from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func
-from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waypace.imports.errors import RefusalReason
-from waypace.imports.schemas import ImportOutcome, SkipReason
-from waypace.kit.columns import CreatedAt, UserId, WorkoutId
+from waypace.imports.schemas import ImportOutcome, OfferedRoute, SkipReason
+from waypace.kit.columns import CreatedAt, JsonDocument, UserId, WorkoutId
 from waypace.kit.database import Base
 from waypace.kit.settings import Settings
 
@@ -51,4 +49,4 @@ class ImportItem(Base):
     skip_reason: Mapped[SkipReason | None]
     is_damaged: Mapped[bool] = mapped_column(default=False)
     workout_id: Mapped[WorkoutId | None] = mapped_column(index=True)
-    route: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    route: Mapped[OfferedRoute | None] = mapped_column(JsonDocument(OfferedRoute))

@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 from uuid import UUID
 
 from waypace.imports import service
-from waypace.imports.processing import run_import
+from waypace.imports.runs import RunResult, run_import
 from waypace.kit.jobs.job import Job, JobContext
 from waypace.kit.jobs.publishing import publish_jobs
 
@@ -11,7 +11,8 @@ TIME_SLICE_S = 20
 
 
 async def process_import(context: JobContext, import_id: str) -> None:
-    if await run_import(context, UUID(import_id), time_limit_s=TIME_SLICE_S):
+    result = await run_import(context, UUID(import_id), time_limit_s=TIME_SLICE_S)
+    if result is RunResult.TIME_LIMIT_REACHED:
         publish_jobs(context.settings, PROCESS_IMPORT_JOB, [import_id])
 
 

@@ -1,15 +1,12 @@
 """The engine, the declarative base and the per-request transaction."""
 
-import select
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
-from typing import Annotated, Literal, cast
+from typing import Annotated, Literal
 
 from fastapi import Depends, Request
-from psycopg import AsyncConnection
-from sqlalchemy import URL, DateTime, Double, MetaData, Text, event, make_url
-from sqlalchemy.exc import DisconnectionError
+from sqlalchemy import URL, DateTime, Double, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -17,7 +14,6 @@ from sqlalchemy.ext.asyncio import (
     create_async_engine,
 )
 from sqlalchemy.orm import DeclarativeBase, registry
-from sqlalchemy.pool import ConnectionPoolEntry
 
 POOL_TIMEOUT_S = 10
 CONNECTION_PARAMETERS = {
@@ -56,31 +52,17 @@ def build_psycopg_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def _reject_closed_connection(
-    _connection: object, entry: ConnectionPoolEntry, _proxy: object
-) -> None:
-    """Make the pool reconnect after a database restart, without the round trip of a ping.
-
-    The socket of an idle connection is readable only when the server has closed it.
-    """
-    poller = select.poll()
-    poller.register(cast(AsyncConnection, entry.driver_connection), select.POLLIN)
-    if poller.poll(0):
-        raise DisconnectionError("the server closed the idle connection")
-
-
 def create_database_engine(database_url: str, *, pool_size: int = 10) -> AsyncEngine:
-    engine = create_async_engine(
+    return create_async_engine(
         build_psycopg_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_S,
+        pool_pre_ping=True,
         # Statement parameters hold positions and hashes, which must stay out of logged errors.
         hide_parameters=True,
         connect_args=CONNECTION_PARAMETERS,
     )
-    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
-    return engine
 
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:

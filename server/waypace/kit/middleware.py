@@ -73,7 +73,7 @@ class AddressLimitMiddleware(HttpMiddleware):
         request = Request(scope)
         rate_limiter = await get_rate_limiter(request)
         try:
-            rate_limiter.count_address_request(get_client_address(request))
+            await rate_limiter.count_address_request(get_client_address(request))
         except RateLimitedError as error:
             await build_error_response(error)(scope, receive, send)
         else:

@@ -3,9 +3,7 @@
 import hashlib
 import logging
 import math
-from collections import Counter
-from collections.abc import Hashable
-from time import monotonic
+from time import monotonic, time
 from typing import Annotated
 from uuid import UUID
 
@@ -19,33 +17,12 @@ from waypace.kit.errors import RateLimitedError
 from waypace.kit.redis_options import build_timeout_options
 from waypace.kit.settings import AppSettings, Settings
 
-MAX_USER_REQUESTS_PER_MINUTE = 1_200
+USER_REQUEST_LIMIT = "1200/minute"
 # A mobile carrier puts many phones behind one address.
-MAX_ADDRESS_REQUESTS_PER_MINUTE = 6_000
+ADDRESS_REQUEST_LIMIT = "6000/minute"
 REDIS_RETRY_INTERVAL_S = 10
 
 logger = logging.getLogger(__name__)
-
-
-class RequestCounter:
-    """A per-minute limit in one process. The MemoryStorage of `limits` scans all keys per hit."""
-
-    def __init__(self, max_count: int) -> None:
-        self._max_count = max_count
-        self._counts: Counter[Hashable] = Counter()
-        self._window_end_s = -math.inf
-
-    def count_request(self, subject: Hashable) -> None:
-        now_s = monotonic()
-        if now_s >= self._window_end_s:
-            self._counts.clear()
-            self._window_end_s = now_s + 60
-        self._counts[subject] += 1
-        if self._counts[subject] > self._max_count:
-            raise RateLimitedError(
-                f"requests are limited to {self._max_count}/minute",
-                retry_after_s=math.ceil(self._window_end_s - now_s),
-            )
 
 
 class RateLimiter:
@@ -60,26 +37,39 @@ class RateLimiter:
             **build_timeout_options(),
         )
         self._redis_strategy = FixedWindowRateLimiter(storage)
-        self._fallback_strategy = FixedWindowRateLimiter(MemoryStorage())
+        self._memory_strategy = FixedWindowRateLimiter(MemoryStorage())
         self._redis_retry_time_s = -math.inf
         self._multiplier = settings.rate_limit_multiplier
-        self._user_counter = RequestCounter(MAX_USER_REQUESTS_PER_MINUTE * self._multiplier)
-        self._address_counter = RequestCounter(MAX_ADDRESS_REQUESTS_PER_MINUTE * self._multiplier)
+        self._user_rate = self._parse_limit(USER_REQUEST_LIMIT)
+        self._address_rate = self._parse_limit(ADDRESS_REQUEST_LIMIT)
 
-    def count_user_request(self, user_id: UUID) -> None:
-        self._user_counter.count_request(user_id)
+    async def count_user_request(self, user_id: UUID) -> None:
+        await self._count_request(self._user_rate, f"user:{user_id}")
 
-    def count_address_request(self, address: str | None) -> None:
-        self._address_counter.count_request(address)
+    async def count_address_request(self, address: str | None) -> None:
+        await self._count_request(self._address_rate, f"address:{address}")
 
     async def enforce_limit(self, limit: str, *, action: str, subject: object) -> None:
         """Count one `action` by `subject` against `limit`, such as "5/minute"."""
-        rate = parse(limit)
-        rate.amount *= self._multiplier
+        rate = self._parse_limit(limit)
         subject_hash = hashlib.sha256(str(subject).encode()).hexdigest()
         if not await self._count_action(rate, action, subject_hash):
             raise RateLimitedError(
                 f"{action} is limited to {rate}", retry_after_s=rate.get_expiry()
+            )
+
+    def _parse_limit(self, limit: str) -> RateLimitItem:
+        rate = parse(limit)
+        rate.amount *= self._multiplier
+        return rate
+
+    async def _count_request(self, rate: RateLimitItem, subject: str) -> None:
+        """Counted in this process, so that an ordinary request never waits for Redis."""
+        if not await self._memory_strategy.hit(rate, subject):
+            window = await self._memory_strategy.get_window_stats(rate, subject)
+            raise RateLimitedError(
+                f"requests are limited to {rate}",
+                retry_after_s=math.ceil(window.reset_time - time()),
             )
 
     async def _count_action(self, rate: RateLimitItem, *identifiers: str) -> bool:
@@ -90,7 +80,7 @@ class RateLimiter:
             except StorageError:
                 self._redis_retry_time_s = monotonic() + REDIS_RETRY_INTERVAL_S
                 logger.warning("Redis is unreachable; rate limits are counted per process")
-        return await self._fallback_strategy.hit(rate, *identifiers)
+        return await self._memory_strategy.hit(rate, *identifiers)
 
 
 async def get_rate_limiter(request: Request) -> RateLimiter:

@@ -1,13 +1,12 @@
 import datetime as dt
-from dataclasses import asdict
-from typing import Any, Literal
+from typing import Literal
 from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index, Integer, SmallInteger, text
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from waypace.kit.columns import UserId
+from waypace.kit.columns import JsonDocument, UserId
 from waypace.kit.database import Base
 from waypace.plans.catalog import CatalogId
 from waypace.plans.generator.adaptation import AdjustmentReason
@@ -30,7 +29,7 @@ class PlanSession(Base):
     # The date before any move. It identifies the session when its week is generated again.
     generated_date: Mapped[dt.date]
     kind: Mapped[SessionKind]
-    steps: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
+    steps: Mapped[tuple[Step, ...]] = mapped_column(JsonDocument(tuple[Step, ...]))
     status: Mapped[SessionStatus]
     is_resized: Mapped[bool] = mapped_column(default=False)
     workout_id: Mapped[UUID | None] = mapped_column(
@@ -40,12 +39,12 @@ class PlanSession(Base):
 
     @property
     def content(self) -> SessionContent:
-        return SessionContent(self.kind, tuple(Step(**step) for step in self.steps))
+        return SessionContent(self.kind, self.steps)
 
     @content.setter
     def content(self, content: SessionContent) -> None:
         self.kind = content.kind
-        self.steps = [asdict(step) for step in content.steps]
+        self.steps = content.steps
 
     def link_workout(self, workout_id: UUID, *, is_manual: bool = False) -> None:
         self.workout_id = workout_id

@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 
-from sqlalchemy import bindparam, exists, select
+from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.plans.adjustments import reevaluate_week
@@ -12,16 +12,17 @@ from waypace.users.models import User
 from waypace.workouts.events import WorkoutSaved
 from waypace.workouts.models import Workout
 
-# Built once, because it runs for every synced workout.
-HAS_AFFECTED_SESSION = select(
-    exists().where(
-        Plan.user_id == bindparam("user_id"),
-        Plan.is_current,
-        PlanSession.plan_id == Plan.id,
-        (PlanSession.workout_id == bindparam("workout_id"))
-        | (PlanSession.date == bindparam("date")),
+
+async def _has_affected_session(db_session: AsyncSession, workout: Workout) -> bool:
+    query = select(
+        exists().where(
+            Plan.user_id == workout.user_id,
+            Plan.is_current,
+            PlanSession.plan_id == Plan.id,
+            (PlanSession.workout_id == workout.id) | (PlanSession.date == workout.local_date),
+        )
     )
-)
+    return bool(await db_session.scalar(query))
 
 
 async def link_workout_to_session(db_session: AsyncSession, event: WorkoutSaved) -> None:
@@ -29,8 +30,7 @@ async def link_workout_to_session(db_session: AsyncSession, event: WorkoutSaved)
     if not event.has_changed("effort", *MATCHED_FIELDS):
         return
     user, workout = event.user, event.workout
-    parameters = {"user_id": user.id, "workout_id": workout.id, "date": workout.local_date}
-    is_affected = await db_session.scalar(HAS_AFFECTED_SESSION, parameters)
+    is_affected = await _has_affected_session(db_session, workout)
     plan = await find_current_plan(db_session, user.id) if is_affected else None
     if plan is None:
         return

@@ -16,6 +16,6 @@ async def get_me(user: CurrentUser) -> UserResponse:
 async def update_me(update: UserUpdate, user: CurrentUser) -> UserResponse:
     if update.hr_zone_bounds is not None:
         require_premium(user)
-    for field_name, value in update.model_dump(exclude_unset=True).items():
-        setattr(user, field_name, value)
+    for field_name in update.model_fields_set:
+        setattr(user, field_name, getattr(update, field_name))
     return UserResponse.model_validate(user)

@@ -5,8 +5,8 @@ from datetime import datetime
 from typing import get_args
 from uuid import UUID
 
-from sqlalchemy import Text, Uuid, any_, bindparam, func, literal, select, true, union_all
-from sqlalchemy.dialects.postgresql import ARRAY, array, distinct_on
+from sqlalchemy import Text, func, literal, select, true, union_all
+from sqlalchemy.dialects.postgresql import array, distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql import Subquery
 
@@ -17,12 +17,10 @@ from waypace.users.models import User
 from waypace.workouts.models import Workout
 
 RECORD_KINDS: tuple[RecordKind, ...] = get_args(RecordKind)
-USER_IDS = bindparam("user_ids", type_=ARRAY(Uuid))
-WORKOUT_IDS = bindparam("workout_ids", type_=ARRAY(Uuid))
 
 
-def _build_records_subquery() -> Subquery:
-    """One row per record of each user in the `user_ids` parameter. The earlier run wins a tie."""
+def _select_records(user_ids: Collection[UUID]) -> Subquery:
+    """One row per record of each user in `user_ids`. The earlier run wins a tie."""
     # Not VALUES, which SQLAlchemy cannot cache and would compile on every call.
     race_distances = (
         func.unnest(array(list(RACE_DISTANCES_M), type_=Text)).table_valued("kind").render_derived()
@@ -42,26 +40,20 @@ def _build_records_subquery() -> Subquery:
         .limit(1)
         .lateral()
     )
-    users = select().select_from(User).where(User.id == any_(USER_IDS))
+    users = select().select_from(User).where(User.id.in_(user_ids))
     return union_all(
         users.join(race_distances, true()).join(fastest_effort, true()).add_columns(fastest_effort),
         users.join(longest_run, true()).add_columns(longest_run),
     ).subquery()
 
 
-RECORDS = _build_records_subquery()
-BADGES = select(RECORDS.c.workout_id, RECORDS.c.kind).where(
-    RECORDS.c.workout_id == any_(WORKOUT_IDS)
-)
-
-
 async def list_personal_records(db_session: AsyncSession, user_id: UUID) -> list[PersonalRecord]:
     """From the shortest race distance to the longest, then the longest run."""
+    record_rows = _select_records([user_id])
     rows = await db_session.execute(
-        select(RECORDS.c.kind, RECORDS.c.duration_s, Workout).join(
-            Workout, Workout.id == RECORDS.c.workout_id
-        ),
-        {"user_ids": [user_id]},
+        select(record_rows.c.kind, record_rows.c.duration_s, Workout).join(
+            Workout, Workout.id == record_rows.c.workout_id
+        )
     )
     records = [
         PersonalRecord(
@@ -82,9 +74,9 @@ async def list_record_badges(
 ) -> dict[UUID, list[RecordKind]]:
     """Map each workout's id to the records that it holds, longest first, in one query."""
     badges: dict[UUID, list[RecordKind]] = {workout.id: [] for workout in workouts}
+    records = _select_records({workout.user_id for workout in workouts})
     rows = await db_session.execute(
-        BADGES,
-        {"user_ids": list({workout.user_id for workout in workouts}), "workout_ids": list(badges)},
+        select(records.c.workout_id, records.c.kind).where(records.c.workout_id.in_(badges))
     )
     for workout_id, kind in sorted(rows, key=lambda row: -RECORD_KINDS.index(row.kind)):
         badges[workout_id].append(kind)

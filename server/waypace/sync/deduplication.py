@@ -115,7 +115,7 @@ async def _merge_values(
         db_session,
         user,
         workout,
-        values=merged.fields.model_dump(),
+        values=dict(merged.fields),
         # A merge is not an edit, so an edit that a phone has yet to upload must still win.
         updated_at=workout.updated_at,
         track=None if merged.track == existing.track else merged.track,

@@ -1,11 +1,11 @@
-"""Finds the workout that an incoming one duplicates, with one query."""
+"""Finds the workout that an incoming one duplicates."""
 
 from datetime import datetime, timedelta
 from itertools import product
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Boolean, Executable, bindparam, null, select, union_all
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
@@ -13,41 +13,10 @@ from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.sync.models import ImportFingerprint
 from waypace.workouts.models import Workout
 from waypace.workouts.origin import is_from_device
-from waypace.workouts.schemas import MAX_DURATION_S, WorkoutTrim
+from waypace.workouts.schemas import MAX_DURATION_S, WorkoutFields
 
 MAX_START_DIFFERENCE_S = 60
 MAX_DURATION_DIFFERENCE_PERCENT = 5
-
-# Built once, because every create in a sync runs it.
-CANDIDATE_QUERY: Executable = union_all(
-    select(
-        Workout.id,
-        Workout.activity_type_id,
-        Workout.start_at,
-        Workout.duration_s,
-        Workout.moving_s,
-        Workout.trim,
-    ).where(
-        Workout.user_id == bindparam("user_id"),
-        # A trim moves start_at later by up to the workout's length.
-        Workout.start_at.between(bindparam("earliest_start"), bindparam("latest_trimmed_start")),
-        (Workout.start_at <= bindparam("latest_start")) | Workout.trim.is_not(None),
-        bindparam("is_from_device", type_=Boolean)
-        | (Workout.source == "import")
-        | Workout.device_name.is_not(None),
-    ),
-    select(
-        ImportFingerprint.workout_id,
-        ImportFingerprint.activity_type_id,
-        ImportFingerprint.start_at,
-        ImportFingerprint.duration_s,
-        ImportFingerprint.moving_s,
-        null(),
-    ).where(
-        ImportFingerprint.user_id == bindparam("user_id"),
-        ImportFingerprint.start_at.between(bindparam("earliest_start"), bindparam("latest_start")),
-    ),
-)
 
 
 class Timing(NamedTuple):
@@ -56,43 +25,75 @@ class Timing(NamedTuple):
     moving_s: int
 
 
+class Candidate(NamedTuple):
+    workout_id: UUID | None
+    activity_type_id: int | None
+    timings: list[Timing]
+
+
 async def list_duplicate_ids(
     db_session: AsyncSession, user_id: UUID, incoming: IncomingWorkout
 ) -> list[UUID | None]:
     """Return the matching workouts, closest start first. None stands for a deleted import."""
-    fields = incoming.fields
-    timings = _list_timings(
-        Timing(fields.start_at, fields.duration_s, fields.moving_s), fields.trim
-    )
-    tolerance = timedelta(seconds=MAX_START_DIFFERENCE_S)
-    parameters = {
-        "user_id": user_id,
-        "is_from_device": is_from_device(fields),
-        "earliest_start": timings[-1].start_at - tolerance,
-        "latest_start": fields.start_at + tolerance,
-        "latest_trimmed_start": fields.start_at + timedelta(seconds=MAX_DURATION_S),
-    }
-    matches = []
-    for workout_id, type_id, *timing, trim in await db_session.execute(CANDIDATE_QUERY, parameters):
-        if not _is_same_family(incoming, type_id):
-            continue
-        candidate_timings = _list_timings(
-            Timing(*timing), WorkoutTrim.model_validate(trim) if trim else None
-        )
-        matches += [
-            (abs(first.start_at - second.start_at), workout_id)
-            for first, second in product(timings, candidate_timings)
-            if _is_same_timing(first, second)
-        ]
+    timings = _list_timings(incoming.fields)
+    candidates = await _list_workout_candidates(db_session, user_id, incoming, timings)
+    candidates += await _list_fingerprint_candidates(db_session, user_id, timings)
+    matches = [
+        (abs(first.start_at - second.start_at), candidate.workout_id)
+        for candidate in candidates
+        if _is_same_family(incoming, candidate.activity_type_id)
+        for first, second in product(timings, candidate.timings)
+        if _is_same_timing(first, second)
+    ]
     return [workout_id for _, workout_id in sorted(matches, key=lambda match: match[0])]
 
 
-def _list_timings(timing: Timing, trim: WorkoutTrim | None) -> list[Timing]:
+async def _list_workout_candidates(
+    db_session: AsyncSession, user_id: UUID, incoming: IncomingWorkout, timings: list[Timing]
+) -> list[Candidate]:
+    earliest_start, latest_start = _calculate_start_range(timings)
+    query = select(Workout).where(
+        Workout.user_id == user_id,
+        # A trim moves start_at later by up to the workout's length.
+        Workout.start_at.between(earliest_start, latest_start + timedelta(seconds=MAX_DURATION_S)),
+        (Workout.start_at <= latest_start) | Workout.trim.is_not(None),
+    )
+    return [
+        Candidate(workout.id, workout.activity_type_id, _list_timings(workout))
+        for workout in await db_session.scalars(query)
+        if is_from_device(workout) or is_from_device(incoming.fields)
+    ]
+
+
+async def _list_fingerprint_candidates(
+    db_session: AsyncSession, user_id: UUID, timings: list[Timing]
+) -> list[Candidate]:
+    query = select(ImportFingerprint).where(
+        ImportFingerprint.user_id == user_id,
+        ImportFingerprint.start_at.between(*_calculate_start_range(timings)),
+    )
+    return [
+        Candidate(
+            row.workout_id,
+            row.activity_type_id,
+            [Timing(row.start_at, row.duration_s, row.moving_s)],
+        )
+        for row in await db_session.scalars(query)
+    ]
+
+
+def _calculate_start_range(timings: list[Timing]) -> tuple[datetime, datetime]:
+    tolerance = timedelta(seconds=MAX_START_DIFFERENCE_S)
+    return timings[-1].start_at - tolerance, timings[0].start_at + tolerance
+
+
+def _list_timings(workout: Workout | WorkoutFields) -> list[Timing]:
     """A trimmed workout also matches by its untrimmed timing, which comes last."""
-    if trim is None:
+    timing = Timing(workout.start_at, workout.duration_s, workout.moving_s)
+    if workout.trim is None:
         return [timing]
-    start_at = timing.start_at - timedelta(seconds=trim.start_offset_s)
-    original = trim.original_metrics
+    start_at = timing.start_at - timedelta(seconds=workout.trim.start_offset_s)
+    original = workout.trim.original_metrics
     return [timing, Timing(start_at, original.duration_s, original.moving_s)]
 
 

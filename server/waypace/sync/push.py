@@ -30,10 +30,6 @@ from waypace.workouts.models import Workout, WorkoutTombstone
 from waypace.workouts.schemas import EditableWorkoutFields, WorkoutFields, WorkoutResponse
 from waypace.workouts.validation import validate_workout
 
-CLAIM_MUTATION = (
-    insert(AppliedMutation).on_conflict_do_nothing().returning(AppliedMutation.mutation_id)
-)
-
 
 async def push_mutation(
     db_session: AsyncSession, user: User, raw_mutation: object
@@ -112,7 +108,9 @@ async def _apply_edit(
     validate_workout(mutation.workout, workout.source)
     if mutation.updated_at > workout.updated_at:
         restore_measured_values(mutation.workout, WorkoutFields.model_validate(workout))
-        values = mutation.workout.model_dump(include=set(EditableWorkoutFields.model_fields))
+        values = {
+            name: getattr(mutation.workout, name) for name in EditableWorkoutFields.model_fields
+        }
         await workout_writes.update_workout(
             db_session, user, workout, values=values, updated_at=mutation.updated_at
         )
@@ -151,5 +149,8 @@ async def _claim_mutation(
     db_session: AsyncSession, workout_id: UUID, mutation: WorkoutMutation
 ) -> bool:
     """Record `mutation` as applied to the workout. Return False if it already was."""
-    parameters = {"workout_id": workout_id, "mutation_id": mutation.mutation_id}
-    return await db_session.scalar(CLAIM_MUTATION, parameters) is not None
+    statement = insert(AppliedMutation).values(
+        workout_id=workout_id, mutation_id=mutation.mutation_id
+    )
+    statement = statement.on_conflict_do_nothing()
+    return await db_session.scalar(statement.returning(AppliedMutation.mutation_id)) is not None

@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, update
+from sqlalchemy import update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.sync import lifecycle
@@ -15,18 +15,16 @@ from waypace.workouts.events import WorkoutSaved
 from waypace.workouts.models import Workout, WorkoutTombstone
 from waypace.workouts.schemas import WorkoutFields
 
-INCREMENT_REVISION = (
-    update(User)
-    .where(User.id == bindparam("user_id"))
-    .values(sync_revision=User.sync_revision + 1)
-    .returning(User.sync_revision)
-    .execution_options(synchronize_session=False)
-)
-
 
 async def allocate_revision(db_session: AsyncSession, user_id: UUID) -> int:
     """The row lock lasts until commit, so revisions become visible in ascending order."""
-    result = await db_session.execute(INCREMENT_REVISION, {"user_id": user_id})
+    result = await db_session.execute(
+        update(User)
+        .where(User.id == user_id)
+        .values(sync_revision=User.sync_revision + 1)
+        .returning(User.sync_revision)
+        .execution_options(synchronize_session=False)
+    )
     return result.scalar_one()
 
 
@@ -39,7 +37,7 @@ async def create_workout(
     track: Track | None,
     updated_at: datetime,
 ) -> Workout:
-    values = fields.model_dump()
+    values = dict(fields)
     workout = Workout(
         id=workout_id,
         user_id=user.id,

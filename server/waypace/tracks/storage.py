@@ -3,13 +3,11 @@ import gzip
 from uuid import UUID
 
 from isal import igzip
-from sqlalchemy import bindparam, delete, insert, select
+from sqlalchemy import delete, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.tracks.models import WorkoutTrack
 from waypace.tracks.schemas import Track
-
-SELECT_TRACK = select(WorkoutTrack.gzipped_json).filter_by(workout_id=bindparam("workout_id"))
 
 
 def _encode_track(track: Track) -> bytes:
@@ -23,7 +21,7 @@ def _decode_track(gzipped_json: bytes) -> Track:
 async def insert_track(db_session: AsyncSession, workout_id: UUID, track: Track) -> None:
     gzipped_json = await asyncio.to_thread(_encode_track, track)
     await db_session.execute(
-        insert(WorkoutTrack), {"workout_id": workout_id, "gzipped_json": gzipped_json}
+        insert(WorkoutTrack).values(workout_id=workout_id, gzipped_json=gzipped_json)
     )
 
 
@@ -33,7 +31,9 @@ async def replace_track(db_session: AsyncSession, workout_id: UUID, track: Track
 
 
 async def load_gzipped_track(db_session: AsyncSession, workout_id: UUID) -> bytes | None:
-    return await db_session.scalar(SELECT_TRACK, {"workout_id": workout_id})
+    return await db_session.scalar(
+        select(WorkoutTrack.gzipped_json).filter_by(workout_id=workout_id)
+    )
 
 
 async def load_track(db_session: AsyncSession, workout_id: UUID) -> Track | None:

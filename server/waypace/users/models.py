@@ -1,15 +1,13 @@
 from datetime import UTC, datetime
-from typing import Any, Literal
 from uuid import UUID, uuid4
 
 from sqlalchemy import BigInteger, SmallInteger, func
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from waypace.kit.columns import JsonDocument
 from waypace.kit.database import Base
-
-Sex = Literal["female", "male", "other"]
-Units = Literal["metric", "imperial"]
+from waypace.users.schemas import Sex, Units, VoiceSettings
 
 
 class User(Base):
@@ -35,7 +33,7 @@ class User(Base):
     max_hr: Mapped[int | None]
     hr_zone_bounds: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
     weekly_goal_m: Mapped[float | None]
-    voice_settings: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    voice_settings: Mapped[VoiceSettings | None] = mapped_column(JsonDocument(VoiceSettings))
 
     premium_until: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())

@@ -7,12 +7,13 @@ from zoneinfo import available_timezones
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 
 from waypace.kit.schemas import ApiModel, UserText
-from waypace.users.models import Sex, Units
 
 MIN_AGE_YEARS = 13
 MAX_AGE_YEARS = 110
 TIME_ZONES = available_timezones()
 
+Sex = Literal["female", "male", "other"]
+Units = Literal["metric", "imperial"]
 CueStat = Literal["duration", "distance", "pace", "elevation", "heartRate", "cadence", "calories"]
 
 

@@ -8,8 +8,9 @@ from waypace.web.static_files import PACKAGE_DIRECTORY
 # A page's URL holds a secret token, so it must not reach an index, a cache or another host.
 PAGE_HEADERS = {
     "Content-Security-Policy": (
-        "default-src 'self'; object-src 'none'; base-uri 'none'; form-action 'none'; "
-        "frame-ancestors 'none'"
+        # Leaflet cancels a tile's download by setting its source to a data URL.
+        "default-src 'self'; img-src 'self' data:; object-src 'none'; base-uri 'none'; "
+        "form-action 'none'; frame-ancestors 'none'"
     ),
     "Cache-Control": "no-store",
     "Referrer-Policy": "no-referrer",

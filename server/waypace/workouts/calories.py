@@ -5,7 +5,8 @@ from datetime import UTC, datetime
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.tracks.geo import METERS_PER_MILE
 from waypace.tracks.rounding import round_half_up
-from waypace.users.models import Sex, User
+from waypace.users.models import User
+from waypace.users.schemas import Sex
 from waypace.workouts.schemas import WorkoutFields
 
 KILOJOULES_PER_KILOCALORIE = 4.184

@@ -1,16 +1,14 @@
 from datetime import date, datetime, timedelta, timezone
-from typing import Any, Literal
 from uuid import UUID
 
 from sqlalchemy import BigInteger, Index, false, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.kit.columns import UserId
+from waypace.kit.columns import JsonDocument, UserId
 from waypace.kit.database import Base
 from waypace.kit.schemas import Privacy
-
-WorkoutSource = Literal["gps", "manual", "import"]
+from waypace.workouts.schemas import RunGoal, WorkoutSource, WorkoutTrim
 
 
 class Workout(Base):
@@ -26,13 +24,6 @@ class Workout(Base):
             "privacy",
             "start_at",
             "id",
-            postgresql_where=text("privacy <> 'private'"),
-        ),
-        Index(
-            "ix_workouts_shared",
-            "start_at",
-            "id",
-            postgresql_include=["user_id", "privacy"],
             postgresql_where=text("privacy <> 'private'"),
         ),
         Index("ix_workouts_public", "start_at", postgresql_where=text("privacy = 'public'")),
@@ -64,8 +55,8 @@ class Workout(Base):
     has_track: Mapped[bool] = mapped_column(server_default=false())
     summary_polyline: Mapped[str | None]
     hr_histogram: Mapped[dict[str, int] | None] = mapped_column(JSONB(none_as_null=True))
-    trim: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
-    goal: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
+    trim: Mapped[WorkoutTrim | None] = mapped_column(JsonDocument(WorkoutTrim))
+    goal: Mapped[RunGoal | None] = mapped_column(JsonDocument(RunGoal))
 
     # Not foreign keys: a workout recorded offline must sync even if its route or device has been
     # deleted since. They are client input, so a reader checks the referenced row's owner.

@@ -6,7 +6,8 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.kit.schemas import ApiModel, Privacy, Timestamp, UserText
-from waypace.workouts.models import WorkoutSource
+
+WorkoutSource = Literal["gps", "manual", "import"]
 
 MAX_DURATION_S = 48 * 3600
 MAX_TITLE_LENGTH = 100

@@ -3,8 +3,7 @@
 from datetime import UTC, datetime, timedelta
 
 from waypace.kit.errors import InvalidFieldError
-from waypace.workouts.models import WorkoutSource
-from waypace.workouts.schemas import MAX_DURATION_S, EditableWorkoutFields
+from waypace.workouts.schemas import MAX_DURATION_S, EditableWorkoutFields, WorkoutSource
 
 MIN_MANUAL_DURATION_S = 60
 MAX_MANUAL_DISTANCE_M = 1_000_000

@@ -1,4 +1,5 @@
-import {openSocket} from './socket.js';
+import {io} from '/static/web/vendor/socket.io-client/socket.io.esm.min.js';
+
 import {renderSession, renderTrail, showView} from './viewerPage.js';
 
 /** Without an update for this long, fetch the stored state in case a broadcast was lost. */
@@ -9,7 +10,7 @@ let isConnected = false;
 let rejoinTimerId;
 
 function joinSession() {
-  socket.emitEvent('live:join', {viewerToken: window.location.hash.slice(1)});
+  socket.emit('live:join', {viewerToken: window.location.hash.slice(1)});
   scheduleRejoin();
 }
 
@@ -51,25 +52,24 @@ function handleUpdate(update) {
 function showFinalView(viewName) {
   session = null;
   clearTimeout(rejoinTimerId);
-  socket.closeSocket();
+  socket.disconnect();
   renderTrail({trail: [], position: null});
   showView(viewName);
 }
 
-const socket = openSocket({
-  connect: () => {
-    isConnected = true;
-    joinSession();
-  },
-  disconnect: () => {
-    isConnected = false;
-    clearTimeout(rejoinTimerId);
-    refreshSessionCard();
-  },
-  'live:update': handleUpdate,
-  'live:end': () => showFinalView('ended'),
-  'live:denied': () => showFinalView('denied'),
+const socket = io({transports: ['websocket'], reconnectionDelayMax: 15_000});
+socket.on('connect', () => {
+  isConnected = true;
+  joinSession();
 });
+socket.on('disconnect', () => {
+  isConnected = false;
+  clearTimeout(rejoinTimerId);
+  refreshSessionCard();
+});
+socket.on('live:update', handleUpdate);
+socket.on('live:end', () => showFinalView('ended'));
+socket.on('live:denied', () => showFinalView('denied'));
 
 showView('connecting');
 setInterval(refreshSessionCard, 1000);

@@ -6,31 +6,22 @@
   box-shadow: 0 2px 12px rgb(11 13 18 / 15%);
   user-select: none;
 }
-.map-viewport,
-.map-overlay {
+.map .map-viewport {
   position: absolute;
-  width: 100%;
-  height: 100%;
-}
-.map-viewport {
+  inset: 0;
+  z-index: 0;
   border-radius: inherit;
   outline-offset: -3px;
-  cursor: grab;
-  touch-action: none;
-}
-.map-tiles img {
-  position: absolute;
-  pointer-events: none;
+  background: var(--land);
 }
 
-.map-overlay polyline {
-  fill: none;
+.map-line {
   stroke: var(--primary);
   stroke-width: 5;
-  stroke-linecap: round;
-  stroke-linejoin: round;
 }
+
 .map-marker {
+  fill-opacity: 1;
   stroke: #ffffff;
   stroke-width: 3;
 }
@@ -72,8 +63,8 @@
   stroke-width: 2;
   stroke-linecap: round;
 }
-.map:has(.blank) .map-attribution,
-.map:not(:has(.blank)) .map-note {
+.map.blank .map-attribution,
+.map:not(.blank) .map-note {
   display: none;
 }
 .map-note,

@@ -1,72 +1,68 @@
-import {MapCamera, projectCoordinate} from './mapCamera.js';
-import {addGestureListeners} from './mapGestures.js';
-import {createTileRenderer} from './mapTiles.js';
-
+/* global L */
+const FIT_OPTIONS = {padding: [66, 36], maxZoom: 16, animate: false};
 const darkSchemeQuery = window.matchMedia('(prefers-color-scheme: dark)');
 
-function createSvgElement(tagName, attributes) {
-  const element = document.createElementNS('http://www.w3.org/2000/svg', tagName);
-  Object.entries(attributes).forEach(([name, value]) => element.setAttribute(name, value));
-  return element;
+function getTileUrl() {
+  return `/maps/tiles/${darkSchemeQuery.matches ? 'dark' : 'light'}/{z}/{x}/{y}`;
 }
 
-function createOverlayElements({polylines, markers}, camera) {
-  const getPosition = coordinate => camera.convertToScreen(projectCoordinate(coordinate));
-  const polylineElements = polylines.map(coordinates => {
-    const points = coordinates.map(getPosition).map(({x, y}) => `${x},${y}`);
-    return createSvgElement('polyline', {points: points.join(' ')});
+/** Gives `element` the class `blank` while the basemap has no street in view. */
+function createBasemap(element) {
+  const basemap = L.tileLayer(getTileUrl(), {tileSize: 512, zoomOffset: -1, maxZoom: 19});
+  darkSchemeQuery.addEventListener('change', () => basemap.setUrl(getTileUrl()));
+  // Outside the imported regions a tile has no path. The responses come from the browser's cache.
+  return basemap.on('load', async () => {
+    const tiles = [...element.querySelectorAll('.leaflet-tile')];
+    const svgs = await Promise.all(tiles.map(async ({src}) => (await fetch(src)).text()));
+    element.classList.toggle('blank', !svgs.some(svg => svg.includes('<path')));
   });
-  const markerElements = markers.map(marker => {
-    const {x, y} = getPosition(marker);
-    return createSvgElement('circle', {cx: x, cy: y, r: 9, class: `map-marker ${marker.kind}`});
-  });
-  return [...polylineElements, ...markerElements];
 }
 
 /** Activates the markup of the template `web/map.html`. */
 export function createMap(element) {
   const viewport = element.querySelector('.map-viewport');
-  const camera = new MapCamera();
-  const renderTiles = createTileRenderer(element.querySelector('.map-tiles'), camera);
-  let features = {polylines: [], markers: []};
+  const map = L.map(viewport, {zoomControl: false, attributionControl: false, minZoom: 3});
+  const features = L.featureGroup().addTo(map);
   let isFollowingFeatures = true;
 
-  function renderMap() {
-    Object.assign(camera, {width: viewport.clientWidth, height: viewport.clientHeight});
-    const coordinates = [...features.polylines.flat(), ...features.markers];
-    if (isFollowingFeatures && coordinates.length > 0) {
-      camera.fitPoints(coordinates.map(projectCoordinate));
+  function fitFeatures() {
+    map.invalidateSize();
+    if (isFollowingFeatures && features.getBounds().isValid()) {
+      map.fitBounds(features.getBounds(), FIT_OPTIONS);
     }
-    renderTiles(darkSchemeQuery.matches ? 'dark' : 'light');
-    element
-      .querySelector('.map-overlay')
-      .replaceChildren(...createOverlayElements(features, camera));
   }
 
-  function handleGesture(gesture) {
+  function stopFollowing() {
     isFollowingFeatures = false;
-    camera.applyGesture({from: {x: camera.width / 2, y: camera.height / 2}, ...gesture});
-    renderMap();
   }
 
-  addGestureListeners(viewport, handleGesture);
-  element.querySelector('.map-zoom-in').onclick = () => handleGesture({zoomChange: 1});
-  element.querySelector('.map-zoom-out').onclick = () => handleGesture({zoomChange: -1});
+  createBasemap(element).addTo(map);
+  for (const eventName of ['pointerdown', 'wheel', 'keydown']) {
+    element.addEventListener(eventName, stopFollowing, {capture: true, passive: true});
+  }
+  element.querySelector('.map-zoom-in').onclick = () => map.zoomIn();
+  element.querySelector('.map-zoom-out').onclick = () => map.zoomOut();
   element.querySelector('.map-recenter').onclick = () => {
     isFollowingFeatures = true;
-    renderMap();
+    fitFeatures();
   };
-  darkSchemeQuery.addEventListener('change', renderMap);
-  new window.ResizeObserver(renderMap).observe(viewport);
+  new window.ResizeObserver(fitFeatures).observe(viewport);
 
   return {
     /**
      * A polyline is an array of `{lat, lng}`. A marker is `{lat, lng, kind}`, with the kind `start`,
-     * `finish` or `position`. The camera fits them until the user moves it.
+     * `finish` or `position`. The map fits them until the user moves it.
      */
     showFeatures({polylines = [], markers = []}) {
-      features = {polylines, markers};
-      renderMap();
+      features.clearLayers();
+      for (const coordinates of polylines) {
+        features.addLayer(L.polyline(coordinates, {className: 'map-line', interactive: false}));
+      }
+      for (const {kind, ...coordinate} of markers) {
+        const options = {radius: 9, className: `map-marker ${kind}`, interactive: false};
+        features.addLayer(L.circleMarker(coordinate, options));
+      }
+      fitFeatures();
     },
   };
 }

@@ -8,7 +8,6 @@
     <title>{% block title %}{% endblock %} · Waypace</title>
     <link rel="icon" href="/static/web/logo.svg" />
     <link rel="stylesheet" href="/static/web/page.css" />
-    <link rel="stylesheet" href="/static/web/map.css" />
     {% block head %}{% endblock %}
   </head>
   <body>

@@ -1,8 +1,8 @@
+<link rel="stylesheet" href="/static/web/vendor/leaflet/leaflet.css" />
+<link rel="stylesheet" href="/static/web/map.css" />
+<script src="/static/web/vendor/leaflet/leaflet.js"></script>
 <div class="map" id="map">
-  <div class="map-viewport" tabindex="0" role="application" aria-label="Map">
-    <div class="map-tiles"></div>
-    <svg class="map-overlay"></svg>
-  </div>
+  <div class="map-viewport" role="application" aria-label="Map"></div>
   <div class="map-controls">
     <button class="map-zoom-in" aria-label="Zoom in">
       <svg viewBox="0 0 24 24"><path d="M5 12h14M12 5v14" /></svg>

@@ -1,8 +1,9 @@
-"""Lists the activity files of an upload, which is one such file or a zip archive."""
+"""Stage 1: lists the activity files of an upload, which is one such file or a zip archive."""
 
 import re
 import shutil
-from collections.abc import Callable, Generator, Iterator, Sequence
+import zlib
+from collections.abc import Callable, Generator, Iterator
 from contextlib import AbstractContextManager
 from dataclasses import dataclass
 from functools import partial
@@ -11,31 +12,58 @@ from tempfile import TemporaryFile
 from typing import IO
 from zipfile import ZipFile, ZipInfo
 
-from waypace.exports.schemas import ARCHIVED_WORKOUT_SUFFIX
+from waypace.exports.archive_format import ARCHIVED_WORKOUT_SUFFIX
 from waypace.imports import limits
-from waypace.imports.analysis import analyze_activity
-from waypace.imports.archive_quota import ArchiveLimitError, ArchiveQuota
-from waypace.imports.decoding import DecodedItem, decode_file, read_content
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.formats.decoded import DecodedActivity
 from waypace.imports.formats.strava_index import STRAVA_INDEX_NAME, decode_strava_index
-from waypace.imports.zip_members import open_member, refuse_corrupt_data
+from waypace.imports.stages.archive_quota import ArchiveLimitError, ArchiveQuota
+from waypace.imports.stages.zip_members import open_member, refuse_corrupt_data
 
 ZIP_SIGNATURE = b"PK"
 ACTIVITY_FILE_PATTERN = re.compile(r"\.(fit|gpx|tcx)(\.gz)?$", re.IGNORECASE)
 
 
+GZIP_SIGNATURE = b"\x1f\x8b"
+GZIP_WINDOW_BITS = 16 + zlib.MAX_WBITS
+
+
+@dataclass(frozen=True)
+class UnpackedFile:
+    # None for a workout that exists only as a row of an archive's index.
+    content: bytes | None
+    # The title, notes and sport that an archive's index gives this file.
+    details: DecodedActivity | None = None
+
+
 @dataclass(frozen=True)
 class UploadEntry:
     name: str
-    # Valid until the iteration advances. It returns a refusal of the entry as an item.
-    decode: Callable[[], Sequence[DecodedItem]]
+    # Valid until the iteration advances. It raises FileRefusedError for a refused entry.
+    unpack: Callable[[], UnpackedFile]
 
 
-def _build_refused_entry(name: str, error: FileRefusedError) -> UploadEntry:
+def read_content(stream: IO[bytes]) -> bytes:
+    """Read at most limits.MAX_FILE_BYTES, and decompress gzip."""
+    content = stream.read(limits.MAX_FILE_BYTES + 1)
+    if content.startswith(GZIP_SIGNATURE) and len(content) <= limits.MAX_FILE_BYTES:
+        # Unlike the gzip module, this returns the readable part of a truncated stream.
+        content = zlib.decompressobj(GZIP_WINDOW_BITS).decompress(
+            content, limits.MAX_FILE_BYTES + 1
+        )
+    if len(content) > limits.MAX_FILE_BYTES:
+        raise FileRefusedError("file_too_large", f"the file has over {limits.MAX_FILE_BYTES} bytes")
+    return content
+
+
+def build_refused_entry(name: str, error: FileRefusedError) -> UploadEntry:
     if isinstance(error, ArchiveLimitError):
         raise error
-    return UploadEntry(name, lambda: [error])
+
+    def raise_refusal() -> UnpackedFile:
+        raise FileRefusedError(error.reason, str(error))
+
+    return UploadEntry(name, raise_refusal)
 
 
 def _is_activity_file(name: str, sibling_names: set[str]) -> bool:
@@ -58,8 +86,8 @@ class UploadReader:
             if stream.read(len(ZIP_SIGNATURE)) == ZIP_SIGNATURE:
                 yield from self._iterate_archive(stream, depth=1)
             else:
-                decode = partial(self._decode_entry, lambda: self._path.open("rb"), None)
-                yield UploadEntry(self._name, decode)
+                unpack = partial(self._unpack_entry, lambda: self._path.open("rb"), None)
+                yield UploadEntry(self._name, unpack)
 
     def _iterate_archive(self, stream: IO[bytes], depth: int) -> Iterator[UploadEntry]:
         self._quota.count_entries(stream)
@@ -76,12 +104,12 @@ class UploadReader:
                 try:
                     yield from self._iterate_nested_archive(archive, member, depth + 1)
                 except FileRefusedError as error:
-                    yield _build_refused_entry(name, error)
+                    yield build_refused_entry(name, error)
             elif _is_activity_file(member.filename, names):
                 self._quota.add_unpacked_bytes(member.file_size)
                 open_file = partial(open_member, archive, member)
                 details = details_by_path.get(member.filename)
-                yield UploadEntry(name, partial(self._decode_entry, open_file, details))
+                yield UploadEntry(name, partial(self._unpack_entry, open_file, details))
 
     def _iterate_nested_archive(
         self, archive: ZipFile, member: ZipInfo, depth: int
@@ -109,33 +137,31 @@ class UploadReader:
             with open_member(archive, member) as stream:
                 index = decode_strava_index(read_content(stream))
         except FileRefusedError as error:
-            yield _build_refused_entry(STRAVA_INDEX_NAME, error)
+            yield build_refused_entry(STRAVA_INDEX_NAME, error)
             return {}
         self._quota.add_entries(len(index.manual_activities))
         for activity in index.manual_activities:
             if activity.stated_totals:
-                yield UploadEntry(activity.title, partial(analyze_activity, activity))
+                yield UploadEntry(activity.title, partial(UnpackedFile, None, activity))
             else:
                 refusal = FileRefusedError("unreadable_index", "the row has no readable totals")
-                yield _build_refused_entry(activity.title, refusal)
+                yield build_refused_entry(activity.title, refusal)
         directory = member.filename.removesuffix(STRAVA_INDEX_NAME)
         return {directory + path: details for path, details in index.details_by_path.items()}
 
-    def _decode_entry(
+    def _unpack_entry(
         self,
         open_file: Callable[[], AbstractContextManager[IO[bytes]]],
         details: DecodedActivity | None,
-    ) -> list[DecodedItem]:
-        expansion_bytes = 0
+    ) -> UnpackedFile:
+        # The archive's directory does not say how large a gzipped member becomes.
         try:
             with refuse_corrupt_data(), open_file() as stream:
                 content = read_content(stream)
                 expansion_bytes = len(content) - stream.tell()
-            items = decode_file(content, details)
         except FileRefusedError as error:
-            items = [error]
             if error.reason == "file_too_large":
-                expansion_bytes = limits.MAX_FILE_BYTES
-        # The archive's directory does not say how large a gzipped member becomes.
+                self._quota.add_unpacked_bytes(limits.MAX_FILE_BYTES)
+            raise
         self._quota.add_unpacked_bytes(expansion_bytes)
-        return items
+        return UnpackedFile(content, details)

@@ -5,9 +5,9 @@ import pytest
 
 from tests.imports.activity_files import build_daily_gpx, build_zip
 from tests.imports.uploads import get_latest_import, list_items, upload_file
-from waypace.imports import processing, service
-from waypace.imports.processing import run_import
-from waypace.imports.storing import store_item
+from waypace.imports import pipeline, service
+from waypace.imports.runs import RunResult, run_import
+from waypace.imports.stages.stage5_store import store_item
 
 ALL_IMPORTED = {"imported": 3, "merged": 0, "route": 0, "skipped": 0}
 
@@ -29,7 +29,7 @@ def fail_after_storing_second_entry(monkeypatch, error):
             raise error
         return report_item
 
-    monkeypatch.setattr(processing, "store_item", store_and_fail)
+    monkeypatch.setattr(pipeline, "store_item", store_and_fail)
 
 
 async def test_a_killed_run_resumes_without_loss_or_duplicates(
@@ -57,14 +57,17 @@ async def test_an_entry_that_always_fails_is_skipped(
 
     file_import = await get_latest_import(client)
     [item] = await list_items(client, file_import, "skipped")
-    assert (file_import["counts"]["imported"], item["skipReason"]) == (2, "processing_failed")
+    assert file_import["counts"]["imported"] == 2
+    assert item["skipReason"] == "processing_failed"
 
 
 async def test_a_run_stops_at_its_time_limit(client, job_context, import_id):
-    must_continue = await run_import(job_context, import_id, time_limit_s=0)
+    result = await run_import(job_context, import_id, time_limit_s=0)
 
     file_import = await get_latest_import(client)
-    assert (must_continue, file_import["processedCount"], file_import["entryCount"]) == (True, 1, 3)
+    assert result is RunResult.TIME_LIMIT_REACHED
+    assert file_import["processedCount"] == 1
+    assert file_import["entryCount"] == 3
 
 
 async def test_the_upload_is_deleted_when_the_import_ends(job_context, import_id, settings):

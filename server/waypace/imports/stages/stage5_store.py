@@ -1,15 +1,14 @@
-"""Stores one decoded item and describes the outcome."""
+"""Stage 5: stores one item and describes the outcome."""
 
 from datetime import UTC, datetime
 from uuid import UUID, uuid4, uuid5
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.imports.decoding import DecodedItem
 from waypace.imports.errors import FileRefusedError
-from waypace.imports.incoming import build_incoming_workout
 from waypace.imports.models import ImportItem
 from waypace.imports.schemas import ImportOutcome, OfferedRoute
+from waypace.imports.stages.stage4_personalize import PersonalizedItem
 from waypace.imports.text import sanitize_text
 from waypace.sync.deduplication import create_unique_workout, merge_into_duplicate
 from waypace.sync.incoming_workout import IncomingWorkout
@@ -18,21 +17,20 @@ from waypace.workouts.models import Workout, WorkoutTombstone
 
 
 async def store_item(
-    db_session: AsyncSession, user: User, item: DecodedItem, entry_name: str
+    db_session: AsyncSession, user: User, item: PersonalizedItem, entry_name: str
 ) -> ImportItem:
     name = sanitize_text(entry_name)
     if isinstance(item, FileRefusedError):
         return ImportItem(name=name, outcome="skipped", skip_reason=item.reason)
     if isinstance(item, OfferedRoute):
         item.name = item.name or name.partition(".")[0] or name
-        return ImportItem(name=name, outcome="route", route=item.model_dump())
-    incoming = build_incoming_workout(item, user)
-    outcome, workout_id = await _store_workout(db_session, user, incoming)
+        return ImportItem(name=name, outcome="route", route=item)
+    outcome, workout_id = await _store_workout(db_session, user, item)
     return ImportItem(
         name=name,
         outcome=outcome,
         skip_reason="already_imported" if outcome == "skipped" else None,
-        is_damaged=incoming.is_damaged,
+        is_damaged=item.is_damaged,
         workout_id=workout_id,
     )
 

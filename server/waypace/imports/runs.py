@@ -1,4 +1,4 @@
-"""Processes an upload, one entry per transaction.
+"""Runs the pipeline over an upload, one entry per transaction.
 
 An entry's workouts commit together with `processed_count`. A killed run therefore resumes at the
 right entry, and of two concurrent runs, the one that finds the count advanced stops. The user's
@@ -9,6 +9,7 @@ import logging
 from collections.abc import Sequence
 from contextlib import closing
 from datetime import UTC, datetime
+from enum import Enum, auto
 from itertools import islice
 from math import inf
 from time import monotonic
@@ -19,12 +20,12 @@ from sqlalchemy import update
 from sqlalchemy.exc import OperationalError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.imports.archive import UploadEntry, UploadReader
-from waypace.imports.archive_quota import ArchiveLimitError
-from waypace.imports.decoding import DecodedItem
 from waypace.imports.errors import FileRefusedError, RefusalReason
 from waypace.imports.models import FileImport
-from waypace.imports.storing import store_item
+from waypace.imports.pipeline import import_item, read_entry
+from waypace.imports.stages.archive_quota import ArchiveLimitError
+from waypace.imports.stages.stage1_unpack import UploadEntry, UploadReader, build_refused_entry
+from waypace.imports.stages.stage3_analyze import AnalyzedItem
 from waypace.kit.jobs.job import JobContext
 from waypace.users.locking import lock_user
 from waypace.users.models import User
@@ -36,14 +37,28 @@ MAX_ATTEMPT_COUNT = 5
 PROCESSING_FAILURE = FileRefusedError("processing_failed", "the worker failed on this file")
 
 
-async def run_import(context: JobContext, import_id: UUID, *, time_limit_s: float = inf) -> bool:
-    """Return True if the run stopped at `time_limit_s`, so that another must continue."""
+class RunResult(Enum):
+    FINISHED = auto()
+    # The run reached its time limit, so another must continue.
+    TIME_LIMIT_REACHED = auto()
+    # Another run has advanced or finished the import, or the account was deleted.
+    SUPERSEDED = auto()
+
+
+class EntryResult(Enum):
+    STORED = auto()
+    SUPERSEDED = auto()
+
+
+async def run_import(
+    context: JobContext, import_id: UUID, *, time_limit_s: float = inf
+) -> RunResult:
     async with context.session_factory.begin() as db_session:
         file_import = await _update_unfinished_import(
             db_session, {"id": import_id}, attempt_count=FileImport.attempt_count + 1
         )
     if file_import is None:
-        return False
+        return RunResult.SUPERSEDED
     try:
         if file_import.attempt_count > 2 * MAX_ATTEMPT_COUNT:
             raise FileRefusedError("processing_failed", "the worker failed on this upload")
@@ -52,7 +67,7 @@ async def run_import(context: JobContext, import_id: UUID, *, time_limit_s: floa
         return await _process_entries(context, file_import, time_limit_s)
     except FileRefusedError as error:
         await _finish_import(context, file_import, error.reason)
-        return False
+        return RunResult.FINISHED
 
 
 async def _update_unfinished_import(
@@ -80,26 +95,26 @@ async def _count_entries(context: JobContext, file_import: FileImport) -> None:
 
 async def _process_entries(
     context: JobContext, file_import: FileImport, time_limit_s: float
-) -> bool:
+) -> RunResult:
     first_index = file_import.processed_count
     deadline = monotonic() + time_limit_s
     with closing(_create_reader(context, file_import).iterate_entries()) as entries:
         for index, entry in islice(enumerate(entries), first_index, None):
             if index > first_index and monotonic() > deadline:
-                return True
+                return RunResult.TIME_LIMIT_REACHED
             if index == first_index and file_import.attempt_count > MAX_ATTEMPT_COUNT:
-                entry = UploadEntry(entry.name, lambda: [PROCESSING_FAILURE])
-            if not await _process_entry(context, file_import, index, entry):
-                return False
+                entry = build_refused_entry(entry.name, PROCESSING_FAILURE)
+            if await _process_entry(context, file_import, index, entry) is EntryResult.SUPERSEDED:
+                return RunResult.SUPERSEDED
     await _finish_import(context, file_import, None)
-    return False
+    return RunResult.FINISHED
 
 
 async def _process_entry(
     context: JobContext, file_import: FileImport, index: int, entry: UploadEntry
-) -> bool:
+) -> EntryResult:
     try:
-        return await _commit_entry(context, file_import, index, entry.name, entry.decode())
+        return await _commit_entry(context, file_import, index, entry.name, read_entry(entry))
     # A fault of the database or the disk is not the file's, and a later run retries it.
     except (ArchiveLimitError, OperationalError, OSError):
         raise
@@ -113,27 +128,26 @@ async def _commit_entry(
     file_import: FileImport,
     index: int,
     entry_name: str,
-    items: Sequence[DecodedItem],
-) -> bool:
-    """Return False if another run has stored this entry, or if the account was deleted."""
+    items: Sequence[AnalyzedItem],
+) -> EntryResult:
     async with context.session_factory.begin() as db_session:
         await lock_user(db_session, file_import.user_id)
         user = await db_session.get(User, file_import.user_id)
         conditions = {"id": file_import.id, "processed_count": index}
         if user is None or user.deleted_at is not None:
-            return False
+            return EntryResult.SUPERSEDED
         if not await _update_unfinished_import(
             db_session, conditions, processed_count=index + 1, attempt_count=0
         ):
-            return False
+            return EntryResult.SUPERSEDED
         for item in items:
             # A Garmin export holds thousands of FIT files about sleep and steps.
             is_other_data = isinstance(item, FileRefusedError) and item.reason == "not_an_activity"
             if not is_other_data or file_import.entry_count == 1:
-                report_item = await store_item(db_session, user, item, entry_name)
+                report_item = await import_item(db_session, user, item, entry_name)
                 report_item.import_id = file_import.id
                 db_session.add(report_item)
-    return True
+    return EntryResult.STORED
 
 
 async def _finish_import(

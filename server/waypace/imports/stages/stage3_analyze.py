@@ -1,18 +1,21 @@
-"""Applies Waypace's rules to a decoded activity. Nothing here needs a user or a database."""
+"""Stage 3: applies Waypace's rules to a decoded activity, without a user or a database."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass, replace
 from datetime import UTC, datetime
 
 import numpy as np
 
+from waypace.exports.archive_format import ArchivedWorkout
 from waypace.form_tips.schemas import RunningDynamics
-from waypace.imports import samples as sample_rules
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.formats.decoded import DecodedActivity, Samples
+from waypace.imports.limits import MAX_ACTIVITY_COUNT
 from waypace.imports.schemas import OfferedRoute
 from waypace.imports.sports import find_activity_type_id, infer_activity_type_id
+from waypace.imports.stages import samples as sample_rules
+from waypace.imports.stages.totals import choose_cadence_factor, combine_totals, select_valid_totals
 from waypace.imports.text import sanitize_text
-from waypace.imports.totals import choose_cadence_factor, combine_totals, select_valid_totals
 from waypace.tracks.geo import calculate_length_m
 from waypace.tracks.rounding import round_half_up
 from waypace.tracks.schemas import MAX_TRACK_POINT_COUNT, Track
@@ -35,7 +38,25 @@ class AnalyzedWorkout:
     track: Track | None
 
 
-def analyze_activity(
+AnalyzedItem = AnalyzedWorkout | ArchivedWorkout | OfferedRoute | FileRefusedError
+
+
+def analyze_activities(
+    activities: Iterable[DecodedActivity | ArchivedWorkout],
+) -> list[AnalyzedItem]:
+    items: list[AnalyzedItem] = []
+    for activity in activities:
+        items += (
+            [activity] if isinstance(activity, ArchivedWorkout) else _analyze_activity(activity)
+        )
+        if len(items) > MAX_ACTIVITY_COUNT:
+            raise FileRefusedError(
+                "file_too_large", f"the file has over {MAX_ACTIVITY_COUNT} activities"
+            )
+    return items
+
+
+def _analyze_activity(
     activity: DecodedActivity,
 ) -> list[AnalyzedWorkout | OfferedRoute | FileRefusedError]:
     sample_rules.clear_invalid_values(activity.samples)

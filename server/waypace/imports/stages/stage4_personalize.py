@@ -1,4 +1,4 @@
-"""Turns a decoded item into the workout that a given user gets."""
+"""Stage 4: turns an analyzed item into the workout that a given user gets."""
 
 import re
 from contextlib import suppress
@@ -6,8 +6,10 @@ from datetime import timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from waypace.exports.schemas import ArchivedWorkout
-from waypace.imports.analysis import AnalyzedWorkout
+from waypace.exports.archive_format import ArchivedWorkout
+from waypace.imports.errors import FileRefusedError
+from waypace.imports.schemas import OfferedRoute
+from waypace.imports.stages.stage3_analyze import AnalyzedItem, AnalyzedWorkout
 from waypace.imports.text import sanitize_text
 from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.users.models import User
@@ -26,10 +28,17 @@ GENERATED_TITLE_PATTERN = re.compile(
 )
 
 
-def build_incoming_workout(item: AnalyzedWorkout | ArchivedWorkout, user: User) -> IncomingWorkout:
+PersonalizedItem = IncomingWorkout | OfferedRoute | FileRefusedError
+
+
+def personalize_item(item: AnalyzedItem, user: User) -> PersonalizedItem:
+    if isinstance(item, OfferedRoute | FileRefusedError):
+        return item
     if isinstance(item, ArchivedWorkout):
-        fields = item.workout.model_copy(update={"privacy": "private"})
-        return IncomingWorkout(fields, item.track, item.dynamics, exported_workout_id=item.id)
+        fields = item.build_workout_fields().model_copy(update={"privacy": "private"})
+        return IncomingWorkout(
+            fields, item.track, item.build_dynamics(), exported_workout_id=item.id
+        )
     incoming = IncomingWorkout(
         _build_fields(item, user),
         item.track,
