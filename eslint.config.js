@@ -39,18 +39,49 @@ const OTHER_SCREENS = {
   message: 'Move code that two screen directories share to components/, hooks/ or utils/.',
 };
 
-function restrictImports(files, forbiddenImports, ...otherPatterns) {
-  const layerPattern = {
-    group: forbiddenImports,
-    allowTypeImports: true,
-    message: 'Imports run one way: navigation, screens, hooks and components, services, domain.',
-  };
-  const patterns = [DEV_CODE, NATIVE_CODE, layerPattern, ...otherPatterns];
-  return {files, rules: {'no-restricted-imports': ['error', {patterns}]}};
-}
+const QUERY_HOOKS = {
+  group: ['@tanstack/react-query'],
+  importNamePattern: '^use',
+  message: 'Put queries and mutations in src/queries/.',
+};
+const REACT = {group: ['react'], message: 'This layer runs without a mounted screen.'};
+const REACT_NATIVE = {group: ['react-native'], message: 'src/domain/ is pure.'};
 
-const SCREEN_LAYERS = ['**/navigation/**', '**/screens/**'];
-const REACT_LAYERS = [...SCREEN_LAYERS, '**/components/**', '**/hooks/**', 'react'];
+/** The directories of src/, from the top. Each imports values only from those after it. */
+const LAYERS = {
+  navigation: [],
+  screens: [OTHER_SCREENS],
+  components: [],
+  hooks: [],
+  runtime: [REACT],
+  queries: [],
+  services: [REACT],
+  utils: [],
+  platform: [],
+  theme: [],
+  core: [],
+  domain: [REACT, REACT_NATIVE],
+  locales: [],
+};
+
+function buildLayerConfig(layer, directory = layer) {
+  const layers = Object.keys(LAYERS);
+  const upperModules = ['App', 'registerApp', ...layers.slice(0, layers.indexOf(layer))];
+  const upperLayers = {
+    regex: `^(\\.\\./)+(${upperModules.join('|')})(/|$)`,
+    caseSensitive: true,
+    allowTypeImports: true,
+    message: `Imports run one way: ${layers.join(', ')}.`,
+  };
+  const patterns = [
+    DEV_CODE,
+    upperLayers,
+    ...LAYERS[layer],
+    ...(layer === 'queries' ? [] : [QUERY_HOOKS]),
+    ...(directory === 'platform/native' ? [] : [NATIVE_CODE]),
+  ];
+  return {files: [`src/${directory}/**`], rules: {'no-restricted-imports': ['error', {patterns}]}};
+}
 
 module.exports = [
   {
@@ -83,14 +114,9 @@ module.exports = [
     },
   },
   {
-    files: ['src/platform/native/**'],
+    files: ['src/registerApp.tsx'],
     rules: {'no-restricted-imports': ['error', {patterns: [DEV_CODE]}]},
   },
-  restrictImports(['src/screens/**'], ['**/navigation/**'], OTHER_SCREENS),
-  restrictImports(['src/components/**', 'src/hooks/**'], SCREEN_LAYERS),
-  restrictImports(['src/services/**'], REACT_LAYERS),
-  restrictImports(
-    ['src/domain/**'],
-    [...REACT_LAYERS, '**/services/**', '**/core/**', '**/platform/**', 'react-native'],
-  ),
+  ...Object.keys(LAYERS).map(layer => buildLayerConfig(layer)),
+  buildLayerConfig('platform', 'platform/native'),
 ];

@@ -2,7 +2,7 @@
 import 'react-native-get-random-values';
 
 import {createNativeAdapters} from '../src/platform/native/createNativeAdapters';
-import {registerApp} from '../src/platform/native/registerApp';
+import {registerApp} from '../src/registerApp';
 import {FakeBilling} from './fakes/FakeBilling';
 import {FakePush} from './fakes/FakePush';
 

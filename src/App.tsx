@@ -10,7 +10,7 @@ import {ToastHost} from './components/ToastHost';
 import {RuntimeContext} from './core/contexts';
 import {RootNavigator} from './navigation/RootNavigator';
 import type {PlatformAdapters} from './platform/adapters';
-import {getAppRuntime} from './services/AppRuntime';
+import {getAppRuntime} from './runtime/AppRuntime';
 import {BRAND_COLORS} from './theme/colors';
 import {DarkThemeContext} from './theme/useTheme';
 

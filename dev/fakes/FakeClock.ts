@@ -30,6 +30,14 @@ export class FakeClock implements Clock {
     return () => this.intervals.delete(interval);
   }
 
+  startTimeout(callback: () => void, delayMs: number): Unsubscribe {
+    const cancelTimeout = this.startInterval(() => {
+      cancelTimeout();
+      callback();
+    }, delayMs);
+    return cancelTimeout;
+  }
+
   /** Like changing the time in the phone's settings: no interval fires. */
   setTime(timeMs: number): void {
     this.originTimeMs = timeMs - this.monotonicMs;

@@ -4,7 +4,7 @@ import sqlWasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 
 import {createPersistedStore} from '../../src/core/stores';
 import type {KeyValueStore} from '../../src/platform/storage';
-import {getAppRuntime} from '../../src/services/AppRuntime';
+import {getAppRuntime} from '../../src/runtime/AppRuntime';
 import {createFakeAdapters} from '../fakes/createFakeAdapters';
 import {FakeClock} from '../fakes/FakeClock';
 import {BrowserFiles} from './adapters/BrowserFiles';

@@ -1,6 +1,6 @@
 import type {StoreApi} from 'zustand/vanilla';
 
-import type {AppRuntime} from '../../src/services/AppRuntime';
+import type {AppRuntime} from '../../src/runtime/AppRuntime';
 import type {FakeAdapters} from '../fakes/createFakeAdapters';
 
 export interface ClockSettings {

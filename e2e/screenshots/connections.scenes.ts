@@ -46,12 +46,12 @@ test('Connections of a new free user', async ({page}) => {
   await captureScreen(page, 'shoe-discard');
   await pressButton(page, /^Discard/);
   await pressButton(page, 'Connect: Sports watch account');
-  await captureScreen(page, 'connections-maker');
+  await captureScreen(page, 'connections-manufacturer');
   await pressButton(page, 'Garmin Connect');
   await connectRow(page, 'Apple Health');
   await pressButton(page, 'Disconnect: Sports watch account');
   await pressButton(page, 'Disconnect');
-  await captureAtText(page, /^Leaves out/, 'connections-maker-disconnected');
+  await captureAtText(page, /^Leaves out/, 'connections-manufacturer-disconnected');
 });
 
 test('Scanning for a sensor', async ({page}) => {

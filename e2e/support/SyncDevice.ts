@@ -8,7 +8,8 @@ import initSqlJs from 'sql.js';
 
 import {FakeClock} from '../../dev/fakes/FakeClock';
 import {MemorySqlite} from '../../dev/fakes/MemorySqlite';
-import {createQueryClient} from '../../src/core/queryClient';
+import {createAccountCache} from '../../src/queries/accountCache';
+import {createQueryClient} from '../../src/queries/queryClient';
 import {type Database, openAccountDatabase} from '../../src/services/database/database';
 import {listWorkoutsBetween} from '../../src/services/database/workoutQueries';
 import {WorkoutSync} from '../../src/services/sync/WorkoutSync';
@@ -41,7 +42,7 @@ class SyncDevice {
       api: axios.create({baseURL: API_URL, headers, adapter: this.sendRequest}),
       clock: this.clock,
       database: this.database,
-      queryClient: createQueryClient(),
+      cache: createAccountCache(createQueryClient()),
     };
     this.workoutSync = new WorkoutSync(dependencies);
     this.workouts = new WorkoutService({...dependencies, workoutSync: this.workoutSync});

@@ -17,7 +17,7 @@ export function findConnectionRow(page: Page, title: string) {
   return page.getByRole('group', {name: title, exact: true});
 }
 
-/** `choice` is the maker or peripheral to select in the sheet that opens. */
+/** `choice` is the manufacturer or peripheral to select in the sheet that opens. */
 export async function connectRow(page: Page, title: string, choice?: string) {
   await pressButton(page, `Connect: ${title}`);
   if (choice) {

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {useAdapters} from '../core/contexts';
-import {useIsBatteryRestricted} from '../hooks/usePermission';
+import {useIsBatteryRestricted} from '../queries/permissions';
 import {Notice} from './Notice';
 
 export function BatteryRestrictionNotice() {

@@ -1,42 +1,14 @@
-import {createContext, type ReactNode, useContext, useEffect, useState} from 'react';
+import {type ReactNode, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, View} from 'react-native';
 import Modal from 'react-native-modal';
 
+import {ConfirmationContext, type PendingConfirmation} from '../hooks/useConfirmation';
 import {SIZES} from '../theme/sizes';
 import {createThemedStyles, DarkThemeContext, useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {Column} from './Layout';
-
-interface Confirmation {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
-
-interface PendingConfirmation extends Confirmation {
-  /** The theme of the requesting screen, which can differ from the app's. */
-  isDark: boolean;
-  onResult(isConfirmed: boolean): void;
-}
-
-const ConfirmationContext = createContext<(pending: PendingConfirmation | null) => void>(() => {});
-
-/** Returns a function that asks the user, and resolves with true if they confirm. */
-export function useConfirmation(): (confirmation: Confirmation) => Promise<boolean> {
-  const setPending = useContext(ConfirmationContext);
-  const {isDark} = useTheme();
-  return async confirmation => {
-    const isConfirmed = await new Promise<boolean>(onResult =>
-      setPending({...confirmation, isDark, onResult}),
-    );
-    setPending(null);
-    return isConfirmed;
-  };
-}
 
 /** Not a native modal, so it would open behind a `BottomSheet`: close the sheet first. */
 function ConfirmDialog({

@@ -2,7 +2,7 @@ import type {ComponentProps, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import type {PagedList} from '../hooks/usePagedQuery';
+import type {PagedList} from '../queries/paging';
 import {SIZES} from '../theme/sizes';
 import {Button} from './Button';
 import {CardCell} from './CardCell';

@@ -3,8 +3,9 @@ import {object} from 'yup';
 
 import {parseOptionalNumber} from '../domain/numberInput';
 import {METERS_PER_DISTANCE_UNIT} from '../domain/units';
-import {useAthlete, useUpdateUser} from '../hooks/useAthlete';
+import {useAthlete} from '../hooks/useAthlete';
 import {useForm} from '../hooks/useForm';
+import {useUpdateUser} from '../queries/users';
 import {buildNumberSchema, formatNumberInput} from '../utils/validation';
 import {AppText} from './AppText';
 import {BottomSheet, type SheetProps} from './BottomSheet';

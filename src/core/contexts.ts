@@ -1,8 +1,8 @@
 import {type Context, createContext, useContext} from 'react';
 
 import type {PlatformAdapters} from '../platform/adapters';
-import type {AccountServices} from '../services/accountServices';
-import type {AppRuntime} from '../services/AppRuntime';
+import type {AccountServices} from '../runtime/accountServices';
+import type {AppRuntime} from '../runtime/AppRuntime';
 
 export const RuntimeContext = createContext<AppRuntime | null>(null);
 export const ServicesContext = createContext<AccountServices | null>(null);

@@ -1,7 +1,7 @@
 import {get} from 'lodash';
 
-import {getErrorBody, getErrorStatus, isNetworkError} from '../services/api/apiError';
 import type {Schemas} from '../services/api/schemas';
+import {getErrorBody, getErrorStatus, isNetworkError} from './apiError';
 import {i18n} from './i18n';
 
 const SQLITE_FULL_MESSAGE = 'database or disk is full';

@@ -6,6 +6,8 @@ import {type Coordinate, projectToMeters} from './geo';
 
 const SUMMARY_POINT_COUNT = 150;
 const INITIAL_TOLERANCE_M = 1;
+/** By default simplify-js first thins points by distance, which the server does not. */
+const IS_DOUGLAS_PEUCKER_ONLY = true;
 /** A space cannot occur inside an encoded polyline, whose characters are 63 to 126. */
 const SEGMENT_SEPARATOR = ' ';
 
@@ -19,7 +21,9 @@ export function decodePolyline(polyline: string): Coordinate[] {
 
 function simplifySegment<T extends Coordinate>(segment: T[], toleranceM: number): T[] {
   const vertices = segment.map(point => ({...projectToMeters(point, segment[0]!), point}));
-  return (simplify(vertices, toleranceM) as typeof vertices).map(vertex => vertex.point);
+  return (simplify(vertices, toleranceM, IS_DOUGLAS_PEUCKER_ONLY) as typeof vertices).map(
+    vertex => vertex.point,
+  );
 }
 
 /** Douglas-Peucker, with the tolerance raised until at most `maxPointCount` points remain. */

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {useConfirmation} from '../components/ConfirmDialog';
+import {useConfirmation} from './useConfirmation';
 
 /** Returns a function that resolves with true if the user agrees to lose their changes. */
 export function useDiscardConfirmation(): () => Promise<boolean> {

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
-import {useConfirmation} from '../components/ConfirmDialog';
 import {useServices} from '../core/contexts';
 import {showErrorToast} from '../core/toast';
+import {useConfirmation} from './useConfirmation';
 
 /** Returns a function that asks first, and then discards the recording. */
 export function useDiscardRecording(): () => Promise<void> {

@@ -1,8 +1,8 @@
 import {type FormikProps, type FormikValues, useFormik} from 'formik';
 import type {AnyObjectSchema} from 'yup';
 
+import {getErrorBody} from '../core/apiError';
 import {describeError, describeFieldError} from '../core/errorText';
-import {getErrorBody} from '../services/api/apiError';
 
 interface FormOptions<Values> {
   initialValues: Values;

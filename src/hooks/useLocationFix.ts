@@ -4,7 +4,7 @@ import useAppState from 'react-native-appstate-hook';
 
 import {useAdapters} from '../core/contexts';
 import type {LocationFix} from '../platform/location';
-import {usePermission} from './usePermission';
+import {usePermission} from '../queries/permissions';
 
 interface LocationState {
   fix: LocationFix | null;

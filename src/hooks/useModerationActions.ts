@@ -3,8 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import type {MenuAction} from '../components/ActionMenu';
 import type {PersonSummary, ReportedContent} from '../domain/community';
+import {useAccessChange} from './useAccessChange';
 import {useAthlete} from './useAthlete';
-import {useAccessChange, useOpenProfile} from './usePeople';
+import {useOpenProfile} from './useOpenProfile';
 
 export function useProfileAction(personId: string): MenuAction {
   const {t} = useTranslation();

@@ -5,9 +5,9 @@ import {i18n} from '../core/i18n';
 import {showErrorMessage} from '../core/toast';
 import {calculateHaversineM, type Coordinate} from '../domain/geo';
 import {decodeSummaryPolyline} from '../domain/polyline';
+import {usePermission} from '../queries/permissions';
+import {useRecentWorkoutsQuery} from '../queries/workouts';
 import {useLocationFix} from './useLocationFix';
-import {usePermission} from './usePermission';
-import {useRecentWorkoutsQuery} from './useWorkouts';
 
 /** Enough to find routes, and attainable indoors. */
 const POSITION_TOLERANCE_M = 100;

@@ -1,10 +1,10 @@
 import {useEffect, useEffectEvent} from 'react';
 
 import {useAdapters, useServices} from '../core/contexts';
-import {invalidateServerQueries} from '../core/queryClient';
 import {showSuccessMessage} from '../core/toast';
 import type {PushMessage} from '../platform/push';
-import {useOpenNotification} from './useNotifications';
+import {invalidateServerQueries} from '../queries/queryClient';
+import {useOpenNotification} from './useOpenNotification';
 
 /** A tapped push message opens its screen. One that arrives in the open app shows as a toast. */
 export function usePushNavigation(): void {

@@ -1,14 +1,12 @@
-import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
-import {mapValues, round} from 'lodash';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {mapValues, pick, round} from 'lodash';
 import {useMemo} from 'react';
 
-import {useServices} from '../core/contexts';
 import type {Coordinate} from '../domain/geo';
 import {type DistanceRange, filterRoutes, type Route} from '../domain/routes/route';
-import {type RouteListName, searchRoutes} from '../services/api/routes.api';
-import {ROUTE_LISTS_QUERY_KEY, useRouteListQuery} from './useRoutes';
+import {useRouteListQuery, useRouteSearchQuery} from '../queries/routes';
+import type {RouteListName, RouteSearch} from '../services/api/routes.api';
 
-const SEARCH_CACHE_TIME_MS = 60_000;
 /** About 100 m: the server needs no more, and nearby positions share a cached result. */
 const COORDINATE_PRECISION = 3;
 
@@ -25,24 +23,26 @@ export interface RouteResults {
   query: UseQueryResult<Route[]>;
 }
 
+function buildSearch(
+  text: string,
+  distanceRange: DistanceRange,
+  center: Coordinate | null,
+): RouteSearch | null {
+  const position =
+    center &&
+    mapValues(pick(center, 'lat', 'lng'), degrees => round(degrees, COORDINATE_PRECISION));
+  return text ? {...distanceRange, ...position, text} : position && {...distanceRange, ...position};
+}
+
 /** The server filters Nearby. Saved and Mine are filtered here, so that they work offline. */
 export function useRouteResults(
   {listName, text, distanceRange}: RouteFilter,
   center: Coordinate | null,
 ): RouteResults {
-  const {api} = useServices();
-  const search = {
-    ...distanceRange,
-    ...mapValues(center, degrees => round(degrees, COORDINATE_PRECISION)),
-    text: text || undefined,
-  };
-  const canSearch = listName === 'nearby' && (center !== null || text !== '');
   const queriesByListName = {
-    nearby: useQuery({
-      queryKey: [...ROUTE_LISTS_QUERY_KEY, 'search', search],
-      queryFn: canSearch ? () => searchRoutes(api, search) : skipToken,
-      gcTime: SEARCH_CACHE_TIME_MS,
-    }),
+    nearby: useRouteSearchQuery(
+      listName === 'nearby' ? buildSearch(text, distanceRange, center) : null,
+    ),
     saved: useRouteListQuery('saved'),
     mine: useRouteListQuery('mine'),
   };

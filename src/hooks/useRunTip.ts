@@ -8,9 +8,9 @@ import {calculateSplits} from '../domain/track/splits';
 import {applyTrim} from '../domain/trim';
 import {METERS_PER_DISTANCE_UNIT} from '../domain/units';
 import type {Workout} from '../domain/workout';
+import {useCurrentPlanQuery} from '../queries/plans';
+import {useTrackQuery, useWorkoutsBetweenQuery} from '../queries/workouts';
 import {useAthlete} from './useAthlete';
-import {useCurrentPlanQuery} from './usePlan';
-import {useTrackQuery, useWorkoutsBetweenQuery} from './useWorkouts';
 
 const HISTORY_DAYS = 180;
 

@@ -1,5 +1,5 @@
 import {calculateRunningSpeedMps} from '../domain/routes/route';
-import {useRecentWorkoutsQuery} from './useWorkouts';
+import {useRecentWorkoutsQuery} from '../queries/workouts';
 
 const PACE_WORKOUT_COUNT = 20;
 

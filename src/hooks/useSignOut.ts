@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import {useConfirmation} from '../components/ConfirmDialog';
 import {useRuntime, useServices} from '../core/contexts';
 import {showErrorMessage} from '../core/toast';
 import {countUnsyncedWorkouts} from '../services/database/workoutQueries';
+import {useConfirmation} from './useConfirmation';
 
 /** Returns a function that asks first, and warns about workouts that exist only on this phone. */
 export function useSignOut(): () => Promise<void> {

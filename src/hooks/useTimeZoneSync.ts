@@ -1,6 +1,7 @@
 import {useEffect, useEffectEvent} from 'react';
 
-import {useAthlete, useUpdateUser} from './useAthlete';
+import {useUpdateUser} from '../queries/users';
+import {useAthlete} from './useAthlete';
 
 /** Sends the phone's time zone once per launch; the server ends days and weeks by it. */
 export function useTimeZoneSync(): void {

@@ -6,4 +6,5 @@ export interface Clock {
   /** Time since an arbitrary origin. It never jumps. */
   getMonotonicMs(): number;
   startInterval(callback: () => void, intervalMs: number): Unsubscribe;
+  startTimeout(callback: () => void, delayMs: number): Unsubscribe;
 }

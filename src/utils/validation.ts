@@ -53,21 +53,25 @@ export function formatNumberInput(value: number | null, precision = 0): string {
 }
 
 export function buildTextSchema(maxLength: number): StringSchema {
-  return string().trim().max(maxLength, i18n.t('validation.tooLong', {maxLength}));
+  return string()
+    .trim()
+    .max(maxLength, () => i18n.t('validation.tooLong', {maxLength}));
 }
 
 export function buildRequiredTextSchema(maxLength: number): StringSchema {
-  return buildTextSchema(maxLength).required(i18n.t('validation.required'));
+  return buildTextSchema(maxLength).required(() => i18n.t('validation.required'));
 }
 
 export const emailSchema = string()
   .trim()
-  .required(i18n.t('validation.email'))
-  .email(i18n.t('validation.email'));
+  .required(() => i18n.t('validation.email'))
+  .email(() => i18n.t('validation.email'));
 
-export const passwordSchema = string().required(i18n.t('validation.password'));
+export const passwordSchema = string().required(() => i18n.t('validation.password'));
 
 export const newPasswordSchema = string()
-  .required(i18n.t('validation.passwordLength', {minLength: MIN_PASSWORD_LENGTH}))
-  .min(MIN_PASSWORD_LENGTH, i18n.t('validation.passwordLength', {minLength: MIN_PASSWORD_LENGTH}))
-  .max(MAX_PASSWORD_LENGTH, i18n.t('validation.tooLong', {maxLength: MAX_PASSWORD_LENGTH}));
+  .required(() => i18n.t('validation.passwordLength', {minLength: MIN_PASSWORD_LENGTH}))
+  .min(MIN_PASSWORD_LENGTH, () =>
+    i18n.t('validation.passwordLength', {minLength: MIN_PASSWORD_LENGTH}),
+  )
+  .max(MAX_PASSWORD_LENGTH, () => i18n.t('validation.tooLong', {maxLength: MAX_PASSWORD_LENGTH}));

@@ -1,4 +1,4 @@
-import {enqueueRequest} from '../../src/services/api/requestQueue';
+import {enqueueRequest} from '../../src/queries/requestQueue';
 import {buildUserUpdateRequest, type UserUpdate} from '../../src/services/api/users.api';
 import {buildAthlete} from '../support/builders';
 import {flushPromises} from '../support/flushPromises';

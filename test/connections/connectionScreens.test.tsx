@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 
-import {buildNewShoe, type Shoe} from '../../src/domain/connections/shoes';
-import {saveShoe} from '../../src/services/connections/shoes';
+import {buildNewShoe, type Shoe} from '../../src/domain/shoes';
+import {saveShoe} from '../../src/queries/shoes';
 import {openAccount} from '../support/navigation';
 import {getSnapshot} from '../support/recording';
 import {pressControl, renderApp, typeText} from '../support/renderApp';

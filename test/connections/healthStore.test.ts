@@ -43,7 +43,7 @@ describe('import', () => {
     ]);
   });
 
-  it("takes only the chosen maker's workouts for a watch account", async () => {
+  it("takes only the chosen manufacturer's workouts for a watch account", async () => {
     const phone = await startPhone();
     phone.adapters.healthStore.addRecord({sourceId: 'fi.polar.polarflow'});
 
@@ -93,7 +93,7 @@ describe('import', () => {
     expect(await phone.listWorkouts()).toEqual([]);
   });
 
-  it("leaves out a disconnected maker's workouts while the health store stays connected", async () => {
+  it("leaves out a disconnected manufacturer's workouts while the health store stays connected", async () => {
     const phone = await startConnectedPhone();
     await phone.services.connections.addConnection('watchAccount', 'garmin');
     phone.services.connections.removeConnection('watchAccount');

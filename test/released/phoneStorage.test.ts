@@ -48,8 +48,8 @@ it('keeps the connected and the disconnected watch manufacturer', async () => {
   const phone = await startUpgradedPhone();
 
   expect(phone.services.connections.registry.store.getState().connections).toMatchObject({
-    watchAccount: {maker: 'garmin'},
-    healthStore: {excludedMakers: ['polar']},
+    watchAccount: {manufacturer: 'garmin'},
+    healthStore: {excludedManufacturers: ['polar']},
   });
 });
 

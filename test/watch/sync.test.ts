@@ -1,6 +1,6 @@
-import {buildNewShoe} from '../../src/domain/connections/shoes';
-import {CURRENT_USER_QUERY_KEY} from '../../src/services/api/users.api';
-import {saveShoe} from '../../src/services/connections/shoes';
+import {buildNewShoe} from '../../src/domain/shoes';
+import {saveShoe} from '../../src/queries/shoes';
+import {CURRENT_USER_QUERY_KEY} from '../../src/queries/users';
 import {buildAthlete, NOW_MS} from '../support/builders';
 import {flushPromises} from '../support/flushPromises';
 import {startPhone} from '../support/testPhone';

@@ -12,7 +12,7 @@ import {
   getActivityType,
 } from '../../domain/activityCatalog';
 import {searchActivityTypes} from '../../domain/activitySearch';
-import {useLoggedActivityTypeIds} from '../../hooks/useWorkouts';
+import {useLoggedActivityTypeIds} from '../../queries/workouts';
 import {createThemedStyles} from '../../theme/useTheme';
 import {AppText} from '../AppText';
 import {BottomSheet, type SheetProps} from '../BottomSheet';

@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 
 import {getRelationship, type Person} from '../../domain/community';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useSetFollowing} from '../../hooks/usePeople';
+import {useConfirmation} from '../../hooks/useConfirmation';
+import {useSetFollowing} from '../../queries/people';
 import {Button} from '../Button';
-import {useConfirmation} from '../ConfirmDialog';
 
 export function FollowButton({person, isCompact}: {person: Person; isCompact?: boolean}) {
   const {t} = useTranslation();

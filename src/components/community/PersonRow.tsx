@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Person, PersonSummary} from '../../domain/community';
-import {useOpenProfile} from '../../hooks/usePeople';
+import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {SIZES} from '../../theme/sizes';
 import {createThemedStyles} from '../../theme/useTheme';
 import {AppText} from '../AppText';

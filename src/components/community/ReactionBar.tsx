@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import type {SharedWorkout} from '../../domain/community';
-import {useToggleLike} from '../../hooks/useSharedWorkouts';
+import {useToggleLike} from '../../queries/sharedWorkouts';
 import {SIZES} from '../../theme/sizes';
 import {formatNumber} from '../../utils/format';
 import {AppText} from '../AppText';

@@ -20,8 +20,8 @@ const MAX_DAY_COUNT = 6;
 const MIN_SINGLE_ROW_WIDTH = 386;
 
 export const weekdaysSchema = array()
-  .min(MIN_DAY_COUNT, i18n.t('trainingDays.tooFew'))
-  .max(MAX_DAY_COUNT, i18n.t('trainingDays.tooMany'));
+  .min(MIN_DAY_COUNT, () => i18n.t('trainingDays.tooFew'))
+  .max(MAX_DAY_COUNT, () => i18n.t('trainingDays.tooMany'));
 
 interface TrainingDaysFieldsProps {
   value: TrainingDays;

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Route} from '../../domain/routes/route';
 import {useFollowRoute} from '../../hooks/useFollowRoute';
-import {useSavedRoute} from '../../hooks/useRouteMutations';
+import {useSavedRoute} from '../../queries/routes';
 import type {RouteReference} from '../../services/api/routes.api';
 import {Button} from '../Button';
 import {Column, Row} from '../Layout';

@@ -3,7 +3,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {Workout} from '../../domain/workout';
-import {useWorkoutQuery} from '../../hooks/useWorkouts';
+import {useWorkoutQuery} from '../../queries/workouts';
 import {Button} from '../Button';
 import {EmptyState} from '../EmptyState';
 import {QueryBoundary} from '../QueryBoundary';

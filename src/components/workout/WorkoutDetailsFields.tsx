@@ -5,8 +5,8 @@ import {Card} from '../Card';
 import {PrivacyField} from '../form/PrivacyField';
 import {TextField} from '../form/TextField';
 import {List, SwitchRow} from '../ListRow';
+import {ShoeField} from '../shoes/ShoeField';
 import {EffortField} from './EffortField';
-import {ShoeField} from './ShoeField';
 import type {WorkoutDetailsValues} from './workoutDetailsForm';
 
 interface WorkoutDetailsFieldsProps<Values> {

@@ -35,30 +35,35 @@ export function getConnectionStatus(
   return connection.errorCode ? 'error' : 'connected';
 }
 
-export const WATCH_MAKERS = ['garmin', 'polar', 'coros', 'suunto'] as const;
+export const WATCH_MANUFACTURERS = ['garmin', 'polar', 'coros', 'suunto'] as const;
 
-export type WatchMaker = (typeof WATCH_MAKERS)[number];
+export type WatchManufacturer = (typeof WATCH_MANUFACTURERS)[number];
 
-export const MAKER_APP_NAMES: Record<WatchMaker, string> = {
+export const MANUFACTURER_APP_NAMES: Record<WatchManufacturer, string> = {
   garmin: 'Garmin Connect',
   polar: 'Polar Flow',
   coros: 'Coros',
   suunto: 'Suunto',
 };
 
-/** An app's id differs between platforms and regions, but contains its maker's name. */
-export function findWatchMaker(sourceId: string): WatchMaker | undefined {
-  return WATCH_MAKERS.find(maker => sourceId.toLowerCase().includes(maker));
+/** An app's id differs between platforms and regions, but contains its manufacturer's name. */
+export function findWatchManufacturer(sourceId: string): WatchManufacturer | undefined {
+  return WATCH_MANUFACTURERS.find(manufacturer => sourceId.toLowerCase().includes(manufacturer));
 }
 
 export interface SourceFilter {
-  /** Restricts the import to one maker's app. */
-  maker: WatchMaker | null;
-  /** The makers that the user has disconnected. */
-  excludedMakers?: WatchMaker[];
+  /** Restricts the import to one manufacturer's app. */
+  manufacturer: WatchManufacturer | null;
+  /** The manufacturers that the user has disconnected. */
+  excludedManufacturers?: WatchManufacturer[];
 }
 
-export function includesSource({maker, excludedMakers}: SourceFilter, sourceId: string): boolean {
-  const sourceMaker = findWatchMaker(sourceId);
-  return maker ? maker === sourceMaker : !(sourceMaker && excludedMakers?.includes(sourceMaker));
+export function includesSource(
+  {manufacturer, excludedManufacturers}: SourceFilter,
+  sourceId: string,
+): boolean {
+  const sourceManufacturer = findWatchManufacturer(sourceId);
+  return manufacturer
+    ? manufacturer === sourceManufacturer
+    : !(sourceManufacturer && excludedManufacturers?.includes(sourceManufacturer));
 }

@@ -4,7 +4,7 @@ import type {BackgroundFetch} from '../backgroundFetch';
 
 const FETCH_CONFIG = {
   minimumFetchInterval: 15,
-  // Android: keep running after the app is closed, through the headless task in registerApp.
+  // Android: keep running after the app is closed, through `registerHeadlessFetch`.
   stopOnTerminate: false,
   startOnBoot: true,
   enableHeadless: true,
@@ -22,3 +22,16 @@ export const nativeBackgroundFetch: BackgroundFetch = {
     return () => BackgroundFetchModule.stop();
   },
 };
+
+/** Android runs `task` for a background fetch that occurs after the user has closed the app. */
+export function registerHeadlessFetch(task: () => Promise<void>): void {
+  BackgroundFetchModule.registerHeadlessTask(async ({taskId, timeout: hasTimedOut}) => {
+    try {
+      if (!hasTimedOut) {
+        await task();
+      }
+    } finally {
+      BackgroundFetchModule.finish(taskId);
+    }
+  });
+}

@@ -25,6 +25,10 @@ export const nativeClock: Clock = {
     const intervalId = setInterval(callback, intervalMs);
     return () => clearInterval(intervalId);
   },
+  startTimeout(callback, delayMs) {
+    const timeoutId = setTimeout(callback, delayMs);
+    return () => clearTimeout(timeoutId);
+  },
 };
 
 export function createNativeDeviceInfo(): DeviceInfo {

@@ -4,9 +4,10 @@ import {useTranslation} from 'react-i18next';
 
 import {FormScreen} from '../../components/form/FormScreen';
 import {ProfileFields, useProfileForm} from '../../components/profile/ProfileFields';
-import {useAthlete, useUpdateUser} from '../../hooks/useAthlete';
+import {useAthlete} from '../../hooks/useAthlete';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import type {RootScreenProps} from '../../navigation/types';
+import {useUpdateUser} from '../../queries/users';
 import {pickChangedFields} from './profileChanges';
 
 export function EditProfileScreen({navigation}: RootScreenProps<'EditProfile'>) {

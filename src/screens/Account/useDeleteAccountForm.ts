@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 
-import {useConfirmation} from '../../components/ConfirmDialog';
 import {useRuntime, useServices} from '../../core/contexts';
 import {showErrorMessage, showSuccessMessage} from '../../core/toast';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {type Form, useForm} from '../../hooks/useForm';
 import {deleteAccount} from '../../services/api/account.api';
 import type {Schemas} from '../../services/api/schemas';

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/Button';
 import {SharedWorkoutCard} from '../../components/community/SharedWorkoutCard';
 import {PagedListScreen} from '../../components/PagedListScreen';
-import {useSharedWorkoutList} from '../../hooks/useSharedWorkouts';
+import {useSharedWorkoutList} from '../../queries/sharedWorkouts';
 import {EmptyFeed} from './EmptyFeed';
 
 export function CommunityScreen() {

@@ -7,7 +7,7 @@ import {PersonRow} from '../../components/community/PersonRow';
 import {EmptyState} from '../../components/EmptyState';
 import {Column} from '../../components/Layout';
 import {List} from '../../components/ListRow';
-import {usePeopleList} from '../../hooks/usePeople';
+import {usePeopleList} from '../../queries/people';
 import {SIZES} from '../../theme/sizes';
 
 export function EmptyFeed() {

@@ -8,8 +8,8 @@ import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
-import {useSharedWorkoutQuery} from '../../hooks/useSharedWorkouts';
 import type {RootScreenProps} from '../../navigation/types';
+import {useSharedWorkoutQuery} from '../../queries/sharedWorkouts';
 
 export function SharedPreviewScreen({route, navigation}: RootScreenProps<'SharedPreview'>) {
   const {t} = useTranslation();

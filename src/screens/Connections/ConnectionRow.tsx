@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {Button, type ButtonProps} from '../../components/Button';
-import {useConfirmation} from '../../components/ConfirmDialog';
 import {ConnectionErrorNotice} from '../../components/ConnectionErrorNotice';
 import {IconBadge, type IconName} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
@@ -16,6 +15,7 @@ import {
   getConnectionStatus,
 } from '../../domain/connections/connection';
 import {getLocalDate} from '../../domain/dates';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {useToday} from '../../hooks/useToday';
 import {createThemedStyles} from '../../theme/useTheme';
 import {DATE_FORMATS, formatRelativeDate} from '../../utils/dateFormats';

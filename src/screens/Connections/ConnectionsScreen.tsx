@@ -5,15 +5,15 @@ import {List, ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
+import {ShoesCard} from '../../components/shoes/ShoesCard';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useServices} from '../../core/contexts';
-import {usePermission} from '../../hooks/usePermission';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
-import {useShoesQuery} from '../../hooks/useShoes';
 import type {RootScreenProps} from '../../navigation/types';
+import {usePermission} from '../../queries/permissions';
+import {useShoesQuery} from '../../queries/shoes';
 import {HealthRow, HealthStoreRow, WatchAccountRow} from './HealthRows';
 import {SensorRow} from './SensorRow';
-import {ShoesCard} from './ShoesCard';
 import {WatchRow} from './WatchRow';
 
 function PhoneSensorsNotice() {

@@ -12,9 +12,9 @@ import {showErrorToast} from '../../core/toast';
 import {
   getConnectionStatus,
   type HealthConnectionId,
-  MAKER_APP_NAMES,
-  WATCH_MAKERS,
-  type WatchMaker,
+  MANUFACTURER_APP_NAMES,
+  WATCH_MANUFACTURERS,
+  type WatchManufacturer,
 } from '../../domain/connections/connection';
 import {ConnectionRow} from './ConnectionRow';
 
@@ -43,7 +43,9 @@ export function HealthRow({id, ...overrides}: HealthRowProps) {
 export function HealthStoreRow() {
   const {t} = useTranslation();
   const {healthStore} = useStore(useServices().connections.registry.store).connections;
-  const apps = healthStore?.excludedMakers?.map(maker => MAKER_APP_NAMES[maker]).join(', ');
+  const apps = healthStore?.excludedManufacturers
+    ?.map(manufacturer => MANUFACTURER_APP_NAMES[manufacturer])
+    .join(', ');
   return (
     <HealthRow id="healthStore">
       {apps ? (
@@ -64,24 +66,24 @@ export function WatchAccountRow() {
   const {healthStore, watchAccount} = useStore(connections.registry.store).connections;
   const store = adapters.healthStore.name;
   const isCoveredByHealthStore =
-    getConnectionStatus(healthStore) === 'connected' && !healthStore?.excludedMakers?.length;
+    getConnectionStatus(healthStore) === 'connected' && !healthStore?.excludedManufacturers?.length;
   const [isChoosing, setIsChoosing] = useState(false);
 
   /** Asks first, because iOS cannot present its permission sheet while ours is closing. */
-  function openMakerSheet(): void {
+  function openManufacturerSheet(): void {
     adapters.permissions
       .requestPermission('health')
       .then(() => setIsChoosing(true), showErrorToast);
   }
 
-  function connectMaker(maker: WatchMaker): void {
+  function connectManufacturer(manufacturer: WatchManufacturer): void {
     setIsChoosing(false);
-    connections.addConnection('watchAccount', maker).catch(showErrorToast);
+    connections.addConnection('watchAccount', manufacturer).catch(showErrorToast);
   }
 
   return (
     <>
-      <HealthRow id="watchAccount" onConnect={openMakerSheet}>
+      <HealthRow id="watchAccount" onConnect={openManufacturerSheet}>
         {!watchAccount && isCoveredByHealthStore && (
           <Notice
             icon="check"
@@ -106,12 +108,12 @@ export function WatchAccountRow() {
         onClose={() => setIsChoosing(false)}>
         <AppText color="textMuted">{t('connections.watchAccount.chooseMessage', {store})}</AppText>
         <List>
-          {WATCH_MAKERS.map(maker => (
+          {WATCH_MANUFACTURERS.map(manufacturer => (
             <ListRow
-              key={maker}
+              key={manufacturer}
               icon="watch"
-              title={MAKER_APP_NAMES[maker]}
-              onPress={() => connectMaker(maker)}
+              title={MANUFACTURER_APP_NAMES[manufacturer]}
+              onPress={() => connectManufacturer(manufacturer)}
             />
           ))}
         </List>

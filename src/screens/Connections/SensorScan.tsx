@@ -1,4 +1,3 @@
-import {useQuery} from '@tanstack/react-query';
 import {unionBy} from 'lodash';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -11,10 +10,9 @@ import {Row} from '../../components/Layout';
 import {List, ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {useAdapters, useServices} from '../../core/contexts';
-import {LOCAL_QUERY_KEY} from '../../core/queryClient';
 import type {ConnectionErrorCode, SensorId} from '../../domain/connections/connection';
 import type {Peripheral} from '../../platform/bluetooth';
-import {findBluetoothError} from '../../services/sensors/bluetoothStatus';
+import {useBluetoothErrorQuery} from '../../queries/device';
 import {SENSOR_PROFILES} from '../../services/sensors/sensorProfiles';
 import {useTheme} from '../../theme/useTheme';
 
@@ -29,10 +27,7 @@ function useScan(id: SensorId): Scan {
   const adapters = useAdapters();
   const [peripherals, setPeripherals] = useState<Peripheral[]>([]);
   const [hasFailed, setHasFailed] = useState(false);
-  const statusQuery = useQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'bluetoothError'],
-    queryFn: () => findBluetoothError(adapters),
-  });
+  const statusQuery = useBluetoothErrorQuery();
   const canScan = statusQuery.data === null && !statusQuery.isFetching;
 
   useEffect(() => {

@@ -12,11 +12,12 @@ import {Screen} from '../../components/Screen';
 import {LockedZonesCard} from '../../components/zones/LockedZonesCard';
 import {ZoneDot} from '../../components/zones/ZoneDot';
 import {ZONES} from '../../domain/heartRateZones';
-import {useAthlete, useUpdateUser} from '../../hooks/useAthlete';
+import {useAthlete} from '../../hooks/useAthlete';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
 import {usePremium} from '../../hooks/usePremium';
 import {useZoneBounds} from '../../hooks/useZoneBounds';
+import {useUpdateUser} from '../../queries/users';
 import {
   buildZoneBoundsValues,
   getFieldName,

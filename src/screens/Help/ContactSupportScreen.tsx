@@ -27,7 +27,7 @@ type Topic = SupportMessage['topic'];
 const TOPICS: Topic[] = ['recording', 'sync', 'premium', 'account', 'other'];
 
 const supportMessageSchema = object({
-  topic: string().required(i18n.t('validation.choice')),
+  topic: string().required(() => i18n.t('validation.choice')),
   message: buildRequiredTextSchema(4000),
 });
 

@@ -11,7 +11,7 @@ import {List, SwitchRow} from '../../components/ListRow';
 import {addDays, getLocalDate} from '../../domain/dates';
 import type {DateRange} from '../../domain/history';
 import {useToday} from '../../hooks/useToday';
-import {useLoggedActivityTypeIds} from '../../hooks/useWorkouts';
+import {useLoggedActivityTypeIds} from '../../queries/workouts';
 import {type FilterProps, type HistoryFilter, listActivityOptions} from './historyFilter';
 
 const ALL_ACTIVITIES = 'all';

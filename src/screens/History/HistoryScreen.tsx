@@ -15,13 +15,13 @@ import type {HistoryPeriod} from '../../domain/history';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useToday} from '../../hooks/useToday';
 import type {HistoryStackParamList} from '../../navigation/tabs/HistoryStack';
+import {useWorkoutWeeksQuery} from '../../queries/history';
 import {SIZES} from '../../theme/sizes';
 import {formatDateRange} from '../../utils/dateFormats';
 import {FilterSheet} from './FilterSheet';
 import type {FilterProps, HistoryFilter} from './historyFilter';
 import {RecordsCard} from './RecordsCard';
 import {TotalsCard} from './TotalsCard';
-import {useWorkoutWeeksQuery} from './useHistoryQueries';
 import {WeeklyZonesCard} from './WeeklyZonesCard';
 import {WorkoutWeekCard} from './WorkoutWeekCard';
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {HalfPills, type PillContent} from '../../components/HalfPills';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useRecordsQuery} from '../../hooks/useRecords';
+import {useRecordsQuery} from '../../queries/records';
 import {formatDistance, formatDuration, MISSING_VALUE} from '../../utils/format';
 
 const HEADLINE_DISTANCE_M = 5000;

@@ -16,9 +16,9 @@ import {
 } from '../../domain/history';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
+import {useRangeTotalsQuery} from '../../queries/history';
 import {formatDistance, formatHoursAndMinutes, formatNumber} from '../../utils/format';
 import {TotalsChart} from './TotalsChart';
-import {useRangeTotalsQuery} from './useHistoryQueries';
 
 /** From this distance on, a decimal would not fit the column. */
 const MIN_WHOLE_DISTANCE_M = 100_000;

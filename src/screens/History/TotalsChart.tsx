@@ -9,9 +9,9 @@ import {type BucketUnit, buildBuckets, selectBucketUnit, type Totals} from '../.
 import {METERS_PER_DISTANCE_UNIT} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
+import type {RangeTotals} from '../../queries/history';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatNumber} from '../../utils/format';
-import type {RangeTotals} from './useHistoryQueries';
 
 /** With more bars than this, only some of them have room for a label. */
 const MAX_LABELLED_BAR_COUNT = 7;

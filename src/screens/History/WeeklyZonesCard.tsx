@@ -12,8 +12,8 @@ import {addDays, listWeekDates} from '../../domain/dates';
 import {calculateZoneDurations, type ZoneDurationsS, ZONES} from '../../domain/heartRateZones';
 import {usePremium} from '../../hooks/usePremium';
 import {useToday} from '../../hooks/useToday';
-import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
 import {useZoneBounds} from '../../hooks/useZoneBounds';
+import {useWorkoutsBetweenQuery} from '../../queries/workouts';
 import {formatDateRange} from '../../utils/dateFormats';
 import {formatHoursAndMinutes} from '../../utils/format';
 

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
-import {useUnreadCount} from '../../hooks/useNotifications';
+import {useUnreadCount} from '../../queries/notifications';
 import {SIZES} from '../../theme/sizes';
 import {createThemedStyles} from '../../theme/useTheme';
 

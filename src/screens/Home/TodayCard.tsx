@@ -14,10 +14,10 @@ import {StartButtons} from '../../components/workout/StartButtons';
 import {findPlannedSession, type Plan, type PlanSession} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
-import {useActivePlan} from '../../hooks/usePlan';
 import {useSessionStart} from '../../hooks/useSessionStart';
 import {useToday} from '../../hooks/useToday';
-import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
+import {useActivePlan} from '../../queries/plans';
+import {useWorkoutsBetweenQuery} from '../../queries/workouts';
 import {formatPlanTitle, formatWeekTitle} from '../../utils/planText';
 import {describeSession, formatSessionKind} from '../../utils/sessionText';
 

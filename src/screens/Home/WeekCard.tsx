@@ -10,9 +10,10 @@ import {WeeklyGoalSheet} from '../../components/WeeklyGoalSheet';
 import {listWeekDates} from '../../domain/dates';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useIsInitialDownload} from '../../hooks/useIsInitialDownload';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useToday} from '../../hooks/useToday';
-import {useIsInitialDownload, useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
+import {useWorkoutsBetweenQuery} from '../../queries/workouts';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {
   formatDistance,

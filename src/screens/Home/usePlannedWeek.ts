@@ -2,8 +2,8 @@ import {sum} from 'lodash';
 
 import {listWeekDates} from '../../domain/dates';
 import {getSessionDistanceM} from '../../domain/plans/plan';
-import {useActivePlan} from '../../hooks/usePlan';
 import {useToday} from '../../hooks/useToday';
+import {useActivePlan} from '../../queries/plans';
 
 interface PlannedWeek {
   targetDistanceM: number;

@@ -11,10 +11,10 @@ import {Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
 import {StatGrid} from '../../components/StatValue';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useAccountExportQuery, useRequestExport, useShareExport} from '../../queries/exports';
 import type {AccountExport} from '../../services/api/exports.api';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatNumber} from '../../utils/format';
-import {useAccountExportQuery, useRequestExport, useShareExport} from './useAccountExport';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MIN_SHOWN_SIZE_MB = 0.1;

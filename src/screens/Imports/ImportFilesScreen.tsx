@@ -10,12 +10,12 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useImportsQuery} from '../../queries/imports';
 import type {FileImport} from '../../services/api/imports.api';
 import {formatNumber} from '../../utils/format';
 import {ImportRow} from './ImportRow';
 import {ProgressRow} from './ProgressRow';
 import {type FileUpload, useFileUpload} from './useFileUpload';
-import {useImportsQuery} from './useImports';
 
 const COLLAPSED_IMPORT_COUNT = 6;
 const SOURCES = [

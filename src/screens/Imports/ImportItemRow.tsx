@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,11 +8,10 @@ import {ListRow} from '../../components/ListRow';
 import {PolylineThumbnail} from '../../components/PolylineThumbnail';
 import {Tag} from '../../components/Tag';
 import {WorkoutRow} from '../../components/workout/WorkoutRow';
-import {showErrorToast, showSuccessMessage} from '../../core/toast';
+import {showSuccessMessage} from '../../core/toast';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useCreateRoute} from '../../hooks/useRouteMutations';
-import {useRouteListQuery} from '../../hooks/useRoutes';
-import {useWorkoutQuery} from '../../hooks/useWorkouts';
+import {useCreateRouteMutation, useRouteListQuery} from '../../queries/routes';
+import {useWorkoutQuery} from '../../queries/workouts';
 import type {ImportItem} from '../../services/api/imports.api';
 import type {Schemas} from '../../services/api/schemas';
 import {formatDistance} from '../../utils/format';
@@ -22,11 +20,7 @@ function OfferedRouteRow({route: {name, polyline, distanceM}}: {route: Schemas['
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {units} = useAthlete();
-  const saveMutation = useMutation({
-    mutationFn: useCreateRoute(),
-    onSuccess: () => showSuccessMessage(t('imports.routeSaved')),
-    onError: showErrorToast,
-  });
+  const saveMutation = useCreateRouteMutation();
   const ownRoutes = useRouteListQuery('mine').data;
   const savedRoute = ownRoutes?.find(
     route => route.id === saveMutation.data?.id || route.polyline === polyline,
@@ -39,7 +33,12 @@ function OfferedRouteRow({route: {name, polyline, distanceM}}: {route: Schemas['
       isCompact
       isLoading={saveMutation.isPending}
       // A track without times may still be a recording that starts at the user's door.
-      onPress={() => saveMutation.mutate({name, polyline, privacy: 'private', isFromWorkout: true})}
+      onPress={() =>
+        saveMutation.mutate(
+          {name, polyline, privacy: 'private', isFromWorkout: true},
+          {onSuccess: () => showSuccessMessage(t('imports.routeSaved'))},
+        )
+      }
     />
   );
   return (

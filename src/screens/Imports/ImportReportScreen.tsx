@@ -15,6 +15,7 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {ListSkeleton} from '../../components/Skeleton';
 import {StatGrid} from '../../components/StatValue';
 import type {RootScreenProps} from '../../navigation/types';
+import {useImportItemsQuery} from '../../queries/imports';
 import {
   type FileImport,
   IMPORT_ITEM_PAGE_SIZE,
@@ -24,7 +25,6 @@ import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatNumber} from '../../utils/format';
 import {ImportItemRow} from './ImportItemRow';
 import {listOutcomes} from './ImportRow';
-import {useImportItemsQuery} from './useImports';
 
 const SUMMARY_OUTCOMES = ['imported', 'merged', 'skipped'] as const;
 

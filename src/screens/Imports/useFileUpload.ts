@@ -1,15 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {getErrorStatus} from '../../core/apiError';
 import {useServices} from '../../core/contexts';
 import {describeError} from '../../core/errorText';
 import {showErrorMessage, showErrorToast} from '../../core/toast';
 import type {PickedFile} from '../../platform/files';
-import {getErrorStatus} from '../../services/api/apiError';
+import {useAsyncAction} from '../../queries/asyncAction';
+import {watchImports} from '../../queries/imports';
 import {uploadImport} from '../../services/api/imports.api';
-import {watchImports} from './useImports';
 
 const MAX_UPLOAD_BYTES = 1024 ** 3;
 
@@ -54,8 +54,8 @@ export function useFileUpload(): FileUpload {
     return null;
   }
 
-  const mutation = useMutation({
-    mutationFn: async (retriedFiles?: PickedFile[]) => {
+  const mutation = useAsyncAction(
+    async (retriedFiles?: PickedFile[]) => {
       const files = retriedFiles ?? (await services.adapters.files.pickFiles());
       setFailures([]);
       for (const file of files) {
@@ -69,9 +69,8 @@ export function useFileUpload(): FileUpload {
         }
       }
     },
-    onError: showErrorToast,
-    onSettled: () => setProgress(null),
-  });
+    {onError: showErrorToast, onSettled: () => setProgress(null)},
+  );
 
   return {
     isBusy: mutation.isPending,

@@ -8,8 +8,7 @@ import type {RecordingOptions} from '../../domain/recording/recording';
 import type {MeasuredPolyline} from '../../domain/routes/route';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useFollowRoute} from '../../hooks/useFollowRoute';
-import {useCreateRoute} from '../../hooks/useRouteMutations';
-import {useRouteListQuery} from '../../hooks/useRoutes';
+import {useCreateRoute, useRouteListQuery} from '../../queries/routes';
 import {formatShortDistance} from '../../utils/format';
 
 interface LoopButtonsProps {

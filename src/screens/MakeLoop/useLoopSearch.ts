@@ -1,17 +1,15 @@
-import {skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {UseQueryResult} from '@tanstack/react-query';
 import {ceil, clamp, floor} from 'lodash';
 import {useState} from 'react';
 import {Keyboard} from 'react-native';
 import {object} from 'yup';
 
-import {useServices} from '../../core/contexts';
-import {LOCAL_QUERY_KEY, TRANSIENT_QUERY_OPTIONS} from '../../core/queryClient';
 import type {Coordinate} from '../../domain/geo';
 import {parseOptionalNumber} from '../../domain/numberInput';
 import {METERS_PER_DISTANCE_UNIT} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
 import {type Form, useForm} from '../../hooks/useForm';
-import {generateLoops} from '../../services/api/routes.api';
+import {useLoopsQuery} from '../../queries/routing';
 import type {Schemas} from '../../services/api/schemas';
 import {buildNumberSchema, formatNumberInput} from '../../utils/validation';
 
@@ -28,7 +26,6 @@ export interface LoopSearch {
 
 /** With an `initialDistanceM`, loops are requested as soon as there is a `start`. */
 export function useLoopSearch(start: Coordinate | null, initialDistanceM?: number): LoopSearch {
-  const {api} = useServices();
   const {units} = useAthlete();
   const metersPerUnit = METERS_PER_DISTANCE_UNIT[units];
   const [seed, setSeed] = useState(0);
@@ -56,11 +53,7 @@ export function useLoopSearch(start: Coordinate | null, initialDistanceM?: numbe
     },
   });
   const request = start && distanceM ? {start, distanceM, seed} : null;
-  const query = useQuery({
-    ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: [LOCAL_QUERY_KEY, 'loops', request],
-    queryFn: request ? () => generateLoops(api, request) : skipToken,
-  });
+  const query = useLoopsQuery(request);
   return {
     form,
     query,

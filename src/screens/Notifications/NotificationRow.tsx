@@ -9,7 +9,7 @@ import {getAdjustmentIcon} from '../../components/plans/adjustmentIcon';
 import {Tag} from '../../components/Tag';
 import type {AppNotification} from '../../domain/community';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useOpenNotification} from '../../hooks/useNotifications';
+import {useOpenNotification} from '../../hooks/useOpenNotification';
 import {useRelativeTime} from '../../hooks/useRelativeTime';
 import {describeAdjustment} from '../../utils/planText';
 

@@ -5,8 +5,8 @@ import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedListScreen} from '../../components/PagedListScreen';
 import {useAdapters} from '../../core/contexts';
-import {useNotificationList} from '../../hooks/useNotifications';
 import type {RootScreenProps} from '../../navigation/types';
+import {useNotificationList} from '../../queries/notifications';
 import {NotificationRow} from './NotificationRow';
 
 export function NotificationsScreen({navigation}: RootScreenProps<'Notifications'>) {

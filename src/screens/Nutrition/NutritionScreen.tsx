@@ -1,4 +1,3 @@
-import {useQuery} from '@tanstack/react-query';
 import {find} from 'lodash';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
@@ -20,8 +19,8 @@ import {listWeekDates} from '../../domain/dates';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useToday} from '../../hooks/useToday';
-import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
-import {buildNutritionQuery} from '../../services/api/nutrition.api';
+import {useNutritionDaysQuery} from '../../queries/nutrition';
+import {useWorkoutsBetweenQuery} from '../../queries/workouts';
 import {TodayBalanceCard} from './TodayBalanceCard';
 import {WeekBalanceCard} from './WeekBalanceCard';
 
@@ -113,8 +112,8 @@ function EnergyBalances({days}: {days: NutritionDay[]}) {
 
 export function NutritionScreen() {
   const {t} = useTranslation();
-  const {api, connections} = useServices();
-  const daysQuery = useQuery(buildNutritionQuery(api));
+  const {connections} = useServices();
+  const daysQuery = useNutritionDaysQuery();
   const refreshAll = useRefreshAll();
   return (
     <Screen

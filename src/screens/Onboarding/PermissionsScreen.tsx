@@ -8,8 +8,8 @@ import {List, ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {Tag} from '../../components/Tag';
-import {usePermission} from '../../hooks/usePermission';
 import {usePreferences} from '../../hooks/usePreferences';
+import {usePermission} from '../../queries/permissions';
 
 const PERMISSION_ICONS = {
   location: 'crosshairs-gps',

@@ -8,8 +8,8 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
 import type {User} from '../../domain/athlete';
-import {useCurrentUserQuery, useUpdateUser} from '../../hooks/useAthlete';
 import {useSignOut} from '../../hooks/useSignOut';
+import {useCurrentUserQuery, useUpdateUser} from '../../queries/users';
 
 function SignOutButton() {
   const {t} = useTranslation();

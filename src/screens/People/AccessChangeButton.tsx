@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
 import type {PersonSummary} from '../../domain/community';
-import {useAccessChange} from '../../hooks/usePeople';
+import {useAccessChange} from '../../hooks/useAccessChange';
 
 interface AccessChangeButtonProps {
   changeName: 'removeFollower' | 'unblockPerson';

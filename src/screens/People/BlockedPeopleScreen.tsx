@@ -4,7 +4,7 @@ import {PersonAvatar} from '../../components/community/PersonAvatar';
 import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import {PagedListScreen} from '../../components/PagedListScreen';
-import {usePeopleList} from '../../hooks/usePeople';
+import {usePeopleList} from '../../queries/people';
 import {AccessChangeButton} from './AccessChangeButton';
 
 export function BlockedPeopleScreen() {

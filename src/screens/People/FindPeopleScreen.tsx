@@ -10,7 +10,8 @@ import {Notice} from '../../components/Notice';
 import {PagedListScreen} from '../../components/PagedListScreen';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
-import {useOpenProfile, usePeopleList} from '../../hooks/usePeople';
+import {useOpenProfile} from '../../hooks/useOpenProfile';
+import {usePeopleList} from '../../queries/people';
 
 const MAX_SEARCH_LENGTH = 50;
 

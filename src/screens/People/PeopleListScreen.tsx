@@ -5,8 +5,8 @@ import {PersonRow} from '../../components/community/PersonRow';
 import {EmptyState} from '../../components/EmptyState';
 import {PagedListScreen} from '../../components/PagedListScreen';
 import {useAthlete} from '../../hooks/useAthlete';
-import {usePeopleList} from '../../hooks/usePeople';
 import type {RootScreenProps} from '../../navigation/types';
+import {usePeopleList} from '../../queries/people';
 import {AccessChangeButton} from './AccessChangeButton';
 
 export function PeopleListScreen({route: {params}, navigation}: RootScreenProps<'PeopleList'>) {

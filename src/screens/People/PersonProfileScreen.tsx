@@ -9,11 +9,12 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
 import type {PersonProfile} from '../../domain/community';
+import {useAccessChange} from '../../hooks/useAccessChange';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useModerationActions} from '../../hooks/useModerationActions';
-import {useAccessChange, useProfileQuery} from '../../hooks/usePeople';
-import {useSharedWorkoutList} from '../../hooks/useSharedWorkouts';
 import type {RootScreenProps} from '../../navigation/types';
+import {useProfileQuery} from '../../queries/people';
+import {useSharedWorkoutList} from '../../queries/sharedWorkouts';
 import {PersonProfileCard} from './PersonProfileCard';
 
 function ProfileActions({profile}: {profile: PersonProfile}) {

@@ -8,9 +8,9 @@ import {getAdjustmentIcon} from '../../components/plans/adjustmentIcon';
 import {Screen} from '../../components/Screen';
 import type {Plan} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useCurrentPlanQuery} from '../../hooks/usePlan';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import type {RootScreenProps} from '../../navigation/types';
+import {useCurrentPlanQuery} from '../../queries/plans';
 import {describeAdjustment, formatWeekTitle} from '../../utils/planText';
 import {MonthCard} from './MonthCard';
 

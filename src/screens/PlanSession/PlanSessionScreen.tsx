@@ -19,10 +19,10 @@ import {
   type Plan,
   type PlanSession,
 } from '../../domain/plans/plan';
-import {useCurrentPlanQuery} from '../../hooks/usePlan';
 import {useSessionStart} from '../../hooks/useSessionStart';
 import {useToday} from '../../hooks/useToday';
 import type {RootScreenProps} from '../../navigation/types';
+import {useCurrentPlanQuery} from '../../queries/plans';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatWeekTitle} from '../../utils/planText';
 import {SessionActionsCard} from './SessionActionsCard';

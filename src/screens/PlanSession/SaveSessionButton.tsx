@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {RequestError} from '../../components/form/FormError';
 import type {Plan, PlanSession} from '../../domain/plans/plan';
-import {usePlanMutation} from '../../hooks/usePlan';
+import {usePlanMutation} from '../../queries/plans';
 import {updatePlanSession} from '../../services/api/plans.api';
 import type {Schemas} from '../../services/api/schemas';
 

@@ -20,8 +20,8 @@ import {
   type PlanPreview,
 } from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
-import {usePlanMutation} from '../../hooks/usePlan';
 import type {RootScreenProps} from '../../navigation/types';
+import {usePlanMutation} from '../../queries/plans';
 import {createPlan} from '../../services/api/plans.api';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatNumber, formatShortDistance} from '../../utils/format';

@@ -16,7 +16,7 @@ import type {CatalogPlan} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import type {Form} from '../../hooks/useForm';
 import {useToday} from '../../hooks/useToday';
-import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
+import {useWorkoutsBetweenQuery} from '../../queries/workouts';
 import {formatDistance, formatWeight} from '../../utils/format';
 import {NAMED_RACES} from '../../utils/planText';
 import {CUSTOM_DISTANCE, type PlanSetupValues} from './planSetupForm';

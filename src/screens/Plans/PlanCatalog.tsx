@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
@@ -11,10 +10,9 @@ import {LockedCard} from '../../components/LockedCard';
 import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ListSkeleton} from '../../components/Skeleton';
-import {useServices} from '../../core/contexts';
 import type {CatalogPlan} from '../../domain/plans/plan';
 import {usePremium} from '../../hooks/usePremium';
-import {buildPlanCatalogQuery} from '../../services/api/plans.api';
+import {usePlanCatalogQuery} from '../../queries/plans';
 
 const CATALOG_ICONS: Record<CatalogPlan['id'], IconName> = {
   first_5k: 'shoe-sneaker',
@@ -48,7 +46,7 @@ export function PlanCatalog() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isPremium} = usePremium();
-  const catalogQuery = useQuery(buildPlanCatalogQuery(useServices().api));
+  const catalogQuery = usePlanCatalogQuery();
   return (
     <>
       {isPremium && (

@@ -11,8 +11,8 @@ import {StatGrid} from '../../components/StatValue';
 import {showErrorToast} from '../../core/toast';
 import {countDoneSessions, countWeeks, listWeekSessions, type Plan} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
-import {usePlanMutation} from '../../hooks/usePlan';
-import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
+import {usePlanMutation} from '../../queries/plans';
+import {useWorkoutsBetweenQuery} from '../../queries/workouts';
 import {closePlan} from '../../services/api/plans.api';
 import {
   formatDistance,

@@ -6,15 +6,15 @@ import {object} from 'yup';
 import {AppText} from '../../components/AppText';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Card} from '../../components/Card';
-import {useConfirmation} from '../../components/ConfirmDialog';
 import {SubmitControls} from '../../components/form/SubmitControls';
 import {List, ListRow} from '../../components/ListRow';
 import {TrainingDaysFields, weekdaysSchema} from '../../components/plans/TrainingDaysFields';
 import {showErrorToast, showSuccessMessage} from '../../core/toast';
 import type {Plan} from '../../domain/plans/plan';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {useForm} from '../../hooks/useForm';
-import {usePlanMutation} from '../../hooks/usePlan';
 import {usePremium} from '../../hooks/usePremium';
+import {usePlanMutation} from '../../queries/plans';
 import {closePlan, updateTrainingDays} from '../../services/api/plans.api';
 import {DATE_FORMATS, formatWeekday} from '../../utils/dateFormats';
 

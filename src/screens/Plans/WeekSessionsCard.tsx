@@ -24,7 +24,7 @@ import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useSessionStart} from '../../hooks/useSessionStart';
 import {useToday} from '../../hooks/useToday';
-import {useWorkoutsBetweenQuery} from '../../hooks/useWorkouts';
+import {useWorkoutsBetweenQuery} from '../../queries/workouts';
 import {createThemedStyles} from '../../theme/useTheme';
 import {describeSession, formatSessionSize} from '../../utils/sessionText';
 

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {BatteryRestrictionNotice} from '../../components/BatteryRestrictionNotice';
 import {Notice} from '../../components/Notice';
-import {usePermission} from '../../hooks/usePermission';
+import {usePermission} from '../../queries/permissions';
 
 /** The most serious reason why a GPS recording could fail, if there is one. */
 export function LocationWarnings() {

@@ -4,8 +4,8 @@ import {SwitchRow} from '../../components/ListRow';
 import {buildCoachedSession} from '../../domain/plans/coachedSession';
 import {findPlannedSession} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useActivePlan} from '../../hooks/usePlan';
 import {useToday} from '../../hooks/useToday';
+import {useActivePlan} from '../../queries/plans';
 import {describeSession, formatSessionKind} from '../../utils/sessionText';
 import type {RecordingOptionProps} from './optionProps';
 

@@ -19,7 +19,7 @@ import type {Coordinate} from '../../domain/geo';
 import {hasUsablePosition} from '../../domain/track/trackPoint';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useLocationFix} from '../../hooks/useLocationFix';
-import {usePermission} from '../../hooks/usePermission';
+import {usePermission} from '../../queries/permissions';
 import {FLOATING_SHADOW, SIZES} from '../../theme/sizes';
 import {createThemedStyles, useTheme} from '../../theme/useTheme';
 import type {RecordingOptionProps} from './optionProps';

@@ -13,7 +13,7 @@ import {useAthlete} from '../../hooks/useAthlete';
 import {pickFollowedRoute} from '../../hooks/useFollowRoute';
 import {usePosition} from '../../hooks/usePosition';
 import {NEARBY_FILTER, useRouteResults} from '../../hooks/useRouteResults';
-import {useRouteListQuery} from '../../hooks/useRoutes';
+import {useRouteListQuery} from '../../queries/routes';
 import {formatRouteMetrics} from '../../utils/routeText';
 import type {RecordingOptionProps} from './optionProps';
 

@@ -3,9 +3,9 @@ import {useTranslation} from 'react-i18next';
 
 import {BottomSheet} from '../../components/BottomSheet';
 import {List, RadioRow} from '../../components/ListRow';
-import {formatShoeTotal} from '../../components/workout/ShoeRow';
+import {formatShoeTotal} from '../../components/shoes/ShoeRow';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useShoeChoices} from '../../hooks/useShoes';
+import {useShoeChoices} from '../../hooks/useShoeChoices';
 import type {RecordingOptionProps} from './optionProps';
 import {SensorChip} from './SensorChip';
 

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
@@ -7,19 +6,13 @@ import {Button} from '../../components/Button';
 import {IconBadge} from '../../components/Icon';
 import {Column} from '../../components/Layout';
 import {TONES} from '../../components/Tag';
-import {useServices} from '../../core/contexts';
-import {SUBSCRIPTION_QUERY_KEY} from '../../services/api/premium.api';
+import {useSubscriptionQuery} from '../../queries/premium';
 
 /** `date` is the formatted `premiumUntil`. */
 export function MembershipStatus({date}: {date: string}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {subscription} = useServices();
-  const {data} = useQuery({
-    queryKey: SUBSCRIPTION_QUERY_KEY,
-    queryFn: () => subscription.refreshSubscription(),
-    staleTime: 0,
-  });
+  const {data} = useSubscriptionQuery();
   // The text of `granted` says nothing of renewal, so it is also true before the query answers.
   const status =
     !data || data.status === 'none' || data.status === 'expired' ? 'granted' : data.status;

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {useQuery} from '@tanstack/react-query';
 import {useState} from 'react';
 import {Rect} from 'react-content-loader/native';
 import {useTranslation} from 'react-i18next';
@@ -11,9 +10,8 @@ import {Column} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Skeleton} from '../../components/Skeleton';
-import {useServices} from '../../core/contexts';
-import {LOCAL_QUERY_KEY} from '../../core/queryClient';
 import type {BillingPeriod, Product} from '../../platform/billing';
+import {useProductsQuery} from '../../queries/premium';
 import {calculateYearlySavingPercent} from '../../services/premium/products';
 import {SIZES} from '../../theme/sizes';
 import {ProductOption} from './ProductOption';
@@ -83,13 +81,7 @@ function ProductSkeleton() {
 }
 
 export function PurchaseOptions({request}: {request: BillingRequest}) {
-  const {adapters, subscription} = useServices();
-  const productsQuery = useQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'products'],
-    queryFn: () => subscription.listProducts(),
-    networkMode: 'online',
-    initialData: adapters.billing ? undefined : [],
-  });
+  const productsQuery = useProductsQuery();
   return (
     <QueryBoundary query={productsQuery} skeleton={<ProductSkeleton />}>
       {products => <ProductForm products={products} request={request} />}

@@ -1,9 +1,9 @@
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../core/contexts';
 import {describeError} from '../../core/errorText';
 import {showSuccessMessage} from '../../core/toast';
+import {useAsyncAction} from '../../queries/asyncAction';
 
 type BillingAction = {kind: 'purchase'; productId: string} | {kind: 'restore'};
 
@@ -17,13 +17,13 @@ export interface BillingRequest {
 export function useBillingRequest(): BillingRequest {
   const {t} = useTranslation();
   const {subscription} = useServices();
-  const mutation = useMutation({
-    mutationFn: (action: BillingAction) =>
+  const mutation = useAsyncAction(
+    (action: BillingAction) =>
       action.kind === 'purchase'
         ? subscription.purchaseProduct(action.productId)
         : subscription.restorePurchases(),
-    onSuccess: outcome => outcome === 'unlocked' && showSuccessMessage(t('premium.unlocked')),
-  });
+    {onSuccess: outcome => outcome === 'unlocked' && showSuccessMessage(t('premium.unlocked'))},
+  );
 
   function getFailureMessage(): string | undefined {
     const {data: outcome, error} = mutation;

@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import {compact} from 'lodash';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,22 +9,19 @@ import {Button, IconButton} from '../../components/Button';
 import {RequestError} from '../../components/form/FormError';
 import {buildPositionMarker} from '../../components/mapShapes';
 import {MapPanelLayout} from '../../components/routes/MapPanelLayout';
-import {useServices} from '../../core/contexts';
-import {invalidateServerQueries} from '../../core/queryClient';
 import {showSuccessMessage} from '../../core/toast';
 import type {Coordinate} from '../../domain/geo';
+import type {PrivacyZone} from '../../domain/privacyZones';
 import {usePosition} from '../../hooks/usePosition';
 import type {RootScreenProps} from '../../navigation/types';
-import {addPrivacyZone} from '../../services/api/privacyZones.api';
+import {useAddPrivacyZoneMutation, usePrivacyZonesQuery} from '../../queries/privacyZones';
 import {BRAND_COLORS} from '../../theme/colors';
-import {usePrivacyZonesQuery} from './usePrivacyZones';
 import {buildZoneCircle} from './zoneCircle';
 
 const PIN = {id: 'pin', size: 26, fillColor: BRAND_COLORS.violet, borderColor: BRAND_COLORS.white};
 
 export function AddPrivacyZoneScreen({navigation}: RootScreenProps<'AddPrivacyZone'>) {
   const {t} = useTranslation();
-  const {api, queryClient} = useServices();
   const zones = usePrivacyZonesQuery().data;
   const {position, likelyPosition, refreshPosition} = usePosition();
   const [coordinate, setCoordinate] = useState<Coordinate | null>(null);
@@ -39,15 +35,14 @@ export function AddPrivacyZoneScreen({navigation}: RootScreenProps<'AddPrivacyZo
       ]),
     [position, coordinate],
   );
-  const mutation = useMutation({
-    mutationFn: (protectedPosition: Coordinate) => addPrivacyZone(api, protectedPosition),
-    onSuccess: ({length: zoneCount}) => {
-      showSuccessMessage(
-        t(zoneCount === zones?.length ? 'privacyZones.alreadyHidden' : 'privacyZones.added'),
-      );
-      invalidateServerQueries(queryClient);
-    },
-  });
+  const mutation = useAddPrivacyZoneMutation();
+
+  function handleAddedZone({length: zoneCount}: PrivacyZone[]): void {
+    showSuccessMessage(
+      t(zoneCount === zones?.length ? 'privacyZones.alreadyHidden' : 'privacyZones.added'),
+    );
+    navigation.goBack();
+  }
 
   function pinOwnPosition(): void {
     refreshPosition();
@@ -80,9 +75,7 @@ export function AddPrivacyZoneScreen({navigation}: RootScreenProps<'AddPrivacyZo
           icon="shield-home-outline"
           isDisabled={!coordinate}
           isLoading={mutation.isPending}
-          onPress={() =>
-            coordinate && mutation.mutate(coordinate, {onSuccess: () => navigation.goBack()})
-          }
+          onPress={() => coordinate && mutation.mutate(coordinate, {onSuccess: handleAddedZone})}
         />
       }>
       <AppText role="heading" variant="title">

@@ -12,8 +12,8 @@ import {ListScreen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
 import {calculateZoneBounds, type PrivacyZone} from '../../domain/privacyZones';
 import type {RootScreenProps} from '../../navigation/types';
+import {usePrivacyZonesQuery} from '../../queries/privacyZones';
 import {DATE_FORMATS} from '../../utils/dateFormats';
-import {usePrivacyZonesQuery} from './usePrivacyZones';
 import {buildZoneCircle} from './zoneCircle';
 
 function ZoneCard({zone, zoneNumber}: {zone: PrivacyZone; zoneNumber: number}) {

@@ -4,10 +4,10 @@ import {useStore} from 'zustand';
 
 import {BottomSheet, type SheetProps} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
-import {useConfirmation} from '../../components/ConfirmDialog';
 import {Notice} from '../../components/Notice';
 import {useAdapters, useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {LIVE_STATUS_STYLES, useLiveStatus} from './useLiveStatus';
 
 function LinkButtons({url}: {url: string}) {

@@ -3,11 +3,11 @@ import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
-import {useConfirmation} from '../../components/ConfirmDialog';
 import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {useServices} from '../../core/contexts';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useRecording} from '../../hooks/useRecording';
 import {DARK_COLORS} from '../../theme/colors';

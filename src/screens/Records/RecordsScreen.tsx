@@ -14,9 +14,9 @@ import {Screen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
 import {RowMetrics} from '../../components/workout/WorkoutRow';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useRecordsQuery} from '../../hooks/useRecords';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useToday} from '../../hooks/useToday';
+import {useRecordsQuery} from '../../queries/records';
 import type {Records} from '../../services/api/records.api';
 import {formatRelativeDate} from '../../utils/dateFormats';
 import {

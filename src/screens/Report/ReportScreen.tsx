@@ -23,7 +23,7 @@ type ReportReason = Schemas['ReportCreate']['reason'];
 const REASONS: ReportReason[] = ['harassment', 'inappropriate', 'spam', 'privacy', 'other'];
 
 const reportSchema = object({
-  reason: string().required(i18n.t('validation.choice')),
+  reason: string().required(() => i18n.t('validation.choice')),
   details: buildTextSchema(1000),
 });
 

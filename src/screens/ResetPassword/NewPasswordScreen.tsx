@@ -19,8 +19,8 @@ import {newPasswordSchema} from '../../utils/validation';
 
 const passwordResetSchema = object({
   code: string()
-    .required(i18n.t('resetPassword.codeFormat'))
-    .matches(/^\s*(\d\s*){6}$/, i18n.t('resetPassword.codeFormat')),
+    .required(() => i18n.t('resetPassword.codeFormat'))
+    .matches(/^\s*(\d\s*){6}$/, () => i18n.t('resetPassword.codeFormat')),
   newPassword: newPasswordSchema,
 });
 

@@ -1,8 +1,6 @@
-import {keepPreviousData, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import type {UseQueryResult} from '@tanstack/react-query';
 import {type Dispatch, useReducer} from 'react';
 
-import {useServices} from '../../core/contexts';
-import {LOCAL_QUERY_KEY, TRANSIENT_QUERY_OPTIONS} from '../../core/queryClient';
 import type {Coordinate} from '../../domain/geo';
 import {
   EMPTY_HISTORY,
@@ -11,7 +9,7 @@ import {
   type SnappedRoute,
   type WaypointAction,
 } from '../../domain/routes/waypoints';
-import {snapWaypoints} from '../../services/api/routes.api';
+import {useSnapQuery} from '../../queries/routing';
 
 export interface RouteDraft {
   waypoints: Coordinate[];
@@ -23,17 +21,10 @@ export interface RouteDraft {
 }
 
 export function useRouteDraft(): RouteDraft {
-  const {api} = useServices();
   const [history, dispatch] = useReducer(reduceWaypoints, EMPTY_HISTORY);
   const waypoints = getWaypoints(history);
   const hasLegs = waypoints.length > 1;
-  const snapQuery = useQuery({
-    ...TRANSIENT_QUERY_OPTIONS,
-    queryKey: [LOCAL_QUERY_KEY, 'routeSnap', waypoints],
-    queryFn: () => snapWaypoints(api, waypoints),
-    enabled: hasLegs,
-    placeholderData: keepPreviousData,
-  });
+  const snapQuery = useSnapQuery(waypoints);
   return {
     waypoints,
     snappedRoute: hasLegs ? snapQuery.data : undefined,

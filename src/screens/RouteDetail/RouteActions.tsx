@@ -1,30 +1,22 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {ActionMenu} from '../../components/ActionMenu';
 import {IconButton} from '../../components/Button';
-import {useConfirmation} from '../../components/ConfirmDialog';
-import {useServices} from '../../core/contexts';
-import {showErrorToast} from '../../core/toast';
 import type {Route} from '../../domain/routes/route';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {useRouteGpxExportAction} from '../../hooks/useGpxExportAction';
 import {useModerationActions, useProfileAction} from '../../hooks/useModerationActions';
-import {updateCachedRoute, useSavedRoute} from '../../hooks/useRouteMutations';
-import {deleteRoute, type RouteReference} from '../../services/api/routes.api';
+import {useDeleteRouteMutation, useSavedRoute} from '../../queries/routes';
+import type {RouteReference} from '../../services/api/routes.api';
 import {ShareRouteSheet} from './ShareRouteSheet';
 
 function useDeleteRoute({id, name}: Route): () => Promise<void> {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {api, queryClient} = useServices();
   const requestConfirmation = useConfirmation();
-  const mutation = useMutation({
-    mutationFn: () => deleteRoute(api, id),
-    onSuccess: () => updateCachedRoute(queryClient, id, null),
-    onError: showErrorToast,
-  });
+  const mutation = useDeleteRouteMutation(id);
   return async () => {
     const isConfirmed = await requestConfirmation({
       title: t('routeDetail.deleteTitle', {name}),

@@ -8,8 +8,8 @@ import {RouteMapCard} from '../../components/routes/RouteMapCard';
 import {Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
 import {Touchable} from '../../components/Touchable';
-import {useRouteQuery} from '../../hooks/useRoutes';
 import type {RootScreenProps} from '../../navigation/types';
+import {useRouteQuery} from '../../queries/routes';
 import {RouteActions} from './RouteActions';
 import {ElevationCard, RouteSummaryCard} from './RouteCards';
 

@@ -1,4 +1,3 @@
-import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
@@ -6,41 +5,34 @@ import {BottomSheet, type SheetProps} from '../../components/BottomSheet';
 import {Button, type ButtonProps} from '../../components/Button';
 import {RequestError} from '../../components/form/FormError';
 import {SharingNotice} from '../../components/routes/RouteForm';
-import {useServices} from '../../core/contexts';
+import {useAdapters} from '../../core/contexts';
 import {showSuccessMessage} from '../../core/toast';
 import type {Route} from '../../domain/routes/route';
-import {updateCachedRoute} from '../../hooks/useRouteMutations';
-import {createRouteLink, revokeRouteLink} from '../../services/api/routes.api';
+import {useAsyncAction} from '../../queries/asyncAction';
+import {useRouteLink} from '../../queries/routes';
 
 type ShareRouteProps = SheetProps & {route: Route};
 
 function ShareControls({route, onClose}: ShareRouteProps) {
   const {t} = useTranslation();
-  const {api, adapters, queryClient} = useServices();
-
-  /** Asks the server each time, since another phone may have revoked the cached link. */
-  async function requestShareUrl(): Promise<string> {
-    const linkedRoute = await createRouteLink(api, route.id);
-    updateCachedRoute(queryClient, route.id, linkedRoute);
-    return linkedRoute.ownerDetails!.shareUrl!;
-  }
+  const {sharing} = useAdapters();
+  const {requestShareUrl, revokeLink} = useRouteLink(route.id);
 
   const operations = {
     sendLink: async () => {
       const url = await requestShareUrl();
-      await adapters.sharing.shareText(t('shareRoute.text', {name: route.name, url}));
+      await sharing.shareText(t('shareRoute.text', {name: route.name, url}));
     },
     copyLink: async () => {
-      adapters.sharing.copyText(await requestShareUrl());
+      sharing.copyText(await requestShareUrl());
       showSuccessMessage(t('shareRoute.copied'));
     },
     revokeLink: async () => {
-      updateCachedRoute(queryClient, route.id, await revokeRouteLink(api, route.id));
+      await revokeLink();
       showSuccessMessage(t('shareRoute.revoked'));
     },
   };
-  const mutation = useMutation({
-    mutationFn: (name: keyof typeof operations) => operations[name](),
+  const mutation = useAsyncAction((name: keyof typeof operations) => operations[name](), {
     onSuccess: onClose,
   });
 

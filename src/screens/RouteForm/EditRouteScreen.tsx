@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../../core/contexts';
-import {updateCachedRoute} from '../../hooks/useRouteMutations';
 import type {RootScreenProps} from '../../navigation/types';
+import {updateCachedRoute} from '../../queries/routes';
 import {updateRoute} from '../../services/api/routes.api';
 import {RouteFormLayout} from './RouteFormLayout';
 

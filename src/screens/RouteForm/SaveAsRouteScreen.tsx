@@ -9,9 +9,9 @@ import {CardSkeleton} from '../../components/Skeleton';
 import {WorkoutBoundary} from '../../components/workout/WorkoutBoundary';
 import {buildWorkoutRoutePolyline} from '../../domain/routes/route';
 import type {Workout} from '../../domain/workout';
-import {useCreateRoute} from '../../hooks/useRouteMutations';
-import {useTrackQuery} from '../../hooks/useWorkouts';
 import type {RootScreenProps} from '../../navigation/types';
+import {useCreateRoute} from '../../queries/routes';
+import {useTrackQuery} from '../../queries/workouts';
 import {RouteFormLayout} from './RouteFormLayout';
 
 function WorkoutRouteForm({workout}: {workout: Workout}) {

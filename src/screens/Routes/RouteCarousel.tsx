@@ -25,7 +25,7 @@ export function RouteCarousel({ref, routes, position, onIndexChange}: RouteCarou
   const listRef = useRef<FlatList<Route>>(null);
   const isShortWindow = useIsShortWindow();
   const peekWidth = routes.length > 1 ? PEEK_WIDTH : 0;
-  const stride = useWindowDimensions().width - SIZES.cardMargin - peekWidth;
+  const snapInterval = useWindowDimensions().width - SIZES.cardMargin - peekWidth;
 
   useImperativeHandle(ref, () => ({
     scrollToRoute: index => listRef.current?.scrollToIndex({index, animated: false}),
@@ -37,19 +37,21 @@ export function RouteCarousel({ref, routes, position, onIndexChange}: RouteCarou
       horizontal
       data={routes}
       renderItem={({item}) => (
-        <View style={[styles.item, {width: stride - SIZES.cardMargin}]}>
+        <View style={[styles.item, {width: snapInterval - SIZES.cardMargin}]}>
           <RouteCard route={item} position={position} isCompact={isShortWindow} />
         </View>
       )}
-      getItemLayout={(_, index) => ({index, length: stride, offset: stride * index})}
+      getItemLayout={(_, index) => ({index, length: snapInterval, offset: snapInterval * index})}
       initialNumToRender={3}
       windowSize={5}
-      snapToInterval={stride}
+      snapToInterval={snapInterval}
       decelerationRate="fast"
       disableIntervalMomentum
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      onScroll={event => onIndexChange(Math.round(event.nativeEvent.contentOffset.x / stride))}
+      onScroll={event =>
+        onIndexChange(Math.round(event.nativeEvent.contentOffset.x / snapInterval))
+      }
       contentContainerStyle={[styles.content, {paddingRight: SIZES.cardMargin + peekWidth}]}
     />
   );

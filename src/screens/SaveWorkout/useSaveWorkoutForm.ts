@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 
-import {useConfirmation} from '../../components/ConfirmDialog';
 import {
   workoutDetailsSchema,
   type WorkoutDetailsValues,
@@ -9,6 +8,7 @@ import {useServices} from '../../core/contexts';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
 import {MIN_WORKOUT_DURATION_S} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {type Form, useForm} from '../../hooks/useForm';
 import {usePreferences} from '../../hooks/usePreferences';
 import {

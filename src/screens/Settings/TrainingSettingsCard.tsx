@@ -8,8 +8,9 @@ import {List, ListRow} from '../../components/ListRow';
 import {UnitsField} from '../../components/profile/UnitsField';
 import {Tag} from '../../components/Tag';
 import {WeeklyGoalSheet} from '../../components/WeeklyGoalSheet';
-import {useAthlete, useUpdateUser, useVoiceSettings} from '../../hooks/useAthlete';
+import {useAthlete, useVoiceSettings} from '../../hooks/useAthlete';
 import {usePremium, usePremiumAction} from '../../hooks/usePremium';
+import {useUpdateUser} from '../../queries/users';
 import {formatShortDistance} from '../../utils/format';
 
 export function TrainingSettingsCard() {

@@ -1,4 +1,3 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
@@ -6,10 +5,11 @@ import {DropdownField} from '../../components/form/DropdownField';
 import {Notice} from '../../components/Notice';
 import {useAdapters} from '../../core/contexts';
 import {i18n} from '../../core/i18n';
-import {LOCAL_QUERY_KEY} from '../../core/queryClient';
 import {showErrorMessage} from '../../core/toast';
 import {useAthlete, useVoiceSettings} from '../../hooks/useAthlete';
 import type {Voice} from '../../platform/speech';
+import {useAsyncAction} from '../../queries/asyncAction';
+import {useVoicesQuery} from '../../queries/device';
 import {buildSampleCue} from '../../services/cues/sampleCue';
 
 /** The dropdown's value for a `voiceId` of null. */
@@ -26,15 +26,12 @@ export function VoiceChoice() {
   const {clock, speech} = useAdapters();
   const athlete = useAthlete();
   const [voiceSettings, updateVoiceSettings] = useVoiceSettings();
-  const {data: voices = [], isError} = useQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'voices'],
-    queryFn: () => speech.listVoices(),
-  });
+  const {data: voices = [], isError} = useVoicesQuery();
   const sampleText = buildSampleCue(athlete, clock.getTimeMs()) || t('cues.started');
-  const sampleMutation = useMutation({
-    mutationFn: (voiceId: string | null) => speech.speakText(sampleText, voiceId),
-    onError: () => showErrorMessage(t('voiceSettings.sampleFailed')),
-  });
+  const sampleMutation = useAsyncAction(
+    (voiceId: string | null) => speech.speakText(sampleText, voiceId),
+    {onError: () => showErrorMessage(t('voiceSettings.sampleFailed'))},
+  );
   // A voice that was chosen on another phone may not be installed on this one.
   const selectedVoiceId = voices.find(({id}) => id === voiceSettings.voiceId)?.id ?? null;
 

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {ActionMenu, type MenuAction} from '../../components/ActionMenu';
 import {AppText} from '../../components/AppText';
 import {PersonAvatar} from '../../components/community/PersonAvatar';
-import {useConfirmation} from '../../components/ConfirmDialog';
 import {Column, Row} from '../../components/Layout';
 import type {WorkoutComment} from '../../domain/community';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {useModerationActions, useProfileAction} from '../../hooks/useModerationActions';
 import {useRelativeTime} from '../../hooks/useRelativeTime';
+import {useIsCommentQueued} from '../../queries/comments';
 import {createThemedStyles} from '../../theme/useTheme';
-import {useIsCommentQueued} from './useComments';
 
 interface CommentRowProps {
   comment: WorkoutComment;

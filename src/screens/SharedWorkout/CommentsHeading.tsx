@@ -8,7 +8,7 @@ import {Card} from '../../components/Card';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ListSkeleton} from '../../components/Skeleton';
 import type {SharedWorkout, WorkoutComment} from '../../domain/community';
-import type {PagedList} from '../../hooks/usePagedQuery';
+import type {PagedList} from '../../queries/paging';
 
 interface CommentsHeadingProps extends Pick<PagedList<WorkoutComment>, 'query'> {
   workout: SharedWorkout;

@@ -12,18 +12,18 @@ import {ListScreen, Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
 import type {SharedWorkout, WorkoutComment} from '../../domain/community';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useSharedWorkoutQuery} from '../../hooks/useSharedWorkouts';
 import type {RootScreenProps} from '../../navigation/types';
+import {useComments} from '../../queries/comments';
+import {useSharedWorkoutQuery} from '../../queries/sharedWorkouts';
 import {SIZES} from '../../theme/sizes';
 import {CommentComposer} from './CommentComposer';
 import {CommentRow} from './CommentRow';
 import {CommentsHeading} from './CommentsHeading';
-import {useComments} from './useComments';
 
 function WorkoutThread({workout, onRefresh}: {workout: SharedWorkout; onRefresh(): void}) {
   const {t} = useTranslation();
   const {id: userId} = useAthlete();
-  const {query, refreshList, addComment, deleteComment} = useComments(workout.id);
+  const {query, refreshList, addComment, deleteComment} = useComments(workout.id, useAthlete());
   const comments = [...(query.data ?? [])].reverse();
   const inputRef = useRef<TextInput>(null);
   const listRef = useRef<FlatList<WorkoutComment>>(null);

@@ -18,8 +18,8 @@ import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
-import {useTrackQuery} from '../../hooks/useWorkouts';
 import type {RootScreenProps} from '../../navigation/types';
+import {useTrackQuery} from '../../queries/workouts';
 import {TrimControls} from './TrimControls';
 import {TrimMap} from './TrimMap';
 

@@ -4,8 +4,8 @@ import {Animated} from 'react-native';
 
 import {Row} from '../../components/Layout';
 import {Tag} from '../../components/Tag';
-import {useRecordsQuery} from '../../hooks/useRecords';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
+import {useRecordsQuery} from '../../queries/records';
 
 function RecordBadge({label}: {label: string}) {
   const isReducedMotion = useReducedMotion();

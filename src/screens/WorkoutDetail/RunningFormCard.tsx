@@ -1,4 +1,3 @@
-import {useQuery} from '@tanstack/react-query';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -8,13 +7,13 @@ import {Card} from '../../components/Card';
 import {Row} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {StatValue} from '../../components/StatValue';
-import {useServices} from '../../core/contexts';
 import {i18n} from '../../core/i18n';
 import {isRun} from '../../domain/activityCatalog';
 import {CENTIMETERS_PER_INCH, type Units} from '../../domain/units';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
-import {fetchRunningForm, type RunningForm} from '../../services/api/imports.api';
+import {useRunningFormQuery} from '../../queries/runningForm';
+import type {RunningForm} from '../../services/api/runningForm.api';
 import {buildMeasurement, formatNumber, formatStride, type Measurement} from '../../utils/format';
 
 const MILLIMETERS_PER_CENTIMETER = 10;
@@ -68,15 +67,9 @@ function FormTips({form}: {form: RunningForm}): ReactNode {
 /** Most workouts have no form metrics, so nothing shows until the server has returned some. */
 export function RunningFormCard({workout}: {workout: Workout}): ReactNode {
   const {t} = useTranslation();
-  const {api} = useServices();
   const {units} = useAthlete();
   const isRunWorkout = isRun(workout.activityTypeId);
-  const isFromDevice = workout.source === 'import' || workout.deviceName !== null;
-  const {data: form} = useQuery({
-    queryKey: ['runningForm', workout.id],
-    queryFn: () => fetchRunningForm(api, workout.id),
-    enabled: isRunWorkout && isFromDevice && workout.syncStatus === 'synced',
-  });
+  const form = useRunningFormQuery(workout).data;
   if (!isRunWorkout || !form?.metrics.length) {
     return null;
   }

@@ -3,12 +3,12 @@ import {useTranslation} from 'react-i18next';
 
 import {ActionMenu, type MenuAction} from '../../components/ActionMenu';
 import {IconButton} from '../../components/Button';
-import {useConfirmation} from '../../components/ConfirmDialog';
 import {useAdapters, useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
 import {isTrimmable} from '../../domain/trim';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useConfirmation} from '../../hooks/useConfirmation';
 import {useGpxExportAction} from '../../hooks/useGpxExportAction';
 import {buildShareText} from './shareText';
 import {useHealthExportAction} from './useHealthExportAction';

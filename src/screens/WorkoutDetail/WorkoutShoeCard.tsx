@@ -4,13 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {List} from '../../components/ListRow';
 import {LockedCard} from '../../components/LockedCard';
+import {ShoeRow} from '../../components/shoes/ShoeRow';
 import {StatGrid} from '../../components/StatValue';
-import {ShoeRow} from '../../components/workout/ShoeRow';
 import {getActivityCategory} from '../../domain/activityCatalog';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {usePremium} from '../../hooks/usePremium';
-import {useShoesQuery} from '../../hooks/useShoes';
+import {useShoesQuery} from '../../queries/shoes';
 import {formatNumber, formatStride} from '../../utils/format';
 
 /** `RunningFormCard` shows the cadence of imported runs and of those from a watch. */

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {List, ListRow} from '../../components/ListRow';
 import type {Workout} from '../../domain/workout';
-import {useSharedWorkoutQuery} from '../../hooks/useSharedWorkouts';
+import {useSharedWorkoutQuery} from '../../queries/sharedWorkouts';
 import {useSharedPreviewAction} from './useSharedPreviewAction';
 
 function ReactionsRow({workoutId}: {workoutId: string}) {

@@ -4,7 +4,7 @@ import type {MenuAction} from '../../components/ActionMenu';
 import {useServices} from '../../core/contexts';
 import {showErrorMessage, showErrorToast, showSuccessMessage} from '../../core/toast';
 import type {Workout} from '../../domain/workout';
-import {usePermission} from '../../hooks/usePermission';
+import {usePermission} from '../../queries/permissions';
 
 export function useHealthExportAction(workout: Workout): MenuAction | null {
   const {t} = useTranslation();

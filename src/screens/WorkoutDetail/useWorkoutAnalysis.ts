@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {analyzeWorkout, type WorkoutAnalysis} from '../../domain/analysis/workoutAnalysis';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useTrackQuery} from '../../hooks/useWorkouts';
+import {useTrackQuery} from '../../queries/workouts';
 
 /** Null until the track has loaded, and for a workout without one. */
 export function useWorkoutAnalysis(workout: Workout): WorkoutAnalysis | null {

@@ -17,7 +17,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {
   buildWorkoutFormSchema,
   convertWorkoutToValues,
-  parseTypedFields,
+  parseManualFields,
   pickDetails,
   type WorkoutFormValues,
 } from './workoutForm';
@@ -36,7 +36,7 @@ function EditWorkoutForm({workout}: {workout: Workout}) {
   ): Promise<Partial<EditableWorkoutFields>> {
     const {activityTypeId} = values;
     if (hasMetricFields) {
-      return parseTypedFields(values, athlete, workout);
+      return parseManualFields(values, athlete, workout);
     }
     if (activityTypeId === workout.activityTypeId) {
       return {};

@@ -12,7 +12,7 @@ import type {RootScreenProps} from '../../navigation/types';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
 import {
   buildWorkoutFormSchema,
-  parseTypedFields,
+  parseManualFields,
   pickDetails,
   type WorkoutFormValues,
 } from './workoutForm';
@@ -47,7 +47,7 @@ export function ManualEntryScreen({navigation, route}: RootScreenProps<'ManualEn
       const fields: WorkoutFields = {
         ...WORKOUT_DEFAULTS,
         ...pickDetails(values),
-        ...parseTypedFields(values, athlete),
+        ...parseManualFields(values, athlete),
         activityTypeId: values.activityTypeId,
         source: 'manual',
       };

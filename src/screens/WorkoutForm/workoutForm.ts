@@ -111,7 +111,7 @@ export function convertWorkoutToValues(
 }
 
 /** A value left as `original` showed it keeps its stored precision, pauses and UTC offset. */
-export function parseTypedFields(
+export function parseManualFields(
   values: WorkoutFormValues,
   athlete: Athlete,
   original?: WorkoutFields,

@@ -1,5 +1,6 @@
 import type {ApiClient} from './apiClient';
 import type {Tokens} from './auth.api';
+import {sendRequest} from './requests';
 import type {Schemas} from './schemas';
 
 export type PasswordReset = Schemas['PasswordResetRequest'];
@@ -9,20 +10,20 @@ export async function requestResetCode(
   api: ApiClient,
   body: Schemas['ResetCodeRequest'],
 ): Promise<void> {
-  await api.post('/account/reset-code', body);
+  await sendRequest(api, 'POST /account/reset-code', {body});
 }
 
-export async function resetPassword(api: ApiClient, body: PasswordReset): Promise<Tokens> {
-  return (await api.post<Tokens>('/account/password-reset', body)).data;
+export function resetPassword(api: ApiClient, body: PasswordReset): Promise<Tokens> {
+  return sendRequest(api, 'POST /account/password-reset', {body});
 }
 
 export async function changePassword(api: ApiClient, body: PasswordChange): Promise<void> {
-  await api.post('/account/password-change', body);
+  await sendRequest(api, 'POST /account/password-change', {body});
 }
 
 export async function deleteAccount(
   api: ApiClient,
   body: Schemas['AccountDeletionRequest'],
 ): Promise<void> {
-  await api.post('/account/deletion', body);
+  await sendRequest(api, 'POST /account/deletion', {body});
 }

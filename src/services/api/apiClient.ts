@@ -1,7 +1,7 @@
 import axios, {type AxiosInstance} from 'axios';
 
+import {getErrorStatus} from '../../core/apiError';
 import type {ApiTransport} from '../../platform/network';
-import {getErrorStatus} from './apiError';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 

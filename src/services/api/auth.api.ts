@@ -1,27 +1,25 @@
 import type {ApiClient} from './apiClient';
+import {sendRequest} from './requests';
 import type {Schemas} from './schemas';
 
 export type Credentials = Schemas['SignInRequest'];
 export type Tokens = Schemas['TokenResponse'];
 
-export async function registerAccount(api: ApiClient, credentials: Credentials): Promise<Tokens> {
-  return (await api.post<Tokens>('/auth/register', credentials)).data;
+export function registerAccount(api: ApiClient, credentials: Credentials): Promise<Tokens> {
+  return sendRequest(api, 'POST /auth/register', {body: credentials});
 }
 
-export async function createSession(api: ApiClient, credentials: Credentials): Promise<Tokens> {
-  return (await api.post<Tokens>('/auth/session', credentials)).data;
+export function createSession(api: ApiClient, credentials: Credentials): Promise<Tokens> {
+  return sendRequest(api, 'POST /auth/session', {body: credentials});
 }
 
-export async function refreshSession(
-  api: ApiClient,
-  body: Schemas['RefreshRequest'],
-): Promise<Tokens> {
-  return (await api.post<Tokens>('/auth/refresh', body)).data;
+export function refreshSession(api: ApiClient, body: Schemas['RefreshRequest']): Promise<Tokens> {
+  return sendRequest(api, 'POST /auth/refresh', {body});
 }
 
 export async function deleteSession(
   api: ApiClient,
   body: Schemas['RefreshRequest'],
 ): Promise<void> {
-  await api.post('/auth/sign-out', body);
+  await sendRequest(api, 'POST /auth/sign-out', {body});
 }

@@ -1,4 +1,5 @@
 import type {ApiClient} from './apiClient';
+import {buildRequest, sendRequest} from './requests';
 import type {Schemas} from './schemas';
 
 const GPX_TIMEOUT_MS = 120_000;
@@ -6,19 +7,24 @@ const GPX_TIMEOUT_MS = 120_000;
 export type AccountExport = Schemas['AccountExportResponse'];
 export type GpxResource = 'workouts' | 'routes';
 
+const GPX_CONFIG = {responseType: 'text', timeout: GPX_TIMEOUT_MS} as const;
+
 export async function fetchGpx(api: ApiClient, resource: GpxResource, id: string): Promise<string> {
-  const config = {responseType: 'text', timeout: GPX_TIMEOUT_MS} as const;
-  return (await api.get<string>(`/${resource}/${id}/gpx`, config)).data;
+  const request =
+    resource === 'workouts'
+      ? buildRequest('GET /workouts/{workout_id}/gpx', {path: {workout_id: id}})
+      : buildRequest('GET /routes/{route_id}/gpx', {path: {route_id: id}});
+  return (await api.request<string>({...request, ...GPX_CONFIG})).data;
 }
 
-export async function requestAccountExport(api: ApiClient): Promise<AccountExport> {
-  return (await api.post<AccountExport>('/me/export')).data;
+export function requestAccountExport(api: ApiClient): Promise<AccountExport> {
+  return sendRequest(api, 'POST /me/export', {});
 }
 
-export async function fetchAccountExport(api: ApiClient): Promise<AccountExport | null> {
-  return (await api.get<AccountExport | null>('/me/export')).data;
+export function fetchAccountExport(api: ApiClient): Promise<AccountExport | null> {
+  return sendRequest(api, 'GET /me/export', {});
 }
 
 export function buildAccountArchiveUrl(api: ApiClient): string {
-  return api.getUri({url: '/me/export/archive'});
+  return api.getUri(buildRequest('GET /me/export/archive', {}));
 }

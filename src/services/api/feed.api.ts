@@ -1,7 +1,13 @@
 import type {SharedWorkout, WorkoutComment} from '../../domain/community';
 import type {ApiClient} from './apiClient';
-import {fetchOrNull, fetchPage, type Page, type PageCursor} from './fetching';
-import type {QueuedRequest} from './requestQueue';
+import {
+  type ApiRequest,
+  buildRequest,
+  type Page,
+  type PageCursor,
+  resolveNotFoundAsNull,
+  sendRequest,
+} from './requests';
 import type {Schemas} from './schemas';
 
 /** The workouts of `personId`, or the feed when that is null. */
@@ -10,14 +16,19 @@ export function fetchSharedWorkouts(
   personId: string | null,
   cursor: PageCursor,
 ): Promise<Page<SharedWorkout>> {
-  return fetchPage(api, personId ? `/people/${personId}/workouts` : '/feed', {cursor});
+  const query = {cursor};
+  return personId
+    ? sendRequest(api, 'GET /people/{person_id}/workouts', {path: {person_id: personId}, query})
+    : sendRequest(api, 'GET /feed', {query});
 }
 
 export function fetchSharedWorkout(
   api: ApiClient,
   workoutId: string,
 ): Promise<SharedWorkout | null> {
-  return fetchOrNull(api, `/shared-workouts/${workoutId}`);
+  return resolveNotFoundAsNull(
+    sendRequest(api, 'GET /shared-workouts/{workout_id}', {path: {workout_id: workoutId}}),
+  );
 }
 
 export function fetchComments(
@@ -25,20 +36,25 @@ export function fetchComments(
   workoutId: string,
   cursor: PageCursor,
 ): Promise<Page<WorkoutComment>> {
-  return fetchPage(api, `/shared-workouts/${workoutId}/comments`, {cursor});
+  return sendRequest(api, 'GET /shared-workouts/{workout_id}/comments', {
+    path: {workout_id: workoutId},
+    query: {cursor},
+  });
 }
 
-export function buildLikeRequest(workoutId: string, isLiked: boolean): QueuedRequest {
-  return {method: isLiked ? 'PUT' : 'DELETE', url: `/shared-workouts/${workoutId}/like`};
+export function buildLikeRequest(workoutId: string, isLiked: boolean): ApiRequest {
+  return buildRequest(`${isLiked ? 'PUT' : 'DELETE'} /shared-workouts/{workout_id}/like`, {
+    path: {workout_id: workoutId},
+  });
 }
 
-export function buildCommentRequest(
-  workoutId: string,
-  data: Schemas['CommentCreate'],
-): QueuedRequest {
-  return {method: 'POST', url: `/shared-workouts/${workoutId}/comments`, data};
+export function buildCommentRequest(workoutId: string, data: Schemas['CommentCreate']): ApiRequest {
+  return buildRequest('POST /shared-workouts/{workout_id}/comments', {
+    path: {workout_id: workoutId},
+    body: data,
+  });
 }
 
-export function buildCommentDeletionRequest(commentId: string): QueuedRequest {
-  return {method: 'DELETE', url: `/comments/${commentId}`};
+export function buildCommentDeletionRequest(commentId: string): ApiRequest {
+  return buildRequest('DELETE /comments/{comment_id}', {path: {comment_id: commentId}});
 }

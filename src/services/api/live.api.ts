@@ -1,16 +1,16 @@
 import type {ApiClient} from './apiClient';
-import type {QueuedRequest} from './requestQueue';
+import {type ApiRequest, buildRequest, sendRequest} from './requests';
 import type {Schemas} from './schemas';
 
 export type LiveSession = Schemas['LiveSessionResponse'];
 
-export async function startLiveSession(
+export function startLiveSession(
   api: ApiClient,
   body: Schemas['LiveSessionRequest'],
 ): Promise<LiveSession> {
-  return (await api.post<LiveSession>('/live-sessions', body)).data;
+  return sendRequest(api, 'POST /live-sessions', {body});
 }
 
-export function buildEndLiveSessionRequest(sessionId: string): QueuedRequest {
-  return {method: 'DELETE', url: `/live-sessions/${sessionId}`};
+export function buildEndLiveSessionRequest(sessionId: string): ApiRequest {
+  return buildRequest('DELETE /live-sessions/{session_id}', {path: {session_id: sessionId}});
 }

@@ -1,20 +1,19 @@
 import type {AppNotification} from '../../domain/community';
 import type {ApiClient} from './apiClient';
-import {fetchPage, type Page, type PageCursor} from './fetching';
-import type {QueuedRequest} from './requestQueue';
+import {type ApiRequest, buildRequest, type Page, type PageCursor, sendRequest} from './requests';
 import type {Schemas} from './schemas';
 
 export function fetchNotifications(
   api: ApiClient,
   cursor: PageCursor,
 ): Promise<Page<AppNotification>> {
-  return fetchPage(api, '/notifications', {cursor});
+  return sendRequest(api, 'GET /notifications', {query: {cursor}});
 }
 
 export async function fetchUnreadCount(api: ApiClient): Promise<number> {
-  return (await api.get<Schemas['UnreadNotifications']>('/notifications/unread')).data.count;
+  return (await sendRequest(api, 'GET /notifications/unread', {})).count;
 }
 
-export function buildMarkReadRequest(data: Schemas['NotificationsRead']): QueuedRequest {
-  return {method: 'POST', url: '/notifications/read', data};
+export function buildMarkReadRequest(data: Schemas['NotificationsRead']): ApiRequest {
+  return buildRequest('POST /notifications/read', {body: data});
 }

@@ -1,7 +1,13 @@
 import type {Person, PersonProfile} from '../../domain/community';
 import type {ApiClient} from './apiClient';
-import {fetchOrNull, fetchPage, type Page, type PageCursor} from './fetching';
-import type {QueuedRequest} from './requestQueue';
+import {
+  type ApiRequest,
+  buildRequest,
+  type Page,
+  type PageCursor,
+  resolveNotFoundAsNull,
+  sendRequest,
+} from './requests';
 import type {Schemas} from './schemas';
 
 export type RelatedPeopleList =
@@ -17,38 +23,50 @@ export function fetchPeople(
   switch (list.kind) {
     case 'followers':
     case 'followees':
-      return fetchPage(api, `/people/${list.personId}/${list.kind}`, {cursor});
+      return sendRequest(api, `GET /people/{person_id}/${list.kind}`, {
+        path: {person_id: list.personId},
+        query: {cursor},
+      });
     case 'likes':
-      return fetchPage(api, `/shared-workouts/${list.workoutId}/likes`, {cursor});
+      return sendRequest(api, 'GET /shared-workouts/{workout_id}/likes', {
+        path: {workout_id: list.workoutId},
+        query: {cursor},
+      });
     case 'suggestions':
-      return fetchPage(api, '/people/suggestions', {cursor});
+      return sendRequest(api, 'GET /people/suggestions', {});
     case 'blocked':
-      return fetchPage(api, '/me/blocks', {cursor});
+      return sendRequest(api, 'GET /me/blocks', {query: {cursor}});
     case 'search':
-      return fetchPage(api, '/people/search', {cursor, text: list.text});
+      return sendRequest(api, 'GET /people/search', {
+        query: {cursor: cursor ?? undefined, text: list.text},
+      });
   }
 }
 
 export function fetchProfile(api: ApiClient, personId: string): Promise<PersonProfile | null> {
-  return fetchOrNull(api, `/people/${personId}`);
+  return resolveNotFoundAsNull(
+    sendRequest(api, 'GET /people/{person_id}', {path: {person_id: personId}}),
+  );
 }
 
-export function buildFollowRequest(personId: string, isFollowee: boolean): QueuedRequest {
-  return {method: isFollowee ? 'PUT' : 'DELETE', url: `/me/followees/${personId}`};
+export function buildFollowRequest(personId: string, isFollowee: boolean): ApiRequest {
+  return buildRequest(`${isFollowee ? 'PUT' : 'DELETE'} /me/followees/{person_id}`, {
+    path: {person_id: personId},
+  });
 }
 
 export async function removeFollower(api: ApiClient, personId: string): Promise<void> {
-  await api.delete(`/me/followers/${personId}`);
+  await sendRequest(api, 'DELETE /me/followers/{person_id}', {path: {person_id: personId}});
 }
 
 export async function blockPerson(api: ApiClient, personId: string): Promise<void> {
-  await api.put(`/me/blocks/${personId}`);
+  await sendRequest(api, 'PUT /me/blocks/{person_id}', {path: {person_id: personId}});
 }
 
 export async function unblockPerson(api: ApiClient, personId: string): Promise<void> {
-  await api.delete(`/me/blocks/${personId}`);
+  await sendRequest(api, 'DELETE /me/blocks/{person_id}', {path: {person_id: personId}});
 }
 
 export async function sendReport(api: ApiClient, report: Schemas['ReportCreate']): Promise<void> {
-  await api.post('/reports', report);
+  await sendRequest(api, 'POST /reports', {body: report});
 }

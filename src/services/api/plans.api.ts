@@ -1,52 +1,40 @@
-import type {UseQueryOptions} from '@tanstack/react-query';
-
-import {KEEP_OFFLINE} from '../../core/queryClient';
 import type {CatalogPlan, Plan, PlanPreview, TrainingDays} from '../../domain/plans/plan';
 import type {ApiClient} from './apiClient';
-import type {QueuedRequest} from './requestQueue';
+import {type ApiRequest, buildRequest, sendRequest} from './requests';
 import type {Schemas} from './schemas';
 
 export type PlanRequest = Schemas['CatalogPlanRequest'] | Schemas['PersonalizedPlanRequest'];
 
-export const CURRENT_PLAN_QUERY_KEY = ['plans', 'current'];
-
-export function buildCurrentPlanQuery(api: ApiClient): UseQueryOptions<Plan | null> {
-  return {
-    queryKey: CURRENT_PLAN_QUERY_KEY,
-    queryFn: async () => (await api.get<Plan | null>('/plans/current')).data,
-    ...KEEP_OFFLINE,
-  };
+export function fetchCurrentPlan(api: ApiClient): Promise<Plan | null> {
+  return sendRequest(api, 'GET /plans/current', {});
 }
 
-export function buildPlanCatalogQuery(api: ApiClient): UseQueryOptions<CatalogPlan[]> {
-  return {
-    queryKey: ['plans', 'catalog'],
-    queryFn: async () => (await api.get<CatalogPlan[]>('/plans/catalog')).data,
-  };
+export function fetchPlanCatalog(api: ApiClient): Promise<CatalogPlan[]> {
+  return sendRequest(api, 'GET /plans/catalog', {});
 }
 
-export async function previewPlan(api: ApiClient, request: PlanRequest): Promise<PlanPreview> {
-  return (await api.post<PlanPreview>('/plans/preview', request)).data;
+export function previewPlan(api: ApiClient, request: PlanRequest): Promise<PlanPreview> {
+  return sendRequest(api, 'POST /plans/preview', {body: request});
 }
 
-export async function createPlan(api: ApiClient, request: PlanRequest): Promise<Plan> {
-  return (await api.post<Plan>('/plans', request)).data;
+export function createPlan(api: ApiClient, request: PlanRequest): Promise<Plan> {
+  return sendRequest(api, 'POST /plans', {body: request});
 }
 
 /** Resolves with the new current plan, as the other writes do: there is none. */
 export async function closePlan(api: ApiClient, planId: string): Promise<null> {
-  await api.delete(`/plans/${planId}`);
+  await sendRequest(api, 'DELETE /plans/{plan_id}', {path: {plan_id: planId}});
   return null;
 }
 
-export async function updateTrainingDays(
+export function updateTrainingDays(
   api: ApiClient,
   {planId, ...days}: {planId: string} & TrainingDays,
 ): Promise<Plan> {
-  return (await api.put<Plan>(`/plans/${planId}/days`, days)).data;
+  return sendRequest(api, 'PUT /plans/{plan_id}/days', {path: {plan_id: planId}, body: days});
 }
 
-export async function updatePlanSession(
+export function updatePlanSession(
   api: ApiClient,
   {
     planId,
@@ -54,10 +42,13 @@ export async function updatePlanSession(
     ...update
   }: {planId: string; sessionId: string} & Schemas['PlanSessionUpdate'],
 ): Promise<Plan> {
-  return (await api.patch<Plan>(`/plans/${planId}/sessions/${sessionId}`, update)).data;
+  return sendRequest(api, 'PATCH /plans/{plan_id}/sessions/{session_id}', {
+    path: {plan_id: planId, session_id: sessionId},
+    body: update,
+  });
 }
 
-export async function updateWorkoutLink(
+export function updateWorkoutLink(
   api: ApiClient,
   {
     planId,
@@ -65,12 +56,18 @@ export async function updateWorkoutLink(
     ...update
   }: {planId: string; workoutId: string} & Schemas['WorkoutLinkUpdate'],
 ): Promise<Plan> {
-  return (await api.put<Plan>(`/plans/${planId}/workouts/${workoutId}`, update)).data;
+  return sendRequest(api, 'PUT /plans/{plan_id}/workouts/{workout_id}', {
+    path: {plan_id: planId, workout_id: workoutId},
+    body: update,
+  });
 }
 
 export function buildWeightEntryRequest(
   planId: string,
   {date, weightKg}: Schemas['WeightEntryResponse'],
-): QueuedRequest {
-  return {method: 'PUT', url: `/plans/${planId}/weights/${date}`, data: {weightKg}};
+): ApiRequest {
+  return buildRequest('PUT /plans/{plan_id}/weights/{entry_date}', {
+    path: {plan_id: planId, entry_date: date},
+    body: {weightKg},
+  });
 }

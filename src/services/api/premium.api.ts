@@ -1,17 +1,16 @@
 import type {ApiClient} from './apiClient';
+import {sendRequest} from './requests';
 import type {Schemas} from './schemas';
 
 export type Subscription = Schemas['SubscriptionResponse'];
 
-export const SUBSCRIPTION_QUERY_KEY = ['subscription'];
-
-export async function fetchSubscription(api: ApiClient): Promise<Subscription> {
-  return (await api.get<Subscription>('/subscription')).data;
+export function fetchSubscription(api: ApiClient): Promise<Subscription> {
+  return sendRequest(api, 'GET /subscription', {});
 }
 
-export async function submitReceipt(
+export function submitReceipt(
   api: ApiClient,
   body: Schemas['ReceiptRequest'],
 ): Promise<Subscription> {
-  return (await api.post<Subscription>('/subscription/receipts', body)).data;
+  return sendRequest(api, 'POST /subscription/receipts', {body});
 }

@@ -1,8 +1,9 @@
 import type {ApiClient} from './apiClient';
+import {sendRequest} from './requests';
 import type {Schemas} from './schemas';
 
 export type Records = Schemas['RecordsResponse'];
 
-export async function fetchRecords(api: ApiClient): Promise<Records> {
-  return (await api.get<Records>('/records')).data;
+export function fetchRecords(api: ApiClient): Promise<Records> {
+  return sendRequest(api, 'GET /records', {});
 }

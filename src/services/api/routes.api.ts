@@ -2,76 +2,81 @@ import type {Coordinate} from '../../domain/geo';
 import type {DistanceRange, Route} from '../../domain/routes/route';
 import type {SnappedRoute} from '../../domain/routes/waypoints';
 import type {ApiClient} from './apiClient';
-import {fetchOrNull} from './fetching';
-import type {QueuedRequest} from './requestQueue';
+import {type ApiRequest, buildRequest, resolveNotFoundAsNull, sendRequest} from './requests';
 import type {Schemas} from './schemas';
 
 export type RouteListName = 'saved' | 'mine';
 export type RouteReference = {routeId: string} | {shareToken: string};
-type RouteSearch = DistanceRange & Partial<Coordinate> & {text?: string};
-
-function getRouteUrl(reference: RouteReference): string {
-  return 'routeId' in reference
-    ? `/routes/${reference.routeId}`
-    : `/shared-routes/${encodeURIComponent(reference.shareToken)}`;
-}
+export type RouteSearch = DistanceRange &
+  (({text?: undefined} & Coordinate) | ({text: string} & Partial<Coordinate>));
 
 /** Without `text`, the routes within 10 km; with it, the matches anywhere. */
-export async function searchRoutes(api: ApiClient, params: RouteSearch): Promise<Route[]> {
-  return (await api.get<Route[]>(params.text ? '/routes/search' : '/routes/nearby', {params})).data;
+export function searchRoutes(api: ApiClient, query: RouteSearch): Promise<Route[]> {
+  return query.text === undefined
+    ? sendRequest(api, 'GET /routes/nearby', {query})
+    : sendRequest(api, 'GET /routes/search', {query});
 }
 
-export async function fetchRouteList(api: ApiClient, listName: RouteListName): Promise<Route[]> {
-  return (await api.get<Route[]>(`/routes/${listName}`)).data;
+export function fetchRouteList(api: ApiClient, listName: RouteListName): Promise<Route[]> {
+  return sendRequest(api, `GET /routes/${listName}`, {});
 }
 
 export function fetchRoute(api: ApiClient, reference: RouteReference): Promise<Route | null> {
-  return fetchOrNull(api, getRouteUrl(reference));
+  return resolveNotFoundAsNull(
+    'routeId' in reference
+      ? sendRequest(api, 'GET /routes/{route_id}', {path: {route_id: reference.routeId}})
+      : sendRequest(api, 'GET /shared-routes/{share_token}', {
+          path: {share_token: reference.shareToken},
+        }),
+  );
 }
 
-export async function createRoute(api: ApiClient, fields: Schemas['RouteCreate']): Promise<Route> {
-  return (await api.post<Route>('/routes', fields)).data;
+export function createRoute(api: ApiClient, fields: Schemas['RouteCreate']): Promise<Route> {
+  return sendRequest(api, 'POST /routes', {body: fields});
 }
 
-export async function updateRoute(
+export function updateRoute(
   api: ApiClient,
   routeId: string,
   update: Schemas['RouteUpdate'],
 ): Promise<Route> {
-  return (await api.patch<Route>(`/routes/${routeId}`, update)).data;
+  return sendRequest(api, 'PATCH /routes/{route_id}', {path: {route_id: routeId}, body: update});
 }
 
 export async function deleteRoute(api: ApiClient, routeId: string): Promise<void> {
-  await api.delete(`/routes/${routeId}`);
+  await sendRequest(api, 'DELETE /routes/{route_id}', {path: {route_id: routeId}});
 }
 
-export async function createRouteLink(api: ApiClient, routeId: string): Promise<Route> {
-  return (await api.put<Route>(`/routes/${routeId}/link`)).data;
+export function createRouteLink(api: ApiClient, routeId: string): Promise<Route> {
+  return sendRequest(api, 'PUT /routes/{route_id}/link', {path: {route_id: routeId}});
 }
 
-export async function revokeRouteLink(api: ApiClient, routeId: string): Promise<Route> {
-  return (await api.delete<Route>(`/routes/${routeId}/link`)).data;
+export function revokeRouteLink(api: ApiClient, routeId: string): Promise<Route> {
+  return sendRequest(api, 'DELETE /routes/{route_id}/link', {path: {route_id: routeId}});
 }
 
-export function buildSaveRequest(reference: RouteReference): QueuedRequest {
-  return {method: 'POST', url: `${getRouteUrl(reference)}/save`};
+export function buildSaveRequest(reference: RouteReference): ApiRequest {
+  return 'routeId' in reference
+    ? buildRequest('POST /routes/{route_id}/save', {path: {route_id: reference.routeId}})
+    : buildRequest('POST /shared-routes/{share_token}/save', {
+        path: {share_token: reference.shareToken},
+      });
 }
 
-export function buildUnsaveRequest(routeId: string): QueuedRequest {
-  return {method: 'DELETE', url: `/routes/${routeId}/save`};
+export function buildUnsaveRequest(routeId: string): ApiRequest {
+  return buildRequest('DELETE /routes/{route_id}/save', {path: {route_id: routeId}});
 }
 
 export async function snapWaypoints(
   api: ApiClient,
   waypoints: Coordinate[],
 ): Promise<SnappedRoute> {
-  const response = await api.post<Schemas['SnapResponse']>('/routes/snap', {waypoints});
-  return {...response.data, waypoints};
+  return {...(await sendRequest(api, 'POST /routes/snap', {body: {waypoints}})), waypoints};
 }
 
-export async function generateLoops(
+export function generateLoops(
   api: ApiClient,
   request: Schemas['LoopRequest'],
 ): Promise<Schemas['LoopResponse']> {
-  return (await api.post<Schemas['LoopResponse']>('/routes/loops', request)).data;
+  return sendRequest(api, 'POST /routes/loops', {body: request});
 }

@@ -1,5 +1,6 @@
 import type {ColumnarTrack} from '../../domain/track/trackPoint';
 import type {ApiClient} from './apiClient';
+import {sendRequest} from './requests';
 import type {Schemas} from './schemas';
 
 /** A long track is several megabytes, which takes minutes on a weak signal. */
@@ -15,23 +16,24 @@ export async function pushMutations(
   api: ApiClient,
   mutations: WorkoutMutation[],
 ): Promise<MutationResult[]> {
-  const response = await api.post<Schemas['SyncResponse']>(
-    '/workouts/sync',
-    {mutations},
-    {timeout: TRACK_TRANSFER_TIMEOUT_MS},
-  );
-  return response.data.results;
-}
-
-export async function fetchChanges(api: ApiClient, afterRevision: number): Promise<WorkoutChanges> {
-  return (await api.get<WorkoutChanges>('/workouts/changes', {params: {afterRevision}})).data;
-}
-
-export async function fetchNewestWorkouts(api: ApiClient): Promise<ServerWorkout[]> {
-  return (await api.get<ServerWorkout[]>('/workouts/newest')).data;
-}
-
-export async function fetchTrack(api: ApiClient, workoutId: string): Promise<ColumnarTrack> {
   const config = {timeout: TRACK_TRANSFER_TIMEOUT_MS};
-  return (await api.get<ColumnarTrack>(`/workouts/${workoutId}/track`, config)).data;
+  return (await sendRequest(api, 'POST /workouts/sync', {body: {mutations}}, config)).results;
+}
+
+export function fetchChanges(api: ApiClient, afterRevision: number): Promise<WorkoutChanges> {
+  return sendRequest(api, 'GET /workouts/changes', {query: {afterRevision}});
+}
+
+export function fetchNewestWorkouts(api: ApiClient): Promise<ServerWorkout[]> {
+  return sendRequest(api, 'GET /workouts/newest', {});
+}
+
+export function fetchTrack(api: ApiClient, workoutId: string): Promise<ColumnarTrack> {
+  const config = {timeout: TRACK_TRANSFER_TIMEOUT_MS};
+  return sendRequest(
+    api,
+    'GET /workouts/{workout_id}/track',
+    {path: {workout_id: workoutId}},
+    config,
+  );
 }

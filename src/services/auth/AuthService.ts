@@ -1,6 +1,7 @@
 import {jwtDecode} from 'jwt-decode';
 import {createStore} from 'zustand/vanilla';
 
+import {getErrorStatus} from '../../core/apiError';
 import type {KeyValueStore} from '../../platform/storage';
 import {
   changePassword,
@@ -9,7 +10,6 @@ import {
   resetPassword,
 } from '../api/account.api';
 import type {AccessTokenSource, ApiClient} from '../api/apiClient';
-import {getErrorStatus} from '../api/apiError';
 import {
   createSession,
   type Credentials,

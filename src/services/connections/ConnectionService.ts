@@ -1,6 +1,6 @@
 import {focusManager} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
-import {isMatch, union, without} from 'lodash';
+import {union, without} from 'lodash';
 import type {StoreApi} from 'zustand/vanilla';
 
 import {i18n} from '../../core/i18n';
@@ -8,10 +8,8 @@ import {
   type Connection,
   HEALTH_CONNECTION_IDS,
   type HealthConnectionId,
-  includesSource,
-  MAKER_APP_NAMES,
-  type SourceFilter,
-  type WatchMaker,
+  MANUFACTURER_APP_NAMES,
+  type WatchManufacturer,
 } from '../../domain/connections/connection';
 import type {Workout} from '../../domain/workout';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
@@ -20,16 +18,11 @@ import {findWorkout} from '../database/workoutQueries';
 import type {NewWorkout} from '../database/workoutWrites';
 import type {WatchState} from '../watch/WatchService';
 import {ConnectionRegistry} from './ConnectionRegistry';
-import {getDeviceId, reportDeviceChange} from './deviceReports';
-import {exportHealthWorkout, importHealthWorkout, isAwaitingSamples} from './healthWorkouts';
+import {reportDeviceChange} from './deviceReports';
+import {type HealthConnection, importHealthWorkouts} from './healthImport';
+import {exportHealthWorkout} from './healthWorkouts';
 import {syncNutritionDays} from './nutritionSync';
 import {findWatchConnection} from './watchConnection';
-
-interface HealthConnection extends Connection, SourceFilter {
-  cursor: string | null;
-  /** The workouts that await export. */
-  pendingIds: string[];
-}
 
 /** The three connections that use the health store. They sync one at a time. */
 export class ConnectionService {
@@ -66,25 +59,28 @@ export class ConnectionService {
   }
 
   /** A refused permission leaves the connection in its error state, until a later sync succeeds. */
-  async addConnection(id: HealthConnectionId, maker: WatchMaker | null = null): Promise<void> {
+  async addConnection(
+    id: HealthConnectionId,
+    manufacturer: WatchManufacturer | null = null,
+  ): Promise<void> {
     const {healthStore, permissions} = this.services.adapters;
-    const name = maker
-      ? MAKER_APP_NAMES[maker]
+    const name = manufacturer
+      ? MANUFACTURER_APP_NAMES[manufacturer]
       : i18n.t(`connections.${id}.title`, {store: healthStore.name});
     await permissions.requestPermission('health');
     const initialState = {lastSyncAtMs: null, errorCode: null, cursor: null, pendingIds: []};
-    this.registry.setConnection(id, {...initialState, name, maker});
-    if (maker) {
-      this.updateExcludedMakers(makers => without(makers, maker));
+    this.registry.setConnection(id, {...initialState, name, manufacturer});
+    if (manufacturer) {
+      this.updateExcludedManufacturers(manufacturers => without(manufacturers, manufacturer));
     }
     await this.syncConnection(id);
   }
 
   removeConnection(id: HealthConnectionId): void {
-    const maker = this.registry.findConnection(id)?.maker;
+    const manufacturer = this.registry.findConnection(id)?.manufacturer;
     this.registry.setConnection(id, undefined);
-    if (maker) {
-      this.updateExcludedMakers(makers => union(makers, [maker]));
+    if (manufacturer) {
+      this.updateExcludedManufacturers(manufacturers => union(manufacturers, [manufacturer]));
     }
   }
 
@@ -125,10 +121,14 @@ export class ConnectionService {
     );
   }
 
-  /** The health store connection would otherwise go on importing a disconnected maker's workouts. */
-  private updateExcludedMakers(updateMakers: (makers: WatchMaker[]) => WatchMaker[]): void {
-    const makers = this.registry.findConnection('healthStore')?.excludedMakers ?? [];
-    this.registry.updateConnection('healthStore', {excludedMakers: updateMakers(makers)});
+  /** The health store connection would otherwise go on importing a disconnected manufacturer's workouts. */
+  private updateExcludedManufacturers(
+    updateManufacturers: (manufacturers: WatchManufacturer[]) => WatchManufacturer[],
+  ): void {
+    const manufacturers = this.registry.findConnection('healthStore')?.excludedManufacturers ?? [];
+    this.registry.updateConnection('healthStore', {
+      excludedManufacturers: updateManufacturers(manufacturers),
+    });
   }
 
   private queueExport({id, fields}: NewWorkout): void {
@@ -151,52 +151,11 @@ export class ConnectionService {
       await syncNutritionDays(this.services);
     } else {
       // The user may allow writing but not reading.
-      await this.importWorkouts(id).finally(() => this.exportPendingWorkouts(id));
+      await importHealthWorkouts(this.services, this.registry, id).finally(() =>
+        this.exportPendingWorkouts(id),
+      );
     }
     return null;
-  }
-
-  /**
-   * The cursor is stored after each page, so an interrupted import continues from there. It stays
-   * before a workout that failed or awaits samples; later pages are read from `unstoredCursor`.
-   * A workout's error is thrown only after the last page.
-   */
-  private async importWorkouts(id: HealthConnectionId, unstoredCursor?: string): Promise<void> {
-    const connection = this.registry.findConnection(id);
-    if (!connection) {
-      return;
-    }
-    const {cursor, maker} = connection;
-    const isCurrent = (): boolean =>
-      isMatch(this.registry.findConnection(id) ?? {}, {cursor, maker});
-    const page = await this.services.adapters.healthStore.listWorkouts(unstoredCursor ?? cursor);
-    let canStoreCursor = unstoredCursor === undefined;
-    const errors: unknown[] = [];
-    for (const entry of page.entries) {
-      if (!isCurrent() || !includesSource(connection, entry.sourceId)) {
-        continue;
-      }
-      try {
-        await importHealthWorkout(this.services, entry, getDeviceId(this.services, id));
-        canStoreCursor &&= !(await isAwaitingSamples(this.services, entry));
-      } catch (error) {
-        errors.push(error);
-        canStoreCursor = false;
-      }
-    }
-    // The user may have disconnected, or connected another maker, during the page.
-    if (!isCurrent()) {
-      return;
-    }
-    if (canStoreCursor) {
-      this.registry.updateConnection(id, {cursor: page.nextCursor});
-    }
-    if (page.hasMore) {
-      await this.importWorkouts(id, canStoreCursor ? undefined : page.nextCursor);
-    }
-    if (errors.length > 0) {
-      throw errors[0];
-    }
   }
 
   private async exportPendingWorkouts(id: HealthConnectionId): Promise<void> {

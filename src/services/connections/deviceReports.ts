@@ -8,7 +8,6 @@ import {
 } from '../../domain/connections/connection';
 import {getLocalDate} from '../../domain/dates';
 import {buildDeviceRequest} from '../api/devices.api';
-import {enqueueRequest} from '../api/requestQueue';
 import type {Schemas} from '../api/schemas';
 import type {CoreServices} from '../coreServices';
 
@@ -53,5 +52,5 @@ export function reportDeviceChange(
   const lastSyncAt = lastSyncAtMs === null ? null : new Date(lastSyncAtMs).toISOString();
   const deviceId = getDeviceId(services, connectionId);
   const request = buildDeviceRequest(deviceId, {kind, name, status, lastSyncAt});
-  enqueueRequest(services.queryClient, request, []);
+  services.cache.enqueueRequest(request);
 }

@@ -3,7 +3,7 @@ import moment from 'moment';
 import {v5 as deriveUuid} from 'uuid';
 
 import {getActivityType} from '../../domain/activityCatalog';
-import {findWatchMaker, MAKER_APP_NAMES} from '../../domain/connections/connection';
+import {findWatchManufacturer, MANUFACTURER_APP_NAMES} from '../../domain/connections/connection';
 import {
   buildHealthExport,
   convertHealthWorkout,
@@ -38,8 +38,8 @@ async function loadEntry(
   deviceId: string,
 ): Promise<Omit<NewWorkout, 'id'>> {
   const {fields, track} = convertHealthWorkout(await loadWorkout(), services.getAthlete());
-  const maker = findWatchMaker(sourceId);
-  const deviceName = maker ? MAKER_APP_NAMES[maker] : fields.deviceName;
+  const manufacturer = findWatchManufacturer(sourceId);
+  const deviceName = manufacturer ? MANUFACTURER_APP_NAMES[manufacturer] : fields.deviceName;
   return {
     fields: {
       ...fields,

@@ -1,10 +1,8 @@
-import {differenceWith, isEqual, range, unionBy} from 'lodash';
+import {range} from 'lodash';
 import moment from 'moment';
 
 import {calculateEnergyBalance, type NutritionDay} from '../../domain/connections/nutrition';
 import {addDays, getLocalDate} from '../../domain/dates';
-import {buildNutritionRequest, NUTRITION_QUERY_KEY} from '../api/nutrition.api';
-import {enqueueRequest} from '../api/requestQueue';
 import type {CoreServices} from '../coreServices';
 import {listWorkoutsBetween} from '../database/workoutQueries';
 
@@ -23,17 +21,11 @@ async function readNutritionDay(services: CoreServices, date: string): Promise<N
 }
 
 export async function syncNutritionDays(services: CoreServices): Promise<void> {
-  const {adapters, queryClient} = services;
+  const {adapters, cache} = services;
   const today = getLocalDate(adapters.clock.getTimeMs());
   const days = await Promise.all(
     range(SYNCED_DAY_COUNT).map(ageDays => readNutritionDay(services, addDays(today, -ageDays))),
   );
-  const cachedDays = queryClient.getQueryData<NutritionDay[]>(NUTRITION_QUERY_KEY) ?? [];
   // HealthKit also returns 0 once read access is withdrawn, which must not erase stored days.
-  const loggedDays = days.filter(({caloriesIn}) => caloriesIn > 0);
-  const changedDays = differenceWith(loggedDays, cachedDays, isEqual);
-  if (changedDays.length > 0) {
-    enqueueRequest(queryClient, buildNutritionRequest(changedDays), [NUTRITION_QUERY_KEY]);
-    queryClient.setQueryData(NUTRITION_QUERY_KEY, unionBy(changedDays, cachedDays, 'date'));
-  }
+  cache.saveNutritionDays(days.filter(({caloriesIn}) => caloriesIn > 0));
 }

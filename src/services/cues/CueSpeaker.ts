@@ -56,7 +56,7 @@ export class CueSpeaker {
     const {clock, speech} = this.dependencies;
     let stopTimer: Unsubscribe;
     const timeout = new Promise<void>(resolve => {
-      stopTimer = clock.startInterval(() => resolve(speech.stopSpeaking()), UTTERANCE_TIMEOUT_MS);
+      stopTimer = clock.startTimeout(() => resolve(speech.stopSpeaking()), UTTERANCE_TIMEOUT_MS);
     });
     return Promise.race([speech.speakText(text, voiceId), timeout]).finally(() => stopTimer());
   }

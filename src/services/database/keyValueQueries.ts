@@ -3,18 +3,18 @@ import {eq} from 'drizzle-orm';
 import type {QueryRunner} from './database';
 import {keyValues} from './schema';
 
-export async function readJsonValue<T>(runner: QueryRunner, key: string): Promise<T | null> {
-  const row = await runner.select().from(keyValues).where(eq(keyValues.key, key)).get();
+export async function readJsonValue<T>(queryRunner: QueryRunner, key: string): Promise<T | null> {
+  const row = await queryRunner.select().from(keyValues).where(eq(keyValues.key, key)).get();
   return row ? JSON.parse(row.value) : null;
 }
 
 export async function writeJsonValue(
-  runner: QueryRunner,
+  queryRunner: QueryRunner,
   key: string,
   data: unknown,
 ): Promise<void> {
   const value = JSON.stringify(data);
-  await runner
+  await queryRunner
     .insert(keyValues)
     .values({key, value})
     .onConflictDoUpdate({target: keyValues.key, set: {value}});

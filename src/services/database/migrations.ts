@@ -51,4 +51,9 @@ export const MIGRATIONS: string[][] = [
     'CREATE TABLE key_values (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL)',
   ],
   ['CREATE INDEX workouts_by_activity_type ON workouts (activity_type_id, start_at_ms, id)'],
+  [
+    `UPDATE key_values SET value = replace(
+      replace(value, '"maker":', '"manufacturer":'), '"excludedMakers":', '"excludedManufacturers":'
+    ) WHERE key = 'healthConnections'`,
+  ],
 ];

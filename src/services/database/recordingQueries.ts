@@ -2,19 +2,19 @@ import type {RecordedPoint} from '../../domain/recording/RecordingTrack';
 import type {QueryRunner} from './database';
 import {recordedPoints, type RecordingRow, recordings} from './schema';
 
-export async function findRecording(runner: QueryRunner): Promise<RecordingRow | undefined> {
-  return runner.select().from(recordings).get();
+export async function findRecording(queryRunner: QueryRunner): Promise<RecordingRow | undefined> {
+  return queryRunner.select().from(recordings).get();
 }
 
-export async function insertRecording(runner: QueryRunner, row: RecordingRow): Promise<void> {
-  await runner.insert(recordings).values(row);
+export async function insertRecording(queryRunner: QueryRunner, row: RecordingRow): Promise<void> {
+  await queryRunner.insert(recordings).values(row);
 }
 
 export async function updateRecording(
-  runner: QueryRunner,
+  queryRunner: QueryRunner,
   changes: Partial<RecordingRow>,
 ): Promise<void> {
-  await runner.update(recordings).set(changes);
+  await queryRunner.update(recordings).set(changes);
 }
 
 export async function deleteRecording(transaction: QueryRunner): Promise<void> {
@@ -22,13 +22,13 @@ export async function deleteRecording(transaction: QueryRunner): Promise<void> {
   await transaction.delete(recordings);
 }
 
-export async function listRecordedPoints(runner: QueryRunner): Promise<RecordedPoint[]> {
-  return runner.select().from(recordedPoints).orderBy(recordedPoints.t);
+export async function listRecordedPoints(queryRunner: QueryRunner): Promise<RecordedPoint[]> {
+  return queryRunner.select().from(recordedPoints).orderBy(recordedPoints.t);
 }
 
 export async function insertRecordedPoint(
-  runner: QueryRunner,
+  queryRunner: QueryRunner,
   point: RecordedPoint,
 ): Promise<void> {
-  await runner.insert(recordedPoints).values(point).onConflictDoNothing();
+  await queryRunner.insert(recordedPoints).values(point).onConflictDoNothing();
 }

@@ -1,7 +1,7 @@
 import {and, between, count, desc, eq, inArray, isNotNull, max, type SQL, sql} from 'drizzle-orm';
 
-import type {ShoeUsage} from '../../domain/connections/shoes';
 import type {DayTotals, WorkoutFilter} from '../../domain/history';
+import type {ShoeUsage} from '../../domain/shoes';
 import type {ColumnarTrack} from '../../domain/track/trackPoint';
 import type {Workout} from '../../domain/workout';
 import type {QueryRunner} from './database';
@@ -11,29 +11,38 @@ import {convertRowToWorkout} from './workoutRows';
 export type WorkoutCursor = Pick<Workout, 'startAt' | 'id'>;
 
 export async function findWorkoutRow(
-  runner: QueryRunner,
+  queryRunner: QueryRunner,
   workoutId: string,
 ): Promise<WorkoutRow | undefined> {
-  return runner.select().from(workouts).where(eq(workouts.id, workoutId)).get();
+  return queryRunner.select().from(workouts).where(eq(workouts.id, workoutId)).get();
 }
 
-export async function hasTombstone(runner: QueryRunner, workoutId: string): Promise<boolean> {
-  return (await runner.$count(tombstones, eq(tombstones.workoutId, workoutId))) > 0;
+export async function hasTombstone(queryRunner: QueryRunner, workoutId: string): Promise<boolean> {
+  return (await queryRunner.$count(tombstones, eq(tombstones.workoutId, workoutId))) > 0;
 }
 
 /** True for a workout that exists, was deleted or was merged. */
-export async function isWorkoutIdUsed(runner: QueryRunner, workoutId: string): Promise<boolean> {
-  return (await findWorkoutRow(runner, workoutId)) !== undefined || hasTombstone(runner, workoutId);
+export async function isWorkoutIdUsed(
+  queryRunner: QueryRunner,
+  workoutId: string,
+): Promise<boolean> {
+  return (
+    (await findWorkoutRow(queryRunner, workoutId)) !== undefined ||
+    hasTombstone(queryRunner, workoutId)
+  );
 }
 
 /** Follows a merge, so the id of a duplicate finds the workout that it became part of. */
-export async function findWorkout(runner: QueryRunner, workoutId: string): Promise<Workout | null> {
-  const tombstone = await runner
+export async function findWorkout(
+  queryRunner: QueryRunner,
+  workoutId: string,
+): Promise<Workout | null> {
+  const tombstone = await queryRunner
     .select()
     .from(tombstones)
     .where(eq(tombstones.workoutId, workoutId))
     .get();
-  const row = await findWorkoutRow(runner, tombstone?.mergedIntoId ?? workoutId);
+  const row = await findWorkoutRow(queryRunner, tombstone?.mergedIntoId ?? workoutId);
   return row ? convertRowToWorkout(row) : null;
 }
 
@@ -46,13 +55,13 @@ function buildFilterCondition({activityTypeIds, dateRange}: WorkoutFilter): SQL 
 
 /** Newest first, starting after `cursor`. */
 export async function listWorkouts(
-  runner: QueryRunner,
+  queryRunner: QueryRunner,
   {limit, cursor, filter = {}}: {limit: number; cursor?: WorkoutCursor; filter?: WorkoutFilter},
 ): Promise<Workout[]> {
   const isAfterCursor =
     cursor &&
     sql`(${workouts.startAtMs}, ${workouts.id}) < (${Date.parse(cursor.startAt)}, ${cursor.id})`;
-  const rows = await runner
+  const rows = await queryRunner
     .select()
     .from(workouts)
     .where(and(isAfterCursor, buildFilterCondition(filter)))
@@ -63,11 +72,11 @@ export async function listWorkouts(
 
 /** Newest first. Both local dates are inclusive. */
 export async function listWorkoutsBetween(
-  runner: QueryRunner,
+  queryRunner: QueryRunner,
   firstDate: string,
   lastDate: string,
 ): Promise<Workout[]> {
-  const rows = await runner
+  const rows = await queryRunner
     .select()
     .from(workouts)
     .where(between(workouts.localDate, firstDate, lastDate))
@@ -76,10 +85,10 @@ export async function listWorkoutsBetween(
 }
 
 export async function listDayTotals(
-  runner: QueryRunner,
+  queryRunner: QueryRunner,
   filter: WorkoutFilter,
 ): Promise<DayTotals[]> {
-  return runner
+  return queryRunner
     .select({
       localDate: workouts.localDate,
       // Unlike sum(), total() is 0 when every value is null.
@@ -93,8 +102,8 @@ export async function listDayTotals(
 }
 
 /** The most recently used type first. */
-export async function listLoggedActivityTypeIds(runner: QueryRunner): Promise<number[]> {
-  const rows = await runner
+export async function listLoggedActivityTypeIds(queryRunner: QueryRunner): Promise<number[]> {
+  const rows = await queryRunner
     .select({activityTypeId: workouts.activityTypeId})
     .from(workouts)
     .groupBy(workouts.activityTypeId)
@@ -102,9 +111,9 @@ export async function listLoggedActivityTypeIds(runner: QueryRunner): Promise<nu
   return rows.map(row => row.activityTypeId);
 }
 
-export async function listShoeUsages(runner: QueryRunner): Promise<ShoeUsage[]> {
+export async function listShoeUsages(queryRunner: QueryRunner): Promise<ShoeUsage[]> {
   const shoeId = sql<string | null>`json_extract(${workouts.fields}, '$.shoeId')`;
-  return runner
+  return queryRunner
     .select({
       shoeId,
       distanceM: sql<number>`total(${workouts.distanceM})`,
@@ -114,14 +123,14 @@ export async function listShoeUsages(runner: QueryRunner): Promise<ShoeUsage[]> 
     .groupBy(shoeId);
 }
 
-export async function countUnsyncedWorkouts(runner: QueryRunner): Promise<number> {
-  return runner.$count(workouts, isNotNull(workouts.mutationId));
+export async function countUnsyncedWorkouts(queryRunner: QueryRunner): Promise<number> {
+  return queryRunner.$count(workouts, isNotNull(workouts.mutationId));
 }
 
 export async function findTrack(
-  runner: QueryRunner,
+  queryRunner: QueryRunner,
   workoutId: string,
 ): Promise<ColumnarTrack | null> {
-  const row = await runner.select().from(tracks).where(eq(tracks.workoutId, workoutId)).get();
+  const row = await queryRunner.select().from(tracks).where(eq(tracks.workoutId, workoutId)).get();
   return row?.track ?? null;
 }

@@ -15,11 +15,11 @@ export interface NewWorkout {
 }
 
 export async function insertTrack(
-  runner: QueryRunner,
+  queryRunner: QueryRunner,
   workoutId: string,
   track: ColumnarTrack,
 ): Promise<void> {
-  await runner.insert(tracks).values({workoutId, track}).onConflictDoNothing();
+  await queryRunner.insert(tracks).values({workoutId, track}).onConflictDoNothing();
 }
 
 /** Does nothing for an id that exists or was deleted, so a repeated delivery is harmless. */

@@ -1,10 +1,10 @@
 import {onlineManager} from '@tanstack/react-query';
 
+import {isTransientError} from '../../core/apiError';
 import {describeError} from '../../core/errorText';
 import {i18n} from '../../core/i18n';
 import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
-import {isTransientError} from '../api/apiError';
 import {type LiveSession, startLiveSession} from '../api/live.api';
 import type {CoreServices} from '../coreServices';
 import {PositionSocket} from './PositionSocket';

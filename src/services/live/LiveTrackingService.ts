@@ -4,7 +4,6 @@ import {showErrorMessage, showErrorToast} from '../../core/toast';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
 import {buildEndLiveSessionRequest} from '../api/live.api';
-import {enqueueRequest} from '../api/requestQueue';
 import type {CoreServices} from '../coreServices';
 import {type BroadcastState, LiveBroadcast} from './LiveBroadcast';
 import {storeSession} from './sessionStorage';
@@ -38,10 +37,10 @@ export class LiveTrackingService {
 
   /** Revokes the link. Sharing again creates a new one. */
   async stopSharing(): Promise<void> {
-    const {database, queryClient, recorder} = this.services;
+    const {database, cache, recorder} = this.services;
     const {session} = this.store.getState();
     if (session) {
-      enqueueRequest(queryClient, buildEndLiveSessionRequest(session.id), []);
+      cache.enqueueRequest(buildEndLiveSessionRequest(session.id));
     }
     await recorder.updateOptions({isLiveTrackingEnabled: false}).catch(showErrorToast);
     await storeSession(database, null);

@@ -1,17 +1,9 @@
 import {focusManager, onlineManager} from '@tanstack/react-query';
 
-import {invalidateServerQueries} from '../../core/queryClient';
-import type {User} from '../../domain/athlete';
+import {isTransientError} from '../../core/apiError';
 import type {Billing, Product} from '../../platform/billing';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
-import {isTransientError} from '../api/apiError';
-import {
-  fetchSubscription,
-  submitReceipt,
-  type Subscription,
-  SUBSCRIPTION_QUERY_KEY,
-} from '../api/premium.api';
-import {CURRENT_USER_QUERY_KEY} from '../api/users.api';
+import {fetchSubscription, submitReceipt, type Subscription} from '../api/premium.api';
 import type {CoreServices} from '../coreServices';
 import {selectProducts} from './products';
 
@@ -50,7 +42,7 @@ export class SubscriptionService {
 
   async refreshSubscription(): Promise<Subscription> {
     const subscription = await fetchSubscription(this.services.api);
-    this.updatePremiumUntil(subscription);
+    this.services.cache.updatePremiumUntil(subscription.premiumUntil);
     return subscription;
   }
 
@@ -91,27 +83,16 @@ export class SubscriptionService {
   }
 
   private async redeemReceipt(receipt: string): Promise<BillingOutcome> {
-    const {api, queryClient} = this.services;
+    const {api, cache} = this.services;
     try {
       const subscription = await submitReceipt(api, {receipt});
       this.processedReceipt = receipt;
-      queryClient.setQueryData(SUBSCRIPTION_QUERY_KEY, subscription);
-      this.updatePremiumUntil(subscription);
+      cache.updateSubscription(subscription);
+      cache.updatePremiumUntil(subscription.premiumUntil);
       return subscription.status === 'expired' ? 'notFound' : 'unlocked';
     } catch (error) {
       this.processedReceipt = isTransientError(error) ? null : receipt;
       throw error;
-    }
-  }
-
-  private updatePremiumUntil({premiumUntil}: Subscription): void {
-    const {queryClient} = this.services;
-    const user = queryClient.getQueryData<User>(CURRENT_USER_QUERY_KEY);
-    if (user?.premiumUntil !== premiumUntil) {
-      // A response that is still in flight holds the previous value.
-      queryClient.cancelQueries({queryKey: CURRENT_USER_QUERY_KEY});
-      queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user && {...user, premiumUntil});
-      invalidateServerQueries(queryClient);
     }
   }
 }

@@ -3,12 +3,10 @@ import {v5 as deriveUuid} from 'uuid';
 
 import {hasPremium} from '../../domain/athlete';
 import {type Connection, SENSOR_IDS, type SensorId} from '../../domain/connections/connection';
-import {buildNewShoe, MAX_SHOE_NAME_LENGTH, type Shoe} from '../../domain/connections/shoes';
 import {isActiveStatus} from '../../domain/recording/recording';
+import {buildNewShoe, MAX_SHOE_NAME_LENGTH} from '../../domain/shoes';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
-import {SHOES_QUERY_KEY} from '../api/devices.api';
 import {ConnectionRegistry} from '../connections/ConnectionRegistry';
-import {saveShoe} from '../connections/shoes';
 import type {CoreServices} from '../coreServices';
 import {watchPhoneSensors} from './phoneSensors';
 import {SENSOR_PROFILES} from './sensorProfiles';
@@ -75,11 +73,11 @@ export class SensorService {
   }
 
   private addSensorShoe(peripheralId: string, name: string): void {
-    const {adapters, queryClient, userId} = this.services;
+    const {adapters, cache, userId} = this.services;
     const id = deriveUuid(`shoe:${peripheralId}`, userId);
-    if (!some(queryClient.getQueryData<Shoe[]>(SHOES_QUERY_KEY), {id})) {
+    if (!some(cache.listShoes(), {id})) {
       const shoeName = truncate(name, {length: MAX_SHOE_NAME_LENGTH});
-      saveShoe(queryClient, buildNewShoe(id, shoeName, adapters.clock.getTimeMs()));
+      cache.saveShoe(buildNewShoe(id, shoeName, adapters.clock.getTimeMs()));
     }
   }
 

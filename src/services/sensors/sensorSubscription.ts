@@ -28,7 +28,7 @@ export function subscribeToSensor(
 
   function scheduleRetry(errorCode: ConnectionErrorCode = 'sensorUnreachable'): void {
     cancelPendingWork?.();
-    cancelPendingWork = clock.startInterval(attemptConnection, RETRY_DELAY_MS);
+    cancelPendingWork = clock.startTimeout(attemptConnection, RETRY_DELAY_MS);
     listener.onFailure(errorCode);
   }
 

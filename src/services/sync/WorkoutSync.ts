@@ -2,7 +2,6 @@ import {focusManager, onlineManager} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
 import {createStore} from 'zustand/vanilla';
 
-import {invalidateServerQueries} from '../../core/queryClient';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
 import {pullChanges} from './pullChanges';
 import {pushChanges} from './pushChanges';
@@ -75,7 +74,7 @@ export class WorkoutSync {
     }
     if (hasChanges) {
       // Records, plans and the feed are derived from workouts.
-      invalidateServerQueries(this.dependencies.queryClient);
+      this.dependencies.cache.invalidateServerData();
     }
   }
 }

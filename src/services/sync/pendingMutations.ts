@@ -10,21 +10,29 @@ import {findTrack} from '../database/workoutQueries';
 const MAX_BATCH_MUTATION_COUNT = 100;
 const MAX_BATCH_BYTES = 1_000_000;
 
-async function buildMutation(runner: QueryRunner, row: WorkoutRow): Promise<WorkoutMutation> {
+async function buildMutation(queryRunner: QueryRunner, row: WorkoutRow): Promise<WorkoutMutation> {
   const header = {
     mutationId: row.mutationId!,
     workoutId: row.id,
     updatedAt: new Date(row.updatedAtMs).toISOString(),
   };
   if (row.revision === null) {
-    return {...header, kind: 'create', workout: row.fields, track: await findTrack(runner, row.id)};
+    return {
+      ...header,
+      kind: 'create',
+      workout: row.fields,
+      track: await findTrack(queryRunner, row.id),
+    };
   }
   const editableFields = omit(row.fields, 'source', 'routeId', 'deviceId', 'deviceName', 'goal');
   return {...header, kind: 'edit', workout: editableFields};
 }
 
-async function buildDeletionBatch(runner: QueryRunner, nowMs: number): Promise<WorkoutMutation[]> {
-  const rows = await runner
+async function buildDeletionBatch(
+  queryRunner: QueryRunner,
+  nowMs: number,
+): Promise<WorkoutMutation[]> {
+  const rows = await queryRunner
     .select()
     .from(tombstones)
     .where(eq(tombstones.isSynced, false))
@@ -39,8 +47,8 @@ async function buildDeletionBatch(runner: QueryRunner, nowMs: number): Promise<W
 }
 
 /** A workout that alone exceeds MAX_BATCH_BYTES gets a batch of its own. */
-async function buildUploadBatch(runner: QueryRunner): Promise<WorkoutMutation[]> {
-  const rows = await runner
+async function buildUploadBatch(queryRunner: QueryRunner): Promise<WorkoutMutation[]> {
+  const rows = await queryRunner
     .select()
     .from(workouts)
     .where(and(isNotNull(workouts.mutationId), isNull(workouts.fieldErrors)))
@@ -49,7 +57,7 @@ async function buildUploadBatch(runner: QueryRunner): Promise<WorkoutMutation[]>
   const batch: WorkoutMutation[] = [];
   let batchBytes = 0;
   for (const row of rows) {
-    const mutation = await buildMutation(runner, row);
+    const mutation = await buildMutation(queryRunner, row);
     batchBytes += JSON.stringify(mutation).length;
     if (batch.length > 0 && batchBytes > MAX_BATCH_BYTES) {
       break;
@@ -61,9 +69,9 @@ async function buildUploadBatch(runner: QueryRunner): Promise<WorkoutMutation[]>
 
 /** Deletions go first, so that a new workout is not merged into one that is about to be deleted. */
 export async function buildNextBatch(
-  runner: QueryRunner,
+  queryRunner: QueryRunner,
   nowMs: number,
 ): Promise<WorkoutMutation[]> {
-  const deletions = await buildDeletionBatch(runner, nowMs);
-  return deletions.length > 0 ? deletions : buildUploadBatch(runner);
+  const deletions = await buildDeletionBatch(queryRunner, nowMs);
+  return deletions.length > 0 ? deletions : buildUploadBatch(queryRunner);
 }

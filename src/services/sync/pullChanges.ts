@@ -1,19 +1,18 @@
 import {isEqual} from 'lodash';
 
-import {invalidateWorkoutQueries} from '../../core/queryClient';
 import {fetchChanges, fetchNewestWorkouts, type WorkoutChanges} from '../api/workouts.api';
 import {applyServerTombstone, applyServerWorkout, markEverythingUnsynced} from './serverChanges';
 import {isInitialDownload, readSyncCursor, type SyncCursor, writeSyncCursor} from './syncCursor';
 import type {SyncDependencies} from './syncDependencies';
 
-async function pullNewestWorkouts({api, database, queryClient}: SyncDependencies): Promise<void> {
+async function pullNewestWorkouts({api, database, cache}: SyncDependencies): Promise<void> {
   const newestWorkouts = await fetchNewestWorkouts(api);
   await database.runTransaction(async transaction => {
     for (const workout of newestWorkouts) {
       await applyServerWorkout(transaction, workout);
     }
   });
-  await invalidateWorkoutQueries(queryClient);
+  await cache.invalidateWorkouts();
 }
 
 function isServerRestored(cursor: SyncCursor, page: WorkoutChanges): boolean {
@@ -28,7 +27,7 @@ async function restartSync({database}: SyncDependencies, cursor: SyncCursor): Pr
 }
 
 async function storePage(
-  {database, queryClient}: SyncDependencies,
+  {database, cache}: SyncDependencies,
   page: WorkoutChanges,
   previousCursor: SyncCursor | null,
 ): Promise<void> {
@@ -49,7 +48,7 @@ async function storePage(
     }
     await writeSyncCursor(transaction, cursor);
   });
-  invalidateWorkoutQueries(queryClient);
+  cache.invalidateWorkouts();
 }
 
 /** Stores every page of changes after the cursor. Returns whether there were any. */

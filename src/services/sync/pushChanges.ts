@@ -1,8 +1,7 @@
 import {chunk} from 'lodash';
 
-import {invalidateWorkoutQueries} from '../../core/queryClient';
+import {getErrorStatus} from '../../core/apiError';
 import type {ApiClient} from '../api/apiClient';
-import {getErrorStatus} from '../api/apiError';
 import {type MutationResult, pushMutations, type WorkoutMutation} from '../api/workouts.api';
 import {buildNextBatch} from './pendingMutations';
 import {applyMutationResult} from './serverChanges';
@@ -31,7 +30,7 @@ async function sendBatch(api: ApiClient, mutations: WorkoutMutation[]): Promise<
 
 /** Returns false if no change was pending. */
 async function pushNextBatch(dependencies: SyncDependencies): Promise<boolean> {
-  const {api, clock, database, queryClient} = dependencies;
+  const {api, clock, database, cache} = dependencies;
   const mutations = await buildNextBatch(database, clock.getTimeMs());
   if (mutations.length === 0) {
     return false;
@@ -42,7 +41,7 @@ async function pushNextBatch(dependencies: SyncDependencies): Promise<boolean> {
       await applyMutationResult(transaction, mutation, results[index]!);
     }
   });
-  invalidateWorkoutQueries(queryClient);
+  cache.invalidateWorkouts();
   return true;
 }
 

@@ -44,7 +44,7 @@ export async function applyServerWorkout(
     .onConflictDoUpdate({target: workouts.id, set: values});
 }
 
-/** A merged duplicate stays until its pending edit is uploaded, for the survivor to gain it. */
+/** A merged duplicate stays until its pending edit is uploaded, for the merge target to gain it. */
 export async function applyServerTombstone(
   transaction: QueryRunner,
   {workoutId, mergedIntoId}: Tombstone,

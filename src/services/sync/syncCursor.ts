@@ -11,12 +11,12 @@ export interface SyncCursor {
 }
 
 /** Null until the first page is stored. */
-export function readSyncCursor(runner: QueryRunner): Promise<SyncCursor | null> {
-  return readJsonValue(runner, STORAGE_KEY);
+export function readSyncCursor(queryRunner: QueryRunner): Promise<SyncCursor | null> {
+  return readJsonValue(queryRunner, STORAGE_KEY);
 }
 
-export function writeSyncCursor(runner: QueryRunner, cursor: SyncCursor): Promise<void> {
-  return writeJsonValue(runner, STORAGE_KEY, cursor);
+export function writeSyncCursor(queryRunner: QueryRunner, cursor: SyncCursor): Promise<void> {
+  return writeJsonValue(queryRunner, STORAGE_KEY, cursor);
 }
 
 export function isInitialDownload(cursor: SyncCursor | null): boolean {

@@ -1,6 +1,5 @@
-import type {QueryClient} from '@tanstack/react-query';
-
 import type {Clock} from '../../platform/clock';
+import type {AccountCache} from '../accountCache';
 import type {ApiClient} from '../api/apiClient';
 import type {Database} from '../database/database';
 
@@ -8,5 +7,5 @@ export interface SyncDependencies {
   api: ApiClient;
   clock: Clock;
   database: Database;
-  queryClient: QueryClient;
+  cache: AccountCache;
 }

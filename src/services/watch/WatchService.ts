@@ -61,7 +61,7 @@ export class WatchService {
   }
 
   startService(): Unsubscribe {
-    const {adapters, cueSpeaker, database, queryClient, recorder} = this.services;
+    const {adapters, cueSpeaker, database, cache, recorder} = this.services;
     const sendCue = (text: string): void => this.sendCue(text);
     cueSpeaker.events.on('cue', sendCue);
     this.runOperation(async () => {
@@ -74,7 +74,7 @@ export class WatchService {
         onPairingChange: () => this.runOperation(() => this.refreshPairing()),
       }),
       recorder.store.subscribe((current, previous) => this.handleSnapshot(current, previous)),
-      queryClient.getQueryCache().subscribe(() => this.sendChangedSettings()),
+      cache.addListener(() => this.sendChangedSettings()),
       () => cueSpeaker.events.off('cue', sendCue),
       () => this.cancelSyncTimeout?.(),
     ]);
@@ -110,7 +110,7 @@ export class WatchService {
     this.cancelSyncTimeout?.();
     this.cancelSyncTimeout =
       syncStatus === 'syncing'
-        ? clock.startInterval(() => this.setSyncStatus('unreachable'), SYNC_TIMEOUT_MS)
+        ? clock.startTimeout(() => this.setSyncStatus('unreachable'), SYNC_TIMEOUT_MS)
         : null;
     this.store.setState({syncStatus});
   }

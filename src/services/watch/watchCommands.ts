@@ -6,9 +6,9 @@ import type {WatchCommand} from '../../domain/watch/watchMessages';
 import {MIN_WORKOUT_DURATION_S} from '../../domain/workout';
 import type {Permissions} from '../../platform/permissions';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
-import {findDefaultShoeId} from '../connections/shoes';
 import type {CoreServices} from '../coreServices';
 import {isWorkoutIdUsed} from '../database/workoutQueries';
+import {findDefaultShoeId} from '../shoes/defaultShoe';
 
 /** From the background, both systems need background location, and Android no battery restriction. */
 async function canStartLocation(permissions: Permissions): Promise<boolean> {

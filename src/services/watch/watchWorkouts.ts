@@ -11,10 +11,10 @@ import {
   type WorkoutFields,
 } from '../../domain/workout';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
-import {findDefaultShoeId} from '../connections/shoes';
 import type {CoreServices} from '../coreServices';
 import {findWorkout, isWorkoutIdUsed} from '../database/workoutQueries';
 import type {NewWorkout} from '../database/workoutWrites';
+import {findDefaultShoeId} from '../shoes/defaultShoe';
 import {finishAndSaveRecording} from './watchCommands';
 
 /** A phone that measured less than this fraction of the watch's distance was not carried. */

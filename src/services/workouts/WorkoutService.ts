@@ -1,6 +1,5 @@
 import mitt from 'mitt';
 
-import {invalidateWorkoutQueries} from '../../core/queryClient';
 import {decodeTrack, type Track} from '../../domain/track/trackPoint';
 import type {EditableWorkoutFields} from '../../domain/workout';
 import {fetchTrack} from '../api/workouts.api';
@@ -68,9 +67,9 @@ export class WorkoutService {
   }
 
   private async commitChange(work: TransactionWork): Promise<void> {
-    const {database, queryClient, workoutSync} = this.dependencies;
+    const {database, cache, workoutSync} = this.dependencies;
     await database.runTransaction(work);
-    invalidateWorkoutQueries(queryClient);
+    cache.invalidateWorkouts();
     workoutSync.syncWorkouts();
   }
 }

@@ -4,16 +4,16 @@ import {interceptNextSync, listSentBatches, readWorkout, syncPhone} from './sync
 
 it('resolves the id of a merged duplicate to the surviving workout', async () => {
   const phone = await startPhone();
-  const survivorId = await phone.createWorkout();
+  const mergeTargetId = await phone.createWorkout();
   interceptNextSync(phone, ({body}) => ({
     results: [
-      {status: 'deleted', workoutId: body.mutations[0].workoutId, mergedIntoId: survivorId},
+      {status: 'deleted', workoutId: body.mutations[0].workoutId, mergedIntoId: mergeTargetId},
     ],
   }));
 
   const duplicateId = await phone.createWorkout();
 
-  expect((await readWorkout(phone, duplicateId)).id).toBe(survivorId);
+  expect((await readWorkout(phone, duplicateId)).id).toBe(mergeTargetId);
 });
 
 it('uploads an edit that was made while its workout was being merged', async () => {

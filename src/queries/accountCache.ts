@@ -1,0 +1,24 @@
+import type {QueryClient} from '@tanstack/react-query';
+
+import type {AccountCache} from '../services/accountCache';
+import {saveNutritionDays} from './nutrition';
+import {updateCachedSubscription} from './premium';
+import {invalidateServerQueries} from './queryClient';
+import {enqueueRequest} from './requestQueue';
+import {listCachedShoes, saveShoe} from './shoes';
+import {updateCachedPremiumUntil} from './users';
+import {invalidateWorkoutQueries} from './workouts';
+
+export function createAccountCache(queryClient: QueryClient): AccountCache {
+  return {
+    addListener: listener => queryClient.getQueryCache().subscribe(listener),
+    enqueueRequest: request => enqueueRequest(queryClient, request, []),
+    invalidateServerData: () => invalidateServerQueries(queryClient),
+    invalidateWorkouts: () => invalidateWorkoutQueries(queryClient),
+    listShoes: () => listCachedShoes(queryClient),
+    saveNutritionDays: days => saveNutritionDays(queryClient, days),
+    saveShoe: shoe => saveShoe(queryClient, shoe),
+    updatePremiumUntil: premiumUntil => updateCachedPremiumUntil(queryClient, premiumUntil),
+    updateSubscription: subscription => updateCachedSubscription(queryClient, subscription),
+  };
+}

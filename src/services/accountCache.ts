@@ -1,0 +1,20 @@
+import type {NutritionDay} from '../domain/connections/nutrition';
+import type {Shoe} from '../domain/shoes';
+import type {Unsubscribe} from '../platform/subscription';
+import type {Subscription} from './api/premium.api';
+import type {ApiRequest} from './api/requests';
+
+/** What services need of the query cache. `queries/` owns its keys and implements this. */
+export interface AccountCache {
+  /** `listener` runs after any change to the cache. */
+  addListener(listener: () => void): Unsubscribe;
+  /** Sends `request` now, or when the server can next be reached. */
+  enqueueRequest(request: ApiRequest): void;
+  invalidateServerData(): Promise<void>;
+  invalidateWorkouts(): Promise<void>;
+  listShoes(): Shoe[];
+  saveNutritionDays(days: NutritionDay[]): void;
+  saveShoe(shoe: Shoe): void;
+  updatePremiumUntil(premiumUntil: string | null): void;
+  updateSubscription(subscription: Subscription): void;
+}
