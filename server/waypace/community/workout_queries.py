@@ -1,15 +1,18 @@
 """The statements that read shared workouts."""
 
+from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
     ScalarSelect,
+    Select,
+    StatementLambdaElement,
     Subquery,
     Text,
     exists,
     func,
-    literal,
+    lambda_stmt,
     literal_column,
     select,
     true,
@@ -39,21 +42,41 @@ def select_shared_workout(*, workout_id: UUID, viewer_id: UUID) -> AnySelect:
     )
 
 
-def select_feed_page(cursor: Cursor, *, viewer_id: UUID) -> AnySelect:
+def select_feed_page(cursor: Cursor, *, viewer_id: UUID) -> StatementLambdaElement:
+    start_at, workout_id = cursor
+    # Building this statement takes as long as running it. `lambda_stmt` builds it once, and binds
+    # the lambda's variables on each call.
+    return lambda_stmt(
+        lambda: _select_page(_select_feed_owners(viewer_id), start_at, workout_id, viewer_id)
+    )
+
+
+def select_profile_page(
+    cursor: Cursor, *, owner_id: UUID, viewer_id: UUID
+) -> StatementLambdaElement:
+    start_at, workout_id = cursor
+    return lambda_stmt(
+        lambda: _select_page(_select_owner(owner_id).subquery(), start_at, workout_id, viewer_id)
+    )
+
+
+def _select_owner(owner_id: UUID) -> Select[UUID]:
+    return select(User.id.label("user_id")).where(User.id == owner_id)
+
+
+def _select_feed_owners(viewer_id: UUID) -> Subquery:
     followees = select(Follow.followee_id.label("user_id")).where(Follow.follower_id == viewer_id)
-    owners = union_all(followees, select(literal(viewer_id))).subquery()
-    return _select_page(owners, cursor, viewer_id)
+    return union_all(followees, _select_owner(viewer_id)).subquery()
 
 
-def select_profile_page(cursor: Cursor, *, owner_id: UUID, viewer_id: UUID) -> AnySelect:
-    return _select_page(select(literal(owner_id).label("user_id")).subquery(), cursor, viewer_id)
-
-
-def _select_page(owners: Subquery, cursor: Cursor, viewer_id: UUID) -> AnySelect:
+def _select_page(
+    owners: Subquery, cursor_start_at: datetime, cursor_id: UUID, viewer_id: UUID
+) -> AnySelect:
     """The newest N rows lie in the N streams with the newest first rows, so only those are read."""
+    is_after_cursor = tuple_(Workout.start_at, Workout.id) < tuple_(cursor_start_at, cursor_id)
     streams = _select_visible_streams(owners, viewer_id)
-    newest_streams = _merge_streams(streams, cursor, rows_per_stream=1)
-    entries = _merge_streams(newest_streams, cursor, rows_per_stream=FEED_PAGE_SIZE + 1)
+    newest_streams = _merge_streams(streams, is_after_cursor, rows_per_stream=1)
+    entries = _merge_streams(newest_streams, is_after_cursor, rows_per_stream=FEED_PAGE_SIZE + 1)
     return (
         _select_workout_details(viewer_id)
         .add_columns(entries.c.start_at.label("cursor_timestamp"), entries.c.id.label("cursor_id"))
@@ -74,12 +97,14 @@ def _select_visible_streams(owners: Subquery, viewer_id: UUID) -> Subquery:
     )
 
 
-def _merge_streams(streams: Subquery, cursor: Cursor, *, rows_per_stream: int) -> Subquery:
-    """The index entries of a page and one more, from each stream's first rows after `cursor`."""
+def _merge_streams(
+    streams: Subquery, is_after_cursor: ColumnElement[bool], *, rows_per_stream: int
+) -> Subquery:
+    """The index entries of a page and one more, from each stream's first rows after the cursor."""
     entries = (
         select(Workout.user_id, Workout.privacy, Workout.start_at, Workout.id)
         .where(Workout.user_id == streams.c.user_id, Workout.privacy == streams.c.privacy)
-        .where(IS_SHARED, tuple_(Workout.start_at, Workout.id) < cursor)
+        .where(IS_SHARED, is_after_cursor)
         .order_by(Workout.start_at.desc(), Workout.id.desc())
         .limit(literal_column(str(rows_per_stream)))
         .lateral()
