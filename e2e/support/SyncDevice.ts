@@ -8,12 +8,12 @@ import initSqlJs from 'sql.js';
 
 import {FakeClock} from '../../dev/fakes/FakeClock';
 import {MemorySqlite} from '../../dev/fakes/MemorySqlite';
-import {createAccountCache} from '../../src/queries/accountCache';
-import {createQueryClient} from '../../src/queries/queryClient';
+import {addClientTime} from '../../src/services/api/apiClient';
 import {type Database, openAccountDatabase} from '../../src/services/database/database';
 import {listWorkoutsBetween} from '../../src/services/database/workoutQueries';
 import {WorkoutSync} from '../../src/services/sync/WorkoutSync';
 import {WorkoutService} from '../../src/services/workouts/WorkoutService';
+import {buildAthlete} from '../../test/support/builders';
 import {API_URL} from './environment';
 import type {Account} from './server';
 
@@ -38,11 +38,14 @@ class SyncDevice {
 
   restartServices() {
     const headers = {Authorization: `Bearer ${this.account.tokens.accessToken}`};
+    const api = axios.create({baseURL: API_URL, headers, adapter: this.sendRequest});
+    addClientTime(api, this.clock);
     const dependencies = {
-      api: axios.create({baseURL: API_URL, headers, adapter: this.sendRequest}),
+      api,
+      getAthlete: buildAthlete,
       clock: this.clock,
       database: this.database,
-      cache: createAccountCache(createQueryClient()),
+      cache: {invalidateWorkouts: async () => {}, invalidateServerData: async () => {}},
     };
     this.workoutSync = new WorkoutSync(dependencies);
     this.workouts = new WorkoutService({...dependencies, workoutSync: this.workoutSync});

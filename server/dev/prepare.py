@@ -10,7 +10,7 @@ import typer
 from dev.databases import create_database_if_missing, drop_database
 from dev.seed.all import seed_all
 from dev.settings import DevSettings
-from waypace.migrations.runner import migrate_database
+from waypace.migrations.runner import upgrade_database
 
 
 def main(reset: bool = False) -> None:
@@ -29,7 +29,7 @@ def main(reset: bool = False) -> None:
             "PostgreSQL is unreachable or refused the role. Start it, or set DATABASE_URL="
             "postgresql://USER:PASSWORD@HOST:5432/waypace_dev with a role that has CREATEDB."
         )
-    migrate_database(settings.database_url)
+    upgrade_database(settings.database_url)
     asyncio.run(seed_all(settings))
 
 

@@ -7,6 +7,7 @@ from dev.workout_fields import complete_workout_fields
 from waypace.sync import workout_writes
 from waypace.tracks.schemas import Track
 from waypace.users.models import User
+from waypace.workouts.metrics import calculate_track_metrics
 
 START_AT = datetime(2026, 5, 4, 7, 0, tzinfo=UTC)
 PREMIUM_UNTIL = datetime(2100, 1, 1, tzinfo=UTC)
@@ -36,6 +37,7 @@ def build_straight_track(
     seconds = range(round(distance_m / speed_mps) + 1)
     defaults = {name: [None] * len(seconds) for name in Track.model_fields} | {
         "altitude_source": "gps",
+        "distance_m": columns.pop("device_distances_m", None),
         "t": [round(start_at.timestamp() + second) * 1000 for second in seconds],
         "segment_index": [0] * len(seconds),
         "lat": [start_lat + second * speed_mps / METERS_PER_LATITUDE_DEGREE for second in seconds],
@@ -52,6 +54,23 @@ def build_workout_fields(**overrides):
         "distance_m": 5_000,
     }
     return complete_workout_fields(**defaults | overrides)
+
+
+def build_track_fields(track, **overrides):
+    """The fields of a workout whose totals are those of `track`."""
+    metrics = calculate_track_metrics(
+        track,
+        activity_type_id=overrides.get("activity_type_id", 1),
+        duration_s=round((track.t[-1] - track.t[0]) / 1000),
+    )
+    start_at = datetime.fromtimestamp(track.t[0] / 1000, UTC)
+    return build_workout_fields(**dict(metrics) | {"start_at": start_at} | overrides)
+
+
+async def create_tracked_workout(db_session, user, track, **overrides):
+    return await create_workout(
+        db_session, user, track=track, **dict(build_track_fields(track, **overrides))
+    )
 
 
 async def create_workout(db_session, user, *, track=None, updated_at=START_AT, **overrides):

@@ -7,7 +7,7 @@ from waypace.imports.commands import app as imports_commands
 from waypace.kit.database import build_psycopg_url
 from waypace.kit.settings import DatabaseSettings
 from waypace.maps.commands import app as maps_commands
-from waypace.migrations.runner import migrate_database
+from waypace.migrations.runner import upgrade_database
 from waypace.moderation.commands import app as moderation_commands
 from waypace.premium.commands import app as premium_commands
 from waypace.sync.epoch import RESET_SYNC_EPOCH_STATEMENT
@@ -22,7 +22,7 @@ app.add_typer(premium_commands)
 @app.command("migrate")
 def run_migrations() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
-    migrate_database(DatabaseSettings().database_url)
+    upgrade_database(DatabaseSettings().database_url)
 
 
 @app.command("reset-sync-epoch")

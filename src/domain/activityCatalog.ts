@@ -1,6 +1,6 @@
 import catalog from '../../server/waypace/activities/catalog.json';
 
-interface ActivityCategory {
+export interface ActivityCategory {
   id: string;
   name: string;
   icon: string;

@@ -16,7 +16,7 @@ export const MAX_WORKOUT_DURATION_S = 48 * SECONDS_PER_HOUR;
 export const MAX_TYPED_DISTANCE_M = 1_000_000;
 
 export type WorkoutFields = Schemas['WorkoutFields'];
-export type EditableWorkoutFields = Schemas['EditableWorkoutFields'];
+export type ValueOrigins = Schemas['ValueOrigins'];
 export type WorkoutMetrics = Schemas['WorkoutMetrics'];
 export type RunGoal = Schemas['RunGoal'];
 export type Privacy = WorkoutFields['privacy'];
@@ -26,6 +26,10 @@ export interface Workout extends WorkoutFields {
   /** YYYY-MM-DD at the workout's own UTC offset. */
   localDate: string;
   hasTrack: boolean;
+  /** Rises whenever a merge changes the track. */
+  trackVersion: number;
+  /** The part to keep of a run that starts or ends faster than running. */
+  suggestedTrim: Schemas['TimeRange'] | null;
   syncStatus: 'synced' | 'pending' | 'rejected';
   /** Why the server rejected the workout. */
   fieldErrors: Schemas['FieldError'][];
@@ -37,7 +41,9 @@ export const WORKOUT_DEFAULTS = {
   effort: null,
   privacy: 'private',
   isMapHidden: false,
+  isExcludedFromRecords: false,
   distanceM: null,
+  retainedDistanceM: null,
   elevGainM: null,
   calories: null,
   avgHr: null,
@@ -51,7 +57,26 @@ export const WORKOUT_DEFAULTS = {
   shoeId: null,
   deviceId: null,
   deviceName: null,
+  replacesWorkoutId: null,
+  origins: {},
 } satisfies Partial<WorkoutFields>;
+
+/** For a workout of release 1.0.0, until the server sends its origins. Nothing replaces these. */
+const UNKNOWN_ORIGINS: ValueOrigins = {
+  activityTypeId: 'entered',
+  title: 'entered',
+  notes: 'entered',
+  calories: 'entered',
+};
+
+export function getOrigins({origins}: WorkoutFields): ValueOrigins {
+  return origins ?? UNKNOWN_ORIGINS;
+}
+
+/** The value was neither entered by the user nor stated by a device, and follows its inputs. */
+export function isCalculated(fields: WorkoutFields, name: keyof ValueOrigins): boolean {
+  return (getOrigins(fields)[name] ?? 'calculated') === 'calculated';
+}
 
 export function getLocalStart(
   workout: Pick<WorkoutFields, 'startAt' | 'utcOffsetMin'>,
@@ -75,15 +100,15 @@ export function calculateWorkoutCalories(
   return calculateCalories({...workout, weightKg, sex, ageYears});
 }
 
-export function calculateWorkoutMetrics(
+/** The metrics that the track alone gives. */
+export function calculateTrackMetrics(
   track: Track,
-  workout: Pick<WorkoutFields, 'activityTypeId' | 'startAt' | 'durationS'>,
-  athlete: Athlete,
-): WorkoutMetrics {
+  workout: Pick<WorkoutFields, 'activityTypeId' | 'durationS'>,
+): Omit<WorkoutMetrics, 'calories'> {
   const measuredTrack = measureTrack(track, workout.activityTypeId);
   const hasDistance =
     measuredTrack.distanceM > 0 || getActivityType(workout.activityTypeId).usesGps;
-  const metrics = {
+  return {
     durationS: workout.durationS,
     movingS: Math.min(Math.round(measuredTrack.movingS), workout.durationS),
     distanceM: hasDistance ? round(measuredTrack.distanceM, 1) : null,
@@ -94,5 +119,13 @@ export function calculateWorkoutMetrics(
     summaryPolyline: encodeSummaryPolyline(splitIntoPolylines(measuredTrack.points)),
     hrHistogram: measuredTrack.hrHistogram,
   };
+}
+
+export function calculateWorkoutMetrics(
+  track: Track,
+  workout: Pick<WorkoutFields, 'activityTypeId' | 'startAt' | 'durationS'>,
+  athlete: Athlete,
+): WorkoutMetrics {
+  const metrics = calculateTrackMetrics(track, workout);
   return {...metrics, calories: calculateWorkoutCalories({...workout, ...metrics}, athlete)};
 }

@@ -14,5 +14,5 @@ export function useAthlete(): Athlete {
 export function useVoiceSettings(): [VoiceSettings, (changes: Partial<VoiceSettings>) => void] {
   const voiceSettings = getVoiceSettings(useAthlete());
   const updateUser = useUpdateUser();
-  return [voiceSettings, changes => updateUser({voiceSettings: {...voiceSettings, ...changes}})];
+  return [voiceSettings, changes => updateUser({voiceSettings: changes})];
 }

@@ -1,11 +1,10 @@
 import {useMemo} from 'react';
 
 import {isRun} from '../domain/activityCatalog';
+import {measureWorkoutTrack} from '../domain/analysis/workoutAnalysis';
 import {addDays} from '../domain/dates';
 import {type CoachingTip, findRunTip} from '../domain/plans/coachingTips';
-import {measureTrack} from '../domain/track/measureTrack';
 import {calculateSplits} from '../domain/track/splits';
-import {applyTrim} from '../domain/trim';
 import {METERS_PER_DISTANCE_UNIT} from '../domain/units';
 import type {Workout} from '../domain/workout';
 import {useCurrentPlanQuery} from '../queries/plans';
@@ -31,10 +30,7 @@ export function useRunTip(run: Workout): CoachingTip | null {
       return null;
     }
     const splits = track
-      ? calculateSplits(
-          measureTrack(applyTrim(track, run), run.activityTypeId),
-          METERS_PER_DISTANCE_UNIT[units],
-        )
+      ? calculateSplits(measureWorkoutTrack(run, track), METERS_PER_DISTANCE_UNIT[units])
       : [];
     const earlierRuns = runs.filter(({startAt}) => Date.parse(startAt) < Date.parse(run.startAt));
     return findRunTip({run, earlierRuns, splits, sessionKind});

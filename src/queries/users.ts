@@ -2,7 +2,7 @@ import {type QueryClient, useQuery, type UseQueryResult} from '@tanstack/react-q
 import {useCallback} from 'react';
 
 import {useServices} from '../core/contexts';
-import type {User} from '../domain/athlete';
+import {getVoiceSettings, type User} from '../domain/athlete';
 import {buildUserUpdateRequest, fetchCurrentUser, type UserUpdate} from '../services/api/users.api';
 import {invalidateServerQueries, KEEP_OFFLINE} from './queryClient';
 import {enqueueRequest} from './requestQueue';
@@ -35,14 +35,28 @@ export function useCurrentUserQuery(): UseQueryResult<User> {
   });
 }
 
+function applyUserUpdate(user: User, {voiceSettings, ...values}: UserUpdate): User {
+  return {
+    ...user,
+    ...values,
+    ...(voiceSettings && {
+      voiceSettings: {...getVoiceSettings(user), ...voiceSettings},
+    }),
+  };
+}
+
 /** The change shows at once, and is sent when the server can be reached. */
 export function useUpdateUser(): (update: UserUpdate) => void {
-  const {queryClient} = useServices();
+  const {adapters, queryClient} = useServices();
   return useCallback(
     update => {
-      enqueueRequest(queryClient, buildUserUpdateRequest(update), [CURRENT_USER_QUERY_KEY]);
-      queryClient.setQueryData<User>(CURRENT_USER_QUERY_KEY, user => user && {...user, ...update});
+      const request = buildUserUpdateRequest(update, adapters.clock.getTimeMs());
+      enqueueRequest(queryClient, request, [CURRENT_USER_QUERY_KEY]);
+      queryClient.setQueryData<User>(
+        CURRENT_USER_QUERY_KEY,
+        user => user && applyUserUpdate(user, update),
+      );
     },
-    [queryClient],
+    [adapters, queryClient],
   );
 }

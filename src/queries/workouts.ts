@@ -2,7 +2,6 @@ import {type QueryClient, useQuery, type UseQueryResult} from '@tanstack/react-q
 
 import {useServices} from '../core/contexts';
 import type {Track} from '../domain/track/trackPoint';
-import {getTrackSignature} from '../domain/trackSignature';
 import type {Workout} from '../domain/workout';
 import {
   findWorkout,
@@ -63,9 +62,9 @@ export function useLoggedActivityTypeIds(): number[] {
 /** The untrimmed track. The data is null for a workout without one. */
 export function useTrackQuery(workout: Workout): UseQueryResult<Track | null> {
   const {workouts} = useServices();
-  const {id, hasTrack} = workout;
+  const {id, hasTrack, trackVersion} = workout;
   return useQuery({
-    queryKey: [LOCAL_QUERY_KEY, 'tracks', id, hasTrack, getTrackSignature(workout)],
+    queryKey: [LOCAL_QUERY_KEY, 'tracks', id, hasTrack, trackVersion],
     queryFn: () => (hasTrack ? workouts.loadTrack(id) : null),
     // A stored track loads offline. A download that fails offline pauses until reconnection.
     networkMode: 'offlineFirst',

@@ -23,7 +23,7 @@ export async function createCoreServices(
   queryClient: QueryClient,
 ): Promise<CoreServices> {
   const {clock, foregroundService, location, speech} = adapters;
-  const api = createApiClient(adapters.apiTransport, tokens);
+  const api = createApiClient(adapters.apiTransport, tokens, adapters.clock);
   const database = await openAccountDatabase(adapters.sqlite, userId);
   const preferences = await createPreferencesStore(adapters.keyValueStore, userId);
   const cache = createAccountCache(queryClient);
@@ -44,7 +44,7 @@ export async function createCoreServices(
   }
 
   const workoutSync = new WorkoutSync({api, cache, clock, database});
-  const workouts = new WorkoutService({api, cache, clock, database, workoutSync});
+  const workouts = new WorkoutService({api, cache, clock, database, workoutSync, getAthlete});
   const sensorReadings = new SensorReadings(clock);
   return {
     userId,

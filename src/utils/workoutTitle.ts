@@ -2,6 +2,7 @@ import {lowerFirst} from 'lodash';
 
 import {i18n} from '../core/i18n';
 import {getActivityType} from '../domain/activityCatalog';
+import {getLocalStart, type WorkoutFields} from '../domain/workout';
 
 function getDayPeriod(hour: number): 'night' | 'morning' | 'afternoon' | 'evening' {
   if (hour < 4 || hour >= 22) {
@@ -19,9 +20,20 @@ export function formatInlineActivityName(activityTypeId: number): string {
   return /^[A-Z]{2}/.test(name) ? name : lowerFirst(name);
 }
 
-/** For example "Morning run". */
-export function buildDefaultTitle(activityTypeId: number, startDate: Date): string {
-  return i18n.t(`workout.defaultTitle.${getDayPeriod(startDate.getHours())}`, {
+function formatTitle(activityTypeId: number, localHour: number): string {
+  return i18n.t(`workout.defaultTitle.${getDayPeriod(localHour)}`, {
     activity: formatInlineActivityName(activityTypeId),
   });
+}
+
+/** For example "Morning run", by the phone's time zone. */
+export function buildDefaultTitle(activityTypeId: number, startDate: Date): string {
+  return formatTitle(activityTypeId, startDate.getHours());
+}
+
+/** The default title by the workout's own UTC offset. */
+export function buildWorkoutTitle(
+  workout: Pick<WorkoutFields, 'activityTypeId' | 'startAt' | 'utcOffsetMin'>,
+): string {
+  return formatTitle(workout.activityTypeId, getLocalStart(workout).hour());
 }

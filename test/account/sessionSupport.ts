@@ -1,6 +1,8 @@
+import {omit} from 'lodash';
+
 import {enqueueRequest} from '../../src/queries/requestQueue';
 import {buildUserUpdateRequest, type UserUpdate} from '../../src/services/api/users.api';
-import {buildAthlete} from '../support/builders';
+import {buildAthlete, NOW_MS} from '../support/builders';
 import {flushPromises} from '../support/flushPromises';
 import {HttpError} from '../support/InMemoryServer';
 import type {TestPhone} from '../support/testPhone';
@@ -40,10 +42,10 @@ export function getRuntimeStatus({runtime}: TestPhone) {
 }
 
 export async function enqueueUserUpdate({services}: TestPhone, update: UserUpdate) {
-  enqueueRequest(services.queryClient, buildUserUpdateRequest(update), []);
+  enqueueRequest(services.queryClient, buildUserUpdateRequest(update, NOW_MS), []);
   await flushPromises();
 }
 
 export function listUserUpdates({server}: TestPhone) {
-  return server.listRequests('PUT /me').map(request => request.body);
+  return server.listRequests('PUT /me').map(request => omit(request.body, 'updatedAt'));
 }

@@ -1,5 +1,5 @@
-import {recalculateCalories, remeasureWorkout} from '../../src/domain/activityTypeChange';
-import {applyTrim, buildTrimChanges, buildUndoTrimChanges} from '../../src/domain/trim';
+import {applyTrim, undoTrim} from '../../src/domain/trim';
+import {applyWorkoutEdit} from '../../src/domain/workoutEdit';
 import {ACTIVITY_TYPE_IDS, buildAthlete, buildStraightTrack, NOW_MS} from '../support/builders';
 import {buildTrackedFields} from '../support/workoutLog';
 
@@ -8,7 +8,7 @@ const track = buildStraightTrack({distanceM: 2000, speedMps: 4});
 const untrimmedWorkout = buildTrackedFields(track);
 
 function trimWorkout(workout, startOffsetS: number, endOffsetS: number) {
-  return {...workout, ...buildTrimChanges(workout, track, {startOffsetS, endOffsetS}, athlete)};
+  return applyWorkoutEdit(workout, {trim: {startOffsetS, endOffsetS}}, track, athlete);
 }
 
 describe('trim', () => {
@@ -35,7 +35,7 @@ describe('trim', () => {
     const importedWorkout = {...untrimmedWorkout, distanceM: 2034};
     const workout = trimWorkout(trimWorkout(importedWorkout, 100, 400), 50, 300);
 
-    expect({...workout, ...buildUndoTrimChanges(workout)}).toEqual(importedWorkout);
+    expect(undoTrim(workout)).toEqual(importedWorkout);
   });
 
   it('stores no trim for the whole range', () => {
@@ -45,15 +45,19 @@ describe('trim', () => {
 
 describe('a change of activity type', () => {
   it('updates the calories that an undo restores', () => {
-    const walk = {...trimWorkout(untrimmedWorkout, 0, 250), activityTypeId: ACTIVITY_TYPE_IDS.walk};
+    const edit = {activityTypeId: ACTIVITY_TYPE_IDS.walk};
 
-    expect(recalculateCalories(walk, athlete).trim.originalMetrics.calories).toBe(71);
+    const walk = applyWorkoutEdit(trimWorkout(untrimmedWorkout, 0, 250), edit, track, athlete);
+
+    expect(walk.trim.originalMetrics.calories).toBe(71);
   });
 
   it('counts the points that were too fast for a run', () => {
     const fastTrack = buildStraightTrack({distanceM: 3000, speedMps: 15});
-    const ride = {...buildTrackedFields(fastTrack), activityTypeId: ACTIVITY_TYPE_IDS.ride};
+    const edit = {activityTypeId: ACTIVITY_TYPE_IDS.ride};
 
-    expect(remeasureWorkout(ride, fastTrack, athlete).distanceM).toBe(3000);
+    expect(
+      applyWorkoutEdit(buildTrackedFields(fastTrack), edit, fastTrack, athlete).distanceM,
+    ).toBe(3000);
   });
 });

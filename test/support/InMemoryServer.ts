@@ -76,7 +76,17 @@ export class InMemoryServer {
     const id = generateUuid();
     const hasTrack = fields.summaryPolyline !== null;
     const revision = ++this.revision;
-    this.workouts.set(id, {...fields, id, revision, updatedAt: fields.startAt, hasTrack});
+    this.workouts.set(id, {
+      ...fields,
+      id,
+      revision,
+      updatedAt: fields.startAt,
+      baseUpdatedAt: fields.startAt,
+      editedAt: {},
+      hasTrack,
+      trackVersion: 0,
+      suggestedTrim: null,
+    });
   }
 
   listRequests(endpoint: string): ServerRequest[] {

@@ -3,7 +3,7 @@ from tests.routes.factories import build_polyline, create_route
 from waypace.exports.account_tables import OWNER_COLUMNS_BY_TABLE, build_table_queries
 from waypace.kit.metadata import load_metadata
 
-TABLES_IN_WORKOUT_FILES = {"workouts", "workout_tracks", "workout_dynamics"}
+TABLES_IN_WORKOUT_FILES = {"workouts", "workout_tracks", "workout_dynamics", "workout_copies"}
 CREDENTIAL_TABLES = {"refresh_tokens", "password_reset_codes", "outbox_mails"}
 TABLES_WITHOUT_CONTENT = {
     "sync_state",

@@ -4,10 +4,11 @@ from waypace.exports.archive_format import (
     ArchivedDynamics,
     ArchivedFields,
     ArchivedMetrics,
+    ArchivedOrigins,
     ArchivedTrim,
 )
 from waypace.form_tips.schemas import RunningDynamics
-from waypace.workouts.schemas import WorkoutFields, WorkoutMetrics, WorkoutTrim
+from waypace.workouts.schemas import ValueOrigins, WorkoutFields, WorkoutMetrics, WorkoutTrim
 
 
 @pytest.mark.parametrize(
@@ -15,6 +16,7 @@ from waypace.workouts.schemas import WorkoutFields, WorkoutMetrics, WorkoutTrim
     [
         (ArchivedFields, WorkoutFields),
         (ArchivedMetrics, WorkoutMetrics),
+        (ArchivedOrigins, ValueOrigins),
         (ArchivedTrim, WorkoutTrim),
         (ArchivedDynamics, RunningDynamics),
     ],

@@ -4,6 +4,7 @@ import pytest
 from tests.factories import build_straight_track, build_workout_fields, create_user, create_workout
 from tests.imports.uploads import import_file
 from tests.routes.factories import build_polyline, create_route
+from waypace.workouts.trim import get_metrics
 
 
 @pytest.fixture
@@ -37,7 +38,8 @@ async def test_foot_cadence_is_written_per_leg(export_workout):
 
 
 async def test_trimmed_points_are_left_out(export_workout):
-    trim = {"start_offset_s": 0, "end_offset_s": 100, "original_metrics": build_workout_fields()}
+    original_metrics = get_metrics(build_workout_fields())
+    trim = {"start_offset_s": 0, "end_offset_s": 100, "original_metrics": original_metrics}
 
     response = await export_workout(duration_s=100, trim=trim)
 

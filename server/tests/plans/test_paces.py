@@ -1,9 +1,9 @@
-from tests.factories import build_straight_track, create_workout
+from tests.factories import build_straight_track, create_tracked_workout
 
 
 async def test_paces_come_from_a_recent_5k_in_25_minutes(driver, db_session):
     track = build_straight_track(distance_m=5_100, speed_mps=10 / 3)
-    await create_workout(db_session, driver.user, track=track)
+    await create_tracked_workout(db_session, driver.user, track)
 
     speeds = (await driver.start_plan())["speeds"]
 

@@ -1,6 +1,6 @@
 import math
 
-from tests.factories import START_AT, create_workout
+from tests.factories import build_workout_fields, create_workout
 from tests.routes.factories import build_polyline, convert_to_meters
 from waypace.sync.workout_writes import update_workout
 from waypace.visibility.zones import load_zones
@@ -52,9 +52,8 @@ async def test_a_later_start_nearby_keeps_the_same_zone(db_session, user):
 async def test_sharing_a_workout_later_creates_its_zone(db_session, user):
     workout = await create_workout(db_session, user, summary_polyline=LOOP)
 
-    await update_workout(
-        db_session, user, workout, values={"privacy": "public"}, updated_at=START_AT
-    )
+    fields = build_workout_fields(summary_polyline=LOOP, privacy="public")
+    await update_workout(db_session, user, workout, fields)
 
     assert len(await load_zones(db_session, user.id)) == 1
 

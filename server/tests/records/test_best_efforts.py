@@ -2,10 +2,15 @@ from itertools import accumulate
 
 import pytest
 
-from tests.factories import METERS_PER_LATITUDE_DEGREE, build_straight_track
+from tests.factories import METERS_PER_LATITUDE_DEGREE, build_straight_track, build_track_fields
 from waypace.records.best_efforts import find_best_efforts_s
+from waypace.records.non_running import find_non_running_stretches
+from waypace.workouts.distance_series import build_distance_series
 
-RUN_ACTIVITY_TYPE_ID = 1
+
+def find_track_efforts(track):
+    series = build_distance_series(track, build_track_fields(track))
+    return find_best_efforts_s(series, find_non_running_stretches(series))
 
 
 def find_efforts(steps_m, interval_s=1):
@@ -17,7 +22,7 @@ def find_efforts(steps_m, interval_s=1):
         t=[index * interval_s * 1000 for index in range(len(distances_m))],
         lat=[60 + distance_m / METERS_PER_LATITUDE_DEGREE for distance_m in distances_m],
     )
-    return find_best_efforts_s(track, RUN_ACTIVITY_TYPE_ID)
+    return find_track_efforts(track)
 
 
 def test_the_fastest_section_need_not_align_with_a_split():
@@ -42,4 +47,4 @@ def test_a_gps_spike_sets_no_record():
 def test_a_track_without_positions_has_no_effort():
     track = build_straight_track(distance_m=4, lat=[None, None], lng=[None, None])
 
-    assert find_best_efforts_s(track, RUN_ACTIVITY_TYPE_ID) == {}
+    assert find_track_efforts(track) == {}

@@ -1,10 +1,12 @@
+from uuid import uuid4
+
 from waypace.records.models import BestEffort
 from waypace.records.predictions import predict_races
 
 
 def predict_from(durations_s):
     efforts = [
-        BestEffort(race_distance=race_distance, duration_s=duration_s)
+        BestEffort(workout_id=uuid4(), race_distance=race_distance, duration_s=duration_s)
         for race_distance, duration_s in durations_s.items()
     ]
     return {prediction.race_distance: prediction for prediction in predict_races(efforts)}

@@ -6,6 +6,7 @@ from tests.factories import (
     START_AT,
     build_mutation,
     build_straight_track,
+    create_tracked_workout,
     create_workout,
     push_mutations,
 )
@@ -16,9 +17,7 @@ RIDE_ACTIVITY_TYPE_ID = 4
 
 async def create_run(db_session, user, *, distance_m=1_200, speed_mps=4, start_at=START_AT):
     track = build_straight_track(distance_m=distance_m, speed_mps=speed_mps, start_at=start_at)
-    return await create_workout(
-        db_session, user, track=track, distance_m=distance_m, start_at=start_at
-    )
+    return await create_tracked_workout(db_session, user, track)
 
 
 async def get_records_by_kind(client):
@@ -40,7 +39,7 @@ async def test_the_fastest_run_holds_the_record(client, db_session, user):
 
 async def test_a_run_without_a_track_can_be_the_longest(client, db_session, user):
     await create_run(db_session, user)
-    await create_workout(db_session, user, source="manual", distance_m=15_000)
+    await create_workout(db_session, user, source="manual", distance_m=15_000, duration_s=5_400)
 
     assert (await get_records_by_kind(client))["longest"]["distanceM"] == 15_000
 

@@ -1,3 +1,5 @@
+import asyncio
+
 import psycopg
 import pytest
 from sqlalchemy import select
@@ -5,7 +7,7 @@ from sqlalchemy import select
 from dev.databases import create_temporary_database
 from tests.released.fixture_files import FIXTURE_DIRECTORY, RELEASED_AT
 from waypace.kit.database import create_database_engine
-from waypace.migrations.runner import migrate_database
+from waypace.migrations.runner import migrate_database, upgrade_database
 from waypace.users.models import User
 
 
@@ -16,7 +18,7 @@ async def engine():
         migrate_database(database_url, "0011")
         with psycopg.connect(database_url) as connection:
             connection.execute((FIXTURE_DIRECTORY / "database_0011.sql").read_bytes())
-        migrate_database(database_url)
+        await asyncio.to_thread(upgrade_database, database_url)
         engine = create_database_engine(database_url)
         yield engine
         await engine.dispose()

@@ -4,6 +4,8 @@ from pathlib import Path
 
 FIXTURE_DIRECTORY = Path(__file__).with_name("fixtures")
 RELEASED_AT = datetime(2026, 5, 11, 9, tzinfo=UTC)
+# An upgrade finds best efforts again, which changes paces and can give a workout a new revision.
+DERIVED_FIELDS = {"revision", "speeds"}
 
 
 def read_json_fixture(name):
@@ -22,3 +24,9 @@ def select_released_fields(value, released_value):
         selected_items = map(select_released_fields, value, released_value)
         return [*selected_items, *value[len(released_value) :]]
     return value
+
+
+def remove_derived_fields(value):
+    if isinstance(value, dict):
+        return {key: remove_derived_fields(value[key]) for key in value.keys() - DERIVED_FIELDS}
+    return list(map(remove_derived_fields, value)) if isinstance(value, list) else value

@@ -3,9 +3,11 @@ import re
 import pytest
 from sqlalchemy import select
 
+from tests.factories import list_workouts
 from tests.released.fixture_files import (
     FIXTURE_DIRECTORY,
     read_json_fixture,
+    remove_derived_fields,
     select_released_fields,
 )
 from waypace.kit.metadata import load_metadata
@@ -20,7 +22,24 @@ async def test_the_api_returns_the_released_content(create_released_client, rele
 
     body = (await client.get(released["url"])).json()
 
-    assert select_released_fields(body, released["body"]) == released["body"]
+    expected_body = remove_derived_fields(released["body"])
+    assert select_released_fields(body, expected_body) == expected_body
+
+
+async def test_a_drive_home_loses_its_records(create_released_client):
+    client = await create_released_client()
+
+    records = (await client.get("/records")).json()["records"]
+
+    assert {record["workoutTitle"] for record in records} == {"Töölönlahti loop"}
+
+
+async def test_a_drive_home_is_offered_for_trimming(create_released_client):
+    workouts = await list_workouts(await create_released_client())
+
+    titles = [workout["title"] for workout in workouts if workout["suggestedTrim"]]
+
+    assert titles == ["Run, then the drive home"]
 
 
 @pytest.mark.parametrize("table_name", re.findall(r"INSERT INTO public\.(\w+)", DUMP))

@@ -30,6 +30,11 @@ class ActivityType(ApiModel):
     def is_on_foot(self) -> bool:
         return CATEGORIES_BY_ID[self.category].is_on_foot
 
+    @property
+    def has_distance(self) -> bool:
+        """Mirrors `hasDistance` in src/domain/activityCatalog.ts."""
+        return self.uses_gps or self.activity_family in ("run", "walk", "ride", "swim", "row")
+
 
 class ActivityCatalog(ApiModel):
     categories: list[ActivityCategory]

@@ -20,6 +20,7 @@ class ArchivedMetrics(ApiModel):
     duration_s: int
     moving_s: int
     distance_m: float | None
+    retained_distance_m: float | None = None
     elev_gain_m: float | None
     calories: int | None
     avg_hr: int | None
@@ -40,6 +41,19 @@ class ArchivedGoal(ApiModel):
     value: float
 
 
+class ArchivedOrigins(ApiModel):
+    activity_type_id: str = "calculated"
+    title: str = "calculated"
+    notes: str = "calculated"
+    moving_s: str = "calculated"
+    distance_m: str = "calculated"
+    elev_gain_m: str = "calculated"
+    calories: str = "calculated"
+    avg_hr: str = "calculated"
+    avg_cadence: str = "calculated"
+    avg_stride_m: str = "calculated"
+
+
 class ArchivedFields(ArchivedMetrics):
     activity_type_id: int
     start_at: datetime
@@ -56,6 +70,9 @@ class ArchivedFields(ArchivedMetrics):
     device_id: UUID | None
     device_name: str | None
     goal: ArchivedGoal | None
+    is_excluded_from_records: bool = False
+    replaces_workout_id: UUID | None = None
+    origins: ArchivedOrigins | None = None
 
 
 class ArchivedDynamics(ApiModel):

@@ -4,6 +4,7 @@ import logging
 import secrets
 import time
 from collections.abc import Mapping
+from datetime import UTC, datetime
 
 from fastapi import FastAPI, Request
 from starlette.datastructures import Headers, MutableHeaders
@@ -45,6 +46,7 @@ class RequestLogMiddleware(HttpMiddleware):
     async def handle_request(self, scope: Scope, receive: Receive, send: Send) -> None:
         # The id lasts until the request's task ends, so uvicorn's traceback also carries it.
         current_request_id.set(secrets.token_hex(8))
+        Request(scope).state.received_at = datetime.now(UTC)
         start_time_s = time.perf_counter()
         status_code = InternalError.status_code
 

@@ -8,10 +8,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypace.community.models import Comment, ContentKind
 from waypace.community.reactions import delete_comment
 from waypace.routes.models import Route
-from waypace.sync.workout_writes import update_workout
+from waypace.sync.edits import apply_edits
 from waypace.users.models import User
 from waypace.workouts.default_title import build_default_title
 from waypace.workouts.models import Workout
+from waypace.workouts.schemas import WorkoutFields
 
 REPLACEMENT_DISPLAY_NAME = "Runner"
 
@@ -36,6 +37,5 @@ async def _unshare_workout(db_session: AsyncSession, workout: Workout, now: date
     """The owner keeps the training data."""
     title = build_default_title(workout.activity_type_id, workout.local_start_at.hour)
     owner = await db_session.get_one(User, workout.user_id)
-    await update_workout(
-        db_session, owner, workout, values={"privacy": "private", "title": title}, updated_at=now
-    )
+    edited = WorkoutFields.model_validate(workout).replace_values(privacy="private", title=title)
+    await apply_edits(db_session, owner, workout, edited, {"privacy": now, "title": now})

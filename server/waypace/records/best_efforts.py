@@ -1,11 +1,13 @@
 """Finds the fastest section of each race distance inside a track."""
 
+from itertools import chain
+
 import numpy as np
 
 from waypace.records.models import RACE_DISTANCES_M, RaceDistance
+from waypace.records.non_running import Stretch
 from waypace.tracks.geo import FloatArray
-from waypace.tracks.measurement import measure_track
-from waypace.tracks.schemas import Track
+from waypace.workouts.distance_series import DistanceSeries
 
 
 def _find_fastest_from_point_s(
@@ -22,16 +24,22 @@ def _find_fastest_from_point_s(
     return float(np.min(end_times_s - times_s[: len(end_times_s)], initial=np.inf))
 
 
-def find_best_efforts_s(track: Track, activity_type_id: int) -> dict[RaceDistance, float]:
+def find_best_efforts_s(
+    series: DistanceSeries, non_running_stretches: list[Stretch]
+) -> dict[RaceDistance, float]:
     """Durations are moving time, like the splits that the runner sees."""
-    measured = measure_track(track, activity_type_id)
-    distances_m, times_s = measured.cumulative_distances_m, measured.cumulative_moving_s
-    # The fastest section starts or ends at a point, so both directions are searched.
-    return {
-        race_distance: min(
-            _find_fastest_from_point_s(distances_m, times_s, race_distance_m),
-            _find_fastest_from_point_s(-distances_m[::-1], -times_s[::-1], race_distance_m),
-        )
-        for race_distance, race_distance_m in RACE_DISTANCES_M.items()
-        if len(distances_m) > 0 and distances_m[0] + race_distance_m <= distances_m[-1]
-    }
+    bounds = [0, *chain.from_iterable(non_running_stretches), len(series.moving_s) - 1]
+    measured_s = series.moving_s - series.unmeasured_s
+    efforts_s: dict[RaceDistance, float] = {}
+    for first_index, last_index in zip(bounds[::2], bounds[1::2], strict=True):
+        distances_m = series.distances_m[first_index : last_index + 1]
+        times_s = measured_s[first_index : last_index + 1]
+        for race_distance, race_distance_m in RACE_DISTANCES_M.items():
+            # The fastest section starts or ends at a point, so both directions are searched.
+            if distances_m[0] + race_distance_m <= distances_m[-1]:
+                efforts_s[race_distance] = min(
+                    efforts_s.get(race_distance, np.inf),
+                    _find_fastest_from_point_s(distances_m, times_s, race_distance_m),
+                    _find_fastest_from_point_s(-distances_m[::-1], -times_s[::-1], race_distance_m),
+                )
+    return efforts_s

@@ -42,5 +42,6 @@ class BestEffort(Base):
         return RACE_DISTANCES_M[self.race_distance]
 
 
+RUNNING_DISTANCE_M = Workout.distance_m - Workout.non_running_distance_m
 # Finds a user's longest run without reading their other workouts.
-Index(None, Workout.user_id, Workout.distance_m)
+Index("ix_workouts_running_distance", Workout.user_id, RUNNING_DISTANCE_M)

@@ -38,6 +38,7 @@ def predict_races(efforts: Sequence[BestEffort]) -> list[RacePrediction]:
             distance_m=RACE_DISTANCES_M[race_distance],
             duration_s=predict_duration_s(reference, RACE_DISTANCES_M[race_distance]),
             max_duration_s=slow_marathon_s if race_distance == "marathon" else None,
+            workout_id=reference.workout_id,
         )
         for race_distance in PREDICTED_DISTANCES
     ]

@@ -24,6 +24,7 @@ class RacePrediction(ApiModel):
     distance_m: float
     duration_s: float
     max_duration_s: float | None = Field(description="The slow end of the marathon's range.")
+    workout_id: UUID = Field(description="The run that the prediction is based on.")
 
 
 class RecordsResponse(ApiModel):

@@ -11,12 +11,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.sql import Subquery
 
 from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
-from waypace.records.models import RACE_DISTANCES_M, BestEffort
+from waypace.records.models import RACE_DISTANCES_M, RUNNING_DISTANCE_M, BestEffort
 from waypace.records.schemas import PersonalRecord, RecordKind
 from waypace.users.models import User
 from waypace.workouts.models import Workout
 
 RECORD_KINDS: tuple[RecordKind, ...] = get_args(RecordKind)
+# Less is the rounding error that remains of a workout without any running.
+MIN_LONGEST_RUN_M = 1
 
 
 def _select_records(user_ids: Collection[UUID]) -> Subquery:
@@ -33,10 +35,16 @@ def _select_records(user_ids: Collection[UUID]) -> Subquery:
         .lateral()
     )
     longest_run = (
-        select(literal("longest").label("kind"), Workout.id, Workout.moving_s)
-        .where(Workout.user_id == User.id, Workout.distance_m > 0)
+        select(
+            literal("longest").label("kind"), Workout.id, Workout.moving_s - Workout.non_running_s
+        )
+        .where(
+            Workout.user_id == User.id,
+            RUNNING_DISTANCE_M >= MIN_LONGEST_RUN_M,
+            ~Workout.is_excluded_from_records,
+        )
         .where(Workout.activity_type_id.in_(RUN_ACTIVITY_TYPE_IDS))
-        .order_by(Workout.distance_m.desc(), Workout.start_at)
+        .order_by(RUNNING_DISTANCE_M.desc(), Workout.start_at)
         .limit(1)
         .lateral()
     )
@@ -58,7 +66,9 @@ async def list_personal_records(db_session: AsyncSession, user_id: UUID) -> list
     records = [
         PersonalRecord(
             kind=kind,
-            distance_m=RACE_DISTANCES_M.get(kind, workout.distance_m),
+            distance_m=RACE_DISTANCES_M.get(
+                kind, (workout.distance_m or 0) - workout.non_running_distance_m
+            ),
             duration_s=duration_s,
             workout_id=workout.id,
             workout_title=workout.title,

@@ -1,24 +1,31 @@
 """The one deduplication path, for files, the health store and the watch."""
 
+import asyncio
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.form_tips.storage import add_missing_dynamics
 from waypace.sync import workout_writes
+from waypace.sync.fingerprints import add_fingerprint, is_workout_damaged
 from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.sync.matching import list_duplicate_ids
-from waypace.sync.merging import merge_workouts
-from waypace.sync.models import ImportFingerprint
-from waypace.tracks.storage import load_track
+from waypace.sync.merging import merge_copies
+from waypace.sync.models import WorkoutCopy
+from waypace.tracks.storage import decode_track, encode_track, load_track
 from waypace.users.models import User
+from waypace.workouts.assumed_origins import read_workout_fields
+from waypace.workouts.editing import reapply_edits
 from waypace.workouts.models import Workout
 from waypace.workouts.origin import is_from_device
-from waypace.workouts.schemas import WorkoutFields
+from waypace.workouts.schemas import EditKey
+
+# Further copies are merged but not stored, which bounds the cost of a merge.
+MAX_COPY_COUNT = 10
 
 
 @dataclass(frozen=True)
@@ -29,31 +36,20 @@ class Duplicate:
 
 
 async def merge_into_duplicate(
-    db_session: AsyncSession, user: User, incoming: IncomingWorkout
+    db_session: AsyncSession, user: User, incoming: IncomingWorkout, *, copy_id: UUID
 ) -> Duplicate | None:
     """Return None if `incoming` is new. The caller holds `lock_user`."""
-    duplicate_ids = await list_duplicate_ids(db_session, user.id, incoming)
+    duplicate_ids = await list_duplicate_ids(db_session, user.id, incoming, copy_id)
     workout_id = next(filter(None, duplicate_ids), None)
     if workout_id is None:
         is_deleted_import = bool(duplicate_ids) and incoming.fields.source == "import"
         return Duplicate(workout_id=None) if is_deleted_import else None
 
     workout = await db_session.get_one(Workout, workout_id)
-    query = select(ImportFingerprint).filter_by(workout_id=workout_id)
-    fingerprints = list(await db_session.scalars(query))
-    is_incoming_primary = _is_incoming_primary(incoming, workout, fingerprints)
-    has_gained_values = await _merge_values(
-        db_session, user, workout, incoming, is_incoming_primary
-    )
+    has_gained_values = await _add_copy(db_session, user, workout, incoming, copy_id)
     has_gained_values |= await add_missing_dynamics(db_session, workout_id, incoming.dynamics)
     if is_from_device(incoming.fields):
-        fingerprint = _build_fingerprint(workout, incoming)
-        if not any(_is_same_fingerprint(fingerprint, other) for other in fingerprints):
-            db_session.add(fingerprint)
-    else:
-        # The workout now holds the user's own values, so it no longer counts as unedited.
-        for fingerprint in fingerprints:
-            fingerprint.workout_updated_at = None
+        await add_fingerprint(db_session, workout, incoming)
     return Duplicate(workout_id, has_gained_values)
 
 
@@ -64,6 +60,7 @@ async def create_unique_workout(
     *,
     workout_id: UUID,
     updated_at: datetime,
+    edited_at: dict[EditKey, datetime] | None = None,
 ) -> Workout:
     """Store a workout for which `merge_into_duplicate` found no existing one."""
     workout = await workout_writes.create_workout(
@@ -73,67 +70,75 @@ async def create_unique_workout(
         fields=incoming.fields,
         track=incoming.track,
         updated_at=updated_at,
+        edited_at=edited_at,
     )
     await add_missing_dynamics(db_session, workout.id, incoming.dynamics)
     if is_from_device(workout):
-        fingerprint = _build_fingerprint(workout, incoming)
-        fingerprint.workout_updated_at = updated_at
-        db_session.add(fingerprint)
+        await add_fingerprint(db_session, workout, incoming)
     return workout
 
 
-def _is_incoming_primary(
-    incoming: IncomingWorkout, workout: Workout, fingerprints: list[ImportFingerprint]
+async def _add_copy(
+    db_session: AsyncSession, user: User, workout: Workout, incoming: IncomingWorkout, copy_id: UUID
 ) -> bool:
-    """The user's own version, or one with a stated sport, overrides an unedited device workout."""
-    is_unedited = any(item.workout_updated_at == workout.updated_at for item in fingerprints)
-    if not is_unedited:
+    """Derive `workout` again with one more copy. Return whether that changed it."""
+    current = IncomingWorkout(
+        read_workout_fields(workout, user), await load_track(db_session, workout.id)
+    )
+    rows = (await db_session.scalars(select(WorkoutCopy).filter_by(workout_id=workout.id))).all()
+    copies = await asyncio.to_thread(_decode_copies, rows)
+    new_copies = {copy_id: incoming}
+    if not copies:
+        # Until its first merge, a workout is its own only copy.
+        current.is_damaged = await is_workout_damaged(db_session, workout.id)
+        copies, new_copies[workout.id] = [current], current
+    if await asyncio.to_thread(lambda: incoming.digest in {copy.digest for copy in copies}):
         return False
-    if workout.source != "import":
-        return not is_from_device(incoming.fields)
-    is_type_inferred = all(item.activity_type_id is None for item in fingerprints)
-    return incoming.fields.source != "import" or (
-        is_type_inferred and not incoming.is_type_inferred
-    )
+    if len(copies) < MAX_COPY_COUNT:
+        db_session.add_all(await asyncio.to_thread(_encode_copies, workout.id, new_copies))
 
-
-async def _merge_values(
-    db_session: AsyncSession,
-    user: User,
-    workout: Workout,
-    incoming: IncomingWorkout,
-    is_incoming_primary: bool,
-) -> bool:
-    existing = IncomingWorkout(
-        WorkoutFields.model_validate(workout), await load_track(db_session, workout.id)
+    merged = await asyncio.to_thread(
+        _merge_and_keep_edits, [*copies, incoming], current, workout, user
     )
-    primary, secondary = (incoming, existing) if is_incoming_primary else (existing, incoming)
-    merged = await run_in_threadpool(merge_workouts, primary, secondary, user)
-    if merged == existing:
+    if merged.fields == current.fields and merged.track == current.track:
         return False
-    await workout_writes.update_workout(
-        db_session,
-        user,
-        workout,
-        values=dict(merged.fields),
-        # A merge is not an edit, so an edit that a phone has yet to upload must still win.
-        updated_at=workout.updated_at,
-        track=None if merged.track == existing.track else merged.track,
-    )
+    track = None if merged.track == current.track else merged.track
+    await workout_writes.update_workout(db_session, user, workout, merged.fields, track=track)
     return True
 
 
-def _build_fingerprint(workout: Workout, incoming: IncomingWorkout) -> ImportFingerprint:
-    return ImportFingerprint(
-        user_id=workout.user_id,
-        workout_id=workout.id,
-        start_at=incoming.fields.start_at,
-        duration_s=incoming.fields.duration_s,
-        moving_s=incoming.fields.moving_s,
-        activity_type_id=None if incoming.is_type_inferred else incoming.fields.activity_type_id,
-    )
+def _merge_and_keep_edits(
+    copies: list[IncomingWorkout], current: IncomingWorkout, workout: Workout, user: User
+) -> IncomingWorkout:
+    merged = merge_copies(copies, user)
+    fields = reapply_edits(current.fields, merged.fields, workout.edited_at, merged.track, user)
+    gains_map = fields.summary_polyline and not current.fields.summary_polyline
+    if workout.is_map_hidden or (gains_map and workout.privacy != "private"):
+        fields = fields.replace_values(is_map_hidden=True)
+    return IncomingWorkout(fields, merged.track)
 
 
-def _is_same_fingerprint(first: ImportFingerprint, second: ImportFingerprint) -> bool:
-    names = ("start_at", "duration_s", "moving_s", "activity_type_id")
-    return all(getattr(first, name) == getattr(second, name) for name in names)
+def _decode_copies(rows: Sequence[WorkoutCopy]) -> list[IncomingWorkout]:
+    return [
+        IncomingWorkout(
+            row.fields,
+            decode_track(row.gzipped_track) if row.gzipped_track else None,
+            is_damaged=row.is_damaged,
+        )
+        for row in rows
+    ]
+
+
+def _encode_copies(
+    workout_id: UUID, copies_by_id: dict[UUID, IncomingWorkout]
+) -> list[WorkoutCopy]:
+    return [
+        WorkoutCopy(
+            workout_id=workout_id,
+            copy_id=copy_id,
+            fields=copy.fields,
+            gzipped_track=encode_track(copy.track) if copy.track else None,
+            is_damaged=copy.is_damaged,
+        )
+        for copy_id, copy in copies_by_id.items()
+    ]

@@ -11,9 +11,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.sync.models import ImportFingerprint
-from waypace.workouts.models import Workout
+from waypace.workouts.models import Workout, WorkoutTombstone
 from waypace.workouts.origin import is_from_device
 from waypace.workouts.schemas import MAX_DURATION_S, WorkoutFields
+from waypace.workouts.trim import get_untrimmed_start
 
 MAX_START_DIFFERENCE_S = 60
 MAX_DURATION_DIFFERENCE_PERCENT = 5
@@ -29,12 +30,15 @@ class Candidate(NamedTuple):
     workout_id: UUID | None
     activity_type_id: int | None
     timings: list[Timing]
+    is_damaged: bool = False
 
 
 async def list_duplicate_ids(
-    db_session: AsyncSession, user_id: UUID, incoming: IncomingWorkout
+    db_session: AsyncSession, user_id: UUID, incoming: IncomingWorkout, copy_id: UUID
 ) -> list[UUID | None]:
     """Return the matching workouts, closest start first. None stands for a deleted import."""
+    if replaced_id := await _find_replaced_id(db_session, user_id, incoming.fields, copy_id):
+        return [replaced_id]
     timings = _list_timings(incoming.fields)
     candidates = await _list_workout_candidates(db_session, user_id, incoming, timings)
     candidates += await _list_fingerprint_candidates(db_session, user_id, timings)
@@ -43,9 +47,22 @@ async def list_duplicate_ids(
         for candidate in candidates
         if _is_same_family(incoming, candidate.activity_type_id)
         for first, second in product(timings, candidate.timings)
-        if _is_same_timing(first, second)
+        if _is_same_start(first, second)
+        and (incoming.is_damaged or candidate.is_damaged or _is_same_length(first, second))
     ]
     return [workout_id for _, workout_id in sorted(matches, key=lambda match: match[0])]
+
+
+async def _find_replaced_id(
+    db_session: AsyncSession, user_id: UUID, fields: WorkoutFields, copy_id: UUID
+) -> UUID | None:
+    """A watch's workout and the phone's recording that it replaces are one, in either order."""
+    is_same_workout = Workout.replaces_workout_id == copy_id
+    if replaced_id := fields.replaces_workout_id:
+        tombstone = await db_session.get(WorkoutTombstone, (user_id, replaced_id))
+        is_same_workout |= Workout.id == (tombstone.merged_into_id if tombstone else replaced_id)
+    query = select(Workout.id).where(Workout.user_id == user_id, is_same_workout)
+    return await db_session.scalar(query.limit(1))
 
 
 async def _list_workout_candidates(
@@ -77,6 +94,7 @@ async def _list_fingerprint_candidates(
             row.workout_id,
             row.activity_type_id,
             [Timing(row.start_at, row.duration_s, row.moving_s)],
+            row.is_damaged,
         )
         for row in await db_session.scalars(query)
     ]
@@ -92,9 +110,8 @@ def _list_timings(workout: Workout | WorkoutFields) -> list[Timing]:
     timing = Timing(workout.start_at, workout.duration_s, workout.moving_s)
     if workout.trim is None:
         return [timing]
-    start_at = timing.start_at - timedelta(seconds=workout.trim.start_offset_s)
     original = workout.trim.original_metrics
-    return [timing, Timing(start_at, original.duration_s, original.moving_s)]
+    return [timing, Timing(get_untrimmed_start(workout), original.duration_s, original.moving_s)]
 
 
 def _is_same_family(incoming: IncomingWorkout, activity_type_id: int | None) -> bool:
@@ -104,12 +121,15 @@ def _is_same_family(incoming: IncomingWorkout, activity_type_id: int | None) -> 
     return incoming_type.activity_family == ACTIVITY_TYPES_BY_ID[activity_type_id].activity_family
 
 
-def _is_same_timing(first: Timing, second: Timing) -> bool:
+def _is_same_start(first: Timing, second: Timing) -> bool:
     # Two efforts shorter than the tolerance can follow each other within it.
     tolerance_s = min(MAX_START_DIFFERENCE_S, max(first.duration_s, second.duration_s))
-    return abs((first.start_at - second.start_at).total_seconds()) <= tolerance_s and (
-        _is_same_duration(first.duration_s, second.duration_s)
-        or _is_same_duration(first.moving_s, second.moving_s)
+    return abs((first.start_at - second.start_at).total_seconds()) <= tolerance_s
+
+
+def _is_same_length(first: Timing, second: Timing) -> bool:
+    return _is_same_duration(first.duration_s, second.duration_s) or _is_same_duration(
+        first.moving_s, second.moving_s
     )
 
 

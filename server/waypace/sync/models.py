@@ -1,11 +1,12 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import Index
+from sqlalchemy import Index, false
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.kit.columns import UserId, WorkoutId
+from waypace.kit.columns import JsonDocument, UserId, WorkoutId
 from waypace.kit.database import Base
+from waypace.workouts.schemas import WorkoutFields
 
 
 class ImportFingerprint(Base):
@@ -23,8 +24,21 @@ class ImportFingerprint(Base):
     moving_s: Mapped[int]
     # Null when the source named no sport.
     activity_type_id: Mapped[int | None]
-    # Set if this import created the workout: a later `updated_at` there means a user's edit.
-    workout_updated_at: Mapped[datetime | None]
+    # A damaged copy matches by its start alone.
+    is_damaged: Mapped[bool] = mapped_column(server_default=false())
+
+
+class WorkoutCopy(Base):
+    """One copy of a merged workout, as it arrived. The workout is derived from all of them."""
+
+    __tablename__ = "workout_copies"
+
+    workout_id: Mapped[WorkoutId] = mapped_column(primary_key=True)
+    # The id under which a phone uploaded the copy, or else a new one.
+    copy_id: Mapped[UUID] = mapped_column(primary_key=True)
+    fields: Mapped[WorkoutFields] = mapped_column(JsonDocument(WorkoutFields))
+    gzipped_track: Mapped[bytes | None]
+    is_damaged: Mapped[bool]
 
 
 class AppliedMutation(Base):

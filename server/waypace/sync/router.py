@@ -3,6 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from waypace.auth.dependencies import CurrentUser
+from waypace.kit.client_clock import RequestClock
 from waypace.kit.database import DbSession
 from waypace.sync import pull, push
 from waypace.sync.large_json import LargeJsonRoute
@@ -17,10 +18,12 @@ router = APIRouter(prefix="/workouts", tags=["workouts"], route_class=LargeJsonR
 
 @router.post("/sync")
 async def sync_workouts(
-    body: SyncRequest, user: CurrentUser, db_session: DbSession
+    body: SyncRequest, user: CurrentUser, db_session: DbSession, clock: RequestClock
 ) -> SyncResponse:
     await lock_user(db_session, user.id)
-    results = [await push.push_mutation(db_session, user, mutation) for mutation in body.mutations]
+    results = [
+        await push.push_mutation(db_session, user, mutation, clock) for mutation in body.mutations
+    ]
     return SyncResponse(results=results)
 
 

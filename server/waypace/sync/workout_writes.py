@@ -1,7 +1,6 @@
 """Writes workouts. Every write takes a revision and runs the lifecycle handlers."""
 
 from datetime import datetime
-from typing import Any
 from uuid import UUID
 
 from sqlalchemy import update
@@ -11,9 +10,10 @@ from waypace.sync import lifecycle
 from waypace.tracks.schemas import Track
 from waypace.tracks.storage import insert_track, replace_track
 from waypace.users.models import User
+from waypace.workouts.assumed_origins import add_missing_origins
 from waypace.workouts.events import WorkoutSaved
 from waypace.workouts.models import Workout, WorkoutTombstone
-from waypace.workouts.schemas import WorkoutFields
+from waypace.workouts.schemas import EditKey, WorkoutFields
 
 
 async def allocate_revision(db_session: AsyncSession, user_id: UUID) -> int:
@@ -36,13 +36,17 @@ async def create_workout(
     fields: WorkoutFields,
     track: Track | None,
     updated_at: datetime,
+    edited_at: dict[EditKey, datetime] | None = None,
 ) -> Workout:
-    values = dict(fields)
+    values = dict(add_missing_origins(fields, user))
+    edited_at = edited_at or {}
     workout = Workout(
         id=workout_id,
         user_id=user.id,
         revision=await allocate_revision(db_session, user.id),
-        updated_at=updated_at,
+        updated_at=max([updated_at, *edited_at.values()]),
+        base_updated_at=updated_at,
+        edited_at=edited_at,
         has_track=track is not None,
         **values,
     )
@@ -59,19 +63,23 @@ async def update_workout(
     db_session: AsyncSession,
     user: User,
     workout: Workout,
+    fields: WorkoutFields,
     *,
-    values: dict[str, Any],
-    updated_at: datetime,
+    edited_at: dict[EditKey, datetime] | None = None,
     track: Track | None = None,
 ) -> None:
-    """Set the columns in `values`. A `track` replaces the stored one."""
+    """`edited_at` has the times of the user's changes. A `track` replaces the stored one."""
     workout.revision = await allocate_revision(db_session, user.id)
-    workout.updated_at = updated_at
+    if edited_at:
+        workout.edited_at = workout.edited_at | edited_at
+        workout.updated_at = max(workout.updated_at, *edited_at.values())
+    values = dict(fields)
     changed_fields = {name for name, value in values.items() if getattr(workout, name) != value}
     for name in changed_fields:
         setattr(workout, name, values[name])
     if track is not None:
         workout.has_track = True
+        workout.track_version += 1
         changed_fields.add("track")
         await replace_track(db_session, workout.id, track)
     await db_session.flush()

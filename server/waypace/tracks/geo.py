@@ -10,6 +10,7 @@ METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * math.radians(1)
 METERS_PER_MILE = 1_609.344
 
 FloatArray = NDArray[np.float64]
+BoolArray = NDArray[np.bool_]
 IndexArray = NDArray[np.intp]
 
 

@@ -10,6 +10,6 @@ class WorkoutTrack(Base):
     __tablename__ = "workout_tracks"
 
     workout_id: Mapped[WorkoutId] = mapped_column(primary_key=True)
-    # A `Track` as the API sends it, so a download converts nothing. A change to the fields of
-    # `Track` therefore needs a migration of this column.
+    # A `Track` as the API sends it, so a download converts nothing. A new field of `Track` needs a
+    # default, and any other change a migration of this column.
     gzipped_json: Mapped[bytes]

@@ -5,14 +5,19 @@ from math import dist
 
 import numpy as np
 
+from waypace.activities.catalog import ActivityCategory
 from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray, IndexArray, convert_to_unit_vectors
+from waypace.tracks.running_speed import is_too_fast_for_running
 
 MIN_STEP_M = 3
 RESTART_POINT_COUNT = 5
 
 
 def filter_positions(
-    coordinates: FloatArray, times_s: FloatArray, segment_indexes: IndexArray, max_speed_mps: float
+    coordinates: FloatArray,
+    times_s: FloatArray,
+    segment_indexes: IndexArray,
+    category: ActivityCategory,
 ) -> tuple[IndexArray, FloatArray, IndexArray]:
     """Return the counted positions' indexes, their step lengths, and 1 where a polyline starts.
 
@@ -20,7 +25,7 @@ def filter_positions(
     """
     axes_m = (convert_to_unit_vectors(coordinates).T * EARTH_RADIUS_M).tolist()
     steps = _iterate_steps(
-        list(zip(*axes_m, strict=True)), times_s.tolist(), segment_indexes.tolist(), max_speed_mps
+        list(zip(*axes_m, strict=True)), times_s.tolist(), segment_indexes.tolist(), category
     )
     columns = np.fromiter(steps, [("index", np.intp), ("chord_m", float), ("is_start", np.intp)])
     diameter_m = 2 * EARTH_RADIUS_M
@@ -32,9 +37,10 @@ def _iterate_steps(
     points_m: list[tuple[float, ...]],
     times_s: list[float],
     segment_indexes: list[int],
-    max_speed_mps: float,
+    category: ActivityCategory,
 ) -> Iterator[tuple[int, float, bool]]:
     """Compares chords, which take one call each and are within 1 mm of their arcs up to 9 km."""
+    max_speed_mps = category.max_speed_mps
     accepted_index = counted_index = 0
     # Consecutive positions that are too fast to reach, but plausible among themselves.
     rejected_count = 0
@@ -45,7 +51,12 @@ def _iterate_steps(
             continue
 
         step_m = dist(points_m[accepted_index], point)
-        if step_m <= max_speed_mps * (times_s[index] - times_s[accepted_index]):
+        elapsed_s = times_s[index] - times_s[accepted_index]
+        if step_m <= max_speed_mps * elapsed_s:
+            if category.is_on_foot and is_too_fast_for_running(step_m, elapsed_s):
+                accepted_index, counted_index, rejected_count = index, index, 0
+                yield index, 0.0, True
+                continue
             if counted_index != accepted_index:
                 step_m = dist(points_m[counted_index], point)
             accepted_index, rejected_count = index, 0

@@ -30,6 +30,13 @@ class Track(ApiModel):
     hr: Annotated[list[Annotated[int, Field(ge=0, le=300)] | None], ColumnLimits]
     cadence: Annotated[list[Annotated[int, Field(ge=0, le=600)] | None], ColumnLimits]
     stride_m: Annotated[list[Annotated[float, Field(ge=0, le=10)] | None], ColumnLimits]
+    distance_m: (
+        Annotated[list[Annotated[float, Field(ge=0, le=2e7)] | None], ColumnLimits] | None
+    ) = Field(
+        default=None,
+        exclude_if=lambda column: column is None,
+        description="The device's own cumulative distance, if it recorded one.",
+    )
 
     @model_validator(mode="after")
     def validate_column_lengths(self) -> Self:

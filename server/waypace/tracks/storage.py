@@ -10,16 +10,16 @@ from waypace.tracks.models import WorkoutTrack
 from waypace.tracks.schemas import Track
 
 
-def _encode_track(track: Track) -> bytes:
+def encode_track(track: Track) -> bytes:
     return igzip.compress(track.model_dump_json(by_alias=True).encode(), compresslevel=1, mtime=0)
 
 
-def _decode_track(gzipped_json: bytes) -> Track:
+def decode_track(gzipped_json: bytes) -> Track:
     return Track.model_validate_json(gzip.decompress(gzipped_json))
 
 
 async def insert_track(db_session: AsyncSession, workout_id: UUID, track: Track) -> None:
-    gzipped_json = await asyncio.to_thread(_encode_track, track)
+    gzipped_json = await asyncio.to_thread(encode_track, track)
     await db_session.execute(
         insert(WorkoutTrack).values(workout_id=workout_id, gzipped_json=gzipped_json)
     )
@@ -38,4 +38,4 @@ async def load_gzipped_track(db_session: AsyncSession, workout_id: UUID) -> byte
 
 async def load_track(db_session: AsyncSession, workout_id: UUID) -> Track | None:
     gzipped_json = await load_gzipped_track(db_session, workout_id)
-    return None if gzipped_json is None else await asyncio.to_thread(_decode_track, gzipped_json)
+    return None if gzipped_json is None else await asyncio.to_thread(decode_track, gzipped_json)

@@ -35,6 +35,10 @@ class User(Base):
     weekly_goal_m: Mapped[float | None]
     voice_settings: Mapped[VoiceSettings | None] = mapped_column(JsonDocument(VoiceSettings))
 
+    # When each profile field and voice setting was last changed.
+    edited_at: Mapped[dict[str, datetime]] = mapped_column(
+        JsonDocument(dict[str, datetime]), server_default="{}"
+    )
     premium_until: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     deleted_at: Mapped[datetime | None]

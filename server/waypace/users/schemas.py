@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, ValidationInfo, field_validator
 
-from waypace.kit.schemas import ApiModel, UserText
+from waypace.kit.schemas import ApiModel, Timestamp, UserText
 
 MIN_AGE_YEARS = 13
 MAX_AGE_YEARS = 110
@@ -47,14 +47,40 @@ TimeZoneName = Annotated[str, Field(max_length=64), AfterValidator(validate_time
 WeightKg = Annotated[float, Field(ge=25, le=350)]
 
 
+IntervalKind = Literal["distance", "time"]
+IntervalValue = Annotated[
+    float,
+    Field(ge=0.25, le=60, description="Kilometres or miles, by the user's units; or minutes."),
+]
+CueStats = Annotated[list[CueStat], Field(max_length=7)]
+VoiceId = Annotated[UserText, Field(max_length=200)]
+
+
+def _reject_null(value: object, info: ValidationInfo) -> object:
+    if value is None:
+        raise ValueError(f"{info.field_name} can be omitted but must not be null")
+    return value
+
+
 class VoiceSettings(ApiModel):
     enabled: bool
-    interval_kind: Literal["distance", "time"]
-    interval_value: float = Field(
-        ge=0.25, le=60, description="Kilometres or miles, by the user's units; or minutes."
-    )
-    stats: list[CueStat] = Field(max_length=7)
-    voice_id: Annotated[UserText, Field(max_length=200)] | None
+    interval_kind: IntervalKind
+    interval_value: IntervalValue
+    stats: CueStats
+    voice_id: VoiceId | None
+
+
+class VoiceSettingsUpdate(ApiModel):
+    enabled: bool | None = None
+    interval_kind: IntervalKind | None = None
+    interval_value: IntervalValue | None = None
+    stats: CueStats | None = None
+    voice_id: VoiceId | None = None
+
+    @field_validator("enabled", "interval_kind", "interval_value", "stats")
+    @classmethod
+    def reject_null(cls, value: object, info: ValidationInfo) -> object:
+        return _reject_null(value, info)
 
 
 class UserUpdate(ApiModel):
@@ -70,16 +96,17 @@ class UserUpdate(ApiModel):
     max_hr: Annotated[int, Field(ge=100, le=230)] | None = None
     hr_zone_bounds: HrZoneBounds | None = None
     weekly_goal_m: Annotated[float, Field(ge=1_000, le=1_000_000)] | None = None
-    voice_settings: VoiceSettings | None = None
+    voice_settings: VoiceSettingsUpdate | None = None
+    updated_at: Timestamp | None = Field(
+        default=None, description="When the user made the change, by the phone's clock."
+    )
 
     @field_validator(
         "display_name", "birth_year", "sex", "weight_kg", "height_cm", "units", "time_zone"
     )
     @classmethod
     def reject_null(cls, value: object, info: ValidationInfo) -> object:
-        if value is None:
-            raise ValueError(f"{info.field_name} can be omitted but must not be null")
-        return value
+        return _reject_null(value, info)
 
 
 class UserResponse(ApiModel):

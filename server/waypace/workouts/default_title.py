@@ -1,13 +1,12 @@
 """The title of a workout that nobody has named, as in src/utils/workoutTitle.ts."""
 
 import re
+from datetime import UTC, timedelta
 
-from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID, CATALOG
+from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
+from waypace.workouts.schemas import WorkoutFields
 
 DAY_PERIODS_BY_END_HOUR = {4: "Night", 12: "Morning", 17: "Afternoon", 22: "Evening", 24: "Night"}
-# "Lunch" is Strava's.
-DAY_PERIOD_PATTERN = re.compile(r"^(morning|lunch|afternoon|evening|night) ")
-ACTIVITY_NAMES = {activity_type.name.lower() for activity_type in CATALOG.activity_types}
 
 
 def build_default_title(activity_type_id: int, local_hour: int) -> str:
@@ -17,5 +16,6 @@ def build_default_title(activity_type_id: int, local_hour: int) -> str:
     return f"{period} {name if is_acronym else name[0].lower() + name[1:]}"
 
 
-def is_default_title(title: str) -> bool:
-    return DAY_PERIOD_PATTERN.sub("", title.lower()) in ACTIVITY_NAMES
+def build_workout_title(fields: WorkoutFields) -> str:
+    local_start = fields.start_at.astimezone(UTC) + timedelta(minutes=fields.utc_offset_min)
+    return build_default_title(fields.activity_type_id, local_start.hour)

@@ -1,14 +1,21 @@
 from datetime import date, datetime, timedelta, timezone
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index, false, text
+from sqlalchemy import BigInteger, Index, false, func, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waypace.kit.columns import JsonDocument, UserId
 from waypace.kit.database import Base
 from waypace.kit.schemas import Privacy
-from waypace.workouts.schemas import RunGoal, WorkoutSource, WorkoutTrim
+from waypace.workouts.schemas import (
+    EditKey,
+    RunGoal,
+    TimeRange,
+    ValueOrigins,
+    WorkoutSource,
+    WorkoutTrim,
+)
 
 
 class Workout(Base):
@@ -26,6 +33,9 @@ class Workout(Base):
             "id",
             postgresql_where=text("privacy <> 'private'"),
         ),
+        Index(
+            None, "replaces_workout_id", postgresql_where=text("replaces_workout_id IS NOT NULL")
+        ),
         Index("ix_workouts_public", "start_at", postgresql_where=text("privacy = 'public'")),
     )
 
@@ -33,6 +43,13 @@ class Workout(Base):
     user_id: Mapped[UserId]
     revision: Mapped[int] = mapped_column(BigInteger)
     updated_at: Mapped[datetime]
+    # The time of the values that the user has not edited, and the times of the others.
+    base_updated_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    edited_at: Mapped[dict[EditKey, datetime]] = mapped_column(
+        JsonDocument(dict[EditKey, datetime]), server_default="{}"
+    )
+    # Null only until `sync/backfill.py` has upgraded a workout of release 1.0.0.
+    origins: Mapped[ValueOrigins | None] = mapped_column(JsonDocument(ValueOrigins))
 
     activity_type_id: Mapped[int]
     source: Mapped[WorkoutSource]
@@ -43,26 +60,35 @@ class Workout(Base):
     effort: Mapped[int | None]
     privacy: Mapped[Privacy] = mapped_column(server_default="private")
     is_map_hidden: Mapped[bool] = mapped_column(server_default=false())
+    is_excluded_from_records: Mapped[bool] = mapped_column(server_default=false())
 
     duration_s: Mapped[int]
     moving_s: Mapped[int]
     distance_m: Mapped[float | None]
+    retained_distance_m: Mapped[float | None]
     elev_gain_m: Mapped[float | None]
     calories: Mapped[int | None]
     avg_hr: Mapped[int | None]
     avg_cadence: Mapped[int | None]
     avg_stride_m: Mapped[float | None]
     has_track: Mapped[bool] = mapped_column(server_default=false())
+    track_version: Mapped[int] = mapped_column(server_default="0")
     summary_polyline: Mapped[str | None]
     hr_histogram: Mapped[dict[str, int] | None] = mapped_column(JSONB(none_as_null=True))
     trim: Mapped[WorkoutTrim | None] = mapped_column(JsonDocument(WorkoutTrim))
     goal: Mapped[RunGoal | None] = mapped_column(JsonDocument(RunGoal))
+
+    # The part of a run's totals that is faster than running. `records` maintains these three.
+    non_running_distance_m: Mapped[float] = mapped_column(server_default="0")
+    non_running_s: Mapped[float] = mapped_column(server_default="0")
+    suggested_trim: Mapped[TimeRange | None] = mapped_column(JsonDocument(TimeRange))
 
     # Not foreign keys: a workout recorded offline must sync even if its route or device has been
     # deleted since. They are client input, so a reader checks the referenced row's owner.
     route_id: Mapped[UUID | None]
     device_id: Mapped[UUID | None]
     shoe_id: Mapped[UUID | None]
+    replaces_workout_id: Mapped[UUID | None]
     device_name: Mapped[str | None]
 
     @property

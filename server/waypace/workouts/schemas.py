@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Any, Literal, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
@@ -7,6 +7,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.kit.schemas import ApiModel, Privacy, Timestamp, UserText
 
+Origin = Literal["calculated", "stated", "entered"]
 WorkoutSource = Literal["gps", "manual", "import"]
 
 MAX_DURATION_S = 48 * 3600
@@ -40,30 +41,67 @@ HrHistogram = Annotated[
 ]
 
 
+DistanceM = Annotated[float, Field(ge=0, le=20_000_000)]
+ElevGainM = Annotated[float, Field(ge=0, le=1_000_000)]
+Calories = Annotated[int, Field(ge=0, le=500_000)]
+AvgHr = Annotated[int, Field(ge=0, le=300)]
+AvgCadence = Annotated[int, Field(ge=0, le=600)]
+AvgStrideM = Annotated[float, Field(ge=0, le=10)]
+ActivityTypeId = Annotated[int, AfterValidator(validate_activity_type_id)]
+UtcOffsetMin = Annotated[int, Field(ge=MIN_UTC_OFFSET_MIN, le=MAX_UTC_OFFSET_MIN)]
+Title = Annotated[UserText, Field(min_length=1, max_length=MAX_TITLE_LENGTH)]
+Notes = Annotated[UserText, Field(max_length=MAX_NOTES_LENGTH)]
+Effort = Annotated[int, Field(ge=1, le=10)]
+
+
 class WorkoutMetrics(ApiModel):
     """The values that follow from a workout's track, and so change with a trim."""
 
     duration_s: DurationS
     moving_s: DurationS
-    distance_m: Annotated[float, Field(ge=0, le=20_000_000)] | None
-    elev_gain_m: Annotated[float, Field(ge=0, le=1_000_000)] | None
-    calories: Annotated[int, Field(ge=0, le=500_000)] | None
-    avg_hr: Annotated[int, Field(ge=0, le=300)] | None
-    avg_cadence: Annotated[int, Field(ge=0, le=600)] | None
-    avg_stride_m: Annotated[float, Field(ge=0, le=10)] | None
+    distance_m: DistanceM | None
+    retained_distance_m: DistanceM | None = Field(
+        default=None, description="The distance, while the activity type is one that has none."
+    )
+    elev_gain_m: ElevGainM | None
+    calories: Calories | None
+    avg_hr: AvgHr | None
+    avg_cadence: AvgCadence | None
+    avg_stride_m: AvgStrideM | None
     summary_polyline: SummaryPolyline | None
     hr_histogram: HrHistogram | None
 
 
-class WorkoutTrim(ApiModel):
-    """The kept part of the track, in seconds after the untrimmed start.
+class ValueOrigins(ApiModel):
+    """Where each value came from. Entered by the user beats stated by a device beats calculated."""
+
+    activity_type_id: Origin = "calculated"
+    title: Origin = "calculated"
+    notes: Origin = "calculated"
+    # Also the origin of `start_at` and `duration_s`.
+    moving_s: Origin = "calculated"
+    distance_m: Origin = "calculated"
+    elev_gain_m: Origin = "calculated"
+    calories: Origin = "calculated"
+    avg_hr: Origin = "calculated"
+    avg_cadence: Origin = "calculated"
+    avg_stride_m: Origin = "calculated"
+
+
+class TimeRange(ApiModel):
+    """Seconds after the untrimmed start."""
+
+    start_offset_s: DurationS
+    end_offset_s: DurationS
+
+
+class WorkoutTrim(TimeRange):
+    """The kept part of the track.
 
     The workout's `startAt` is `startOffsetS` later than the untrimmed start. The stored track
     stays whole, and `originalMetrics` keeps the untrimmed values, so a trim can be undone.
     """
 
-    start_offset_s: DurationS
-    end_offset_s: DurationS
     original_metrics: WorkoutMetrics
 
 
@@ -74,27 +112,61 @@ class RunGoal(ApiModel):
     )
 
 
-class EditableWorkoutFields(WorkoutMetrics):
-    """What a user can change, directly or through a trim."""
+class WorkoutFields(WorkoutMetrics):
+    """A new field needs a default, and a rule in `sync/merge_policy.py`."""
 
-    activity_type_id: Annotated[int, AfterValidator(validate_activity_type_id)]
+    activity_type_id: ActivityTypeId
     start_at: Timestamp
-    utc_offset_min: int = Field(ge=MIN_UTC_OFFSET_MIN, le=MAX_UTC_OFFSET_MIN)
-    title: UserText = Field(min_length=1, max_length=MAX_TITLE_LENGTH)
-    notes: UserText = Field(max_length=MAX_NOTES_LENGTH)
-    effort: Annotated[int, Field(ge=1, le=10)] | None
+    utc_offset_min: UtcOffsetMin
+    title: Title
+    notes: Notes
+    effort: Effort | None
     privacy: Privacy
     is_map_hidden: bool
+    is_excluded_from_records: bool = False
     shoe_id: UUID | None
     trim: WorkoutTrim | None
-
-
-class WorkoutFields(EditableWorkoutFields):
     source: WorkoutSource
     route_id: UUID | None
     device_id: UUID | None
     device_name: Annotated[UserText, Field(max_length=100)] | None
     goal: RunGoal | None
+    replaces_workout_id: UUID | None = Field(
+        default=None, description="The phone's recording that this watch workout began as."
+    )
+    origins: ValueOrigins | None = Field(
+        default=None, description="Null in a workout that release 1.0.0 wrote."
+    )
+
+    def get_origin(self, field_name: str) -> Origin:
+        origin: Origin = getattr(self.origins or ValueOrigins(), field_name)
+        return origin
+
+    def replace_values(self, **values: Any) -> Self:
+        return self.model_copy(update=values)
+
+    def replace_origins(self, **origins: Origin) -> Self:
+        return self.replace_values(
+            origins=(self.origins or ValueOrigins()).model_copy(update=origins)
+        )
+
+
+# The units of an edit, by their names on the wire. `workouts/editing.py` lists their fields.
+EditKey = Literal[
+    "activityTypeId",
+    "title",
+    "notes",
+    "effort",
+    "privacy",
+    "isMapHidden",
+    "isExcludedFromRecords",
+    "shoeId",
+    "startAt",
+    "movingS",
+    "distanceM",
+    "calories",
+    "trim",
+]
 
 
 class WorkoutResponse(WorkoutFields):
@@ -103,4 +175,10 @@ class WorkoutResponse(WorkoutFields):
     id: UUID
     revision: int
     updated_at: datetime
+    base_updated_at: datetime = Field(description="The time of every value that `editedAt` lacks.")
+    edited_at: dict[EditKey, datetime] = Field(description="When the user last changed each value.")
     has_track: bool
+    track_version: int = Field(description="Rises whenever a merge changes the track.")
+    suggested_trim: TimeRange | None = Field(
+        description="The part to keep of a run that starts or ends faster than running."
+    )

@@ -3,14 +3,14 @@
 from datetime import UTC, datetime, timedelta
 
 from waypace.kit.errors import InvalidFieldError
-from waypace.workouts.schemas import MAX_DURATION_S, EditableWorkoutFields, WorkoutSource
+from waypace.workouts.schemas import MAX_DURATION_S, WorkoutFields
 
 MIN_MANUAL_DURATION_S = 60
 MAX_MANUAL_DISTANCE_M = 1_000_000
 CLOCK_SKEW_TOLERANCE = timedelta(minutes=5)
 
 
-def validate_workout(fields: EditableWorkoutFields, source: WorkoutSource) -> None:
+def validate_workout(fields: WorkoutFields) -> None:
     if fields.moving_s > fields.duration_s:
         raise InvalidFieldError(
             "movingS",
@@ -22,11 +22,11 @@ def validate_workout(fields: EditableWorkoutFields, source: WorkoutSource) -> No
             "trim", "start_offset_s must be less than end_offset_s", code="empty_trim"
         )
     # A recording is accepted however short it is, and whatever the phone's clock said.
-    if source == "manual":
+    if fields.source == "manual" and fields.trim is None:
         _validate_manual_entry(fields)
 
 
-def _validate_manual_entry(fields: EditableWorkoutFields) -> None:
+def _validate_manual_entry(fields: WorkoutFields) -> None:
     if fields.duration_s < MIN_MANUAL_DURATION_S:
         raise InvalidFieldError(
             "durationS",

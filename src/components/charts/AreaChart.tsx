@@ -17,7 +17,8 @@ const EDGE_LABEL_WIDTH = 24;
 /** In display units, so that axis ticks fall on round numbers. */
 export interface ChartPoint {
   x: number;
-  y: number;
+  /** Null is a gap. */
+  y: number | null;
 }
 
 interface AreaChartProps {
@@ -61,8 +62,10 @@ export function AreaChart({
     const shape = area<ChartPoint>(
       point => x(point.x),
       baseline,
-      point => y(point.y),
-    ).curve(curveMonotoneX);
+      point => y(point.y!),
+    )
+      .defined(point => point.y !== null)
+      .curve(curveMonotoneX);
     return {
       xScale: x,
       yScale: y,

@@ -25,7 +25,11 @@ export function WorkoutDetailsFields<Values extends WorkoutDetailsValues>({
   const {effort, privacy, isMapHidden, shoeId} = form.values;
   return (
     <Card>
-      <TextField {...form.bindTextField('title')} label={t('workout.title')} />
+      <TextField
+        {...form.bindTextField('title')}
+        label={t('workout.title')}
+        onChangeText={title => form.setValues({...form.values, title, isTitleEntered: true})}
+      />
       <EffortField value={effort} onChange={value => form.setFieldValue('effort', value)} />
       <PrivacyField value={privacy} onChange={value => form.setFieldValue('privacy', value)} />
       {hasMap && privacy !== 'private' && (

@@ -2,7 +2,7 @@ import {mean, range, sortedIndexBy, sortedLastIndexBy} from 'lodash';
 
 import type {Coordinate} from '../geo';
 import type {MeasuredTrack} from '../track/measureTrack';
-import {selectDistancePoints} from '../track/splits';
+import {calculateHoldLimitsMs} from '../track/SensorTotals';
 import type {MeasuredPoint} from '../track/TrackAccumulator';
 import {hasUsablePosition} from '../track/trackPoint';
 
@@ -26,9 +26,21 @@ function findPointAt(points: MeasuredPoint[], movingS: number): MeasuredPoint {
   return points[sortedIndexBy<TimedPoint>(points, {movingS}, 'movingS')] ?? points.at(-1)!;
 }
 
+function selectPointsBetween<T extends TimedPoint>(points: T[], startS: number, endS: number): T[] {
+  return points.slice(
+    sortedIndexBy<TimedPoint>(points, {movingS: startS}, 'movingS'),
+    sortedLastIndexBy<TimedPoint>(points, {movingS: endS}, 'movingS'),
+  );
+}
+
 function calculateMean(values: (number | null)[]): number | null {
   const readings = values.filter(value => value !== null);
   return readings.length > 0 ? mean(readings) : null;
+}
+
+/** A sensor without skin contact reports 0. */
+function calculateMeanHr(points: MeasuredPoint[]): number | null {
+  return calculateMean(points.map(({hr}) => hr || null));
 }
 
 export function calculateSpeedBetween(from: MeasuredPoint, to: MeasuredPoint): number | null {
@@ -44,26 +56,24 @@ export function buildChartSamples(track: MeasuredTrack): ChartSample[] {
   }
   const intervalS = track.movingS / intervalCount;
   const halfWindowS = Math.max(MIN_WINDOW_S, 2 * intervalS) / 2;
-  const distancePoints = selectDistancePoints(track.points);
+  const {points} = track;
+  const positionedPoints = points.filter(hasUsablePosition);
+  const hrHoldS = calculateHoldLimitsMs(points).hr / 1000;
+
   return range(intervalCount + 1).map(index => {
     const movingS = index * intervalS;
     const [startS, endS] = [movingS - halfWindowS, movingS + halfWindowS];
-    const point = findPointAt(distancePoints, movingS);
-    const windowPoints = track.points.slice(
-      sortedIndexBy<TimedPoint>(track.points, {movingS: startS}, 'movingS'),
-      sortedLastIndexBy<TimedPoint>(track.points, {movingS: endS}, 'movingS'),
-    );
+    const point = findPointAt(points, movingS);
+    const position = selectPointsBetween(positionedPoints, movingS, endS)[0];
+    const windowPoints = selectPointsBetween(points, startS, endS);
+    const heldPoints = selectPointsBetween(points, movingS - hrHoldS, movingS);
     return {
       movingS,
       distanceM: point.distanceM,
-      coordinate: hasUsablePosition(point) ? {lat: point.lat, lng: point.lng} : null,
-      speedMps: calculateSpeedBetween(
-        findPointAt(distancePoints, startS),
-        findPointAt(distancePoints, endS),
-      ),
-      altM: calculateMean(windowPoints.filter(hasUsablePosition).map(({altM}) => altM)),
-      // A sensor without skin contact reports 0.
-      hr: calculateMean(windowPoints.map(({hr}) => hr || null)),
+      coordinate: position ? {lat: position.lat, lng: position.lng} : null,
+      speedMps: calculateSpeedBetween(findPointAt(points, startS), findPointAt(points, endS)),
+      altM: calculateMean(windowPoints.map(({altM}) => altM)) ?? point.altM,
+      hr: calculateMeanHr(windowPoints) ?? calculateMeanHr(heldPoints),
     };
   });
 }

@@ -87,7 +87,10 @@ export function buildDistanceMarkers(
     .flatMap(distance => {
       const target = {distanceM: distance * metersPerUnit};
       const point = points[sortedIndexBy(points, target, 'distanceM')];
-      return point ? [{distance, coordinate: {lat: point.lat, lng: point.lng}}] : [];
+      // The device's distance can begin before its first position.
+      return point && point !== points[0]
+        ? [{distance, coordinate: {lat: point.lat, lng: point.lng}}]
+        : [];
     });
   return removeOverlappingMarkers(markers, points);
 }

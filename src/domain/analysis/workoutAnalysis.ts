@@ -1,3 +1,4 @@
+import {buildDistanceSeries} from '../distanceSeries';
 import {type MeasuredTrack, measureTrack} from '../track/measureTrack';
 import {calculateSplits, type Split} from '../track/splits';
 import type {Track} from '../track/trackPoint';
@@ -12,35 +13,33 @@ import {
   type PaceSegment,
 } from './trackGeometry';
 
-/** With less coverage, the whole distance would be spread over too small a part of the time. */
-const MIN_SENSOR_COVERAGE = 0.95;
-
 /** Everything that Workout detail draws from a track. */
 export interface WorkoutAnalysis {
+  /** What the splits and charts cover, if that is only a part of the workout. */
+  partialCoverage: {distanceM: number; movingS: number} | null;
   splits: Split[];
   samples: ChartSample[];
   paceSegments: PaceSegment[];
   distanceMarkers: DistanceMarker[];
 }
 
-/** The fraction of the points at which a shoe sensor measured distance. */
-function calculateSensorCoverage(track: MeasuredTrack): number {
-  return track.points.filter(point => point.strideM && point.cadence).length / track.points.length;
-}
-
-/**
- * Indoors, a distance typed from the treadmill's display corrects the shoe sensor's.
- * A track below MIN_SENSOR_COVERAGE gets no distance, and so no splits and no pace chart.
- */
-function calibrateDistance(track: MeasuredTrack, workout: WorkoutFields): MeasuredTrack {
-  if (workout.summaryPolyline !== null || track.distanceM === 0) {
-    return track;
+/** The kept part of `track` on the workout's distance series, without its unmeasured time. */
+export function measureWorkoutTrack(
+  workout: WorkoutFields,
+  track: Track,
+): MeasuredTrack & {isPartial: boolean} {
+  const measuredTrack = measureTrack(applyTrim(track, workout), workout.activityTypeId);
+  if (measuredTrack.points.length === 0) {
+    return {...measuredTrack, isPartial: false};
   }
-  const isCovered = calculateSensorCoverage(track) >= MIN_SENSOR_COVERAGE;
-  const distanceM = isCovered ? (workout.distanceM ?? 0) : 0;
-  const scale = distanceM / track.distanceM;
-  const points = track.points.map(point => ({...point, distanceM: point.distanceM * scale}));
-  return {...track, distanceM, points};
+  const series = buildDistanceSeries(measuredTrack.points, workout);
+  const points = measuredTrack.points.map((point, index) => ({
+    ...point,
+    distanceM: series.distancesM[index]!,
+    movingS: Math.max(series.movingS[index]! - series.unmeasuredS[index]!, 0),
+  }));
+  const {distanceM, movingS} = points.at(-1)!;
+  return {...measuredTrack, points, distanceM, movingS, isPartial: series.isPartial};
 }
 
 export function analyzeWorkout(
@@ -49,11 +48,10 @@ export function analyzeWorkout(
   units: Units,
 ): WorkoutAnalysis {
   const metersPerUnit = METERS_PER_DISTANCE_UNIT[units];
-  const measuredTrack = calibrateDistance(
-    measureTrack(applyTrim(track, workout), workout.activityTypeId),
-    workout,
-  );
+  const measuredTrack = measureWorkoutTrack(workout, track);
+  const {isPartial, distanceM, movingS} = measuredTrack;
   return {
+    partialCoverage: isPartial ? {distanceM, movingS} : null,
     splits: calculateSplits(measuredTrack, metersPerUnit),
     samples: buildChartSamples(measuredTrack),
     paceSegments: buildPaceSegments(measuredTrack),

@@ -82,6 +82,12 @@ export function convertHealthWorkout(
     deviceName: workout.deviceName,
     movingS: Math.min(Math.round(workout.movingS ?? segmentsS), durationS),
     distanceM: round(workout.distanceM || metrics?.distanceM || 0, 1) || null,
+    origins: {
+      activityTypeId: 'stated',
+      movingS: 'stated',
+      distanceM: workout.distanceM ? 'stated' : 'calculated',
+      calories: workout.calories ? 'stated' : 'calculated',
+    } as const,
   };
   const calories = Math.round(workout.calories || calculateWorkoutCalories(fields, athlete));
   return {fields: {...fields, calories}, track};

@@ -1,4 +1,6 @@
+import type {ActivityCategory} from '../activityCatalog';
 import {calculateHaversineM} from '../geo';
+import {isTooFastForRunning} from './runningSpeed';
 import type {PositionedPoint} from './trackPoint';
 
 /** Shorter steps are mostly GPS jitter. On real tracks 3 m is more accurate than 0, 5 or 10 m. */
@@ -22,7 +24,7 @@ export class PositionFilter {
   /** Consecutive points that are too fast to reach, but plausible among themselves. */
   private rejectedPoints: PositionedPoint[] = [];
 
-  constructor(private readonly maxSpeedMps: number) {}
+  constructor(private readonly category: Pick<ActivityCategory, 'maxSpeedMps' | 'isOnFoot'>) {}
 
   /** Returns null for a position that does not count. */
   addPoint(point: PositionedPoint): PositionStep | null {
@@ -30,8 +32,13 @@ export class PositionFilter {
     if (!lastAcceptedPoint || lastCountedPoint?.segmentIndex !== point.segmentIndex) {
       return this.countPoint(point, {distanceM: 0, isPolylineStart: true});
     }
-    if (calculateSpeedMps(lastAcceptedPoint, point) > this.maxSpeedMps) {
+    const stepM = calculateHaversineM(lastAcceptedPoint, point);
+    const elapsedS = (point.t - lastAcceptedPoint.t) / 1000;
+    if (stepM > this.category.maxSpeedMps * elapsedS) {
       return this.rejectPoint(point);
+    }
+    if (this.category.isOnFoot && isTooFastForRunning(stepM, elapsedS)) {
+      return this.countPoint(point, {distanceM: 0, isPolylineStart: true});
     }
     this.lastAcceptedPoint = point;
     this.rejectedPoints = [];
@@ -44,7 +51,7 @@ export class PositionFilter {
   /** Enough agreeing rejections mean that the accepted position was the wrong one. */
   private rejectPoint(point: PositionedPoint): PositionStep | null {
     const previousPoint = this.rejectedPoints.at(-1);
-    if (previousPoint && calculateSpeedMps(previousPoint, point) > this.maxSpeedMps) {
+    if (previousPoint && calculateSpeedMps(previousPoint, point) > this.category.maxSpeedMps) {
       this.rejectedPoints = [];
     }
     this.rejectedPoints.push(point);

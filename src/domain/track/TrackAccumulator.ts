@@ -1,13 +1,15 @@
 import {getActivityCategory, getActivityType} from '../activityCatalog';
 import {ElevationGain} from './ElevationGain';
 import {PositionFilter, type PositionStep} from './PositionFilter';
-import {SensorTotals} from './SensorTotals';
+import {type HoldLimitsMs, SensorTotals} from './SensorTotals';
 import {type AltitudeSource, hasUsablePosition, type TrackPoint} from './trackPoint';
 
 /** A point with the totals up to it. `lat` and `lng` are null unless its position counted. */
 export interface MeasuredPoint extends TrackPoint {
   distanceM: number;
   movingS: number;
+  /** The point had a usable position, whether or not it counted. */
+  hasFix: boolean;
   isPolylineStart: boolean;
 }
 
@@ -25,14 +27,15 @@ export class TrackAccumulator {
   private readonly usesGps: boolean;
   private readonly positionFilter: PositionFilter;
   private readonly elevationGain: ElevationGain;
-  private readonly sensorTotals = new SensorTotals();
+  private readonly sensorTotals: SensorTotals;
   private previousPoint: TrackPoint | null = null;
   private distanceM = 0;
   private movingMs = 0;
 
-  constructor(activityTypeId: number, altitudeSource: AltitudeSource) {
+  constructor(activityTypeId: number, altitudeSource: AltitudeSource, holdLimitsMs?: HoldLimitsMs) {
+    this.sensorTotals = new SensorTotals(holdLimitsMs);
     this.usesGps = getActivityType(activityTypeId).usesGps;
-    this.positionFilter = new PositionFilter(getActivityCategory(activityTypeId).maxSpeedMps);
+    this.positionFilter = new PositionFilter(getActivityCategory(activityTypeId));
     this.elevationGain = new ElevationGain(altitudeSource);
   }
 
@@ -43,9 +46,8 @@ export class TrackAccumulator {
       return null;
     }
     this.previousPoint = point;
-    if (previousPoint?.segmentIndex === point.segmentIndex) {
-      this.addInterval(point, point.t - previousPoint.t);
-    }
+    const isSameSegment = previousPoint?.segmentIndex === point.segmentIndex;
+    this.addInterval(point, isSameSegment ? point.t - previousPoint.t : 0);
     const step = this.addPosition(point);
     return {
       t: point.t,
@@ -57,8 +59,10 @@ export class TrackAccumulator {
       hr: point.hr,
       cadence: point.cadence,
       strideM: point.strideM,
+      deviceDistanceM: point.deviceDistanceM,
       distanceM: this.distanceM,
       movingS: this.movingMs / 1000,
+      hasFix: hasUsablePosition(point),
       isPolylineStart: step?.isPolylineStart ?? false,
     };
   }
@@ -80,7 +84,7 @@ export class TrackAccumulator {
 
   private addInterval(point: TrackPoint, elapsedMs: number): void {
     this.movingMs += elapsedMs;
-    this.sensorTotals.addPoint(point, elapsedMs / 1000);
+    this.sensorTotals.addPoint(point, elapsedMs);
     // Indoors, a shoe sensor's step length and steps per minute give the distance.
     if (!this.usesGps && point.lat === null && point.strideM && point.cadence) {
       this.distanceM += (point.strideM * point.cadence * elapsedMs) / 60_000;

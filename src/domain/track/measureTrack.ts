@@ -1,4 +1,5 @@
 import type {Coordinate} from '../geo';
+import {calculateHoldLimitsMs} from './SensorTotals';
 import {type MeasuredPoint, TrackAccumulator, type TrackTotals} from './TrackAccumulator';
 import {hasUsablePosition, type Track} from './trackPoint';
 
@@ -8,7 +9,11 @@ export interface MeasuredTrack extends TrackTotals {
 }
 
 export function measureTrack(track: Track, activityTypeId: number): MeasuredTrack {
-  const accumulator = new TrackAccumulator(activityTypeId, track.altitudeSource);
+  const accumulator = new TrackAccumulator(
+    activityTypeId,
+    track.altitudeSource,
+    calculateHoldLimitsMs(track.points),
+  );
   const points = track.points
     .map(point => accumulator.addPoint(point))
     .filter(point => point !== null);

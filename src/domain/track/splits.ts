@@ -1,7 +1,7 @@
 import type {MeasuredTrack} from './measureTrack';
 import type {MeasuredPoint} from './TrackAccumulator';
 
-/** A shorter remainder displays as 0.00 and has no meaningful pace. */
+/** A shorter remainder has no meaningful pace, and belongs to the last whole split. */
 const MIN_PARTIAL_SPLIT_M = 10;
 
 export interface Split {
@@ -13,14 +13,6 @@ export interface Split {
 
 type SplitBoundary = Pick<MeasuredPoint, 'distanceM' | 'movingS' | 'altM'>;
 
-/** The points at which the distance was measured, by GPS or by a shoe sensor. */
-export function selectDistancePoints(points: MeasuredPoint[]): MeasuredPoint[] {
-  return points.filter(
-    (point, index) =>
-      point.lat !== null || index === 0 || point.distanceM > points[index - 1]!.distanceM,
-  );
-}
-
 function interpolateBoundary(
   from: SplitBoundary,
   to: SplitBoundary,
@@ -30,27 +22,19 @@ function interpolateBoundary(
   return {distanceM, movingS: from.movingS + fraction * (to.movingS - from.movingS), altM: to.altM};
 }
 
-function findBoundaries(track: MeasuredTrack, splitDistanceM: number): SplitBoundary[] {
-  const points = selectDistancePoints(track.points);
-  const altitudesM = points.map(point => point.altM).filter(altM => altM !== null);
-  let previousPoint: SplitBoundary = {distanceM: 0, movingS: 0, altM: altitudesM[0] ?? null};
-  const boundaries = [previousPoint];
-  for (const point of points) {
-    while (point.distanceM >= boundaries.length * splitDistanceM) {
-      boundaries.push(
-        interpolateBoundary(previousPoint, point, boundaries.length * splitDistanceM),
-      );
+function findBoundaries({points}: MeasuredTrack, splitDistanceM: number): SplitBoundary[] {
+  const firstAltM = points.find(point => point.altM !== null)?.altM ?? null;
+  let previous: SplitBoundary = {distanceM: 0, movingS: 0, altM: firstAltM};
+  const boundaries = [previous];
+  for (const {distanceM, movingS, altM} of points) {
+    const current = {distanceM, movingS, altM: altM ?? previous.altM};
+    while (distanceM >= boundaries.length * splitDistanceM) {
+      boundaries.push(interpolateBoundary(previous, current, boundaries.length * splitDistanceM));
     }
-    previousPoint = point;
+    previous = current;
   }
-  if (track.distanceM - boundaries.at(-1)!.distanceM >= MIN_PARTIAL_SPLIT_M) {
-    boundaries.push({
-      distanceM: track.distanceM,
-      movingS: track.movingS,
-      altM: altitudesM.at(-1) ?? null,
-    });
-  }
-  return boundaries;
+  const hasPartialSplit = previous.distanceM - boundaries.at(-1)!.distanceM >= MIN_PARTIAL_SPLIT_M;
+  return [...(hasPartialSplit ? boundaries : boundaries.slice(0, -1)), previous];
 }
 
 export function calculateSplits(track: MeasuredTrack, splitDistanceM: number): Split[] {

@@ -20,6 +20,8 @@ export interface TrackPoint {
   hr: number | null;
   cadence: number | null;
   strideM: number | null;
+  /** The cumulative distance that the recording device stated. Only imports have it. */
+  deviceDistanceM?: number | null;
 }
 
 export type PositionedPoint = TrackPoint & Coordinate;
@@ -49,6 +51,9 @@ export function encodeTrack({altitudeSource, points}: Track): ColumnarTrack {
     hr: points.map(point => point.hr),
     cadence: points.map(point => point.cadence),
     strideM: points.map(point => point.strideM),
+    ...(points.some(point => point.deviceDistanceM) && {
+      distanceM: points.map(point => point.deviceDistanceM ?? null),
+    }),
   };
 }
 
@@ -63,6 +68,7 @@ export function decodeTrack(columns: ColumnarTrack): Track {
     hr: columns.hr[index] ?? null,
     cadence: columns.cadence[index] ?? null,
     strideM: columns.strideM[index] ?? null,
+    deviceDistanceM: columns.distanceM?.[index],
   }));
   return {altitudeSource: columns.altitudeSource, points};
 }

@@ -1,3 +1,4 @@
+import type {TrimRange} from '../../domain/trim';
 import {TrimWorkoutScreen} from '../../screens/TrimWorkout/TrimWorkoutScreen';
 import {WorkoutDetailScreen} from '../../screens/WorkoutDetail/WorkoutDetailScreen';
 import {WorkoutMapScreen} from '../../screens/WorkoutDetail/WorkoutMapScreen';
@@ -9,7 +10,7 @@ export type WorkoutParamList = {
   WorkoutDetail: {workoutId: string};
   WorkoutMap: {workoutId: string};
   EditWorkout: {workoutId: string};
-  TrimWorkout: {workoutId: string};
+  TrimWorkout: {workoutId: string; suggestedRange?: TrimRange};
   ManualEntry: {activityTypeId: number} | undefined;
 };
 

@@ -31,6 +31,9 @@ export function useSaveWorkoutForm(
   const [{lastPrivacy}, updatePreferences] = usePreferences();
   const requestConfirmation = useConfirmation();
 
+  const measuredDistance =
+    snapshot.gpsStatus === 'unused' ? formatDistanceInput(snapshot.distanceM, unit) : '';
+
   function confirmShortWorkout(): Promise<boolean> {
     return requestConfirmation({
       title: t('saveWorkout.shortTitle'),
@@ -42,23 +45,24 @@ export function useSaveWorkoutForm(
   return useForm<SaveWorkoutValues>({
     initialValues: {
       title: buildDefaultTitle(snapshot.options.activityTypeId, new Date(snapshot.startAt)),
+      isTitleEntered: false,
       notes: '',
       effort: null,
       privacy: lastPrivacy,
       isMapHidden: false,
       shoeId: snapshot.options.shoeId,
-      distance:
-        snapshot.gpsStatus === 'unused' ? formatDistanceInput(snapshot.distanceM, unit) : '',
+      distance: measuredDistance,
     },
     validationSchema: workoutDetailsSchema.shape({distance: buildDistanceSchema(unit)}),
     onSubmit: async ({distance, ...details}) => {
       if (snapshot.durationS < MIN_WORKOUT_DURATION_S && !(await confirmShortWorkout())) {
         return;
       }
+      const isDistanceEntered = distance !== measuredDistance;
       await recorder.saveRecording({
         ...details,
         title: details.title.trim(),
-        ...(snapshot.gpsStatus === 'unused' && {distanceM: parseDistanceInput(distance, unit)}),
+        ...(isDistanceEntered && {distanceM: parseDistanceInput(distance, unit)}),
       });
       updatePreferences({lastPrivacy: details.privacy});
       onSaved();

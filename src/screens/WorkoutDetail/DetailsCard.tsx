@@ -7,7 +7,7 @@ import {Card} from '../../components/Card';
 import {List, ListRow} from '../../components/ListRow';
 import {useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
-import {buildUndoTrimChanges} from '../../domain/trim';
+import {isRun} from '../../domain/activityCatalog';
 import {getLocalStart, type Workout} from '../../domain/workout';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatDuration} from '../../utils/format';
@@ -19,7 +19,7 @@ export function DetailsCard({workout}: {workout: Workout}) {
   const {id, notes, effort, durationS, trim} = workout;
 
   function undoTrim(): void {
-    workouts.updateWorkout(id, buildUndoTrimChanges(workout)).catch(showErrorToast);
+    workouts.updateWorkout(id, {trim: null}).catch(showErrorToast);
   }
 
   return (
@@ -46,6 +46,9 @@ export function DetailsCard({workout}: {workout: Workout}) {
           title={t(`workoutDetail.source.${workout.source}`)}
           subtitle={workout.deviceName ?? undefined}
         />
+        {workout.isExcludedFromRecords && isRun(workout.activityTypeId) && (
+          <ListRow icon="trophy-broken" title={t('workoutDetail.excludedFromRecords')} />
+        )}
         {trim && (
           <ListRow
             icon="content-cut"

@@ -15,6 +15,7 @@ import {MapLayout} from './MapLayout';
 import {RunningFormCard} from './RunningFormCard';
 import {SplitsCard} from './SplitsCard';
 import {SummaryCard} from './SummaryCard';
+import {PartialTrackNotice, SuggestedTrimNotice} from './TrackNotices';
 import {useWorkoutAnalysis} from './useWorkoutAnalysis';
 import {WorkoutPlanCard} from './WorkoutPlanCard';
 import {WorkoutShoeCard} from './WorkoutShoeCard';
@@ -26,6 +27,7 @@ const UpperCards = memo(function UpperCardGroup({workout}: {workout: Workout}) {
   return (
     <>
       <SummaryCard workout={workout} />
+      <SuggestedTrimNotice workout={workout} />
       <GoalResultCard workout={workout} />
     </>
   );
@@ -52,6 +54,7 @@ function WorkoutDetail({workout}: {workout: Workout}) {
 
   const trackCards = analysis && (
     <>
+      <PartialTrackNotice coverage={analysis.partialCoverage} />
       <SplitsCard splits={analysis.splits} activityTypeId={workout.activityTypeId} />
       <ChartCards
         workout={workout}

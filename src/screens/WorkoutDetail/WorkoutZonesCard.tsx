@@ -14,6 +14,8 @@ import {usePremium} from '../../hooks/usePremium';
 import {useZoneBounds} from '../../hooks/useZoneBounds';
 import {formatDuration} from '../../utils/format';
 
+const MIN_COMPLETE_COVERAGE = 0.95;
+
 interface ZoneRowProps {
   zone: Zone;
   bounds: number[];
@@ -68,6 +70,14 @@ export function WorkoutZonesCard({workout}: {workout: Workout}) {
           />
         ))}
       </Column>
+      {totalS < MIN_COMPLETE_COVERAGE * workout.movingS && (
+        <AppText variant="caption" color="textMuted">
+          {t('zones.partialCoverage', {
+            covered: formatDuration(totalS),
+            total: formatDuration(workout.movingS),
+          })}
+        </AppText>
+      )}
       {belowZonesS > 0 && (
         <AppText variant="caption" color="textMuted">
           {t('zones.belowZones', {duration: formatDuration(belowZonesS)})}

@@ -98,7 +98,7 @@ function defineAllSeries(workout: Workout, units: Units): SeriesDefinition[] {
       formatY: formatNumber,
       formatValue: altM => formatElevation(altM, units),
     },
-    defineSpeedSeries(workout, units),
+    ...(workout.distanceM ? [defineSpeedSeries(workout, units)] : []),
     {
       title: i18n.t('cueStats.heartRate'),
       field: 'hr',
@@ -120,19 +120,20 @@ export function buildChartSeries(
   const {getX} = selectChartAxis(samples, units);
   return defineAllSeries(workout, units).flatMap(definition => {
     const {field, minValue = -Infinity, convertToY, formatValue} = definition;
-    const measuredSamples = sortedUniqBy(
-      samples.filter(sample => sample[field] !== null),
-      getX,
-    );
-    if (measuredSamples.length < 2) {
+    const axisSamples = sortedUniqBy(samples, getX);
+    const valuesWithGaps = axisSamples.map(sample => {
+      const value = sample[field];
+      return value === null ? null : Math.max(minValue, value);
+    });
+    const values = valuesWithGaps.filter(value => value !== null);
+    if (values.length < 2) {
       return [];
     }
-    const values = measuredSamples.map(sample => Math.max(minValue, sample[field]!));
     return {
       ...definition,
-      points: values.map((value, index) => ({
-        x: getX(measuredSamples[index]!),
-        y: convertToY(value),
+      points: valuesWithGaps.map((value, index) => ({
+        x: getX(axisSamples[index]!),
+        y: value === null ? null : convertToY(value),
       })),
       rangeText: i18n.t('common.range', {
         from: formatValue(min(values)!).value,

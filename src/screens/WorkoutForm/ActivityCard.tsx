@@ -1,3 +1,4 @@
+import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -10,14 +11,21 @@ import {Field, useFieldStyles} from '../../components/form/Field';
 import {TextField} from '../../components/form/TextField';
 import {getActivityIcon, Icon} from '../../components/Icon';
 import {Row} from '../../components/Layout';
+import {List, SwitchRow} from '../../components/ListRow';
 import {Touchable} from '../../components/Touchable';
 import {useAdapters} from '../../core/contexts';
-import {getActivityType, hasDistance} from '../../domain/activityCatalog';
+import {getActivityType, hasDistance, isRun} from '../../domain/activityCatalog';
+import {getLocalStart} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import type {Form} from '../../hooks/useForm';
 import {getDistanceUnit} from '../../utils/format';
-import {buildDefaultTitle} from '../../utils/workoutTitle';
-import {changeActivityType, type DurationInput, type WorkoutFormValues} from './workoutForm';
+import {
+  changeActivityType,
+  type DurationInput,
+  parseStart,
+  updateDefaultValues,
+  type WorkoutFormValues,
+} from './workoutForm';
 
 const DURATION_PARTS: (keyof DurationInput)[] = ['hours', 'minutes', 'seconds'];
 
@@ -28,16 +36,6 @@ interface FormProps {
 export interface ActivityCardProps extends FormProps {
   hasStartField: boolean;
   hasMetricFields: boolean;
-}
-
-function getDefaultTitle({activityTypeId, startAtMs}: WorkoutFormValues): string {
-  return buildDefaultTitle(activityTypeId, new Date(startAtMs));
-}
-
-/** A title that the user has not changed follows the activity type and the start time. */
-function setValuesWithTitle(form: FormProps['form'], values: WorkoutFormValues): void {
-  const hasDefaultTitle = form.values.title === getDefaultTitle(form.values);
-  form.setValues(hasDefaultTitle ? {...values, title: getDefaultTitle(values)} : values);
 }
 
 function ActivityTypeField({form}: FormProps) {
@@ -60,9 +58,10 @@ function ActivityTypeField({form}: FormProps) {
         isVisible={isPickerOpen}
         onClose={() => setIsPickerOpen(false)}
         onSelect={selectedId =>
-          setValuesWithTitle(
-            form,
-            changeActivityType(form.values, form.initialValues, selectedId, units),
+          form.setValues(
+            updateDefaultValues(
+              changeActivityType(form.values, form.initialValues, selectedId, units),
+            ),
           )
         }
       />
@@ -86,7 +85,14 @@ function MetricFields({form}: FormProps) {
               placeholder="0"
               inputMode="numeric"
               value={form.values.duration[part]}
-              onChangeText={text => form.setFieldValue(`duration.${part}`, text)}
+              onChangeText={text =>
+                form.setValues(
+                  updateDefaultValues({
+                    ...form.values,
+                    duration: {...form.values.duration, [part]: text},
+                  }),
+                )
+              }
               style={part === 'minutes' ? styles.widePart : styles.part}
             />
           ))}
@@ -113,23 +119,56 @@ function MetricFields({form}: FormProps) {
   );
 }
 
-export function ActivityCard({form, hasStartField, hasMetricFields}: ActivityCardProps) {
+/** The picker works in the phone's time zone, so a start in another offset keeps its wall time. */
+function StartField({form}: FormProps) {
   const {t} = useTranslation();
   const {clock} = useAdapters();
+
+  function convertToPickerDate(startAtMs: number): Date {
+    return getLocalStart(parseStart({...form.values, startAtMs}))
+      .local(true)
+      .toDate();
+  }
+
+  function changeStart(date: Date): void {
+    const utcOffsetMin = form.values.utcOffsetMin ?? moment(date).utcOffset();
+    const startAtMs = moment(date).utc(true).subtract(utcOffsetMin, 'minutes').valueOf();
+    form.setValues(updateDefaultValues({...form.values, startAtMs, defaultEndAtMs: null}));
+  }
+
+  const {startAtMs, utcOffsetMin} = form.values;
+  const isInOtherZone = utcOffsetMin !== null && utcOffsetMin !== moment(startAtMs).utcOffset();
+  return (
+    <DateField
+      label={t('workoutForm.start')}
+      hint={isInOtherZone ? t('workoutForm.localTimeHint') : undefined}
+      mode="datetime"
+      value={convertToPickerDate(startAtMs)}
+      maximumDate={convertToPickerDate(clock.getTimeMs())}
+      error={form.getFieldError('startAtMs')}
+      onChange={changeStart}
+    />
+  );
+}
+
+export function ActivityCard({form, hasStartField, hasMetricFields}: ActivityCardProps) {
+  const {t} = useTranslation();
   return (
     <Card>
       <ActivityTypeField form={form} />
-      {hasStartField && (
-        <DateField
-          label={t('workoutForm.start')}
-          mode="datetime"
-          value={new Date(form.values.startAtMs)}
-          maximumDate={new Date(clock.getTimeMs())}
-          error={form.getFieldError('startAtMs')}
-          onChange={date => setValuesWithTitle(form, {...form.values, startAtMs: date.getTime()})}
-        />
-      )}
+      {hasStartField && <StartField form={form} />}
       {hasMetricFields && <MetricFields form={form} />}
+      {isRun(form.values.activityTypeId) && (
+        <List>
+          <SwitchRow
+            icon="trophy-broken"
+            title={t('workoutForm.excludeFromRecords')}
+            subtitle={t('workoutForm.excludeFromRecordsHint')}
+            isOn={form.values.isExcludedFromRecords}
+            onChange={value => form.setFieldValue('isExcludedFromRecords', value)}
+          />
+        </List>
+      )}
     </Card>
   );
 }

@@ -1,21 +1,15 @@
-import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {v4 as generateUuid} from 'uuid';
 
 import {useServices} from '../../core/contexts';
-import {WORKOUT_DEFAULTS, type WorkoutFields} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useForm} from '../../hooks/useForm';
 import {usePreferences} from '../../hooks/usePreferences';
 import type {RootScreenProps} from '../../navigation/types';
-import {buildDefaultTitle} from '../../utils/workoutTitle';
-import {
-  buildWorkoutFormSchema,
-  parseManualFields,
-  pickDetails,
-  type WorkoutFormValues,
-} from './workoutForm';
+import {buildManualValues, buildManualWorkout} from './manualWorkout';
+import {usePaceConfirmation} from './usePaceConfirmation';
+import {buildWorkoutFormSchema} from './workoutForm';
 import {WorkoutFormLayout} from './WorkoutFormLayout';
 
 export function ManualEntryScreen({navigation, route}: RootScreenProps<'ManualEntry'>) {
@@ -25,32 +19,23 @@ export function ManualEntryScreen({navigation, route}: RootScreenProps<'ManualEn
   const [{lastActivityTypeId, lastPrivacy}, updatePreferences] = usePreferences();
   const [workoutId] = useState(() => generateUuid());
 
-  function buildInitialValues(): WorkoutFormValues {
-    const activityTypeId = route.params?.activityTypeId ?? lastActivityTypeId;
-    const startDate = moment(adapters.clock.getTimeMs()).startOf('minute').toDate();
-    const title = buildDefaultTitle(activityTypeId, startDate);
-    return {
-      ...pickDetails({...WORKOUT_DEFAULTS, title, privacy: lastPrivacy}),
-      activityTypeId,
-      startAtMs: startDate.getTime(),
-      duration: {hours: '', minutes: '', seconds: ''},
-      distance: '',
-      calories: '',
-    };
-  }
+  const [initialValues] = useState(() =>
+    buildManualValues(
+      route.params?.activityTypeId ?? lastActivityTypeId,
+      lastPrivacy,
+      adapters.clock.getTimeMs(),
+    ),
+  );
+  const confirmPace = usePaceConfirmation();
 
-  const [initialValues] = useState(buildInitialValues);
   const form = useForm({
     initialValues,
     validationSchema: () => buildWorkoutFormSchema(athlete.units, adapters.clock.getTimeMs()),
     onSubmit: async values => {
-      const fields: WorkoutFields = {
-        ...WORKOUT_DEFAULTS,
-        ...pickDetails(values),
-        ...parseManualFields(values, athlete),
-        activityTypeId: values.activityTypeId,
-        source: 'manual',
-      };
+      if (!(await confirmPace(values))) {
+        return;
+      }
+      const fields = buildManualWorkout(values, athlete);
       await workouts.createWorkout({id: workoutId, fields, track: null});
       updatePreferences({lastPrivacy: values.privacy});
       navigation.popTo('Tabs');

@@ -1,5 +1,5 @@
 /** The values and rules that manual entry and editing share. */
-import {mapValues} from 'lodash';
+import {mapValues, omit, omitBy, pick} from 'lodash';
 import moment from 'moment';
 import {type AnyObjectSchema, mixed, number, string} from 'yup';
 
@@ -9,15 +9,15 @@ import {
 } from '../../components/workout/workoutDetailsForm';
 import {i18n} from '../../core/i18n';
 import {hasDistance} from '../../domain/activityCatalog';
-import type {Athlete} from '../../domain/athlete';
 import {parseOptionalNumber} from '../../domain/numberInput';
 import {SECONDS_PER_HOUR, type Units} from '../../domain/units';
 import {
-  calculateWorkoutCalories,
+  isCalculated,
   MAX_WORKOUT_DURATION_S,
   MIN_WORKOUT_DURATION_S,
   type WorkoutFields,
 } from '../../domain/workout';
+import type {WorkoutEdit} from '../../domain/workoutEdit';
 import {
   buildDistanceSchema,
   convertDistanceInput,
@@ -26,26 +26,36 @@ import {
 } from '../../utils/distanceInput';
 import {getDistanceUnit, splitDuration} from '../../utils/format';
 import {buildNumberSchema, formatNumberInput} from '../../utils/validation';
+import {buildWorkoutTitle} from '../../utils/workoutTitle';
 
 const MAX_TYPED_CALORIES = 50_000;
+const DETAIL_FIELDS = [
+  'activityTypeId',
+  'title',
+  'notes',
+  'effort',
+  'privacy',
+  'isMapHidden',
+  'shoeId',
+] as const;
 
 export type DurationInput = Record<'hours' | 'minutes' | 'seconds', string>;
 
 export interface WorkoutFormValues extends WorkoutDetailsValues {
   activityTypeId: number;
   startAtMs: number;
+  /** The offset in which the start is shown. Null for the phone's time zone. */
+  utcOffsetMin: number | null;
+  /** Until the user picks a start, a new entry ends at this time. */
+  defaultEndAtMs: number | null;
+  isExcludedFromRecords: boolean;
   duration: DurationInput;
   distance: string;
   /** Empty for the estimate. */
   calories: string;
 }
 
-type TypedFields = Pick<
-  WorkoutFields,
-  'startAt' | 'utcOffsetMin' | 'durationS' | 'movingS' | 'distanceM' | 'calories'
->;
-
-function parseDurationInput({hours, minutes, seconds}: Partial<DurationInput>): number {
+export function parseDurationInput({hours, minutes, seconds}: Partial<DurationInput>): number {
   const parsePart = (text = ''): number => parseOptionalNumber(text) ?? 0;
   return Math.round(
     parsePart(hours) * SECONDS_PER_HOUR + parsePart(minutes) * 60 + parsePart(seconds),
@@ -78,7 +88,9 @@ export function buildWorkoutFormSchema(
       return message === null || context.createError({message});
     }),
     distance: string().when('activityTypeId', ([activityTypeId]) =>
-      buildDistanceSchema(getDistanceUnit(activityTypeId, units)),
+      hasDistance(activityTypeId)
+        ? buildDistanceSchema(getDistanceUnit(activityTypeId, units))
+        : string(),
     ),
     calories: buildNumberSchema({
       min: 0,
@@ -89,73 +101,95 @@ export function buildWorkoutFormSchema(
   });
 }
 
-export function pickDetails(values: WorkoutDetailsValues): WorkoutDetailsValues {
-  const {title, notes, effort, privacy, isMapHidden, shoeId} = values;
-  return {title: title.trim(), notes, effort, privacy, isMapHidden, shoeId};
-}
-
-export function convertWorkoutToValues(
-  workout: WorkoutFields,
-  athlete: Athlete,
-): WorkoutFormValues {
-  const distanceUnit = getDistanceUnit(workout.activityTypeId, athlete.units);
-  const isEstimate = workout.calories === calculateWorkoutCalories(workout, athlete);
+export function convertWorkoutToValues(workout: WorkoutFields, units: Units): WorkoutFormValues {
+  const distanceM = workout.distanceM ?? workout.retainedDistanceM ?? null;
   return {
-    ...pickDetails(workout),
-    activityTypeId: workout.activityTypeId,
+    ...pick(workout, DETAIL_FIELDS),
+    isExcludedFromRecords: workout.isExcludedFromRecords ?? false,
+    isTitleEntered: !isCalculated(workout, 'title'),
     startAtMs: Date.parse(workout.startAt),
+    utcOffsetMin: workout.utcOffsetMin,
+    defaultEndAtMs: null,
     duration: mapValues(splitDuration(workout.movingS), part => formatNumberInput(part || null)),
-    distance: formatDistanceInput(workout.distanceM, distanceUnit),
-    calories: isEstimate ? '' : formatNumberInput(workout.calories),
+    distance: formatDistanceInput(distanceM, getDistanceUnit(workout.activityTypeId, units)),
+    calories: isCalculated(workout, 'calories') ? '' : formatNumberInput(workout.calories),
   };
 }
 
-/** A value left as `original` showed it keeps its stored precision, pauses and UTC offset. */
-export function parseManualFields(
-  values: WorkoutFormValues,
-  athlete: Athlete,
-  original?: WorkoutFields,
-): TypedFields {
-  const {activityTypeId, startAtMs, distance} = values;
-  const startAt = new Date(startAtMs).toISOString();
-  const movingS = parseDurationInput(values.duration);
-  const isSameStart = original && Date.parse(original.startAt) === startAtMs;
-  const distanceUnit = getDistanceUnit(activityTypeId, athlete.units);
-  const isSameDistance =
-    original && formatDistanceInput(original.distanceM, distanceUnit) === distance;
-  const distanceM = isSameDistance
-    ? original.distanceM
-    : parseDistanceInput(distance, distanceUnit);
-  const summary = {activityTypeId, startAt, movingS, distanceM, avgHr: original?.avgHr ?? null};
+export function parseStart({
+  startAtMs,
+  utcOffsetMin,
+}: WorkoutFormValues): Pick<WorkoutFields, 'startAt' | 'utcOffsetMin'> {
   return {
-    startAt,
-    utcOffsetMin: isSameStart ? original.utcOffsetMin : moment(startAtMs).utcOffset(),
-    durationS: movingS === original?.movingS ? original.durationS : movingS,
-    movingS,
-    distanceM,
-    calories: parseOptionalNumber(values.calories) ?? calculateWorkoutCalories(summary, athlete),
+    startAt: new Date(startAtMs).toISOString(),
+    utcOffsetMin: utcOffsetMin ?? moment(startAtMs).utcOffset(),
   };
 }
 
-/** Drops a distance that the new type cannot have, and calories that the old type had. */
+/** Every value of the form. Null `calories` ask for the estimate. */
+export function parseWorkoutValues(
+  values: WorkoutFormValues,
+  units: Units,
+): Required<Omit<WorkoutEdit, 'trim'>> {
+  return {
+    ...pick(values, DETAIL_FIELDS),
+    title: values.title.trim(),
+    isExcludedFromRecords: values.isExcludedFromRecords,
+    startAt: parseStart(values).startAt,
+    movingS: parseDurationInput(values.duration),
+    distanceM: parseDistanceInput(values.distance, getDistanceUnit(values.activityTypeId, units)),
+    calories: parseOptionalNumber(values.calories),
+  };
+}
+
+function convertDistanceText(
+  values: WorkoutFormValues,
+  activityTypeId: number,
+  units: Units,
+): string {
+  return convertDistanceInput(
+    values.distance,
+    getDistanceUnit(values.activityTypeId, units),
+    getDistanceUnit(activityTypeId, units),
+  );
+}
+
+/** Only what the user changed, so every other value keeps its precision and any newer edit. */
+export function buildWorkoutEdit(
+  values: WorkoutFormValues,
+  initialValues: WorkoutFormValues,
+  units: Units,
+): WorkoutEdit {
+  const {activityTypeId} = values;
+  const distance = convertDistanceText(initialValues, activityTypeId, units);
+  const previous = {
+    ...parseWorkoutValues({...initialValues, activityTypeId, distance}, units),
+    activityTypeId: initialValues.activityTypeId,
+  };
+  const current = parseWorkoutValues(values, units);
+  const edit = omitBy(current, (value, key) => value === previous[key as keyof typeof previous]);
+  return values.isTitleEntered ? edit : omit(edit, 'title');
+}
+
+/** The distance stays, also while it is hidden. One that the user left alone converts without rounding twice. */
 export function changeActivityType(
   values: WorkoutFormValues,
   initialValues: WorkoutFormValues,
   activityTypeId: number,
   units: Units,
 ): WorkoutFormValues {
-  if (activityTypeId === values.activityTypeId) {
-    return values;
-  }
-  const distance = convertDistanceInput(
-    values.distance,
-    getDistanceUnit(values.activityTypeId, units),
-    getDistanceUnit(activityTypeId, units),
-  );
-  return {
-    ...values,
-    activityTypeId,
-    distance: hasDistance(activityTypeId) ? distance : '',
-    calories: values.calories === initialValues.calories ? '' : values.calories,
-  };
+  const isUntouched =
+    values.distance === convertDistanceText(initialValues, values.activityTypeId, units);
+  const distance = convertDistanceText(isUntouched ? initialValues : values, activityTypeId, units);
+  return {...values, activityTypeId, distance};
+}
+
+/** Updates the values that follow from others until the user sets them. */
+export function updateDefaultValues(values: WorkoutFormValues): WorkoutFormValues {
+  const durationS = Math.min(parseDurationInput(values.duration), MAX_WORKOUT_DURATION_S);
+  const startAtMs =
+    values.defaultEndAtMs === null ? values.startAtMs : values.defaultEndAtMs - durationS * 1000;
+  const start = parseStart({...values, startAtMs});
+  const title = values.isTitleEntered ? values.title : buildWorkoutTitle({...values, ...start});
+  return {...values, startAtMs, title};
 }

@@ -11,7 +11,7 @@ import {
 } from '../../domain/connections/healthWorkout';
 import type {Workout, WorkoutFields} from '../../domain/workout';
 import type {HealthWorkoutEntry} from '../../platform/healthStore';
-import {buildDefaultTitle} from '../../utils/workoutTitle';
+import {buildWorkoutTitle} from '../../utils/workoutTitle';
 import type {CoreServices} from '../coreServices';
 import {findWorkout, isWorkoutIdUsed} from '../database/workoutQueries';
 import type {NewWorkout} from '../database/workoutWrites';
@@ -43,7 +43,7 @@ async function loadEntry(
   return {
     fields: {
       ...fields,
-      title: buildDefaultTitle(fields.activityTypeId, new Date(fields.startAt)),
+      title: buildWorkoutTitle(fields),
       deviceId,
       deviceName: deviceName && truncate(deviceName, {length: MAX_DEVICE_NAME_LENGTH}),
     },

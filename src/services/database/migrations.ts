@@ -56,4 +56,10 @@ export const MIGRATIONS: string[][] = [
       replace(value, '"maker":', '"manufacturer":'), '"excludedMakers":', '"excludedManufacturers":'
     ) WHERE key = 'healthConnections'`,
   ],
+  [
+    'ALTER TABLE workouts ADD COLUMN pending_edits TEXT',
+    'ALTER TABLE workouts ADD COLUMN server_state TEXT',
+    // The next sync downloads every summary again, with its origins and edit times.
+    `UPDATE key_values SET value = json_set(value, '$.revision', 0) WHERE key = 'syncCursor'`,
+  ],
 ];

@@ -3,6 +3,16 @@ import {integer, real, sqliteTable, text} from 'drizzle-orm/sqlite-core';
 import type {RecordingOptions} from '../../domain/recording/recording';
 import type {AltitudeSource, ColumnarTrack} from '../../domain/track/trackPoint';
 import type {Workout, WorkoutFields} from '../../domain/workout';
+import type {EditKey} from '../../domain/workoutEdit';
+import type {Schemas} from '../api/schemas';
+
+/** When the user changed each value that the server has not confirmed. */
+export type PendingEdits = Partial<Record<EditKey, Schemas['EditTime']>>;
+
+export type ServerState = Pick<
+  Schemas['WorkoutResponse'],
+  'baseUpdatedAt' | 'editedAt' | 'trackVersion' | 'suggestedTrim'
+>;
 
 export const workouts = sqliteTable('workouts', {
   id: text().primaryKey(),
@@ -23,6 +33,10 @@ export const workouts = sqliteTable('workouts', {
   mutationId: text(),
   fieldErrors: text({mode: 'json'}).$type<Workout['fieldErrors']>(),
   fields: text({mode: 'json'}).$type<WorkoutFields>().notNull(),
+  /** Null with a `mutationId` is a change by release 1.0.0, which did not note its fields. */
+  pendingEdits: text({mode: 'json'}).$type<PendingEdits>(),
+  /** Null until the server has sent the workout. */
+  serverState: text({mode: 'json'}).$type<ServerState>(),
 });
 
 export const tracks = sqliteTable('tracks', {

@@ -1,5 +1,6 @@
 import {and, between, count, desc, eq, inArray, isNotNull, max, type SQL, sql} from 'drizzle-orm';
 
+import {isRun} from '../../domain/activityCatalog';
 import type {DayTotals, WorkoutFilter} from '../../domain/history';
 import type {ShoeUsage} from '../../domain/shoes';
 import type {ColumnarTrack} from '../../domain/track/trackPoint';
@@ -33,17 +34,41 @@ export async function isWorkoutIdUsed(
 }
 
 /** Follows a merge, so the id of a duplicate finds the workout that it became part of. */
-export async function findWorkout(
+export async function findMergedWorkoutRow(
   queryRunner: QueryRunner,
   workoutId: string,
-): Promise<Workout | null> {
+): Promise<WorkoutRow | undefined> {
   const tombstone = await queryRunner
     .select()
     .from(tombstones)
     .where(eq(tombstones.workoutId, workoutId))
     .get();
-  const row = await findWorkoutRow(queryRunner, tombstone?.mergedIntoId ?? workoutId);
+  return findWorkoutRow(queryRunner, tombstone?.mergedIntoId ?? workoutId);
+}
+
+/** Follows a merge. */
+export async function findWorkout(
+  queryRunner: QueryRunner,
+  workoutId: string,
+): Promise<Workout | null> {
+  const row = await findMergedWorkoutRow(queryRunner, workoutId);
   return row ? convertRowToWorkout(row) : null;
+}
+
+/** Those of `workoutIds` that this phone knows to be deleted, left out of records, or not runs. */
+export async function listIdsWithoutRecords(
+  queryRunner: QueryRunner,
+  workoutIds: string[],
+): Promise<string[]> {
+  const deletions = await queryRunner
+    .select()
+    .from(tombstones)
+    .where(inArray(tombstones.workoutId, workoutIds));
+  const rows = await queryRunner.select().from(workouts).where(inArray(workouts.id, workoutIds));
+  const excludedRows = rows.filter(
+    row => row.fields.isExcludedFromRecords || !isRun(row.activityTypeId),
+  );
+  return [...deletions.map(row => row.workoutId), ...excludedRows.map(row => row.id)];
 }
 
 function buildFilterCondition({activityTypeIds, dateRange}: WorkoutFilter): SQL | undefined {

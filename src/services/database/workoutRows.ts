@@ -2,7 +2,15 @@ import {ISO_DATE_FORMAT} from '../../domain/dates';
 import {getLocalStart, type Workout, type WorkoutFields} from '../../domain/workout';
 import type {WorkoutRow} from './schema';
 
-type SyncColumn = 'id' | 'hasTrack' | 'updatedAtMs' | 'revision' | 'mutationId' | 'fieldErrors';
+type SyncColumn =
+  | 'id'
+  | 'hasTrack'
+  | 'updatedAtMs'
+  | 'revision'
+  | 'mutationId'
+  | 'pendingEdits'
+  | 'serverState'
+  | 'fieldErrors';
 
 export function buildFieldColumns(fields: WorkoutFields): Omit<WorkoutRow, SyncColumn> {
   return {
@@ -25,11 +33,14 @@ function getSyncStatus(row: WorkoutRow): Workout['syncStatus'] {
 }
 
 export function convertRowToWorkout(row: WorkoutRow): Workout {
+  const isSuggestionOutdated = row.pendingEdits?.trim ?? row.pendingEdits?.activityTypeId;
   return {
     ...row.fields,
     id: row.id,
     localDate: row.localDate,
     hasTrack: row.hasTrack,
+    trackVersion: row.serverState?.trackVersion ?? 0,
+    suggestedTrim: isSuggestionOutdated ? null : (row.serverState?.suggestedTrim ?? null),
     syncStatus: getSyncStatus(row),
     fieldErrors: row.fieldErrors ?? [],
   };

@@ -2,10 +2,12 @@ import {eq} from 'drizzle-orm';
 import {v4 as generateUuid} from 'uuid';
 
 import {type ColumnarTrack, encodeTrack, type Track} from '../../domain/track/trackPoint';
-import type {EditableWorkoutFields, WorkoutFields} from '../../domain/workout';
+import type {WorkoutFields} from '../../domain/workout';
+import type {EditKey} from '../../domain/workoutEdit';
 import type {QueryRunner} from './database';
-import {tombstones, tracks, workouts} from './schema';
-import {findWorkoutRow, isWorkoutIdUsed} from './workoutQueries';
+import {addPendingEdits} from './editTimes';
+import {tombstones, tracks, type WorkoutRow, workouts} from './schema';
+import {isWorkoutIdUsed} from './workoutQueries';
 import {buildFieldColumns} from './workoutRows';
 
 export interface NewWorkout {
@@ -40,32 +42,32 @@ export async function insertWorkout(
     hasTrack,
     updatedAtMs: isFromDevice ? Date.parse(fields.startAt) : nowMs,
     mutationId: generateUuid(),
+    pendingEdits: {},
   });
   if (hasTrack) {
     await insertTrack(transaction, id, encodeTrack(track));
   }
 }
 
-export async function updateWorkoutFields(
+/** `editedKeys` are what the user changed; the other new values in `fields` follow from them. */
+export async function updateWorkoutRow(
   transaction: QueryRunner,
-  workoutId: string,
-  changes: Partial<EditableWorkoutFields>,
+  row: WorkoutRow,
+  {fields, editedKeys}: {fields: WorkoutFields; editedKeys: EditKey[]},
   nowMs: number,
 ): Promise<void> {
-  const row = await findWorkoutRow(transaction, workoutId);
-  if (!row) {
-    throw new Error(`workout ${workoutId} does not exist`);
-  }
+  const hasUnkeyedChange = row.mutationId !== null && row.pendingEdits === null;
   await transaction
     .update(workouts)
     .set({
-      ...buildFieldColumns({...row.fields, ...changes}),
-      // An edit must beat the version that it changed, even if this phone's clock is behind.
-      updatedAtMs: Math.max(nowMs, row.updatedAtMs + 1),
+      ...buildFieldColumns(fields),
+      ...(hasUnkeyedChange
+        ? {updatedAtMs: Math.max(nowMs, row.updatedAtMs + 1)}
+        : {pendingEdits: addPendingEdits(row, editedKeys, nowMs)}),
       mutationId: generateUuid(),
       fieldErrors: null,
     })
-    .where(eq(workouts.id, workoutId));
+    .where(eq(workouts.id, row.id));
 }
 
 export async function replaceWithTombstone(

@@ -32,6 +32,11 @@ export interface RecordingEvent extends SensorValues {
   timeMs: number;
 }
 
+/** A zero at the first point without a reading keeps the previous one from holding any longer. */
+function markDropout(reading: number | null, previousReading?: number | null): number | null {
+  return reading ?? (previousReading ? 0 : null);
+}
+
 /** One recording: it builds each point, stores it, and only then adds it to the totals. */
 export class Recording {
   readonly track: RecordingTrack;
@@ -158,6 +163,7 @@ export class Recording {
   /** Values are rounded to the precision that their sensors have, which halves the upload. */
   private buildPoint(timeMs: number, sensorValues: SensorValues, fix?: LocationFix): RecordedPoint {
     const {hr, cadence, strideM, barometricAltM} = sensorValues;
+    const previousPoint = this.track.lastRecordedPoint;
     const {altitudeSource, options} = this.row;
     return {
       t: timeMs,
@@ -166,9 +172,9 @@ export class Recording {
       lng: roundNullable(fix?.lng, 7),
       accuracyM: roundNullable(fix?.accuracyM, 1),
       altM: altitudeSource === 'barometer' ? barometricAltM : roundNullable(fix?.altM, 1),
-      hr,
-      cadence,
-      strideM,
+      hr: markDropout(hr, previousPoint?.hr),
+      cadence: markDropout(cadence, previousPoint?.cadence),
+      strideM: markDropout(strideM, previousPoint?.strideM),
       isAutoPauseEnabled:
         options.isAutoPauseEnabled &&
         supportsAutoPause(options.activityTypeId) &&

@@ -9,14 +9,13 @@ import type {NewWorkout} from '../database/workoutWrites';
 import type {Recording} from './Recording';
 
 /** What the user enters on the Save screen. `distanceM` is for activities without GPS. */
-export type WorkoutDetails = Pick<WorkoutFields, 'title'> &
-  Partial<
+export type WorkoutDetails = Pick<WorkoutFields, 'title'> & {isTitleEntered?: boolean} & Partial<
     Pick<WorkoutFields, 'notes' | 'effort' | 'privacy' | 'isMapHidden' | 'shoeId' | 'distanceM'>
   >;
 
 export function buildRecordedWorkout(
   recording: Recording,
-  details: WorkoutDetails,
+  {isTitleEntered, ...details}: WorkoutDetails,
   athlete: Athlete,
 ): NewWorkout {
   const {workoutId, startAt, durationS, options} = recording.buildSnapshot(
@@ -38,6 +37,12 @@ export function buildRecordedWorkout(
     goal: options.goal,
     shoeId: options.shoeId,
     ...details,
+    origins: {
+      activityTypeId: 'entered',
+      title: isTitleEntered ? 'entered' : 'calculated',
+      notes: details.notes ? 'entered' : 'calculated',
+      distanceM: details.distanceM ? 'entered' : 'calculated',
+    },
   };
   // A typed distance changes the speed, and with it the MET value.
   return {

@@ -67,14 +67,18 @@ export class WorkoutSync {
     // The first pull detects a restored server before anything is pushed to it.
     let hasChanges = await pullChanges(this.dependencies);
     this.store.setState({isInitialDownload: false});
+    const failedIds: string[] = [];
     // A later pull can detect a restore too, which makes every workout pending again.
-    while (await pushChanges(this.dependencies)) {
+    while (await pushChanges(this.dependencies, failedIds)) {
       hasChanges = true;
       await pullChanges(this.dependencies);
     }
     if (hasChanges) {
       // Records, plans and the feed are derived from workouts.
       this.dependencies.cache.invalidateServerData();
+    }
+    if (failedIds.length > 0) {
+      throw new Error(`the server failed on the mutations of workouts ${failedIds.join(', ')}`);
     }
   }
 }

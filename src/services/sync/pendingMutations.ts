@@ -1,41 +1,23 @@
-import {and, eq, isNotNull, isNull} from 'drizzle-orm';
-import {omit} from 'lodash';
+import {and, eq, isNotNull, isNull, notInArray} from 'drizzle-orm';
 import {v4 as generateUuid} from 'uuid';
 
 import type {WorkoutMutation} from '../api/workouts.api';
 import type {QueryRunner} from '../database/database';
-import {tombstones, type WorkoutRow, workouts} from '../database/schema';
-import {findTrack} from '../database/workoutQueries';
+import {tombstones, workouts} from '../database/schema';
+import {buildWorkoutMutation} from './workoutMutation';
 
 const MAX_BATCH_MUTATION_COUNT = 100;
 const MAX_BATCH_BYTES = 1_000_000;
 
-async function buildMutation(queryRunner: QueryRunner, row: WorkoutRow): Promise<WorkoutMutation> {
-  const header = {
-    mutationId: row.mutationId!,
-    workoutId: row.id,
-    updatedAt: new Date(row.updatedAtMs).toISOString(),
-  };
-  if (row.revision === null) {
-    return {
-      ...header,
-      kind: 'create',
-      workout: row.fields,
-      track: await findTrack(queryRunner, row.id),
-    };
-  }
-  const editableFields = omit(row.fields, 'source', 'routeId', 'deviceId', 'deviceName', 'goal');
-  return {...header, kind: 'edit', workout: editableFields};
-}
-
 async function buildDeletionBatch(
   queryRunner: QueryRunner,
   nowMs: number,
+  skippedIds: string[],
 ): Promise<WorkoutMutation[]> {
   const rows = await queryRunner
     .select()
     .from(tombstones)
-    .where(eq(tombstones.isSynced, false))
+    .where(and(eq(tombstones.isSynced, false), notInArray(tombstones.workoutId, skippedIds)))
     .limit(MAX_BATCH_MUTATION_COUNT);
   const updatedAt = new Date(nowMs).toISOString();
   return rows.map(({workoutId}) => ({
@@ -47,17 +29,26 @@ async function buildDeletionBatch(
 }
 
 /** A workout that alone exceeds MAX_BATCH_BYTES gets a batch of its own. */
-async function buildUploadBatch(queryRunner: QueryRunner): Promise<WorkoutMutation[]> {
+async function buildUploadBatch(
+  queryRunner: QueryRunner,
+  skippedIds: string[],
+): Promise<WorkoutMutation[]> {
   const rows = await queryRunner
     .select()
     .from(workouts)
-    .where(and(isNotNull(workouts.mutationId), isNull(workouts.fieldErrors)))
+    .where(
+      and(
+        isNotNull(workouts.mutationId),
+        isNull(workouts.fieldErrors),
+        notInArray(workouts.id, skippedIds),
+      ),
+    )
     .orderBy(workouts.startAtMs)
     .limit(MAX_BATCH_MUTATION_COUNT);
   const batch: WorkoutMutation[] = [];
   let batchBytes = 0;
   for (const row of rows) {
-    const mutation = await buildMutation(queryRunner, row);
+    const mutation = await buildWorkoutMutation(queryRunner, row);
     batchBytes += JSON.stringify(mutation).length;
     if (batch.length > 0 && batchBytes > MAX_BATCH_BYTES) {
       break;
@@ -71,7 +62,8 @@ async function buildUploadBatch(queryRunner: QueryRunner): Promise<WorkoutMutati
 export async function buildNextBatch(
   queryRunner: QueryRunner,
   nowMs: number,
+  skippedIds: string[],
 ): Promise<WorkoutMutation[]> {
-  const deletions = await buildDeletionBatch(queryRunner, nowMs);
-  return deletions.length > 0 ? deletions : buildUploadBatch(queryRunner);
+  const deletions = await buildDeletionBatch(queryRunner, nowMs, skippedIds);
+  return deletions.length > 0 ? deletions : buildUploadBatch(queryRunner, skippedIds);
 }

@@ -28,27 +28,45 @@ async function sendBatch(api: ApiClient, mutations: WorkoutMutation[]): Promise<
   }
 }
 
+function isInternalError(result: MutationResult): boolean {
+  return result.status === 'rejected' && result.fieldErrors[0]?.code === 'internal_error';
+}
+
 /** Returns false if no change was pending. */
-async function pushNextBatch(dependencies: SyncDependencies): Promise<boolean> {
+async function pushNextBatch(
+  dependencies: SyncDependencies,
+  failedIds: string[],
+): Promise<boolean> {
   const {api, clock, database, cache} = dependencies;
-  const mutations = await buildNextBatch(database, clock.getTimeMs());
+  const mutations = await buildNextBatch(database, clock.getTimeMs(), failedIds);
   if (mutations.length === 0) {
     return false;
   }
   const results = await sendBatch(api, mutations);
   await database.runTransaction(async transaction => {
     for (const [index, mutation] of mutations.entries()) {
-      await applyMutationResult(transaction, mutation, results[index]!);
+      const result = results[index]!;
+      if (isInternalError(result)) {
+        failedIds.push(mutation.workoutId);
+      } else {
+        await applyMutationResult(transaction, mutation, result);
+      }
     }
   });
   cache.invalidateWorkouts();
   return true;
 }
 
-/** Uploads every pending change, with one batch in memory. Returns whether there were any. */
-export async function pushChanges(dependencies: SyncDependencies): Promise<boolean> {
+/**
+ * Uploads every pending change, with one batch in memory. Returns whether there were any.
+ * A workout on which the server failed stays pending, is added to `failedIds` and is then skipped.
+ */
+export async function pushChanges(
+  dependencies: SyncDependencies,
+  failedIds: string[],
+): Promise<boolean> {
   let hasChanges = false;
-  while (await pushNextBatch(dependencies)) {
+  while (await pushNextBatch(dependencies, failedIds)) {
     hasChanges = true;
   }
   return hasChanges;

@@ -1,21 +1,52 @@
 import {and, eq, isNull} from 'drizzle-orm';
-import {isEqual} from 'lodash';
+import {omit, pick} from 'lodash';
 import {v4 as generateUuid} from 'uuid';
 
-import {getTrackSignature} from '../../domain/trackSignature';
+import type {WorkoutFields} from '../../domain/workout';
 import type {MutationResult, ServerWorkout, Tombstone, WorkoutMutation} from '../api/workouts.api';
 import type {QueryRunner} from '../database/database';
+import {listStoredEdits, removeConfirmedEdits} from '../database/editTimes';
+import type {ServerState, WorkoutRow} from '../database/schema';
 import {tombstones, tracks, workouts} from '../database/schema';
 import {findWorkoutRow, hasTombstone} from '../database/workoutQueries';
 import {buildFieldColumns} from '../database/workoutRows';
 import {replaceWithTombstone} from '../database/workoutWrites';
+
+const SERVER_STATE_FIELDS = ['baseUpdatedAt', 'editedAt', 'trackVersion', 'suggestedTrim'] as const;
+
+function splitServerWorkout(serverWorkout: ServerWorkout): {
+  fields: WorkoutFields;
+  serverState: ServerState;
+} {
+  const serverState = pick(serverWorkout, SERVER_STATE_FIELDS);
+  return {
+    fields: omit(serverWorkout, [
+      'id',
+      'revision',
+      'updatedAt',
+      'hasTrack',
+      ...SERVER_STATE_FIELDS,
+    ]),
+    serverState,
+  };
+}
+
+/** Release 1.0.0 stored no track version, so there any change may have replaced the track. */
+function isTrackOutdated(row: WorkoutRow, {revision, trackVersion}: ServerWorkout): boolean {
+  const isVersionUnknown = row.serverState === null && row.revision !== null;
+  return (
+    trackVersion > (row.serverState?.trackVersion ?? 0) ||
+    (isVersionUnknown && row.revision !== revision)
+  );
+}
 
 /** Stores the server's version, unless this phone has a change that it has not uploaded yet. */
 export async function applyServerWorkout(
   transaction: QueryRunner,
   serverWorkout: ServerWorkout,
 ): Promise<void> {
-  const {id, revision, updatedAt, hasTrack, ...fields} = serverWorkout;
+  const {id, revision, updatedAt, hasTrack} = serverWorkout;
+  const {fields, serverState} = splitServerWorkout(serverWorkout);
   if (await hasTombstone(transaction, id)) {
     return;
   }
@@ -29,13 +60,15 @@ export async function applyServerWorkout(
       .where(eq(workouts.id, id));
     return;
   }
-  if (row && hasTrack && !isEqual(getTrackSignature(row.fields), getTrackSignature(fields))) {
+  if (row && hasTrack && isTrackOutdated(row, serverWorkout)) {
     await transaction.delete(tracks).where(eq(tracks.workoutId, id));
   }
   const values = {
     ...buildFieldColumns(fields),
     revision,
     hasTrack,
+    serverState,
+    pendingEdits: null,
     updatedAtMs: Date.parse(updatedAt),
   };
   await transaction
@@ -56,16 +89,39 @@ export async function applyServerTombstone(
   await replaceWithTombstone(transaction, {workoutId, mergedIntoId, isSynced: true});
 }
 
+/** An edit made during the request has a new mutationId, and stays pending. */
+async function confirmMutation(
+  transaction: QueryRunner,
+  mutation: WorkoutMutation,
+  serverWorkout: ServerWorkout,
+): Promise<void> {
+  const row = await findWorkoutRow(transaction, mutation.workoutId);
+  const isRow = eq(workouts.id, mutation.workoutId);
+  if (row?.mutationId === mutation.mutationId) {
+    await transaction
+      .update(workouts)
+      .set({mutationId: null, revision: serverWorkout.revision})
+      .where(isRow);
+  } else if (row?.pendingEdits && mutation.kind !== 'delete') {
+    const pendingEdits = removeConfirmedEdits(
+      row.pendingEdits,
+      mutation.editTimes ?? {},
+      serverWorkout,
+    );
+    await transaction.update(workouts).set({pendingEdits}).where(isRow);
+  }
+}
+
 export async function applyMutationResult(
   transaction: QueryRunner,
-  {kind, workoutId, mutationId}: WorkoutMutation,
+  mutation: WorkoutMutation,
   result: MutationResult,
 ): Promise<void> {
-  // An edit made during the request has a new mutationId, and stays pending.
+  const {kind, workoutId, mutationId} = mutation;
   const isUploadedVersion = and(eq(workouts.id, workoutId), eq(workouts.mutationId, mutationId));
   switch (result.status) {
     case 'stored':
-      await transaction.update(workouts).set({mutationId: null}).where(isUploadedVersion);
+      await confirmMutation(transaction, mutation, result.workout);
       return applyServerWorkout(transaction, result.workout);
     case 'deleted':
       await transaction.update(workouts).set({mutationId: null}).where(isUploadedVersion);
@@ -87,9 +143,20 @@ export async function applyMutationResult(
  * become pending. The pull that follows turns the workouts that it does have into small edits.
  */
 export async function markEverythingUnsynced(transaction: QueryRunner): Promise<void> {
-  await transaction
-    .update(workouts)
-    .set({revision: null, mutationId: generateUuid(), fieldErrors: null});
+  const {id, serverState, pendingEdits} = workouts;
+  for (const row of await transaction.select({id, serverState, pendingEdits}).from(workouts)) {
+    await transaction
+      .update(workouts)
+      .set({
+        revision: null,
+        mutationId: generateUuid(),
+        pendingEdits: row.serverState
+          ? {...listStoredEdits(row.serverState), ...row.pendingEdits}
+          : row.pendingEdits,
+        fieldErrors: null,
+      })
+      .where(eq(id, row.id));
+  }
   await transaction
     .update(tombstones)
     .set({isSynced: false})

@@ -7,5 +7,5 @@ export interface SyncDependencies {
   api: ApiClient;
   clock: Clock;
   database: Database;
-  cache: AccountCache;
+  cache: Pick<AccountCache, 'invalidateWorkouts' | 'invalidateServerData'>;
 }

@@ -46,6 +46,12 @@ function convertWatchWorkout(
     utcOffsetMin: workout.utcOffsetMin,
     deviceName: workout.deviceName,
     shoeId,
+    replacesWorkoutId: workout.replacesWorkoutId ?? null,
+    origins: {
+      activityTypeId: 'stated',
+      movingS: 'stated',
+      distanceM: workout.distanceM ? 'stated' : 'calculated',
+    },
   };
   const calories = calculateWorkoutCalories(fields, athlete);
   return {id: workout.workoutId, fields: {...fields, calories}, track};

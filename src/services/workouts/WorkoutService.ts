@@ -1,22 +1,26 @@
+import {isEmpty} from 'lodash';
 import mitt from 'mitt';
 
+import type {Athlete} from '../../domain/athlete';
 import {decodeTrack, type Track} from '../../domain/track/trackPoint';
-import type {EditableWorkoutFields} from '../../domain/workout';
+import {affectsTotals, type WorkoutEdit} from '../../domain/workoutEdit';
 import {fetchTrack} from '../api/workouts.api';
 import type {QueryRunner} from '../database/database';
-import {findTrack, hasTombstone} from '../database/workoutQueries';
+import {findMergedWorkoutRow, findTrack, hasTombstone} from '../database/workoutQueries';
 import {
   insertTrack,
   insertWorkout,
   type NewWorkout,
   replaceWithTombstone,
-  updateWorkoutFields,
+  updateWorkoutRow,
 } from '../database/workoutWrites';
 import type {SyncDependencies} from '../sync/syncDependencies';
 import type {WorkoutSync} from '../sync/WorkoutSync';
+import {buildWorkoutChange} from './workoutChange';
 
 interface Dependencies extends SyncDependencies {
   workoutSync: WorkoutSync;
+  getAthlete(): Athlete;
 }
 
 type TransactionWork = (transaction: QueryRunner) => Promise<void>;
@@ -36,11 +40,21 @@ export class WorkoutService {
     this.events.emit('created', workout);
   }
 
-  async updateWorkout(workoutId: string, changes: Partial<EditableWorkoutFields>): Promise<void> {
-    const nowMs = this.dependencies.clock.getTimeMs();
-    await this.commitChange(transaction =>
-      updateWorkoutFields(transaction, workoutId, changes, nowMs),
-    );
+  /** Applies `edit` to the workout as it is now, which may differ from what the form showed. */
+  async updateWorkout(workoutId: string, edit: WorkoutEdit): Promise<void> {
+    if (isEmpty(edit)) {
+      return;
+    }
+    const {clock, getAthlete} = this.dependencies;
+    const track = affectsTotals(edit) ? await this.loadTrackForEdit(workoutId, edit) : null;
+    await this.commitChange(async transaction => {
+      const row = await findMergedWorkoutRow(transaction, workoutId);
+      if (!row) {
+        throw new Error(`workout ${workoutId} does not exist`);
+      }
+      const change = buildWorkoutChange(row.fields, edit, track, getAthlete());
+      await updateWorkoutRow(transaction, row, change, clock.getTimeMs());
+    });
   }
 
   async deleteWorkout(workoutId: string, additionalWork?: TransactionWork): Promise<void> {
@@ -64,6 +78,15 @@ export class WorkoutService {
       }
     });
     return decodeTrack(downloadedTrack);
+  }
+
+  /** Only a trim needs a download. The server measures everything else again anyway. */
+  private async loadTrackForEdit(workoutId: string, edit: WorkoutEdit): Promise<Track | null> {
+    const {database} = this.dependencies;
+    const row = await findMergedWorkoutRow(database, workoutId);
+    const {trim = row?.fields.trim} = edit;
+    const canLoad = row && (trim || (await findTrack(database, row.id)));
+    return canLoad ? this.loadTrack(row.id) : null;
   }
 
   private async commitChange(work: TransactionWork): Promise<void> {

@@ -50,7 +50,7 @@ it('downloads a track again after a merge has added its altitude', async () => {
   const {server} = phone;
   const workoutId = await phone.createWorkout({}, buildStraightTrack({distanceM: 40}));
   server.tracks.get(workoutId).altM.fill(12);
-  Object.assign(server.workouts.get(workoutId), {elevGainM: 0, revision: ++server.revision});
+  Object.assign(server.workouts.get(workoutId), {trackVersion: 1, revision: ++server.revision});
 
   await syncPhone(phone);
 

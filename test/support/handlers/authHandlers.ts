@@ -1,3 +1,6 @@
+import {omit} from 'lodash';
+
+import {getVoiceSettings} from '../../../src/domain/athlete';
 import type {InMemoryServer} from '../InMemoryServer';
 
 export function registerAuthHandlers(server: InMemoryServer) {
@@ -13,5 +16,11 @@ export function registerAuthHandlers(server: InMemoryServer) {
   server.setHandler('POST /auth/refresh', issueTokens);
   server.setHandler('POST /auth/sign-out', () => null);
   server.setHandler('GET /me', () => server.user);
-  server.setHandler('PUT /me', ({body}) => Object.assign(server.user, body));
+  server.setHandler('PUT /me', ({body}) => {
+    const voiceSettings = body.voiceSettings && {
+      ...getVoiceSettings(server.user),
+      ...body.voiceSettings,
+    };
+    return Object.assign(server.user, omit(body, 'updatedAt'), voiceSettings && {voiceSettings});
+  });
 }

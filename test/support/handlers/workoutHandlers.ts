@@ -1,14 +1,31 @@
-import {orderBy, sortBy} from 'lodash';
+import {orderBy, pick, sortBy} from 'lodash';
 
+import {decodeTrack} from '../../../src/domain/track/trackPoint';
 import type {
   MutationResult,
   WorkoutChanges,
   WorkoutMutation,
 } from '../../../src/services/api/workouts.api';
+import {buildWorkoutChange} from '../../../src/services/workouts/workoutChange';
 import type {InMemoryServer} from '../InMemoryServer';
 
 const CHANGES_PAGE_SIZE = 200;
 const NEWEST_PAGE_SIZE = 50;
+
+/** The real server recalculates what follows from an edit, as the app does. */
+function applyEdit(server: InMemoryServer, {workoutId, workout, editTimes}: WorkoutMutation) {
+  if (!editTimes) {
+    return workout;
+  }
+  const track = server.tracks.get(workoutId);
+  const edit = pick(workout, Object.keys(editTimes));
+  return buildWorkoutChange(
+    server.workouts.get(workoutId),
+    edit,
+    track && decodeTrack(track),
+    server.user,
+  ).fields;
+}
 
 function storeMutation(server: InMemoryServer, mutation: WorkoutMutation): MutationResult {
   const {workoutId, updatedAt} = mutation;
@@ -24,8 +41,12 @@ function storeMutation(server: InMemoryServer, mutation: WorkoutMutation): Mutat
   }
   const hasTrack = server.tracks.has(workoutId);
   const workout = {
+    baseUpdatedAt: updatedAt,
+    editedAt: {},
+    trackVersion: 0,
+    suggestedTrim: null,
     ...server.workouts.get(workoutId),
-    ...mutation.workout,
+    ...(mutation.kind === 'edit' ? applyEdit(server, mutation) : mutation.workout),
     id: workoutId,
     revision,
     updatedAt,

@@ -9,7 +9,17 @@ from numpy.typing import NDArray
 
 from waypace.tracks.schemas import AltitudeSource
 
-SAMPLE_COLUMNS = ("time_s", "lat", "lng", "alt_m", "accuracy_m", "hr", "cadence", "stride_m")
+SAMPLE_COLUMNS = (
+    "time_s",
+    "lat",
+    "lng",
+    "alt_m",
+    "accuracy_m",
+    "hr",
+    "cadence",
+    "stride_m",
+    "distance_m",
+)
 SAMPLE_DTYPE = [(name, float) for name in SAMPLE_COLUMNS]
 
 # A structured array of SAMPLE_DTYPE. `time_s` is Unix time; NaN is a missing value.

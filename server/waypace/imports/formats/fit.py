@@ -1,7 +1,7 @@
 """FIT activities and courses."""
 
 from dataclasses import replace
-from math import inf, isnan, nan
+from math import inf, isnan
 
 import numpy as np
 from fitdecode import FIT_UTC_REFERENCE
@@ -134,18 +134,17 @@ def _convert_to_samples(records: Samples) -> Samples:
     samples["hr"] = records["heart_rate"]
     samples["cadence"] = records["cadence"] + np.nan_to_num(records["fractional_cadence"])
     samples["stride_m"] = records["step_length"] / 1000
+    samples["distance_m"] = records["distance"]
     return samples
 
 
 def _read_totals(session: Message, records: Samples) -> dict[str, float]:
     # The profile renames avg_cadence in a running session.
     cadence = get_number(session, "avg_running_cadence", get_number(session, "avg_cadence"))
-    distances_m = records["distance"][records["distance"] >= 0]
-    recorded_distance_m = distances_m[-1] - distances_m[0] if len(distances_m) else nan
     return {
         "duration_s": get_number(session, "total_elapsed_time"),
         "moving_s": get_number(session, "total_timer_time"),
-        "distance_m": get_number(session, "total_distance", recorded_distance_m),
+        "distance_m": get_number(session, "total_distance"),
         "elev_gain_m": get_number(session, "total_ascent"),
         "calories": get_number(session, "total_calories"),
         "avg_hr": get_number(session, "avg_heart_rate"),

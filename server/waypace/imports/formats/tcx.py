@@ -7,7 +7,7 @@ import numpy as np
 from waypace.imports.formats.decoded import DecodedActivity
 from waypace.imports.formats.xml_document import Element, XmlDocument
 from waypace.tracks.geo import FloatArray
-from waypace.tracks.measurement import average_readings
+from waypace.tracks.readings import average_readings
 
 # Every lap starts a new Track element, so between laps only a longer gap is a pause.
 MAX_GAP_BETWEEN_LAPS_S = 30

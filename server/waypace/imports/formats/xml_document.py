@@ -31,6 +31,7 @@ ELEMENT_NAMES_BY_COLUMN = {
     "accuracy_m": ("hacc", "accuracy", "accuracy_horizontal"),
     "hr": ("hr", "heartrate", "heartratebpm"),
     "cadence": ("cad", "cadence", "runcadence"),
+    "distance_m": ("distancemeters",),
 }
 COLUMN_INDEXES_BY_ELEMENT_NAME = {
     element_name: SAMPLE_COLUMNS.index(column)

@@ -17,6 +17,7 @@ VALID_RANGES = {
     "hr": (1, 254),
     "cadence": (0, 254),
     "stride_m": (0, 10),
+    "distance_m": (0, 20_000_000),
 }
 MIN_MOVING_SPEED_MPS = 0.5
 MIN_UNMARKED_PAUSE_S = 60
@@ -68,6 +69,12 @@ def calculate_median_speed_mps(samples: Samples) -> float | None:
     return float(np.median(moving_speeds_mps)) if len(moving_speeds_mps) else None
 
 
+def sum_device_distance_m(samples: Samples) -> float:
+    """The device's counter can restart at a lap."""
+    distances_m = samples["distance_m"][~np.isnan(samples["distance_m"])]
+    return float(np.maximum(np.diff(distances_m), 0).sum())
+
+
 def _find_unmarked_resume_times_s(samples: Samples) -> FloatArray:
     """A long gap is a pause if the position barely changed, and lost signal otherwise."""
     intervals_s, speeds_mps = _measure_steps(samples)
@@ -105,4 +112,7 @@ def build_track(activity: DecodedActivity, cadence_factor: int) -> Track | None:
         hr=_convert_to_list(samples["hr"], 0),
         cadence=_convert_to_list(samples["cadence"] * cadence_factor, 0),
         stride_m=_convert_to_list(samples["stride_m"], 3),
+        distance_m=_convert_to_list(samples["distance_m"], 2)
+        if sum_device_distance_m(samples)
+        else None,
     )

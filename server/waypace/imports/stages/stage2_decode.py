@@ -37,8 +37,7 @@ def _decode_archived_workout(content: bytes) -> ArchivedWorkout:
         raise FileRefusedError("file_too_large", "the JSON has more values than a track can hold")
     try:
         archived = ArchivedWorkout.model_validate_json(content)
-        fields = archived.build_workout_fields()
-        validate_workout(fields, fields.source)
+        validate_workout(archived.build_workout_fields())
         archived.build_dynamics()
     except (ValidationError, InvalidRequestError) as error:
         raise FileRefusedError("unsupported_format", "the JSON is not a Waypace workout") from error

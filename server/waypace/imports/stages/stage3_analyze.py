@@ -25,6 +25,7 @@ from waypace.workouts.schemas import MAX_DURATION_S, WorkoutMetrics
 
 MIN_GAP_BETWEEN_WORKOUTS_S = 6 * 3600
 MAX_ROUTE_POINT_COUNT = 3_000
+MAX_ELAPSED_TIME_ERROR_S = 30
 
 
 @dataclass
@@ -117,6 +118,14 @@ def _choose_start_time_s(activity: DecodedActivity) -> float:
     return activity.start_time_s if is_plausible else first_time_s
 
 
+def _choose_duration_s(stated_totals: dict[str, float], span_s: float) -> int:
+    """Some devices leave their pauses out of the elapsed time, which the points then outlast."""
+    elapsed_s = stated_totals.get("duration_s", span_s)
+    if elapsed_s + MAX_ELAPSED_TIME_ERROR_S < span_s <= MAX_DURATION_S:
+        elapsed_s = span_s
+    return round_half_up(max(elapsed_s, stated_totals.get("moving_s", 0)))
+
+
 def _estimate_speed_mps(activity: DecodedActivity) -> float | None:
     totals = activity.stated_totals
     if "distance_m" in totals and "moving_s" in totals:
@@ -125,10 +134,11 @@ def _estimate_speed_mps(activity: DecodedActivity) -> float | None:
 
 
 def _analyze_workout(activity: DecodedActivity) -> AnalyzedWorkout | FileRefusedError:
-    totals = activity.stated_totals
+    device_totals = {"distance_m": sample_rules.sum_device_distance_m(activity.samples)}
+    totals = activity.stated_totals = select_valid_totals(device_totals) | activity.stated_totals
     start_time_s = _choose_start_time_s(activity)
     span_s = activity.samples["time_s"].max(initial=start_time_s) - start_time_s
-    duration_s = round_half_up(max(totals.get("duration_s", span_s), totals.get("moving_s", 0)))
+    duration_s = _choose_duration_s(totals, span_s)
     if duration_s > MAX_DURATION_S:
         return FileRefusedError(
             "too_long", f"duration_s must be at most {MAX_DURATION_S}, got {duration_s}"

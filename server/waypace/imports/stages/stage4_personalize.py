@@ -13,20 +13,25 @@ from waypace.imports.stages.stage3_analyze import AnalyzedItem, AnalyzedWorkout
 from waypace.imports.text import sanitize_text
 from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.users.models import User
+from waypace.workouts.assumed_origins import add_missing_origins
 from waypace.workouts.calories import calculate_workout_calories
 from waypace.workouts.default_title import build_default_title
 from waypace.workouts.schemas import (
     MAX_NOTES_LENGTH,
     MAX_UTC_OFFSET_MIN,
     MIN_UTC_OFFSET_MIN,
+    ValueOrigins,
     WorkoutFields,
 )
 
-# Apps name an untitled track after its file, its number or its start time.
+# A year, month and day, such as 2024-05-03, 3/5/24, 20240503, "3 May 2024" or "May 3, 2024".
+DATE = r"(\d{1,4}[-./]\d\d?[-./]\d{2,4}|\d{8}|\d\d?\.? \w+\.? \d{4}|\w+\.? \d\d?, \d{4})"
+TIME = r"\d\d?:\d\d(:\d\d)?( ?[ap]m|z)?"
+# Apps name an untitled track after its file, its id or number, its date, or its start time.
 GENERATED_TITLE_PATTERN = re.compile(
-    r"^[\d\s_.,:/#()+-]*$|\.(gpx|tcx|fit)$|\d{4}\b.*\d:\d\d(:\d\d|[ap]m)"
+    rf"^$|\.(gpx|tcx|fit)$|^#?(0\d+|\d{{6,}})$|^#\d+$|^{DATE}[\d\s_#:-]*$|{DATE}[ ,t]+{TIME}$",
+    re.IGNORECASE,
 )
-
 
 PersonalizedItem = IncomingWorkout | OfferedRoute | FileRefusedError
 
@@ -35,7 +40,8 @@ def personalize_item(item: AnalyzedItem, user: User) -> PersonalizedItem:
     if isinstance(item, OfferedRoute | FileRefusedError):
         return item
     if isinstance(item, ArchivedWorkout):
-        fields = item.build_workout_fields().model_copy(update={"privacy": "private"})
+        fields = item.build_workout_fields().replace_values(privacy="private")
+        fields = add_missing_origins(fields, user, may_be_edited=True)
         return IncomingWorkout(
             fields, item.track, item.build_dynamics(), exported_workout_id=item.id
         )
@@ -43,7 +49,6 @@ def personalize_item(item: AnalyzedItem, user: User) -> PersonalizedItem:
         _build_fields(item, user),
         item.track,
         item.dynamics,
-        is_type_inferred=item.is_type_inferred,
         is_damaged=item.activity.is_damaged,
     )
     with suppress(ValueError):
@@ -62,10 +67,21 @@ def _choose_utc_offset_min(workout: AnalyzedWorkout, user: User) -> int:
     return (utc_offset or timedelta()) // timedelta(minutes=1)
 
 
+def _build_origins(workout: AnalyzedWorkout, *, has_title: bool) -> ValueOrigins:
+    stated_totals = workout.activity.stated_totals
+    is_stated = dict.fromkeys(stated_totals.keys() & ValueOrigins.model_fields, True) | {
+        "activity_type_id": not workout.is_type_inferred,
+        "title": has_title,
+        "notes": bool(workout.activity.notes),
+    }
+    return ValueOrigins.model_validate({name: "stated" for name in is_stated if is_stated[name]})
+
+
 def _build_fields(workout: AnalyzedWorkout, user: User) -> WorkoutFields:
     utc_offset_min = _choose_utc_offset_min(workout, user)
     title = sanitize_text(workout.activity.title)
-    if GENERATED_TITLE_PATTERN.search(title):
+    has_title = not GENERATED_TITLE_PATTERN.search(title)
+    if not has_title:
         local_start = workout.start_at + timedelta(minutes=utc_offset_min)
         title = build_default_title(workout.activity_type_id, local_start.hour)
     fields = WorkoutFields(
@@ -85,6 +101,7 @@ def _build_fields(workout: AnalyzedWorkout, user: User) -> WorkoutFields:
         route_id=None,
         device_id=None,
         goal=None,
+        origins=_build_origins(workout, has_title=has_title),
     )
     fields.calories = fields.calories or calculate_workout_calories(user, fields)
     return fields

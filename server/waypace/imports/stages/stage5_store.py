@@ -43,13 +43,15 @@ async def _store_workout(
         workout_id = await _resolve_exported_id(db_session, user, incoming.exported_workout_id)
         if await db_session.get(Workout, workout_id) is not None:
             return "skipped", workout_id
-    duplicate = await merge_into_duplicate(db_session, user, incoming)
+    duplicate = await merge_into_duplicate(db_session, user, incoming, copy_id=uuid4())
     # Unlike a device sync, a file import restores a deleted workout.
     if duplicate is not None and duplicate.workout_id is not None:
         outcome: ImportOutcome = "merged" if duplicate.has_gained_values else "skipped"
         return outcome, duplicate.workout_id
+    # Stamped with its start, an import loses to any edit of a copy that is still on a phone.
+    updated_at = min(incoming.fields.start_at, datetime.now(UTC))
     await create_unique_workout(
-        db_session, user, incoming, workout_id=workout_id, updated_at=datetime.now(UTC)
+        db_session, user, incoming, workout_id=workout_id, updated_at=updated_at
     )
     return "imported", workout_id
 
