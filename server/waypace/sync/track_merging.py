@@ -2,7 +2,7 @@
 
 from collections.abc import Callable, Sequence
 from math import isnan
-from typing import Any, TypeVar
+from typing import Any
 
 import numpy as np
 
@@ -16,7 +16,6 @@ from waypace.tracks.schemas import Track
 MIN_EQUAL_COVERAGE = 0.95
 SENSOR_COLUMNS = ("hr", "cadence", "stride_m")
 
-Item = TypeVar("Item")
 
 
 def measure_coverage_s(track: Track | None, column: str) -> float:
@@ -67,7 +66,7 @@ def merge_tracks(base: Track, other_tracks: Sequence[Track]) -> Track:
     return Track.model_validate(dict(base) | columns)
 
 
-def _sort_by_coverage(items: Sequence[Item], measure_s: Callable[[Item], float]) -> list[Item]:
+def _sort_by_coverage[Item](items: Sequence[Item], measure_s: Callable[[Item], float]) -> list[Item]:
     coverages_s = [measure_s(item) for item in items]
     full_coverage_s = MIN_EQUAL_COVERAGE * max(coverages_s, default=0)
     indexes = sorted(range(len(items)), key=lambda index: -min(coverages_s[index], full_coverage_s))
