@@ -17,7 +17,6 @@ MIN_EQUAL_COVERAGE = 0.95
 SENSOR_COLUMNS = ("hr", "cadence", "stride_m")
 
 
-
 def measure_coverage_s(track: Track | None, column: str) -> float:
     """The moving time during which a reading of `column` holds. Zero means no contact."""
     if track is None:
@@ -66,7 +65,9 @@ def merge_tracks(base: Track, other_tracks: Sequence[Track]) -> Track:
     return Track.model_validate(dict(base) | columns)
 
 
-def _sort_by_coverage[Item](items: Sequence[Item], measure_s: Callable[[Item], float]) -> list[Item]:
+def _sort_by_coverage[Item](
+    items: Sequence[Item], measure_s: Callable[[Item], float]
+) -> list[Item]:
     coverages_s = [measure_s(item) for item in items]
     full_coverage_s = MIN_EQUAL_COVERAGE * max(coverages_s, default=0)
     indexes = sorted(range(len(items)), key=lambda index: -min(coverages_s[index], full_coverage_s))

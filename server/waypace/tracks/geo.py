@@ -3,7 +3,7 @@
 import math
 
 import numpy as np
-from numpy.typing import ArrayLike, NDArray
+from numpy.typing import NDArray
 
 EARTH_RADIUS_M = 6_371_008.8
 METERS_PER_LATITUDE_DEGREE = EARTH_RADIUS_M * math.radians(1)
@@ -12,6 +12,7 @@ METERS_PER_MILE = 1_609.344
 FloatArray = NDArray[np.float64]
 BoolArray = NDArray[np.bool_]
 IndexArray = NDArray[np.intp]
+Degrees = float | FloatArray
 
 
 def convert_to_unit_vectors(coordinates: FloatArray) -> FloatArray:
@@ -19,9 +20,7 @@ def convert_to_unit_vectors(coordinates: FloatArray) -> FloatArray:
     return np.column_stack([np.cos(lat) * np.cos(lng), np.cos(lat) * np.sin(lng), np.sin(lat)])
 
 
-def calculate_haversine_m(
-    lat1: ArrayLike, lng1: ArrayLike, lat2: ArrayLike, lng2: ArrayLike
-) -> FloatArray:
+def calculate_haversine_m(lat1: Degrees, lng1: Degrees, lat2: Degrees, lng2: Degrees) -> FloatArray:
     """The arguments are scalars or arrays that broadcast together."""
     sin_half_lat = np.sin(np.radians(np.subtract(lat2, lat1)) / 2)
     sin_half_lng = np.sin(np.radians(np.subtract(lng2, lng1)) / 2)

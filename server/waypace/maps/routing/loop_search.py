@@ -137,4 +137,5 @@ class LoopSearch:
         is_valid = (distance_errors <= MAX_DISTANCE_ERROR) & (
             repeated_fractions <= MAX_REPEATED_FRACTION
         )
-        return np.where(is_valid, scores, -np.inf)
+        valid_scores: FloatArray = np.where(is_valid, scores, -np.inf)
+        return valid_scores
