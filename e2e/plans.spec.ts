@@ -121,11 +121,11 @@ test('an interval session speaks its steps in order', async ({page}) => {
   expect((await listSpokenCues(page)).filter(cue => !cue.startsWith('Distance'))).toEqual([
     'Workout started.',
     'Warm up. 1.3 kilometres at a chatting pace.',
-    'Interval 1 of 3. 600 metres at a strong effort.',
+    'Repeat 1 of 3. 600 metres at a strong effort.',
     'Recover. 200 metres at a slow jog.',
-    'Interval 2 of 3. 600 metres at a strong effort.',
+    'Repeat 2 of 3. 600 metres at a strong effort.',
     'Recover. 200 metres at a slow jog.',
-    'Interval 3 of 3. 600 metres at a strong effort.',
+    'Repeat 3 of 3. 600 metres at a strong effort.',
     'Cool down. 1 kilometre at a chatting pace.',
     'Session complete. Nice work.',
   ]);

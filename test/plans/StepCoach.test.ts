@@ -70,7 +70,7 @@ it('continues after a restart without repeating a step', async () => {
   await phone.services.recorder.resumeRecording();
   await runNorth(phone, 60);
 
-  expect(await listStepTitles(phone)).toEqual(['Interval 1 of 2', 'Recover', 'Interval 2 of 2']);
+  expect(await listStepTitles(phone)).toEqual(['Repeat 1 of 2', 'Recover', 'Repeat 2 of 2']);
 });
 
 it('measures the next step from where the runner skipped', async () => {
@@ -79,7 +79,7 @@ it('measures the next step from where the runner skipped', async () => {
   phone.services.stepCoach.skipStep();
   await runNorth(phone, 60);
 
-  expect(await listStepTitles(phone)).toEqual(['Interval 1 of 2', 'Recover', 'Interval 2 of 2']);
+  expect(await listStepTitles(phone)).toEqual(['Repeat 1 of 2', 'Recover', 'Repeat 2 of 2']);
 });
 
 it('speaks the distance and the pace in miles to an imperial user', async () => {
@@ -92,6 +92,6 @@ it('speaks the distance and the pace in miles to an imperial user', async () => 
   );
 
   expect(phone.adapters.speech.spokenTexts.at(-1)).toBe(
-    'Interval 1 of 2. 0.06 miles at about 6 minutes 42 seconds per mile.',
+    'Repeat 1 of 2. 0.06 miles at about 6 minutes 42 seconds per mile.',
   );
 });

@@ -41,6 +41,30 @@ class ArchivedGoal(ApiModel):
     value: float
 
 
+class ArchivedSpeedRange(ApiModel):
+    min_mps: float
+    max_mps: float
+
+
+class ArchivedStep(ApiModel):
+    kind: str
+    distance_m: int | None
+    duration_s: int | None
+    intensity: str | None
+    speed_range: ArchivedSpeedRange | None
+    hr_zone: int | None
+
+
+class ArchivedLap(ApiModel):
+    start_ms: int
+    end_ms: int
+    moving_s: float
+    distance_m: float | None
+    avg_hr: int | None
+    step: ArchivedStep | None
+    is_automatic: bool
+
+
 class ArchivedOrigins(ApiModel):
     activity_type_id: str = "calculated"
     title: str = "calculated"
@@ -73,6 +97,7 @@ class ArchivedFields(ArchivedMetrics):
     is_excluded_from_records: bool = False
     replaces_workout_id: UUID | None = None
     origins: ArchivedOrigins | None = None
+    laps: list[ArchivedLap] | None = None
 
 
 class ArchivedDynamics(ApiModel):

@@ -3,8 +3,9 @@
 from collections.abc import Sequence
 from math import isclose
 
-from waypace.plans.schemas import SpeedRange, TrainingSpeeds
+from waypace.plans.schemas import TrainingSpeeds
 from waypace.records.schemas import RacePrediction
+from waypace.workouts.steps import SpeedRange
 
 # Beyond this 5K time the easy range would be a walk.
 MAX_REFERENCE_DURATION_S = 40 * 60

@@ -9,6 +9,7 @@ from waypace.plans.generator.adaptation import AdjustmentReason
 from waypace.plans.generator.parameters import WeekPhase
 from waypace.plans.generator.sessions import SessionKind, StepKind
 from waypace.plans.models import GoalType, PlanState, SessionStatus
+from waypace.workouts.steps import SpeedRange
 
 
 class PlanStep(ApiModel):
@@ -59,11 +60,6 @@ class PlanAdjustmentResponse(ApiModel):
     baseline_volume_m: int
     volume_m: int
     duration_s: int | None
-
-
-class SpeedRange(ApiModel):
-    min_mps: float
-    max_mps: float
 
 
 class TrainingSpeeds(ApiModel):

@@ -7,6 +7,7 @@ from typing import Any, NamedTuple, get_args
 from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.sync.track_merging import measure_coverage_s
 from waypace.tracks.schemas import Track
+from waypace.workouts.laps import Lap
 from waypace.workouts.schemas import Origin, WorkoutFields, WorkoutMetrics
 
 # A stated average stays if its own copy has this fraction of the merged readings.
@@ -87,6 +88,17 @@ def take_from_track(name: str, merge: MergeInput) -> MergedValue:
     return take_first_present(name, merge) if value is None else MergedValue(value)
 
 
+def take_best_laps(name: str, merge: MergeInput) -> MergedValue:
+    """All laps come from one copy: that with the most steps, then pressed laps, then any laps."""
+
+    def count_laps(laps: list[Lap]) -> tuple[int, int, int]:
+        step_count = sum(lap.step is not None for lap in laps)
+        return step_count, sum(not lap.is_automatic for lap in laps[:-1]), len(laps)
+
+    lap_lists = [copy.fields.laps for copy in merge.copies if copy.fields.laps]
+    return MergedValue(max(lap_lists, key=count_laps, default=None))
+
+
 def take_narrowest_sharing(name: str, merge: MergeInput) -> MergedValue:
     """Private is every import's default, so it yields to a copy that the user has shared."""
     values = {getattr(copy.fields, name) for copy in merge.copies}
@@ -132,6 +144,7 @@ MERGE_POLICY: dict[str, MergeRule] = {
     "device_id": take_first_present,
     "device_name": take_first_present,
     "goal": take_first_present,
+    "laps": take_best_laps,
     "replaces_workout_id": take_first_present,
     "retained_distance_m": take_first_present,
     "privacy": take_narrowest_sharing,

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from waypace.kit.columns import JsonDocument, UserId
 from waypace.kit.database import Base
 from waypace.kit.schemas import Privacy
+from waypace.workouts.laps import Lap
 from waypace.workouts.schemas import (
     EditKey,
     RunGoal,
@@ -77,6 +78,7 @@ class Workout(Base):
     hr_histogram: Mapped[dict[str, int] | None] = mapped_column(JSONB(none_as_null=True))
     trim: Mapped[WorkoutTrim | None] = mapped_column(JsonDocument(WorkoutTrim))
     goal: Mapped[RunGoal | None] = mapped_column(JsonDocument(RunGoal))
+    laps: Mapped[list[Lap] | None] = mapped_column(JsonDocument(list[Lap]))
 
     # The part of a run's totals that is faster than running. `records` maintains these three.
     non_running_distance_m: Mapped[float] = mapped_column(server_default="0")

@@ -6,6 +6,7 @@ from pydantic import AfterValidator, Field, StringConstraints
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.kit.schemas import ApiModel, Privacy, Timestamp, UserText
+from waypace.workouts.laps import Laps
 
 Origin = Literal["calculated", "stated", "entered"]
 WorkoutSource = Literal["gps", "manual", "import"]
@@ -131,6 +132,7 @@ class WorkoutFields(WorkoutMetrics):
     device_id: UUID | None
     device_name: Annotated[UserText, Field(max_length=100)] | None
     goal: RunGoal | None
+    laps: Laps | None = Field(default=None, description="Of the untrimmed workout, in order.")
     replaces_workout_id: UUID | None = Field(
         default=None, description="The phone's recording that this watch workout began as."
     )

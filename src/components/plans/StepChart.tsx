@@ -1,7 +1,8 @@
 import {StyleSheet, View} from 'react-native';
 
-import {getStepSize, isRepeatStep} from '../../domain/plans/coachedSession';
+import {getStepSize} from '../../domain/plans/coachedSession';
 import type {ScheduledSession} from '../../domain/plans/plan';
+import {isRepeatStep} from '../../domain/steps/step';
 import {Row} from '../Layout';
 import {useSessionColors} from './useSessionColors';
 

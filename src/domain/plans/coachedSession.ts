@@ -1,12 +1,21 @@
-import type {PlanStep, ScheduledSession, SessionKind, TrainingSpeeds} from './plan';
+import type {SpeedRange, WorkoutStep} from '../steps/step';
+import type {SessionKind, TrainingSpeeds} from './plan';
 
 interface RecordingTotals {
   timerS: number;
   distanceM: number;
 }
 
-/** A plan session and the runner's progress in it. It is stored with the recording. */
-export interface CoachedSession extends ScheduledSession {
+/** What a plan session and a built workout have in common. */
+export interface SessionSteps {
+  kind: SessionKind;
+  steps: WorkoutStep[];
+  /** Only a built workout has one. */
+  name?: string;
+}
+
+/** A session and the runner's progress in it. It is stored with the recording. */
+export interface CoachedSession extends SessionSteps {
   speeds: TrainingSpeeds | null;
   /** Equal to the number of steps once the session is complete. */
   stepIndex: number;
@@ -14,16 +23,19 @@ export interface CoachedSession extends ScheduledSession {
 }
 
 /** An intensity that `TrainingSpeeds` lacks is always described by effort. */
-export type Intensity = keyof TrainingSpeeds | 'jog' | 'walk' | 'gentleRun' | 'cross';
+export type Intensity = NonNullable<WorkoutStep['intensity']>;
 
 export function buildCoachedSession(
-  session: ScheduledSession,
+  {kind, steps, name}: SessionSteps,
   speeds: TrainingSpeeds | null,
 ): CoachedSession {
-  return {...session, speeds, stepIndex: 0, stepStart: {timerS: 0, distanceM: 0}};
+  return {kind, steps, name, speeds, stepIndex: 0, stepStart: {timerS: 0, distanceM: 0}};
 }
 
-export function getIntensity(sessionKind: SessionKind, step: PlanStep): Intensity {
+export function getIntensity(sessionKind: SessionKind, step: WorkoutStep): Intensity {
+  if (step.intensity) {
+    return step.intensity;
+  }
   if (sessionKind === 'run_walk') {
     return step.kind === 'run' ? 'gentleRun' : 'walk';
   }
@@ -36,19 +48,18 @@ export function getIntensity(sessionKind: SessionKind, step: PlanStep): Intensit
   return step.kind === 'fast' ? 'fast' : 'easy';
 }
 
+/** The step's own range, else the plan's for its intensity, unless it has a heart-rate zone. */
 export function findSpeedRange(
-  speeds: Partial<Record<Intensity, TrainingSpeeds['race']>> | null,
-  intensity: Intensity,
-): TrainingSpeeds['race'] {
-  return speeds?.[intensity] ?? null;
-}
-
-export function isRepeatStep(step: PlanStep): boolean {
-  return step.kind === 'fast' || step.kind === 'run';
+  sessionKind: SessionKind,
+  step: WorkoutStep,
+  speeds: Partial<Record<Intensity, SpeedRange | null>> | null,
+): SpeedRange | null {
+  const planRange = step.hrZone ? null : speeds?.[getIntensity(sessionKind, step)];
+  return step.speedRange ?? planRange ?? null;
 }
 
 /** In metres, or in seconds for a timed step. */
-export function getStepSize(step: PlanStep): number {
+export function getStepSize(step: WorkoutStep): number {
   return step.distanceM ?? step.durationS ?? 0;
 }
 

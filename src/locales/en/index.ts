@@ -10,6 +10,7 @@ import plans from './plans.json';
 import premium from './premium.json';
 import recording from './recording.json';
 import routes from './routes.json';
+import steps from './steps.json';
 import workoutLog from './workoutLog.json';
 
 type Translations = typeof account &
@@ -22,6 +23,7 @@ type Translations = typeof account &
   typeof premium &
   typeof recording &
   typeof routes &
+  typeof steps &
   typeof workoutLog;
 
 /** One file per feature. Each may add to `errorCodes`. */
@@ -37,5 +39,6 @@ export const en: Translations = merge(
   premium,
   recording,
   routes,
+  steps,
   workoutLog,
 );

@@ -13,7 +13,10 @@ import {formatIntensity, formatRepeats} from '../../utils/sessionText';
 const INTENSITY_ICONS: Record<Intensity, IconName> = {
   easy: 'run',
   gentleRun: 'run',
+  threshold: 'run-fast',
   fast: 'run-fast',
+  stride: 'run-fast',
+  hill: 'slope-uphill',
   race: 'flag-checkered',
   jog: 'walk',
   walk: 'walk',

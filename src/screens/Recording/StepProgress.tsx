@@ -13,15 +13,16 @@ import {
   type CoachedSession,
   getStepSize,
 } from '../../domain/plans/coachedSession';
-import type {PlanStep} from '../../domain/plans/plan';
+import type {WorkoutStep} from '../../domain/steps/step';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useRecording} from '../../hooks/useRecording';
 import {SIZES} from '../../theme/sizes';
 import {createThemedStyles} from '../../theme/useTheme';
 import {buildMeasurement, formatDistance, formatDuration} from '../../utils/format';
-import {formatIntensity, formatStepSize, formatStepTitle} from '../../utils/sessionText';
+import {formatIntensity} from '../../utils/sessionText';
+import {formatStepSize, formatStepTitle} from '../../utils/stepText';
 
-function CurrentStep({session, step}: {session: CoachedSession; step: PlanStep}) {
+function CurrentStep({session, step}: {session: CoachedSession; step: WorkoutStep}) {
   const {t} = useTranslation();
   const styles = useStyles();
   const {units} = useAthlete();

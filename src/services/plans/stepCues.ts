@@ -1,12 +1,12 @@
 import {i18n} from '../../core/i18n';
 import {type CoachedSession, findSpeedRange, getIntensity} from '../../domain/plans/coachedSession';
-import type {PlanStep} from '../../domain/plans/plan';
+import type {WorkoutStep} from '../../domain/steps/step';
 import {METERS_PER_KILOMETER, type Units} from '../../domain/units';
-import {formatStepTitle} from '../../utils/sessionText';
+import {formatStepTitle} from '../../utils/stepText';
 import {formatSpokenDistance, formatSpokenDuration, formatSpokenPace} from '../cues/spokenText';
 
-function formatSpokenSize({distanceM, durationS}: PlanStep, units: Units): string {
-  if (distanceM === null) {
+function formatSpokenSize({distanceM, durationS}: WorkoutStep, units: Units): string {
+  if (!distanceM) {
     return formatSpokenDuration(durationS ?? 0);
   }
   return units === 'metric' && distanceM < METERS_PER_KILOMETER
@@ -21,7 +21,7 @@ export function buildStepCue(session: CoachedSession, units: Units): string {
     return i18n.t('stepCues.complete');
   }
   const intensity = getIntensity(session.kind, step);
-  const speedRange = findSpeedRange(session.speeds, intensity);
+  const speedRange = findSpeedRange(session.kind, step, session.speeds);
   return i18n.t('stepCues.step', {
     title: formatStepTitle(session, session.stepIndex),
     size: formatSpokenSize(step, units),
