@@ -20,8 +20,8 @@ import {
   test,
 } from './support/phone';
 
-function countTrailPoints(viewerPage: Page) {
-  return viewerPage.evaluate(() => document.querySelector('polyline').points.length);
+async function countTrailPoints(viewerPage: Page) {
+  return (await viewerPage.locator('.map-line').getAttribute('d')).match(/[ML]/g).length;
 }
 
 function findEndedHeading(viewerPage: Page) {

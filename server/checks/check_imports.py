@@ -9,14 +9,17 @@ from typing import Any
 import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from checks.app_analysis import check_app_analysis
 from dev.databases import create_temporary_database
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.imports.models import ImportItem
 from waypace.imports.pipeline import import_item, read_entry
 from waypace.imports.stages.stage1_unpack import UploadReader
 from waypace.imports.stages.stage3_analyze import AnalyzedItem, AnalyzedWorkout
+from waypace.imports.stages.stage4_personalize import personalize_item
 from waypace.kit.database import open_transaction
 from waypace.migrations.runner import migrate_database
+from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.users.models import User
 
 ManifestEntry = dict[str, Any]
@@ -68,18 +71,26 @@ def compare_file(
 
 async def check_files(
     db_session: AsyncSession, directory: Path, manifest: list[ManifestEntry]
-) -> int:
-    """Return the number of files that differ from `manifest`."""
-    user = User(email="check@example.com", password_hash="")
+) -> bool:
+    """Return whether every file matches `manifest`, and passes `check_app_analysis`."""
+    user = User(
+        email="check@example.com", password_hash="", sex="male", weight_kg=75, birth_year=1985
+    )
     db_session.add(user)
     await db_session.flush()
     failure_count = 0
+    named_workouts: list[tuple[str, IncomingWorkout]] = []
     for index, entry in enumerate(manifest):
         reader = UploadReader(directory / entry["file"], entry["file"])
         items = [
             item for upload_entry in reader.iterate_entries() for item in read_entry(upload_entry)
         ]
         report = [await import_item(db_session, user, item, entry["file"]) for item in items]
+        named_workouts += [
+            (entry["file"], workout)
+            for item in items
+            if isinstance(workout := personalize_item(item, user), IncomingWorkout)
+        ]
         differences = compare_file(entry, items, report)
         # The manifest marks a duplicate pair by naming each file in the other's note.
         is_duplicate_expected = any(other["file"] in entry["note"] for other in manifest[:index])
@@ -89,10 +100,15 @@ async def check_files(
         outcomes = ", ".join(item.skip_reason or item.outcome for item in report)
         print("FAIL" if differences else "ok  ", f"{entry['file']}: {outcomes}", *differences)
         failure_count += bool(differences)
-    return failure_count
+    print(
+        f"{len(manifest) - failure_count} of {len(manifest)} files match the manifest.", flush=True
+    )
+    return await asyncio.to_thread(check_app_analysis, named_workouts, user) and failure_count == 0
 
 
-async def check_directory(database_url: str, directory: Path, manifest: list[ManifestEntry]) -> int:
+async def check_directory(
+    database_url: str, directory: Path, manifest: list[ManifestEntry]
+) -> bool:
     async with open_transaction(database_url) as db_session:
         return await check_files(db_session, directory, manifest)
 
@@ -101,9 +117,8 @@ def main(directory: Path) -> None:
     manifest = json.loads((directory / "manifest.json").read_bytes())
     with create_temporary_database() as database_url:
         migrate_database(database_url)
-        failure_count = asyncio.run(check_directory(database_url, directory, manifest))
-    print(f"{len(manifest) - failure_count} of {len(manifest)} files match the manifest.")
-    raise typer.Exit(1 if failure_count else 0)
+        has_passed = asyncio.run(check_directory(database_url, directory, manifest))
+    raise typer.Exit(0 if has_passed else 1)
 
 
 if __name__ == "__main__":

@@ -19,6 +19,7 @@ interface ServerRequest {
   params: InternalAxiosRequestConfig['params'];
   body: InternalAxiosRequestConfig['data'];
   authorization: unknown;
+  clientTime: unknown;
 }
 
 type Handler = (request: ServerRequest) => unknown;
@@ -123,6 +124,7 @@ export class InMemoryServer {
           params,
           body,
           authorization: headers.Authorization,
+          clientTime: headers['Client-Time'],
         };
         this.requests.push(request);
         return this.handlers.get(pattern)(request);

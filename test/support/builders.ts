@@ -51,6 +51,7 @@ export function buildWorkoutFields(overrides: Partial<WorkoutFields> = {}): Work
     durationS: 1500,
     movingS: 1500,
     distanceM: 5000,
+    origins: {activityTypeId: 'entered', title: overrides.title ? 'entered' : 'calculated'},
     ...overrides,
   };
 }

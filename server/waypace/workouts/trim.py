@@ -53,7 +53,7 @@ def copy_trim(
     if source.trim is None or track is None:
         return untrimmed
     trim = source.trim
-    length_s = _calculate_length_s(untrimmed, track)
+    length_s = calculate_untrimmed_length_s(untrimmed, track)
     shift_s = round((get_untrimmed_start(source) - untrimmed.start_at).total_seconds())
     start_offset_s = max(trim.start_offset_s + shift_s, 0) if trim.start_offset_s else 0
     is_end_cut = trim.end_offset_s < trim.original_metrics.duration_s
@@ -69,7 +69,7 @@ def trim_workout(
 ) -> WorkoutFields:
     """Take away from each total what the removed parts contributed."""
     series = build_distance_series(track, untrimmed)
-    length_s = _calculate_length_s(untrimmed, track)
+    length_s = calculate_untrimmed_length_s(untrimmed, track)
 
     def calculate_kept_fraction(values: FloatArray, total: float) -> float:
         is_inside = (series.offsets_s > 0) & (series.offsets_s < length_s)
@@ -102,7 +102,7 @@ def trim_workout(
     return trimmed.replace_values(calories=min(calories, untrimmed.calories))
 
 
-def _calculate_length_s(untrimmed: WorkoutFields, track: Track) -> int:
+def calculate_untrimmed_length_s(untrimmed: WorkoutFields, track: Track) -> int:
     """The track can outlast the elapsed time that a device states."""
     track_end_s = round_half_up(max(track.t) / 1000 - untrimmed.start_at.timestamp())
     return min(max(untrimmed.duration_s, track_end_s), MAX_DURATION_S)

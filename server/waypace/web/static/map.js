@@ -56,7 +56,8 @@ export function createMap(element) {
     showFeatures({polylines = [], markers = []}) {
       features.clearLayers();
       for (const coordinates of polylines) {
-        features.addLayer(L.polyline(coordinates, {className: 'map-line', interactive: false}));
+        const options = {className: 'map-line', interactive: false, smoothFactor: 0};
+        features.addLayer(L.polyline(coordinates, options));
       }
       for (const {kind, ...coordinate} of markers) {
         const options = {radius: 9, className: `map-marker ${kind}`, interactive: false};
