@@ -7,7 +7,10 @@ export type SharedWorkout = Schemas['SharedWorkout'];
 export type WorkoutComment = Schemas['CommentResponse'];
 export type AppNotification = Schemas['NotificationResponse'];
 export type NotificationTarget = Pick<AppNotification, 'kind' | 'targetId'>;
-export type ReportedContent = Pick<Schemas['ReportCreate'], 'contentKind' | 'contentId'>;
+export type ReportedContent = Pick<
+  Schemas['ReportCreate'],
+  'contentKind' | 'contentId' | 'shareToken'
+>;
 
 export function applyLike(workout: SharedWorkout, isLiked: boolean): SharedWorkout {
   const likeCount = workout.likeCount + Number(isLiked) - Number(workout.isLiked);

@@ -1,5 +1,5 @@
 import type {Schemas} from '../services/api/schemas';
-import {type Coordinate, METERS_PER_LATITUDE_DEGREE} from './geo';
+import {calculateHaversineM, type Coordinate, METERS_PER_LATITUDE_DEGREE} from './geo';
 
 export type PrivacyZone = Schemas['PrivacyZoneResponse'];
 
@@ -8,4 +8,9 @@ export function calculateZoneBounds({lat, lng, radiusM}: PrivacyZone): Coordinat
   const latRadius = radiusM / METERS_PER_LATITUDE_DEGREE;
   const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
   return [-1, 1].map(sign => ({lat: lat + sign * latRadius, lng: lng + sign * lngRadius}));
+}
+
+export function hasEndInZone(line: Coordinate[], zones: PrivacyZone[]): boolean {
+  const ends = [...line.slice(0, 1), ...line.slice(-1)];
+  return zones.some(zone => ends.some(end => calculateHaversineM(end, zone) <= zone.radiusM));
 }

@@ -4,11 +4,13 @@ import {useMemo} from 'react';
 
 import type {Coordinate} from '../domain/geo';
 import {type DistanceRange, filterRoutes, type Route} from '../domain/routes/route';
-import {useRouteListQuery, useRouteSearchQuery} from '../queries/routes';
+import {useRefreshRouteLists, useRouteListQuery, useRouteSearchQuery} from '../queries/routes';
 import type {RouteListName, RouteSearch} from '../services/api/routes.api';
+import {useFocusRefresh} from './useFocusRefresh';
 
 /** About 100 m: the server needs no more, and nearby positions share a cached result. */
 const COORDINATE_PRECISION = 3;
+const REFRESH_INTERVAL_MS = 60_000;
 
 export interface RouteFilter {
   listName: 'nearby' | RouteListName;
@@ -39,6 +41,7 @@ export function useRouteResults(
   {listName, text, distanceRange}: RouteFilter,
   center: Coordinate | null,
 ): RouteResults {
+  useFocusRefresh(useRefreshRouteLists(), REFRESH_INTERVAL_MS);
   const queriesByListName = {
     nearby: useRouteSearchQuery(
       listName === 'nearby' ? buildSearch(text, distanceRange, center) : null,

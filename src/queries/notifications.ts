@@ -1,5 +1,5 @@
 import {useQuery} from '@tanstack/react-query';
-import {useEffect} from 'react';
+import {useCallback, useEffect} from 'react';
 
 import {useServices} from '../core/contexts';
 import type {AppNotification} from '../domain/community';
@@ -12,16 +12,16 @@ import {type PagedList, usePagedQuery} from './paging';
 import {enqueueRequest} from './requestQueue';
 
 const UNREAD_COUNT_QUERY_KEY = ['notifications', 'unreadCount'];
-const POLL_INTERVAL_MS = 120_000;
 
-export function useUnreadCount(): number {
+export function useUnreadCount(): {unreadCount: number; refreshCount(): void} {
   const {api} = useServices();
-  const query = useQuery({
+  const {data, refetch} = useQuery({
     queryKey: UNREAD_COUNT_QUERY_KEY,
     queryFn: () => fetchUnreadCount(api),
-    refetchInterval: POLL_INTERVAL_MS,
+    staleTime: 0,
   });
-  return query.data ?? 0;
+  const refreshCount = useCallback(() => refetch({cancelRefetch: false}), [refetch]);
+  return {unreadCount: data ?? 0, refreshCount};
 }
 
 /** Marks the notifications as read. Their rows keep the unread mark until the next refetch. */

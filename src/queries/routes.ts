@@ -1,4 +1,5 @@
 import {
+  onlineManager,
   type QueryClient,
   skipToken,
   useMutation,
@@ -7,7 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {compact, memoize, reject} from 'lodash';
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 
 import {useServices} from '../core/contexts';
@@ -26,6 +27,7 @@ import {
   type RouteReference,
   type RouteSearch,
   searchRoutes,
+  updateRoute,
 } from '../services/api/routes.api';
 import type {Schemas} from '../services/api/schemas';
 import {KEEP_OFFLINE} from './queryClient';
@@ -34,6 +36,8 @@ import {enqueueRequest} from './requestQueue';
 const ROUTE_LISTS_QUERY_KEY = ['routes', 'lists'];
 const ROUTE_DETAILS_QUERY_KEY = ['routes', 'details'];
 const SEARCH_CACHE_TIME_MS = 60_000;
+/** A run must not wait for a slow connection. */
+const ACCESS_CHECK_TIMEOUT_MS = 2_000;
 
 export function useRouteListQuery(listName: RouteListName): UseQueryResult<Route[]> {
   const {api} = useServices();
@@ -49,7 +53,14 @@ export function useRouteQuery(reference: RouteReference): UseQueryResult<Route |
   const {api, queryClient} = useServices();
   return useQuery({
     queryKey: [...ROUTE_DETAILS_QUERY_KEY, reference],
-    queryFn: () => fetchRoute(api, reference),
+    queryFn: async () => {
+      const route = await fetchRoute(api, reference);
+      if (route === null && 'routeId' in reference) {
+        updateCachedRoute(queryClient, reference.routeId, null);
+      }
+      return route;
+    },
+    staleTime: 0,
     initialData: () => {
       const lists = queryClient.getQueriesData<Route[]>({queryKey: ROUTE_LISTS_QUERY_KEY});
       const routes = compact(lists.flatMap(([, list]) => list));
@@ -81,6 +92,43 @@ export function updateCachedRoute(
     routes?.flatMap(cachedRoute => (cachedRoute.id === routeId ? (route ?? []) : cachedRoute)),
   );
   queryClient.invalidateQueries({queryKey: ROUTE_LISTS_QUERY_KEY});
+}
+
+export function useRefreshRouteLists(): () => void {
+  const {queryClient} = useServices();
+  return useCallback(() => {
+    queryClient.invalidateQueries({queryKey: ROUTE_LISTS_QUERY_KEY}, {cancelRefetch: false});
+  }, [queryClient]);
+}
+
+/** Resolves to the server's version, null once access is withdrawn, or offline to `route` itself. */
+export function useLatestRoute(): (
+  route: Route,
+  reference?: RouteReference,
+) => Promise<Route | null> {
+  const {api, queryClient} = useServices();
+  return async (route, reference = {routeId: route.id}) => {
+    if (route.ownerDetails || !onlineManager.isOnline()) {
+      return route;
+    }
+    const config = {timeout: ACCESS_CHECK_TIMEOUT_MS};
+    const latestRoute = await fetchRoute(api, reference, config).catch(() => route);
+    if (latestRoute === null) {
+      updateCachedRoute(queryClient, route.id, null);
+    }
+    return latestRoute;
+  };
+}
+
+export function useUpdateRouteMutation(
+  routeId: string,
+): UseMutationResult<Route, unknown, Schemas['RouteUpdate']> {
+  const {api, queryClient} = useServices();
+  return useMutation({
+    mutationFn: update => updateRoute(api, routeId, update),
+    onSuccess: route => updateCachedRoute(queryClient, routeId, route),
+    onError: showErrorToast,
+  });
 }
 
 export function useCreateRoute(): (fields: Omit<Schemas['RouteCreate'], 'id'>) => Promise<Route> {

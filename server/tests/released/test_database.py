@@ -16,6 +16,13 @@ RESPONSES = read_json_fixture("responses.json")
 DUMP = (FIXTURE_DIRECTORY / "database_0011.sql").read_text()
 
 
+def remove_cut_geometry(route):
+    """Release 1.0.0 cut a shared route from a workout for its owner too."""
+    if route["ownerDetails"]["isFromWorkout"]:
+        return {key: route[key] for key in ("id", "name", "privacy", "ownerDetails")}
+    return route
+
+
 @pytest.mark.parametrize("released", RESPONSES, ids=lambda released: released["url"])
 async def test_the_api_returns_the_released_content(create_released_client, released):
     client = await create_released_client(released["email"])
@@ -23,7 +30,17 @@ async def test_the_api_returns_the_released_content(create_released_client, rele
     body = (await client.get(released["url"])).json()
 
     expected_body = remove_derived_fields(released["body"])
+    if released["url"] == "/routes/mine":
+        expected_body = list(map(remove_cut_geometry, expected_body))
     assert select_released_fields(body, expected_body) == expected_body
+
+
+async def test_the_owner_gets_back_the_whole_of_a_cut_route(create_released_client):
+    routes = (await (await create_released_client()).get("/routes/mine")).json()
+
+    (route,) = [route for route in routes if route["ownerDetails"]["isFromWorkout"]]
+
+    assert route["distanceM"] == pytest.approx(5098, abs=1)
 
 
 async def test_a_drive_home_loses_its_records(create_released_client):

@@ -44,10 +44,19 @@ async def test_a_private_route_keeps_the_whole_workout(client, db_session, user)
     assert list_north_m(await post_workout_route(client)) == [0, 5000]
 
 
-async def test_sharing_hides_both_ends_without_an_earlier_zone(client):
-    start_m, end_m = list_north_m(await post_workout_route(client, privacy="public"))
+async def test_sharing_hides_both_ends_without_an_earlier_zone(client, other_client):
+    route = await post_workout_route(client, privacy="public")
+
+    start_m, end_m = list_north_m((await other_client.get(f"/routes/{route['id']}")).json())
 
     assert 200 <= start_m < end_m <= 4800
+
+
+async def test_the_owner_keeps_the_whole_of_a_shared_route(client):
+    route = await post_workout_route(client, privacy="public")
+
+    assert list_north_m(route) == [0, 5000]
+    assert route["distanceM"] == pytest.approx(5000, abs=2)
 
 
 async def test_a_stranger_gets_the_longest_segment(client, other_client, db_session, user):
@@ -60,12 +69,13 @@ async def test_a_stranger_gets_the_longest_segment(client, other_client, db_sess
     assert list_north_m(response.json()) == [1900, 4600]
 
 
-async def test_a_link_redacts_a_private_route(client, db_session, user):
+async def test_a_link_redacts_a_private_route(client, other_client, db_session, user):
     await create_zones(db_session, user, 0, 5000)
     route = await post_workout_route(client)
 
-    response = await client.put(f"/routes/{route['id']}/link")
+    owner_details = (await client.put(f"/routes/{route['id']}/link")).json()["ownerDetails"]
 
+    response = await other_client.get(f"/shared-routes/{owner_details['shareUrl'].split('/')[-1]}")
     assert list_north_m(response.json()) == [400, 4600]
 
 
@@ -89,7 +99,11 @@ async def test_a_route_inside_the_zones_cannot_be_shared(client):
 @pytest.fixture
 async def route_cut_by_later_zone(db_session, user):
     route = await create_route(
-        db_session, user, workout_polyline=NORTHWARD_5_KM, start_place_name="Home Street"
+        db_session,
+        user,
+        polyline=NORTHWARD_5_KM,
+        is_from_workout=True,
+        start_place_name="Home Street",
     )
     await share_workout_from_origin(db_session, user)
     return route
@@ -117,23 +131,23 @@ async def test_the_job_describes_a_cut_route(db_session, job_context, route_cut_
 
 async def test_a_later_zone_that_covers_a_route_makes_it_private(db_session, user):
     encoded_polyline = build_polyline((0, 0), (150, 0))
-    route = await create_route(
-        db_session, user, polyline=encoded_polyline, workout_polyline=encoded_polyline
-    )
+    route = await create_route(db_session, user, polyline=encoded_polyline, is_from_workout=True)
 
     await share_workout_from_origin(db_session, user)
 
     assert route.privacy == "private"
 
 
-async def test_a_later_zone_can_make_another_segment_the_longest(client, db_session, user):
+async def test_a_later_zone_can_make_another_segment_the_longest(
+    client, other_client, db_session, user
+):
     await create_zones(db_session, user, 0, 2400, 5000)
     route = await post_workout_route(client, privacy="public")
     [(lat, lng)] = build_coordinates((3700, 0))
 
     await client.post("/privacy-zones", json={"lat": lat, "lng": lng})
 
-    assert list_north_m((await client.get(f"/routes/{route['id']}")).json()) == [400, 2000]
+    assert list_north_m((await other_client.get(f"/routes/{route['id']}")).json()) == [400, 2000]
 
 
 async def test_a_route_that_a_zone_makes_private_is_whole_again(client, db_session, user):

@@ -16,6 +16,7 @@ from waypace.users.models import User
 from waypace.visibility.models import Block, Follow
 from waypace.visibility.predicates import (
     build_follow_predicate,
+    build_unblocked_predicate,
     build_user_visibility_predicate,
     build_visibility_predicate,
 )
@@ -51,9 +52,13 @@ def select_followees(person_id: UUID, viewer_id: UUID) -> AnySelect:
     return _select_visible_people(viewer_id).add_columns(Follow.created_at).where(is_followee)
 
 
-def select_likers(workout_id: UUID, viewer_id: UUID) -> AnySelect:
-    has_liked = (Like.user_id == User.id) & (Like.workout_id == workout_id)
-    return _select_visible_people(viewer_id).add_columns(Like.created_at).where(has_liked)
+def select_likers(workout: Workout, viewer_id: UUID) -> AnySelect:
+    return (
+        _select_visible_people(viewer_id)
+        .add_columns(Like.created_at)
+        .where(Like.user_id == User.id, Like.workout_id == workout.id)
+        .where(build_unblocked_predicate(User.id, workout.user_id))
+    )
 
 
 def select_blocked_people(viewer_id: UUID) -> AnySelect:

@@ -14,6 +14,7 @@ from waypace.notifications.models import Notification
 from waypace.notifications.service import NotificationEvent, add_notification
 from waypace.users.models import User
 from waypace.visibility.predicates import (
+    build_unblocked_predicate,
     build_user_visibility_predicate,
     build_visibility_predicate,
 )
@@ -71,6 +72,7 @@ async def delete_comment(db_session: AsyncSession, comment: Comment) -> None:
 
 
 def select_visible_comments(viewer_id: UUID) -> AnySelect:
+    """A block between a comment's author and the workout's owner hides it from everyone."""
     return (
         select(Comment, User.display_name)
         .join(User, User.id == Comment.user_id)
@@ -78,6 +80,7 @@ def select_visible_comments(viewer_id: UUID) -> AnySelect:
         .where(
             Comment.text.is_not(None),
             build_user_visibility_predicate(Comment.user_id, viewer_id=viewer_id),
+            build_unblocked_predicate(Comment.user_id, Workout.user_id),
             build_visibility_predicate(Workout.user_id, Workout.privacy, viewer_id=viewer_id),
         )
     )

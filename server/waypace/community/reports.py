@@ -8,14 +8,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.community.models import Comment, Report
-from waypace.community.people import get_visible_person
-from waypace.community.reactions import select_visible_comments
+from waypace.community.reactions import get_deletable_comment, select_visible_comments
 from waypace.community.schemas import ReportCreate
 from waypace.community.shared_workouts import get_visible_workout
 from waypace.kit.errors import NotFoundError
 from waypace.kit.settings import Settings
 from waypace.mail.outbox import MailOutbox
-from waypace.routes.queries import get_visible_route
+from waypace.routes.queries import get_shared_route, get_visible_route
 from waypace.users.models import User
 
 
@@ -34,7 +33,8 @@ async def submit_report(
     content = await _get_visible_content(db_session, report, reporter.id)
     report_id = await db_session.scalar(
         insert(Report)
-        .values(reporter_id=reporter.id, author_id=content.author_id, **dict(report))
+        .values(reporter_id=reporter.id, author_id=content.author_id)
+        .values(report.model_dump(exclude={"share_token"}, by_alias=False))
         .on_conflict_do_nothing()
         .returning(Report.id)
     )
@@ -54,18 +54,29 @@ async def _get_visible_content(
     row_id = report.content_id
     match report.content_kind:
         case "person":
-            person = await get_visible_person(db_session, person_id=row_id, viewer_id=viewer_id)
+            # Blocking the reporter must not prevent the report.
+            person = await db_session.get(User, row_id)
+            if person is None or person.deleted_at or person.display_name is None:
+                raise NotFoundError(f"person {row_id} does not exist")
             return ReportedContent(person.id, person.display_name)
         case "workout":
             workout = await get_visible_workout(db_session, workout_id=row_id, viewer_id=viewer_id)
             return ReportedContent(workout.user_id, workout.title)
+        case "route" if report.share_token:
+            token = report.share_token
+            route = await get_shared_route(db_session, share_token=token, viewer_id=viewer_id)
+            if route.id != row_id:
+                raise NotFoundError(f"share_token does not belong to route {row_id}")
+            return ReportedContent(route.owner_id, route.name)
         case "route":
             route = await get_visible_route(db_session, route_id=row_id, viewer_id=viewer_id)
             return ReportedContent(route.owner_id, route.name)
         case "comment":
             statement = select_visible_comments(viewer_id).where(Comment.id == row_id)
-            comment = await db_session.scalar(statement)
-            if comment is None:
+            comment = await db_session.scalar(statement) or await get_deletable_comment(
+                db_session, comment_id=row_id, user_id=viewer_id
+            )
+            if comment.text is None:
                 raise NotFoundError(f"comment {row_id} does not exist")
             return ReportedContent(comment.user_id, comment.text)
 

@@ -7,6 +7,7 @@ from waypace.community.models import ContentKind, ReportReason
 from waypace.kit.pagination import Page
 from waypace.kit.schemas import ApiModel, Privacy, UserText
 from waypace.records.schemas import RecordKind
+from waypace.routes.schemas import ShareToken
 
 
 class PersonSummary(ApiModel):
@@ -78,3 +79,6 @@ class ReportCreate(ApiModel):
     content_id: UUID
     reason: ReportReason
     details: UserText = Field(default="", max_length=1000)
+    share_token: ShareToken | None = Field(
+        default=None, description="The link through which the reporter opened a route."
+    )

@@ -25,6 +25,7 @@ from waypace.kit.pagination import AnySelect, Cursor
 from waypace.users.models import User
 from waypace.visibility.models import Follow
 from waypace.visibility.predicates import (
+    build_unblocked_predicate,
     build_user_visibility_predicate,
     build_visibility_predicate,
 )
@@ -135,5 +136,6 @@ def _count_reactions(
         select(func.count())
         .where(model.workout_id == Workout.id, *conditions)
         .where(build_user_visibility_predicate(model.user_id, viewer_id=viewer_id))
+        .where(build_unblocked_predicate(model.user_id, Workout.user_id))
         .scalar_subquery()
     )

@@ -41,8 +41,8 @@ async def get_shared_workout(
 async def list_workout_likes(
     workout_id: UUID, user: CurrentUser, db_session: DbSession, cursor: PageCursor
 ) -> PersonPage:
-    await get_visible_workout(db_session, workout_id=workout_id, viewer_id=user.id)
-    return await people.list_people(db_session, people.select_likers(workout_id, user.id), cursor)
+    workout = await get_visible_workout(db_session, workout_id=workout_id, viewer_id=user.id)
+    return await people.list_people(db_session, people.select_likers(workout, user.id), cursor)
 
 
 @router.put("/shared-workouts/{workout_id}/like", status_code=status.HTTP_204_NO_CONTENT)

@@ -56,7 +56,7 @@ async def _write_account_data(db_session: AsyncSession, user_id: UUID, archive: 
         rows = [dict(row) for row in (await db_session.execute(query)).mappings()]
         archive.writestr(f"account/{table_name}.json", to_json(rows, indent=2, by_alias=False))
     for route in await db_session.scalars(select_own_routes(user_id)):
-        archive.writestr(f"routes/{route.id}.gpx", build_route_gpx(route))
+        archive.writestr(f"routes/{route.id}.gpx", build_route_gpx(route, user_id))
 
 
 async def _write_workout(db_session: AsyncSession, workout: Workout, archive: ZipFile) -> None:

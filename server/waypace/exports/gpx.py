@@ -4,6 +4,7 @@ import re
 from collections.abc import Iterable, Iterator
 from datetime import UTC, datetime
 from itertools import groupby
+from uuid import UUID
 from xml.sax.saxutils import escape
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
@@ -53,9 +54,9 @@ def build_workout_gpx(workout: Workout, stored_track: Track | None) -> str | Non
     return _build_document("Waypace with Barometer" if has_barometer else "Waypace", lines)
 
 
-def build_route_gpx(route: Route) -> str:
+def build_route_gpx(route: Route, viewer_id: UUID) -> str:
     """Watches follow a track exactly, whereas they reroute between the points of a GPX route."""
-    coordinates = decode_polyline(route.polyline)
+    coordinates = decode_polyline(route.get_geometry(viewer_id).polyline)
     lines = [
         f"<trk><name>{_escape_text(route.name)}</name><trkseg>",
         *(f'<trkpt lat="{lat:.5f}" lon="{lng:.5f}"/>' for lat, lng in coordinates),

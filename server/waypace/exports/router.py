@@ -39,7 +39,8 @@ async def export_workout_gpx(
 @router.get("/routes/{route_id}/gpx", responses={200: {"content": {GPX_MEDIA_TYPE: {}}}})
 async def export_route_gpx(route_id: UUID, user: CurrentUser, db_session: DbSession) -> Response:
     route = await get_visible_route(db_session, route_id=route_id, viewer_id=user.id)
-    return Response(await run_in_threadpool(build_route_gpx, route), media_type=GPX_MEDIA_TYPE)
+    gpx = await run_in_threadpool(build_route_gpx, route, user.id)
+    return Response(gpx, media_type=GPX_MEDIA_TYPE)
 
 
 @router.post("/me/export", status_code=status.HTTP_202_ACCEPTED)

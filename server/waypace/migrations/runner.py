@@ -6,6 +6,7 @@ from alembic import command
 from alembic.config import Config
 
 from waypace.kit.database import open_session_factory
+from waypace.routes.backfill import backfill_routes
 from waypace.sync.backfill import backfill_workouts
 
 
@@ -24,3 +25,4 @@ def upgrade_database(database_url: str) -> None:
 async def _backfill_data(database_url: str) -> None:
     async with open_session_factory(database_url) as session_factory:
         await backfill_workouts(session_factory)
+        await backfill_routes(session_factory)

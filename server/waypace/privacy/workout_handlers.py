@@ -16,7 +16,8 @@ async def create_zones_for_workout(db_session: AsyncSession, event: WorkoutSaved
         return
     segments = decode_valid_segments(workout.summary_polyline or "")
     if segments:
-        await protect_positions(db_session, workout.user_id, _list_end_points(segments))
+        end_points = _list_end_points(segments)
+        await protect_positions(db_session, workout.user_id, end_points, workout_id=workout.id)
 
 
 def _list_end_points(segments: list[FloatArray]) -> FloatArray:

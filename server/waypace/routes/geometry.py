@@ -6,11 +6,9 @@ from waypace.kit.errors import ConflictError, DomainError, InvalidFieldError
 from waypace.kit.settings import Settings
 from waypace.maps.service import describe_polyline
 from waypace.routes.models import Route
-from waypace.routes.redaction import (
-    MIN_ROUTE_DISTANCE_M,
-    find_longest_visible_segment,
-    protect_positions,
-)
+from waypace.routes.redaction import protect_positions, redact_route
+from waypace.routes.schemas import RouteGeometry
+from waypace.routes.shared_part import MIN_ROUTE_DISTANCE_M, extract_ring
 from waypace.tracks.geo import FloatArray, calculate_length_m
 from waypace.tracks.polyline_codec import decode_polyline
 from waypace.tracks.summary_polyline import decode_valid_segments
@@ -39,30 +37,37 @@ def parse_route_polyline(encoded_polyline: str) -> FloatArray:
     return segments[0]
 
 
-async def set_geometry(route: Route, coordinates: FloatArray, settings: Settings) -> None:
+async def build_geometry(coordinates: FloatArray, settings: Settings) -> RouteGeometry:
     description = await describe_polyline(settings, coordinates.tolist())
-    route.polyline = description.polyline
-    route.distance_m = description.distance_m
-    route.elev_gain_m = description.elev_gain_m
-    route.elevation_profile_m = description.elevation_profile_m
-    route.start_lat, route.start_lng = coordinates[0].tolist()
-    route.start_place_name = description.start_place_name
+    return RouteGeometry(
+        **dict(description), start_lat=coordinates[0, 0], start_lng=coordinates[0, 1]
+    )
+
+
+async def describe_route(route: Route, settings: Settings) -> None:
+    """Look up the elevation and start place of the geometries that lack them."""
+    route.set_shared_geometry(await build_geometry(decode_polyline(route.polyline), settings))
+    if route.whole_geometry is not None and route.whole_geometry.elev_gain_m is None:
+        whole = decode_polyline(route.whole_geometry.polyline)
+        route.whole_geometry = await build_geometry(whole, settings)
     route.needs_description = False
 
 
 async def apply_privacy_zones(db_session: AsyncSession, route: Route, settings: Settings) -> None:
-    """A route from a workout is whole while unshared, and its longest visible segment otherwise."""
-    if route.workout_polyline is None:
-        return
-    coordinates = decode_polyline(route.workout_polyline)
-    if route.is_shared:
-        await protect_positions(db_session, route.owner_id, coordinates[[0, -1]])
-        zones = await load_zones(db_session, route.owner_id)
-        segment = find_longest_visible_segment(coordinates, zones)
-        if segment is None:
-            raise ConflictError(
-                f"no segment of {MIN_ROUTE_DISTANCE_M} m lies outside the owner's privacy zones",
-                code="route_inside_privacy_zones",
-            )
-        coordinates = segment
-    await set_geometry(route, coordinates, settings)
+    """Update what other users get of `route`. The owner keeps the whole route."""
+    whole = decode_polyline(route.get_geometry(route.owner_id).polyline)
+    starts_where_user_was = route.is_from_workout or (
+        route.is_generated_loop and extract_ring(whole) is None
+    )
+    is_shared = route.is_shared
+    if is_shared and starts_where_user_was:
+        # A new zone that covers the route makes it private.
+        await protect_positions(db_session, route.owner_id, whole[[0, -1]])
+    zones = await load_zones(db_session, route.owner_id)
+    if route.is_shared != is_shared or not redact_route(route, zones):
+        raise ConflictError(
+            f"no segment of {MIN_ROUTE_DISTANCE_M} m lies outside the owner's privacy zones",
+            code="route_inside_privacy_zones",
+        )
+    if route.needs_description:
+        await describe_route(route, settings)

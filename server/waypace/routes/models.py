@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from sqlalchemy import REAL, Computed, Double, ForeignKey, Index, false, text
+from sqlalchemy import REAL, Computed, Double, ForeignKey, Index, false, func, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
-from waypace.kit.columns import CreatedAt, UserId
+from waypace.kit.columns import CreatedAt, JsonDocument, UserId
 from waypace.kit.database import Base
 from waypace.kit.schemas import Privacy
+from waypace.routes.schemas import RouteGeometry
 
 
 class Route(Base):
@@ -36,7 +37,7 @@ class Route(Base):
     share_token: Mapped[str | None] = mapped_column(unique=True)
     created_at: Mapped[CreatedAt]
 
-    # The geometry is already redacted, so whoever may see the route may see all of these columns.
+    # What other users get. It is already redacted, so searches can read these columns.
     polyline: Mapped[str]
     distance_m: Mapped[float]
     elev_gain_m: Mapped[float | None]
@@ -47,8 +48,13 @@ class Route(Base):
     # A new privacy zone has cut the polyline; a job restores the elevation and the place name.
     needs_description: Mapped[bool] = mapped_column(server_default=false())
 
-    # The unredacted polyline of a route that was made from a workout. No response contains it.
-    workout_polyline: Mapped[str | None]
+    # What the owner gets. Null while the columns above hold the whole route.
+    whole_geometry: Mapped[RouteGeometry | None] = mapped_column(JsonDocument(RouteGeometry))
+    is_from_workout: Mapped[bool] = mapped_column(server_default=false())
+    is_generated_loop: Mapped[bool] = mapped_column(server_default=false())
+    is_shared_whole: Mapped[bool] = mapped_column(server_default=false())
+    # Selects the point at which a generated loop starts for other users.
+    shared_start_fraction: Mapped[float] = mapped_column(server_default=func.random())
 
     # The start as a point on the unit sphere, where no meridian or pole is a special case.
     start_vector: Mapped[list[float]] = mapped_column(
@@ -70,6 +76,15 @@ class Route(Base):
     @property
     def is_shared(self) -> bool:
         return self.privacy != "private" or self.share_token is not None
+
+    def get_geometry(self, viewer_id: UUID | None) -> RouteGeometry:
+        if viewer_id == self.owner_id and self.whole_geometry is not None:
+            return self.whole_geometry
+        return RouteGeometry.model_validate(self)
+
+    def set_shared_geometry(self, geometry: RouteGeometry) -> None:
+        for name, value in geometry:
+            setattr(self, name, value)
 
 
 class SavedRoute(Base):

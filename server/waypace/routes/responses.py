@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.kit.settings import Settings
 from waypace.routes.models import Route
-from waypace.routes.schemas import RouteFields, RouteOwnerDetails, RouteResponse
+from waypace.routes.schemas import RouteOwnerDetails, RouteResponse
 from waypace.users.models import User
 
 
@@ -30,7 +30,11 @@ def _build_response(
 ) -> RouteResponse:
     is_owner = route.owner_id == viewer_id
     return RouteResponse(
-        **{name: getattr(route, name) for name in RouteFields.model_fields},
+        **dict(route.get_geometry(viewer_id)),
+        id=route.id,
+        owner_id=route.owner_id,
+        name=route.name,
+        privacy=route.privacy,
         owner_name=owner_name,
         owner_details=_build_owner_details(route, settings) if is_owner else None,
     )
@@ -39,5 +43,7 @@ def _build_response(
 def _build_owner_details(route: Route, settings: Settings) -> RouteOwnerDetails:
     return RouteOwnerDetails(
         share_url=f"{settings.public_url}/r/{route.share_token}" if route.share_token else None,
-        is_from_workout=route.workout_polyline is not None,
+        is_from_workout=route.is_from_workout,
+        is_generated_loop=route.is_generated_loop,
+        is_shared_whole=route.is_shared_whole,
     )

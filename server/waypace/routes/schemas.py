@@ -19,11 +19,18 @@ class RouteCreate(ApiModel):
     is_from_workout: bool = Field(
         default=False, description="While such a route is shared, it avoids the privacy zones."
     )
+    is_generated_loop: bool = Field(
+        default=False, description="Others get the loop from a random start."
+    )
+    is_shared_whole: bool = Field(
+        default=False, description="Others get a drawn route's ends inside privacy zones too."
+    )
 
 
 class RouteUpdate(ApiModel):
     name: RouteName | None = None
     privacy: Privacy | None = None
+    is_shared_whole: bool | None = None
 
 
 class RouteDistanceFilter(ApiModel):
@@ -48,18 +55,20 @@ class RouteSearchQuery(RouteDistanceFilter):
 class RouteOwnerDetails(ApiModel):
     share_url: str | None
     is_from_workout: bool
+    is_generated_loop: bool = False
+    is_shared_whole: bool = False
 
 
-class RouteFields(MeasuredPolyline):
-    id: UUID
-    owner_id: UUID
-    name: str
-    privacy: Privacy
+class RouteGeometry(MeasuredPolyline):
     start_lat: float
     start_lng: float
     start_place_name: str | None
 
 
-class RouteResponse(RouteFields):
+class RouteResponse(RouteGeometry):
+    id: UUID
+    owner_id: UUID
+    name: str
+    privacy: Privacy
     owner_name: str | None
     owner_details: RouteOwnerDetails | None = Field(description="Null for every other viewer.")

@@ -34,9 +34,13 @@ async def create_route(
         owner_id=owner_id,
         name=fields.name,
         privacy=fields.privacy,
-        workout_polyline=fields.polyline if fields.is_from_workout else None,
+        is_from_workout=fields.is_from_workout,
+        is_generated_loop=fields.is_generated_loop,
+        is_shared_whole=fields.is_shared_whole,
+        shared_start_fraction=secrets.SystemRandom().random(),
     )
-    await geometry.set_geometry(route, geometry.parse_route_polyline(fields.polyline), settings)
+    coordinates = geometry.parse_route_polyline(fields.polyline)
+    route.set_shared_geometry(await geometry.build_geometry(coordinates, settings))
     if route.is_shared:
         await geometry.apply_privacy_zones(db_session, route, settings)
     db_session.add(route)
@@ -49,11 +53,13 @@ async def update_route(
 ) -> None:
     """Changing `privacy` to private also revokes the link."""
     route.name = update.name or route.name
+    if update.is_shared_whole is not None:
+        route.is_shared_whole = update.is_shared_whole
     if update.privacy is not None and update.privacy != route.privacy:
         route.privacy = update.privacy
         if update.privacy == "private":
             route.share_token = None
-        await geometry.apply_privacy_zones(db_session, route, settings)
+    await geometry.apply_privacy_zones(db_session, route, settings)
 
 
 async def create_share_token(db_session: AsyncSession, route: Route, settings: Settings) -> None:

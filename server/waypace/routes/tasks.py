@@ -3,9 +3,8 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from waypace.kit.jobs.job import Job, JobContext
-from waypace.routes.geometry import set_geometry
+from waypace.routes.geometry import describe_route
 from waypace.routes.models import Route
-from waypace.tracks.polyline_codec import decode_polyline
 
 
 async def describe_redacted_routes(context: JobContext) -> None:
@@ -13,7 +12,7 @@ async def describe_redacted_routes(context: JobContext) -> None:
     query = select(Route).where(Route.needs_description).with_for_update(skip_locked=True)
     async with context.session_factory.begin() as db_session:
         for route in await db_session.scalars(query):
-            await set_geometry(route, decode_polyline(route.polyline), context.settings)
+            await describe_route(route, context.settings)
 
 
 JOBS = (Job(describe_redacted_routes, interval=timedelta(minutes=1)),)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, Index, func
+from sqlalchemy import CheckConstraint, ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waypace.kit.columns import CreatedAt, UserId
@@ -20,6 +20,10 @@ class PrivacyZone(Base):
     lat: Mapped[float]
     lng: Mapped[float]
     radius_m: Mapped[float]
+    # Set while only this workout needs the zone. Showing its whole map then removes the zone.
+    workout_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("workouts.id", ondelete="SET NULL"), index=True
+    )
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
 
 

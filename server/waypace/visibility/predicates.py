@@ -31,8 +31,17 @@ def build_user_visibility_predicate(
     """The account is not deleted, and neither user has blocked the other."""
     return and_(
         ~exists().where(_User.id == user_id, _User.deleted_at.is_not(None)),
-        ~exists().where(_Block.blocker_id == viewer_id, _Block.blocked_id == user_id),
-        ~exists().where(_Block.blocker_id == user_id, _Block.blocked_id == viewer_id),
+        build_unblocked_predicate(user_id, viewer_id),
+    )
+
+
+def build_unblocked_predicate(
+    first_id: UserIdExpression | SQLColumnExpression[UUID | None], second_id: UserIdExpression
+) -> ColumnElement[bool]:
+    blocks = exists().correlate_except(_Block)
+    return and_(
+        ~blocks.where(_Block.blocker_id == second_id, _Block.blocked_id == first_id),
+        ~blocks.where(_Block.blocker_id == first_id, _Block.blocked_id == second_id),
     )
 
 

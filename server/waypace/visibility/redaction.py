@@ -9,6 +9,7 @@ import numpy as np
 
 from waypace.tracks.geo import (
     METERS_PER_LATITUDE_DEGREE,
+    BoolArray,
     FloatArray,
 )
 from waypace.tracks.summary_polyline import (
@@ -44,6 +45,19 @@ def redact_track(segments: Iterable[FloatArray], zones: Sequence[Circle]) -> lis
         if len(segment) > 1
         for start, end in _find_visible_intervals(segment, zones)
     ]
+
+
+def redact_ends(segment: FloatArray, zones: Sequence[Circle]) -> FloatArray | None:
+    """Keep everything from the first to the last point outside `zones`. None if there is none."""
+    intervals = _find_visible_intervals(segment, zones)
+    return _slice_segment(segment, intervals[0][0], intervals[-1][1]) if intervals else None
+
+
+def mark_hidden_points(coordinates: FloatArray, zones: Sequence[Circle]) -> BoolArray:
+    is_hidden = np.zeros(coordinates.shape[:-1], dtype=np.bool_)
+    for zone in zones:
+        is_hidden |= np.hypot(*calculate_offsets_m(coordinates, zone).T) <= zone.radius_m
+    return is_hidden
 
 
 @lru_cache(maxsize=SUMMARY_CACHE_SIZE)

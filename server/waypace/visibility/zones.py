@@ -12,7 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.tracks.geo import METERS_PER_LATITUDE_DEGREE, FloatArray
 from waypace.visibility.models import PrivacyZone
-from waypace.visibility.redaction import Circle, calculate_offsets_m
+from waypace.visibility.redaction import Circle, mark_hidden_points
 
 ZONE_RADIUS_M = 400
 MAX_CENTER_OFFSET_M = 200
@@ -39,20 +39,30 @@ async def load_zones(db_session: AsyncSession, user_id: UUID) -> tuple[Circle, .
 
 
 async def create_missing_zones(
-    db_session: AsyncSession, user_id: UUID, positions: FloatArray
-) -> list[Circle]:
-    """Give a zone to each position that has none, and return the new zones."""
-    stored_zones = await load_zones(db_session, user_id)
-    new_zones: list[Circle] = []
+    db_session: AsyncSession,
+    user_id: UUID,
+    positions: FloatArray,
+    *,
+    workout_id: UUID | None = None,
+) -> bool:
+    """Give a zone to each position that has none, and return whether any zone is new."""
+    zones = list(await db_session.scalars(select(PrivacyZone).filter_by(user_id=user_id)))
+    stored_count = len(zones)
     for position in positions:
-        if not any(_is_protected(position, zone) for zone in [*stored_zones, *new_zones]):
-            new_zones.append(_build_offset_zone(*position.tolist()))
-    db_session.add_all(PrivacyZone(user_id=user_id, **zone._asdict()) for zone in new_zones)
-    return new_zones
+        protecting_zones = [zone for zone in zones if _is_protected(position, zone)]
+        for zone in protecting_zones:
+            if zone.workout_id != workout_id:
+                zone.workout_id = None
+        if not protecting_zones:
+            circle = _build_offset_zone(*position.tolist())
+            zones.append(PrivacyZone(user_id=user_id, workout_id=workout_id, **circle._asdict()))
+    db_session.add_all(zones)
+    return len(zones) > stored_count
 
 
-def _is_protected(position: FloatArray, zone: Circle) -> bool:
-    return math.hypot(*calculate_offsets_m(position, zone)) <= zone.radius_m - MIN_EDGE_DISTANCE_M
+def _is_protected(position: FloatArray, zone: PrivacyZone) -> bool:
+    inner_circle = Circle(zone.lat, zone.lng, zone.radius_m - MIN_EDGE_DISTANCE_M)
+    return bool(mark_hidden_points(position, [inner_circle]))
 
 
 def _build_offset_zone(lat: float, lng: float) -> Circle:

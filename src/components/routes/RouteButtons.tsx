@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
+import {showErrorMessage} from '../../core/toast';
 import type {Route} from '../../domain/routes/route';
 import {useFollowRoute} from '../../hooks/useFollowRoute';
-import {useSavedRoute} from '../../queries/routes';
+import {useLatestRoute, useSavedRoute} from '../../queries/routes';
 import type {RouteReference} from '../../services/api/routes.api';
 import {Button} from '../Button';
 import {Column, Row} from '../Layout';
@@ -57,14 +58,26 @@ interface RouteButtonsProps {
 
 export function RouteButtons({route, reference, isCompact}: RouteButtonsProps) {
   const {isSaved, toggleSaved} = useSavedRoute(route, reference);
+  const {t} = useTranslation();
   const followRoute = useFollowRoute();
+  const getLatestRoute = useLatestRoute();
+
+  async function followLatestRoute(): Promise<void> {
+    const latestRoute = await getLatestRoute(route, reference);
+    if (latestRoute) {
+      followRoute(latestRoute);
+    } else {
+      showErrorMessage(t('routeDetail.missing.title'));
+    }
+  }
+
   return (
     <SaveAndUseButtons
       name={route.name}
       isSaved={isSaved}
       isCompact={isCompact}
       onSave={toggleSaved}
-      onUse={() => followRoute(route)}
+      onUse={followLatestRoute}
     />
   );
 }

@@ -1,57 +1,68 @@
 import {useTranslation} from 'react-i18next';
 import {object} from 'yup';
 
-import type {RouteDetails} from '../../domain/routes/route';
+import type {RouteDetails, RouteOrigin} from '../../domain/routes/route';
 import {type Form, useForm} from '../../hooks/useForm';
 import {buildRequiredTextSchema} from '../../utils/validation';
 import {BottomSheet, type SheetProps} from '../BottomSheet';
 import {PrivacyField} from '../form/PrivacyField';
 import {SubmitControls} from '../form/SubmitControls';
 import {TextField} from '../form/TextField';
-import {Notice} from '../Notice';
+import {RouteSharing} from './RouteSharing';
 
 const MAX_NAME_LENGTH = 100;
 
 const routeSchema = object({name: buildRequiredTextSchema(MAX_NAME_LENGTH)});
 
 export function useRouteForm(
-  {name = '', privacy = 'private'}: Partial<RouteDetails>,
+  {name = '', privacy = 'private', isSharedWhole = false}: Partial<RouteDetails>,
   onSubmit: (details: RouteDetails) => Promise<void>,
 ): Form<RouteDetails> {
-  return useForm({initialValues: {name, privacy}, validationSchema: routeSchema, onSubmit});
+  return useForm({
+    initialValues: {name, privacy, isSharedWhole},
+    validationSchema: routeSchema,
+    onSubmit,
+  });
 }
 
-/** Says how much of a shared route other people see. */
-export function SharingNotice({isFromWorkout}: {isFromWorkout?: boolean}) {
-  const {t} = useTranslation();
-  const message = t(isFromWorkout ? 'routeForm.redactedNotice' : 'routeForm.wholeRouteNotice');
-  return <Notice icon="shield-home-outline" message={message} />;
-}
-
-interface RouteFieldsProps {
+export interface RouteFieldsProps extends RouteOrigin {
   form: Form<RouteDetails>;
-  isFromWorkout?: boolean;
+  polyline: string;
+  hasLink?: boolean;
 }
 
-export function RouteFields({form, isFromWorkout}: RouteFieldsProps) {
+export function RouteFields({form, hasLink, ...sharingProps}: RouteFieldsProps) {
   const {t} = useTranslation();
-  const {privacy} = form.values;
+  const {privacy, isSharedWhole} = form.values;
+  // Changing the privacy to private turns the link off.
+  const keepsLink = hasLink && (privacy !== 'private' || form.initialValues.privacy === 'private');
+  const linkHint = keepsLink ? t(`routeSharing.withLink.${privacy}`) : t('routeSharing.endsLink');
   return (
     <>
       <TextField {...form.bindTextField('name')} label={t('routeForm.name')} />
-      <PrivacyField value={privacy} onChange={value => form.setFieldValue('privacy', value)} />
-      {privacy !== 'private' && <SharingNotice isFromWorkout={isFromWorkout} />}
+      <PrivacyField
+        value={privacy}
+        hint={hasLink ? linkHint : undefined}
+        onChange={value => form.setFieldValue('privacy', value)}
+      />
+      {(privacy !== 'private' || keepsLink) && (
+        <RouteSharing
+          {...sharingProps}
+          isSharedWhole={isSharedWhole}
+          onSharedWholeChange={value => form.setFieldValue('isSharedWhole', value)}
+        />
+      )}
     </>
   );
 }
 
 /** The caller holds the form, so closing the sheet loses nothing that was typed. */
-export function SaveRouteSheet({form, ...sheetProps}: SheetProps & {form: Form<RouteDetails>}) {
+export function SaveRouteSheet({isVisible, onClose, ...fieldProps}: SheetProps & RouteFieldsProps) {
   const {t} = useTranslation();
   return (
-    <BottomSheet title={t('routeForm.saveRoute')} {...sheetProps}>
-      <RouteFields form={form} />
-      <SubmitControls form={form} label={t('common.save')} />
+    <BottomSheet title={t('routeForm.saveRoute')} isVisible={isVisible} onClose={onClose}>
+      <RouteFields {...fieldProps} />
+      <SubmitControls form={fieldProps.form} label={t('common.save')} />
     </BottomSheet>
   );
 }

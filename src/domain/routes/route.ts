@@ -16,7 +16,9 @@ const MAX_BRIDGED_GAP_M = 200;
 
 export type Route = Schemas['RouteResponse'];
 export type MeasuredPolyline = Schemas['MeasuredPolyline'];
-export type RouteDetails = Pick<Route, 'name' | 'privacy'>;
+export type RouteDetails = Pick<Route, 'name' | 'privacy'> & {isSharedWhole: boolean};
+/** How a route was made, which decides what others get of it. A drawn route has neither flag. */
+export type RouteOrigin = Pick<Schemas['RouteCreate'], 'isFromWorkout' | 'isGeneratedLoop'>;
 
 export interface DistanceRange {
   minDistanceM?: number;

@@ -4,17 +4,20 @@ import {View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
+import {useFocusRefresh} from '../../hooks/useFocusRefresh';
 import {useUnreadCount} from '../../queries/notifications';
 import {SIZES} from '../../theme/sizes';
 import {createThemedStyles} from '../../theme/useTheme';
 
 const MAX_BADGE_COUNT = 9;
+const REFRESH_INTERVAL_MS = 60_000;
 
 export function NotificationBell() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const unreadCount = useUnreadCount();
+  const {unreadCount, refreshCount} = useUnreadCount();
+  useFocusRefresh(refreshCount, REFRESH_INTERVAL_MS);
   return (
     <View>
       <IconButton

@@ -28,7 +28,7 @@ export function LoopButtons({loop, recordingOptions}: LoopButtonsProps) {
   );
   const name = t('makeLoop.name', {distance: formatShortDistance(loop.distanceM, units).text});
   const form = useRouteForm({name}, async details => {
-    await createRoute({...details, polyline: loop.polyline});
+    await createRoute({...details, polyline: loop.polyline, isGeneratedLoop: true});
     setIsSheetOpen(false);
   });
   return (
@@ -43,7 +43,13 @@ export function LoopButtons({loop, recordingOptions}: LoopButtonsProps) {
         }
         onUse={() => followRoute(savedRoute ?? {...loop, id: null, name})}
       />
-      <SaveRouteSheet form={form} isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <SaveRouteSheet
+        form={form}
+        polyline={loop.polyline}
+        isGeneratedLoop
+        isVisible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </>
   );
 }

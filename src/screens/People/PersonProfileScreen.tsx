@@ -72,6 +72,16 @@ export function PersonProfileScreen({route, navigation}: RootScreenProps<'Person
             icon="account-off-outline"
             {...t('personProfile.missing', {returnObjects: true})}>
             <Button label={t('common.goBack')} variant="secondary" onPress={navigation.goBack} />
+            <Button
+              label={t('report.title.person')}
+              variant="text"
+              onPress={() =>
+                navigation.navigate('Report', {
+                  contentKind: 'person',
+                  contentId: route.params.personId,
+                })
+              }
+            />
           </EmptyState>
         )}
       </QueryBoundary>

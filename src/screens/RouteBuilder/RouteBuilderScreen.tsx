@@ -74,7 +74,12 @@ export function RouteBuilderScreen({route: {params}, navigation}: RootScreenProp
       <Column gap={8} justify="center" style={{minHeight: chartHeight}}>
         <DraftDetails draft={draft} chartHeight={chartHeight} />
       </Column>
-      <SaveRouteSheet form={form} isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <SaveRouteSheet
+        form={form}
+        polyline={snappedRoute?.polyline ?? ''}
+        isVisible={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      />
     </MapPanelLayout>
   );
 }

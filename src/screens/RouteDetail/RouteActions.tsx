@@ -42,9 +42,10 @@ export function RouteActions({route, reference}: {route: Route; reference: Route
   // The export is requested by id, which a link alone gives no access to.
   const canExport = 'routeId' in reference || route.privacy === 'public' || isOwner || isSaved;
   const owner = {id: route.ownerId, displayName: route.ownerName ?? ''};
+  const shareToken = 'shareToken' in reference ? reference.shareToken : undefined;
   const viewerActions = [
     useProfileAction(owner.id),
-    ...useModerationActions(owner, {contentKind: 'route', contentId: route.id}),
+    ...useModerationActions(owner, {contentKind: 'route', contentId: route.id, shareToken}),
   ];
   return (
     <>

@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
 import {ElevationProfile} from '../../components/routes/ElevationProfile';
-import {SharingNotice} from '../../components/routes/RouteForm';
+import {RouteSharing} from '../../components/routes/RouteSharing';
 import {RouteStats} from '../../components/routes/RouteStats';
 import {Tag} from '../../components/Tag';
 import type {Route} from '../../domain/routes/route';
@@ -45,8 +45,8 @@ export function RouteSummaryCard({route}: {route: Route}) {
           {hasLink && <Tag icon="link-variant" label={t('routeDetail.hasLink')} />}
         </Row>
       )}
-      {ownerDetails?.isFromWorkout && (hasLink || privacy !== 'private') && (
-        <SharingNotice isFromWorkout />
+      {ownerDetails && (hasLink || privacy !== 'private') && (
+        <RouteSharing {...ownerDetails} polyline={route.polyline} />
       )}
     </Card>
   );

@@ -4,12 +4,12 @@ import {AppText} from '../../components/AppText';
 import {BottomSheet, type SheetProps} from '../../components/BottomSheet';
 import {Button, type ButtonProps} from '../../components/Button';
 import {RequestError} from '../../components/form/FormError';
-import {SharingNotice} from '../../components/routes/RouteForm';
+import {RouteSharing} from '../../components/routes/RouteSharing';
 import {useAdapters} from '../../core/contexts';
 import {showSuccessMessage} from '../../core/toast';
 import type {Route} from '../../domain/routes/route';
 import {useAsyncAction} from '../../queries/asyncAction';
-import {useRouteLink} from '../../queries/routes';
+import {useRouteLink, useUpdateRouteMutation} from '../../queries/routes';
 
 type ShareRouteProps = SheetProps & {route: Route};
 
@@ -17,6 +17,7 @@ function ShareControls({route, onClose}: ShareRouteProps) {
   const {t} = useTranslation();
   const {sharing} = useAdapters();
   const {requestShareUrl, revokeLink} = useRouteLink(route.id);
+  const updateMutation = useUpdateRouteMutation(route.id);
 
   const operations = {
     sendLink: async () => {
@@ -39,7 +40,7 @@ function ShareControls({route, onClose}: ShareRouteProps) {
   function bindButton(name: keyof typeof operations): ButtonProps {
     return {
       label: t(`shareRoute.${name}`),
-      isDisabled: mutation.isPending,
+      isDisabled: mutation.isPending || updateMutation.isPending,
       isLoading: mutation.isPending && mutation.variables === name,
       onPress: () => mutation.mutate(name),
     };
@@ -48,7 +49,11 @@ function ShareControls({route, onClose}: ShareRouteProps) {
   return (
     <>
       <AppText color="textMuted">{t('shareRoute.message')}</AppText>
-      <SharingNotice isFromWorkout={route.ownerDetails?.isFromWorkout} />
+      <RouteSharing
+        {...route.ownerDetails}
+        polyline={route.polyline}
+        onSharedWholeChange={isSharedWhole => updateMutation.mutate({isSharedWhole})}
+      />
       <RequestError error={mutation.error} />
       <Button {...bindButton('sendLink')} icon="share-variant-outline" />
       <Button {...bindButton('copyLink')} icon="content-copy" variant="secondary" />

@@ -13,8 +13,10 @@ export function EditRouteScreen({route: {params}, navigation}: RootScreenProps<'
   return (
     <RouteFormLayout
       title={t('routeForm.editRoute')}
-      route={route}
+      route={{...route, isSharedWhole: route.ownerDetails?.isSharedWhole}}
       isFromWorkout={route.ownerDetails?.isFromWorkout}
+      isGeneratedLoop={route.ownerDetails?.isGeneratedLoop}
+      hasLink={Boolean(route.ownerDetails?.shareUrl)}
       onSubmit={async details => {
         updateCachedRoute(queryClient, route.id, await updateRoute(api, route.id, details));
         navigation.goBack();

@@ -4,24 +4,24 @@ import {Card} from '../../components/Card';
 import {FormScreen} from '../../components/form/FormScreen';
 import {RouteFields, useRouteForm} from '../../components/routes/RouteForm';
 import {RouteMapCard} from '../../components/routes/RouteMapCard';
-import type {RouteDetails} from '../../domain/routes/route';
+import type {RouteDetails, RouteOrigin} from '../../domain/routes/route';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 
-interface RouteFormLayoutProps {
+interface RouteFormLayoutProps extends RouteOrigin {
   title: string;
   route: Partial<RouteDetails> & {polyline: string};
-  isFromWorkout?: boolean;
+  hasLink?: boolean;
   onSubmit(details: RouteDetails): Promise<void>;
 }
 
-export function RouteFormLayout({title, route, isFromWorkout, onSubmit}: RouteFormLayoutProps) {
+export function RouteFormLayout({title, route, onSubmit, ...fieldProps}: RouteFormLayoutProps) {
   const {t} = useTranslation();
   const form = useRouteForm(route, onSubmit);
   useDiscardGuard(form.dirty && !form.isSubmitting);
   return (
     <FormScreen title={title} form={form} submitLabel={t('routeForm.saveRoute')}>
       <Card>
-        <RouteFields form={form} isFromWorkout={isFromWorkout} />
+        <RouteFields form={form} polyline={route.polyline} {...fieldProps} />
       </Card>
       <RouteMapCard polyline={route.polyline} />
     </FormScreen>

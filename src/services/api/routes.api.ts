@@ -1,3 +1,5 @@
+import type {AxiosRequestConfig} from 'axios';
+
 import type {Coordinate} from '../../domain/geo';
 import type {DistanceRange, Route} from '../../domain/routes/route';
 import type {SnappedRoute} from '../../domain/routes/waypoints';
@@ -21,13 +23,22 @@ export function fetchRouteList(api: ApiClient, listName: RouteListName): Promise
   return sendRequest(api, `GET /routes/${listName}`, {});
 }
 
-export function fetchRoute(api: ApiClient, reference: RouteReference): Promise<Route | null> {
+export function fetchRoute(
+  api: ApiClient,
+  reference: RouteReference,
+  config?: AxiosRequestConfig,
+): Promise<Route | null> {
   return resolveNotFoundAsNull(
     'routeId' in reference
-      ? sendRequest(api, 'GET /routes/{route_id}', {path: {route_id: reference.routeId}})
-      : sendRequest(api, 'GET /shared-routes/{share_token}', {
-          path: {share_token: reference.shareToken},
-        }),
+      ? sendRequest(api, 'GET /routes/{route_id}', {path: {route_id: reference.routeId}}, config)
+      : sendRequest(
+          api,
+          'GET /shared-routes/{share_token}',
+          {
+            path: {share_token: reference.shareToken},
+          },
+          config,
+        ),
   );
 }
 
