@@ -1,4 +1,5 @@
 import pytest
+from fitdecode.utils import compute_crc
 
 from tests.imports.activity_files import (
     FIT_START,
@@ -9,6 +10,7 @@ from tests.imports.activity_files import (
     encode_fit_session,
     encode_fit_timer,
 )
+from waypace.imports.formats.fit_messages import read_message_stream, read_whole_file
 
 
 def decode_workout(*messages, **file_id):
@@ -57,10 +59,36 @@ def test_a_multisport_file_gives_one_workout_per_sport():
     assert summaries == [(4, 800), (1, 1_200)]
 
 
-def test_device_relative_times_are_refused():
-    [error] = analyze_file(build_fit(encode_fit_records(start=17_000_000)))
+def test_a_track_with_device_relative_times_is_offered_as_a_route():
+    [route] = analyze_file(build_fit(encode_fit_records(start=17_000_000)))
+
+    assert round(route.distance_m) == 2_400
+
+
+def test_device_relative_times_without_positions_are_refused():
+    records = (encode_fit_message("record", timestamp=17_000_000 + second) for second in (0, 600))
+
+    [error] = analyze_file(build_fit(*records))
 
     assert error.reason == "no_date"
+
+
+def test_a_header_without_its_own_crc_decodes_natively():
+    content = build_fit(encode_fit_records())
+    content = b"\x0e" + content[1:12] + bytes(2) + content[12:-2]
+
+    messages = read_whole_file(content + compute_crc(content).to_bytes(2, "little"))
+
+    assert len(messages.by_name["record"]) == 61
+
+
+def test_both_decoders_give_the_same_messages():
+    session = encode_fit_session(avg_cadence=84, total_distance=2_400)
+    content = build_fit(session, encode_fit_timer(9, "stop"), manufacturer="garmin", product=3113)
+
+    native, streamed = read_whole_file(content).by_name, read_message_stream(content).by_name
+
+    assert {name: native[name] for name in streamed} == streamed
 
 
 def test_a_course_is_offered_as_a_route():

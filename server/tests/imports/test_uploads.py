@@ -1,7 +1,14 @@
 import pytest
 
 from tests.factories import list_workouts
-from tests.imports.activity_files import build_daily_gpx, build_gpx, build_gpx_document, build_zip
+from tests.imports.activity_files import (
+    build_daily_gpx,
+    build_fit,
+    build_gpx,
+    build_gpx_document,
+    build_zip,
+    encode_fit_session,
+)
 from tests.imports.uploads import import_file, list_items, upload_file
 from waypace.imports import limits
 
@@ -16,13 +23,22 @@ async def test_an_imported_workout_is_private(client, job_context):
     assert workout["privacy"] == "private"
 
 
-async def test_an_untitled_file_is_named_in_the_users_time_zone(client, job_context):
+async def test_an_untitled_file_is_named_in_the_time_zone_of_its_start(client, job_context):
     await client.put("/me", json={"timeZone": "Asia/Tokyo"})
 
     await import_file(client, job_context, build_gpx(name="20260504_0700.gpx"))
 
     [workout] = await list_workouts(client)
-    assert workout["title"] == "Afternoon run"
+    assert workout["title"] == "Morning run"
+    assert workout["utcOffsetMin"] == 180
+
+
+async def test_a_file_without_positions_takes_the_users_time_zone(client, job_context):
+    await client.put("/me", json={"timeZone": "Asia/Tokyo"})
+
+    await import_file(client, job_context, build_fit(encode_fit_session(total_timer_time=600)))
+
+    [workout] = await list_workouts(client)
     assert workout["utcOffsetMin"] == 540
 
 

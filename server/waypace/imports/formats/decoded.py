@@ -30,6 +30,22 @@ def build_samples(rows: Iterable[tuple[float, ...]] = ()) -> Samples:
     return np.fromiter(rows, SAMPLE_DTYPE)
 
 
+def merge_simultaneous_rows(rows: Samples, time_column: str) -> Samples:
+    """Some devices write each sensor as a point of its own.
+
+    Consecutive rows with the same time become one, with the first reading of each column.
+    """
+    is_first = np.diff(rows[time_column], prepend=np.nan) != 0
+    if is_first.all():
+        return rows
+    merged, merged_indexes = rows.compress(is_first), np.cumsum(is_first) - 1
+    for name in rows.dtype.names or ():
+        reading_indexes = np.flatnonzero(~np.isnan(rows[name]))
+        indexes, first_readings = np.unique(merged_indexes[reading_indexes], return_index=True)
+        merged[name][indexes] = rows[name][reading_indexes[first_readings]]
+    return merged
+
+
 @dataclass
 class DecodedActivity:
     samples: Samples = field(default_factory=build_samples)

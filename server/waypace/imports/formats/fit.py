@@ -4,14 +4,19 @@ from dataclasses import replace
 from math import inf, isnan
 
 import numpy as np
-from fitdecode import FIT_UTC_REFERENCE
 
 from waypace.form_tips.schemas import DYNAMICS_RANGES
-from waypace.imports.formats.decoded import SAMPLE_DTYPE, DecodedActivity, Samples
+from waypace.imports.errors import FileRefusedError
+from waypace.imports.formats.decoded import (
+    SAMPLE_DTYPE,
+    DecodedActivity,
+    Samples,
+    merge_simultaneous_rows,
+)
 from waypace.imports.formats.fit_device import resolve_device_name
 from waypace.imports.formats.fit_heart_rate import iterate_heartbeats
 from waypace.imports.formats.fit_messages import (
-    RECORD_FIELD_NAMES,
+    FIELD_NAMES,
     FitMessages,
     Message,
     get_number,
@@ -32,13 +37,15 @@ DYNAMICS_FIELD_NAMES = {
 
 def decode_fit(content: bytes) -> list[DecodedActivity]:
     messages = read_fit_messages(content)
+    file_id = messages.get_first("file_id")
+    if file_id.get("type", "activity") not in ("activity", "course"):
+        raise FileRefusedError("not_an_activity", f"the FIT file's type is {file_id['type']}")
     pauses = _list_pauses(messages)
     records = _select_unpaused_records(messages, pauses)
-    file_id = messages.get_first("file_id")
     # Watches and bike computers have a barometer, or smooth their altitude to the same effect.
     has_barometer = file_id.get("manufacturer") not in PHONE_APP_MANUFACTURERS
     file_activity = DecodedActivity(
-        resume_times_s=(pauses[:, 1] + FIT_UTC_REFERENCE).tolist(),
+        resume_times_s=pauses[:, 1].tolist(),
         title=str(messages.get_first("course").get("name", "")),
         device_name=resolve_device_name(file_id),
         utc_offset_min=_read_utc_offset_min(messages.get_first("activity")),
@@ -61,7 +68,7 @@ def decode_fit(content: bytes) -> list[DecodedActivity]:
 def _list_sessions(messages: FitMessages) -> list[Message]:
     """Return the sessions in start order. A repeated session replaces its earlier message."""
     sessions_by_key = {
-        (session.get("start_time"), session.get("sport")): session
+        (str(session.get("start_time")), str(session.get("sport"))): session
         for session in messages.by_name["session"]
     }
     return sorted(
@@ -70,7 +77,7 @@ def _list_sessions(messages: FitMessages) -> list[Message]:
 
 
 def _list_pauses(messages: FitMessages) -> FloatArray:
-    """Return (stop, restart) rows of FIT timestamps."""
+    """Return (stop, restart) rows of Unix times."""
     pauses = []
     stop_time_s = None
     for event in messages.by_name["event"]:
@@ -86,8 +93,13 @@ def _list_pauses(messages: FitMessages) -> FloatArray:
 
 
 def _select_unpaused_records(messages: FitMessages, pauses: FloatArray) -> Samples:
-    records = np.array(messages.record_rows, [(name, float) for name in RECORD_FIELD_NAMES])
-    records = records[np.argsort(records["timestamp"], kind="stable")]
+    records = np.empty(
+        len(messages.by_name["record"]), [(name, float) for name in FIELD_NAMES["record"]]
+    )
+    for name in FIELD_NAMES["record"]:
+        records[name] = [get_number(record, name) for record in messages.by_name["record"]]
+    # Of several records with one timestamp the last reading wins.
+    records = merge_simultaneous_rows(records[::-1], "timestamp")[::-1]
     times_s = records["timestamp"]
     if heartbeats := sorted(iterate_heartbeats(messages.by_name["hr"])):
         beat_times_s, rates = np.array(heartbeats).T
@@ -104,8 +116,8 @@ def _select_session_records(records: Samples, session: Message, next_session: Me
         return records
     # Some devices leave pauses out of total_elapsed_time, so it cannot mark the end.
     end_time_s = min(get_number(next_session, "start_time", inf), start_time_s + MAX_DURATION_S)
-    first_index, end_index = np.searchsorted(records["timestamp"], [start_time_s, end_time_s + 1])
-    return records[first_index:end_index]
+    times_s = records["timestamp"]
+    return records.compress((times_s >= start_time_s) & (times_s <= end_time_s))
 
 
 def _decode_session(
@@ -116,7 +128,7 @@ def _decode_session(
     return replace(
         file_activity,
         samples=_convert_to_samples(records),
-        start_time_s=get_number(session, "start_time") + FIT_UTC_REFERENCE,
+        start_time_s=get_number(session, "start_time"),
         stated_totals=_read_totals(session, records) | _read_dynamics(session, records),
         # A number here is a sport that the profile lacks, and must not be read as Strava's.
         sport_names=[name for name in sport_names if not name.isdigit()]
@@ -126,7 +138,7 @@ def _decode_session(
 
 def _convert_to_samples(records: Samples) -> Samples:
     samples = np.empty(len(records), SAMPLE_DTYPE)
-    samples["time_s"] = records["timestamp"] + FIT_UTC_REFERENCE
+    samples["time_s"] = records["timestamp"]
     samples["lat"] = np.round(records["position_lat"] * DEGREES_PER_SEMICIRCLE, 7)
     samples["lng"] = np.round(records["position_long"] * DEGREES_PER_SEMICIRCLE, 7)
     samples["alt_m"] = records["enhanced_altitude"]
@@ -139,8 +151,7 @@ def _convert_to_samples(records: Samples) -> Samples:
 
 
 def _read_totals(session: Message, records: Samples) -> dict[str, float]:
-    # The profile renames avg_cadence in a running session.
-    cadence = get_number(session, "avg_running_cadence", get_number(session, "avg_cadence"))
+    cadence = get_number(session, "avg_cadence")
     return {
         "duration_s": get_number(session, "total_elapsed_time"),
         "moving_s": get_number(session, "total_timer_time"),

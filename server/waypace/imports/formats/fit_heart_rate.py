@@ -12,13 +12,14 @@ PACKED_TIME_PERIOD_S = 2**PACKED_TIME_BITS / TICKS_PER_SECOND
 
 
 def iterate_heartbeats(hr_messages: list[Message]) -> Iterator[tuple[float, float]]:
-    """Yield (FIT timestamp, bpm). A message with a timestamp anchors the strap's own clock."""
+    """Yield (Unix time, bpm). A message with a timestamp anchors the strap's own clock."""
     previous_beat_time_s = strap_offset_s = nan
     for message in hr_messages:
         if "timestamp" in message:
             fraction_s = get_number(message, "fractional_timestamp", 0)
             time_s = get_number(message, "timestamp") + fraction_s
-            strap_offset_s = time_s - get_number(message, "event_timestamp")
+            anchor_time_s, *_ = _convert_to_tuple(message.get("event_timestamp"))
+            strap_offset_s = time_s - (nan if anchor_time_s is None else anchor_time_s)
         beat_times_s = _read_beat_times_s(message, previous_beat_time_s)
         rates = _convert_to_tuple(message.get("filtered_bpm"))
         for beat_time_s, bpm in zip(beat_times_s, rates, strict=False):
@@ -30,7 +31,7 @@ def iterate_heartbeats(hr_messages: list[Message]) -> Iterator[tuple[float, floa
 def _read_beat_times_s(message: Message, previous_time_s: float) -> list[float]:
     if "event_timestamp_12" not in message:
         return [time_s or nan for time_s in _convert_to_tuple(message.get("event_timestamp"))]
-    # fitdecode does not start these rolling 12-bit times from the anchor, so they drift by seconds.
+    # Neither decoder starts these rolling 12-bit times from the anchor.
     packed_bytes = bytes(_convert_to_tuple(message["event_timestamp_12"]))
     packed_times = int.from_bytes(packed_bytes, "little")
     times_s = []
@@ -42,4 +43,4 @@ def _read_beat_times_s(message: Message, previous_time_s: float) -> list[float]:
 
 
 def _convert_to_tuple(value: Any) -> tuple[Any, ...]:
-    return value if isinstance(value, tuple) else (value,)
+    return tuple(value) if isinstance(value, tuple | list | bytes) else (value,)

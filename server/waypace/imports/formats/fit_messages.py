@@ -1,21 +1,35 @@
-"""Collects the messages of a FIT file, and of the files chained after it."""
+"""Collects the messages of a FIT file, and of the files chained after it.
+
+fitfast decodes a whole file natively, or refuses it. fitdecode streams, so it takes the damaged and
+the very large files. Both give the same messages: the profile's main field names, enums by name,
+arrays as sequences and times as Unix time.
+"""
 
 from collections import defaultdict
+from collections.abc import Iterator
+from contextlib import suppress
 from dataclasses import dataclass, field
-from math import isnan, nan
+from math import nan
 from typing import Any
 
 import fitdecode
+import fitfast
+from fastcrc import crc16
 
 from waypace.imports.errors import FileRefusedError
 
-Message = dict[str, Any]
+Message = dict[Any, Any]
 
 MAX_MESSAGE_COUNT = 300_000
+# fitfast holds every message in memory, at up to 100 times the file's size.
+MAX_NATIVE_DECODING_BYTES = 4 * 1024**2
 HEADER_DATA_SIZE = slice(4, 8)
+HEADER_CRC_OFFSET = 12
+CRC_BYTES = 2
+TIME_TYPE_NAMES = ("date_time", "local_date_time")
 # The fields that are kept, by message name.
 FIELD_NAMES = {
-    "file_id": {"type", "manufacturer", "garmin_product", "product_name"},
+    "file_id": {"type", "manufacturer", "product", "product_name"},
     "activity": {"timestamp", "local_timestamp"},
     "course": {"name"},
     "sport": {"sport", "sub_sport"},
@@ -38,34 +52,31 @@ FIELD_NAMES = {
         "total_calories",
         "avg_heart_rate",
         "avg_cadence",
-        "avg_running_cadence",
         "avg_fractional_cadence",
         "avg_step_length",
         "avg_stance_time",
         "avg_vertical_oscillation",
     },
+    "record": {
+        "timestamp",
+        "position_lat",
+        "position_long",
+        "enhanced_altitude",
+        "gps_accuracy",
+        "heart_rate",
+        "cadence",
+        "fractional_cadence",
+        "distance",
+        "step_length",
+        "stance_time",
+        "vertical_oscillation",
+    },
 }
-# Records are many, so they are kept as rows instead of dictionaries.
-RECORD_FIELD_NAMES = (
-    "timestamp",
-    "position_lat",
-    "position_long",
-    "enhanced_altitude",
-    "gps_accuracy",
-    "heart_rate",
-    "cadence",
-    "fractional_cadence",
-    "distance",
-    "step_length",
-    "stance_time",
-    "vertical_oscillation",
-)
 
 
 @dataclass
 class FitMessages:
     by_name: defaultdict[str, list[Message]] = field(default_factory=lambda: defaultdict(list))
-    record_rows: list[tuple[float, ...]] = field(default_factory=list)
     is_damaged: bool = False
 
     def get_first(self, message_name: str) -> Message:
@@ -73,13 +84,53 @@ class FitMessages:
 
 
 def get_number(message: Message, field_name: str, default: float = nan) -> float:
-    """A field that the device declared with the wrong size decodes as a tuple, and is missing."""
+    """A field that the device declared with the wrong size decodes as an array, and is missing."""
     value = message.get(field_name)
-    return value if isinstance(value, int | float) else default
+    return value if isinstance(value, (int, float)) else default
 
 
 def read_fit_messages(content: bytes) -> FitMessages:
+    if len(content) <= MAX_NATIVE_DECODING_BYTES:
+        with suppress(fitfast.FitDecodeError):
+            return read_whole_file(content)
+    return read_message_stream(content)
+
+
+def read_whole_file(content: bytes) -> FitMessages:
+    content = _exclude_header_from_crc(content)
+    counts_by_name = fitfast.message_counts(content)
+    _validate_message_count(sum(counts_by_name.values()))
+    decoded = fitfast.parse(content)
+    return FitMessages(defaultdict(list, {name: decoded.get(name, []) for name in FIELD_NAMES}))
+
+
+def _exclude_header_from_crc(content: bytes) -> bytes:
+    """Older Garmins leave the header's CRC at 0, and cover the header with the file's CRC.
+
+    fitfast then expects the CRC of the data alone.
+    """
+    header_size, data_size = content[0], int.from_bytes(content[HEADER_DATA_SIZE], "little")
+    has_blank_crc = content[HEADER_CRC_OFFSET:header_size] == bytes(CRC_BYTES)
+    is_single_file = len(content) == header_size + data_size + CRC_BYTES
+    if not (has_blank_crc and is_single_file and crc16.arc(content) == 0):
+        return content
+    data_crc = crc16.arc(content[header_size:-CRC_BYTES])
+    return content[:-CRC_BYTES] + data_crc.to_bytes(CRC_BYTES, "little")
+
+
+def read_message_stream(content: bytes) -> FitMessages:
     messages = FitMessages()
+    for message_count, frame in enumerate(_iterate_kept_frames(content, messages), start=1):
+        _validate_message_count(message_count)
+        # In reverse, so that a native field overrides a developer field of the same name.
+        values = dict(_read_field(item) for item in reversed(frame.fields) if item.value is not None)
+        kept_names = FIELD_NAMES[frame.name] & values.keys()
+        messages.by_name[frame.name].append({name: values[name] for name in kept_names})
+    return messages
+
+
+def _iterate_kept_frames(content: bytes, messages: FitMessages) -> Iterator[Any]:
+    """Stop at the first unreadable byte, and set `messages.is_damaged`."""
     reader = fitdecode.FitReader(
         _repair_data_size(content),
         processor=None,
@@ -88,8 +139,8 @@ def read_fit_messages(content: bytes) -> FitMessages:
     )
     try:
         for frame in reader:
-            if frame.frame_type == fitdecode.FIT_FRAME_DATA:
-                _add_message(messages, frame)
+            if frame.frame_type == fitdecode.FIT_FRAME_DATA and frame.name in FIELD_NAMES:
+                yield frame
             elif frame.frame_type == fitdecode.FIT_FRAME_CRC and not frame.matched:
                 messages.is_damaged = True
     # After a complete file, bytes that start no chained file are padding.
@@ -98,7 +149,15 @@ def read_fit_messages(content: bytes) -> FitMessages:
     # fitdecode reports some corrupt input through assertions and built-in errors.
     except (fitdecode.FitError, AssertionError, LookupError, TypeError, ValueError):
         messages.is_damaged = True
-    return messages
+
+
+def _read_field(item: Any) -> tuple[str, Any]:
+    """fitfast does not resolve subfields, so a subfield keeps its main field's name and value."""
+    if item.parent_field is not None:
+        return item.parent_field.name, item.raw_value
+    if item.type.name in TIME_TYPE_NAMES and isinstance(item.value, int):
+        return item.name, item.value + fitdecode.FIT_UTC_REFERENCE
+    return item.name, item.value
 
 
 def _repair_data_size(content: bytes) -> bytes:
@@ -111,26 +170,6 @@ def _repair_data_size(content: bytes) -> bytes:
     return bytes(repaired_content)
 
 
-def _add_message(messages: FitMessages, frame: Any) -> None:
-    if frame.name != "record" and frame.name not in FIELD_NAMES:
-        return
-    # In reverse, so that a native field overrides a developer field of the same name.
-    values = {item.name: item.value for item in reversed(frame.fields) if item.value is not None}
-    if frame.name == "record":
-        _add_record(messages.record_rows, values)
-    else:
-        kept_names = FIELD_NAMES[frame.name] & values.keys()
-        messages.by_name[frame.name].append({name: values[name] for name in kept_names})
-    file_type = messages.get_first("file_id").get("type", "activity")
-    if file_type not in ("activity", "course"):
-        raise FileRefusedError("not_an_activity", f"the FIT file's type is {file_type}")
-    if len(messages.record_rows) + sum(map(len, messages.by_name.values())) > MAX_MESSAGE_COUNT:
+def _validate_message_count(message_count: int) -> None:
+    if message_count > MAX_MESSAGE_COUNT:
         raise FileRefusedError("file_too_large", f"the file has over {MAX_MESSAGE_COUNT} messages")
-
-
-def _add_record(rows: list[tuple[float, ...]], values: Message) -> None:
-    row = [get_number(values, name) for name in RECORD_FIELD_NAMES]
-    # Some devices spread one sample over several records with the same timestamp.
-    if rows and rows[-1][0] == row[0]:
-        row = [old if isnan(new) else new for old, new in zip(rows.pop(), row, strict=True)]
-    rows.append(tuple(row))

@@ -13,6 +13,19 @@ from waypace.imports.sports import find_activity_type_id
 MAX_GAP_BETWEEN_TRACKS_S = 3600
 # The suffix is Strava's convention for a device that has one.
 BAROMETRIC_CREATOR_PATTERN = re.compile(r"with barometer|^apple health", re.IGNORECASE)
+# Where apps state the sport besides the track's `type`: in the track, its metadata or the root.
+SPORT_PATHS = (
+    "{*}type",
+    "{*}extensions//{*}activity",
+    "{*}extensions//{*}activityType",
+    "{*}extensions//{*}sport",
+    "{*}extensions//{*}type",
+    "{*}keywords",
+)
+# Runkeeper's "Running 6/10/25 9:00 am" and Strava's "Morning Ride".
+SPORT_TITLE_PATTERN = re.compile(
+    r"(\D+) \d+[-./]\d+[-./]\d+.*|(?:Morning|Lunch|Afternoon|Evening|Night) (\D+)"
+)
 # The elements of Garmin's TrackStatsExtension.
 TOTAL_ELEMENT_NAMES = {
     "distance_m": "Distance",
@@ -67,13 +80,23 @@ def _decode_tracks(document: XmlDocument, tracks: list[Element]) -> DecodedActiv
         samples=np.concatenate(segments),
         resume_times_s=[np.fmin.reduce(segment["time_s"]) for segment in segments if len(segment)],
         stated_totals=_read_totals(document, tracks[0]),
-        sport_names=[tracks[0].findtext("{*}type", "")],
+        sport_names=_list_sport_names(document, tracks[0]),
         title=_read_name(document, tracks[0]),
         notes=tracks[0].findtext("{*}desc", ""),
         device_name=re.split(r"https?:| with Barometer", creator)[0].strip(" -"),
         altitude_source="barometer" if BAROMETRIC_CREATOR_PATTERN.search(creator) else "gps",
         exported_workout_id=tracks[0].findtext(f".//{{{WAYPACE_NAMESPACE}}}workoutId", ""),
     )
+
+
+def _list_sport_names(document: XmlDocument, track: Element) -> list[str]:
+    parents = [track, *document.root.findall("{*}metadata"), document.root]
+    names = [parent.findtext(path, "") for parent in parents for path in SPORT_PATHS]
+    if samsung_type := document.root.findtext("{*}exerciseinfo/{*}exercisetype"):
+        names.append(f"samsung {samsung_type}")
+    if title_match := SPORT_TITLE_PATTERN.fullmatch(_read_name(document, track).strip()):
+        names.append(title_match[1] or title_match[2])
+    return names
 
 
 def _read_name(document: XmlDocument, element: Element) -> str:

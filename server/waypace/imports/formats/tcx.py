@@ -11,6 +11,15 @@ from waypace.tracks.readings import average_readings
 
 # Every lap starts a new Track element, so between laps only a longer gap is a pause.
 MAX_GAP_BETWEEN_LAPS_S = 30
+# Some apps write one Activity element for each period of movement in a session.
+MAX_GAP_BETWEEN_FRAGMENTS_S = 600
+SINGLE_SESSION_AUTHOR = "Google Fit"
+# The Sport attribute allows only Running, Biking and Other, so exporters add these.
+SPORT_PATHS = (
+    "{*}Extensions//{*}ActivityType",
+    "{*}Training/{*}Plan/{*}Name",
+    "{*}Training/{*}Plan/{*}Extensions//{*}Sport/{*}Name",
+)
 
 
 def decode_tcx(document: XmlDocument) -> list[DecodedActivity]:
@@ -22,19 +31,54 @@ def decode_tcx(document: XmlDocument) -> list[DecodedActivity]:
         )
         for course in document.root.findall("{*}Courses/{*}Course")
     ]
-    activities = document.root.findall(".//{*}Activity")
-    return [_decode_activity(document, activity) for activity in activities] + courses
+    sessions = _group_fragments(document, document.root.findall(".//{*}Activity"))
+    return [_decode_session(document, fragments) for fragments in sessions] + courses
 
 
-def _decode_activity(document: XmlDocument, activity: Element) -> DecodedActivity:
-    laps = activity.findall("{*}Lap")
-    start_time = laps[0].get("StartTime") if laps else None
+def _group_fragments(document: XmlDocument, activities: list[Element]) -> list[list[Element]]:
+    """An activity that names its device is a recording of its own."""
+    if SINGLE_SESSION_AUTHOR in document.root.findtext("{*}Author/{*}Name", ""):
+        return [activities] if activities else []
+    groups: list[list[Element]] = []
+    previous_end_s, previous_sport = nan, None
+    for activity in activities:
+        start_time_s, sport = _read_start_time_s(document, activity), activity.get("Sport")
+        is_adjacent = -1 <= start_time_s - previous_end_s <= MAX_GAP_BETWEEN_FRAGMENTS_S
+        if is_adjacent and sport == previous_sport and activity.find("{*}Creator") is None:
+            groups[-1].append(activity)
+        else:
+            groups.append([activity])
+        times_s = document.collect_samples(activity.findall(".//{*}Track"))["time_s"]
+        stated_end_s = start_time_s + _sum_moving_s(document, activity)
+        previous_end_s, previous_sport = np.fmax.reduce(times_s, initial=stated_end_s), sport
+    return groups
+
+
+def _read_start_time_s(document: XmlDocument, activity: Element) -> float:
+    lap = activity.find("{*}Lap")
+    start_time = None if lap is None else lap.get("StartTime")
+    return document.parse_time_s(start_time or activity.findtext("{*}Id"))
+
+
+def _sum_moving_s(document: XmlDocument, activity: Element) -> float:
+    durations = activity.findall("{*}Lap/{*}TotalTimeSeconds")
+    return sum(document.parse_number(duration.text) for duration in durations)
+
+
+def _list_sport_names(activity: Element) -> list[str]:
+    return [activity.get("Sport", ""), *(activity.findtext(path, "") for path in SPORT_PATHS)]
+
+
+def _decode_session(document: XmlDocument, fragments: list[Element]) -> DecodedActivity:
+    activity = max(fragments, key=lambda fragment: _sum_moving_s(document, fragment))
+    laps = [lap for fragment in fragments for lap in fragment.findall("{*}Lap")]
+    tracks = [track for fragment in fragments for track in fragment.findall(".//{*}Track")]
     return DecodedActivity(
-        samples=document.collect_samples(activity.findall(".//{*}Track")),
+        samples=document.collect_samples(tracks),
         resume_times_s=_list_resume_times_s(document, laps),
-        start_time_s=document.parse_time_s(start_time),
+        start_time_s=_read_start_time_s(document, fragments[0]),
         stated_totals=_sum_laps(document, laps),
-        sport_names=[activity.get("Sport", "")],
+        sport_names=_list_sport_names(activity),
         notes=activity.findtext("{*}Notes", ""),
         device_name=activity.findtext("{*}Creator/{*}Name", ""),
     )
@@ -48,7 +92,9 @@ def _list_resume_times_s(document: XmlDocument, laps: list[Element]) -> list[flo
             times_s = document.collect_samples([track])["time_s"]
             if len(times_s) == 0:
                 continue
-            if index > 0 or times_s[0] - previous_end_s > MAX_GAP_BETWEEN_LAPS_S:
+            # A track that overlaps the previous one holds another sensor's points.
+            gap_s = times_s[0] - previous_end_s
+            if (index > 0 and gap_s >= 0) or gap_s > MAX_GAP_BETWEEN_LAPS_S:
                 resume_times_s.append(times_s[0])
             previous_end_s = times_s[-1]
     return resume_times_s
@@ -60,7 +106,9 @@ def _sum_laps(document: XmlDocument, laps: list[Element]) -> dict[str, float]:
 
     durations_s = read_column("{*}TotalTimeSeconds")
     cadences = np.fmax(read_column("{*}Cadence"), read_column("{*}Extensions//{*}AvgRunCadence"))
-    heart_rates = read_column("{*}AverageHeartRateBpm/{*}Value")
+    heart_rates = np.fmax(
+        read_column("{*}AverageHeartRateBpm/{*}Value"), read_column("{*}HeartRateBpm")
+    )
     return {
         "moving_s": float(durations_s.sum()),
         "distance_m": float(np.nansum(read_column("{*}DistanceMeters"))),

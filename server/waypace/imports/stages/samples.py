@@ -1,5 +1,6 @@
 """Cleans a file's samples and turns them into a track."""
 
+import time
 from datetime import UTC, datetime
 from typing import Any
 
@@ -8,10 +9,13 @@ import numpy as np
 from waypace.imports.formats.decoded import DecodedActivity, Samples
 from waypace.tracks.geo import FloatArray, calculate_steps_m
 from waypace.tracks.measurement import MAX_ACCURACY_M
-from waypace.tracks.schemas import MAX_SEGMENT_INDEX, MAX_TIMESTAMP_MS, Track
+from waypace.tracks.resampling import resample_readings
+from waypace.tracks.schemas import MAX_SEGMENT_INDEX, Track
 
 # Earlier times count from a device's power-on (FIT, until mid-1998) or from a clock at zero.
 MIN_ABSOLUTE_TIME_S = datetime(1999, 1, 1, tzinfo=UTC).timestamp()
+# Some apps write local time as UTC.
+MAX_FUTURE_TIME_S = 24 * 3600
 VALID_RANGES = {
     "alt_m": (-1_000, 20_000),
     "hr": (1, 254),
@@ -29,7 +33,7 @@ MIN_UNMARKED_PAUSE_INTERVALS = 5
 
 def is_absolute_time(time_s: Any) -> Any:
     """Accepts a number or an array."""
-    return (time_s >= MIN_ABSOLUTE_TIME_S) & (time_s < MAX_TIMESTAMP_MS / 1000)
+    return (time_s >= MIN_ABSOLUTE_TIME_S) & (time_s < time.time() + MAX_FUTURE_TIME_S)
 
 
 def clear_invalid_values(samples: Samples) -> None:
@@ -48,12 +52,6 @@ def select_positioned_samples(samples: Samples) -> Samples:
 
 def get_coordinates(samples: Samples) -> FloatArray:
     return np.column_stack([samples["lat"], samples["lng"]])
-
-
-def sort_timed_samples(samples: Samples) -> Samples:
-    """Sorting keeps the rest of a track whose exporter wrote one late point too early."""
-    timed_samples = samples.compress(is_absolute_time(samples["time_s"]))
-    return timed_samples.take(np.argsort(timed_samples["time_s"], kind="stable"))
 
 
 def _measure_steps(samples: Samples) -> tuple[FloatArray, FloatArray]:
@@ -77,6 +75,12 @@ def sum_device_distance_m(samples: Samples) -> float:
 
 def _find_unmarked_resume_times_s(samples: Samples) -> FloatArray:
     """A long gap is a pause if the position barely changed, and lost signal otherwise."""
+    positions, samples = select_positioned_samples(samples), samples.copy()
+    if len(positions) == 0:
+        return np.empty(0)
+    # A point next to the gap may hold a sensor's reading alone.
+    for name in ("lat", "lng"):
+        samples[name] = resample_readings(positions["time_s"], positions[name], samples["time_s"])
     intervals_s, speeds_mps = _measure_steps(samples)
     usual_interval_s = float(np.median(intervals_s))
     min_pause_s = max(MIN_UNMARKED_PAUSE_S, MIN_UNMARKED_PAUSE_INTERVALS * usual_interval_s)

@@ -14,6 +14,7 @@ from waypace.imports.limits import MAX_ACTIVITY_COUNT
 from waypace.imports.schemas import OfferedRoute
 from waypace.imports.sports import find_activity_type_id, infer_activity_type_id
 from waypace.imports.stages import samples as sample_rules
+from waypace.imports.stages.point_order import order_samples
 from waypace.imports.stages.totals import choose_cadence_factor, combine_totals, select_valid_totals
 from waypace.imports.text import sanitize_text
 from waypace.tracks.geo import calculate_length_m
@@ -62,7 +63,7 @@ def _analyze_activity(
 ) -> list[AnalyzedWorkout | OfferedRoute | FileRefusedError]:
     sample_rules.clear_invalid_values(activity.samples)
     activity.stated_totals = select_valid_totals(activity.stated_totals)
-    timed_samples = sample_rules.sort_timed_samples(activity.samples)
+    timed_samples = order_samples(activity.samples)
     has_stated_time = not activity.stated_totals.keys().isdisjoint({"duration_s", "moving_s"})
     has_sample_times = _has_distinct_times(activity.samples)
 
@@ -70,7 +71,9 @@ def _analyze_activity(
         return [_build_route(activity)]
     has_start = sample_rules.is_absolute_time(activity.start_time_s) and has_stated_time
     if not (has_start or _has_distinct_times(timed_samples)):
-        return [FileRefusedError("no_date", "the file has no absolute date")]
+        route = _build_route(activity)
+        no_date = FileRefusedError("no_date", "the file has neither a possible date nor positions")
+        return [route if isinstance(route, OfferedRoute) else no_date]
     parts = _split_activity(replace(activity, samples=timed_samples))
     return [_analyze_workout(part) for part in parts]
 

@@ -6,9 +6,13 @@ from datetime import timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
+from tzfpy import get_tz
+
+from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.exports.archive_format import ArchivedWorkout
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.schemas import OfferedRoute
+from waypace.imports.stages.samples import select_positioned_samples
 from waypace.imports.stages.stage3_analyze import AnalyzedItem, AnalyzedWorkout
 from waypace.imports.text import sanitize_text
 from waypace.sync.incoming_workout import IncomingWorkout
@@ -56,14 +60,25 @@ def personalize_item(item: AnalyzedItem, user: User) -> PersonalizedItem:
     return incoming
 
 
+def _find_start_time_zone(workout: AnalyzedWorkout) -> str | None:
+    """The positions of an indoor workout are those of a virtual course."""
+    positions = select_positioned_samples(workout.activity.samples)
+    if len(positions) == 0 or not ACTIVITY_TYPES_BY_ID[workout.activity_type_id].uses_gps:
+        return None
+    return get_tz(positions["lng"][0], positions["lat"][0]) or None
+
+
 def _choose_utc_offset_min(workout: AnalyzedWorkout, user: User) -> int:
+    """A stated offset can be the exporter's, or that of a watch still set to its home zone."""
+    time_zone = _find_start_time_zone(workout)
     stated_offset_min = workout.activity.utc_offset_min
     if (
-        stated_offset_min is not None
+        time_zone is None
+        and stated_offset_min is not None
         and MIN_UTC_OFFSET_MIN <= stated_offset_min <= MAX_UTC_OFFSET_MIN
     ):
         return stated_offset_min
-    utc_offset = workout.start_at.astimezone(ZoneInfo(user.time_zone)).utcoffset()
+    utc_offset = workout.start_at.astimezone(ZoneInfo(time_zone or user.time_zone)).utcoffset()
     return (utc_offset or timedelta()) // timedelta(minutes=1)
 
 

@@ -23,7 +23,11 @@ DECIMALS_BY_TOTAL = {"distance_m": 1, "elev_gain_m": 1, "avg_stride_m": 2}
 # A typical cadence above these counts both legs already.
 MAX_RUNNING_CADENCE_PER_LEG = 120
 MAX_WALKING_CADENCE_PER_LEG = 85
+MAX_RUN_WALK_CADENCE_PER_LEG = 100
 MAX_WALKING_SPEED_MPS = 2
+# The running parts of a run-walk show how it counts, however short they are. Spikes are rarer.
+PEAK_CADENCE_PERCENTILE = 95
+MAX_PEAK_CADENCE_PER_LEG = 135
 
 
 def select_valid_totals(stated_totals: dict[str, float]) -> dict[str, float]:
@@ -41,11 +45,14 @@ def choose_cadence_factor(
     if not ACTIVITY_TYPES_BY_ID[activity_type_id].is_on_foot:
         return 1
     readings = activity.samples["cadence"][activity.samples["cadence"] > 0]
-    cadence = np.median(readings) if len(readings) else activity.stated_totals.get("avg_cadence", 0)
+    if len(readings) == 0:
+        readings = np.array([activity.stated_totals.get("avg_cadence", 0)])
+    typical_cadence, peak_cadence = np.percentile(readings, [50, PEAK_CADENCE_PERCENTILE])
     is_run = activity_type_id in RUN_ACTIVITY_TYPE_IDS
-    is_walking = not is_run and (speed_mps or 0) < MAX_WALKING_SPEED_MPS
-    max_per_leg = MAX_WALKING_CADENCE_PER_LEG if is_walking else MAX_RUNNING_CADENCE_PER_LEG
-    return 1 if cadence > max_per_leg else 2
+    max_per_leg = MAX_RUNNING_CADENCE_PER_LEG
+    if (speed_mps or 0) < MAX_WALKING_SPEED_MPS:
+        max_per_leg = MAX_RUN_WALK_CADENCE_PER_LEG if is_run else MAX_WALKING_CADENCE_PER_LEG
+    return 1 if typical_cadence > max_per_leg or peak_cadence > MAX_PEAK_CADENCE_PER_LEG else 2
 
 
 def combine_totals(
