@@ -123,7 +123,9 @@ def read_message_stream(content: bytes) -> FitMessages:
     for message_count, frame in enumerate(_iterate_kept_frames(content, messages), start=1):
         _validate_message_count(message_count)
         # In reverse, so that a native field overrides a developer field of the same name.
-        values = dict(_read_field(item) for item in reversed(frame.fields) if item.value is not None)
+        values = dict(
+            _read_field(item) for item in reversed(frame.fields) if item.value is not None
+        )
         kept_names = FIELD_NAMES[frame.name] & values.keys()
         messages.by_name[frame.name].append({name: values[name] for name in kept_names})
     return messages

@@ -42,7 +42,7 @@ def _repair_times_s(positions: Samples) -> FloatArray:
     ordered_times_s, coordinates = times_s[ordered_indexes], get_coordinates(positions)
     usual_interval_s = float(np.median(np.abs(np.diff(times_s))))
 
-    def measure_detour_m(slot: int, first_index: int, last_index: int) -> float:
+    def measure_detour_m(slot: int, first_index: np.intp, last_index: np.intp) -> float:
         """The mean step to and from a run that is inserted before `ordered_indexes[slot]`."""
         steps = [(index, first_index) for index in ordered_indexes[max(slot - 1, 0) : slot]]
         steps += [(last_index, index) for index in ordered_indexes[slot : slot + 1]]
