@@ -17,6 +17,7 @@ from waypace.plans.router import router as plans_router
 from waypace.premium.router import router as premium_router
 from waypace.privacy.router import router as privacy_router
 from waypace.profile.router import router as profile_router
+from waypace.progress.router import router as progress_router
 from waypace.records.router import router as records_router
 from waypace.routes.router import router as routes_router
 from waypace.shoes.router import router as shoes_router
@@ -42,6 +43,7 @@ ROUTERS = (
     premium_router,
     privacy_router,
     profile_router,
+    progress_router,
     records_router,
     routes_router,
     shoes_router,

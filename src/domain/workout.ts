@@ -53,6 +53,7 @@ export const WORKOUT_DEFAULTS = {
   hrHistogram: null,
   trim: null,
   goal: null,
+  race: null,
   laps: null,
   routeId: null,
   shoeId: null,

@@ -37,6 +37,7 @@ export const EDIT_KEYS = [
   'privacy',
   'isMapHidden',
   'isExcludedFromRecords',
+  'race',
   'shoeId',
 ] as const;
 

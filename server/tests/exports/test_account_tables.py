@@ -10,6 +10,8 @@ TABLES_WITHOUT_CONTENT = {
     "applied_mutations",
     "workout_tombstones",
     "account_exports",
+    "run_footprints",
+    "run_map_cells",
 }
 
 

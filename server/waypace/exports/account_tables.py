@@ -15,6 +15,7 @@ OWNER_COLUMNS_BY_TABLE = {
     "saved_routes": "user_id",
     "privacy_zones": "user_id",
     "best_efforts": "user_id",
+    "run_measurements": "user_id",
     "subscriptions": "user_id",
     "plans": "user_id",
     "plan_sessions": "plan_id",

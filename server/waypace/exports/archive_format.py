@@ -65,6 +65,11 @@ class ArchivedLap(ApiModel):
     is_automatic: bool
 
 
+class ArchivedRace(ApiModel):
+    distance_m: float
+    duration_s: int
+
+
 class ArchivedOrigins(ApiModel):
     activity_type_id: str = "calculated"
     title: str = "calculated"
@@ -98,6 +103,7 @@ class ArchivedFields(ArchivedMetrics):
     replaces_workout_id: UUID | None = None
     origins: ArchivedOrigins | None = None
     laps: list[ArchivedLap] | None = None
+    race: ArchivedRace | None = None
 
 
 class ArchivedDynamics(ApiModel):

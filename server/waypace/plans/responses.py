@@ -7,6 +7,7 @@ from typing import Any
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypace.fitness.service import get_fitness
 from waypace.plans import schemas
 from waypace.plans.catalog import CATALOG
 from waypace.plans.editing import SIZE_RANGES
@@ -18,8 +19,7 @@ from waypace.plans.models import Plan, PlanSession
 from waypace.plans.paces import calculate_training_speeds
 from waypace.plans.service import is_adaptive
 from waypace.plans.weights import list_weight_entries
-from waypace.records.predictions import PREDICTION_WINDOW, predict_races
-from waypace.records.service import list_best_efforts
+from waypace.records.predictions import predict_races
 from waypace.users.models import User
 
 
@@ -43,7 +43,7 @@ def _build_session_fields(session: PlanSession) -> dict[str, Any]:
 async def _build_plan_fields(db_session: AsyncSession, plan: Plan, now: datetime) -> dict[str, Any]:
     """The fields that a preview and a stored plan share."""
     parameters = plan.parameters
-    efforts = await list_best_efforts(db_session, plan.user_id, now - PREDICTION_WINDOW)
+    fitness = await get_fitness(db_session, plan.user_id, now.date())
     return {
         "catalog_id": plan.catalog_id,
         "goal_type": plan.goal_type,
@@ -57,7 +57,7 @@ async def _build_plan_fields(db_session: AsyncSession, plan: Plan, now: datetime
             schemas.PlanWeek(number=number, start_date=parameters.get_date(number), phase=phase)
             for number, phase in enumerate(parameters.phases)
         ],
-        "speeds": calculate_training_speeds(predict_races(efforts), parameters.race_distance_m),
+        "speeds": calculate_training_speeds(predict_races(fitness), parameters.race_distance_m),
         "sessions": [
             _build_session_fields(row) for row in sorted(plan.sessions, key=attrgetter("date"))
         ],

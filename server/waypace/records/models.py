@@ -27,7 +27,7 @@ class BestEffort(Base):
     __tablename__ = "best_efforts"
     __table_args__ = (
         Index(None, "user_id", "race_distance", "duration_s", "start_at"),
-        Index(None, "user_id", "start_at"),
+        Index("ix_best_efforts_by_year", "user_id", "race_distance", "local_year", "duration_s"),
     )
 
     workout_id: Mapped[WorkoutId] = mapped_column(primary_key=True)
@@ -36,10 +36,7 @@ class BestEffort(Base):
     # Copies of the workout's values, so that a record is one index lookup.
     user_id: Mapped[UserId]
     start_at: Mapped[datetime]
-
-    @property
-    def distance_m(self) -> float:
-        return RACE_DISTANCES_M[self.race_distance]
+    local_year: Mapped[int]
 
 
 RUNNING_DISTANCE_M = Workout.distance_m - Workout.non_running_distance_m

@@ -1,11 +1,13 @@
-from datetime import UTC, datetime
+from datetime import datetime
+from zoneinfo import ZoneInfo
 
 from fastapi import APIRouter
 
 from waypace.auth.dependencies import CurrentUser
+from waypace.fitness.service import get_fitness
 from waypace.kit.database import DbSession
 from waypace.records import service
-from waypace.records.predictions import PREDICTION_WINDOW, predict_races
+from waypace.records.predictions import predict_races
 from waypace.records.schemas import RecordsResponse
 
 router = APIRouter(tags=["records"])
@@ -13,8 +15,8 @@ router = APIRouter(tags=["records"])
 
 @router.get("/records")
 async def get_records(user: CurrentUser, db_session: DbSession) -> RecordsResponse:
-    since = datetime.now(UTC) - PREDICTION_WINDOW
+    today = datetime.now(ZoneInfo(user.time_zone)).date()
     return RecordsResponse(
         records=await service.list_personal_records(db_session, user.id),
-        predictions=predict_races(await service.list_best_efforts(db_session, user.id, since)),
+        predictions=predict_races(await get_fitness(db_session, user.id, today)),
     )

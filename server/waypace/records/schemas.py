@@ -17,6 +17,16 @@ class PersonalRecord(ApiModel):
     workout_id: UUID
     workout_title: str
     local_date: date
+    previous_duration_s: float | None = Field(
+        default=None, description="The best time at this race distance before the workout."
+    )
+
+
+class YearBest(ApiModel):
+    year: int
+    race_distance: RaceDistance
+    duration_s: float
+    workout_id: UUID
 
 
 class RacePrediction(ApiModel):

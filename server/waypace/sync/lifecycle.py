@@ -5,7 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypace.live.workout_handlers import end_live_session_of_workout
 from waypace.plans.workout_handlers import link_workout_to_session, release_workout_session
 from waypace.privacy.workout_handlers import create_zones_for_workout
-from waypace.records.workout_handlers import update_best_efforts
+from waypace.progress.run_map import remove_from_run_map, update_run_map
+from waypace.records.workout_handlers import update_run_analysis
 from waypace.sync.fingerprints import detach_import_fingerprints
 from waypace.users.models import User
 from waypace.workouts.events import WorkoutSaved
@@ -13,7 +14,8 @@ from waypace.workouts.models import Workout, WorkoutTombstone
 
 
 async def handle_workout_saved(db_session: AsyncSession, event: WorkoutSaved) -> None:
-    await update_best_efforts(db_session, event)
+    await update_run_analysis(db_session, event)
+    await update_run_map(db_session, event)
     await create_zones_for_workout(db_session, event)
     await link_workout_to_session(db_session, event)
     await end_live_session_of_workout(
@@ -23,6 +25,7 @@ async def handle_workout_saved(db_session: AsyncSession, event: WorkoutSaved) ->
 
 async def handle_workout_deleting(db_session: AsyncSession, user: User, workout: Workout) -> None:
     await release_workout_session(db_session, user, workout)
+    await remove_from_run_map(db_session, workout)
     await detach_import_fingerprints(db_session, workout)
 
 

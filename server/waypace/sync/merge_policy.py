@@ -144,6 +144,7 @@ MERGE_POLICY: dict[str, MergeRule] = {
     "device_id": take_first_present,
     "device_name": take_first_present,
     "goal": take_first_present,
+    "race": take_first_present,
     "laps": take_best_laps,
     "replaces_workout_id": take_first_present,
     "retained_distance_m": take_first_present,

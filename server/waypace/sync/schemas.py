@@ -18,6 +18,7 @@ from waypace.workouts.schemas import (
     ElevGainM,
     HrHistogram,
     Notes,
+    RaceResult,
     SummaryPolyline,
     Title,
     UtcOffsetMin,
@@ -48,6 +49,7 @@ class WorkoutEdit(ApiModel):
     privacy: Privacy | None = None
     is_map_hidden: bool | None = None
     is_excluded_from_records: bool | None = None
+    race: RaceResult | None = None
     shoe_id: UUID | None = None
     start_at: Timestamp | None = None
     utc_offset_min: UtcOffsetMin | None = None

@@ -22,6 +22,7 @@ FIELD_NAMES_BY_KEY: dict[EditKey, tuple[str, ...]] = {
     "isMapHidden": ("is_map_hidden",),
     "isExcludedFromRecords": ("is_excluded_from_records",),
     "shoeId": ("shoe_id",),
+    "race": ("race",),
     "startAt": ("start_at", "utc_offset_min"),
     "movingS": ("duration_s", "moving_s"),
     "distanceM": ("distance_m",),

@@ -11,6 +11,7 @@ from waypace.kit.schemas import Privacy
 from waypace.workouts.laps import Lap
 from waypace.workouts.schemas import (
     EditKey,
+    RaceResult,
     RunGoal,
     TimeRange,
     ValueOrigins,
@@ -78,6 +79,7 @@ class Workout(Base):
     hr_histogram: Mapped[dict[str, int] | None] = mapped_column(JSONB(none_as_null=True))
     trim: Mapped[WorkoutTrim | None] = mapped_column(JsonDocument(WorkoutTrim))
     goal: Mapped[RunGoal | None] = mapped_column(JsonDocument(RunGoal))
+    race: Mapped[RaceResult | None] = mapped_column(JsonDocument(RaceResult))
     laps: Mapped[list[Lap] | None] = mapped_column(JsonDocument(list[Lap]))
 
     # The part of a run's totals that is faster than running. `records` maintains these three.

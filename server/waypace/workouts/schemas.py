@@ -113,6 +113,13 @@ class RunGoal(ApiModel):
     )
 
 
+class RaceResult(ApiModel):
+    """The official distance and time, which can differ from the measured ones."""
+
+    distance_m: float = Field(ge=100, le=1_000_000)
+    duration_s: int = Field(ge=1, le=MAX_DURATION_S)
+
+
 class WorkoutFields(WorkoutMetrics):
     """A new field needs a default, and a rule in `sync/merge_policy.py`."""
 
@@ -132,6 +139,7 @@ class WorkoutFields(WorkoutMetrics):
     device_id: UUID | None
     device_name: Annotated[UserText, Field(max_length=100)] | None
     goal: RunGoal | None
+    race: RaceResult | None = None
     laps: Laps | None = Field(default=None, description="Of the untrimmed workout, in order.")
     replaces_workout_id: UUID | None = Field(
         default=None, description="The phone's recording that this watch workout began as."
@@ -162,6 +170,7 @@ EditKey = Literal[
     "privacy",
     "isMapHidden",
     "isExcludedFromRecords",
+    "race",
     "shoeId",
     "startAt",
     "movingS",

@@ -130,7 +130,7 @@ export function parseStart({
 export function parseWorkoutValues(
   values: WorkoutFormValues,
   units: Units,
-): Required<Omit<WorkoutEdit, 'trim'>> {
+): Required<Omit<WorkoutEdit, 'trim' | 'race'>> {
   return {
     ...pick(values, DETAIL_FIELDS),
     title: values.title.trim(),
