@@ -35,7 +35,7 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
+            onPress={() => !isSelected && onChange(option.value)}
             style={styles.target}>
             <View style={[styles.segment, isSelected && styles.selected]}>
               <AppText

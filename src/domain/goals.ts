@@ -1,10 +1,8 @@
 import {compact} from 'lodash';
 
 import {getActivityCategory, getActivityType} from './activityCatalog';
-import type {Athlete} from './athlete';
-import type {RecordingSnapshot} from './recording/recording';
 import {METERS_PER_KILOMETER} from './units';
-import {calculateWorkoutCalories, type RunGoal, type WorkoutMetrics} from './workout';
+import type {RunGoal, WorkoutMetrics} from './workout';
 
 export type GoalKind = RunGoal['kind'];
 type GoalTotals = Pick<WorkoutMetrics, 'distanceM' | 'movingS' | 'calories'>;
@@ -13,12 +11,6 @@ export function listGoalKinds(activityTypeId: number): GoalKind[] {
   const {usesGps} = getActivityType(activityTypeId);
   const {isOnFoot} = getActivityCategory(activityTypeId);
   return compact([usesGps && isOnFoot && 'pace', usesGps && 'distance', 'duration', 'calories']);
-}
-
-export function calculateGoalTotals(snapshot: RecordingSnapshot, athlete: Athlete): GoalTotals {
-  const {distanceM, movingS, options} = snapshot;
-  const workout = {...snapshot, activityTypeId: options.activityTypeId};
-  return {distanceM, movingS, calories: calculateWorkoutCalories(workout, athlete)};
 }
 
 /** In whole seconds, and negative when behind. */

@@ -1,6 +1,7 @@
 import {useCallback, useSyncExternalStore} from 'react';
 
 import {useAdapters} from '../core/contexts';
+import {subscribeWhileVisible} from '../platform/appState';
 
 /** Re-renders when the primitive that `selectValue` derives from the time changes. */
 export function useClockValue<Value extends string | number | boolean | null>(
@@ -9,7 +10,8 @@ export function useClockValue<Value extends string | number | boolean | null>(
 ): Value {
   const {clock} = useAdapters();
   const subscribe = useCallback(
-    (notify: () => void) => clock.startInterval(notify, intervalMs),
+    (notify: () => void) =>
+      subscribeWhileVisible(listener => clock.startInterval(listener, intervalMs), notify),
     [clock, intervalMs],
   );
   return useSyncExternalStore(subscribe, () => selectValue(clock.getTimeMs()));

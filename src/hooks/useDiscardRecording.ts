@@ -2,13 +2,13 @@ import {useTranslation} from 'react-i18next';
 
 import {useServices} from '../core/contexts';
 import {showErrorToast} from '../core/toast';
-import {useConfirmation} from './useConfirmation';
+import {useRecordingConfirmation} from './useRecordingConfirmation';
 
 /** Returns a function that asks first, and then discards the recording. */
 export function useDiscardRecording(): () => Promise<void> {
   const {t} = useTranslation();
   const {recorder} = useServices();
-  const requestConfirmation = useConfirmation();
+  const requestConfirmation = useRecordingConfirmation();
 
   return async () => {
     const isConfirmed = await requestConfirmation({

@@ -14,9 +14,14 @@ interface PermissionState {
   requestPermission(): Promise<void>;
 }
 
+export function useRefreshPermissions(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return () => queryClient.invalidateQueries({queryKey: PERMISSIONS_QUERY_KEY});
+}
+
 export function usePermission(name: PermissionName): PermissionState {
   const {permissions} = useAdapters();
-  const queryClient = useQueryClient();
+  const refreshPermissions = useRefreshPermissions();
   const {data: status} = useQuery({
     queryKey: [...PERMISSIONS_QUERY_KEY, name],
     queryFn: () => permissions.checkPermission(name),
@@ -27,7 +32,7 @@ export function usePermission(name: PermissionName): PermissionState {
       await (status === 'blocked'
         ? permissions.openSettings()
         : permissions.requestPermission(name));
-      await queryClient.invalidateQueries({queryKey: PERMISSIONS_QUERY_KEY});
+      await refreshPermissions();
     },
   };
 }

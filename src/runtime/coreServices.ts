@@ -64,6 +64,7 @@ export async function createCoreServices(
       location,
       sensorReadings,
       workouts,
+      findAthlete,
       getAthlete,
     }),
     cueSpeaker: new CueSpeaker({clock, speech, getAthlete}),

@@ -75,7 +75,7 @@ it('keeps recording on the phone when the connection drops', async () => {
 it('does not start a saved workout again', async () => {
   const phone = await startPhone();
   await deliverMessage(phone, START);
-  await phone.adapters.clock.advanceTime(61_000);
+  await phone.adapters.replay.simulateRun({distanceM: 260, speedMps: 4});
   await deliverMessage(phone, {...START, action: 'finish'});
 
   await deliverMessage(phone, START);

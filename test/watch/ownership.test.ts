@@ -30,11 +30,12 @@ it('records on the watch when the phone refuses to start', async () => {
   expect(watch.store.getState()).toMatchObject({screen: 'workout', owner: 'watch'});
 });
 
-it('stores the run from the watch when the start command is lost', async () => {
+it('stores the run from the watch when every start command is lost', async () => {
   const {phone, watch, connection, clock} = await startPhoneAndWatch();
-  connection.setState({droppedType: 'command'});
+  connection.setState({isReachable: false});
   watch.startWorkout();
   await clock.advanceTime(70_000);
+  connection.setState({isReachable: true});
 
   watch.controlWorkout('finish');
   await flushPromises();

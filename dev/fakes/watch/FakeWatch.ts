@@ -1,9 +1,10 @@
+import {reject} from 'lodash';
 import {v4 as generateUuid} from 'uuid';
 import type {StoreApi} from 'zustand/vanilla';
 
 import type {
-  LiveRecording,
   PhoneMessage,
+  PhoneState,
   WatchAction,
   WatchMessage,
 } from '../../../src/domain/watch/watchMessages';
@@ -14,21 +15,24 @@ import {FakeWatchSession} from './FakeWatchSession';
 import {createDisplayStore, createStorageStore, type WatchStorageState} from './fakeWatchStores';
 
 const HELLO_INTERVAL_MS = 5000;
+const TRANSFER_RETRY_INTERVAL_MS = 30_000;
 const REACHABILITY_TIMEOUT_MS = 12_000;
-const COMMAND_OWNERSHIP_TIMEOUT_MS = 7000;
-const OWNERSHIP_TIMEOUT_MS = 30_000;
+const TICKS_PER_CHECKPOINT = 60;
 
 /** Behaves as docs/watch-protocol.md requires, like `WorkoutController` in both watch apps. */
 export class FakeWatch {
   readonly store = createDisplayStore();
   readonly storage: StoreApi<WatchStorageState>;
   private readonly clock: Clock;
-  private readonly codec: MessageCodec<WatchMessage, PhoneMessage>;
+  private codec: MessageCodec<WatchMessage, PhoneMessage>;
   private session: FakeWatchSession | null = null;
+  /** The phone may report this recording as running until the watch's workout reaches it. */
+  private finishedPhoneWorkoutId: string | null = null;
   private lastMessageMs = -Infinity;
+  private tickCount = 0;
 
   constructor(
-    {clock, keyValueStore, replay}: FakeEnvironment,
+    {clock, keyValueStore, replay}: Pick<FakeEnvironment, 'clock' | 'keyValueStore' | 'replay'>,
     private readonly transmitJson: (json: string) => void,
   ) {
     this.clock = clock;
@@ -50,37 +54,40 @@ export class FakeWatch {
         this.sendMessage({type: 'hello'});
       }
     }, HELLO_INTERVAL_MS);
+    this.clock.startInterval(() => this.transferWorkouts(), TRANSFER_RETRY_INTERVAL_MS);
+  }
+
+  /** Kills the app and opens it again. Only `storage` survives. */
+  restartApp(): void {
+    this.codec = new MessageCodec(this.clock);
+    this.session = null;
+    this.finishedPhoneWorkoutId = null;
+    this.lastMessageMs = -Infinity;
+    this.store.setState({screen: 'start', recording: null, isPhoneReachable: false});
   }
 
   startWorkout(): void {
-    const workoutId = generateUuid();
-    const owner = this.store.getState().isPhoneReachable ? 'phone' : 'watch';
-    this.session = new FakeWatchSession(this.clock, workoutId, owner, true);
-    if (owner === 'phone') {
-      this.sendMessage({type: 'command', action: 'start', workoutId});
-    }
-    this.updateDisplay();
+    const {isPhoneReachable} = this.store.getState();
+    this.session = new FakeWatchSession(this.clock, isPhoneReachable ? generateUuid() : null);
+    this.controlWorkout('start');
   }
 
-  controlWorkout(action: Exclude<WatchAction, 'start'>): void {
+  controlWorkout(action: WatchAction): void {
     const session = this.session!;
-    const isPhoneSilent = session.stateAgeMs > COMMAND_OWNERSHIP_TIMEOUT_MS;
-    if (isPhoneSilent) {
+    session.applyAction(action);
+    if (session.isFinishing && session.hasPhoneMissedDistance) {
       session.takeOwnership();
     }
-    if (session.owner === 'phone' && !isPhoneSilent) {
-      this.sendMessage({type: 'command', action, workoutId: session.workoutId});
-    } else if (action === 'finish') {
-      this.endSession(session);
-    } else {
-      session.recorder.setPaused(action === 'pause');
-    }
+    this.advanceCommand(session);
     this.updateDisplay();
   }
 
   receiveMessage(json: string): void {
     const message = this.codec.decodeMessage(json);
     if (message) {
+      if (message.type === 'state' && this.silenceMs >= REACHABILITY_TIMEOUT_MS) {
+        this.transferWorkouts();
+      }
       this.lastMessageMs = this.clock.getMonotonicMs();
       this.handleMessage(message);
       this.updateDisplay();
@@ -93,13 +100,15 @@ export class FakeWatch {
       this.storage.setState({settings: message.settings});
       this.transferWorkouts();
     } else if (message.type === 'state') {
-      this.handleState(message.recording);
+      this.handleState(message);
+      this.confirmSave(message.savedWorkoutId);
     } else if (message.type === 'syncRequest') {
       this.sendMessage({type: 'hello'});
     } else if (message.type === 'workoutAck') {
       this.storage.setState(({workouts}) => ({
-        workouts: workouts.filter(workout => workout.workoutId !== message.workoutId),
+        workouts: reject(workouts, {workoutId: message.workoutId}),
       }));
+      this.confirmSave(message.workoutId);
     } else if (message.type === 'cue' && message.workoutId === workoutId) {
       this.playCue(message.text);
     } else if (message.type === 'startRefusal' && message.workoutId === workoutId) {
@@ -107,53 +116,96 @@ export class FakeWatch {
     }
   }
 
-  private handleState(recording: LiveRecording | null): void {
+  private handleState({recording, commandId, savedWorkoutId}: PhoneState): void {
     const {session} = this;
-    if (session?.owner === 'watch') {
-      return;
-    }
-    if (session && recording?.workoutId === session.workoutId) {
-      session.mirrorRecording(recording);
+    if (session && recording?.workoutId === session.phoneWorkoutId) {
+      session.mirrorRecording(recording, commandId);
       if (recording.status === 'finished') {
+        if (session.hasPhoneMissedDistance) {
+          session.takeOwnership();
+        }
         this.endSession(session);
       }
-    } else if (recording && !['finished', 'interrupted'].includes(recording.status)) {
-      this.session = new FakeWatchSession(this.clock, recording.workoutId, 'phone', false);
-      this.session.mirrorRecording(recording);
-    } else if (session?.phoneRecording) {
+    } else if (session && savedWorkoutId === session.phoneWorkoutId) {
       this.endSession(session);
+    } else if (session?.owner === 'watch') {
+      // A recording that is discarded or begun on the phone does not affect the watch's own.
+    } else if (
+      recording &&
+      !['finished', 'interrupted'].includes(recording.status) &&
+      recording.workoutId !== this.finishedPhoneWorkoutId
+    ) {
+      this.session = new FakeWatchSession(this.clock, recording.workoutId, recording);
+      this.session.mirrorRecording(recording, commandId);
+    } else if (session ? session.phoneRecording : !recording && this.isDiscarded(savedWorkoutId)) {
+      this.session = null;
+      this.store.setState({screen: 'start'});
+    }
+  }
+
+  /** Whether the summary shows a phone's recording that has gone without being saved. */
+  private isDiscarded(savedWorkoutId: string | undefined): boolean {
+    const {screen, owner, recording, isSavedOnPhone} = this.store.getState();
+    const isUnsaved = !isSavedOnPhone && recording?.workoutId !== savedWorkoutId;
+    return screen === 'summary' && owner === 'phone' && isUnsaved;
+  }
+
+  private confirmSave(workoutId: string | undefined): void {
+    if (workoutId && workoutId === this.store.getState().recording?.workoutId) {
+      this.store.setState({isSavedOnPhone: true});
     }
   }
 
   private handleTick(): void {
     const {session} = this;
     if (session) {
-      if (session.stateAgeMs > OWNERSHIP_TIMEOUT_MS) {
-        session.takeOwnership();
-      }
       const {hr} = session.watchRecording;
-      if (session.owner === 'phone' && hr !== null) {
+      if (session.phoneWorkoutId && hr !== null) {
         this.sendMessage({type: 'heartRate', hr});
       }
       const cueText = session.advanceCueProgress(this.storage.getState().settings);
       if (cueText) {
         this.playCue(cueText);
       }
+      if (session.hasPhoneTimedOut) {
+        session.takeOwnership();
+      }
+      this.tickCount += 1;
+      if (session.owner === 'watch' && this.tickCount % TICKS_PER_CHECKPOINT === 0) {
+        this.storeWorkout(session);
+      }
+      this.advanceCommand(session);
     }
     this.updateDisplay();
   }
 
+  /** A workout that the watch owns ends the phone's recording by arriving there. */
+  private advanceCommand(session: FakeWatchSession): void {
+    if (session.isFinishing && session.owner === 'watch') {
+      this.endSession(session);
+    } else if (session.pendingCommand) {
+      this.sendMessage({type: 'command', ...session.pendingCommand});
+    }
+  }
+
   private endSession(session: FakeWatchSession): void {
     const {owner, recording} = session;
+    this.session = null;
     if (owner === 'watch') {
-      this.storage.setState(({settings, workouts}) => ({
-        workouts: [...workouts, session.buildWorkout(settings.userId)],
-      }));
+      this.finishedPhoneWorkoutId = session.isFinishing ? session.phoneWorkoutId : null;
+      this.storeWorkout(session);
       this.transferWorkouts();
     }
-    const hasSummary = owner === 'watch' || recording.status === 'finished';
-    this.session = null;
-    this.store.setState({screen: hasSummary ? 'summary' : 'start', owner, recording});
+    this.store.setState({screen: 'summary', owner, recording, isSavedOnPhone: false});
+  }
+
+  private storeWorkout(session: FakeWatchSession): void {
+    this.storage.setState(({settings, workouts}) => ({
+      workouts: [
+        ...reject(workouts, {workoutId: session.workoutId}),
+        session.buildWorkout(settings.userId),
+      ],
+    }));
   }
 
   private playCue(text: string): void {
@@ -172,9 +224,12 @@ export class FakeWatch {
     });
   }
 
+  /** The running workout's stored copy is only a checkpoint. */
   private transferWorkouts(): void {
     for (const workout of this.storage.getState().workouts) {
-      this.sendMessage({type: 'workout', workout});
+      if (workout.workoutId !== this.session?.workoutId) {
+        this.sendMessage({type: 'workout', workout});
+      }
     }
   }
 

@@ -11,9 +11,12 @@ export class FakeWatchRecorder {
   readonly series: SampleSeries = {segments: [], locations: [], heartRates: [], cadences: []};
   private readonly accumulator = new TrackAccumulator(RUN_ACTIVITY_TYPE_ID, 'gps');
   private latestPoint: TrackPoint | null = null;
-  private isPaused = true;
+  isPaused = true;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly usesGps: boolean,
+  ) {}
 
   setPaused(isPaused: boolean): void {
     if (this.isPaused && !isPaused) {
@@ -23,7 +26,8 @@ export class FakeWatchRecorder {
     this.isPaused = isPaused;
   }
 
-  addPoint(point: TrackPoint): void {
+  addPoint(runnerPoint: TrackPoint): void {
+    const point = this.usesGps ? runnerPoint : {...runnerPoint, lat: null, lng: null};
     const {lat, lng, altM, accuracyM, hr, cadence} = point;
     const {segments, locations, heartRates, cadences} = this.series;
     const t = Math.round(point.t);

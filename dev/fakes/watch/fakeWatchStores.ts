@@ -14,6 +14,8 @@ export interface WatchDisplayState {
   isPhoneReachable: boolean;
   owner: 'phone' | 'watch';
   recording: LiveRecording | null;
+  /** For the summary: whether the phone has confirmed that it saved the workout. */
+  isSavedOnPhone: boolean;
   pulseCount: number;
   spokenTexts: string[];
 }
@@ -31,6 +33,7 @@ export function createDisplayStore(): StoreApi<WatchDisplayState> {
     isPhoneReachable: false,
     owner: 'phone',
     recording: null,
+    isSavedOnPhone: false,
     pulseCount: 0,
     spokenTexts: [],
   }));

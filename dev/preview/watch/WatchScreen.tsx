@@ -96,10 +96,17 @@ function WorkoutScreen(props: RecordingScreenProps) {
   );
 }
 
-function SummaryScreen({watch, recording, units, owner, pendingCount}: RecordingScreenProps) {
+function describeSave({owner, isSavedOnPhone}: RecordingScreenProps): string {
+  if (isSavedOnPhone) {
+    return 'Now on your phone';
+  }
+  return owner === 'watch' ? 'Saved until your phone is near' : 'Save it on your phone';
+}
+
+function SummaryScreen(props: RecordingScreenProps) {
+  const {watch, recording, units} = props;
   const {distanceM, timerS, isOnFoot} = recording;
   const speedMps = calculateAverageSpeedMps({distanceM, movingS: timerS});
-  const isPending = owner === 'watch' && pendingCount > 0;
   return (
     <>
       <h3 className="watch-success">Well done</h3>
@@ -108,7 +115,7 @@ function SummaryScreen({watch, recording, units, owner, pendingCount}: Recording
         <Metric {...buildMeasurement(formatDuration(timerS))} />
         <Metric {...(isOnFoot ? formatPace : formatSpeed)(speedMps, units)} />
       </div>
-      <p>{isPending ? 'Saved until your phone is near' : 'Now on your phone'}</p>
+      <p>{describeSave(props)}</p>
       <button onClick={() => watch.store.setState({screen: 'start'})}>Done</button>
     </>
   );

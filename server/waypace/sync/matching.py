@@ -60,6 +60,7 @@ async def _find_replaced_id(
     is_same_workout = Workout.replaces_workout_id == copy_id
     if replaced_id := fields.replaces_workout_id:
         tombstone = await db_session.get(WorkoutTombstone, (user_id, replaced_id))
+        is_same_workout |= Workout.replaces_workout_id == replaced_id
         is_same_workout |= Workout.id == (tombstone.merged_into_id if tombstone else replaced_id)
     query = select(Workout.id).where(Workout.user_id == user_id, is_same_workout)
     return await db_session.scalar(query.limit(1))

@@ -5,6 +5,7 @@ from dataclasses import replace
 
 from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.sync.merge_policy import MERGE_POLICY, MergeInput, take_best_origin
+from waypace.sync.takeover import join_parts, list_parts
 from waypace.sync.track_merging import merge_tracks, select_base_copy
 from waypace.users.models import User
 from waypace.workouts.calories import calculate_workout_calories
@@ -47,9 +48,15 @@ def _get_rank(copy: IncomingWorkout) -> tuple[bool, bool, int, str]:
 
 
 def _prepare_merge(copies: list[IncomingWorkout]) -> MergeInput:
-    base_copy = select_base_copy(copies)
+    candidates = copies
+    if parts := list_parts(copies):
+        # The other parts still give their entered values and sensor readings, but no totals.
+        joined_copy = join_parts(parts)
+        copies = [joined_copy if copy is parts[0] else copy for copy in copies]
+        candidates = [copy for copy in copies if not any(copy is part for part in parts[1:])]
+    base_copy = select_base_copy(candidates)
     complete_copies = sorted(
-        _select_complete_copies(copies), key=lambda copy: copy is not base_copy
+        _select_complete_copies(candidates), key=lambda copy: copy is not base_copy
     )
     merge = MergeInput(copies, complete_copies, track=None, track_metrics=None)
     if base_copy is None or base_copy.track is None:

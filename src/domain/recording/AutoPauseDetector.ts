@@ -12,6 +12,7 @@ const STEEP_ASCENT_RISE_M = 0.75;
 const RESUME_SPEED_MPS = 1;
 const RESUME_DURATION_MS = 3000;
 const RESUME_RADIUS_M = 15;
+const MIN_SIGNAL_GAP_MS = 10_000;
 const MAX_BACKDATED_POINT_COUNT = 60;
 
 /**
@@ -30,6 +31,9 @@ export class AutoPauseDetector {
       // Lost signal neither starts nor ends a stop.
       return this.isPaused ? [] : [...this.resetDetection(), point];
     }
+    if (this.isPaused && this.isStopWithoutSignal(point)) {
+      this.pendingPoints = [];
+    }
     this.pendingPoints.push(point);
     if (!this.anchorPoint) {
       return this.releasePoints(0);
@@ -46,6 +50,15 @@ export class AutoPauseDetector {
     this.anchorPoint = null;
     this.pendingPoints = [];
     return movingPoints;
+  }
+
+  /** A resume is not backdated across a signal gap in which the runner hardly moved, as indoors. */
+  private isStopWithoutSignal(point: PositionedPoint): boolean {
+    const previousPoint = this.pendingPoints.at(-1)!;
+    return (
+      point.t - previousPoint.t >= MIN_SIGNAL_GAP_MS &&
+      calculateSpeedMps(previousPoint, point) <= RESUME_SPEED_MPS
+    );
   }
 
   private detectStop(anchorPoint: PositionedPoint, point: PositionedPoint): TrackPoint[] {

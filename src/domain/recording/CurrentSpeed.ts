@@ -2,13 +2,20 @@ import type {MeasuredPoint} from '../track/TrackAccumulator';
 
 const WINDOW_S = 20;
 const MIN_WINDOW_S = 5;
+/** Fixes that stay in place while the previous speed would cover this distance are a stop. */
+const STOP_DISTANCE_M = 12;
+const MIN_STOP_DURATION_S = 3;
 
 /** Average speed over about the last WINDOW_S of moving time. */
 export class CurrentSpeed {
   /** Only points that added distance, so that a bridged signal gap is spread over its duration. */
   private readonly points: MeasuredPoint[] = [];
+  private lastFixMovingS = 0;
 
   addPoint(point: MeasuredPoint): void {
+    if (point.hasFix) {
+      this.lastFixMovingS = point.movingS;
+    }
     if (point.distanceM === this.points.at(-1)?.distanceM) {
       return;
     }
@@ -18,7 +25,7 @@ export class CurrentSpeed {
     }
   }
 
-  /** Null until enough has been measured, and once no distance has been added for WINDOW_S. */
+  /** Null until enough has been measured, at a stop, and after WINDOW_S without a signal. */
   getSpeedMps(movingS: number): number | null {
     const firstPoint = this.points[0];
     const lastPoint = this.points.at(-1);
@@ -26,6 +33,13 @@ export class CurrentSpeed {
       return null;
     }
     const windowS = lastPoint.movingS - firstPoint.movingS;
-    return windowS < MIN_WINDOW_S ? null : (lastPoint.distanceM - firstPoint.distanceM) / windowS;
+    if (windowS < MIN_WINDOW_S) {
+      return null;
+    }
+    const speedMps = (lastPoint.distanceM - firstPoint.distanceM) / windowS;
+    const stationaryS = this.lastFixMovingS - lastPoint.movingS;
+    const hasStopped =
+      stationaryS >= MIN_STOP_DURATION_S && stationaryS * speedMps > STOP_DISTANCE_M;
+    return hasStopped ? null : speedMps;
   }
 }

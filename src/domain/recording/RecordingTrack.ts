@@ -64,6 +64,11 @@ export class RecordingTrack {
     return {...totals, currentSpeedMps: this.currentSpeed.getSpeedMps(totals.movingS)};
   }
 
+  /** Unlike `elevGainM` of the totals, this never falls. */
+  getSettledElevGainM(): number | null {
+    return this.accumulator.getSettledElevGainM();
+  }
+
   /** Seconds up to `timeMs` that the totals lack because no later point has been counted yet. */
   getUncountedS(timeMs: number): number {
     const lastPoint = this.points.at(-1);

@@ -2,7 +2,16 @@ import type {VoiceSettings} from '../athlete';
 import type {TrackTotals} from '../track/TrackAccumulator';
 import {METERS_PER_DISTANCE_UNIT, type Units} from '../units';
 
-type Progress = Pick<TrackTotals, 'distanceM' | 'movingS'>;
+export type Progress = Pick<TrackTotals, 'distanceM' | 'movingS'>;
+
+const INDOOR_INTERVAL_MIN = 5;
+
+/** A workout that measures no distance gets its cues by time. */
+export function selectCueSettings(settings: VoiceSettings, hasDistance: boolean): VoiceSettings {
+  return hasDistance || settings.intervalKind === 'time'
+    ? settings
+    : {...settings, intervalKind: 'time', intervalValue: INDOOR_INTERVAL_MIN};
+}
 
 /** In metres or seconds, by `intervalKind`. */
 export function calculateCueInterval(

@@ -3,9 +3,14 @@ import type {Coordinate} from '../geo';
 import type {CoachedSession} from '../plans/coachedSession';
 import type {FollowedRoute} from '../routes/followedRoute';
 import type {TrackTotals} from '../track/TrackAccumulator';
-import type {RunGoal} from '../workout';
+import {MIN_WORKOUT_DURATION_S, type RunGoal, type WorkoutFields} from '../workout';
 
-/** What the user chose in Pre-record. It is stored with the recording and survives a restart. */
+/** What the user has entered on the Save screen. `distance` is the typed text. */
+export type SaveDraft = Partial<
+  Pick<WorkoutFields, 'title' | 'notes' | 'effort' | 'privacy' | 'isMapHidden' | 'shoeId'>
+> & {isTitleEntered?: boolean; distance?: string};
+
+/** What the user chose for a recording. It is stored with the recording and survives a restart. */
 export interface RecordingOptions {
   activityTypeId: number;
   isAutoPauseEnabled: boolean;
@@ -14,6 +19,7 @@ export interface RecordingOptions {
   goal: RunGoal | null;
   planSession: CoachedSession | null;
   shoeId: string | null;
+  saveDraft?: SaveDraft;
 }
 
 /**
@@ -34,6 +40,10 @@ export interface RecordingSnapshot extends TrackTotals {
   /** Points could not be stored. They are kept in memory until storage works again. */
   hasStorageError: boolean;
   gpsStatus: GpsStatus;
+  /** A shoe sensor that has measured this indoor workout's distance is silent. */
+  isShoeSignalLost: boolean;
+  /** The highest estimate so far: an estimate falls with the average speed or heart rate. */
+  calories: number;
   durationS: number;
   /** The clock on screen: `movingS` plus the seconds that auto-pause may still take back. */
   timerS: number;
@@ -48,7 +58,19 @@ export interface RecordingSnapshot extends TrackTotals {
 
 export function supportsAutoPause(activityTypeId: number): boolean {
   const {activityFamily, usesGps} = getActivityType(activityTypeId);
-  return usesGps && activityFamily === 'run';
+  return usesGps && ['run', 'ride'].includes(activityFamily);
+}
+
+/** Without the options that need GPS, if the activity has none. */
+export function removeUnusableOptions(options: RecordingOptions): RecordingOptions {
+  return getActivityType(options.activityTypeId).usesGps
+    ? options
+    : {...options, route: null, isLiveTrackingEnabled: false};
+}
+
+/** Saving such a recording needs the user's confirmation. */
+export function isShortRecording({movingS}: RecordingSnapshot): boolean {
+  return movingS < MIN_WORKOUT_DURATION_S;
 }
 
 /** Location updates and sensors run in these states. */

@@ -76,6 +76,11 @@ export class ElevationGain {
     return trailingMeans.reduce(advanceRise, this.riseState).gainM;
   }
 
+  /** The part of `getGainM` that no later altitude can take back. */
+  getSettledGainM(): number | null {
+    return this.previousReading && this.riseState.gainM;
+  }
+
   private addSample(altM: number): void {
     this.windowSamples.push(altM);
     if (this.windowSamples.length > WINDOW_SAMPLE_COUNT) {

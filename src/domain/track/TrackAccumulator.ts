@@ -78,6 +78,10 @@ export class TrackAccumulator {
     };
   }
 
+  getSettledElevGainM(): number | null {
+    return this.elevationGain.getSettledGainM();
+  }
+
   getHrHistogram(): Record<string, number> | null {
     return this.sensorTotals.getHrHistogram();
   }

@@ -28,6 +28,8 @@ export interface WatchSettings {
 export interface LiveRecording {
   workoutId: string;
   status: RecordingStatus | 'autoPaused';
+  activityTypeId?: number;
+  usesGps?: boolean;
   isOnFoot: boolean;
   timerS: number;
   distanceM: number;
@@ -40,6 +42,10 @@ export interface WatchWorkout extends SampleSeries {
   workoutId: string;
   /** The phone's recording that this workout began as, if the watch took ownership of it. */
   replacesWorkoutId?: string;
+  /** That of the phone's recording, if the workout began there. The watch itself starts runs. */
+  activityTypeId?: number;
+  /** The user did not finish it on the watch, so the phone's recording may go on. */
+  isPartial?: boolean;
   userId?: string;
   deviceName: string;
   utcOffsetMin: number;
@@ -51,11 +57,21 @@ export type WatchAction = 'start' | 'pause' | 'resume' | 'finish';
 export interface WatchCommand {
   action: WatchAction;
   workoutId: string;
+  /** The same in each retry. The phone executes a command once. */
+  commandId?: string;
+}
+
+export interface PhoneState {
+  recording: LiveRecording | null;
+  /** The latest command that the phone has executed. */
+  commandId?: string;
+  /** The latest recording that the phone has saved. */
+  savedWorkoutId?: string;
 }
 
 export type PhoneMessage =
   | {type: 'settings'; settings: WatchSettings}
-  | {type: 'state'; recording: LiveRecording | null}
+  | ({type: 'state'} & PhoneState)
   | {type: 'cue'; workoutId: string; text: string}
   | {type: 'startRefusal'; workoutId: string}
   | {type: 'syncRequest'}

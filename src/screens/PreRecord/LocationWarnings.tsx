@@ -4,7 +4,7 @@ import {BatteryRestrictionNotice} from '../../components/BatteryRestrictionNotic
 import {Notice} from '../../components/Notice';
 import {usePermission} from '../../queries/permissions';
 
-/** The most serious reason why a GPS recording could fail, if there is one. */
+/** The reasons why a GPS recording could fail. */
 export function LocationWarnings() {
   const {t} = useTranslation();
   const permissions = {
@@ -14,18 +14,20 @@ export function LocationWarnings() {
   const missingName = (['location', 'backgroundLocation'] as const).find(name =>
     ['denied', 'blocked'].includes(permissions[name].status ?? 'granted'),
   );
-  if (!missingName) {
-    return <BatteryRestrictionNotice />;
-  }
   return (
-    <Notice
-      icon="map-marker-alert-outline"
-      tone="warning"
-      message={t(`preRecord.missing.${missingName}.message`)}
-      action={{
-        label: t(`preRecord.missing.${missingName}.action`),
-        onPress: permissions[missingName].requestPermission,
-      }}
-    />
+    <>
+      {missingName && (
+        <Notice
+          icon="map-marker-alert-outline"
+          tone="warning"
+          message={t(`preRecord.missing.${missingName}.message`)}
+          action={{
+            label: t(`preRecord.missing.${missingName}.action`),
+            onPress: permissions[missingName].requestPermission,
+          }}
+        />
+      )}
+      <BatteryRestrictionNotice />
+    </>
   );
 }

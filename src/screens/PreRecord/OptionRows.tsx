@@ -6,6 +6,7 @@ import {Button} from '../../components/Button';
 import {CueIntervalPicker, formatCueInterval} from '../../components/CueIntervalPicker';
 import {List, ListRow, SwitchRow} from '../../components/ListRow';
 import {getActivityType} from '../../domain/activityCatalog';
+import {selectCueSettings} from '../../domain/recording/cueSchedule';
 import {supportsAutoPause} from '../../domain/recording/recording';
 import {useAthlete, useVoiceSettings} from '../../hooks/useAthlete';
 import {usePreferences} from '../../hooks/usePreferences';
@@ -15,11 +16,14 @@ import type {RecordingOptionProps} from './optionProps';
 import {PlanSessionOptionRow} from './PlanSessionOptionRow';
 import {RouteOptionRow} from './RouteOptionRow';
 
-function CueRows() {
+function CueRows({activityTypeId}: {activityTypeId: number}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const [voiceSettings, updateVoiceSettings] = useVoiceSettings();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const {usesGps} = getActivityType(activityTypeId);
+  const interval = formatCueInterval(selectCueSettings(voiceSettings, usesGps), units);
+  const needsDistance = !usesGps && voiceSettings.intervalKind === 'distance';
   return (
     <>
       <SwitchRow
@@ -33,7 +37,9 @@ function CueRows() {
         <ListRow
           icon="timer-outline"
           title={t('cueInterval.title')}
-          subtitle={t('cueInterval.summary', {interval: formatCueInterval(voiceSettings, units)})}
+          subtitle={t(needsDistance ? 'cueInterval.indoorSummary' : 'cueInterval.summary', {
+            interval,
+          })}
           onPress={() => setIsSheetOpen(true)}
         />
       )}
@@ -59,7 +65,7 @@ export function OptionRows(optionProps: RecordingOptionProps) {
       {usesGps && <RouteOptionRow {...optionProps} />}
       <GoalOptionRow {...optionProps} />
       {usesGps && <LiveTrackingOptionRow {...optionProps} />}
-      <CueRows />
+      <CueRows activityTypeId={activityTypeId} />
       {supportsAutoPause(activityTypeId) && (
         <SwitchRow
           icon="pause-circle-outline"

@@ -1,13 +1,12 @@
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '../../components/Button';
-import {useServices} from '../../core/contexts';
 import {buildDefaultRecordingOptions} from '../../core/preferences';
-import {showErrorMessage} from '../../core/toast';
 import {getActivityType} from '../../domain/activityCatalog';
+import {removeUnusableOptions} from '../../domain/recording/recording';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useRecording} from '../../hooks/useRecording';
@@ -21,17 +20,20 @@ import {LocationWarnings} from './LocationWarnings';
 import {OptionRows} from './OptionRows';
 import {PreRecordMap} from './PreRecordMap';
 import {SensorChips} from './SensorChips';
+import {useRecordingStart} from './useRecordingStart';
 
 export function PreRecordScreen({route, navigation}: RootScreenProps<'PreRecord'>) {
   const {t} = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isShortWindow = useIsShortWindow();
-  const {recorder, adapters} = useServices();
-  const [preferences, updatePreferences] = usePreferences();
-  const [step, setStep] = useState<'options' | 'locationDenied' | 'countdown'>('options');
+  const [preferences] = usePreferences();
   const hasRecording = useRecording(() => true);
-  const options = {...buildDefaultRecordingOptions(preferences), ...route.params};
+  const options = removeUnusableOptions({
+    ...buildDefaultRecordingOptions(preferences),
+    ...route.params,
+  });
+  const {step, beginCountdown, startRecording, cancelStart} = useRecordingStart(options);
   const optionProps = {options, onChange: navigation.setParams};
   const {usesGps} = getActivityType(options.activityTypeId);
 
@@ -41,20 +43,6 @@ export function PreRecordScreen({route, navigation}: RootScreenProps<'PreRecord'
       navigation.replace('Recording');
     }
   }, [navigation, hasRecording]);
-
-  async function handleStart(): Promise<void> {
-    const isAllowed =
-      !usesGps || (await adapters.permissions.requestPermission('location')) === 'granted';
-    setStep(isAllowed ? 'countdown' : 'locationDenied');
-  }
-
-  function startRecording(): void {
-    updatePreferences({lastActivityTypeId: options.activityTypeId});
-    recorder.startRecording(options).catch(() => {
-      showErrorMessage(t('preRecord.startFailed'));
-      setStep('options');
-    });
-  }
 
   return (
     <View style={styles.screen}>
@@ -71,21 +59,19 @@ export function PreRecordScreen({route, navigation}: RootScreenProps<'PreRecord'
               activity: formatInlineActivityName(options.activityTypeId),
             })}
             icon="play"
-            onPress={handleStart}
+            onPress={beginCountdown}
             style={!isShortWindow && styles.tallButton}
           />
         </View>
       </View>
       <LocationDeniedSheet
         isVisible={step === 'locationDenied'}
-        onClose={() => setStep('options')}
+        onClose={cancelStart}
         onManualEntry={() =>
           navigation.replace('ManualEntry', {activityTypeId: options.activityTypeId})
         }
       />
-      {step === 'countdown' && (
-        <Countdown onFinish={startRecording} onCancel={() => setStep('options')} />
-      )}
+      {step === 'countdown' && <Countdown onFinish={startRecording} onCancel={cancelStart} />}
     </View>
   );
 }

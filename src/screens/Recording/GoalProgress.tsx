@@ -2,9 +2,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {GoalProgressBar} from '../../components/goals/GoalProgressBar';
 import {PaceGap} from '../../components/goals/PaceGap';
-import {calculateGoalPercent, calculateGoalTotals, calculateSecondsAhead} from '../../domain/goals';
+import {calculateGoalPercent, calculateSecondsAhead} from '../../domain/goals';
 import type {RunGoal} from '../../domain/workout';
-import {useAthlete} from '../../hooks/useAthlete';
 import {useRecording} from '../../hooks/useRecording';
 
 function PaceProgress({goal}: {goal: RunGoal}) {
@@ -17,10 +16,7 @@ function PaceProgress({goal}: {goal: RunGoal}) {
 }
 
 function TotalProgress({goal}: {goal: RunGoal}) {
-  const athlete = useAthlete();
-  const percent = useRecording(snapshot =>
-    calculateGoalPercent(goal, calculateGoalTotals(snapshot, athlete)),
-  );
+  const percent = useRecording(snapshot => calculateGoalPercent(goal, snapshot));
   return (
     <View style={styles.bar}>
       <GoalProgressBar goal={goal} percent={percent ?? 0} />

@@ -5,20 +5,20 @@ import {StyleSheet, useWindowDimensions} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Column, Row} from '../../components/Layout';
 import {TickingNumber} from '../../components/TickingNumber';
-import {getActivityCategory, usesPace} from '../../domain/activityCatalog';
+import {getActivityCategory, isSwim, usesPace} from '../../domain/activityCatalog';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
-import {calculateAverageSpeedMps, calculateWorkoutCalories} from '../../domain/workout';
+import {calculateAverageSpeedMps} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useRecording} from '../../hooks/useRecording';
 import {TEXT_STYLES} from '../../theme/typography';
 import {
-  formatDistance,
   formatDuration,
   formatElevation,
   formatNumber,
   formatPaceOrSpeed,
   formatStride,
+  formatWorkoutDistance,
 } from '../../utils/format';
 import {CurrentZoneLabel} from './CurrentZoneLabel';
 
@@ -79,10 +79,13 @@ export function PrimaryMetric() {
     return null;
   }
   const isMoving = snapshot.status === 'recording' && !snapshot.isAutoPaused;
+  const {activityTypeId} = snapshot.options;
   const metric = measuresDistance(snapshot)
     ? {
-        label: t(`recording.distanceUnit.${units}`),
-        value: formatDistance(snapshot.distanceM, units).value,
+        label: t(
+          `recording.${isSwim(activityTypeId) ? 'swimDistanceUnit' : 'distanceUnit'}.${units}`,
+        ),
+        value: formatWorkoutDistance(snapshot.distanceM, activityTypeId, units).value,
       }
     : {label: t('metrics.time'), value: formatDuration(Math.floor(snapshot.timerS))};
   return (
@@ -134,13 +137,9 @@ function MovementMetrics({snapshot}: {snapshot: RecordingSnapshot}) {
 function SensorMetrics({snapshot}: {snapshot: RecordingSnapshot}) {
   const {t} = useTranslation();
   const athlete = useAthlete();
-  const {hr, cadence, strideM, avgHr, avgCadence, options} = snapshot;
+  const {hr, cadence, strideM, avgHr, avgCadence, calories} = snapshot;
   const elevation = formatElevation(snapshot.elevGainM, athlete.units);
   const stride = formatStride(strideM, athlete.units);
-  const calories = calculateWorkoutCalories(
-    {...snapshot, activityTypeId: options.activityTypeId},
-    athlete,
-  );
   // A sensor that has dropped out keeps its column and shows a dash.
   const hasHr = (hr ?? avgHr) !== null;
   const hasCadence = (cadence ?? avgCadence) !== null;

@@ -7,9 +7,9 @@ import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {useServices} from '../../core/contexts';
-import {useConfirmation} from '../../hooks/useConfirmation';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useRecording} from '../../hooks/useRecording';
+import {useRecordingConfirmation} from '../../hooks/useRecordingConfirmation';
 import {DARK_COLORS} from '../../theme/colors';
 import {SIZES} from '../../theme/sizes';
 
@@ -41,7 +41,7 @@ export function RecordingControls({
 }) {
   const {t} = useTranslation();
   const {recorder} = useServices();
-  const requestConfirmation = useConfirmation();
+  const requestConfirmation = useRecordingConfirmation();
   const sizes = useIsShortWindow() ? SHORT_WINDOW_BUTTON_SIZES : BUTTON_SIZES;
   const isPaused = useRecording(snapshot => snapshot.status === 'paused');
 

@@ -14,6 +14,7 @@ export function RecordingStatusBanner() {
   const isPaused = useRecording(snapshot => snapshot.status === 'paused');
   const isAutoPaused = useRecording(snapshot => snapshot.isAutoPaused);
   const hasStorageError = useRecording(snapshot => snapshot.hasStorageError);
+  const isShoeSignalLost = useRecording(snapshot => snapshot.isShoeSignalLost);
   return (
     <Column gap={8}>
       {(isPaused || isAutoPaused) && (
@@ -23,6 +24,9 @@ export function RecordingStatusBanner() {
             {t(isPaused ? 'recording.status.paused' : 'recording.autoPaused')}
           </AppText>
         </Row>
+      )}
+      {isShoeSignalLost && (
+        <Notice icon="shoe-sneaker" tone="warning" message={t('recording.shoeSignalLost')} />
       )}
       {hasStorageError && (
         <Notice icon="database-alert-outline" tone="warning" message={t('recording.storageFull')} />

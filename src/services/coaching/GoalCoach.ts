@@ -1,5 +1,5 @@
 import {i18n} from '../../core/i18n';
-import {calculateGoalPercent, calculateGoalTotals} from '../../domain/goals';
+import {calculateGoalPercent} from '../../domain/goals';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
 import type {RunGoal} from '../../domain/workout';
 import type {Unsubscribe} from '../../platform/subscription';
@@ -11,7 +11,6 @@ const MILESTONES = ['start', 'halfway', 'reached'] as const;
 
 /** Announces each milestone of the recording's goal once. */
 export class GoalCoach {
-  /** Never lowered during a recording, because a calorie estimate can fall again. */
   private milestoneIndex = 0;
 
   constructor(private readonly services: CoreServices) {}
@@ -29,8 +28,7 @@ export class GoalCoach {
 
   private announceMilestone(goal: RunGoal, snapshot: RecordingSnapshot): void {
     const athlete = this.services.getAthlete();
-    const percent =
-      goal.kind === 'pace' ? 0 : calculateGoalPercent(goal, calculateGoalTotals(snapshot, athlete));
+    const percent = goal.kind === 'pace' ? 0 : calculateGoalPercent(goal, snapshot);
     const milestoneIndex = Math.floor(percent / 50);
     if (milestoneIndex <= this.milestoneIndex) {
       return;

@@ -1,6 +1,6 @@
 import {i18n} from '../../core/i18n';
 import type {Athlete} from '../../domain/athlete';
-import {calculateGoalTotals, calculateSecondsAhead, getAchievedValue} from '../../domain/goals';
+import {calculateSecondsAhead, getAchievedValue} from '../../domain/goals';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
 import {METERS_PER_KILOMETER, type Units} from '../../domain/units';
 import type {RunGoal} from '../../domain/workout';
@@ -42,9 +42,11 @@ export function buildGoalStatusCue(snapshot: RecordingSnapshot, athlete: Athlete
   }
   const {kind, value} = goal;
   if (kind === 'pace') {
-    return snapshot.distanceM > 0 ? buildPaceCue(value, snapshot) : null;
+    return snapshot.distanceM > 0 && snapshot.gpsStatus !== 'lost'
+      ? buildPaceCue(value, snapshot)
+      : null;
   }
-  const remainingValue = value - getAchievedValue(kind, calculateGoalTotals(snapshot, athlete));
+  const remainingValue = value - getAchievedValue(kind, snapshot);
   const remaining = formatSpokenGoal({kind, value: remainingValue}, athlete.units);
   return Math.round(remainingValue) > 0 ? i18n.t('goalCues.remaining', {remaining}) : null;
 }

@@ -2,7 +2,11 @@ import {compact} from 'lodash';
 
 import {i18n} from '../../core/i18n';
 import {getVoiceSettings} from '../../domain/athlete';
-import {findCueBoundary} from '../../domain/recording/cueSchedule';
+import {
+  findCueBoundary,
+  type Progress,
+  selectCueSettings,
+} from '../../domain/recording/cueSchedule';
 import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
 import type {Unsubscribe} from '../../platform/subscription';
 import {buildGoalStatusCue} from '../coaching/goalCues';
@@ -22,9 +26,18 @@ function buildStatusCue(current: RecordingSnapshot, previous: RecordingSnapshot)
   return i18n.t(current.status === 'paused' ? 'cues.paused' : 'cues.resumed');
 }
 
+function buildShoeCue(current: RecordingSnapshot, previous: RecordingSnapshot): string | null {
+  if (current.status !== 'recording' || current.isShoeSignalLost === previous.isShoeSignalLost) {
+    return null;
+  }
+  return i18n.t(current.isShoeSignalLost ? 'cues.shoeLost' : 'cues.shoeFound');
+}
+
 /** Speaks status changes, warnings and the cue at each interval. */
 export class RecordingAnnouncer {
   private hasWarnedAboutGps = false;
+  /** A signal gap adds its distance at once, so a boundary is interpolated from here. */
+  private lastDistanceChange: Progress = {distanceM: 0, movingS: 0};
 
   constructor(private readonly services: CoreServices) {}
 
@@ -33,6 +46,9 @@ export class RecordingAnnouncer {
     return recorder.store.subscribe((current, previous) => {
       if (current) {
         this.buildCues(current, previous).forEach(cue => cueSpeaker.speakCue(cue));
+        if (current.distanceM !== previous?.distanceM) {
+          this.lastDistanceChange = current;
+        }
       }
     });
   }
@@ -45,15 +61,16 @@ export class RecordingAnnouncer {
     return compact([
       buildStatusCue(current, previous),
       this.buildGpsCue(current),
+      buildShoeCue(current, previous),
       current.hasStorageError && !previous.hasStorageError && i18n.t('cues.storageFull'),
       this.buildBoundaryCue(current, previous),
     ]);
   }
 
-  private buildGpsCue({status, gpsStatus}: RecordingSnapshot): string | null {
+  private buildGpsCue({status, gpsStatus, isAutoPaused}: RecordingSnapshot): string | null {
     if (status === 'recording' && gpsStatus === 'lost' && !this.hasWarnedAboutGps) {
       this.hasWarnedAboutGps = true;
-      return i18n.t('cues.gpsLost');
+      return i18n.t(isAutoPaused ? 'cues.gpsLostWhilePaused' : 'cues.gpsLost');
     }
     if (gpsStatus === 'ready' && this.hasWarnedAboutGps) {
       this.hasWarnedAboutGps = false;
@@ -64,7 +81,11 @@ export class RecordingAnnouncer {
 
   private buildBoundaryCue(current: RecordingSnapshot, previous: RecordingSnapshot): string | null {
     const athlete = this.services.getAthlete();
-    const boundary = findCueBoundary(previous, current, getVoiceSettings(athlete), athlete.units);
+    const hasDistance =
+      current.gpsStatus !== 'unused' || (current.distanceM > 0 && !current.isShoeSignalLost);
+    const settings = selectCueSettings(getVoiceSettings(athlete), hasDistance);
+    const start = settings.intervalKind === 'distance' ? this.lastDistanceChange : previous;
+    const boundary = findCueBoundary(start, current, settings, athlete.units);
     if (!boundary) {
       return null;
     }

@@ -4,13 +4,14 @@ import {i18n} from '../../core/i18n';
 import {isSwim, usesPace} from '../../domain/activityCatalog';
 import {type Athlete, type CueStat, getVoiceSettings} from '../../domain/athlete';
 import type {RecordingOptions, RecordingSnapshot} from '../../domain/recording/recording';
-import {calculateAverageSpeedMps, calculateWorkoutCalories} from '../../domain/workout';
+import {calculateAverageSpeedMps} from '../../domain/workout';
 import {
   formatSpokenDistance,
   formatSpokenDuration,
   formatSpokenElevation,
   formatSpokenPace,
   formatSpokenSpeed,
+  formatSpokenSwimDistance,
   formatSpokenSwimPace,
 } from './spokenText';
 
@@ -27,12 +28,20 @@ export const CUE_STATS: CueStat[] = [
 
 type CueSnapshot = Pick<
   RecordingSnapshot,
-  'startAt' | 'distanceM' | 'movingS' | 'elevGainM' | 'hr' | 'avgHr' | 'cadence'
+  | 'distanceM'
+  | 'movingS'
+  | 'elevGainM'
+  | 'hr'
+  | 'cadence'
+  | 'calories'
+  | 'gpsStatus'
+  | 'isShoeSignalLost'
 > & {options: Pick<RecordingOptions, 'activityTypeId'>};
 
 function buildPaceSentence(snapshot: CueSnapshot, {units}: Athlete): string | null {
   const speedMps = calculateAverageSpeedMps(snapshot);
-  if (speedMps === null) {
+  // Without a signal the distance lags behind the time.
+  if (speedMps === null || snapshot.gpsStatus === 'lost' || snapshot.isShoeSignalLost) {
     return null;
   }
   const {activityTypeId} = snapshot.options;
@@ -47,10 +56,12 @@ function buildStatSentence(stat: CueStat, snapshot: CueSnapshot, athlete: Athlet
   const {distanceM, movingS, elevGainM, hr, cadence, options} = snapshot;
   const {units} = athlete;
   switch (stat) {
-    case 'distance':
-      return distanceM
-        ? i18n.t('cues.distance', {distance: formatSpokenDistance(distanceM, units)})
-        : null;
+    case 'distance': {
+      const format = isSwim(options.activityTypeId)
+        ? formatSpokenSwimDistance
+        : formatSpokenDistance;
+      return distanceM ? i18n.t('cues.distance', {distance: format(distanceM, units)}) : null;
+    }
     case 'duration':
       return i18n.t('cues.duration', {duration: formatSpokenDuration(movingS)});
     case 'pace':
@@ -64,12 +75,7 @@ function buildStatSentence(stat: CueStat, snapshot: CueSnapshot, athlete: Athlet
     case 'cadence':
       return cadence ? i18n.t('cues.cadence', {cadence}) : null;
     case 'calories':
-      return i18n.t('cues.calories', {
-        count: calculateWorkoutCalories(
-          {...snapshot, activityTypeId: options.activityTypeId},
-          athlete,
-        ),
-      });
+      return i18n.t('cues.calories', {count: snapshot.calories});
   }
 }
 

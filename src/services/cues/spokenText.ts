@@ -16,6 +16,12 @@ export function formatSpokenDistance(distanceM: number, units: Units): string {
   });
 }
 
+export function formatSpokenSwimDistance(distanceM: number, units: Units): string {
+  return i18n.t(`spoken.swimDistance.${units}`, {
+    count: Math.round((100 * distanceM) / SWIM_PACE_DISTANCE_M[units]),
+  });
+}
+
 export function formatSpokenElevation(elevationM: number, units: Units): string {
   return i18n.t(`spoken.elevation.${units}`, {
     count: Math.round(elevationM / METERS_PER_ELEVATION_UNIT[units]),

@@ -1,3 +1,5 @@
+import {gt} from 'drizzle-orm';
+
 import type {RecordedPoint} from '../../domain/recording/RecordingTrack';
 import type {QueryRunner} from './database';
 import {recordedPoints, type RecordingRow, recordings} from './schema';
@@ -20,6 +22,13 @@ export async function updateRecording(
 export async function deleteRecording(transaction: QueryRunner): Promise<void> {
   await transaction.delete(recordedPoints);
   await transaction.delete(recordings);
+}
+
+export async function deleteRecordedPointsAfter(
+  queryRunner: QueryRunner,
+  timeMs: number,
+): Promise<void> {
+  await queryRunner.delete(recordedPoints).where(gt(recordedPoints.t, timeMs));
 }
 
 export async function listRecordedPoints(queryRunner: QueryRunner): Promise<RecordedPoint[]> {

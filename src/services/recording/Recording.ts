@@ -1,4 +1,5 @@
 import {getActivityType} from '../../domain/activityCatalog';
+import type {Athlete} from '../../domain/athlete';
 import {
   type RecordingSnapshot,
   type RecordingStatus,
@@ -7,7 +8,7 @@ import {
 import {type RecordedPoint, RecordingTrack} from '../../domain/recording/RecordingTrack';
 import {roundNullable} from '../../domain/rounding';
 import {SECONDS_PER_HOUR} from '../../domain/units';
-import {MAX_WORKOUT_DURATION_S} from '../../domain/workout';
+import {calculateWorkoutCalories, MAX_WORKOUT_DURATION_S} from '../../domain/workout';
 import type {Clock} from '../../platform/clock';
 import type {LocationFix} from '../../platform/location';
 import type {Database} from '../database/database';
@@ -25,6 +26,7 @@ export interface RecordingDependencies {
   clock: Clock;
   database: Database;
   sensorReadings: SensorReadings;
+  findAthlete(): Athlete | null;
 }
 
 /** Captured when a fix, tick or command arrives, since handling it may wait for storage. */
@@ -46,13 +48,15 @@ export class Recording {
   isAutoPauseSuspended = false;
   private readonly clock: RecordingClock;
   private readonly sensorReadings: SensorReadings;
+  private readonly findAthlete: () => Athlete | null;
   private readonly deadlineMs: number;
+  private calories = 0;
   private lastFixMs = -Infinity;
 
   constructor(
     readonly row: RecordingRow,
     storedPoints: RecordedPoint[],
-    {clock, database, sensorReadings}: RecordingDependencies,
+    {clock, database, sensorReadings, findAthlete}: RecordingDependencies,
   ) {
     this.track = new RecordingTrack(row.options.activityTypeId, row.altitudeSource);
     storedPoints.forEach(point => this.track.addPoint(point));
@@ -60,6 +64,7 @@ export class Recording {
     this.gpsMonitor = new GpsMonitor(this.clock.getTimeMs());
     this.pointWriter = new PointWriter(database);
     this.sensorReadings = sensorReadings;
+    this.findAthlete = findAthlete;
     this.deadlineMs = row.startAtMs + MAX_WORKOUT_DURATION_S * 1000;
   }
 
@@ -130,16 +135,26 @@ export class Recording {
     const isRunning = this.status === 'recording';
     const isMoving = isRunning && !this.track.isAutoPaused;
     const {usesGps} = getActivityType(options.activityTypeId);
+    const startAt = new Date(startAtMs).toISOString();
+    const athlete = this.findAthlete();
+    const workout = {...totals, startAt, activityTypeId: options.activityTypeId};
+    this.calories = Math.max(
+      this.calories,
+      athlete ? calculateWorkoutCalories(workout, athlete) : 0,
+    );
     return {
       ...totals,
+      elevGainM: this.status === 'finished' ? totals.elevGainM : this.track.getSettledElevGainM(),
+      calories: this.calories,
       workoutId,
-      startAt: new Date(startAtMs).toISOString(),
+      startAt,
       options,
       status: this.status,
       isAutoPaused: isRunning && this.track.isAutoPaused,
       canResume: this.canResume,
       hasStorageError: this.pointWriter.hasUnstoredPoints,
       gpsStatus: usesGps ? this.gpsMonitor.getStatus(timeMs) : 'unused',
+      isShoeSignalLost: isRunning && !usesGps && totals.distanceM > 0 && strideM === null,
       durationS: (this.lastPointMs - startAtMs) / 1000,
       timerS: totals.movingS + (isRunning ? this.track.getUncountedS(timeMs) : 0),
       currentSpeedMps: isMoving ? totals.currentSpeedMps : null,

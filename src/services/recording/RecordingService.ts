@@ -2,9 +2,7 @@ import {Mutex} from 'async-mutex';
 import moment from 'moment';
 import {v4 as generateUuid} from 'uuid';
 
-import {i18n} from '../../core/i18n';
 import {createIsolatedStore} from '../../core/stores';
-import {showErrorMessage} from '../../core/toast';
 import {getActivityType} from '../../domain/activityCatalog';
 import type {Athlete} from '../../domain/athlete';
 import {
@@ -16,6 +14,7 @@ import type {ForegroundService} from '../../platform/foregroundService';
 import type {LocationProvider} from '../../platform/location';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
 import {
+  deleteRecordedPointsAfter,
   deleteRecording,
   findRecording,
   insertRecording,
@@ -24,6 +23,7 @@ import {
 } from '../database/recordingQueries';
 import type {RecordingRow} from '../database/schema';
 import type {WorkoutService} from '../workouts/WorkoutService';
+import {BackgroundExecution} from './BackgroundExecution';
 import {buildRecordedWorkout, type WorkoutDetails} from './recordedWorkout';
 import {Recording, type RecordingDependencies, type RecordingEvent} from './Recording';
 
@@ -45,12 +45,15 @@ interface Dependencies extends RecordingDependencies {
 export class RecordingService {
   /** Screens, cues and coaches subscribe here. The state is null when there is no recording. */
   readonly store = createIsolatedStore<RecordingSnapshot | null>(null);
+  readonly backgroundExecution: BackgroundExecution;
   private readonly mutex = new Mutex();
   private recording: Recording | null = null;
   private stopUpdates: Unsubscribe | null = null;
   private isStopped = false;
 
-  constructor(private readonly dependencies: Dependencies) {}
+  constructor(private readonly dependencies: Dependencies) {
+    this.backgroundExecution = new BackgroundExecution(dependencies);
+  }
 
   /** Loads the recording that was in progress when the app was killed, as `interrupted`. */
   async loadRecording(): Promise<void> {
@@ -110,6 +113,19 @@ export class RecordingService {
 
   finishRecording(): Promise<void> {
     return this.runOperation((recording, event) => recording.endSegment(event, 'finished'));
+  }
+
+  /** Finishes without the points after `endMs`, for a workout that the watch ended earlier. */
+  finishRecordingAt(endMs: number): Promise<void> {
+    const {database} = this.dependencies;
+    return this.runOperation(async (recording, event) => {
+      await recording.endSegment(event, 'finished');
+      if (!recording.pointWriter.hasUnstoredPoints) {
+        await deleteRecordedPointsAfter(database, Math.max(endMs, recording.row.startAtMs));
+        await this.loadRecording();
+        await this.recording?.endSegment(event, 'finished');
+      }
+    });
   }
 
   updateOptions(changes: Partial<Omit<RecordingOptions, 'activityTypeId'>>): Promise<void> {
@@ -174,18 +190,14 @@ export class RecordingService {
   }
 
   private startUpdates(recording: Recording): Unsubscribe {
-    const {clock, foregroundService} = this.dependencies;
-    const {name, usesGps} = getActivityType(recording.row.options.activityTypeId);
-    const reportFailure = (): void => showErrorMessage(i18n.t('recording.backgroundFailed'));
-    foregroundService
-      .startService({title: name, body: i18n.t('recording.notification'), usesLocation: usesGps})
-      .catch(reportFailure);
+    const {clock} = this.dependencies;
+    const {activityTypeId} = recording.row.options;
     const handleTick = (): Promise<void> =>
       this.runOperation((_, event) => recording.handleTick(event));
     return combineSubscriptions([
       clock.startInterval(handleTick, TICK_INTERVAL_MS),
-      ...(usesGps ? [this.watchLocation(recording)] : []),
-      () => foregroundService.stopService(),
+      this.backgroundExecution.retainExecution(activityTypeId),
+      ...(getActivityType(activityTypeId).usesGps ? [this.watchLocation(recording)] : []),
     ]);
   }
 

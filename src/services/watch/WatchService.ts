@@ -6,6 +6,7 @@ import type {Athlete} from '../../domain/athlete';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
 import type {
   PhoneMessage,
+  PhoneState,
   WatchCommand,
   WatchMessage,
   WatchWorkout,
@@ -51,6 +52,7 @@ export class WatchService {
   }));
   private readonly mutex = new Mutex();
   private readonly codec: MessageCodec<PhoneMessage, WatchMessage>;
+  private readonly confirmations: Omit<PhoneState, 'recording'> = {};
   private lastStateMs = -Infinity;
   /** The profile from which the latest `settings` was built. */
   private settingsAthlete: Athlete | null = null;
@@ -61,9 +63,15 @@ export class WatchService {
   }
 
   startService(): Unsubscribe {
-    const {adapters, cueSpeaker, database, cache, recorder} = this.services;
+    const {adapters, cueSpeaker, database, cache, recorder, workouts} = this.services;
     const sendCue = (text: string): void => this.sendCue(text);
+    const confirmSave = ({id}: {id: string}): void => {
+      if (id === recorder.store.getState()?.workoutId) {
+        this.confirmations.savedWorkoutId = id;
+      }
+    };
     cueSpeaker.events.on('cue', sendCue);
+    workouts.events.on('created', confirmSave);
     this.runOperation(async () => {
       this.store.setState({...(await readJsonValue<StoredWatchState>(database, STORAGE_KEY))});
       await this.refreshPairing();
@@ -76,6 +84,7 @@ export class WatchService {
       recorder.store.subscribe((current, previous) => this.handleSnapshot(current, previous)),
       cache.addListener(() => this.sendChangedSettings()),
       () => cueSpeaker.events.off('cue', sendCue),
+      () => workouts.events.off('created', confirmSave),
       () => this.cancelSyncTimeout?.(),
     ]);
   }
@@ -145,11 +154,17 @@ export class WatchService {
     }
   }
 
-  private async handleCommand({action, workoutId}: WatchCommand): Promise<void> {
-    await executeWatchCommand(this.services, {action, workoutId});
-    if (action === 'start' && this.services.recorder.store.getState()?.workoutId !== workoutId) {
-      // If another recording is running, this state makes the watch mirror it instead.
-      this.sendState();
+  private async handleCommand(command: WatchCommand): Promise<void> {
+    const {action, workoutId, commandId} = command;
+    if (!commandId || commandId !== this.confirmations.commandId) {
+      await executeWatchCommand(this.services, command);
+    }
+    const isRefused =
+      action === 'start' && this.services.recorder.store.getState()?.workoutId !== workoutId;
+    this.confirmations.commandId = isRefused ? undefined : commandId;
+    // After a refusal because another recording is running, this makes the watch mirror that one.
+    this.sendState();
+    if (isRefused) {
       this.sendMessage({type: 'startRefusal', workoutId});
     }
   }
@@ -197,7 +212,9 @@ export class WatchService {
 
   private sendState(): void {
     this.lastStateMs = this.services.adapters.clock.getMonotonicMs();
-    this.sendMessage(buildStateMessage(this.services.recorder.store.getState()));
+    this.sendMessage(
+      buildStateMessage(this.services.recorder.store.getState(), this.confirmations),
+    );
   }
 
   private sendCue(text: string): void {

@@ -1,8 +1,8 @@
-import {getActivityCategory} from '../../domain/activityCatalog';
+import {getActivityCategory, getActivityType} from '../../domain/activityCatalog';
 import {type Athlete, getVoiceSettings} from '../../domain/athlete';
 import {calculateCueInterval} from '../../domain/recording/cueSchedule';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
-import type {PhoneMessage} from '../../domain/watch/watchMessages';
+import type {PhoneMessage, PhoneState} from '../../domain/watch/watchMessages';
 
 export function buildSettingsMessage(athlete: Athlete): PhoneMessage {
   const voiceSettings = getVoiceSettings(athlete);
@@ -18,12 +18,18 @@ export function buildSettingsMessage(athlete: Athlete): PhoneMessage {
   };
 }
 
-export function buildStateMessage(snapshot: RecordingSnapshot | null): PhoneMessage {
+export function buildStateMessage(
+  snapshot: RecordingSnapshot | null,
+  confirmations: Omit<PhoneState, 'recording'>,
+): PhoneMessage {
   return {
     type: 'state',
+    ...confirmations,
     recording: snapshot && {
       workoutId: snapshot.workoutId,
       status: snapshot.isAutoPaused ? 'autoPaused' : snapshot.status,
+      activityTypeId: snapshot.options.activityTypeId,
+      usesGps: getActivityType(snapshot.options.activityTypeId).usesGps,
       isOnFoot: getActivityCategory(snapshot.options.activityTypeId).isOnFoot,
       timerS: snapshot.timerS,
       distanceM: snapshot.distanceM,

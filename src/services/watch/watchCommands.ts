@@ -1,14 +1,18 @@
+import {omit} from 'lodash';
 import {AppState} from 'react-native';
 
 import {buildDefaultRecordingOptions} from '../../core/preferences';
 import {RUN_ACTIVITY_TYPE_ID} from '../../domain/activityCatalog';
+import {isActiveStatus, isShortRecording} from '../../domain/recording/recording';
 import type {WatchCommand} from '../../domain/watch/watchMessages';
-import {MIN_WORKOUT_DURATION_S} from '../../domain/workout';
 import type {Permissions} from '../../platform/permissions';
+import {combineSubscriptions} from '../../platform/subscription';
 import {buildDefaultTitle} from '../../utils/workoutTitle';
 import type {CoreServices} from '../coreServices';
 import {isWorkoutIdUsed} from '../database/workoutQueries';
 import {findDefaultShoeId} from '../shoes/defaultShoe';
+
+const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** From the background, both systems need background location, and Android no battery restriction. */
 async function canStartLocation(permissions: Permissions): Promise<boolean> {
@@ -35,13 +39,41 @@ async function startRun(services: CoreServices, workoutId: string): Promise<void
   }
 }
 
-/** Saves without the Save screen. Under MIN_WORKOUT_DURATION_S, the user must confirm there. */
-export async function finishAndSaveRecording({recorder}: CoreServices): Promise<void> {
-  await recorder.finishRecording();
+/** Saves without the Save screen, with whatever the user has already entered there. */
+export async function saveFinishedRecording({recorder}: CoreServices): Promise<void> {
   const snapshot = recorder.store.getState();
-  if (snapshot && snapshot.durationS >= MIN_WORKOUT_DURATION_S) {
-    const title = buildDefaultTitle(snapshot.options.activityTypeId, new Date(snapshot.startAt));
-    await recorder.saveRecording({title});
+  if (snapshot) {
+    const {activityTypeId, saveDraft} = snapshot.options;
+    const defaultTitle = buildDefaultTitle(activityTypeId, new Date(snapshot.startAt));
+    const title = saveDraft?.title?.trim() || defaultTitle;
+    await recorder.saveRecording({...omit(saveDraft, 'distance'), title});
+  }
+}
+
+/** `endRecording` would release the locked phone to be suspended before the workout is uploaded. */
+export async function runUntilUploaded(
+  {adapters, recorder, workoutSync}: CoreServices,
+  endRecording: () => Promise<void>,
+): Promise<void> {
+  const snapshot = recorder.store.getState();
+  if (!snapshot || !isActiveStatus(snapshot.status)) {
+    return endRecording();
+  }
+  const release = recorder.backgroundExecution.retainExecution(snapshot.options.activityTypeId);
+  const cancelTimeout = adapters.clock.startTimeout(release, UPLOAD_TIMEOUT_MS);
+  try {
+    await endRecording();
+  } finally {
+    workoutSync.syncWorkouts().then(combineSubscriptions([cancelTimeout, release]));
+  }
+}
+
+/** A short recording waits on the Save screen for the user's confirmation. */
+async function finishAndSaveRecording(services: CoreServices): Promise<void> {
+  await services.recorder.finishRecording();
+  const snapshot = services.recorder.store.getState();
+  if (snapshot && !isShortRecording(snapshot)) {
+    await saveFinishedRecording(services);
   }
 }
 
@@ -62,7 +94,7 @@ export async function executeWatchCommand(
     case 'pause':
       return recorder.pauseRecording();
     case 'finish':
-      return finishAndSaveRecording(services);
+      return runUntilUploaded(services, () => finishAndSaveRecording(services));
     case 'resume':
       if (snapshot.status === 'paused' || (await canStartLocation(adapters.permissions))) {
         await recorder.resumeRecording();

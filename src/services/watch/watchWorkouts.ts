@@ -15,10 +15,10 @@ import type {CoreServices} from '../coreServices';
 import {findWorkout, isWorkoutIdUsed} from '../database/workoutQueries';
 import type {NewWorkout} from '../database/workoutWrites';
 import {findDefaultShoeId} from '../shoes/defaultShoe';
-import {finishAndSaveRecording} from './watchCommands';
+import {runUntilUploaded, saveFinishedRecording} from './watchCommands';
 
 /** A phone that measured less than this fraction of the watch's distance was not carried. */
-const MIN_CARRIED_DISTANCE_RATIO = 0.5;
+const MIN_CARRIED_DISTANCE_RATIO = 0.9;
 
 function convertWatchWorkout(
   workout: WatchWorkout,
@@ -30,7 +30,7 @@ function convertWatchWorkout(
   const endMs = Math.min(points.at(-1)!.t, startMs + MAX_WORKOUT_DURATION_S * 1000);
   const track = {altitudeSource, points: points.filter(({t}) => t <= endMs)};
   const summary = {
-    activityTypeId: RUN_ACTIVITY_TYPE_ID,
+    activityTypeId: workout.activityTypeId ?? RUN_ACTIVITY_TYPE_ID,
     startAt: new Date(startMs).toISOString(),
     durationS: Math.round((endMs - startMs) / 1000),
   };
@@ -41,7 +41,7 @@ function convertWatchWorkout(
     ...metrics,
     // HealthKit reports no distance if the user denied access to it.
     distanceM: workout.distanceM || metrics.distanceM,
-    title: buildDefaultTitle(RUN_ACTIVITY_TYPE_ID, new Date(startMs)),
+    title: buildDefaultTitle(summary.activityTypeId, new Date(startMs)),
     source: 'gps',
     utcOffsetMin: workout.utcOffsetMin,
     deviceName: workout.deviceName,
@@ -57,27 +57,31 @@ function convertWatchWorkout(
   return {id: workout.workoutId, fields: {...fields, calories}, track};
 }
 
-/** The server does not merge a partial recording, so saving it would count that part twice. */
-function isPartialRecording(
-  {status, distanceM}: RecordingSnapshot,
-  watchDistanceM: number,
+/** The run began on the watch, which also measured a part that the phone lacks. */
+function isSuperseded(
+  snapshot: RecordingSnapshot,
+  workout: WatchWorkout,
+  distanceM: number,
 ): boolean {
-  const minDistanceRatio = status === 'interrupted' ? 1 : MIN_CARRIED_DISTANCE_RATIO;
-  return distanceM < watchDistanceM * minDistanceRatio;
+  return !workout.activityTypeId && snapshot.distanceM < distanceM * MIN_CARRIED_DISTANCE_RATIO;
 }
 
-/** The server's deduplication merges a saved recording with the watch's workout. */
+/** The server merges a saved recording with the watch's workout, by `replacesWorkoutId`. */
 async function endReplacedRecording(services: CoreServices, workout: WatchWorkout): Promise<void> {
-  const snapshot = services.recorder.store.getState();
-  if (!snapshot || snapshot.workoutId !== workout.replacesWorkoutId) {
+  const {database, recorder} = services;
+  const storedWorkout = await findWorkout(database, workout.workoutId);
+  const snapshot = recorder.store.getState();
+  if (!snapshot || snapshot.workoutId !== workout.replacesWorkoutId || workout.isPartial) {
     return;
   }
-  const storedWorkout = await findWorkout(services.database, workout.workoutId);
-  if (isPartialRecording(snapshot, storedWorkout?.distanceM ?? workout.distanceM)) {
-    await services.recorder.discardRecording();
-  } else if (snapshot.status !== 'finished') {
-    await finishAndSaveRecording(services);
-  }
+  await runUntilUploaded(services, async () => {
+    if (isSuperseded(snapshot, workout, storedWorkout?.distanceM ?? workout.distanceM)) {
+      await recorder.discardRecording();
+    } else {
+      await recorder.finishRecordingAt(workout.segments.at(-1)!.endMs);
+      await saveFinishedRecording(services);
+    }
+  });
 }
 
 /** Resolves once the workout is committed to the database. A repeated transfer changes nothing. */
@@ -86,7 +90,7 @@ export async function storeWatchWorkout(
   workout: WatchWorkout,
 ): Promise<void> {
   if (!(await isWorkoutIdUsed(services.database, workout.workoutId))) {
-    const shoeId = await findDefaultShoeId(services);
+    const shoeId = workout.activityTypeId ? null : await findDefaultShoeId(services);
     await services.workouts.createWorkout(
       convertWatchWorkout(workout, services.getAthlete(), shoeId),
     );

@@ -24,6 +24,7 @@
     <string name="summary_title">Well done</string>
     <string name="saved_on_watch">Saved until your phone is near</string>
     <string name="saved_on_phone">Now on your phone</string>
+    <string name="save_on_phone">Save it on your phone</string>
     <string name="done">Done</string>
 
     <string name="cue">Distance %1$s. Time %2$s.</string>
