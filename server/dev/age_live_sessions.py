@@ -8,9 +8,9 @@ from sqlalchemy import create_engine, update
 
 from dev.settings import DevSettings
 from waypace.kit.database import build_psycopg_url
-from waypace.kit.jobs.celery_app import create_celery_app
+from waypace.kit.jobs.catalog import LIVE_TIMEOUT_JOB
+from waypace.kit.jobs.publishing import JobPublisher
 from waypace.live.models import LiveSession
-from waypace.live.tasks import TIMEOUT_JOB
 
 
 def main(user_id: UUID, minutes: int) -> None:
@@ -26,7 +26,7 @@ def main(user_id: UUID, minutes: int) -> None:
                 last_at=LiveSession.last_at - age,
             )
         )
-    create_celery_app(settings).send_task(TIMEOUT_JOB.name)
+    JobPublisher(settings).publish_job(LIVE_TIMEOUT_JOB)
 
 
 if __name__ == "__main__":

@@ -9,4 +9,5 @@ from waypace.worker_app import create_worker_app
 if __name__ == "__main__":
     with TemporaryDirectory() as state_directory:
         schedule_path = Path(state_directory) / "schedule"
-        create_worker_app(DevSettings()).start(["--quiet", "beat", f"--schedule={schedule_path}"])
+        app = create_worker_app(DevSettings(), DevSettings)
+        app.start(["--quiet", "beat", f"--schedule={schedule_path}"])

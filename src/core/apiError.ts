@@ -2,6 +2,8 @@ import {isAxiosError} from 'axios';
 
 import type {Schemas} from '../services/api/schemas';
 
+export const STORAGE_QUOTA_CODE = 'storage_quota_exceeded';
+
 export function getErrorStatus(error: unknown): number | undefined {
   return isAxiosError(error) ? error.response?.status : undefined;
 }
@@ -19,5 +21,5 @@ export function isNetworkError(error: unknown): boolean {
 /** Whether the same request may succeed later. */
 export function isTransientError(error: unknown): boolean {
   const status = getErrorStatus(error) ?? 0;
-  return isNetworkError(error) || status === 429 || status >= 500;
+  return isNetworkError(error) || status === 408 || status === 429 || status >= 500;
 }

@@ -13,7 +13,7 @@ from tests.factories import (
     push_mutations,
 )
 from tests.imports.uploads import import_file
-from waypace.exports import service
+from waypace.exports.maintenance import maintain_exports
 from waypace.exports.tasks import build_account_export
 
 
@@ -83,21 +83,15 @@ async def test_another_user_cannot_download_it(other_client, archive):
     assert (await other_client.get("/me/export/archive")).status_code == 404
 
 
-async def test_it_is_deleted_after_a_week(client, db_session, settings, archive):
-    await service.delete_expired_exports(
-        db_session, settings, datetime.now(UTC) + timedelta(days=8)
-    )
+async def test_it_is_deleted_after_a_week(client, job_context, settings, archive, time_machine):
+    now = datetime.now(UTC)
+    time_machine.move_to(now + timedelta(days=8))
 
+    await maintain_exports(job_context)
+
+    time_machine.move_to(now)
     assert (await client.get("/me/export")).json() is None
     assert list(settings.upload_directory.glob("*/exports/*")) == []
-
-
-async def test_an_export_whose_job_was_lost_is_restarted(client, db_session):
-    export = (await client.post("/me/export")).json()
-
-    export_ids = await service.list_stalled_export_ids(db_session, datetime.now(UTC))
-
-    assert [str(export_id) for export_id in export_ids] == [export["id"]]
 
 
 async def test_a_storage_failure_is_reported(client, job_context, settings):

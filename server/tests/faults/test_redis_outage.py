@@ -5,14 +5,14 @@ from tests.factories import build_mutation, push_mutations
 from waypace.auth.tokens import issue_tokens
 from waypace.kit import rate_limit
 from waypace.kit.errors import RateLimitedError
-from waypace.kit.jobs.celery_app import create_celery_app
+from waypace.kit.jobs.publishing import JobPublisher
 from waypace.mail.models import OutboxMail
 
 
 @pytest.fixture(autouse=True)
 async def redis_outage(app, settings, redis_proxy):
     shared_publisher = app.state.job_publisher
-    app.state.job_publisher = create_celery_app(settings)
+    app.state.job_publisher = JobPublisher(settings)
     await redis_proxy.start_outage()
     yield
     app.state.job_publisher = shared_publisher

@@ -6,9 +6,10 @@ from contextlib import asynccontextmanager, suppress
 from sqlalchemy import make_url
 
 
-async def forward_stream(reader, writer):
+async def forward_stream(reader, writer, forwarding_event):
     with suppress(ConnectionError):
         while chunk := await reader.read(65_536):
+            await forwarding_event.wait()
             writer.write(chunk)
             await writer.drain()
     writer.close()
@@ -21,6 +22,12 @@ class TcpProxy:
         self._target_address = target_address
         self._is_available = True
         self._client_writers = set()
+        self._forwarding_event = asyncio.Event()
+        self._forwarding_event.set()
+
+    def start_hang(self):
+        """Keep connections open, but forward nothing until `end_outage`."""
+        self._forwarding_event.clear()
 
     async def start_outage(self):
         """Close every open connection, and every new one until `end_outage`."""
@@ -30,6 +37,7 @@ class TcpProxy:
             await writer.wait_closed()
 
     def end_outage(self):
+        self._forwarding_event.set()
         self._is_available = True
 
     async def handle_connection(self, client_reader, client_writer):
@@ -40,8 +48,8 @@ class TcpProxy:
         self._client_writers.add(client_writer)
         target_reader, target_writer = await asyncio.open_connection(*self._target_address)
         await asyncio.gather(
-            forward_stream(client_reader, target_writer),
-            forward_stream(target_reader, client_writer),
+            forward_stream(client_reader, target_writer, self._forwarding_event),
+            forward_stream(target_reader, client_writer, self._forwarding_event),
         )
         self._client_writers.remove(client_writer)
 
@@ -57,4 +65,5 @@ async def start_tcp_proxy(target_url, *, default_port):
         try:
             yield proxy
         finally:
+            proxy.end_outage()
             await proxy.start_outage()

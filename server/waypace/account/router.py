@@ -10,13 +10,14 @@ from waypace.account.schemas import (
     PasswordResetRequest,
     ResetCodeRequest,
 )
-from waypace.account.tasks import PURGE_ACCOUNTS_JOB
 from waypace.auth.dependencies import CurrentUser
+from waypace.auth.passwords import hash_password
 from waypace.auth.schemas import TokenResponse
 from waypace.auth.service import find_active_user
 from waypace.auth.tokens import issue_tokens
 from waypace.kit.database import DbSession
 from waypace.kit.errors import InvalidFieldError
+from waypace.kit.jobs.catalog import PURGE_ACCOUNTS_JOB
 from waypace.kit.jobs.queue import AppJobQueue
 from waypace.kit.rate_limit import AppRateLimiter, enforce_address_limit
 from waypace.kit.settings import AppSettings
@@ -53,6 +54,7 @@ async def reset_password(
     body: PasswordResetRequest, db_session: DbSession, settings: AppSettings, outbox: AppMailOutbox
 ) -> TokenResponse:
     """Revoke every session and start a new one."""
+    password_hash = await hash_password(body.new_password)
     user = await find_active_user(db_session, body.email)
     if user is None or not await verify_reset_code(
         db_session, user.id, body.code, settings=settings, now=datetime.now(UTC)
@@ -60,7 +62,7 @@ async def reset_password(
         # Raising rolls the transaction back, and the failed attempt must stay counted.
         await db_session.commit()
         raise InvalidFieldError("code", "code is wrong, used or expired", code="invalid_reset_code")
-    await service.replace_password(db_session, user, body.new_password)
+    await service.replace_password(db_session, user, password_hash)
     mails.enqueue_password_changed_mail(outbox, user)
     return await issue_tokens(db_session, user, settings)
 
@@ -74,9 +76,12 @@ async def change_password(
     outbox: AppMailOutbox,
 ) -> None:
     """Revoke every access token, and every refresh token except the one in the body."""
-    await service.require_current_password(user, body.current_password, rate_limiter)
+    # The connection returns to the pool before the wait for Argon2.
+    await db_session.commit()
+    password_hash = await hash_password(body.new_password)
+    await service.require_current_password(db_session, user, body.current_password, rate_limiter)
     await service.replace_password(
-        db_session, user, body.new_password, kept_refresh_token=body.refresh_token
+        db_session, user, password_hash, kept_refresh_token=body.refresh_token
     )
     mails.enqueue_password_changed_mail(outbox, user)
 
@@ -90,7 +95,7 @@ async def delete_account(
     outbox: AppMailOutbox,
     job_queue: AppJobQueue,
 ) -> None:
-    await service.require_current_password(user, body.current_password, rate_limiter)
+    await service.require_current_password(db_session, user, body.current_password, rate_limiter)
     mails.enqueue_account_deleted_mail(outbox, user)
     await service.mark_account_deleted(db_session, user, now=datetime.now(UTC))
     job_queue.enqueue_after_commit(PURGE_ACCOUNTS_JOB)

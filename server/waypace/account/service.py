@@ -3,7 +3,7 @@ from datetime import datetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.account.reset_codes import revoke_reset_code
-from waypace.auth.passwords import hash_password, verify_password
+from waypace.auth.service import check_password
 from waypace.auth.tokens import revoke_all_tokens
 from waypace.kit.errors import InvalidFieldError
 from waypace.kit.rate_limit import RateLimiter
@@ -12,21 +12,27 @@ from waypace.users.models import User
 PASSWORD_CHECK_LIMIT_PER_USER = "10/5 minutes"
 
 
-async def require_current_password(user: User, password: str, rate_limiter: RateLimiter) -> None:
-    """A wrong `password` is a 422, because the app treats a 401 as an expired session."""
+async def require_current_password(
+    db_session: AsyncSession, user: User, password: str, rate_limiter: RateLimiter
+) -> None:
+    """Commits `db_session` first. A wrong `password` is a 422, since a 401 signs the app out."""
     await rate_limiter.enforce_limit(
         PASSWORD_CHECK_LIMIT_PER_USER, action="check_password", subject=user.id
     )
-    if not await verify_password(password, user.password_hash):
+    if not await check_password(db_session, user, password):
         raise InvalidFieldError(
             "currentPassword", "current_password is wrong", code="wrong_password"
         )
 
 
 async def replace_password(
-    db_session: AsyncSession, user: User, password: str, *, kept_refresh_token: str | None = None
+    db_session: AsyncSession,
+    user: User,
+    password_hash: str,
+    *,
+    kept_refresh_token: str | None = None,
 ) -> None:
-    user.password_hash = await hash_password(password)
+    user.password_hash = password_hash
     await revoke_reset_code(db_session, user.id)
     await revoke_all_tokens(db_session, user, kept_refresh_token=kept_refresh_token)
 

@@ -2,14 +2,14 @@ import asyncio
 import logging
 import shutil
 from contextlib import suppress
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import delete, select
 
 from waypace.account.models import PasswordResetCode
 from waypace.auth.models import RefreshToken
-from waypace.kit.jobs.job import Job, JobContext
+from waypace.kit.jobs.job import JobContext
 from waypace.users.models import User
 
 logger = logging.getLogger(__name__)
@@ -40,7 +40,3 @@ async def delete_expired_credentials(context: JobContext) -> None:
     async with context.session_factory.begin() as db_session:
         for model in (PasswordResetCode, RefreshToken):
             await db_session.execute(delete(model).where(model.expires_at <= now))
-
-
-PURGE_ACCOUNTS_JOB = Job(purge_deleted_accounts, interval=timedelta(hours=1))
-JOBS = (PURGE_ACCOUNTS_JOB, Job(delete_expired_credentials, interval=timedelta(hours=1)))

@@ -1,15 +1,19 @@
-"""Argon2 hashing, run in the thread pool because it is CPU-bound."""
+"""Argon2 hashing. Call it outside a transaction, since a call waits for the earlier ones."""
 
-from fastapi.concurrency import run_in_threadpool
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+
 from passlib.context import CryptContext
 
 _context = CryptContext(["argon2"])
+# One hash takes 64 MiB and a core, so a process calculates one at a time.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="argon2")
 
 
 async def hash_password(password: str) -> str:
-    return await run_in_threadpool(_context.hash, password)
+    return await asyncio.wrap_future(_executor.submit(_context.hash, password))
 
 
 async def verify_password(password: str, password_hash: str | None) -> bool:
     """A `password_hash` of None fails in the same time, so timing reveals no account."""
-    return await run_in_threadpool(_context.verify, password, password_hash)
+    return await asyncio.wrap_future(_executor.submit(_context.verify, password, password_hash))

@@ -24,9 +24,19 @@ async def find_active_user(db_session: AsyncSession, email: str) -> User | None:
     return (await db_session.scalars(query)).one_or_none()
 
 
+async def check_password(db_session: AsyncSession, user: User | None, password: str) -> bool:
+    """Commits `db_session` first, so that no connection is held while Argon2 runs."""
+    password_hash = user.password_hash if user else None
+    await db_session.commit()
+    if not await verify_password(password, password_hash) or user is None:
+        return False
+    # The password may have been replaced, or the account deleted, during the wait.
+    query = select(User).filter_by(id=user.id, password_hash=password_hash, deleted_at=None)
+    return await db_session.scalar(query.execution_options(populate_existing=True)) is not None
+
+
 async def authenticate_user(db_session: AsyncSession, *, email: str, password: str) -> User:
     user = await find_active_user(db_session, email)
-    is_valid = await verify_password(password, user.password_hash if user else None)
-    if user is None or not is_valid:
+    if not await check_password(db_session, user, password) or user is None:
         raise UnauthorizedError("email or password is wrong", code="invalid_credentials")
     return user

@@ -1,7 +1,7 @@
 """Writes all of an account's data as a zip archive. docs/imports.md describes its layout."""
 
-from collections.abc import Awaitable, Callable
 from pathlib import Path
+from time import monotonic
 from uuid import UUID
 from zipfile import ZIP_DEFLATED, ZipFile
 
@@ -23,32 +23,37 @@ from waypace.routes.queries import select_own_routes
 from waypace.tracks.storage import load_track
 from waypace.workouts.models import Workout
 
-WORKOUTS_PER_TRANSACTION = 10
+UUID_LENGTH = 36
 COMPRESSION_LEVEL = 3
 
 
-async def write_account_archive(
-    session_factory: SessionFactory,
-    user_id: UUID,
-    path: Path,
-    report_progress: Callable[[], Awaitable[object]],
-) -> int:
-    """Return the number of workouts that were written."""
-    workout_count = 0
-    with ZipFile(path, "w", ZIP_DEFLATED, compresslevel=COMPRESSION_LEVEL) as archive:
+async def extend_account_archive(
+    session_factory: SessionFactory, user_id: UUID, path: Path, *, time_limit_s: float
+) -> int | None:
+    """Add what the zip at `path` lacks. Return its workout count, or None at the time limit."""
+    deadline = monotonic() + time_limit_s
+    with ZipFile(path, "a", ZIP_DEFLATED, compresslevel=COMPRESSION_LEVEL) as archive:
         async with session_factory() as db_session:
-            await _write_account_data(db_session, user_id, archive)
+            if not archive.namelist():
+                await _write_account_data(db_session, user_id, archive)
             query = select(Workout.id).filter_by(user_id=user_id).order_by(Workout.start_at)
-            workout_ids = list(await db_session.scalars(query))
-        for offset in range(0, len(workout_ids), WORKOUTS_PER_TRANSACTION):
-            is_in_batch = Workout.id.in_(workout_ids[offset : offset + WORKOUTS_PER_TRANSACTION])
+            workout_ids = (await db_session.scalars(query)).all()
+        written_ids = _list_written_ids(archive)
+        for index, workout_id in enumerate(item for item in workout_ids if item not in written_ids):
+            if index > 0 and monotonic() > deadline:
+                return None
             async with session_factory() as db_session:
-                batch_query = select(Workout).where(is_in_batch).order_by(Workout.start_at)
-                for workout in await db_session.scalars(batch_query):
+                if workout := await db_session.get(Workout, workout_id):
                     await _write_workout(db_session, workout, archive)
-                    workout_count += 1
-            await report_progress()
-    return workout_count
+        return len(_list_written_ids(archive))
+
+
+def _list_written_ids(archive: ZipFile) -> set[UUID]:
+    return {
+        UUID(name.removesuffix(ARCHIVED_WORKOUT_SUFFIX)[-UUID_LENGTH:])
+        for name in archive.namelist()
+        if name.endswith(ARCHIVED_WORKOUT_SUFFIX)
+    }
 
 
 async def _write_account_data(db_session: AsyncSession, user_id: UUID, archive: ZipFile) -> None:

@@ -22,8 +22,6 @@ class AccountExport(Base):
     user_id: Mapped[UserId] = mapped_column(unique=True)
     status: Mapped[ExportStatus] = mapped_column(default="preparing")
     created_at: Mapped[CreatedAt]
-    # Null while no worker has started. A running one refreshes it.
-    heartbeat_at: Mapped[datetime | None]
     size_bytes: Mapped[int | None] = mapped_column(BigInteger)
     workout_count: Mapped[int | None]
 

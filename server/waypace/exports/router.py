@@ -8,9 +8,9 @@ from waypace.auth.dependencies import CurrentUser
 from waypace.exports import service
 from waypace.exports.gpx import GPX_MEDIA_TYPE, build_route_gpx, build_workout_gpx
 from waypace.exports.schemas import AccountExportResponse
-from waypace.exports.tasks import BUILD_EXPORT_JOB
 from waypace.kit.database import DbSession
 from waypace.kit.errors import NotFoundError
+from waypace.kit.jobs.catalog import BUILD_EXPORT_JOB
 from waypace.kit.jobs.queue import AppJobQueue
 from waypace.kit.rate_limit import AppRateLimiter
 from waypace.kit.settings import AppSettings

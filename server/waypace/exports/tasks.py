@@ -1,23 +1,61 @@
-from datetime import UTC, datetime
-from uuid import UUID
+"""Builds an account archive, one time slice per run."""
 
-from waypace.exports import service
-from waypace.kit.jobs.job import Job, JobContext
-from waypace.kit.jobs.publishing import publish_jobs
+import shutil
+from pathlib import Path
+from typing import Any
+from uuid import UUID, uuid4
+
+from sqlalchemy import select, update
+from sqlalchemy.exc import OperationalError
+
+from waypace.exports.account_archive import extend_account_archive
+from waypace.exports.models import AccountExport
+from waypace.kit.jobs.job import TIME_SLICE_S, JobContext
+
+# A valid zip between two runs. A run renames it, so what a killed run leaves is never continued.
+CHECKPOINT_NAME = "checkpoint.zip"
 
 
-async def build_account_export(context: JobContext, export_id: str) -> None:
-    await service.build_export(context, UUID(export_id), datetime.now(UTC))
+async def build_account_export(context: JobContext, export_id: str) -> bool:
+    async with context.session_factory() as db_session:
+        query = select(AccountExport).filter_by(id=UUID(export_id), status="preparing")
+        export = await db_session.scalar(query)
+    if export is None:
+        return False
+    archive_path = export.get_archive_path(context.settings)
+    try:
+        partial_path = _claim_checkpoint(archive_path.parent)
+        workout_count = await extend_account_archive(
+            context.session_factory, export.user_id, partial_path, time_limit_s=TIME_SLICE_S
+        )
+    # A fault of the database is not this export's, and the scheduler restarts it.
+    except OperationalError:
+        raise
+    except Exception:
+        shutil.rmtree(archive_path.parent, ignore_errors=True)
+        await _update_export(context, export, status="failed")
+        raise
+    if workout_count is None:
+        partial_path.replace(archive_path.with_name(CHECKPOINT_NAME))
+        return True
+    size_bytes = partial_path.replace(archive_path).stat().st_size
+    await _update_export(
+        context, export, status="ready", size_bytes=size_bytes, workout_count=workout_count
+    )
+    return False
 
 
-async def maintain_exports(context: JobContext) -> None:
-    """Restart the exports whose job was lost, and delete expired archives."""
-    now = datetime.now(UTC)
+def _claim_checkpoint(directory: Path) -> Path:
+    """Return the path that this run writes, which holds the earlier runs' archive, if any."""
+    directory.mkdir(parents=True, exist_ok=True)
+    for abandoned_path in directory.glob("*.partial"):
+        abandoned_path.unlink()
+    partial_path = directory / f"{uuid4()}.partial"
+    if (checkpoint_path := directory / CHECKPOINT_NAME).exists():
+        checkpoint_path.replace(partial_path)
+    return partial_path
+
+
+async def _update_export(context: JobContext, export: AccountExport, **values: Any) -> None:
     async with context.session_factory.begin() as db_session:
-        await service.delete_expired_exports(db_session, context.settings, now)
-        export_ids = await service.list_stalled_export_ids(db_session, now)
-    publish_jobs(context.settings, BUILD_EXPORT_JOB, map(str, export_ids))
-
-
-BUILD_EXPORT_JOB = Job(build_account_export)
-JOBS = (BUILD_EXPORT_JOB, Job(maintain_exports, interval=service.STALL_TIMEOUT))
+        await db_session.execute(update(AccountExport).filter_by(id=export.id).values(**values))

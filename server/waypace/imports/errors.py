@@ -9,6 +9,7 @@ RefusalReason = Literal[
     "no_workout",
     "not_an_activity",
     "processing_failed",
+    "storage_quota_exceeded",
     "too_long",
     "too_many_entries",
     "unreadable",

@@ -29,6 +29,8 @@ class FileImport(Base):
     processed_count: Mapped[int] = mapped_column(server_default="0")
     # The runs that have started since the last progress.
     attempt_count: Mapped[int] = mapped_column(server_default="0")
+    # `ArchiveQuota.expansion_bytes` of the processed entries, which a later run skips.
+    expansion_bytes: Mapped[int] = mapped_column(BigInteger, server_default="0")
     heartbeat_at: Mapped[datetime] = mapped_column(server_default=func.clock_timestamp())
 
     def get_upload_path(self, settings: Settings) -> Path:

@@ -20,7 +20,8 @@ def read_entry(entry: UploadEntry) -> list[AnalyzedItem]:
     except ArchiveLimitError:
         raise
     except FileRefusedError as error:
-        return [error]
+        # A copy, because the traceback of `error` would keep the file's content in memory.
+        return [FileRefusedError(error.reason, str(error))]
 
 
 def read_file(file: UnpackedFile) -> list[AnalyzedItem]:

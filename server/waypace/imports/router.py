@@ -13,9 +13,9 @@ from waypace.imports.schemas import (
     ImportProgress,
     ImportResponse,
 )
-from waypace.imports.tasks import PROCESS_IMPORT_JOB
 from waypace.kit.database import DbSession
 from waypace.kit.errors import InvalidFieldError
+from waypace.kit.jobs.catalog import PROCESS_IMPORTS_JOB
 from waypace.kit.jobs.queue import AppJobQueue
 from waypace.kit.rate_limit import AppRateLimiter
 from waypace.kit.schemas import UserText
@@ -61,7 +61,7 @@ async def upload_import(
         if not isinstance(upload, UploadFile):
             raise InvalidFieldError("file", "file must be a multipart file", code="missing")
         file_import = await service.create_import(db_session, user.id, upload, file_name, settings)
-    job_queue.enqueue_after_commit(PROCESS_IMPORT_JOB, str(file_import.id))
+    job_queue.enqueue_after_commit(PROCESS_IMPORTS_JOB, str(user.id))
     return ImportProgress.model_validate(file_import)
 
 

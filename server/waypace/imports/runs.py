@@ -23,12 +23,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypace.imports.errors import FileRefusedError, RefusalReason
 from waypace.imports.models import FileImport
 from waypace.imports.pipeline import import_item, read_entry
-from waypace.imports.stages.archive_quota import ArchiveLimitError
+from waypace.imports.stages.archive_quota import ArchiveLimitError, ArchiveQuota
 from waypace.imports.stages.stage1_unpack import UploadEntry, UploadReader, build_refused_entry
 from waypace.imports.stages.stage3_analyze import AnalyzedItem
 from waypace.kit.jobs.job import JobContext
 from waypace.users.locking import lock_user
 from waypace.users.models import User
+from waypace.users.storage_quota import StorageQuotaError
 
 logger = logging.getLogger(__name__)
 
@@ -67,7 +68,9 @@ async def run_import(
         return await _process_entries(context, file_import, time_limit_s)
     except FileRefusedError as error:
         await _finish_import(context, file_import, error.reason)
-        return RunResult.FINISHED
+    except StorageQuotaError:
+        await _finish_import(context, file_import, "storage_quota_exceeded")
+    return RunResult.FINISHED
 
 
 async def _update_unfinished_import(
@@ -78,13 +81,16 @@ async def _update_unfinished_import(
     return await db_session.scalar(statement.returning(FileImport))
 
 
-def _create_reader(context: JobContext, file_import: FileImport) -> UploadReader:
-    return UploadReader(file_import.get_upload_path(context.settings), file_import.file_name)
+def _create_reader(
+    context: JobContext, file_import: FileImport, quota: ArchiveQuota
+) -> UploadReader:
+    return UploadReader(file_import.get_upload_path(context.settings), file_import.file_name, quota)
 
 
 async def _count_entries(context: JobContext, file_import: FileImport) -> None:
     """This pass refuses an archive that is over a limit before anything is imported."""
-    file_import.entry_count = sum(1 for _ in _create_reader(context, file_import).iterate_entries())
+    reader = _create_reader(context, file_import, ArchiveQuota())
+    file_import.entry_count = sum(1 for _ in reader.iterate_entries())
     if file_import.entry_count == 0:
         raise FileRefusedError("no_workout", "the archive has no activity file")
     async with context.session_factory.begin() as db_session:
@@ -97,30 +103,42 @@ async def _process_entries(
     context: JobContext, file_import: FileImport, time_limit_s: float
 ) -> RunResult:
     first_index = file_import.processed_count
-    deadline = monotonic() + time_limit_s
-    with closing(_create_reader(context, file_import).iterate_entries()) as entries:
+    quota = ArchiveQuota(file_import.expansion_bytes)
+    with closing(_create_reader(context, file_import, quota).iterate_entries()) as entries:
         for index, entry in islice(enumerate(entries), first_index, None):
-            if index > first_index and monotonic() > deadline:
+            # Skipping to `first_index` does not count, or a slow skip would leave no time.
+            if index == first_index:
+                deadline = monotonic() + time_limit_s
+            elif monotonic() > deadline:
                 return RunResult.TIME_LIMIT_REACHED
             if index == first_index and file_import.attempt_count > MAX_ATTEMPT_COUNT:
                 entry = build_refused_entry(entry.name, PROCESSING_FAILURE)
-            if await _process_entry(context, file_import, index, entry) is EntryResult.SUPERSEDED:
+            result = await _process_entry(context, file_import, index, entry, quota)
+            if result is EntryResult.SUPERSEDED:
                 return RunResult.SUPERSEDED
     await _finish_import(context, file_import, None)
     return RunResult.FINISHED
 
 
 async def _process_entry(
-    context: JobContext, file_import: FileImport, index: int, entry: UploadEntry
+    context: JobContext,
+    file_import: FileImport,
+    index: int,
+    entry: UploadEntry,
+    quota: ArchiveQuota,
 ) -> EntryResult:
     try:
-        return await _commit_entry(context, file_import, index, entry.name, read_entry(entry))
+        return await _commit_entry(
+            context, file_import, index, entry.name, read_entry(entry), quota
+        )
     # A fault of the database or the disk is not the file's, and a later run retries it.
-    except (ArchiveLimitError, OperationalError, OSError):
+    except (ArchiveLimitError, StorageQuotaError, OperationalError, OSError):
         raise
     except Exception:
         logger.exception("entry %d of import %s failed", index, file_import.id)
-        return await _commit_entry(context, file_import, index, entry.name, [PROCESSING_FAILURE])
+        return await _commit_entry(
+            context, file_import, index, entry.name, [PROCESSING_FAILURE], quota
+        )
 
 
 async def _commit_entry(
@@ -129,6 +147,7 @@ async def _commit_entry(
     index: int,
     entry_name: str,
     items: Sequence[AnalyzedItem],
+    quota: ArchiveQuota,
 ) -> EntryResult:
     async with context.session_factory.begin() as db_session:
         await lock_user(db_session, file_import.user_id)
@@ -137,7 +156,11 @@ async def _commit_entry(
         if user is None or user.deleted_at is not None:
             return EntryResult.SUPERSEDED
         if not await _update_unfinished_import(
-            db_session, conditions, processed_count=index + 1, attempt_count=0
+            db_session,
+            conditions,
+            processed_count=index + 1,
+            attempt_count=0,
+            expansion_bytes=quota.expansion_bytes,
         ):
             return EntryResult.SUPERSEDED
         for item in items:

@@ -1,12 +1,12 @@
 import os
 import shutil
-from datetime import datetime, timedelta
+from contextlib import suppress
 from pathlib import Path
 from typing import IO, get_args
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.datastructures import UploadFile
 
@@ -21,16 +21,33 @@ from waypace.imports.schemas import (
 )
 from waypace.kit.errors import ConflictError, NotFoundError
 from waypace.kit.settings import Settings
+from waypace.users.locking import lock_user
 
 LISTED_IMPORT_COUNT = 100
-STALL_TIMEOUT = timedelta(minutes=1)
-REPORT_LIFETIME = timedelta(days=30)
 
 
 async def create_import(
     db_session: AsyncSession, user_id: UUID, upload: UploadFile, file_name: str, settings: Settings
 ) -> FileImport:
-    size_bytes = upload.size or 0
+    file_import = FileImport(
+        id=uuid4(), user_id=user_id, file_name=file_name, size_bytes=upload.size or 0
+    )
+    path = file_import.get_upload_path(settings)
+    try:
+        # Writing comes first, because it can take too long to hold a connection and a lock.
+        await run_in_threadpool(_write_upload, upload.file, path)
+        await lock_user(db_session, user_id)
+        await _require_queue_space(db_session, user_id, file_import.size_bytes)
+        db_session.add(file_import)
+        await db_session.flush()
+    except Exception:
+        with suppress(OSError):
+            path.unlink()
+        raise
+    return file_import
+
+
+async def _require_queue_space(db_session: AsyncSession, user_id: UUID, size_bytes: int) -> None:
     queued_bytes = await db_session.scalar(
         select(func.sum(FileImport.size_bytes)).filter_by(user_id=user_id, finished_at=None)
     )
@@ -39,24 +56,15 @@ async def create_import(
             f"unfinished imports may total {limits.MAX_QUEUED_BYTES} bytes",
             code="import_queue_full",
         )
-    file_import = FileImport(user_id=user_id, file_name=file_name, size_bytes=size_bytes)
-    db_session.add(file_import)
-    await db_session.flush()
-    await run_in_threadpool(_write_upload, upload.file, file_import.get_upload_path(settings))
-    return file_import
 
 
 def _write_upload(source: IO[bytes], path: Path) -> None:
     path.parent.mkdir(parents=True, exist_ok=True)
-    try:
-        with path.open("wb") as destination:
-            shutil.copyfileobj(source, destination)
-            # The response acknowledges the file, so it must survive a power failure.
-            destination.flush()
-            os.fsync(destination)
-    except OSError:
-        path.unlink(missing_ok=True)
-        raise
+    with path.open("wb") as destination:
+        shutil.copyfileobj(source, destination)
+        # The response acknowledges the file, so it must survive a power failure.
+        destination.flush()
+        os.fsync(destination)
 
 
 async def list_imports(db_session: AsyncSession, user_id: UUID) -> list[ImportResponse]:
@@ -87,18 +95,3 @@ async def list_import_items(
     query = select(ImportItem).filter_by(import_id=import_id, outcome=page.outcome)
     query = query.where(ImportItem.position > page.after_position).order_by(ImportItem.position)
     return list(await db_session.scalars(query.limit(page.limit)))
-
-
-async def claim_stalled_imports(db_session: AsyncSession, now: datetime) -> list[UUID]:
-    statement = update(FileImport).filter_by(finished_at=None).values(heartbeat_at=now)
-    statement = statement.where(FileImport.heartbeat_at < now - STALL_TIMEOUT)
-    return list(await db_session.scalars(statement.returning(FileImport.id)))
-
-
-async def delete_expired_imports(
-    db_session: AsyncSession, settings: Settings, now: datetime
-) -> None:
-    statement = delete(FileImport).where(FileImport.finished_at < now - REPORT_LIFETIME)
-    for file_import in await db_session.scalars(statement.returning(FileImport)):
-        # The file remains only if the worker was killed just after it finished.
-        file_import.get_upload_path(settings).unlink(missing_ok=True)

@@ -1,29 +1,27 @@
-from datetime import UTC, datetime
+from time import monotonic
 from uuid import UUID
 
-from waypace.imports import service
+from sqlalchemy import select
+
+from waypace.imports.models import FileImport
 from waypace.imports.runs import RunResult, run_import
-from waypace.kit.jobs.job import Job, JobContext
-from waypace.kit.jobs.publishing import publish_jobs
-
-# A long import enqueues itself again at this interval, so that mail and other jobs can run.
-TIME_SLICE_S = 20
+from waypace.kit.jobs.job import TIME_SLICE_S, JobContext
 
 
-async def process_import(context: JobContext, import_id: str) -> None:
-    result = await run_import(context, UUID(import_id), time_limit_s=TIME_SLICE_S)
-    if result is RunResult.TIME_LIMIT_REACHED:
-        publish_jobs(context.settings, PROCESS_IMPORT_JOB, [import_id])
+async def _find_next_import_id(context: JobContext, user_id: UUID) -> UUID | None:
+    """The import that has waited longest, so that a large one does not block the others."""
+    query = select(FileImport.id).filter_by(user_id=user_id, finished_at=None)
+    async with context.session_factory() as db_session:
+        return await db_session.scalar(query.order_by(FileImport.heartbeat_at).limit(1))
 
 
-async def maintain_imports(context: JobContext) -> None:
-    """Restart the imports whose job was lost, and delete old reports."""
-    now = datetime.now(UTC)
-    async with context.session_factory.begin() as db_session:
-        await service.delete_expired_imports(db_session, context.settings, now)
-        stalled_ids = await service.claim_stalled_imports(db_session, now)
-    publish_jobs(context.settings, PROCESS_IMPORT_JOB, map(str, stalled_ids))
-
-
-PROCESS_IMPORT_JOB = Job(process_import)
-JOBS = (PROCESS_IMPORT_JOB, Job(maintain_imports, interval=service.STALL_TIMEOUT))
+async def process_imports(context: JobContext, user_id: str) -> bool:
+    """One job serves all of a user's imports, so that their number delays no other user."""
+    deadline = monotonic() + TIME_SLICE_S
+    while import_id := await _find_next_import_id(context, UUID(user_id)):
+        if monotonic() > deadline:
+            return True
+        result = await run_import(context, import_id, time_limit_s=deadline - monotonic())
+        if result is RunResult.SUPERSEDED:
+            break
+    return False

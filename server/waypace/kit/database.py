@@ -15,9 +15,15 @@ from sqlalchemy.ext.asyncio import (
 )
 from sqlalchemy.orm import DeclarativeBase, registry
 
+from waypace.kit.timed_connection import build_connection_class
+
 POOL_TIMEOUT_S = 10
+# These include the wait for a lock. A job may delete a whole history in one statement.
+REQUEST_STATEMENT_TIMEOUT_S = 10
+JOB_STATEMENT_TIMEOUT_S = 600
+# How much longer than the statement timeout a connection waits for PostgreSQL's response.
+RESPONSE_GRACE_S = 2
 CONNECTION_PARAMETERS = {
-    "options": "-c timezone=UTC",
     "connect_timeout": 5,
     # A host that fails closes no connection. These detect it in about a minute, not in hours.
     "keepalives_idle": 30,
@@ -52,7 +58,10 @@ def build_psycopg_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def create_database_engine(database_url: str, *, pool_size: int = 10) -> AsyncEngine:
+def create_database_engine(
+    database_url: str, *, pool_size: int = 10, statement_timeout_s: float = JOB_STATEMENT_TIMEOUT_S
+) -> AsyncEngine:
+    connection_class = build_connection_class(statement_timeout_s + RESPONSE_GRACE_S)
     return create_async_engine(
         build_psycopg_url(database_url),
         pool_size=pool_size,
@@ -61,7 +70,11 @@ def create_database_engine(database_url: str, *, pool_size: int = 10) -> AsyncEn
         pool_pre_ping=True,
         # Statement parameters hold positions and hashes, which must stay out of logged errors.
         hide_parameters=True,
-        connect_args=CONNECTION_PARAMETERS,
+        connect_args={
+            **CONNECTION_PARAMETERS,
+            "options": f"-c timezone=UTC -c statement_timeout={round(statement_timeout_s * 1000)}",
+            "async_creator_fn": connection_class.connect,
+        },
     )
 
 
@@ -86,9 +99,11 @@ async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
 
 
 async def get_db_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """A handler may commit early, to return its connection to the pool before a long wait."""
     session_factory: SessionFactory = request.app.state.session_factory
-    async with session_factory.begin() as db_session:
+    async with session_factory() as db_session:
         yield db_session
+        await db_session.commit()
 
 
 # scope="function" commits before the response is sent, so a failed commit is not reported as 200.

@@ -5,8 +5,6 @@ import traceback
 from contextvars import ContextVar
 from typing import Any
 
-import psycopg
-
 LOG_FORMAT = "%(asctime)s %(levelname)s %(name)s request_id=%(request_id)s %(message)s"
 REQUEST_ID_HEADER = "X-Request-ID"
 
@@ -15,6 +13,9 @@ current_request_id: ContextVar[str] = ContextVar("request_id", default="-")
 
 def describe_exception(error: BaseException) -> str:
     """Omit the message unless it is known to quote no input: most can quote a row or a body."""
+    # Imported here, because the scheduler needs it for nothing else.
+    import psycopg
+
     type_name = f"{type(error).__module__}.{type(error).__qualname__}"
     if isinstance(error, psycopg.OperationalError):
         first_line = str(error).partition("\n")[0]

@@ -1,12 +1,13 @@
 """What applies to every HTTP request. Plain ASGI classes avoid BaseHTTPMiddleware's extra task."""
 
+import asyncio
 import logging
 import secrets
 import time
 from collections.abc import Mapping
 from datetime import UTC, datetime
 
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, HTTPException, Request, status
 from starlette.datastructures import Headers, MutableHeaders
 from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.cors import CORSMiddleware
@@ -24,8 +25,14 @@ from waypace.kit.rate_limit import get_client_address, get_rate_limiter
 from waypace.kit.settings import Settings
 
 MAX_BODY_BYTES = 256 * 1024
+# The longest wait for the next part of a body.
+READ_TIMEOUT_S = 30
 
 logger = logging.getLogger("waypace.requests")
+
+
+def get_route_path(scope: Scope) -> str:
+    return str(scope["path"]).removeprefix(scope.get("root_path", ""))
 
 
 class HttpMiddleware:
@@ -88,8 +95,7 @@ class BodyLimitMiddleware(HttpMiddleware):
         self._max_body_bytes_by_path = max_body_bytes_by_path
 
     async def handle_request(self, scope: Scope, receive: Receive, send: Send) -> None:
-        path = scope["path"].removeprefix(scope.get("root_path", ""))
-        max_bytes = self._max_body_bytes_by_path.get(path, MAX_BODY_BYTES)
+        max_bytes = self._max_body_bytes_by_path.get(get_route_path(scope), MAX_BODY_BYTES)
         declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         # Starlette's middleware counts a chunked body, but refuses a declared size in plain text.
         if declared_bytes > max_bytes:
@@ -99,10 +105,34 @@ class BodyLimitMiddleware(HttpMiddleware):
             await RequestBodyLimitMiddleware(self._app, max_bytes)(scope, receive, send)
 
 
+class ReadTimeoutMiddleware(HttpMiddleware):
+    """uvicorn waits for a stalled body without limit, also when it shuts down."""
+
+    async def handle_request(self, scope: Scope, receive: Receive, send: Send) -> None:
+        timeout_s: float | None = READ_TIMEOUT_S
+
+        async def receive_with_timeout() -> Message:
+            nonlocal timeout_s
+            try:
+                message = await asyncio.wait_for(receive(), timeout_s)
+            except TimeoutError:
+                detail = f"no part of the body arrived within {timeout_s} s"
+                raise HTTPException(
+                    status.HTTP_408_REQUEST_TIMEOUT, detail, {"Connection": "close"}
+                ) from None
+            # After the body, a call waits for the disconnect.
+            if not message.get("more_body"):
+                timeout_s = None
+            return message
+
+        await self._app(scope, receive_with_timeout, send)
+
+
 def add_middleware(
     app: FastAPI, settings: Settings, max_body_bytes_by_path: Mapping[str, int]
 ) -> None:
     """The middleware that is added last runs first."""
+    app.add_middleware(ReadTimeoutMiddleware)
     app.add_middleware(BodyLimitMiddleware, max_body_bytes_by_path)
     app.add_middleware(AddressLimitMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=1024, compresslevel=1)

@@ -1,12 +1,14 @@
 """Settings, read from environment variables with the same names in upper case."""
 
 from pathlib import Path
-from typing import Annotated, Literal
+from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends, Request
 from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from waypace.kit.broker_settings import BrokerSettings
 
 Origin = Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
 
@@ -25,12 +27,9 @@ class MapSettings(BaseSettings):
     map_data_directory: Path = Path("var/maps")
 
 
-class Settings(MapSettings, DatabaseSettings):
+class Settings(MapSettings, BrokerSettings, DatabaseSettings):
     # The most connections that one API process opens.
     database_pool_size: int = Field(default=20, ge=1)
-    redis_url: str
-    # Prefixes every Redis key, queue and channel, so that deployments can share one Redis.
-    redis_key_prefix: str = "waypace"
     signing_secret: SecretStr = Field(min_length=32)
     # The origin under which browsers reach this server; share links start with it.
     public_url: Origin = "http://localhost:8000"
@@ -46,7 +45,6 @@ class Settings(MapSettings, DatabaseSettings):
     address_rate_limit: str = "60/minute"
     # Multiplies every HTTP rate limit, for load tests.
     rate_limit_multiplier: int = Field(default=1, ge=1)
-    log_level: Literal["INFO", "WARNING", "ERROR"] = "INFO"
 
     def get_user_directory(self, user_id: UUID) -> Path:
         """All files of a user are stored here, so that the account purge removes them."""

@@ -1,8 +1,8 @@
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 
 from socketio import RedisManager
 
-from waypace.kit.jobs.job import Job, JobContext
+from waypace.kit.jobs.job import JobContext
 from waypace.live.broadcast import build_manager_options, serialize_payload
 from waypace.live.service import apply_timeouts
 from waypace.live.viewer_state import build_update
@@ -16,7 +16,3 @@ async def apply_live_session_timeouts(context: JobContext, now: datetime | None 
     for session in stale_sessions:
         update = serialize_payload(build_update(session, now))
         manager.emit("live:update", update, to=str(session.id))
-
-
-TIMEOUT_JOB = Job(apply_live_session_timeouts, interval=timedelta(seconds=30))
-JOBS = (TIMEOUT_JOB,)

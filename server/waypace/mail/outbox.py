@@ -8,9 +8,9 @@ from fastapi import Depends
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.kit.database import DbSession
+from waypace.kit.jobs.catalog import SEND_MAIL_JOB
 from waypace.kit.jobs.queue import AppJobQueue, JobQueue
 from waypace.mail.models import OutboxMail
-from waypace.mail.tasks import SEND_MAIL_JOB
 
 DEFAULT_MAIL_LIFETIME = timedelta(days=7)
 

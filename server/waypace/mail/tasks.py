@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.kit.jobs.job import Job, JobContext
+from waypace.kit.jobs.job import JobContext
 from waypace.mail.models import OutboxMail
 from waypace.mail.smtp import send_mail
 
@@ -54,7 +54,3 @@ async def send_queued_mail(context: JobContext) -> None:
                 is_server_reachable = not isinstance(error, OSError)
             else:
                 await db_session.delete(mail)
-
-
-SEND_MAIL_JOB = Job(send_queued_mail, interval=timedelta(seconds=30))
-JOBS = (SEND_MAIL_JOB,)

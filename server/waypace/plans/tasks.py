@@ -1,11 +1,11 @@
 import logging
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import select
 
 from waypace.kit.database import SessionFactory
-from waypace.kit.jobs.job import Job, JobContext
+from waypace.kit.jobs.job import JobContext
 from waypace.plans.adjustments import advance_plan
 from waypace.plans.models import Plan
 from waypace.plans.service import find_current_plan
@@ -53,6 +53,3 @@ async def advance_due_plans(context: JobContext, batch_size: int = BATCH_SIZE) -
             except Exception:
                 logger.exception("the plan of user %s was not advanced; it stays due", user_id)
         after_id = user_ids[-1]
-
-
-JOBS = (Job(advance_due_plans, interval=timedelta(minutes=5)),)

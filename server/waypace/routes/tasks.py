@@ -1,9 +1,6 @@
-from datetime import timedelta
-
 from sqlalchemy import select
 
-from waypace.kit.jobs.job import Job, JobContext
-from waypace.routes.geometry import describe_route
+from waypace.kit.jobs.job import JobContext
 from waypace.routes.models import Route
 
 
@@ -12,7 +9,7 @@ async def describe_redacted_routes(context: JobContext) -> None:
     query = select(Route).where(Route.needs_description).with_for_update(skip_locked=True)
     async with context.session_factory.begin() as db_session:
         for route in await db_session.scalars(query):
+            # Imported on demand, so that an idle worker does not hold the map libraries.
+            from waypace.routes.geometry import describe_route
+
             await describe_route(route, context.settings)
-
-
-JOBS = (Job(describe_redacted_routes, interval=timedelta(minutes=1)),)

@@ -29,7 +29,9 @@ from waypace.sync.schemas import (
     Tombstone,
     WorkoutMutation,
 )
+from waypace.sync.storage_estimate import estimate_workout_bytes
 from waypace.users.models import User
+from waypace.users.storage_quota import StorageQuotaError, reserve_storage
 from waypace.workouts.assumed_origins import add_missing_origins, read_workout_fields
 from waypace.workouts.models import Workout, WorkoutTombstone
 from waypace.workouts.schemas import WorkoutResponse
@@ -55,6 +57,9 @@ async def push_mutation(
         return RejectedResult(status="rejected", field_errors=build_field_errors(error.errors()))
     except InvalidRequestError as error:
         return RejectedResult(status="rejected", field_errors=list(error.field_errors))
+    except StorageQuotaError as error:
+        field_error = FieldError(field="body", code=error.code, message=str(error))
+        return RejectedResult(status="rejected", field_errors=[field_error])
     # A fault of the database is not this mutation's, and the phone retries the whole batch.
     except OperationalError:
         raise
@@ -74,9 +79,13 @@ async def _apply_mutation(
 ) -> Workout | WorkoutTombstone:
     workout_id = mutation.workout_id
     workout = await db_session.get(Workout, workout_id)
-    if workout is not None and workout.user_id == user.id:
-        if mutation.kind == "delete":
-            return await workout_writes.delete_workout(db_session, user, workout)
+    if workout is not None and workout.user_id == user.id and mutation.kind == "delete":
+        return await workout_writes.delete_workout(db_session, user, workout)
+
+    byte_count = estimate_workout_bytes(mutation.track if mutation.kind == "create" else None)
+    is_new = mutation.kind == "create" and workout is None
+    await reserve_storage(db_session, user.id, byte_count, is_edit=not is_new)
+    if workout is not None and workout.user_id == user.id and mutation.kind != "delete":
         return await _apply_edit(db_session, user, workout, mutation, clock)
 
     tombstone = await db_session.get(WorkoutTombstone, (user.id, workout_id))

@@ -20,6 +20,8 @@ class User(Base):
     token_version: Mapped[int] = mapped_column(server_default="0")
     # The last revision given to one of this user's workouts.
     sync_revision: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    # An upper bound, which `reserve_storage` maintains. Null until the account is first measured.
+    storage_bytes: Mapped[int | None] = mapped_column(BigInteger, server_default="0")
 
     # The five profile fields are null until profile setup is complete.
     display_name: Mapped[str | None]

@@ -8,6 +8,7 @@ import {Column} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {SyncStatusTag} from '../../components/workout/SyncStatusTag';
 import {WorkoutStats} from '../../components/workout/WorkoutStats';
+import {STORAGE_QUOTA_CODE} from '../../core/apiError';
 import {describeFieldError} from '../../core/errorText';
 import {getActivityType} from '../../domain/activityCatalog';
 import {getLocalStart, type Workout} from '../../domain/workout';
@@ -18,6 +19,9 @@ import {RecordBadges} from './RecordBadges';
 function RejectionNotice({workout}: {workout: Workout}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  if (workout.fieldErrors[0]?.code === STORAGE_QUOTA_CODE) {
+    return <Notice icon="cloud-alert-outline" tone="warning" message={t('storageQuota.workout')} />;
+  }
   const reasons = workout.fieldErrors.map(fieldError => {
     const label = t(`workoutDetail.fieldLabels.${fieldError.field.split('.').at(-1)}`, {
       defaultValue: t('workoutDetail.fieldLabels.other'),

@@ -2,6 +2,7 @@ import {isEqual} from 'lodash';
 
 import {fetchChanges, fetchNewestWorkouts, type WorkoutChanges} from '../api/workouts.api';
 import {applyServerTombstone, applyServerWorkout, markEverythingUnsynced} from './serverChanges';
+import {retryWorkoutsOverQuota} from './storageQuota';
 import {isInitialDownload, readSyncCursor, type SyncCursor, writeSyncCursor} from './syncCursor';
 import type {SyncDependencies} from './syncDependencies';
 
@@ -45,6 +46,9 @@ async function storePage(
     }
     for (const tombstone of page.tombstones) {
       await applyServerTombstone(transaction, tombstone);
+    }
+    if (page.tombstones.length > 0) {
+      await retryWorkoutsOverQuota(transaction);
     }
     await writeSyncCursor(transaction, cursor);
   });

@@ -14,9 +14,11 @@ class ArchiveLimitError(FileRefusedError):
 
 
 class ArchiveQuota:
-    def __init__(self) -> None:
+    def __init__(self, expansion_bytes: int = 0) -> None:
         self._entry_count = 0
-        self._unpacked_bytes = 0
+        self._unpacked_bytes = expansion_bytes
+        # What entries unpacked to beyond their listed size. Listing them again does not count it.
+        self.expansion_bytes = expansion_bytes
 
     def count_entries(self, stream: IO[bytes]) -> None:
         """ZipFile loads its whole directory into memory, so count before opening it."""
@@ -30,6 +32,10 @@ class ArchiveQuota:
             raise ArchiveLimitError(
                 "too_many_entries", f"the archive has over {limits.MAX_ENTRY_COUNT} entries"
             )
+
+    def add_expansion_bytes(self, byte_count: int) -> None:
+        self.expansion_bytes += byte_count
+        self.add_unpacked_bytes(byte_count)
 
     def add_unpacked_bytes(self, byte_count: int) -> None:
         self._unpacked_bytes += byte_count

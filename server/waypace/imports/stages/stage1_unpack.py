@@ -59,9 +59,11 @@ def read_content(stream: IO[bytes]) -> bytes:
 def build_refused_entry(name: str, error: FileRefusedError) -> UploadEntry:
     if isinstance(error, ArchiveLimitError):
         raise error
+    # The traceback of `error` would keep the file's content in memory.
+    reason, message = error.reason, str(error)
 
     def raise_refusal() -> UnpackedFile:
-        raise FileRefusedError(error.reason, str(error))
+        raise FileRefusedError(reason, message)
 
     return UploadEntry(name, raise_refusal)
 
@@ -76,10 +78,10 @@ def _is_activity_file(name: str, sibling_names: set[str]) -> bool:
 class UploadReader:
     """Enforces the limits over one iteration. Entries always come in the same order."""
 
-    def __init__(self, path: Path, name: str) -> None:
+    def __init__(self, path: Path, name: str, quota: ArchiveQuota | None = None) -> None:
         self._path = path
         self._name = name
-        self._quota = ArchiveQuota()
+        self._quota = quota or ArchiveQuota()
 
     def iterate_entries(self) -> Generator[UploadEntry, None, None]:
         with self._path.open("rb") as stream:
@@ -161,7 +163,7 @@ class UploadReader:
                 expansion_bytes = len(content) - stream.tell()
         except FileRefusedError as error:
             if error.reason == "file_too_large":
-                self._quota.add_unpacked_bytes(limits.MAX_FILE_BYTES)
+                self._quota.add_expansion_bytes(limits.MAX_FILE_BYTES)
             raise
-        self._quota.add_unpacked_bytes(expansion_bytes)
+        self._quota.add_expansion_bytes(expansion_bytes)
         return UnpackedFile(content, details)

@@ -12,7 +12,9 @@ from waypace.imports.stages.stage4_personalize import PersonalizedItem
 from waypace.imports.text import sanitize_text
 from waypace.sync.deduplication import create_unique_workout, merge_into_duplicate
 from waypace.sync.incoming_workout import IncomingWorkout
+from waypace.sync.storage_estimate import estimate_workout_bytes
 from waypace.users.models import User
+from waypace.users.storage_quota import reserve_storage
 from waypace.workouts.models import Workout, WorkoutTombstone
 
 
@@ -20,6 +22,7 @@ async def store_item(
     db_session: AsyncSession, user: User, item: PersonalizedItem, entry_name: str
 ) -> ImportItem:
     name = sanitize_text(entry_name)
+    await reserve_storage(db_session, user.id, len(name.encode()) + _estimate_bytes(item))
     if isinstance(item, FileRefusedError):
         return ImportItem(name=name, outcome="skipped", skip_reason=item.reason)
     if isinstance(item, OfferedRoute):
@@ -33,6 +36,12 @@ async def store_item(
         is_damaged=item.is_damaged,
         workout_id=workout_id,
     )
+
+
+def _estimate_bytes(item: PersonalizedItem) -> int:
+    if isinstance(item, OfferedRoute):
+        return estimate_workout_bytes(None) + len(item.polyline)
+    return estimate_workout_bytes(item.track if isinstance(item, IncomingWorkout) else None)
 
 
 async def _store_workout(

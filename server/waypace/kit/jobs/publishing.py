@@ -1,14 +1,60 @@
-"""Lets a job start other jobs."""
+"""Puts jobs into Redis."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
+from contextlib import closing
+from uuid import uuid4
 
-from waypace.kit.jobs.celery_app import create_celery_app
+from redis import Redis
+
+from waypace.kit.broker_settings import BrokerSettings
+from waypace.kit.jobs.celery_app import BULK_QUEUE_NAME, create_celery_app
 from waypace.kit.jobs.job import Job
-from waypace.kit.settings import Settings
+from waypace.kit.redis_options import build_timeout_options
+
+# Frees a job whose message was lost while its marker was not.
+WAITING_MARKER_LIFETIME_S = 300
 
 
-def publish_jobs(settings: Settings, job: Job, arguments: Iterable[str]) -> None:
+class JobPublisher:
+    """Marks each waiting bulk job with a Redis key, which is lost together with the queue."""
+
+    def __init__(self, settings: BrokerSettings) -> None:
+        self._celery_app = create_celery_app(settings)
+        self._redis = Redis.from_url(settings.redis_url, **build_timeout_options())
+        self._key_prefix = f"{settings.redis_key_prefix}:jobs:waiting"
+
+    def publish_job(self, job: Job, *arguments: str) -> None:
+        """Does nothing for a bulk job that already waits with the same `arguments`."""
+        task_id = str(uuid4())
+        if job.is_bulk and not self._redis.set(
+            self._build_marker_key(job, arguments), task_id, nx=True, ex=WAITING_MARKER_LIFETIME_S
+        ):
+            return
+        self._celery_app.send_task(
+            job.name,
+            arguments,
+            task_id=task_id,
+            queue=BULK_QUEUE_NAME if job.is_bulk else None,
+            retry=False,
+            ignore_result=True,
+        )
+
+    def delete_waiting_marker(self, job: Job, arguments: Sequence[str], task_id: str) -> None:
+        """A marker with another `task_id` belongs to a later message, which still waits."""
+        key = self._build_marker_key(job, arguments)
+        if self._redis.get(key) == task_id.encode():
+            self._redis.delete(key)
+
+    def close(self) -> None:
+        self._celery_app.close()
+        self._redis.close()
+
+    def _build_marker_key(self, job: Job, arguments: Sequence[str]) -> str:
+        return ":".join((self._key_prefix, job.name, *arguments))
+
+
+def publish_jobs(settings: BrokerSettings, job: Job, arguments: Iterable[str]) -> None:
     """Enqueue `job` once for each of `arguments`."""
-    with create_celery_app(settings) as publisher:
+    with closing(JobPublisher(settings)) as publisher:
         for argument in arguments:
-            publisher.send_task(job.name, (argument,), retry=False, ignore_result=True)
+            publisher.publish_job(job, argument)

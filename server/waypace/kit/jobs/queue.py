@@ -3,18 +3,18 @@
 import logging
 from typing import Annotated
 
-from celery import Celery
 from celery.exceptions import OperationalError
 from fastapi import BackgroundTasks, Depends, Request
 from redis import RedisError
 
 from waypace.kit.jobs.job import Job
+from waypace.kit.jobs.publishing import JobPublisher
 
 logger = logging.getLogger(__name__)
 
 
 class JobQueue:
-    def __init__(self, publisher: Celery, background_tasks: BackgroundTasks) -> None:
+    def __init__(self, publisher: JobPublisher, background_tasks: BackgroundTasks) -> None:
         self._publisher = publisher
         self._background_tasks = background_tasks
 
@@ -24,7 +24,7 @@ class JobQueue:
 
     def _publish_job(self, job: Job, arguments: tuple[str, ...]) -> None:
         try:
-            self._publisher.send_task(job.name, arguments, retry=False, ignore_result=True)
+            self._publisher.publish_job(job, *arguments)
         except (OperationalError, RedisError):
             logger.warning("job %s was not published; the scheduler will start it", job.name)
 

@@ -1,0 +1,40 @@
+"""Memory at rest is mostly imported code, so these tests check what each process imports."""
+
+import subprocess
+import sys
+from inspect import iscoroutinefunction
+from pkgutil import resolve_name
+
+import pytest
+
+from tests.support.api_process import SERVER_DIRECTORY, build_environment
+from waypace.kit.jobs.catalog import JOBS
+
+HEAVY_PACKAGES = {"scipy", "shapely", "valhalla", "osmium", "PIL", "tzfpy", "timezonefinder"}
+DECODER_PACKAGES = {"lxml", "fitdecode", "fitfast"}
+
+
+def list_imported_packages(*module_names):
+    script = f"import sys, {', '.join(module_names)}; print(*sys.modules)"
+    environment = build_environment(redis_url="redis://localhost")
+    output = subprocess.check_output(
+        [sys.executable, "-c", script], cwd=SERVER_DIRECTORY, env=environment, text=True
+    )
+    return set(output.split())
+
+
+def test_scheduler_imports_no_web_database_or_numeric_package():
+    forbidden = HEAVY_PACKAGES | DECODER_PACKAGES | {"numpy", "fastapi", "sqlalchemy", "psycopg"}
+
+    assert list_imported_packages("waypace.worker") & forbidden == set()
+
+
+def test_scheduled_jobs_import_no_map_image_or_decoder_package():
+    module_names = [job.handler_path.partition(":")[0] for job in JOBS if job.interval]
+
+    assert list_imported_packages(*module_names) & (HEAVY_PACKAGES | DECODER_PACKAGES) == set()
+
+
+@pytest.mark.parametrize("job", JOBS, ids=lambda job: job.name)
+def test_handler_path_names_a_coroutine_function(job):
+    assert iscoroutinefunction(resolve_name(job.handler_path))
