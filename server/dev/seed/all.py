@@ -8,12 +8,13 @@ from dev.seed.devices import seed_devices
 from dev.seed.map_region import import_sample_region
 from dev.seed.plans import seed_plans
 from dev.seed.routes import seed_routes
+from dev.seed.watch_run import seed_watch_run
 from dev.seed.workouts import seed_workouts
 from waypace.kit.database import open_transaction
 from waypace.kit.settings import Settings
 from waypace.users.models import User
 
-SEED_STEPS = (seed_workouts, seed_devices, seed_routes, seed_plans, seed_community)
+SEED_STEPS = (seed_workouts, seed_watch_run, seed_devices, seed_routes, seed_plans, seed_community)
 
 
 async def seed_all(settings: Settings) -> None:

@@ -1,5 +1,7 @@
 from datetime import timedelta
 
+import pytest
+
 from tests.factories import START_AT, create_workout, list_workouts
 from tests.imports.activity_files import build_fit, encode_fit_records, encode_fit_session
 from tests.imports.uploads import import_file
@@ -53,6 +55,26 @@ async def test_a_fit_file_supplies_the_metrics(client, job_context):
     form = await get_form(client, workout["id"])
 
     assert [metric["value"] for metric in form["metrics"]] == [164, 1.1, 250, 90]
+
+
+@pytest.mark.parametrize(
+    ("last_cadence", "expected_trend"),
+    [
+        (82, {"direction": "faded", "firstThirdValue": 172, "lastThirdValue": 164}),
+        (85, {"direction": "steady", "firstThirdValue": 172, "lastThirdValue": 170}),
+        (90, {"direction": "rose", "firstThirdValue": 172, "lastThirdValue": 180}),
+        pytest.param(55, None, id="walked"),
+    ],
+)
+async def test_a_first_run_gets_its_cadence_trend(
+    client, job_context, last_cadence, expected_trend
+):
+    first_half = encode_fit_records(range(0, 300, 10), cadence=86)
+    last_half = encode_fit_records(range(300, 601, 10), cadence=last_cadence)
+    await import_file(client, job_context, build_fit(first_half, last_half, encode_fit_session()))
+    [workout] = await list_workouts(client)
+
+    assert (await get_form(client, workout["id"]))["cadenceTrend"] == expected_trend
 
 
 async def test_only_runs_at_a_similar_pace_are_compared(client, db_session, user):

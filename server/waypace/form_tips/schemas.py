@@ -30,6 +30,15 @@ class FormTip(ApiModel):
     is_improvement: bool
 
 
+class CadenceTrend(ApiModel):
+    """Steps per minute while running, in the first and last third of the moving time."""
+
+    direction: Literal["faded", "steady", "rose"]
+    first_third_value: int
+    last_third_value: int
+
+
 class RunningFormResponse(ApiModel):
     metrics: list[FormMetric] = Field(description="Empty unless a watch supplied them for a run.")
     tips: list[FormTip]
+    cadence_trend: CadenceTrend | None = None

@@ -1,3 +1,4 @@
+import asyncio
 from typing import Any
 
 from sqlalchemy import ColumnElement, select
@@ -5,11 +6,15 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
 from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
+from waypace.form_tips.cadence_trend import measure_cadence_trend
 from waypace.form_tips.comparison import FormValues, compare_form, select_tips
 from waypace.form_tips.models import WorkoutDynamics
-from waypace.form_tips.schemas import FormMetricName, RunningFormResponse
+from waypace.form_tips.schemas import CadenceTrend, FormMetricName, RunningFormResponse
+from waypace.tracks.storage import load_track
 from waypace.workouts.models import Workout
 from waypace.workouts.origin import is_from_device
+from waypace.workouts.schemas import WorkoutFields
+from waypace.workouts.trim import apply_trim
 
 MAX_SPEED_DIFFERENCE = 0.05
 MAX_COMPARED_RUN_COUNT = 20
@@ -40,7 +45,21 @@ async def analyze_running_form(db_session: AsyncSession, workout: Workout) -> Ru
             ),
         )
     metrics = compare_form(values, earlier_runs)
-    return RunningFormResponse(metrics=metrics, tips=select_tips(metrics))
+    cadence_trend = await _load_cadence_trend(db_session, workout) if "cadence" in values else None
+    return RunningFormResponse(
+        metrics=metrics, tips=select_tips(metrics), cadence_trend=cadence_trend
+    )
+
+
+async def _load_cadence_trend(db_session: AsyncSession, workout: Workout) -> CadenceTrend | None:
+    stored_track = await load_track(db_session, workout.id)
+    fields = WorkoutFields.model_validate(workout)
+
+    def measure_trimmed_track() -> CadenceTrend | None:
+        track = apply_trim(stored_track, fields) if stored_track else None
+        return measure_cadence_trend(track) if track else None
+
+    return await asyncio.to_thread(measure_trimmed_track)
 
 
 async def _list_form_values(

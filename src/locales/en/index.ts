@@ -1,6 +1,7 @@
 import {merge} from 'lodash';
 
 import account from './account.json';
+import cadenceTrend from './cadenceTrend.json';
 import common from './common.json';
 import community from './community.json';
 import connections from './connections.json';
@@ -14,6 +15,7 @@ import steps from './steps.json';
 import workoutLog from './workoutLog.json';
 
 type Translations = typeof account &
+  typeof cadenceTrend &
   typeof common &
   typeof community &
   typeof connections &
@@ -30,6 +32,7 @@ type Translations = typeof account &
 export const en: Translations = merge(
   {},
   account,
+  cadenceTrend,
   common,
   community,
   connections,

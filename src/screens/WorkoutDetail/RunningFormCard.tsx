@@ -40,10 +40,26 @@ function formatFormMetric(metric: FormMetricName, value: number, units: Units): 
   }
 }
 
+function CadenceTrendNotice({trend}: {trend: NonNullable<RunningForm['cadenceTrend']>}) {
+  const {t} = useTranslation();
+  const {units} = useAthlete();
+  const hasFaded = trend.direction === 'faded';
+  return (
+    <Notice
+      icon={hasFaded ? 'lightbulb-on-outline' : 'thumb-up-outline'}
+      tone={hasFaded ? 'info' : 'success'}
+      message={t(`cadenceTrend.${trend.direction}`, {
+        first: formatFormMetric('cadence', trend.firstThirdValue, units).text,
+        last: formatFormMetric('cadence', trend.lastThirdValue, units).text,
+      })}
+    />
+  );
+}
+
 function FormTips({form}: {form: RunningForm}): ReactNode {
   const {t} = useTranslation();
   const {units} = useAthlete();
-  if (form.tips.length === 0) {
+  if (form.tips.length === 0 && !form.cadenceTrend) {
     const hasHistory = form.metrics.some(metric => metric.usualValue !== null);
     return (
       <AppText variant="caption" color="textMuted">
@@ -85,6 +101,7 @@ export function RunningFormCard({workout}: {workout: Workout}): ReactNode {
           />
         ))}
       </Row>
+      {form.cadenceTrend && <CadenceTrendNotice trend={form.cadenceTrend} />}
       <FormTips form={form} />
     </Card>
   );
