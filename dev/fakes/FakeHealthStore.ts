@@ -2,7 +2,12 @@ import {createJSONStorage, persist} from 'zustand/middleware';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import {type HealthWorkoutExport, OWN_SOURCE_ID} from '../../src/domain/connections/healthWorkout';
-import type {HealthStore, HealthWorkoutPage} from '../../src/platform/healthStore';
+import type {TimeSegment} from '../../src/domain/track/sampledTrack';
+import type {
+  HealthStore,
+  HealthWorkoutPage,
+  StoredHealthWorkout,
+} from '../../src/platform/healthStore';
 import type {FakeEnvironment} from './fakeEnvironment';
 import {
   buildSampleRecords,
@@ -26,6 +31,7 @@ interface FakeHealthState {
 
 export class FakeHealthStore implements HealthStore {
   readonly name = 'Apple Health';
+  readonly hidesReadRefusal = true;
   readonly store: StoreApi<FakeHealthState>;
   readonly exportsById = new Map<string, HealthWorkoutExport>();
 
@@ -54,6 +60,22 @@ export class FakeHealthStore implements HealthStore {
       loadWorkout: async () => expandRecord(record),
     }));
     return {entries, nextCursor: String(endIndex), hasMore: endIndex < records.length};
+  }
+
+  async listWorkoutsDuring(segment: TimeSegment): Promise<StoredHealthWorkout[]> {
+    return this.readState()
+      .records.filter(({startMs, endMs}) => startMs <= segment.endMs && endMs >= segment.startMs)
+      .map(({externalId, sourceId, startMs, endMs}) => ({
+        startMs,
+        endMs,
+        exportId: sourceId === OWN_SOURCE_ID ? externalId : null,
+      }));
+  }
+
+  async deleteExport(exportId: string): Promise<void> {
+    if (this.readState().isWritable) {
+      this.exportsById.delete(exportId);
+    }
   }
 
   async saveWorkout(workout: HealthWorkoutExport): Promise<boolean> {

@@ -17,6 +17,7 @@ export function ConnectionErrorNotice({errorCode}: {errorCode: ConnectionErrorCo
   const actions: Partial<Record<ConnectionErrorCode, ButtonProps>> = {
     healthDenied: storeAction,
     healthFailed: storeAction,
+    healthReadOnly: storeAction,
     bluetoothDenied: {label: t('common.openSettings'), onPress: () => permissions.openSettings()},
   };
   return (

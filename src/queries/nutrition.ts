@@ -18,10 +18,13 @@ export function useNutritionDaysQuery(): UseQueryResult<NutritionDay[]> {
   });
 }
 
-/** Sends only the days that differ from the cached ones. */
+/** Sends only the days that differ from the cached ones. An empty day only clears a stored one. */
 export function saveNutritionDays(queryClient: QueryClient, days: NutritionDay[]): void {
   const cachedDays = queryClient.getQueryData<NutritionDay[]>(NUTRITION_QUERY_KEY) ?? [];
-  const changedDays = differenceWith(days, cachedDays, isEqual);
+  const changedDays = differenceWith(days, cachedDays, isEqual).filter(
+    ({date, caloriesIn}) =>
+      caloriesIn > 0 || cachedDays.some(day => day.date === date && day.caloriesIn > 0),
+  );
   if (changedDays.length > 0) {
     enqueueRequest(queryClient, buildNutritionRequest(changedDays), [NUTRITION_QUERY_KEY]);
     queryClient.setQueryData(NUTRITION_QUERY_KEY, unionBy(changedDays, cachedDays, 'date'));

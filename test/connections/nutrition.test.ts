@@ -42,6 +42,19 @@ it('uploads calories in and out', async () => {
   expect(today).toEqual({date: '2026-05-06', caloriesIn: 1030, caloriesOut: 1622});
 });
 
+it('clears a day whose meals were all deleted', async () => {
+  const {adapters, server, services} = await startConnectedPhone();
+  jest.spyOn(adapters.healthStore, 'sumDietaryEnergyKcal').mockResolvedValueOnce(0);
+
+  await services.connections.syncAllConnections();
+
+  await waitFor(() =>
+    expect(server.listRequests('PUT /nutrition/days')[1].body.days).toMatchObject([
+      {date: '2026-05-06', caloriesIn: 0},
+    ]),
+  );
+});
+
 it.each([
   ['nothing has changed', {}],
   ['the health store returns no meals', {hasMeals: false}],

@@ -12,6 +12,7 @@ export type ConnectionErrorCode =
   | 'healthDenied'
   | 'healthUnavailable'
   | 'healthFailed'
+  | 'healthReadOnly'
   | 'bluetoothDenied'
   | 'bluetoothOff'
   | 'sensorUnreachable'

@@ -21,6 +21,8 @@ import {
 
 /** The bundle id and package name under which the health store files our exports. */
 export const OWN_SOURCE_ID = 'app.waypace';
+const MIN_EXPORT_OVERLAP = 0.8;
+const MIN_OTHER_OVERLAP = 0.5;
 
 interface HealthWorkoutSummary extends TimeSegment {
   activityTypeId: number;
@@ -42,6 +44,16 @@ export interface HealthWorkoutExport extends HealthWorkoutSummary {
   id: string;
   title: string;
   isManual: boolean;
+}
+
+/** Two devices never start and stop together. A long day's hike does not stand for a run inside it. */
+export function isSameWorkout(exported: TimeSegment, other: TimeSegment): boolean {
+  const overlapMs =
+    Math.min(exported.endMs, other.endMs) - Math.max(exported.startMs, other.startMs);
+  return (
+    overlapMs >= MIN_EXPORT_OVERLAP * (exported.endMs - exported.startMs) &&
+    overlapMs >= MIN_OTHER_OVERLAP * (other.endMs - other.startMs)
+  );
 }
 
 function subtractPauses({startMs, endMs}: TimeSegment, pauses: TimeSegment[]): TimeSegment[] {

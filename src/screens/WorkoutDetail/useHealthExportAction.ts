@@ -15,10 +15,11 @@ export function useHealthExportAction(workout: Workout): MenuAction | null {
   const isInHealthStore = workout.deviceId !== null;
 
   async function exportWorkout(): Promise<void> {
-    if (await connections.exportWorkout(workout)) {
-      showSuccessMessage(t('connections.export.done', {store}));
-    } else {
+    const result = await connections.exportWorkout(workout);
+    if (result === 'refused') {
       showErrorMessage(t('connections.export.denied', {store}));
+    } else {
+      showSuccessMessage(t(`connections.export.${result}`, {store}));
     }
   }
 

@@ -14,15 +14,19 @@ import {
 import type {Workout} from '../../domain/workout';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
 import type {CoreServices} from '../coreServices';
+import {readJsonValue, writeJsonValue} from '../database/keyValueQueries';
 import {findWorkout} from '../database/workoutQueries';
 import type {NewWorkout} from '../database/workoutWrites';
 import type {WatchState} from '../watch/WatchService';
 import {ConnectionRegistry} from './ConnectionRegistry';
 import {reportDeviceChange} from './deviceReports';
+import {exportHealthWorkout, type HealthExportResult} from './healthExport';
 import {type HealthConnection, importHealthWorkouts} from './healthImport';
-import {exportHealthWorkout} from './healthWorkouts';
 import {syncNutritionDays} from './nutritionSync';
 import {findWatchConnection} from './watchConnection';
+
+/** The exports that were waiting at Disconnect. Connecting again resumes them. */
+const INTERRUPTED_EXPORTS_KEY = 'interruptedHealthExports';
 
 /** The three connections that use the health store. They sync one at a time. */
 export class ConnectionService {
@@ -68,7 +72,8 @@ export class ConnectionService {
       ? MANUFACTURER_APP_NAMES[manufacturer]
       : i18n.t(`connections.${id}.title`, {store: healthStore.name});
     await permissions.requestPermission('health');
-    const initialState = {lastSyncAtMs: null, errorCode: null, cursor: null, pendingIds: []};
+    const pendingIds = id === 'healthStore' ? await this.listWaitingExportIds() : [];
+    const initialState = {lastSyncAtMs: null, errorCode: null, cursor: null, pendingIds};
     this.registry.setConnection(id, {...initialState, name, manufacturer});
     if (manufacturer) {
       this.updateExcludedManufacturers(manufacturers => without(manufacturers, manufacturer));
@@ -77,7 +82,12 @@ export class ConnectionService {
   }
 
   removeConnection(id: HealthConnectionId): void {
-    const manufacturer = this.registry.findConnection(id)?.manufacturer;
+    const {manufacturer, pendingIds} = this.registry.findConnection(id) ?? {};
+    if (id === 'healthStore' && pendingIds) {
+      writeJsonValue(this.services.database, INTERRUPTED_EXPORTS_KEY, pendingIds).catch(() => {
+        // Storage is full. Each workout can still be exported from its own menu.
+      });
+    }
     this.registry.setConnection(id, undefined);
     if (manufacturer) {
       this.updateExcludedManufacturers(manufacturers => union(manufacturers, [manufacturer]));
@@ -112,13 +122,18 @@ export class ConnectionService {
     await this.services.workoutSync.syncWorkouts();
   }
 
-  /** Works without a connection. Returns false if the user does not allow writing. */
-  async exportWorkout(workout: Workout): Promise<boolean> {
+  /** Works without a connection. */
+  async exportWorkout(workout: Workout): Promise<HealthExportResult> {
     const status = await this.services.adapters.permissions.requestPermission('health');
-    return (
-      status === 'granted' &&
-      this.mutex.runExclusive(() => exportHealthWorkout(this.services, workout))
-    );
+    return status === 'granted'
+      ? this.mutex.runExclusive(() => exportHealthWorkout(this.services, workout))
+      : 'refused';
+  }
+
+  private async listWaitingExportIds(): Promise<string[]> {
+    const {database} = this.services;
+    const interruptedIds = await readJsonValue<string[]>(database, INTERRUPTED_EXPORTS_KEY);
+    return this.registry.findConnection('healthStore')?.pendingIds ?? interruptedIds ?? [];
   }
 
   /** The health store connection would otherwise go on importing a disconnected manufacturer's workouts. */
@@ -149,25 +164,31 @@ export class ConnectionService {
     }
     if (id === 'nutrition') {
       await syncNutritionDays(this.services);
-    } else {
-      // The user may allow writing but not reading.
-      await importHealthWorkouts(this.services, this.registry, id).finally(() =>
-        this.exportPendingWorkouts(id),
-      );
+      return null;
     }
-    return null;
+    let isWritable = true;
+    // The user may allow writing but not reading.
+    await importHealthWorkouts(this.services, this.registry, id).finally(async () => {
+      isWritable = await this.exportPendingWorkouts(id);
+    });
+    return isWritable ? null : 'healthReadOnly';
   }
 
-  private async exportPendingWorkouts(id: HealthConnectionId): Promise<void> {
+  /** Returns false if the store refuses to write. The workouts then stay pending. */
+  private async exportPendingWorkouts(id: HealthConnectionId): Promise<boolean> {
     const getPendingIds = (): string[] => this.registry.findConnection(id)?.pendingIds ?? [];
     // Newest first, so that a workout which the store keeps refusing cannot block later ones.
     for (const workoutId of [...getPendingIds()].reverse()) {
       const workout = await findWorkout(this.services.database, workoutId);
       // A different id means that it was merged into a workout which existed already.
-      if (workout?.id === workoutId) {
-        await exportHealthWorkout(this.services, workout);
+      if (
+        workout?.id === workoutId &&
+        (await exportHealthWorkout(this.services, workout)) === 'refused'
+      ) {
+        return false;
       }
       this.registry.updateConnection(id, {pendingIds: without(getPendingIds(), workoutId)});
     }
+    return true;
   }
 }

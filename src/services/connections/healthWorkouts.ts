@@ -4,17 +4,14 @@ import {v5 as deriveUuid} from 'uuid';
 
 import {getActivityType} from '../../domain/activityCatalog';
 import {findWatchManufacturer, MANUFACTURER_APP_NAMES} from '../../domain/connections/connection';
-import {
-  buildHealthExport,
-  convertHealthWorkout,
-  OWN_SOURCE_ID,
-} from '../../domain/connections/healthWorkout';
-import type {Workout, WorkoutFields} from '../../domain/workout';
+import {convertHealthWorkout, OWN_SOURCE_ID} from '../../domain/connections/healthWorkout';
+import type {WorkoutFields} from '../../domain/workout';
 import type {HealthWorkoutEntry} from '../../platform/healthStore';
 import {buildWorkoutTitle} from '../../utils/workoutTitle';
 import type {CoreServices} from '../coreServices';
 import {findWorkout, isWorkoutIdUsed} from '../database/workoutQueries';
 import type {NewWorkout} from '../database/workoutWrites';
+import {deleteDuplicateExports} from './healthExport';
 
 const MAX_DEVICE_NAME_LENGTH = 100;
 /** A watch writes a workout's route and heart rate after the workout itself, sometimes hours later. */
@@ -65,7 +62,10 @@ export async function importHealthWorkout(
   }
   const id = deriveWorkoutId(services, entry);
   if (!(await isWorkoutIdUsed(services.database, id))) {
-    return services.workouts.createWorkout({id, ...(await loadEntry(services, entry, deviceId))});
+    const {fields, track} = await loadEntry(services, entry, deviceId);
+    const startMs = Date.parse(fields.startAt);
+    await deleteDuplicateExports(services, {startMs, endMs: startMs + fields.durationS * 1000});
+    return services.workouts.createWorkout({id, fields, track});
   }
   const storedWorkout = await findWorkout(services.database, id);
   const missingSamples = storedWorkout ? listMissingSamples(storedWorkout) : [];
@@ -93,13 +93,4 @@ export async function isAwaitingSamples(
       .add({seconds: workout.durationS, hours: LATE_SAMPLE_WINDOW_HOURS})
       .isAfter(services.adapters.clock.getTimeMs())
   );
-}
-
-/** Returns false if the user does not allow writing. */
-export async function exportHealthWorkout(
-  {adapters, workouts}: CoreServices,
-  workout: Workout,
-): Promise<boolean> {
-  const track = workout.hasTrack ? await workouts.loadTrack(workout.id) : null;
-  return adapters.healthStore.saveWorkout(buildHealthExport(workout, track));
 }

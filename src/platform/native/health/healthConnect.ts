@@ -12,15 +12,9 @@ import {
 
 import type {HealthStore} from '../../healthStore';
 import type {PermissionStatus} from '../../permissions';
-import {listWorkouts} from './healthConnectReads';
-import {saveWorkout} from './healthConnectWrites';
+import {listWorkouts, listWorkoutsDuring} from './healthConnectReads';
+import {deleteExport, saveWorkout, WORKOUT_TYPES} from './healthConnectWrites';
 
-const WORKOUT_TYPES = [
-  'ExerciseSession',
-  'Distance',
-  'ActiveCaloriesBurned',
-  'TotalCaloriesBurned',
-] as const;
 const READ_TYPES = [...WORKOUT_TYPES, 'HeartRate', 'Nutrition'] as const;
 
 /** `granted` if the user allows any data type. It also initializes the client for later calls. */
@@ -54,9 +48,12 @@ async function canReadInBackground(): Promise<boolean> {
 
 export const healthStore: HealthStore = {
   name: 'Health Connect',
+  hidesReadRefusal: false,
   isAccessible: async () => AppState.currentState === 'active' || canReadInBackground(),
   listWorkouts,
+  listWorkoutsDuring,
   saveWorkout,
+  deleteExport,
   async sumDietaryEnergyKcal(startMs, endMs) {
     const {ENERGY_TOTAL} = await aggregateRecord({
       recordType: 'Nutrition',

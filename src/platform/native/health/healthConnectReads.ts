@@ -8,9 +8,10 @@ import {
   type RecordResult,
 } from 'react-native-health-connect';
 
-import type {HealthWorkout} from '../../../domain/connections/healthWorkout';
+import {type HealthWorkout, OWN_SOURCE_ID} from '../../../domain/connections/healthWorkout';
 import type {SensorSample, TimeSegment} from '../../../domain/track/sampledTrack';
-import type {HealthWorkoutPage} from '../../healthStore';
+import {MAX_WORKOUT_DURATION_S} from '../../../domain/workout';
+import type {HealthWorkoutPage, StoredHealthWorkout} from '../../healthStore';
 import {convertHealthConnectType} from './activityTypes';
 
 const PAGE_SIZE = 20;
@@ -107,6 +108,23 @@ async function listExistingSessions(cursor: Cursor | null): Promise<HealthWorkou
     pageToken: cursor?.pageToken,
   });
   return buildPage(records, {changesToken, pageToken}, Boolean(pageToken));
+}
+
+/** The filter selects sessions by their start, so it begins early enough for any that overlaps. */
+export async function listWorkoutsDuring(segment: TimeSegment): Promise<StoredHealthWorkout[]> {
+  const result = await readRecords('ExerciseSession', {
+    timeRangeFilter: {
+      operator: 'between',
+      startTime: new Date(segment.startMs - MAX_WORKOUT_DURATION_S * 1000).toISOString(),
+      endTime: new Date(segment.endMs).toISOString(),
+    },
+  }).catch(ignorePermissionError);
+  return (result?.records ?? [])
+    .map(({metadata, ...session}) => ({
+      ...convertInterval(session),
+      exportId: metadata?.dataOrigin === OWN_SOURCE_ID ? String(metadata.clientRecordId) : null,
+    }))
+    .filter(({endMs}) => endMs >= segment.startMs);
 }
 
 export async function listWorkouts(serializedCursor: string | null): Promise<HealthWorkoutPage> {

@@ -1,5 +1,6 @@
 import {compact, some} from 'lodash';
 import {
+  deleteRecordsByUuids,
   type ExerciseSessionRecord,
   getGrantedPermissions,
   type HealthConnectRecord,
@@ -10,6 +11,12 @@ import {
 import type {HealthWorkoutExport} from '../../../domain/connections/healthWorkout';
 import {getHealthTypes} from './activityTypes';
 
+export const WORKOUT_TYPES = [
+  'ExerciseSession',
+  'Distance',
+  'ActiveCaloriesBurned',
+  'TotalCaloriesBurned',
+] as const;
 /** Health Connect refuses a record above 1 MB, and a route is part of its session's record. */
 const MAX_ROUTE_POINT_COUNT = 10_000;
 
@@ -60,6 +67,15 @@ function buildRecords(workout: HealthWorkoutExport, canWriteRoute: boolean): Hea
     energy && {...sharedFields, recordType: 'ActiveCaloriesBurned', energy},
     energy && {...sharedFields, recordType: 'TotalCaloriesBurned', energy},
   ]);
+}
+
+export async function deleteExport(workoutId: string): Promise<void> {
+  const permissions = await getGrantedPermissions();
+  for (const recordType of WORKOUT_TYPES) {
+    if (some(permissions, {accessType: 'write', recordType})) {
+      await deleteRecordsByUuids(recordType, [], [workoutId]);
+    }
+  }
 }
 
 export async function saveWorkout(workout: HealthWorkoutExport): Promise<boolean> {

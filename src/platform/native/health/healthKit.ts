@@ -12,8 +12,8 @@ import {Linking} from 'react-native';
 
 import type {HealthStore} from '../../healthStore';
 import type {PermissionStatus} from '../../permissions';
-import {listWorkouts} from './healthKitReads';
-import {QUANTITY_TYPES, saveWorkout} from './healthKitWrites';
+import {listWorkouts, listWorkoutsDuring} from './healthKitReads';
+import {deleteExport, QUANTITY_TYPES, saveWorkout} from './healthKitWrites';
 
 const WORKOUT_TYPES = [
   WorkoutTypeIdentifier,
@@ -47,9 +47,12 @@ export async function requestHealthPermission(): Promise<PermissionStatus> {
 
 export const healthStore: HealthStore = {
   name: 'Apple Health',
+  hidesReadRefusal: true,
   isAccessible: () => isProtectedDataAvailableAsync(),
   listWorkouts,
+  listWorkoutsDuring,
   saveWorkout,
+  deleteExport,
   async sumDietaryEnergyKcal(startMs, endMs) {
     const date = {startDate: new Date(startMs), endDate: new Date(endMs), strictStartDate: true};
     const {sumQuantity} = await queryStatisticsForQuantity(

@@ -1,14 +1,15 @@
 import {
   queryQuantitySamples,
+  queryWorkoutSamples,
   queryWorkoutSamplesWithAnchor,
   WorkoutEventType,
   type WorkoutProxyTyped,
   WorkoutSwimmingLocationType,
 } from '@kingstinct/react-native-healthkit';
 
-import type {HealthWorkout} from '../../../domain/connections/healthWorkout';
+import {type HealthWorkout, OWN_SOURCE_ID} from '../../../domain/connections/healthWorkout';
 import type {LocationSample, SensorSample, TimeSegment} from '../../../domain/track/sampledTrack';
-import type {HealthWorkoutPage} from '../../healthStore';
+import type {HealthWorkoutPage, StoredHealthWorkout} from '../../healthStore';
 import {convertHealthKitType} from './activityTypes';
 
 const PAGE_SIZE = 50;
@@ -70,6 +71,19 @@ async function loadWorkout(workout: WorkoutProxyTyped): Promise<HealthWorkout> {
     locations: await readLocations(workout),
     heartRates: await readHeartRates(workout),
   };
+}
+
+export async function listWorkoutsDuring(segment: TimeSegment): Promise<StoredHealthWorkout[]> {
+  const date = {startDate: new Date(segment.startMs), endDate: new Date(segment.endMs)};
+  const workouts = await queryWorkoutSamples({filter: {date}, limit: 0});
+  return workouts.map(({startDate, endDate, sourceRevision, metadata}) => ({
+    startMs: startDate.getTime(),
+    endMs: endDate.getTime(),
+    exportId:
+      sourceRevision.source.bundleIdentifier === OWN_SOURCE_ID
+        ? String(metadata.HKExternalUUID)
+        : null,
+  }));
 }
 
 export async function listWorkouts(cursor: string | null): Promise<HealthWorkoutPage> {

@@ -76,7 +76,10 @@ function convertLocation({t, lat, lng, altM = null, accuracyM}: LocationSample):
   };
 }
 
-async function deleteEarlierExports(workoutId: string): Promise<void> {
+export async function deleteExport(workoutId: string): Promise<void> {
+  if (!canWriteType(WorkoutTypeIdentifier)) {
+    return;
+  }
   const metadata = {
     withMetadataKey: 'HKExternalUUID',
     operatorType: ComparisonPredicateOperator.equalTo,
@@ -96,7 +99,7 @@ export async function saveWorkout(workout: HealthWorkoutExport): Promise<boolean
   if (!canWriteType(WorkoutTypeIdentifier)) {
     return false;
   }
-  await deleteEarlierExports(workout.id);
+  await deleteExport(workout.id);
   const savedWorkout = await saveWorkoutSample(
     getHealthTypes(workout.activityTypeId).healthKit,
     buildQuantitySamples(workout),
