@@ -10,6 +10,7 @@ import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from checks.app_analysis import check_app_analysis
+from checks.lap_comparison import compare_laps, read_stated_laps
 from dev.databases import create_temporary_database
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.imports.models import ImportItem
@@ -92,12 +93,17 @@ async def check_files(
             if isinstance(workout := personalize_item(item, user), IncomingWorkout)
         ]
         differences = compare_file(entry, items, report)
+        workouts = [item for item in items if isinstance(item, AnalyzedWorkout)]
+        stated_laps = read_stated_laps(directory / entry["file"])
+        differences += compare_laps(stated_laps, workouts, len(entry.get("sessions", [entry])))
+        lap_count = sum(len(workout.laps or []) for workout in workouts)
         # The manifest marks a duplicate pair by naming each file in the other's note.
         is_duplicate_expected = any(other["file"] in entry["note"] for other in manifest[:index])
         is_duplicate = any(item.workout_id and item.outcome != "imported" for item in report)
         if is_duplicate != is_duplicate_expected:
             differences.append(f"is_duplicate is {is_duplicate}")
         outcomes = ", ".join(item.skip_reason or item.outcome for item in report)
+        outcomes += f", {lap_count} laps" if lap_count else ""
         print("FAIL" if differences else "ok  ", f"{entry['file']}: {outcomes}", *differences)
         failure_count += bool(differences)
     print(

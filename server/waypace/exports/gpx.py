@@ -20,6 +20,7 @@ GPX_MEDIA_TYPE = "application/gpx+xml"
 NAMESPACES = (
     'xmlns="http://www.topografix.com/GPX/1/1" '
     'xmlns:gpxtpx="http://www.garmin.com/xmlschemas/TrackPointExtension/v1" '
+    'xmlns:gpxdata="http://www.cluetrust.com/XML/GPXDATA/1/0" '
     f'xmlns:waypace="{WAYPACE_NAMESPACE}"'
 )
 # The names that Garmin Connect and Strava write, and recognize.
@@ -32,6 +33,8 @@ SPORT_NAMES = {
     "Mountain bike ride": "mountain_biking",
     "Open water swim": "open_water_swimming",
 }
+# A device can start a lap before its first point, and end it after its last.
+LAP_MARGIN_MS = 5_000
 NON_XML_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
 
 
@@ -49,6 +52,7 @@ def build_workout_gpx(workout: Workout, stored_track: Track | None) -> str | Non
         f"<extensions><waypace:workoutId>{workout.id}</waypace:workoutId></extensions>",
         *_format_segments(track, cadence_divisor),
         "</trk>",
+        *_format_laps(workout, track),
     ]
     has_barometer = track.altitude_source == "barometer"
     return _build_document("Waypace with Barometer" if has_barometer else "Waypace", lines)
@@ -75,6 +79,33 @@ def _escape_text(text: str) -> str:
     return escape(NON_XML_CHARACTERS.sub("", text))
 
 
+def _format_time(time_ms: int) -> str:
+    time = datetime.fromtimestamp(time_ms / 1000, UTC)
+    return time.isoformat(timespec="milliseconds").replace("+00:00", "Z")
+
+
+def _format_laps(workout: Workout, kept_track: Track) -> Iterator[str]:
+    """Cluetrust's gpxdata extension. A lap that the trim cuts is left out."""
+    laps = workout.laps or []
+    if workout.trim:
+        first_ms, last_ms = kept_track.t[0] - LAP_MARGIN_MS, kept_track.t[-1] + LAP_MARGIN_MS
+        laps = [lap for lap in laps if first_ms <= lap.start_ms and lap.end_ms <= last_ms]
+    if not laps:
+        return
+    yield "<extensions>"
+    for index, lap in enumerate(laps):
+        yield (
+            f"<gpxdata:lap><gpxdata:index>{index}</gpxdata:index>"
+            f"<gpxdata:startTime>{_format_time(lap.start_ms)}</gpxdata:startTime>"
+            f"<gpxdata:elapsedTime>{(lap.end_ms - lap.start_ms) / 1000}</gpxdata:elapsedTime>"
+            f"<gpxdata:distance>{lap.distance_m or 0}</gpxdata:distance>"
+            f'<gpxdata:summary name="timerTime" kind="max">{lap.moving_s}</gpxdata:summary>'
+            f'<gpxdata:trigger kind="{"distance" if lap.is_automatic else "manual"}"/>'
+            "</gpxdata:lap>"
+        )
+    yield "</extensions>"
+
+
 def _format_segments(track: Track, cadence_divisor: int) -> Iterator[str]:
     usable_indexes = [
         index
@@ -91,9 +122,8 @@ def _format_segments(track: Track, cadence_divisor: int) -> Iterator[str]:
 
 def _format_point(track: Track, index: int, cadence_divisor: int) -> str:
     alt_m, hr, cadence = track.alt_m[index], track.hr[index], track.cadence[index]
-    time = datetime.fromtimestamp(track.t[index] / 1000, UTC).isoformat(timespec="milliseconds")
     children = "" if alt_m is None else f"<ele>{alt_m:.2f}</ele>"
-    children += f"<time>{time.replace('+00:00', 'Z')}</time>"
+    children += f"<time>{_format_time(track.t[index])}</time>"
     sensors = f"<gpxtpx:hr>{hr}</gpxtpx:hr>" if hr else ""
     if cadence is not None:
         sensors += f"<gpxtpx:cad>{round(cadence / cadence_divisor)}</gpxtpx:cad>"

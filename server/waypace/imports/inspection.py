@@ -32,7 +32,7 @@ def inspect_workout(workout: IncomingWorkout) -> InspectedWorkout:
     measured = measure_track(track, fields.activity_type_id) if track else None
     elev_gain_m = measured.elev_gain_m if measured else None
     return InspectedWorkout(
-        **dict(fields),
+        **dict(fields) | {"laps": fields.laps or []},
         point_count=sum(lat is not None for lat in track.lat) if track else 0,
         track_distance_m=round(measured.distance_m, 1) if measured else None,
         track_elev_gain_m=None if elev_gain_m is None else round(elev_gain_m, 1),

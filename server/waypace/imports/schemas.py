@@ -6,6 +6,7 @@ from pydantic import Field
 
 from waypace.imports.errors import RefusalReason
 from waypace.kit.schemas import ApiModel
+from waypace.workouts.laps import Lap
 
 ImportOutcome = Literal["imported", "merged", "route", "skipped"]
 SkipReason = Literal[RefusalReason, "already_imported"]
@@ -73,3 +74,4 @@ class InspectedWorkout(ApiModel):
     activity_type: str
     device_name: str | None
     is_damaged: bool
+    laps: list[Lap]

@@ -8,6 +8,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from waypace.tracks.schemas import AltitudeSource
+from waypace.workouts.laps import Lap
 
 SAMPLE_COLUMNS = (
     "time_s",
@@ -54,6 +55,8 @@ class DecodedActivity:
     start_time_s: float = np.nan
     # Keyed by the field names of WorkoutMetrics and RunningDynamics. NaN is a missing value.
     stated_totals: dict[str, float] = field(default_factory=dict)
+    # They can include those of the file's other activities.
+    laps: list[Lap] = field(default_factory=list)
     # Most specific first.
     sport_names: list[str] = field(default_factory=list)
     title: str = ""

@@ -15,6 +15,7 @@ from waypace.imports.formats.decoded import (
 )
 from waypace.imports.formats.fit_device import resolve_device_name
 from waypace.imports.formats.fit_heart_rate import iterate_heartbeats
+from waypace.imports.formats.fit_laps import read_fit_laps
 from waypace.imports.formats.fit_messages import (
     FIELD_NAMES,
     FitMessages,
@@ -46,6 +47,7 @@ def decode_fit(content: bytes) -> list[DecodedActivity]:
     has_barometer = file_id.get("manufacturer") not in PHONE_APP_MANUFACTURERS
     file_activity = DecodedActivity(
         resume_times_s=pauses[:, 1].tolist(),
+        laps=read_fit_laps(messages),
         title=str(messages.get_first("course").get("name", "")),
         device_name=resolve_device_name(file_id),
         utc_offset_min=_read_utc_offset_min(messages.get_first("activity")),

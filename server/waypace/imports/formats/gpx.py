@@ -6,8 +6,10 @@ import numpy as np
 
 from waypace.exports.schemas import WAYPACE_NAMESPACE
 from waypace.imports.formats.decoded import DecodedActivity
+from waypace.imports.formats.laps import build_lap
 from waypace.imports.formats.xml_document import Element, XmlDocument
 from waypace.imports.sports import find_activity_type_id
+from waypace.workouts.laps import Lap
 
 # Handheld units start a new track whenever they are switched on again.
 MAX_GAP_BETWEEN_TRACKS_S = 3600
@@ -80,6 +82,7 @@ def _decode_tracks(document: XmlDocument, tracks: list[Element]) -> DecodedActiv
         samples=np.concatenate(segments),
         resume_times_s=[np.fmin.reduce(segment["time_s"]) for segment in segments if len(segment)],
         stated_totals=_read_totals(document, tracks[0]),
+        laps=_read_laps(document),
         sport_names=_list_sport_names(document, tracks[0]),
         title=_read_name(document, tracks[0]),
         notes=tracks[0].findtext("{*}desc", ""),
@@ -101,6 +104,22 @@ def _list_sport_names(document: XmlDocument, track: Element) -> list[str]:
 
 def _read_name(document: XmlDocument, element: Element) -> str:
     return element.findtext("{*}name") or document.root.findtext("{*}metadata/{*}name", "")
+
+
+def _read_laps(document: XmlDocument) -> list[Lap]:
+    """Cluetrust's gpxdata extension, which Waypace writes too."""
+    laps = (
+        build_lap(
+            start_time_s=document.parse_time_s(element.findtext("{*}startTime")),
+            elapsed_s=document.parse_number(element.findtext("{*}elapsedTime")),
+            moving_s=document.parse_number(element.findtext("{*}summary[@name='timerTime']")),
+            distance_m=document.parse_number(element.findtext("{*}distance")),
+            avg_hr=np.nan,
+            is_automatic=element.find("{*}trigger[@kind='manual']") is None,
+        )
+        for element in document.root.findall("{*}extensions/{*}lap")
+    )
+    return [lap for lap in laps if lap]
 
 
 def _read_totals(document: XmlDocument, track: Element) -> dict[str, float]:

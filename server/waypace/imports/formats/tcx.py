@@ -5,9 +5,12 @@ from math import nan
 import numpy as np
 
 from waypace.imports.formats.decoded import DecodedActivity
+from waypace.imports.formats.laps import build_lap
 from waypace.imports.formats.xml_document import Element, XmlDocument
 from waypace.tracks.geo import FloatArray
 from waypace.tracks.readings import average_readings
+from waypace.workouts.laps import Lap
+from waypace.workouts.steps import WorkoutStep
 
 # Every lap starts a new Track element, so between laps only a longer gap is a pause.
 MAX_GAP_BETWEEN_LAPS_S = 30
@@ -78,6 +81,7 @@ def _decode_session(document: XmlDocument, fragments: list[Element]) -> DecodedA
         resume_times_s=_list_resume_times_s(document, laps),
         start_time_s=_read_start_time_s(document, fragments[0]),
         stated_totals=_sum_laps(document, laps),
+        laps=_read_laps(document, laps),
         sport_names=_list_sport_names(activity),
         notes=activity.findtext("{*}Notes", ""),
         device_name=activity.findtext("{*}Creator/{*}Name", ""),
@@ -98,6 +102,31 @@ def _list_resume_times_s(document: XmlDocument, laps: list[Element]) -> list[flo
                 resume_times_s.append(times_s[0])
             previous_end_s = times_s[-1]
     return resume_times_s
+
+
+def _read_laps(document: XmlDocument, elements: list[Element]) -> list[Lap]:
+    """The format knows only active and resting laps, so a repeat is an active lap beside a rest."""
+    rest_flags = [element.findtext("{*}Intensity") == "Resting" for element in elements]
+    laps = []
+    for index, element in enumerate(elements):
+        start_time_s = document.parse_time_s(element.get("StartTime"))
+        moving_s = document.parse_number(element.findtext("{*}TotalTimeSeconds"))
+        times_s = document.collect_samples(element.findall("{*}Track"))["time_s"]
+        step = None
+        if any(rest_flags[max(index - 1, 0) : index + 2]):
+            step = WorkoutStep(kind="recovery" if rest_flags[index] else "fast")
+        laps.append(
+            build_lap(
+                start_time_s=start_time_s,
+                elapsed_s=float(np.fmax.reduce(times_s - start_time_s, initial=moving_s)),
+                moving_s=moving_s,
+                distance_m=document.parse_number(element.findtext("{*}DistanceMeters")),
+                avg_hr=document.parse_number(element.findtext("{*}AverageHeartRateBpm/{*}Value")),
+                is_automatic=element.findtext("{*}TriggerMethod", "Manual") != "Manual",
+                step=step,
+            )
+        )
+    return [lap for lap in laps if lap]
 
 
 def _sum_laps(document: XmlDocument, laps: list[Element]) -> dict[str, float]:

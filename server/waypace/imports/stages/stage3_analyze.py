@@ -14,6 +14,7 @@ from waypace.imports.limits import MAX_ACTIVITY_COUNT
 from waypace.imports.schemas import OfferedRoute
 from waypace.imports.sports import find_activity_type_id, infer_activity_type_id
 from waypace.imports.stages import samples as sample_rules
+from waypace.imports.stages.lap_selection import select_laps
 from waypace.imports.stages.point_order import order_samples
 from waypace.imports.stages.totals import choose_cadence_factor, combine_totals, select_valid_totals
 from waypace.imports.text import sanitize_text
@@ -21,6 +22,7 @@ from waypace.tracks.geo import calculate_length_m
 from waypace.tracks.rounding import round_half_up
 from waypace.tracks.schemas import MAX_TRACK_POINT_COUNT, Track
 from waypace.tracks.summary_polyline import encode_summary_polyline
+from waypace.workouts.laps import Lap
 from waypace.workouts.metrics import calculate_track_metrics
 from waypace.workouts.schemas import MAX_DURATION_S, WorkoutMetrics
 
@@ -38,6 +40,7 @@ class AnalyzedWorkout:
     metrics: WorkoutMetrics
     dynamics: RunningDynamics
     track: Track | None
+    laps: list[Lap] | None
 
 
 AnalyzedItem = AnalyzedWorkout | ArchivedWorkout | OfferedRoute | FileRefusedError
@@ -171,4 +174,5 @@ def _analyze_workout(activity: DecodedActivity) -> AnalyzedWorkout | FileRefused
         ),
         dynamics=RunningDynamics.model_validate(totals),
         track=track,
+        laps=select_laps(activity.laps, start_time_s, duration_s),
     )

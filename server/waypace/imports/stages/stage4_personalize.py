@@ -116,6 +116,7 @@ def _build_fields(workout: AnalyzedWorkout, user: User) -> WorkoutFields:
         route_id=None,
         device_id=None,
         goal=None,
+        laps=workout.laps,
         origins=_build_origins(workout, has_title=has_title),
     )
     fields.calories = fields.calories or calculate_workout_calories(user, fields)
