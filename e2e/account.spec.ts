@@ -20,7 +20,7 @@ test('an emailed code resets the password and signs other phones out', async ({p
   await fillField(page, 'Email', ` ${email.toUpperCase()} `);
   await pressButton(page, 'Send code');
   const [code] = (await waitForMail('To', email)).body.match(/\d{6}/);
-  await fillField(page, '6-digit code', code);
+  await fillField(page, 'Code from the email', code);
   await fillField(page, 'New password', 'battery staple');
   await pressButton(page, 'Save and sign in');
 

@@ -8,7 +8,7 @@ test('password reset', async ({page}) => {
   await captureScreen(page, 'reset-password');
   await page.getByRole('textbox', {name: 'Email'}).fill(buildCredentials().email);
   await pressButton(page, 'Send code');
-  await page.getByLabel('6-digit code').fill('123456');
+  await page.getByLabel('Code from the email').fill('123456');
   await captureScreen(page, 'reset-password-code');
   await page.getByLabel('New password').fill('battery staple');
   await pressButton(page, 'Save and sign in');

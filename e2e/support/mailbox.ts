@@ -18,9 +18,20 @@ function listMails(): Mail[] {
     .map(fileName => JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')));
 }
 
-/** Returns the first mail at the local SMTP server whose header `headerName` equals `value`. */
+/** Returns the first mail, other than a sign-up code, at the local SMTP server whose header `headerName` equals `value`. */
 export async function waitForMail(headerName: string, value: string) {
-  const findMail = () => listMails().find(mail => mail.headers[headerName] === value);
+  const findMail = () =>
+    listMails().find(
+      ({headers}) => headers[headerName] === value && !headers.Subject.startsWith('Confirm'),
+    );
   await expect.poll(findMail).toBeDefined();
   return findMail();
+}
+
+/** The code in the mail to `email` whose subject starts with `subject`. */
+export async function waitForCode(email: string, subject: string) {
+  const findMail = () =>
+    listMails().find(({headers}) => headers.To === email && headers.Subject.startsWith(subject));
+  await expect.poll(findMail).toBeDefined();
+  return findMail().body.match(/Your code is (\d+)/)[1];
 }

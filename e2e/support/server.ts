@@ -10,6 +10,7 @@ import type {Credentials, Tokens} from '../../src/services/api/auth.api';
 import type {UserUpdate} from '../../src/services/api/users.api';
 import {buildWorkoutFields} from '../../test/support/builders';
 import {API_URL, SERVER_ENVIRONMENT, TIME_ZONE} from './environment';
+import {waitForCode} from './mailbox';
 
 export interface Account extends Credentials {
   id: string;
@@ -35,8 +36,15 @@ export function buildCredentials() {
   return {email: `${randomUUID()}@example.com`, password: 'correct horse'};
 }
 
-/** A new account with a complete profile. */
+/** A new account with a complete profile and a confirmed address. */
 export async function createAccount(profile: UserUpdate = {}) {
+  const account = await createUnconfirmedAccount(profile);
+  const code = await waitForCode(account.email, 'Confirm');
+  await account.api.post('/account/email-confirmation', {email: account.email, code});
+  return account;
+}
+
+export async function createUnconfirmedAccount(profile: UserUpdate = {}) {
   const account = await openSession('/auth/register', buildCredentials());
   await account.api.put('/me', {
     displayName: 'Ada Runner',

@@ -8,6 +8,7 @@ DEFAULT_VALUES = dict.fromkeys(WorkoutFields.model_fields) | {
     "notes": "",
     "privacy": "private",
     "is_map_hidden": False,
+    "is_map_whole": False,
     "is_excluded_from_records": False,
 }
 

@@ -4,6 +4,7 @@ export type Person = Schemas['Person'];
 export type PersonSummary = Schemas['PersonSummary'];
 export type PersonProfile = Schemas['PersonProfile'];
 export type SharedWorkout = Schemas['SharedWorkout'];
+export type Audience = 'friends' | 'everyone';
 export type WorkoutComment = Schemas['CommentResponse'];
 export type AppNotification = Schemas['NotificationResponse'];
 export type NotificationTarget = Pick<AppNotification, 'kind' | 'targetId'>;

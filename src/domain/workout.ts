@@ -41,6 +41,7 @@ export const WORKOUT_DEFAULTS = {
   effort: null,
   privacy: 'private',
   isMapHidden: false,
+  isMapWhole: false,
   isExcludedFromRecords: false,
   distanceM: null,
   retainedDistanceM: null,

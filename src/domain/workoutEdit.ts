@@ -36,6 +36,7 @@ export const EDIT_KEYS = [
   'effort',
   'privacy',
   'isMapHidden',
+  'isMapWhole',
   'isExcludedFromRecords',
   'race',
   'shoeId',

@@ -1,16 +1,26 @@
+import {compact} from 'lodash';
 import {useTranslation} from 'react-i18next';
 
 import {useRuntime, useServices} from '../core/contexts';
 import {showErrorMessage} from '../core/toast';
+import {listQueuedRequests} from '../queries/requestQueue';
+import {findCachedUser} from '../queries/users';
+import type {ApiRequest} from '../services/api/requests';
+import {buildWithdrawalRequests} from '../services/auth/unsentChanges';
 import {countUnsyncedWorkouts} from '../services/database/workoutQueries';
 import {useConfirmation} from './useConfirmation';
 
-/** Returns a function that asks first, and warns about workouts that exist only on this phone. */
+/** Returns a function that asks first, and warns about whatever has not reached the server. */
 export function useSignOut(): () => Promise<void> {
   const {t} = useTranslation();
   const {auth} = useRuntime();
-  const {database, recorder} = useServices();
+  const {adapters, database, queryClient, recorder} = useServices();
   const requestConfirmation = useConfirmation();
+
+  async function listUnsentRequests(): Promise<ApiRequest[]> {
+    const requests = await buildWithdrawalRequests(database, adapters.clock.getTimeMs());
+    return [...requests, ...listQueuedRequests(queryClient)];
+  }
 
   return async () => {
     if (recorder.store.getState()) {
@@ -18,15 +28,19 @@ export function useSignOut(): () => Promise<void> {
       return;
     }
     const unsyncedCount = await countUnsyncedWorkouts(database);
+    const warnings = compact([
+      findCachedUser(queryClient)?.emailStatus === 'claimed' && t('email.signOutWarning'),
+      unsyncedCount > 0 && t('signOut.unsynced', {count: unsyncedCount}),
+      (await listUnsentRequests()).length > 0 && t('account.unsentChanges'),
+    ]);
     const isConfirmed = await requestConfirmation({
       title: t('signOut.title'),
-      message:
-        unsyncedCount > 0 ? t('signOut.unsynced', {count: unsyncedCount}) : t('signOut.synced'),
+      message: warnings.join('\n\n') || t('signOut.synced'),
       confirmLabel: t('signOut.action'),
-      isDestructive: unsyncedCount > 0,
+      isDestructive: warnings.length > 0,
     });
     if (isConfirmed) {
-      await auth.signOut();
+      await auth.signOut(await listUnsentRequests());
     }
   };
 }

@@ -65,3 +65,10 @@ export function resumeRequestQueue(queryClient: QueryClient): void {
   const mutations = queryClient.getMutationCache().findAll({mutationKey: [REQUEST_QUEUE_KEY]});
   Promise.allSettled(mutations.map(mutation => mutation.continue()));
 }
+
+export function listQueuedRequests(queryClient: QueryClient): ApiRequest[] {
+  return queryClient
+    .getMutationCache()
+    .findAll({mutationKey: [REQUEST_QUEUE_KEY], status: 'pending'})
+    .map(mutation => (mutation.state.variables as QueueEntry).request);
+}

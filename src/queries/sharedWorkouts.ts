@@ -2,7 +2,7 @@ import {type QueryClient, useQuery, type UseQueryResult} from '@tanstack/react-q
 import {useEffect} from 'react';
 
 import {useServices} from '../core/contexts';
-import {applyLike, type SharedWorkout} from '../domain/community';
+import {applyLike, type Audience, type SharedWorkout} from '../domain/community';
 import {buildLikeRequest, fetchSharedWorkout, fetchSharedWorkouts} from '../services/api/feed.api';
 import {
   type CachedPages,
@@ -52,14 +52,26 @@ export function useSharedWorkoutQuery(workoutId: string): UseQueryResult<SharedW
   return query;
 }
 
+export function useSharedPreviewQuery(
+  workoutId: string,
+  audience: Audience,
+): UseQueryResult<SharedWorkout | null> {
+  const {api} = useServices();
+  return useQuery({
+    queryKey: [...getSharedWorkoutKey(workoutId), audience],
+    queryFn: () => fetchSharedWorkout(api, workoutId, audience),
+    staleTime: 0,
+  });
+}
+
 export function updateCachedWorkout(
   queryClient: QueryClient,
   workoutId: string,
   updateWorkout: (workout: SharedWorkout) => SharedWorkout,
 ): void {
   updatePagedItem(queryClient, LISTS_QUERY_KEY, workoutId, updateWorkout);
-  queryClient.setQueryData<SharedWorkout | null>(
-    getSharedWorkoutKey(workoutId),
+  queryClient.setQueriesData<SharedWorkout | null>(
+    {queryKey: getSharedWorkoutKey(workoutId)},
     workout => workout && updateWorkout(workout),
   );
 }

@@ -3,6 +3,8 @@ import {useCallback} from 'react';
 
 import {useServices} from '../core/contexts';
 import {getVoiceSettings, type User} from '../domain/athlete';
+import {confirmEmail} from '../services/api/account.api';
+import type {Schemas} from '../services/api/schemas';
 import {buildUserUpdateRequest, fetchCurrentUser, type UserUpdate} from '../services/api/users.api';
 import {invalidateServerQueries, KEEP_OFFLINE} from './queryClient';
 import {enqueueRequest} from './requestQueue';
@@ -33,6 +35,18 @@ export function useCurrentUserQuery(): UseQueryResult<User> {
     queryFn: () => fetchCurrentUser(api),
     ...KEEP_OFFLINE,
   });
+}
+
+export function useConfirmEmail(): (body: Schemas['EmailConfirmationRequest']) => Promise<void> {
+  const {api, queryClient} = useServices();
+  return async body => {
+    const {email, emailStatus} = await confirmEmail(api, body);
+    await queryClient.cancelQueries({queryKey: CURRENT_USER_QUERY_KEY});
+    queryClient.setQueryData<User>(
+      CURRENT_USER_QUERY_KEY,
+      user => user && {...user, email, emailStatus},
+    );
+  };
 }
 
 function applyUserUpdate(user: User, {voiceSettings, ...values}: UserUpdate): User {

@@ -8,6 +8,7 @@ import type {PlatformAdapters} from '../platform/adapters';
 import {combineSubscriptions, type Unsubscribe} from '../platform/subscription';
 import {type ApiClient, createPublicApiClient} from '../services/api/apiClient';
 import {AuthService} from '../services/auth/AuthService';
+import {PendingSignOuts} from '../services/auth/PendingSignOuts';
 import {getDatabaseName} from '../services/database/database';
 import {type AccountServices, startAccountServices} from './accountServices';
 
@@ -30,12 +31,13 @@ export class AppRuntime {
 
   constructor(readonly adapters: PlatformAdapters) {
     this.publicApi = createPublicApiClient(adapters.apiTransport);
-    this.auth = new AuthService(this.publicApi, adapters.keyValueStore);
+    const pendingSignOuts = new PendingSignOuts(adapters);
+    this.auth = new AuthService(this.publicApi, adapters.keyValueStore, pendingSignOuts);
     onlineManager.setEventListener(setOnline => adapters.networkStatus.watchStatus(setOnline));
     this.unsubscribe = combineSubscriptions([
       this.auth.store.subscribe(() => this.loadServices()),
-      // onlineManager stops listening to the adapter whenever it has no subscriber.
-      onlineManager.subscribe(() => {}),
+      // Its subscription also keeps onlineManager listening to the adapter.
+      pendingSignOuts.startRetries(),
     ]);
     this.loadServices();
   }
@@ -67,11 +69,14 @@ export class AppRuntime {
     if (!this.auth.store.getState().isRestored) {
       await this.auth.restoreSession();
     }
-    await this.completePendingErasure();
     // An expired session lasts until the recording in progress is saved or discarded.
-    if (this.auth.store.getState().isExpired && !this.services?.recorder.store.getState()) {
-      await this.auth.signOut();
+    const {session, isExpired, isDeleted} = this.auth.store.getState();
+    if (session && isExpired && !this.services?.recorder.store.getState()) {
+      await (isDeleted
+        ? this.adapters.keyValueStore.setItem(PENDING_ERASURE_KEY, session.userId)
+        : this.auth.signOut());
     }
+    await this.completePendingErasure();
     const userId = this.auth.store.getState().session?.userId;
     if (userId === undefined) {
       this.store.setState({status: 'signedOut'}, true);

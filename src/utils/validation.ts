@@ -65,7 +65,8 @@ export function buildRequiredTextSchema(maxLength: number): StringSchema {
 export const emailSchema = string()
   .trim()
   .required(() => i18n.t('validation.email'))
-  .email(() => i18n.t('validation.email'));
+  // yup's own rule refuses international domains. The server checks the rest.
+  .matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, () => i18n.t('validation.email'));
 
 export const passwordSchema = string().required(() => i18n.t('validation.password'));
 

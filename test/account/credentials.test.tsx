@@ -26,7 +26,7 @@ describe('Welcome', () => {
 
 describe('Reset password', () => {
   it.each([
-    ['12345', 'Enter the 6 digits from the email.'],
+    ['12345', 'Enter all the digits from the email.'],
     ['123 456', /code is wrong or no longer works/],
   ])('explains why the code %s is refused', async (code, expectedText) => {
     const phone = await startPhone({isSignedIn: false});
@@ -36,7 +36,7 @@ describe('Reset password', () => {
     await typeText('Email', 'ada@example.com');
     await pressControl('Forgot your password?');
     await pressControl('Send code');
-    await typeText('6-digit code', code);
+    await typeText('Code from the email', code);
     await typeText('New password', 'battery staple');
 
     await pressControl('Save and sign in');

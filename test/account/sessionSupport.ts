@@ -26,6 +26,7 @@ export async function revokeSession(phone: TestPhone) {
 export async function signOut({runtime}: TestPhone) {
   await runtime.auth.signOut();
   await runtime.loadServices();
+  await flushPromises();
 }
 
 /** Signs out, goes online, and signs in to an account that has no workouts on the server. */

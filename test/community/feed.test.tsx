@@ -28,14 +28,16 @@ describe('feed', () => {
   it("shows a workout in the viewer's units", async () => {
     await openFeed(await startPhone({athlete: {units: 'imperial'}}));
 
-    expect(screen.getByLabelText('Distance: 6.2 mi')).toBeVisible();
+    expect(screen.getByLabelText('Distance: 6.15 mi')).toBeVisible();
     expect(screen.getByLabelText('Pace: 7:58 /mi')).toBeVisible();
   });
 
-  it('shows a compact card for a workout without a map', async () => {
+  it('shows the totals of a workout without a map', async () => {
     await openFeed(await startPhone(), buildSharedWorkout({polyline: null}));
 
-    expect(screen.getByText('9.9 km · 4:57 /km · 49 min')).toBeVisible();
+    expect(screen.getByLabelText('Distance: 9.90 km')).toBeVisible();
+    expect(screen.getByLabelText('Pace: 4:57 /km')).toBeVisible();
+    expect(screen.getByLabelText('Time: 49:00')).toBeVisible();
   });
 
   it('appends the next page', async () => {

@@ -45,6 +45,14 @@ async function startSharing() {
 describe('positions', () => {
   beforeEach(startSharing);
 
+  it('tells the server once that the run is finished', async () => {
+    await phone.services.recorder.finishRecording();
+
+    await waitFor(() =>
+      expect(phone.server.listRequests('POST /live-sessions/session-1/finish')).toHaveLength(1),
+    );
+  });
+
   it('posts the first one at once', () => {
     expect(socketServer.positions).toEqual([
       {sessionId: 'session-1', lat: expect.closeTo(60), lng: 25, t: expect.any(Number)},

@@ -6,6 +6,7 @@ import type {PreviewPhone} from '../previewPhone';
 import {WatchPreview} from '../watch/WatchPreview';
 import {BillingSection} from './BillingSection';
 import {ConnectionsSection} from './ConnectionsSection';
+import {MailSection} from './MailSection';
 import {OutputSection} from './OutputSection';
 import {PermissionsSection, PhoneSection} from './phoneSections';
 import {PushSection} from './PushSection';
@@ -31,6 +32,7 @@ export function PreviewPage() {
         {phone && (
           <>
             <PhoneSection phone={phone} />
+            <MailSection phone={phone} />
             <ReplaySection phone={phone} />
             <OutputSection phone={phone} />
             <PermissionsSection phone={phone} />

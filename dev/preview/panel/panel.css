@@ -83,3 +83,6 @@
   font: 13px Poppins-SemiBold;
   cursor: pointer;
 }
+.mail-body {
+  white-space: pre-line;
+}

@@ -23,7 +23,9 @@ async def seed_routes(db_session: AsyncSession, accounts: SeedAccounts, settings
     ) -> Route:
         path = build_street_path(settings, distance_m=distance_m, seed=distance_m)
         encoded_path = polyline.encode([(lat, lng) for lat, lng, _ in path])
-        fields = RouteCreate(id=uuid4(), name=name, privacy=privacy, polyline=encoded_path)
+        fields = RouteCreate(
+            id=uuid4(), name=name, privacy=privacy, polyline=encoded_path, is_shared_whole=True
+        )
         return await service.create_route(db_session, owner.id, fields, settings)
 
     lunch_loop = await create_route(free_user, "Lunch break loop", 3_000)

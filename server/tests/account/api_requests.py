@@ -1,5 +1,7 @@
 """Requests that the account tests share."""
 
+import re
+
 EMAIL = "ada@example.com"
 PASSWORD = "correct horse"
 NEW_PASSWORD = "battery staple"
@@ -26,6 +28,10 @@ async def send_support_message(client, **overrides):
         "operatingSystem": "Android 16",
     }
     return await client.post("/support/messages", json=defaults | overrides)
+
+
+def read_code(mail):
+    return re.search(r"Your code is (\d+)", mail["body"])[1]
 
 
 def get_field_error(response):

@@ -1,4 +1,7 @@
+import pytest
+
 from tests.account.api_requests import EMAIL, PASSWORD, delete_account, get_field_error, sign_in
+from waypace.account.tasks import purge_deleted_accounts
 
 
 async def test_wrong_password_deletes_nothing(client):
@@ -36,3 +39,28 @@ async def test_confirmation_goes_to_the_former_address(client, deliver_mails):
     [mail] = await deliver_mails()
 
     assert mail["recipients"] == ["ada@example.com"]
+
+
+async def test_another_phone_learns_of_the_deletion_after_the_purge(client, tokens, job_context):
+    await delete_account(client)
+    await purge_deleted_accounts(job_context)
+
+    response = await client.post("/auth/refresh", json=tokens)
+
+    assert response.json()["code"] == "account_deleted"
+
+
+@pytest.mark.parametrize("path", ["/privacy", "/delete-account"])
+async def test_a_public_page_names_the_operator(anonymous_client, settings, path):
+    settings.operator_name, settings.support_email = "Run & Co", "help@example.com"
+
+    response = await anonymous_client.get(path)
+
+    assert "Run &amp; Co" in response.text
+    assert 'href="mailto:help@example.com"' in response.text
+
+
+async def test_the_operator_command_names_an_unknown_address(run_command):
+    result = await run_command("delete-account", "nobody@example.com")
+
+    assert "no account has the address" in result.output

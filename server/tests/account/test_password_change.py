@@ -51,3 +51,14 @@ async def test_eleventh_password_check_is_rate_limited(client):
     response = await change_password(client)
 
     assert response.status_code == 429
+
+
+async def test_a_retry_succeeds_without_a_second_mail(client, tokens, deliver_mails):
+    await change_password(client, refresh_token=tokens["refreshToken"])
+    access_token = (await client.post("/auth/refresh", json=tokens)).json()["accessToken"]
+    client.headers["Authorization"] = f"Bearer {access_token}"
+
+    response = await change_password(client, refresh_token=tokens["refreshToken"])
+
+    assert response.status_code == 204
+    assert len(await deliver_mails()) == 1

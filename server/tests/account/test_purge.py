@@ -7,7 +7,7 @@ from tests.factories import build_straight_track, create_workout
 from tests.support.table_scan import list_tables_matching, reflect_tables
 from waypace.account.tasks import purge_deleted_accounts
 
-TABLES_WITHOUT_USER_DATA = {"alembic_version", "sync_state"}
+TABLES_WITHOUT_USER_DATA = {"alembic_version", "deleted_sessions", "sync_state"}
 
 
 async def store_user_data(db_session, settings, user):

@@ -1,7 +1,10 @@
+from uuid import uuid4
+
 import pytest
 
-from tests.account.api_requests import send_support_message
+from tests.account.api_requests import delete_account, send_support_message
 from tests.factories import create_user
+from waypace.account.tasks import purge_deleted_accounts
 
 
 async def test_mail_goes_to_the_support_address(client, settings, deliver_mails):
@@ -59,3 +62,37 @@ async def test_fourth_message_is_rate_limited(client):
     responses = [await send_support_message(client) for _ in range(4)]
 
     assert [response.status_code for response in responses] == [204, 204, 204, 429]
+
+
+async def test_a_retry_sends_one_mail(client, deliver_mails):
+    message_id = str(uuid4())
+
+    responses = [await send_support_message(client, id=message_id) for _ in range(4)]
+
+    assert {response.status_code for response in responses} == {204}
+    assert len(await deliver_mails()) == 1
+
+
+async def test_a_message_outlasts_the_account(client, job_context, deliver_mails):
+    await send_support_message(client)
+    await delete_account(client)
+
+    await purge_deleted_accounts(job_context)
+
+    assert ["support@localhost"] in [mail["recipients"] for mail in await deliver_mails()]
+
+
+@pytest.mark.parametrize(
+    ("email", "expected_header"),
+    [
+        ("=?utf-8?q?x=40example.org=2C?=@example.com", None),
+        ("ada@straße.example.com", "ada@xn--strae-oqa.example.com"),
+    ],
+)
+async def test_reply_to_is_the_address_or_absent(
+    create_client, db_session, deliver_mails, email, expected_header
+):
+    await send_support_message(create_client(await create_user(db_session, email=email)))
+
+    [mail] = await deliver_mails()
+    assert mail["headers"].get("Reply-To") == expected_header

@@ -6,16 +6,19 @@ from uuid import uuid4
 import numpy as np
 import polyline
 import pytest
+from sqlalchemy import delete, update
 
 from tests.community.factories import create_follow, create_followee
 from tests.factories import build_straight_track, create_user, create_workout
 from tests.routes.factories import ORIGIN, build_polyline, post_route
 from waypace.community.reactions import add_comment, add_like
 from waypace.community.schemas import CommentCreate
+from waypace.records.models import BestEffort
 from waypace.routes.service import add_saved_route
 from waypace.tracks.geo import calculate_haversine_m
-from waypace.visibility.models import Block
+from waypace.visibility.models import Block, PrivacyZone
 from waypace.visibility.zones import load_zones
+from waypace.workouts.models import Workout
 
 ROLES = ["owner", "friend", "follower", "followee", "stranger", "blocked", "blocker", "signed_out"]
 UNBLOCKED_ROLES = {"owner", "friend", "follower", "followee", "stranger"}
@@ -110,7 +113,7 @@ async def workout(db_session, owner, privacy):
     workout = await create_workout(
         db_session,
         owner,
-        track=build_straight_track(distance_m=100, start_lat=ORIGIN[0], start_lng=ORIGIN[1]),
+        track=build_straight_track(distance_m=1_100, start_lat=ORIGIN[0], start_lng=ORIGIN[1]),
         title="Harbour run",
         privacy=privacy,
         summary_polyline=SUMMARY_POLYLINE,
@@ -199,6 +202,41 @@ async def test_no_response_to_another_user_holds_a_point_in_a_zone(db_session, r
     distances_m = calculate_haversine_m(*list_points(responses).T, zone.lat, zone.lng)
 
     assert distances_m.min() >= 400
+
+
+async def fetch_workout_responses(client, owner, workout):
+    urls = ["/feed", f"/people/{owner.id}/workouts", f"/shared-workouts/{workout.id}"]
+    return [(await client.get(url)).text for url in urls]
+
+
+@pytest.mark.parametrize("role", ROLES)
+async def test_only_friends_get_a_cut_map(client, owner, workout, role, privacy):
+    responses = await fetch_workout_responses(client, owner, workout)
+
+    has_map = any('"polyline":"' in response for response in responses)
+
+    assert has_map == (role in ("owner", "friend") and privacy != "private")
+
+
+@pytest.mark.parametrize("role", ["follower", "followee", "stranger"])
+@pytest.mark.parametrize(
+    "statement",
+    [
+        update(PrivacyZone).values(lat=PrivacyZone.lat + 0.001),
+        update(PrivacyZone).values(lat=0),
+        update(Workout).values(summary_polyline=build_polyline((90, 90), (2000, 0), (0, 20))),
+        delete(BestEffort),
+    ],
+    ids=["zone moved", "zone elsewhere", "other start", "other efforts"],
+)
+async def test_no_response_to_a_non_friend_depends_on_a_zone_or_its_inside(
+    db_session, client, owner, workout, statement
+):
+    expected_responses = await fetch_workout_responses(client, owner, workout)
+
+    await db_session.execute(statement)
+
+    assert await fetch_workout_responses(client, owner, workout) == expected_responses
 
 
 @pytest.mark.parametrize("role", ROLES)

@@ -13,6 +13,8 @@ PUBLIC_OPERATIONS = {
     "POST /auth/sign-out",
     "POST /account/reset-code",
     "POST /account/password-reset",
+    "POST /account/claim-code",
+    "POST /account/claim",
     "GET /health",
     "GET /health/ready",
     "GET /maps/tiles/{theme}/{zoom}/{x}/{y}",
@@ -61,4 +63,10 @@ def test_only_public_pages_are_outside_the_openapi_file(shared_app):
 
     undocumented_operations = served_operations - set(map(str, OPERATIONS))
 
-    assert undocumented_operations == {"GET /r/{share_token}", "GET /live", "GET /openapi.json"}
+    assert undocumented_operations == {
+        "GET /r/{share_token}",
+        "GET /live",
+        "GET /privacy",
+        "GET /delete-account",
+        "GET /openapi.json",
+    }

@@ -9,7 +9,7 @@ from waypace.live import service
 from waypace.live.models import LiveTrailPoint
 from waypace.live.positions import RunnerIdentity, store_position
 from waypace.live.schemas import PositionPayload
-from waypace.live.viewer_state import find_session_id
+from waypace.live.viewer_state import build_update, find_session_id
 
 
 @pytest.fixture
@@ -176,3 +176,22 @@ async def test_viewer_page_is_not_indexed_and_sends_no_referrer(anonymous_client
 
     assert headers["X-Robots-Tag"] == "noindex"
     assert headers["Referrer-Policy"] == "no-referrer"
+
+
+async def test_a_finished_session_does_not_show_as_stale(client, db_session, session):
+    await post_position(db_session, session)
+    await client.post(f"/live-sessions/{session.id}/finish")
+    await db_session.refresh(session)
+    later = datetime.now(UTC) + timedelta(minutes=11)
+
+    await service.apply_timeouts(db_session, later)
+
+    assert build_update(session, later).status == "finished"
+
+
+async def test_resuming_makes_a_finished_session_live(client, db_session, session):
+    await client.post(f"/live-sessions/{session.id}/finish")
+
+    await post_position(db_session, session, datetime.now(UTC) + timedelta(seconds=5))
+
+    assert session.is_finished is False

@@ -118,3 +118,12 @@ async def test_wrong_password_raises(settings):
     async with serve_smtp(settings, starttls_context=build_tls_context()):
         with pytest.raises(aiosmtplib.SMTPAuthenticationError):
             await smtp.send_mail(MAIL, settings)
+
+
+async def test_a_local_relay_may_have_a_self_signed_certificate(settings):
+    settings.smtp_username = settings.smtp_password = None
+
+    async with serve_smtp(settings, starttls_context=build_tls_context(trustme.CA())) as handler:
+        await smtp.send_mail(MAIL, settings)
+
+    assert handler.deliveries == [{"is_encrypted": True, "is_authenticated": False}]

@@ -14,6 +14,7 @@ from waypace.kit.metadata import load_metadata
 
 RESPONSES = read_json_fixture("responses.json")
 DUMP = (FIXTURE_DIRECTORY / "database_0011.sql").read_text()
+RENAMED_TABLES = {"password_reset_codes": "email_codes"}
 
 
 def remove_cut_geometry(route):
@@ -61,7 +62,9 @@ async def test_a_drive_home_is_offered_for_trimming(create_released_client):
 
 @pytest.mark.parametrize("table_name", re.findall(r"INSERT INTO public\.(\w+)", DUMP))
 async def test_the_rows_of_every_released_table_load(db_session, table_name):
-    rows = await db_session.execute(select(load_metadata().tables[table_name]))
+    rows = await db_session.execute(
+        select(load_metadata().tables[RENAMED_TABLES.get(table_name, table_name)])
+    )
 
     assert rows.all() != []
 
@@ -70,5 +73,15 @@ async def test_an_account_signs_in_with_its_password(anonymous_client):
     credentials = {"email": "aino@example.com", "password": "correct horse"}
 
     response = await anonymous_client.post("/auth/session", json=credentials)
+
+    assert response.status_code == 200
+
+
+async def test_an_account_resets_its_password(anonymous_client, deliver_mails):
+    await anonymous_client.post("/account/reset-code", json={"email": "aino@example.com"})
+    code = re.search(r"\d{6}", (await deliver_mails())[-1]["body"])[0]
+
+    body = {"email": "aino@example.com", "code": code, "newPassword": "battery staple"}
+    response = await anonymous_client.post("/account/password-reset", json=body)
 
     assert response.status_code == 200

@@ -2,7 +2,7 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field
 
-from waypace.auth.schemas import NewPassword, NormalizedEmail, Password
+from waypace.auth.schemas import AccountRequest, NewEmail, NewPassword, NormalizedEmail, Password
 from waypace.kit.schemas import ApiModel
 
 
@@ -10,14 +10,29 @@ def remove_whitespace(text: str) -> str:
     return "".join(text.split())
 
 
-class ResetCodeRequest(ApiModel):
-    email: NormalizedEmail
+Code = Annotated[str, Field(max_length=32), AfterValidator(remove_whitespace)]
 
 
-class PasswordResetRequest(ApiModel):
-    email: NormalizedEmail
-    code: Annotated[str, Field(max_length=32), AfterValidator(remove_whitespace)]
+class ResetCodeRequest(AccountRequest):
+    pass
+
+
+class PasswordResetRequest(AccountRequest):
+    code: Code
     new_password: NewPassword
+
+
+class EmailCodeRequest(ApiModel):
+    email: NormalizedEmail
+
+
+class EmailConfirmationRequest(EmailCodeRequest):
+    code: Code
+
+
+class EmailChangeRequest(ApiModel):
+    email: NewEmail
+    current_password: Password
 
 
 class PasswordChangeRequest(ApiModel):

@@ -2,9 +2,9 @@ from datetime import datetime
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.account.reset_codes import revoke_reset_code
-from waypace.auth.service import check_password
-from waypace.auth.tokens import revoke_all_tokens
+from waypace.account.codes import revoke_codes
+from waypace.auth.service import build_email_taken_error, check_password, find_active_user
+from waypace.auth.tokens import record_deleted_sessions, revoke_all_tokens
 from waypace.kit.errors import InvalidFieldError
 from waypace.kit.rate_limit import RateLimiter
 from waypace.users.models import User
@@ -33,8 +33,20 @@ async def replace_password(
     kept_refresh_token: str | None = None,
 ) -> None:
     user.password_hash = password_hash
-    await revoke_reset_code(db_session, user.id)
+    await revoke_codes(db_session, user.id)
     await revoke_all_tokens(db_session, user, kept_refresh_token=kept_refresh_token)
+
+
+async def release_email(db_session: AsyncSession, email: str) -> None:
+    """Take `email` from an account that never confirmed it. That account keeps its sessions."""
+    holder = await find_active_user(db_session, email)
+    if holder is None:
+        return
+    await db_session.refresh(holder, with_for_update=True)
+    if holder.email != email or holder.email_status == "confirmed":
+        raise build_email_taken_error(holder)
+    holder.email, holder.email_status = f"{holder.id}@claimed.invalid", "claimed"
+    await db_session.flush()
 
 
 async def mark_account_deleted(db_session: AsyncSession, user: User, *, now: datetime) -> None:
@@ -42,4 +54,5 @@ async def mark_account_deleted(db_session: AsyncSession, user: User, *, now: dat
     user.deleted_at = now
     # The address can register again before the purge has run.
     user.email = f"{user.id}@deleted.invalid"
+    await record_deleted_sessions(db_session, user.id)
     await revoke_all_tokens(db_session, user)

@@ -7,8 +7,8 @@ from uuid import UUID
 
 from sqlalchemy import delete, select
 
-from waypace.account.models import PasswordResetCode
-from waypace.auth.models import RefreshToken
+from waypace.account.models import EmailCode
+from waypace.auth.models import DeletedSession, RefreshToken
 from waypace.kit.jobs.job import JobContext
 from waypace.users.models import User
 
@@ -38,5 +38,5 @@ async def purge_deleted_accounts(context: JobContext) -> None:
 async def delete_expired_credentials(context: JobContext) -> None:
     now = datetime.now(UTC)
     async with context.session_factory.begin() as db_session:
-        for model in (PasswordResetCode, RefreshToken):
+        for model in (EmailCode, RefreshToken, DeletedSession):
             await db_session.execute(delete(model).where(model.expires_at <= now))

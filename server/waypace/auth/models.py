@@ -14,3 +14,12 @@ class RefreshToken(Base):
     token_hash: Mapped[str] = mapped_column(primary_key=True)
     user_id: Mapped[UserId] = mapped_column(index=True)
     expires_at: Mapped[datetime]
+
+
+class DeletedSession(Base):
+    """A refresh token of a deleted account. It tells that phone to erase its copy of the data."""
+
+    __tablename__ = "deleted_sessions"
+
+    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]

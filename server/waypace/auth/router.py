@@ -1,32 +1,36 @@
-from fastapi import APIRouter, Depends, status
+from fastapi import APIRouter, Depends, Request, status
 
 from waypace.auth import service, tokens
-from waypace.auth.schemas import RefreshRequest, RegisterRequest, SignInRequest, TokenResponse
+from waypace.auth.requesters import identify_requester
+from waypace.auth.schemas import RefreshRequest, SignInRequest, TokenResponse
 from waypace.kit.database import DbSession
 from waypace.kit.rate_limit import AppRateLimiter, enforce_address_limit
 from waypace.kit.settings import AppSettings
 
-SIGN_IN_LIMIT_PER_EMAIL = "10/5 minutes"
+SIGN_IN_LIMITS_PER_REQUESTER = ("10/5 minutes", "20/hour")
+# Bounds a guesser with many network addresses. It takes 20 of them to reach it.
+UNKNOWN_DEVICE_LIMIT_PER_EMAIL = "400/hour"
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
-@router.post(
-    "/register", status_code=status.HTTP_201_CREATED, dependencies=[Depends(enforce_address_limit)]
-)
-async def register_account(
-    body: RegisterRequest, db_session: DbSession, settings: AppSettings
-) -> TokenResponse:
-    user = await service.register_user(db_session, email=body.email, password=body.password)
-    return await tokens.issue_tokens(db_session, user, settings)
-
-
 @router.post("/session", dependencies=[Depends(enforce_address_limit)])
 async def create_session(
-    body: SignInRequest, db_session: DbSession, settings: AppSettings, rate_limiter: AppRateLimiter
+    body: SignInRequest,
+    request: Request,
+    db_session: DbSession,
+    settings: AppSettings,
+    rate_limiter: AppRateLimiter,
 ) -> TokenResponse:
-    await rate_limiter.enforce_limit(SIGN_IN_LIMIT_PER_EMAIL, action="sign_in", subject=body.email)
-    user = await service.authenticate_user(db_session, email=body.email, password=body.password)
+    user = await service.find_active_user(db_session, body.email)
+    requester = identify_requester(request, body.device_token, user, settings)
+    for limit in SIGN_IN_LIMITS_PER_REQUESTER:
+        subject = (body.email, requester.key)
+        await rate_limiter.enforce_limit(limit, action="sign_in", subject=subject)
+    if not requester.is_known_device:
+        limit = UNKNOWN_DEVICE_LIMIT_PER_EMAIL
+        await rate_limiter.enforce_limit(limit, action="sign_in", subject=body.email)
+    user = await service.authenticate_user(db_session, user, body.password)
     return await tokens.issue_tokens(db_session, user, settings)
 
 

@@ -2,21 +2,31 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.auth.passwords import hash_password, verify_password
+from waypace.auth.passwords import verify_password
 from waypace.kit.errors import InvalidFieldError, UnauthorizedError
 from waypace.users.models import User
+from waypace.users.schemas import EmailStatus
 
 
-async def register_user(db_session: AsyncSession, *, email: str, password: str) -> User:
+async def register_user(
+    db_session: AsyncSession, *, email: str, password_hash: str, email_status: EmailStatus
+) -> User:
     user = await db_session.scalar(
         insert(User)
-        .values(email=email, password_hash=await hash_password(password))
+        .values(email=email, password_hash=password_hash, email_status=email_status)
         .on_conflict_do_nothing(index_elements=[User.email])
         .returning(User)
     )
     if user is None:
-        raise InvalidFieldError("email", "email is already registered", code="email_taken")
+        raise build_email_taken_error(await find_active_user(db_session, email))
     return user
+
+
+def build_email_taken_error(holder: User | None) -> InvalidFieldError:
+    error = InvalidFieldError("email", "email is already registered", code="email_taken")
+    if holder is not None and holder.email_status == "unconfirmed":
+        error.code = "email_claimable"
+    return error
 
 
 async def find_active_user(db_session: AsyncSession, email: str) -> User | None:
@@ -35,8 +45,7 @@ async def check_password(db_session: AsyncSession, user: User | None, password: 
     return await db_session.scalar(query.execution_options(populate_existing=True)) is not None
 
 
-async def authenticate_user(db_session: AsyncSession, *, email: str, password: str) -> User:
-    user = await find_active_user(db_session, email)
+async def authenticate_user(db_session: AsyncSession, user: User | None, password: str) -> User:
     if not await check_password(db_session, user, password) or user is None:
         raise UnauthorizedError("email or password is wrong", code="invalid_credentials")
     return user

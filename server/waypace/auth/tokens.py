@@ -7,10 +7,12 @@ from typing import Any
 from uuid import UUID
 
 import jwt
-from sqlalchemy import delete
+from sqlalchemy import delete, select
+from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.auth.models import RefreshToken
+from waypace.auth.models import DeletedSession, RefreshToken
+from waypace.auth.requesters import create_device_token
 from waypace.auth.schemas import TokenResponse
 from waypace.kit.errors import UnauthorizedError
 from waypace.kit.settings import Settings
@@ -65,8 +67,14 @@ async def issue_tokens(db_session: AsyncSession, user: User, settings: Settings)
             expires_at=datetime.now(UTC) + REFRESH_TOKEN_LIFETIME,
         )
     )
+    return _build_token_response(user, refresh_token, settings)
+
+
+def _build_token_response(user: User, refresh_token: str, settings: Settings) -> TokenResponse:
     return TokenResponse(
-        access_token=create_access_token(user, settings), refresh_token=refresh_token
+        access_token=create_access_token(user, settings),
+        refresh_token=refresh_token,
+        device_token=create_device_token(user, settings),
     )
 
 
@@ -79,12 +87,12 @@ async def refresh_access_token(
         RefreshToken, hash_token(refresh_token), with_for_update=True
     )
     if stored_token is None or stored_token.expires_at <= now:
+        if await db_session.get(DeletedSession, hash_token(refresh_token)) is not None:
+            raise UnauthorizedError("refresh_token's account was deleted", code="account_deleted")
         raise UnauthorizedError("refresh_token is unknown or expired")
     stored_token.expires_at = now + REFRESH_TOKEN_LIFETIME
     user = await db_session.get_one(User, stored_token.user_id)
-    return TokenResponse(
-        access_token=create_access_token(user, settings), refresh_token=refresh_token
-    )
+    return _build_token_response(user, refresh_token, settings)
 
 
 async def revoke_refresh_token(db_session: AsyncSession, refresh_token: str) -> None:
@@ -100,3 +108,12 @@ async def revoke_all_tokens(
     if kept_refresh_token is not None:
         statement = statement.where(RefreshToken.token_hash != hash_token(kept_refresh_token))
     await db_session.execute(statement)
+
+
+async def record_deleted_sessions(db_session: AsyncSession, user_id: UUID) -> None:
+    sessions = select(RefreshToken.token_hash, RefreshToken.expires_at).filter_by(user_id=user_id)
+    await db_session.execute(
+        insert(DeletedSession)
+        .from_select(["token_hash", "expires_at"], sessions)
+        .on_conflict_do_nothing()
+    )

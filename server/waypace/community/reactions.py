@@ -13,6 +13,7 @@ from waypace.kit.pagination import AnySelect, Cursor, fetch_page
 from waypace.notifications.models import Notification
 from waypace.notifications.service import NotificationEvent, add_notification
 from waypace.users.models import User
+from waypace.users.storage_quota import ROW_OVERHEAD_BYTES, reserve_storage
 from waypace.visibility.predicates import (
     build_unblocked_predicate,
     build_user_visibility_predicate,
@@ -39,6 +40,7 @@ async def remove_like(db_session: AsyncSession, *, workout_id: UUID, user_id: UU
 async def add_comment(
     db_session: AsyncSession, workout: Workout, user_id: UUID, fields: CommentCreate
 ) -> None:
+    await reserve_storage(db_session, user_id, ROW_OVERHEAD_BYTES + len(fields.text.encode()))
     comment_id = await db_session.scalar(
         insert(Comment)
         .values(id=fields.id, text=fields.text, workout_id=workout.id, user_id=user_id)

@@ -40,7 +40,8 @@ async def submit_report(
     )
     if report_id is not None:
         outbox.enqueue_mail(
-            user_id=reporter.id,
+            # The app reports it as sent, so deleting the account must not drop it.
+            user_id=None,
             recipient=settings.support_email,
             reply_to=reporter.email,
             subject=f"Waypace report: {report.content_kind} ({report.reason})",

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -8,6 +9,8 @@ from waypace.kit.pagination import Page
 from waypace.kit.schemas import ApiModel, Privacy, UserText
 from waypace.records.schemas import RecordKind
 from waypace.routes.schemas import ShareToken
+
+Audience = Literal["friends", "everyone"]
 
 
 class PersonSummary(ApiModel):
@@ -44,9 +47,12 @@ class SharedWorkout(ApiModel):
     title: str
     privacy: Privacy
     start_at: datetime
-    distance_m: float | None = Field(description="Rounded to 100 m.")
-    moving_s: int = Field(description="Rounded to the minute.")
-    polyline: str | None = Field(description="The summary polyline outside the privacy zones.")
+    distance_m: float | None
+    moving_s: int
+    polyline: str | None = Field(
+        description="Outside the privacy zones, and for friends only, unless `isMapWhole`."
+    )
+    is_map_whole: bool = False
     record_kinds: list[RecordKind]
     like_count: int
     comment_count: int

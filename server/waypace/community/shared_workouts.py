@@ -1,4 +1,4 @@
-"""The only code that shows a workout to other users. It always redacts, also for the owner."""
+"""The only code that shows a workout to other users. The owner gets what friends get."""
 
 from uuid import UUID
 
@@ -6,7 +6,7 @@ from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.community.schemas import PersonSummary, SharedWorkout, SharedWorkoutPage
+from waypace.community.schemas import Audience, PersonSummary, SharedWorkout, SharedWorkoutPage
 from waypace.community.workout_queries import (
     FEED_PAGE_SIZE,
     select_feed_page,
@@ -18,7 +18,8 @@ from waypace.kit.pagination import Cursor, Rows, split_page
 from waypace.records.schemas import RecordKind
 from waypace.records.service import list_record_badges
 from waypace.visibility.predicates import build_visibility_predicate
-from waypace.visibility.redaction import Circle, redact_summary_polyline
+from waypace.visibility.redaction import Circle
+from waypace.visibility.workout_maps import build_shared_map
 from waypace.visibility.zones import load_zones_by_user
 from waypace.workouts.models import Workout
 
@@ -34,13 +35,13 @@ async def get_visible_workout(
 
 
 async def get_shared_workout(
-    db_session: AsyncSession, *, workout_id: UUID, viewer_id: UUID
+    db_session: AsyncSession, *, workout_id: UUID, viewer_id: UUID, audience: Audience
 ) -> SharedWorkout:
     statement = select_shared_workout(workout_id=workout_id, viewer_id=viewer_id)
     rows = (await db_session.execute(statement)).all()
     if not rows:
         raise NotFoundError(f"workout {workout_id} does not exist")
-    return (await _load_shared_workouts(db_session, rows))[0]
+    return (await _load_shared_workouts(db_session, rows, audience))[0]
 
 
 async def list_shared_workouts(
@@ -57,40 +58,48 @@ async def list_shared_workouts(
     return SharedWorkoutPage(items=items, next_cursor=next_cursor)
 
 
-async def _load_shared_workouts(db_session: AsyncSession, rows: Rows) -> list[SharedWorkout]:
+async def _load_shared_workouts(
+    db_session: AsyncSession, rows: Rows, audience: Audience = "friends"
+) -> list[SharedWorkout]:
     workouts = [row.Workout for row in rows]
     zones = await load_zones_by_user(db_session, {workout.user_id for workout in workouts})
     record_kinds = await list_record_badges(db_session, workouts)
-    return await run_in_threadpool(_build_shared_workouts, rows, zones, record_kinds)
+    return await run_in_threadpool(_build_shared_workouts, rows, zones, record_kinds, audience)
 
 
 def _build_shared_workouts(
     rows: Rows,
     zones_by_user: dict[UUID, tuple[Circle, ...]],
     record_kinds_by_workout: dict[UUID, list[RecordKind]],
+    audience: Audience,
 ) -> list[SharedWorkout]:
-    return [
-        SharedWorkout(
-            id=workout.id,
-            owner=PersonSummary(id=workout.user_id, display_name=owner_name),
-            activity_type_id=workout.activity_type_id,
-            title=workout.title,
-            privacy=workout.privacy,
-            start_at=workout.start_at,
-            # Exact totals would tell how far the track continues inside a zone.
-            distance_m=None if workout.distance_m is None else round(workout.distance_m, -2),
-            moving_s=max(round(workout.moving_s / 60), 1) * 60,
-            polyline=_redact_polyline(workout, zones_by_user[workout.user_id]),
-            record_kinds=record_kinds_by_workout[workout.id],
-            like_count=like_count,
-            comment_count=comment_count,
-            is_liked=is_liked,
+    shared_workouts = []
+    for row in rows:
+        workout: Workout = row.Workout
+        is_friend = row.is_friend and audience == "friends"
+        shared_map = build_shared_map(workout, zones_by_user[workout.user_id], is_friend=is_friend)
+        # A best effort tells how fast a part of the track was, perhaps one inside a zone.
+        record_kinds = [
+            kind
+            for kind in record_kinds_by_workout[workout.id]
+            if kind == "longest" or is_friend or shared_map.is_whole
+        ]
+        shared_workouts.append(
+            SharedWorkout(
+                id=workout.id,
+                owner=PersonSummary(id=workout.user_id, display_name=row.owner_name),
+                activity_type_id=workout.activity_type_id,
+                title=workout.title,
+                privacy=workout.privacy,
+                start_at=workout.start_at,
+                distance_m=workout.distance_m,
+                moving_s=workout.moving_s,
+                polyline=shared_map.polyline,
+                is_map_whole=shared_map.is_whole,
+                record_kinds=record_kinds,
+                like_count=row.like_count,
+                comment_count=row.comment_count,
+                is_liked=row.is_liked,
+            )
         )
-        for workout, owner_name, like_count, comment_count, is_liked, *_ in rows
-    ]
-
-
-def _redact_polyline(workout: Workout, zones: tuple[Circle, ...]) -> str | None:
-    if workout.summary_polyline is None or workout.is_map_hidden or workout.privacy == "private":
-        return None
-    return redact_summary_polyline(workout.summary_polyline, zones)
+    return shared_workouts

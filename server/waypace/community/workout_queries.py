@@ -25,6 +25,7 @@ from waypace.kit.pagination import AnySelect, Cursor
 from waypace.users.models import User
 from waypace.visibility.models import Follow
 from waypace.visibility.predicates import (
+    build_friend_predicate,
     build_unblocked_predicate,
     build_user_visibility_predicate,
     build_visibility_predicate,
@@ -126,6 +127,9 @@ def _select_workout_details(viewer_id: UUID) -> AnySelect:
         _count_reactions(Like, viewer_id).label("like_count"),
         _count_reactions(Comment, viewer_id, Comment.text.is_not(None)).label("comment_count"),
         exists().where(Like.workout_id == Workout.id, Like.user_id == viewer_id).label("is_liked"),
+        (build_friend_predicate(Workout.user_id, viewer_id) | (Workout.user_id == viewer_id)).label(
+            "is_friend"
+        ),
     ).join_from(Workout, User, User.id == Workout.user_id)
 
 

@@ -8,6 +8,7 @@ from waypace.auth.dependencies import CurrentUser
 from waypace.community import people, reactions, shared_workouts
 from waypace.community.dependencies import InteractingUser
 from waypace.community.schemas import (
+    Audience,
     CommentCreate,
     CommentPage,
     PersonPage,
@@ -30,10 +31,11 @@ async def get_feed(
 
 @router.get("/shared-workouts/{workout_id}")
 async def get_shared_workout(
-    workout_id: UUID, user: CurrentUser, db_session: DbSession
+    workout_id: UUID, user: CurrentUser, db_session: DbSession, audience: Audience = "friends"
 ) -> SharedWorkout:
+    """With `audience=everyone`, the owner or a friend gets what any other account gets."""
     return await shared_workouts.get_shared_workout(
-        db_session, workout_id=workout_id, viewer_id=user.id
+        db_session, workout_id=workout_id, viewer_id=user.id, audience=audience
     )
 
 

@@ -99,6 +99,7 @@ class ArchivedFields(ArchivedMetrics):
     device_id: UUID | None
     device_name: str | None
     goal: ArchivedGoal | None
+    is_map_whole: bool = False
     is_excluded_from_records: bool = False
     replaces_workout_id: UUID | None = None
     origins: ArchivedOrigins | None = None

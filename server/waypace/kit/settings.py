@@ -41,6 +41,9 @@ class Settings(MapSettings, BrokerSettings, DatabaseSettings):
     smtp_password: SecretStr | None = None
     mail_from: str = "Waypace <no-reply@localhost>"
     support_email: str = "support@localhost"
+    # Named on the public privacy and account deletion pages, with `support_email`.
+    operator_name: str = "Waypace"
+    operator_address: str | None = None
     # Unauthenticated account requests per client address, in the notation of `limits`.
     address_rate_limit: str = "60/minute"
     # Multiplies every HTTP rate limit, for load tests.

@@ -27,6 +27,8 @@ class LiveSession(Base):
     # When the latest position arrived, by the server's clock; `started_at` before the first.
     updated_at: Mapped[datetime]
     is_stale: Mapped[bool] = mapped_column(server_default=false())
+    # The runner has pressed Finish, and has not yet saved, discarded or resumed.
+    is_finished: Mapped[bool] = mapped_column(server_default=false())
     position_count: Mapped[int] = mapped_column(server_default="0")
     last_lat: Mapped[float | None]
     last_lng: Mapped[float | None]

@@ -37,6 +37,8 @@ def _build_store_statement(
             last_at=measured_at,
             updated_at=now,
             is_stale=False,
+            # A position that was measured before Finish can arrive after it.
+            is_finished=LiveSession.is_finished & (LiveSession.updated_at >= measured_at),
             position_count=LiveSession.position_count + 1,
         )
         .returning(

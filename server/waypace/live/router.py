@@ -45,6 +45,14 @@ async def end_live_session(session_id: UUID, user: CurrentUser, db_session: DbSe
     )
 
 
+@router.post("/live-sessions/{session_id}/finish", status_code=status.HTTP_204_NO_CONTENT)
+async def finish_live_session(session_id: UUID, user: CurrentUser, db_session: DbSession) -> None:
+    """Tell viewers that the workout is over. A later position makes the session live again."""
+    await service.mark_session_finished(
+        db_session, session_id=session_id, user_id=user.id, now=datetime.now(UTC)
+    )
+
+
 @router.get("/live", include_in_schema=False)
 async def get_live_viewer_page() -> HTMLResponse:
     return render_page("live/viewer.html")

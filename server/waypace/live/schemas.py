@@ -7,7 +7,7 @@ from pydantic import Field
 from waypace.kit.schemas import ApiModel, Latitude, Longitude, Timestamp
 from waypace.tracks.schemas import MAX_TIMESTAMP_MS
 
-LiveStatus = Literal["waiting", "live", "stale"]
+LiveStatus = Literal["waiting", "live", "stale", "finished"]
 
 
 class LiveSessionRequest(ApiModel):

@@ -63,6 +63,16 @@ async def start_session(
     return session, viewer_token
 
 
+async def mark_session_finished(
+    db_session: AsyncSession, *, session_id: UUID, user_id: UUID, now: datetime
+) -> None:
+    await db_session.execute(
+        update(LiveSession)
+        .where(IS_OPEN, LiveSession.id == session_id, LiveSession.user_id == user_id)
+        .values(is_finished=True, updated_at=now)
+    )
+
+
 async def end_sessions(
     db_session: AsyncSession, *conditions: ColumnElement[bool], now: datetime
 ) -> None:

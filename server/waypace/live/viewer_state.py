@@ -53,6 +53,8 @@ def build_update(session: LiveSession, now: datetime) -> UpdatePayload:
 
 
 def _get_status(session: LiveSession) -> LiveStatus:
+    if session.is_finished:
+        return "finished"
     if session.is_stale:
         return "stale"
     return "live" if session.position_count > 0 else "waiting"

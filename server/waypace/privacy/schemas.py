@@ -1,6 +1,8 @@
 from datetime import datetime
 from uuid import UUID
 
+from pydantic import Field
+
 from waypace.kit.schemas import ApiModel, Latitude, Longitude
 
 
@@ -16,4 +18,7 @@ class PrivacyZoneResponse(ApiModel):
     lat: float
     lng: float
     radius_m: float
+    workout_id: UUID | None = Field(
+        default=None, description="Set while only this workout needs it."
+    )
     created_at: datetime

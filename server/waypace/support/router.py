@@ -1,6 +1,7 @@
 from fastapi import APIRouter, status
 
 from waypace.auth.dependencies import CurrentUser
+from waypace.kit.database import DbSession
 from waypace.kit.rate_limit import AppRateLimiter
 from waypace.kit.settings import AppSettings
 from waypace.mail.outbox import AppMailOutbox
@@ -15,7 +16,7 @@ router = APIRouter(prefix="/support", tags=["support"])
 def _format_mail_body(user: User, request: SupportMessageRequest) -> str:
     """Server-side values come first, so that client input cannot precede them."""
     return (
-        f"Account: {user.email} ({user.id})\n"
+        f"Account: {user.email} ({user.id}, address {user.email_status})\n"
         f"Membership: {'premium' if user.has_premium() else 'free'}\n"
         f"App version: {request.app_version}\n"
         f"Device: {request.model_name}, {request.operating_system}\n\n"
@@ -27,15 +28,21 @@ def _format_mail_body(user: User, request: SupportMessageRequest) -> str:
 async def send_support_message(
     body: SupportMessageRequest,
     user: CurrentUser,
+    db_session: DbSession,
     settings: AppSettings,
     rate_limiter: AppRateLimiter,
     outbox: AppMailOutbox,
 ) -> None:
+    await db_session.refresh(user, with_for_update={"key_share": True})
+    if body.id is not None and body.id == user.last_support_message_id:
+        return
+    user.last_support_message_id = body.id
     await rate_limiter.enforce_limit(
         MESSAGE_LIMIT_PER_USER, action="send_support_message", subject=user.id
     )
     outbox.enqueue_mail(
-        user_id=user.id,
+        # The app reports the message as sent, so deleting the account must not drop it.
+        user_id=None,
         recipient=settings.support_email,
         reply_to=user.email,
         subject=f"Waypace support ({body.topic}): {user.display_name or user.email}",

@@ -17,6 +17,7 @@ from waypace.sync.matching import list_duplicate_ids
 from waypace.sync.merging import merge_copies
 from waypace.sync.models import WorkoutCopy
 from waypace.tracks.storage import decode_track, encode_track, load_track
+from waypace.tracks.summary_polyline import has_same_ends
 from waypace.users.models import User
 from waypace.workouts.assumed_origins import read_workout_fields
 from waypace.workouts.editing import reapply_edits
@@ -115,6 +116,10 @@ def _merge_and_keep_edits(
     gains_map = fields.summary_polyline and not current.fields.summary_polyline
     if workout.is_map_hidden or (gains_map and workout.privacy != "private"):
         fields = fields.replace_values(is_map_hidden=True)
+    if workout.is_map_whole and not has_same_ends(
+        workout.summary_polyline, fields.summary_polyline
+    ):
+        fields = fields.replace_values(is_map_whole=False)
     return IncomingWorkout(fields, merged.track)
 
 

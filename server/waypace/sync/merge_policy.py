@@ -7,6 +7,7 @@ from typing import Any, NamedTuple, get_args
 from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.sync.track_merging import measure_coverage_s
 from waypace.tracks.schemas import Track
+from waypace.tracks.summary_polyline import has_same_ends
 from waypace.workouts.laps import Lap
 from waypace.workouts.schemas import Origin, WorkoutFields, WorkoutMetrics
 
@@ -115,6 +116,18 @@ def hide_unseen_map(name: str, merge: MergeInput) -> MergedValue:
     return MergedValue(take_any(name, merge).value or (has_map and is_shared_without_map))
 
 
+def show_only_seen_ends(name: str, merge: MergeInput) -> MergedValue:
+    """A user who showed a whole map did not agree to show another copy's way to its start."""
+    merged_polyline = take_from_track("summary_polyline", merge).value
+    return MergedValue(
+        any(
+            getattr(copy.fields, name)
+            and has_same_ends(copy.fields.summary_polyline, merged_polyline)
+            for copy in merge.copies
+        )
+    )
+
+
 def _select_best_origin(name: str, copies: Iterable[IncomingWorkout]) -> WorkoutFields:
     """Of equal origins, the first wins."""
     best_copy = max(copies, key=lambda copy: get_args(Origin).index(copy.fields.get_origin(name)))
@@ -150,6 +163,7 @@ MERGE_POLICY: dict[str, MergeRule] = {
     "retained_distance_m": take_first_present,
     "privacy": take_narrowest_sharing,
     "is_map_hidden": hide_unseen_map,
+    "is_map_whole": show_only_seen_ends,
     "is_excluded_from_records": take_any,
 }
 # `merge_copies` sets these from the rules' results: the first copy's trim, and each value's origin.

@@ -48,6 +48,7 @@ class WorkoutEdit(ApiModel):
     effort: Effort | None = None
     privacy: Privacy | None = None
     is_map_hidden: bool | None = None
+    is_map_whole: bool | None = None
     is_excluded_from_records: bool | None = None
     race: RaceResult | None = None
     shoe_id: UUID | None = None

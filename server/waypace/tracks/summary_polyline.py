@@ -5,12 +5,13 @@ from collections.abc import Sequence
 import numpy as np
 import shapely
 
-from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray
+from waypace.tracks.geo import EARTH_RADIUS_M, FloatArray, calculate_haversine_m
 from waypace.tracks.polyline_codec import decode_polyline, encode_polyline
 
 SUMMARY_POINT_COUNT = 150
 INITIAL_TOLERANCE_M = 1
 SEGMENT_SEPARATOR = " "
+SAME_END_DISTANCE_M = 100
 
 
 def simplify_segment(segment: FloatArray, tolerance_m: float) -> FloatArray:
@@ -57,3 +58,13 @@ def decode_valid_segments(summary_polyline: str) -> list[FloatArray]:
         return decode_summary_polyline(summary_polyline)
     except ValueError:
         return []
+
+
+def has_same_ends(first_polyline: str | None, second_polyline: str | None) -> bool:
+    first, second = (
+        decode_valid_segments(text or "") for text in (first_polyline, second_polyline)
+    )
+    if not first or not second:
+        return False
+    first_ends, second_ends = (np.array([line[0][0], line[-1][-1]]) for line in (first, second))
+    return bool(calculate_haversine_m(*first_ends.T, *second_ends.T).max() <= SAME_END_DISTANCE_M)

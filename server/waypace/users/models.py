@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from waypace.kit.columns import JsonDocument
 from waypace.kit.database import Base
-from waypace.users.schemas import Sex, Units, VoiceSettings
+from waypace.users.schemas import EmailStatus, Sex, Units, VoiceSettings
 
 
 class User(Base):
@@ -15,6 +15,7 @@ class User(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
     email: Mapped[str] = mapped_column(unique=True)
+    email_status: Mapped[EmailStatus] = mapped_column(server_default="confirmed")
     password_hash: Mapped[str]
     # Access tokens carry this number; incrementing it revokes all of them.
     token_version: Mapped[int] = mapped_column(server_default="0")
@@ -41,6 +42,8 @@ class User(Base):
     edited_at: Mapped[dict[str, datetime]] = mapped_column(
         JsonDocument(dict[str, datetime]), server_default="{}"
     )
+    # A retry of this message sends no second mail.
+    last_support_message_id: Mapped[UUID | None]
     premium_until: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
     deleted_at: Mapped[datetime | None]

@@ -12,6 +12,8 @@ MIN_AGE_YEARS = 13
 MAX_AGE_YEARS = 110
 TIME_ZONES = available_timezones()
 
+# "claimed": the address's real owner has taken it, and `email` holds a placeholder.
+EmailStatus = Literal["confirmed", "unconfirmed", "claimed"]
 Sex = Literal["female", "male", "other"]
 Units = Literal["metric", "imperial"]
 CueStat = Literal["duration", "distance", "pace", "elevation", "heartRate", "cadence", "calories"]
@@ -114,6 +116,7 @@ class UserResponse(ApiModel):
 
     id: UUID
     email: str
+    email_status: EmailStatus = "confirmed"
     display_name: str | None
     birth_year: int | None
     sex: Sex | None

@@ -23,6 +23,12 @@ def build_follow_predicate(
     return exists().where(_Follow.follower_id == follower_id, _Follow.followee_id == followee_id)
 
 
+def build_friend_predicate(
+    first_id: UserIdExpression, second_id: UserIdExpression
+) -> ColumnElement[bool]:
+    return build_follow_predicate(first_id, second_id) & build_follow_predicate(second_id, first_id)
+
+
 def build_user_visibility_predicate(
     user_id: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None],
     *,
@@ -51,11 +57,7 @@ def build_visibility_predicate(
     *,
     viewer_id: UserIdExpression,
 ) -> ColumnElement[bool]:
-    is_shared_with_friend = and_(
-        privacy == "friends",
-        build_follow_predicate(owner_id, viewer_id),
-        build_follow_predicate(viewer_id, owner_id),
-    )
+    is_shared_with_friend = and_(privacy == "friends", build_friend_predicate(owner_id, viewer_id))
     return and_(
         build_user_visibility_predicate(owner_id, viewer_id=viewer_id),
         or_(privacy == "public", owner_id == viewer_id, is_shared_with_friend),

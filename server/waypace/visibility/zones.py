@@ -7,7 +7,7 @@ from secrets import SystemRandom
 from uuid import UUID
 
 import numpy as np
-from sqlalchemy import select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.tracks.geo import METERS_PER_LATITUDE_DEGREE, FloatArray
@@ -36,6 +36,22 @@ async def load_zones_by_user(
 
 async def load_zones(db_session: AsyncSession, user_id: UUID) -> tuple[Circle, ...]:
     return (await load_zones_by_user(db_session, [user_id]))[user_id]
+
+
+async def load_zones_of_others(
+    db_session: AsyncSession, *, user_id: UUID, workout_id: UUID
+) -> tuple[Circle, ...]:
+    """The user's zones that something other than the workout `workout_id` needs."""
+    rows = await db_session.execute(
+        select(PrivacyZone.lat, PrivacyZone.lng, PrivacyZone.radius_m).where(
+            PrivacyZone.user_id == user_id, PrivacyZone.workout_id.is_distinct_from(workout_id)
+        )
+    )
+    return tuple(Circle(lat, lng, radius_m) for lat, lng, radius_m in rows)
+
+
+async def delete_zones_of_workout(db_session: AsyncSession, workout_id: UUID) -> None:
+    await db_session.execute(delete(PrivacyZone).filter_by(workout_id=workout_id))
 
 
 async def create_missing_zones(

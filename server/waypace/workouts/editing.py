@@ -20,6 +20,7 @@ FIELD_NAMES_BY_KEY: dict[EditKey, tuple[str, ...]] = {
     "effort": ("effort",),
     "privacy": ("privacy",),
     "isMapHidden": ("is_map_hidden",),
+    "isMapWhole": ("is_map_whole",),
     "isExcludedFromRecords": ("is_excluded_from_records",),
     "shoeId": ("shoe_id",),
     "race": ("race",),

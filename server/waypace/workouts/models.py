@@ -62,6 +62,7 @@ class Workout(Base):
     effort: Mapped[int | None]
     privacy: Mapped[Privacy] = mapped_column(server_default="private")
     is_map_hidden: Mapped[bool] = mapped_column(server_default=false())
+    is_map_whole: Mapped[bool] = mapped_column(server_default=false())
     is_excluded_from_records: Mapped[bool] = mapped_column(server_default=false())
 
     duration_s: Mapped[int]

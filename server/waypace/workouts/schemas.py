@@ -131,6 +131,9 @@ class WorkoutFields(WorkoutMetrics):
     effort: Effort | None
     privacy: Privacy
     is_map_hidden: bool
+    is_map_whole: bool = Field(
+        default=False, description="A public workout shows its uncut map to everyone."
+    )
     is_excluded_from_records: bool = False
     shoe_id: UUID | None
     trim: WorkoutTrim | None
@@ -169,6 +172,7 @@ EditKey = Literal[
     "effort",
     "privacy",
     "isMapHidden",
+    "isMapWhole",
     "isExcludedFromRecords",
     "race",
     "shoeId",

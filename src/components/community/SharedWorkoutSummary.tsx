@@ -7,20 +7,20 @@ import type {SharedWorkout} from '../../domain/community';
 import {decodeSummaryPolyline} from '../../domain/polyline';
 import {calculateAverageSpeedMps} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
-import {SIZES} from '../../theme/sizes';
-import {createThemedStyles, useTheme} from '../../theme/useTheme';
+import {useTheme} from '../../theme/useTheme';
 import {
-  formatDistance,
+  buildMeasurement,
+  formatDuration,
   formatPaceOrSpeed,
-  formatRoundedDuration,
+  formatWorkoutDistance,
   type Measurement,
 } from '../../utils/format';
 import {AppText} from '../AppText';
 import {CardMap} from '../CardMap';
-import {getActivityIcon, IconBadge} from '../Icon';
-import {Column, Row} from '../Layout';
+import {Column} from '../Layout';
 import {buildTrackPolylines} from '../mapShapes';
 import {StatGrid} from '../StatValue';
+import {MetricBanner} from './MetricBanner';
 
 function useStats(workout: SharedWorkout): (Measurement & {label: string})[] {
   const {t} = useTranslation();
@@ -29,13 +29,16 @@ function useStats(workout: SharedWorkout): (Measurement & {label: string})[] {
   const speedMps = calculateAverageSpeedMps(workout);
   const speedLabel = t(usesPace(activityTypeId) ? 'metrics.pace' : 'metrics.speed');
   return compact([
-    distanceM && {label: t('metrics.distance'), ...formatDistance(distanceM, units, 1)},
+    distanceM && {
+      label: t('metrics.distance'),
+      ...formatWorkoutDistance(distanceM, activityTypeId, units),
+    },
     speedMps && {label: speedLabel, ...formatPaceOrSpeed(speedMps, activityTypeId, units)},
-    {label: t('metrics.time'), ...formatRoundedDuration(movingS)},
+    {label: t('metrics.time'), ...buildMeasurement(formatDuration(movingS))},
   ]);
 }
 
-/** It has no start marker, because the polyline begins at the edge of a privacy zone. */
+/** It has no start marker, because the polyline usually begins at the edge of a privacy zone. */
 function SharedMap({polyline}: {polyline: string}) {
   const {colors} = useTheme();
   const mapProps = useMemo(() => {
@@ -48,35 +51,20 @@ function SharedMap({polyline}: {polyline: string}) {
   return <CardMap {...mapProps} />;
 }
 
-/** Title, metrics and map; a compact box when there is no map. */
+/** Title, metrics and map. Without a map, the leading metric takes its place on a banner. */
 export function SharedWorkoutSummary({workout}: {workout: SharedWorkout}) {
-  const styles = useStyles();
   const stats = useStats(workout);
-  const title = <AppText variant="title">{workout.title}</AppText>;
-  return workout.polyline ? (
-    <Column gap={12}>
+  return (
+    <Column gap={workout.polyline ? 12 : 8}>
       <Column gap={6}>
-        {title}
-        <StatGrid stats={stats} />
+        <AppText variant="title">{workout.title}</AppText>
+        {workout.polyline ? <StatGrid stats={stats} /> : null}
       </Column>
-      <SharedMap polyline={workout.polyline} />
+      {workout.polyline ? (
+        <SharedMap polyline={workout.polyline} />
+      ) : (
+        <MetricBanner activityTypeId={workout.activityTypeId} stats={stats} />
+      )}
     </Column>
-  ) : (
-    <Row gap={12} style={styles.compact}>
-      <IconBadge
-        name={getActivityIcon(workout.activityTypeId)}
-        size={52}
-        color="white"
-        background="navy"
-      />
-      <Column flex={1}>
-        {title}
-        <AppText color="textMuted">{stats.map(({text}) => text).join(' · ')}</AppText>
-      </Column>
-    </Row>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  compact: {padding: 14, borderRadius: SIZES.insetRadius, backgroundColor: colors.surfaceMuted},
-}));

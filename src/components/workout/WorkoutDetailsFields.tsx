@@ -4,25 +4,25 @@ import type {Form} from '../../hooks/useForm';
 import {Card} from '../Card';
 import {PrivacyField} from '../form/PrivacyField';
 import {TextField} from '../form/TextField';
-import {List, SwitchRow} from '../ListRow';
 import {ShoeField} from '../shoes/ShoeField';
 import {EffortField} from './EffortField';
+import {MapSharingFields, type WorkoutMapLine} from './MapSharingFields';
 import type {WorkoutDetailsValues} from './workoutDetailsForm';
 
 interface WorkoutDetailsFieldsProps<Values> {
   form: Form<Values>;
   activityTypeId: number;
-  hasMap: boolean;
+  map?: WorkoutMapLine;
 }
 
 /** The fields that saving, logging and editing a workout share. */
 export function WorkoutDetailsFields<Values extends WorkoutDetailsValues>({
   form,
   activityTypeId,
-  hasMap,
+  map,
 }: WorkoutDetailsFieldsProps<Values>) {
   const {t} = useTranslation();
-  const {effort, privacy, isMapHidden, shoeId} = form.values;
+  const {effort, privacy, shoeId} = form.values;
   return (
     <Card>
       <TextField
@@ -32,16 +32,8 @@ export function WorkoutDetailsFields<Values extends WorkoutDetailsValues>({
       />
       <EffortField value={effort} onChange={value => form.setFieldValue('effort', value)} />
       <PrivacyField value={privacy} onChange={value => form.setFieldValue('privacy', value)} />
-      {hasMap && privacy !== 'private' && (
-        <List>
-          <SwitchRow
-            icon="map-marker-off-outline"
-            title={t('workout.hideMap')}
-            subtitle={t('workout.hideMapHint')}
-            isOn={isMapHidden}
-            onChange={value => form.setFieldValue('isMapHidden', value)}
-          />
-        </List>
+      {map && map.segments.length > 0 && privacy !== 'private' && (
+        <MapSharingFields {...map} values={form.values} onChange={form.setFieldValue} />
       )}
       <ShoeField
         activityTypeId={activityTypeId}

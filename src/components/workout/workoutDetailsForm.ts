@@ -7,6 +7,7 @@ export type WorkoutDetailsValues = Pick<
   WorkoutFields,
   'title' | 'notes' | 'effort' | 'privacy' | 'isMapHidden' | 'shoeId'
 > & {
+  isMapWhole: boolean;
   /** Until the user types in it, the title is the default and follows the activity and the start. */
   isTitleEntered: boolean;
 };

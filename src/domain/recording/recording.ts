@@ -7,7 +7,10 @@ import {MIN_WORKOUT_DURATION_S, type RunGoal, type WorkoutFields} from '../worko
 
 /** What the user has entered on the Save screen. `distance` is the typed text. */
 export type SaveDraft = Partial<
-  Pick<WorkoutFields, 'title' | 'notes' | 'effort' | 'privacy' | 'isMapHidden' | 'shoeId'>
+  Pick<
+    WorkoutFields,
+    'title' | 'notes' | 'effort' | 'privacy' | 'isMapHidden' | 'isMapWhole' | 'shoeId'
+  >
 > & {isTitleEntered?: boolean; distance?: string};
 
 /** What the user chose for a recording. It is stored with the recording and survives a restart. */

@@ -1,5 +1,7 @@
 import {AccountScreen} from '../../screens/Account/AccountScreen';
+import {ChangeEmailScreen} from '../../screens/Account/ChangeEmailScreen';
 import {ChangePasswordScreen} from '../../screens/Account/ChangePasswordScreen';
+import {ConfirmEmailScreen} from '../../screens/Account/ConfirmEmailScreen';
 import {DeleteAccountScreen} from '../../screens/Account/DeleteAccountScreen';
 import {EditProfileScreen} from '../../screens/Account/EditProfileScreen';
 import {ContactSupportScreen} from '../../screens/Help/ContactSupportScreen';
@@ -12,6 +14,8 @@ import {RootStack} from '../RootStack';
 export type AccountParamList = {
   Account: undefined;
   EditProfile: undefined;
+  ChangeEmail: undefined;
+  ConfirmEmail: {email: string};
   ChangePassword: undefined;
   DeleteAccount: undefined;
   Settings: undefined;
@@ -25,6 +29,8 @@ export const accountScreens = (
   <RootStack.Group>
     <RootStack.Screen name="Account" component={AccountScreen} />
     <RootStack.Screen name="EditProfile" component={EditProfileScreen} />
+    <RootStack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+    <RootStack.Screen name="ConfirmEmail" component={ConfirmEmailScreen} />
     <RootStack.Screen name="ChangePassword" component={ChangePasswordScreen} />
     <RootStack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     <RootStack.Screen name="Settings" component={SettingsScreen} />

@@ -10,6 +10,7 @@ export type AuthParamList = {
   CreateAccount: {email: string};
   ResetPassword: {email: string};
   NewPassword: {email: string};
+  ClaimEmail: {email: string};
 };
 
 export const authScreens = (
@@ -18,6 +19,7 @@ export const authScreens = (
     <RootStack.Screen name="CreateAccount" component={CreateAccountScreen} />
     <RootStack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     <RootStack.Screen name="NewPassword" component={NewPasswordScreen} />
+    <RootStack.Screen name="ClaimEmail" component={NewPasswordScreen} />
     <RootStack.Screen name="LegalDocument" component={LegalDocumentScreen} />
   </RootStack.Group>
 );

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Card} from '../../components/Card';
 import {List, ListRow} from '../../components/ListRow';
+import {EmailReminder} from '../../components/profile/EmailReminder';
 import {Screen} from '../../components/Screen';
 import {useAthlete} from '../../hooks/useAthlete';
 import {usePremium} from '../../hooks/usePremium';
@@ -31,6 +32,7 @@ export function AccountScreen({navigation}: RootScreenProps<'Account'>) {
   return (
     <Screen title={t('common.account')} onRefresh={refreshAll}>
       <ProfileCard />
+      <EmailReminder />
       <Card>
         <List>
           <ListRow

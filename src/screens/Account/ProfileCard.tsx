@@ -23,7 +23,7 @@ export function ProfileCard() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles();
-  const {displayName, email, createdAt} = useAthlete();
+  const {displayName, email, emailStatus, createdAt} = useAthlete();
   const {isPremium} = usePremium();
   return (
     <Card style={styles.card}>
@@ -35,7 +35,7 @@ export function ProfileCard() {
           {displayName}
         </AppText>
         <AppText color="textMuted" align="center" numberOfLines={1} ellipsizeMode="middle">
-          {email}
+          {emailStatus === 'claimed' ? t('email.none') : email}
         </AppText>
       </Column>
       <Row gap={8} justify="center" isWrapping>

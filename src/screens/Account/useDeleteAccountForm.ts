@@ -32,7 +32,12 @@ export function useDeleteAccountForm(): Form<Schemas['AccountDeletionRequest']> 
         isDestructive: true,
       });
       if (isConfirmed) {
-        await deleteAccount(api, values);
+        await deleteAccount(api, values).catch(error => {
+          // After a lost response, the retry finds the account already deleted.
+          if (!runtime.auth.store.getState().isDeleted) {
+            throw error;
+          }
+        });
         await runtime.eraseAccount(userId);
         showSuccessMessage(t('deleteAccount.deleted'));
       }

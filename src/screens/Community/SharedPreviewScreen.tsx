@@ -1,3 +1,5 @@
+import {compact} from 'lodash';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Card} from '../../components/Card';
@@ -7,30 +9,56 @@ import {List, ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
+import {SegmentedControl} from '../../components/SegmentedControl';
 import {CardSkeleton} from '../../components/Skeleton';
+import type {Audience, SharedWorkout} from '../../domain/community';
 import type {RootScreenProps} from '../../navigation/types';
-import {useSharedWorkoutQuery} from '../../queries/sharedWorkouts';
+import {useSharedPreviewQuery} from '../../queries/sharedWorkouts';
+
+const AUDIENCES: Audience[] = ['friends', 'everyone'];
+
+function getMapNote({polyline, isMapWhole}: SharedWorkout): 'wholeMap' | 'cutMap' | 'noMap' {
+  if (!polyline) {
+    return 'noMap';
+  }
+  return isMapWhole ? 'wholeMap' : 'cutMap';
+}
 
 export function SharedPreviewScreen({route, navigation}: RootScreenProps<'SharedPreview'>) {
   const {t} = useTranslation();
-  const workoutQuery = useSharedWorkoutQuery(route.params.workoutId);
+  const [audience, setAudience] = useState<Audience>('friends');
+  const workoutQuery = useSharedPreviewQuery(route.params.workoutId, audience);
   const privacy = workoutQuery.data?.privacy;
+  const isVisible = privacy === 'public' || privacy === audience;
+  const emptyText = privacy === 'friends' ? 'friendsOnly' : 'notShared';
+  const mapNote = isVisible && t(`sharedPreview.map.${getMapNote(workoutQuery.data!)}`);
   return (
     <Screen title={t('sharedPreview.title')}>
+      <Card>
+        <SegmentedControl<Audience>
+          label={t('sharedPreview.audience')}
+          options={AUDIENCES.map(value => ({value, label: t(`mapSharing.${value}`)}))}
+          value={audience}
+          onChange={setAudience}
+        />
+      </Card>
       <QueryBoundary query={workoutQuery} skeleton={<CardSkeleton height={320} />}>
         {workout =>
-          workout && privacy !== 'private' ? (
+          workout && isVisible ? (
             <SharedWorkoutCard workout={workout} />
           ) : (
             <EmptyState
               icon="eye-off-outline"
-              {...t('sharedPreview.notShared', {returnObjects: true})}
+              {...t(`sharedPreview.${emptyText}`, {returnObjects: true})}
             />
           )
         }
       </QueryBoundary>
       <Card>
-        <Notice icon="shield-lock-outline" message={t('sharedPreview.explanation')} />
+        <Notice
+          icon="shield-lock-outline"
+          message={compact([mapNote, t('sharedPreview.explanation')]).join(' ')}
+        />
         <List>
           <ListRow
             icon="pencil-outline"

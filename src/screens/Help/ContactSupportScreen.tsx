@@ -1,6 +1,8 @@
+import {memoize} from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {v4 as generateUuid} from 'uuid';
 import {object, string} from 'yup';
 
 import {Button} from '../../components/Button';
@@ -35,11 +37,18 @@ function SupportForm({onSent}: {onSent(): void}) {
   const {t} = useTranslation();
   const {api, adapters} = useServices();
   const {email} = useAthlete();
+  // Sending the same text again after a lost response must not mail it twice.
+  const [getMessageId] = useState(() => memoize((_text: string) => generateUuid()));
   const form = useForm<{topic: Topic | null; message: string}>({
     initialValues: {topic: null, message: ''},
     validationSchema: supportMessageSchema,
     onSubmit: async ({topic, message}) => {
-      await sendSupportMessage(api, {...adapters.deviceInfo, topic: topic!, message});
+      await sendSupportMessage(api, {
+        ...adapters.deviceInfo,
+        id: getMessageId(`${topic} ${message}`),
+        topic: topic!,
+        message,
+      });
       onSent();
     },
   });

@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {List} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
+import {EmailReminder} from '../../components/profile/EmailReminder';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
@@ -65,6 +66,7 @@ export function HomeScreen() {
     <Screen kind="tab" title={<Logo />} actions={<NotificationBell />} onRefresh={refreshAll}>
       <WeekCard />
       {!workoutsQuery.isPending && <TodayCard isHistoryEmpty={isEmpty} />}
+      <EmailReminder />
       <LatestTipCard />
       <QueryBoundary query={workoutsQuery} skeleton={<ListSkeleton />}>
         {workouts =>

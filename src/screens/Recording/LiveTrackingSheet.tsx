@@ -46,7 +46,11 @@ export function LiveTrackingSheet(sheetProps: SheetProps) {
     sheetProps.onClose();
     const isConfirmed = await requestConfirmation({
       title: t('liveTracking.stopTitle'),
-      message: t(status === 'live' ? 'liveTracking.stopMessage' : 'liveTracking.stopLaterMessage'),
+      message: t(
+        status === 'live' || status === 'noSignal'
+          ? 'liveTracking.stopMessage'
+          : 'liveTracking.stopLaterMessage',
+      ),
       confirmLabel: t('liveTracking.stop'),
       isDestructive: true,
     });

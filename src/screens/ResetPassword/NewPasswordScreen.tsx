@@ -1,81 +1,58 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {object, string} from 'yup';
+import {object} from 'yup';
 
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {CodeField, codeSchema, ResendCodeButton} from '../../components/form/CodeControls';
 import {NewPasswordField} from '../../components/form/PasswordFields';
 import {SubmitControls} from '../../components/form/SubmitControls';
-import {TextField} from '../../components/form/TextField';
 import {IllustratedHeading} from '../../components/IllustratedHeading';
 import {Screen} from '../../components/Screen';
 import {useRuntime} from '../../core/contexts';
-import {i18n} from '../../core/i18n';
-import {showErrorToast, showSuccessMessage} from '../../core/toast';
+import {showSuccessMessage} from '../../core/toast';
 import {useForm} from '../../hooks/useForm';
 import type {RootScreenProps} from '../../navigation/types';
-import {requestResetCode} from '../../services/api/account.api';
+import {requestClaimCode} from '../../services/api/account.api';
 import {newPasswordSchema} from '../../utils/validation';
 
-const passwordResetSchema = object({
-  code: string()
-    .required(() => i18n.t('resetPassword.codeFormat'))
-    .matches(/^\s*(\d\s*){6}$/, () => i18n.t('resetPassword.codeFormat')),
-  newPassword: newPasswordSchema,
-});
+const codeAndPasswordSchema = object({code: codeSchema, newPassword: newPasswordSchema});
 
-function ResendCodeButton({email}: {email: string}) {
+/** Sets a password with a mailed code: of the address's account, or of a new one that claims it. */
+export function NewPasswordScreen({
+  route,
+}: RootScreenProps<'NewPassword'> | RootScreenProps<'ClaimEmail'>) {
   const {t} = useTranslation();
-  const {publicApi} = useRuntime();
-  const [isSending, setIsSending] = useState(false);
-
-  function resendCode(): void {
-    setIsSending(true);
-    requestResetCode(publicApi, {email})
-      .then(() => showSuccessMessage(t('resetPassword.codeResent')), showErrorToast)
-      .finally(() => setIsSending(false));
-  }
-
-  return (
-    <Button
-      label={t('resetPassword.resendCode')}
-      variant="text"
-      isCompact
-      isLoading={isSending}
-      onPress={resendCode}
-    />
-  );
-}
-
-export function NewPasswordScreen({route}: RootScreenProps<'NewPassword'>) {
-  const {t} = useTranslation();
-  const {auth} = useRuntime();
+  const {auth, publicApi} = useRuntime();
   const {email} = route.params;
+  const isClaim = route.name === 'ClaimEmail';
+  const textKey = isClaim ? 'claimEmail' : 'resetPassword';
   const form = useForm({
     initialValues: {code: '', newPassword: ''},
-    validationSchema: passwordResetSchema,
+    validationSchema: codeAndPasswordSchema,
     onSubmit: async values => {
-      await auth.resetPassword({...values, email});
-      showSuccessMessage(t('password.changed'));
+      if (isClaim) {
+        await auth.claimEmail({...values, email});
+      } else {
+        await auth.resetPassword({...values, email});
+        showSuccessMessage(t('password.changed'));
+      }
     },
   });
   return (
-    <Screen title={t('resetPassword.title')}>
+    <Screen title={t(`${textKey}.title`)}>
       <Card>
         <IllustratedHeading
           icon="email-outline"
           title={t('resetPassword.codeHeading')}
-          message={t('resetPassword.codeMessage', {email})}
+          message={t(`${textKey}.codeMessage`, {email})}
         />
-        <TextField
-          {...form.bindTextField('code')}
-          label={t('resetPassword.code')}
-          inputMode="numeric"
-          autoComplete="one-time-code"
-        />
+        <CodeField {...form.bindTextField('code')} />
         <NewPasswordField {...form.bindTextField('newPassword')} />
-        <SubmitControls form={form} label={t('resetPassword.submit')} />
-        <ResendCodeButton email={email} />
+        <SubmitControls form={form} label={t(`${textKey}.submit`)} />
+        <ResendCodeButton
+          requestCode={() =>
+            isClaim ? requestClaimCode(publicApi, email) : auth.requestResetCode(email)
+          }
+        />
       </Card>
     </Screen>
   );

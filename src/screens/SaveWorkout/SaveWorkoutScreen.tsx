@@ -55,7 +55,7 @@ function SaveWorkoutForm({
       <WorkoutDetailsFields
         form={form}
         activityTypeId={snapshot.options.activityTypeId}
-        hasMap={snapshot.polylines.length > 0}
+        map={{workoutId: snapshot.workoutId, segments: snapshot.polylines}}
       />
     </FormScreen>
   );

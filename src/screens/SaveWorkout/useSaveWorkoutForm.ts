@@ -50,6 +50,7 @@ export function useSaveWorkoutForm(
       effort: null,
       privacy: lastPrivacy,
       isMapHidden: false,
+      isMapWhole: false,
       shoeId: snapshot.options.shoeId,
       distance: measuredDistance,
     },

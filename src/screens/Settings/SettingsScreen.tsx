@@ -34,6 +34,11 @@ export function SettingsScreen({navigation}: RootScreenProps<'Settings'>) {
       <Card title={t('common.account')}>
         <List>
           <ListRow
+            icon="email-outline"
+            title={t('email.changeTitle')}
+            onPress={() => navigation.navigate('ChangeEmail')}
+          />
+          <ListRow
             icon="lock-outline"
             title={t('changePassword.title')}
             onPress={() => navigation.navigate('ChangePassword')}

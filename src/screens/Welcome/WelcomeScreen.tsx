@@ -32,6 +32,7 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
     onSubmit: credentials => auth.signIn(credentials),
   });
   const {email} = form.values;
+  const {isExpired, isDeleted} = auth.store.getState();
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
@@ -60,7 +61,8 @@ export function WelcomeScreen({navigation}: RootScreenProps<'Welcome'>) {
         </Column>
         {!isShortWindow && <WelcomeArtwork />}
         <Card style={styles.card}>
-          {auth.store.getState().isExpired && (
+          {isDeleted && <Notice icon="account-off-outline" message={t('deleteAccount.erased')} />}
+          {isExpired && !isDeleted && (
             <Notice icon="lock-clock" message={t('welcome.sessionExpired')} />
           )}
           <CredentialFields form={form} />

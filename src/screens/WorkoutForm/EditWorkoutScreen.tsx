@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {WorkoutBoundary} from '../../components/workout/WorkoutBoundary';
 import {useServices} from '../../core/contexts';
+import {decodeSummaryPolyline} from '../../domain/polyline';
 import {isTrimmable} from '../../domain/trim';
 import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
@@ -20,6 +21,7 @@ function EditWorkoutForm({workout}: {workout: Workout}) {
   const athlete = useAthlete();
   const [initialValues] = useState(() => convertWorkoutToValues(workout, athlete.units));
   const hasMetricFields = !isTrimmable(workout);
+  const segments = workout.summaryPolyline ? decodeSummaryPolyline(workout.summaryPolyline) : [];
 
   const confirmPace = usePaceConfirmation();
 
@@ -42,6 +44,7 @@ function EditWorkoutForm({workout}: {workout: Workout}) {
       title={t('workoutDetail.edit')}
       submitLabel={t('workoutForm.saveChanges')}
       form={form}
+      map={{workoutId: workout.id, segments}}
       hasStartField={hasMetricFields && !workout.hasTrack}
       hasMetricFields={hasMetricFields}
     />

@@ -29,6 +29,7 @@ export function buildManualValues(
     effort: null,
     privacy,
     isMapHidden: false,
+    isMapWhole: false,
     isExcludedFromRecords: false,
     shoeId: null,
     startAtMs: minuteStartMs,

@@ -105,6 +105,7 @@ export function convertWorkoutToValues(workout: WorkoutFields, units: Units): Wo
   const distanceM = workout.distanceM ?? workout.retainedDistanceM ?? null;
   return {
     ...pick(workout, DETAIL_FIELDS),
+    isMapWhole: workout.isMapWhole ?? false,
     isExcludedFromRecords: workout.isExcludedFromRecords ?? false,
     isTitleEntered: !isCalculated(workout, 'title'),
     startAtMs: Date.parse(workout.startAt),
@@ -134,6 +135,7 @@ export function parseWorkoutValues(
   return {
     ...pick(values, DETAIL_FIELDS),
     title: values.title.trim(),
+    isMapWhole: values.isMapWhole,
     isExcludedFromRecords: values.isExcludedFromRecords,
     startAt: parseStart(values).startAt,
     movingS: parseDurationInput(values.duration),

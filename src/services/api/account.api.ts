@@ -1,3 +1,4 @@
+import type {User} from '../../domain/athlete';
 import type {ApiClient} from './apiClient';
 import type {Tokens} from './auth.api';
 import {sendRequest} from './requests';
@@ -26,4 +27,30 @@ export async function deleteAccount(
   body: Schemas['AccountDeletionRequest'],
 ): Promise<void> {
   await sendRequest(api, 'POST /account/deletion', {body});
+}
+
+export async function requestConfirmationCode(api: ApiClient, email: string): Promise<void> {
+  await sendRequest(api, 'POST /account/confirmation-code', {body: {email}});
+}
+
+export async function requestEmailChange(
+  api: ApiClient,
+  body: Schemas['EmailChangeRequest'],
+): Promise<void> {
+  await sendRequest(api, 'POST /account/email-change', {body});
+}
+
+export function confirmEmail(
+  api: ApiClient,
+  body: Schemas['EmailConfirmationRequest'],
+): Promise<User> {
+  return sendRequest(api, 'POST /account/email-confirmation', {body});
+}
+
+export async function requestClaimCode(api: ApiClient, email: string): Promise<void> {
+  await sendRequest(api, 'POST /account/claim-code', {body: {email}});
+}
+
+export function claimEmail(api: ApiClient, body: PasswordReset): Promise<Tokens> {
+  return sendRequest(api, 'POST /account/claim', {body});
 }

@@ -1,4 +1,4 @@
-import type {SharedWorkout, WorkoutComment} from '../../domain/community';
+import type {Audience, SharedWorkout, WorkoutComment} from '../../domain/community';
 import type {ApiClient} from './apiClient';
 import {
   type ApiRequest,
@@ -25,9 +25,13 @@ export function fetchSharedWorkouts(
 export function fetchSharedWorkout(
   api: ApiClient,
   workoutId: string,
+  audience?: Audience,
 ): Promise<SharedWorkout | null> {
   return resolveNotFoundAsNull(
-    sendRequest(api, 'GET /shared-workouts/{workout_id}', {path: {workout_id: workoutId}}),
+    sendRequest(api, 'GET /shared-workouts/{workout_id}', {
+      path: {workout_id: workoutId},
+      query: {audience},
+    }),
   );
 }
 

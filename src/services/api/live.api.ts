@@ -14,3 +14,7 @@ export function startLiveSession(
 export function buildEndLiveSessionRequest(sessionId: string): ApiRequest {
   return buildRequest('DELETE /live-sessions/{session_id}', {path: {session_id: sessionId}});
 }
+
+export function buildFinishLiveSessionRequest(sessionId: string): ApiRequest {
+  return buildRequest('POST /live-sessions/{session_id}/finish', {path: {session_id: sessionId}});
+}

@@ -5,7 +5,7 @@ import {describeError} from '../../core/errorText';
 import {i18n} from '../../core/i18n';
 import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
-import {type LiveSession, startLiveSession} from '../api/live.api';
+import {buildFinishLiveSessionRequest, type LiveSession, startLiveSession} from '../api/live.api';
 import type {CoreServices} from '../coreServices';
 import {PositionSocket} from './PositionSocket';
 import {findStoredSession, storeSession} from './sessionStorage';
@@ -31,6 +31,7 @@ export class LiveBroadcast {
   private session: LiveSession | null = null;
   private isLoadingSession = false;
   private hasPostedPosition = false;
+  private hasReportedFinish = false;
   private isStopped = false;
 
   constructor(
@@ -53,6 +54,7 @@ export class LiveBroadcast {
         if (!this.hasPostedPosition) {
           this.postPosition();
         }
+        this.reportFinish();
       }),
     ]);
     this.handleInterval();
@@ -62,6 +64,17 @@ export class LiveBroadcast {
     this.isStopped = true;
     this.unsubscribe();
     this.socket.closeConnection();
+  }
+
+  /** Positions stop at Finish, which viewers would otherwise take for a lost signal. */
+  private reportFinish(): void {
+    const {cache, recorder} = this.services;
+    if (recorder.store.getState()?.status !== 'finished') {
+      this.hasReportedFinish = false;
+    } else if (this.session && !this.hasReportedFinish) {
+      this.hasReportedFinish = true;
+      cache.enqueueRequest(buildFinishLiveSessionRequest(this.session.id));
+    }
   }
 
   private handleInterval(): void {
@@ -101,6 +114,7 @@ export class LiveBroadcast {
       if (!this.isStopped) {
         this.session = session;
         this.listener.onStateChange({session});
+        this.reportFinish();
         await storeSession(database, session);
       }
     } catch (error) {

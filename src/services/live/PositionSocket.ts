@@ -21,8 +21,10 @@ export class PositionSocket {
   private readonly socket: Socket;
   private sessionId: string | null = null;
   private bufferedPosition: LivePosition | null = null;
+  private readonly onConnectionChange: Dependencies['onConnectionChange'];
 
   constructor({url, tokens, onConnectionChange, onDenied}: Dependencies) {
+    this.onConnectionChange = onConnectionChange;
     this.socket = io(url, {
       transports: ['websocket'],
       autoConnect: false,
@@ -55,6 +57,10 @@ export class PositionSocket {
   }
 
   postPosition(position: LivePosition): void {
+    // The previous position was never stored, so viewers are not up to date.
+    if (this.bufferedPosition) {
+      this.onConnectionChange(false);
+    }
     this.bufferedPosition = position;
     this.flushBuffer();
   }
@@ -62,11 +68,16 @@ export class PositionSocket {
   private flushBuffer(): void {
     const position = this.bufferedPosition;
     if (position && this.socket.connected) {
-      this.socket.emit('live:position', {sessionId: this.sessionId, ...position}, () => {
-        if (this.bufferedPosition === position) {
-          this.bufferedPosition = null;
-        }
-      });
+      this.socket.emit(
+        'live:position',
+        {sessionId: this.sessionId, ...position},
+        (result: string) => {
+          if (result === 'stored' && this.bufferedPosition === position) {
+            this.bufferedPosition = null;
+            this.onConnectionChange(true);
+          }
+        },
+      );
     }
   }
 }

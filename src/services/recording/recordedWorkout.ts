@@ -10,7 +10,10 @@ import type {Recording} from './Recording';
 
 /** What the user enters on the Save screen. `distanceM` is for activities without GPS. */
 export type WorkoutDetails = Pick<WorkoutFields, 'title'> & {isTitleEntered?: boolean} & Partial<
-    Pick<WorkoutFields, 'notes' | 'effort' | 'privacy' | 'isMapHidden' | 'shoeId' | 'distanceM'>
+    Pick<
+      WorkoutFields,
+      'notes' | 'effort' | 'privacy' | 'isMapHidden' | 'isMapWhole' | 'shoeId' | 'distanceM'
+    >
   >;
 
 export function buildRecordedWorkout(

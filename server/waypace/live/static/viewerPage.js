@@ -13,6 +13,11 @@ const STATUSES = {
     message:
       'Nothing has arrived for over 10 minutes. The phone may be out of coverage or battery.',
   },
+  finished: {
+    label: 'Finished',
+    tone: 'success',
+    message: 'The workout is finished, so the position no longer updates.',
+  },
   reconnecting: {
     label: 'Reconnecting',
     tone: 'warning',

@@ -26,6 +26,13 @@ h2 {
   font-size: 17px;
   font-weight: 600;
 }
+.page-title {
+  padding: 16px 8px 4px;
+  color: #ffffff;
+}
+p a {
+  color: var(--primary);
+}
 .muted {
   color: var(--text-muted);
 }
