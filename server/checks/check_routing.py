@@ -23,7 +23,7 @@ MIN_LEG_PASS_RATE = 0.95
 LOOP_REQUEST_COUNT = 50
 MAX_LOOP_ERROR = 0.05
 MAX_REPEATED_FRACTION = 0.2
-MIN_LOOP_PASS_RATE = 0.9
+MIN_LOOP_PASS_RATE = 0.96
 
 
 def check_legs(settings: MapSettings, reference_path: Path) -> list[bool]:

@@ -7,14 +7,17 @@ import numpy as np
 
 from waypace.kit.settings import MapSettings
 from waypace.maps.importing.region_import import get_region_path, import_region
+from waypace.maps.regions import UnusableRegionError, open_region
 
 SAMPLE_EXTRACT_PATH = Path(__file__).parent / "sample_map" / "helsinki.osm.pbf"
 
 
 def import_sample_region(settings: MapSettings) -> Path:
-    """Return the path of the sample region, after importing it if it is missing."""
+    """Return the path of the sample region, after importing it if it is missing or outdated."""
     region_path = get_region_path(settings, SAMPLE_EXTRACT_PATH)
-    if not region_path.exists():
+    try:
+        open_region(region_path)
+    except UnusableRegionError:
         with TemporaryDirectory() as temporary_directory:
             tile_path = Path(temporary_directory) / "N60E024.hgt"
             tile_path.write_bytes(build_synthetic_tile())

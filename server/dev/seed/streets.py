@@ -2,6 +2,8 @@
 
 import math
 import random
+from functools import cache
+from pathlib import Path
 
 import numpy as np
 
@@ -10,9 +12,10 @@ from waypace.kit.settings import MapSettings
 from waypace.maps.elevation import sample_terrain_m
 from waypace.maps.measurement import round_coordinates
 from waypace.maps.projection import project_coordinates
-from waypace.maps.regions import open_region
+from waypace.maps.regions import Region, open_region
+from waypace.maps.routing.legs import snap_coordinate
 from waypace.maps.routing.loops import generate_loops
-from waypace.maps.routing.snapping import snap_point
+from waypace.maps.schemas import LoopRequest, Waypoint
 
 # Longer loops all follow the edge of the small sample.
 MAX_LAP_DISTANCE_M = 3_800
@@ -28,19 +31,26 @@ START_COORDINATES = (
 )
 
 
+@cache
+def open_sample_region(map_data_directory: Path) -> Region:
+    return open_region(import_sample_region(MapSettings(map_data_directory=map_data_directory)))
+
+
 def build_street_path(
     settings: MapSettings, *, distance_m: float, seed: int
 ) -> list[tuple[float, float, float]]:
     """Return a closed path of (lat, lng, alt_m) within 5% of `distance_m`, in one or more laps."""
-    region = open_region(import_sample_region(settings))
+    region = open_sample_region(settings.map_data_directory)
     generator = random.Random(seed)
     lap_count = math.ceil(distance_m / MAX_LAP_DISTANCE_M)
     for _ in range(MAX_ATTEMPT_COUNT):
-        start_point = project_coordinates(generator.choice(START_COORDINATES))
-        start = snap_point((region,), start_point)[region]
-        loops = generate_loops(
-            region, start, distance_m=distance_m / lap_count, seed=generator.getrandbits(31)
+        lat, lng = snap_coordinate((region,), np.array(generator.choice(START_COORDINATES)))
+        request = LoopRequest.model_construct(
+            start=Waypoint(lat=lat, lng=lng),
+            distance_m=distance_m / lap_count,
+            seed=generator.getrandbits(31),
         )
+        loops = generate_loops(region, np.array([lat, lng]), request, max_count=1)
         if loops:
             coordinates = round_coordinates(np.vstack([loops[0]] * lap_count))
             altitudes_m = sample_terrain_m((region,), project_coordinates(coordinates))

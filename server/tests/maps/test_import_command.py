@@ -1,10 +1,14 @@
 import gzip
+import re
+from pathlib import Path
 
 import pytest
 from typer.testing import CliRunner
 
 from tests.maps.builders import build_highway, build_tile, build_way, request_snap, write_extract
 from waypace.cli import app as cli_app
+from waypace.maps.regions import load_regions
+from waypace.maps.valhalla_config import build_config_json
 
 FLAT_TILE = build_tile(lambda north_m: 100)
 
@@ -110,3 +114,36 @@ async def test_skips_an_unreadable_region_file(client, run_import, extract_path,
     (settings.map_data_directory / "damaged.region").write_bytes(b"damaged")
 
     assert await get_straight_reason(client) is None
+
+
+def test_names_an_outdated_region_and_its_command(settings, caplog):
+    settings.map_data_directory.mkdir()
+    (settings.map_data_directory / "madrid.region").write_bytes(b"format version 1")
+
+    load_regions(settings)
+
+    assert "madrid.region has an outdated format" in caplog.text
+    assert "waypace import-map madrid.osm.pbf" in caplog.text
+
+
+def test_a_second_import_deletes_the_first(run_import, extract_path, settings):
+    run_import(extract_path)
+
+    run_import(extract_path)
+
+    assert len(list(settings.map_data_directory.glob("town.region-*"))) == 1
+
+
+async def test_a_moved_map_directory_still_routes(client, run_import, extract_path, settings):
+    run_import(extract_path)
+
+    directory = settings.map_data_directory
+    settings.map_data_directory = directory.rename(directory.with_name("moved"))
+
+    assert await get_straight_reason(client) is None
+
+
+def test_valhalla_is_given_only_paths_and_sockets_inside_the_region():
+    config_json = build_config_json(Path("/maps/town"))
+
+    assert set(re.findall(r'"(?:\w+://)?(/\w+/?\w*)|"(tcp:)', config_json)) == {("/maps/town", "")}

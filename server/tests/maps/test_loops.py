@@ -2,11 +2,18 @@ from itertools import combinations, pairwise
 
 import pytest
 
-from tests.maps.builders import build_highway, build_street_grid, build_waypoint, decode_positions
+from tests.maps.builders import (
+    build_highway,
+    build_street_grid,
+    build_tile,
+    build_way,
+    build_waypoint,
+    decode_positions,
+)
 
 
-async def request_loops(client, *, start=(30, 10), distance_m=4000, seed=0):
-    body = {"start": build_waypoint(start), "distanceM": distance_m, "seed": seed}
+async def request_loops(client, *, start=(30, 10), distance_m=4000, seed=0, **fields):
+    body = {"start": build_waypoint(start), "distanceM": distance_m, "seed": seed, **fields}
     response = await client.post("/routes/loops", json=body)
     return response.raise_for_status().json()
 
@@ -72,4 +79,51 @@ async def test_gives_the_reason_when_there_is_no_loop(client, import_ways, start
 
     result = await request_loops(client, start=start)
 
-    assert result == {"loops": [], "failureReason": expected_reason}
+    assert (result["loops"], result["failureReason"]) == ([], expected_reason)
+
+
+def test_loops_have_no_spurs(grid_loops):
+    segment_lists = [list_segments(loop) for loop in grid_loops]
+
+    assert not any(
+        first == second for segments in segment_lists for first, second in pairwise(segments)
+    )
+
+
+@pytest.mark.parametrize(("terrain", "is_gain_expected"), [("flat", False), ("hilly", True)])
+async def test_follows_the_requested_terrain(client, import_ways, terrain, is_gain_expected):
+    tile = build_tile(lambda north_m: max(0, north_m - 300) / 10)
+    import_ways(*build_street_grid(radius_m=1200), tile=tile)
+
+    result = await request_loops(client, terrain=terrain)
+
+    assert (result["loops"][0]["elevGainM"] > 20) == is_gain_expected
+
+
+@pytest.mark.parametrize("side", [-1, 1])
+async def test_prefers_the_side_with_a_park(client, import_ways, side):
+    corners = [(150, -1250), (1250, -1250), (1250, 1250), (150, 1250), (150, -1250)]
+    park = build_way(*((side * east_m, north_m) for east_m, north_m in corners), leisure="park")
+    import_ways(*build_street_grid(radius_m=1200), park)
+
+    result = await request_loops(client)
+
+    positions = decode_positions(result["loops"][0]["polyline"])
+    assert sum(side * east_m for east_m, _ in positions) / len(positions) > 200
+
+
+async def test_offers_laps_of_a_shorter_ring(client, import_ways):
+    import_ways(build_highway((0, 0), (500, 0), (500, 500), (0, 500), (0, 0)))
+
+    [laps] = (await request_loops(client))["alternatives"]
+
+    assert (laps["lapCount"], round(laps["distanceM"], -1)) == (2, 4000)
+
+
+async def test_offers_out_and_back_on_a_single_way(client, import_ways):
+    import_ways(build_highway((0, 0), (3000, 0)))
+
+    [route] = (await request_loops(client))["alternatives"]
+
+    assert route["lapCount"] is None
+    assert decode_positions(route["polyline"]) == [(30, 0), (2030, 0), (30, 0)]

@@ -1,6 +1,12 @@
 import pytest
 
-from tests.maps.builders import build_highway, build_waypoint, decode_positions, request_snap
+from tests.maps.builders import (
+    build_highway,
+    build_street_grid,
+    build_waypoint,
+    decode_positions,
+    request_snap,
+)
 
 DIRECT_POSITIONS = [(0, 0), (500, 0), (1000, 0)]
 DETOUR_POSITIONS = [(0, 0), (0, 600), (1000, 600), (1000, 0)]
@@ -90,11 +96,11 @@ async def test_finds_a_crossing_far_from_both_waypoints(client, import_ways):
 
 
 async def test_ignores_a_small_isolated_way(client, import_ways):
-    import_ways(build_highway((0, 0), (2000, 0)), build_highway((100, 30), (150, 30)))
+    import_ways(*build_street_grid(radius_m=900), build_highway((110, 20), (170, 20)))
 
-    route = await request_snap(client, (120, 30), (900, 0))
+    route = await request_snap(client, (130, 20), (200, 0))
 
-    assert decode_positions(route["polyline"]) == [(120, 0), (900, 0)]
+    assert decode_positions(route["polyline"]) == [(130, 0), (200, 0)]
 
 
 @pytest.mark.parametrize(

@@ -17,7 +17,8 @@ async def fetch_tile(client, path=f"light/{TILE_PATH}"):
 
 
 def list_colors(tile):
-    return [element.get("stroke") or element.get("fill") for element in tile]
+    elements = [tile[0], *tile.iter("{*}path")]
+    return [element.get("stroke") or element.get("fill") for element in elements]
 
 
 @pytest.mark.parametrize(
@@ -43,7 +44,7 @@ async def test_draws_the_layers_in_order(anonymous_client, import_ways, theme, e
 async def test_draws_the_sea_on_the_right_of_a_clipped_coastline(anonymous_client, import_ways):
     import_ways(DIAGONAL_STREET, build_way((0, -2900), (0, 2900), natural="coastline"))
 
-    _, water, _ = await fetch_tile(anonymous_client)
+    water, _ = (await fetch_tile(anonymous_client)).iter("{*}path")
 
     sea = shapely.Polygon(np.array(water.get("d")[1:].split(), dtype=int).reshape(-1, 2))
     assert shapely.contains_xy(sea, [100, 4000], 2000).tolist() == [False, True]
@@ -61,3 +62,14 @@ async def test_serves_a_cacheable_svg(anonymous_client):
 
     assert response.headers["Content-Type"] == "image/svg+xml"
     assert response.headers["Cache-Control"] == "public, max-age=3600"
+
+
+@pytest.mark.parametrize(("end_m", "expected_mask_count"), [(3000, 0), (400, 2)])
+async def test_fades_a_region_only_at_its_edge(
+    anonymous_client, import_ways, end_m, expected_mask_count
+):
+    import_ways(build_highway((-3000, -3000), (end_m, end_m)))
+
+    tile = await fetch_tile(anonymous_client)
+
+    assert len(list(tile.iter("{*}mask"))) == expected_mask_count

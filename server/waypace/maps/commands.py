@@ -1,3 +1,4 @@
+import sqlite3
 from pathlib import Path
 from typing import Annotated
 
@@ -6,6 +7,7 @@ import typer
 from waypace.kit.settings import MapSettings
 from waypace.maps.importing.errors import MapImportError
 from waypace.maps.importing.region_import import import_region
+from waypace.maps.regions import load_regions
 
 app = typer.Typer()
 
@@ -41,7 +43,9 @@ def import_map(
                 tile_paths,
                 report_progress=lambda percent: progress_bar.update(percent - progress_bar.pos),
             )
-    except (MapImportError, OSError) as error:
+    except (MapImportError, OSError, sqlite3.Error) as error:
         typer.echo(f"Error: {error}. No region was changed.", err=True)
         raise typer.Exit(1) from error
     typer.echo(f"Wrote {region_path}, {'with' if tile_paths else 'without'} elevation.")
+    # This logs each other region that must be rebuilt.
+    load_regions(MapSettings())

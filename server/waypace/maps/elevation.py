@@ -1,11 +1,14 @@
 """The elevation along a polyline, from the terrain of the imported regions."""
 
 import math
+from collections.abc import Sequence
+from itertools import product
 
 import numpy as np
 import shapely
 from scipy.ndimage import label
 
+from waypace.maps.feature_store import StructureLayer
 from waypace.maps.projection import (
     BoolArray,
     calculate_bounds,
@@ -39,7 +42,7 @@ def calculate_elevations_m(
     is_void = np.isnan(terrain_m)
     if is_void.mean() > 0.5 or count_longest_run(is_void) * spacing_m > MAX_VOID_LENGTH_M:
         return None
-    is_on_ground = ~is_void & ~detect_structures(regions, samples)
+    is_on_ground = ~is_void & ~detect_structures(regions, samples, ["bridges", "tunnels"])
     if not is_on_ground.any():
         return np.full(sample_count, terrain_m[~is_void][0])
     elevations_m = np.interp(
@@ -50,12 +53,12 @@ def calculate_elevations_m(
 
 
 def sample_terrain_m(regions: Regions, points: FloatArray) -> FloatArray:
-    coordinates = unproject_points(points)
     elevations_m = np.full(len(points), np.nan)
     for region in regions:
-        for grid in region.terrain_grids:
-            is_missing = np.isnan(elevations_m)
-            elevations_m[is_missing] = grid.sample_elevations_m(coordinates[is_missing])
+        is_missing = np.isnan(elevations_m)
+        if region.has_elevation and is_missing.any():
+            coordinates = unproject_points(points[is_missing])
+            elevations_m[is_missing] = region.engine.sample_heights_m(coordinates)
     return elevations_m
 
 
@@ -64,14 +67,16 @@ def count_longest_run(mask: BoolArray) -> int:
     return int(np.bincount(run_labels)[1:].max(initial=0))
 
 
-def detect_structures(regions: Regions, points: FloatArray) -> BoolArray:
-    """Return which points are on a bridge or in a tunnel."""
+def detect_structures(
+    regions: Regions, points: FloatArray, layers: Sequence[StructureLayer]
+) -> BoolArray:
+    """Return which points are on a way of one of `layers`."""
     tolerance = STRUCTURE_TOLERANCE_M * float(calculate_units_per_meter(points[0]))
     bounds = calculate_bounds(points, tolerance)
     point_tree = shapely.STRtree(np.asarray(shapely.points(points)))
     is_on_structure = np.zeros(len(points), dtype=np.bool_)
-    for region in regions:
-        structures = region.structures.read_geometries(region.structures.find_intersecting(bounds))
+    for region, layer in product(regions, layers):
+        _, structures = region.features.find_features(layer, bounds)
         _, point_indexes = point_tree.query(structures, "dwithin", tolerance)
         is_on_structure[point_indexes] = True
     return is_on_structure

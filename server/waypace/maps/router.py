@@ -2,7 +2,7 @@ import asyncio
 from concurrent.futures import ThreadPoolExecutor
 from typing import Annotated
 
-from fastapi import APIRouter, Depends, Path, Request, Response
+from fastapi import APIRouter, Depends, Path, Query, Request, Response
 
 from waypace.auth.dependencies import CurrentUser
 from waypace.kit.database import DbSession
@@ -11,18 +11,33 @@ from waypace.kit.settings import AppSettings
 from waypace.maps import service
 from waypace.maps.basemap_style import MapTheme
 from waypace.maps.regions import load_regions
-from waypace.maps.schemas import LoopRequest, LoopResponse, SnapRequest, SnapResponse
+from waypace.maps.schemas import (
+    CoveredRegion,
+    LoopRequest,
+    LoopResponse,
+    Place,
+    PlaceQuery,
+    RouteTurns,
+    ShortestPath,
+    ShortestPathRequest,
+    SnapRequest,
+    SnapResponse,
+    TurnsRequest,
+)
 from waypace.maps.tiles import render_tile
 from waypace.users.models import User
 
 SNAP_LIMIT_PER_USER = "300/minute"
 LOOP_LIMIT_PER_USER = "60/minute"
+TURNS_LIMIT_PER_USER = "60/minute"
+PLACE_LIMIT_PER_USER = "300/minute"
 TILE_LIMIT_PER_ADDRESS = "3000/minute"
 MAX_TILE_ZOOM = 18
 
 # Small separate pools bound the memory in use, and keep slow loops from delaying the other work.
 SNAP_EXECUTOR = ThreadPoolExecutor(max_workers=2)
 LOOP_EXECUTOR = ThreadPoolExecutor(max_workers=1)
+TURNS_EXECUTOR = ThreadPoolExecutor(max_workers=2)
 TILE_EXECUTOR = ThreadPoolExecutor(max_workers=1)
 
 TileIndex = Annotated[int, Path(ge=0, lt=2**MAX_TILE_ZOOM)]
@@ -59,6 +74,47 @@ async def generate_route_loops(
 ) -> LoopResponse:
     await rate_limiter.enforce_limit(LOOP_LIMIT_PER_USER, action="generate_loops", subject=user.id)
     return await asyncio.wrap_future(LOOP_EXECUTOR.submit(service.find_loops, settings, body))
+
+
+@router.post("/routes/turns")
+async def find_route_turns(
+    body: TurnsRequest, user: DetachedUser, settings: AppSettings, rate_limiter: AppRateLimiter
+) -> RouteTurns:
+    """The turns of any polyline. The caller sends it, so they reveal nothing that it lacks."""
+    await rate_limiter.enforce_limit(TURNS_LIMIT_PER_USER, action="find_turns", subject=user.id)
+    return await asyncio.wrap_future(
+        TURNS_EXECUTOR.submit(service.find_route_turns, settings, body.polyline)
+    )
+
+
+@router.post("/routes/shortest-path")
+async def find_shortest_path(
+    body: ShortestPathRequest,
+    user: DetachedUser,
+    settings: AppSettings,
+    rate_limiter: AppRateLimiter,
+) -> ShortestPath | None:
+    """Null where no way joins the two positions."""
+    await rate_limiter.enforce_limit(TURNS_LIMIT_PER_USER, action="find_path", subject=user.id)
+    return await asyncio.wrap_future(
+        SNAP_EXECUTOR.submit(service.find_shortest_path, settings, body)
+    )
+
+
+@router.get("/maps/places")
+async def search_places(
+    query: Annotated[PlaceQuery, Query()],
+    user: DetachedUser,
+    settings: AppSettings,
+    rate_limiter: AppRateLimiter,
+) -> list[Place]:
+    await rate_limiter.enforce_limit(PLACE_LIMIT_PER_USER, action="search_places", subject=user.id)
+    return await asyncio.wrap_future(SNAP_EXECUTOR.submit(service.search_places, settings, query))
+
+
+@router.get("/maps/regions", dependencies=[Depends(get_detached_user)])
+async def list_covered_regions(settings: AppSettings) -> list[CoveredRegion]:
+    return await asyncio.wrap_future(SNAP_EXECUTOR.submit(service.list_covered_regions, settings))
 
 
 @router.get(

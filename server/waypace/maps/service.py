@@ -5,21 +5,36 @@ from collections.abc import Sequence
 import numpy as np
 from fastapi.concurrency import run_in_threadpool
 
+from waypace.kit.errors import InvalidFieldError
 from waypace.kit.settings import MapSettings
-from waypace.maps.measurement import measure_leg, measure_polyline
+from waypace.maps.engine import Costing
+from waypace.maps.measurement import measure_leg, measure_polyline, round_coordinates
+from waypace.maps.place_search import find_matching_places
 from waypace.maps.places import find_place_name
-from waypace.maps.projection import project_coordinates
-from waypace.maps.regions import load_regions
-from waypace.maps.routing.legs import route_legs
+from waypace.maps.projection import project_coordinates, unproject_points
+from waypace.maps.regions import Regions, load_regions, select_covering_regions
+from waypace.maps.routing.legs import route_leg, route_legs
+from waypace.maps.routing.loop_alternatives import generate_laps, generate_out_and_back
 from waypace.maps.routing.loops import generate_loops
-from waypace.maps.routing.snapping import is_inside_regions, snap_point
+from waypace.maps.routing.turns import find_turns
 from waypace.maps.schemas import (
+    CoveredRegion,
+    LoopAlternative,
     LoopRequest,
     LoopResponse,
     MeasuredPolyline,
+    Place,
+    PlaceQuery,
+    RouteTurns,
+    ShortestPath,
+    ShortestPathRequest,
     SnapResponse,
     Waypoint,
 )
+from waypace.tracks.geo import FloatArray, calculate_length_m
+from waypace.tracks.summary_polyline import decode_valid_segments
+
+MAX_TURNS_DISTANCE_M = 1_000_000
 
 
 class PolylineDescription(MeasuredPolyline):
@@ -50,14 +65,72 @@ def snap_waypoints(settings: MapSettings, waypoints: Sequence[Waypoint]) -> Snap
 
 def find_loops(settings: MapSettings, request: LoopRequest) -> LoopResponse:
     regions = load_regions(settings)
-    point = project_coordinates((request.start.lat, request.start.lng))
-    positions = snap_point(regions, point)
-    for region, start in positions.items():
-        if loops := generate_loops(region, start, distance_m=request.distance_m, seed=request.seed):
+    coordinate = np.array([request.start.lat, request.start.lng])
+    covering_regions = select_covering_regions(regions, project_coordinates(coordinate))
+    if not covering_regions:
+        return LoopResponse(loops=[], failure_reason="outside_map")
+    starts = [
+        (region, start)
+        for region in covering_regions
+        if (start := region.engine.snap_coordinate(coordinate)) is not None
+    ]
+    if not starts:
+        return LoopResponse(loops=[], failure_reason="no_way_nearby")
+    for region, start in starts:
+        if loops := generate_loops(region, start, request):
             measured_loops = [measure_polyline(regions, loop) for loop in loops]
             return LoopResponse(loops=measured_loops, failure_reason=None)
-    if positions:
-        return LoopResponse(loops=[], failure_reason="no_loop_of_distance")
-    if is_inside_regions(regions, point):
-        return LoopResponse(loops=[], failure_reason="no_way_nearby")
-    return LoopResponse(loops=[], failure_reason="outside_map")
+    alternatives = [
+        LoopAlternative(
+            **dict(measure_polyline(regions, route.coordinates)), lap_count=route.lap_count
+        )
+        for generate_route in (generate_laps, generate_out_and_back)
+        if (route := generate_route(*starts[0], request))
+    ]
+    return LoopResponse(loops=[], failure_reason="no_loop_of_distance", alternatives=alternatives)
+
+
+def find_route_turns(settings: MapSettings, encoded_polyline: str) -> RouteTurns:
+    segments = decode_valid_segments(encoded_polyline)
+    if not segments or calculate_length_m(segments[0]) > MAX_TURNS_DISTANCE_M:
+        raise InvalidFieldError(
+            "polyline",
+            f"polyline must be an encoded polyline of at most {MAX_TURNS_DISTANCE_M} m",
+            code="bad_polyline",
+        )
+    return find_turns_both_ways(load_regions(settings), segments[0])
+
+
+def find_turns_both_ways(regions: Regions, coordinates: FloatArray) -> RouteTurns:
+    return RouteTurns(
+        forward=find_turns(regions, coordinates), backward=find_turns(regions, coordinates[::-1])
+    )
+
+
+def find_shortest_path(settings: MapSettings, request: ShortestPathRequest) -> ShortestPath | None:
+    regions = load_regions(settings)
+    ends = np.array([(waypoint.lat, waypoint.lng) for waypoint in (request.start, request.end)])
+    leg = route_leg(regions, ends, Costing(street_factor=1, busy_road_factor=1))
+    if leg.straight_reason:
+        return None
+    coordinates = round_coordinates(leg.coordinates)
+    return ShortestPath(
+        **dict(measure_polyline(regions, coordinates)),
+        turns=find_turns_both_ways(regions, coordinates),
+    )
+
+
+def search_places(settings: MapSettings, query: PlaceQuery) -> list[Place]:
+    center = project_coordinates((query.lat, query.lng))
+    return find_matching_places(load_regions(settings), query.text, center)
+
+
+def list_covered_regions(settings: MapSettings) -> list[CoveredRegion]:
+    covered_regions = []
+    for region in sorted(load_regions(settings), key=lambda region: region.name):
+        corners = unproject_points(region.bounds.reshape(2, 2)).round(5)
+        south_west, north_east = (Waypoint(lat=lat, lng=lng) for lat, lng in corners)
+        covered_regions.append(
+            CoveredRegion(name=region.name, south_west=south_west, north_east=north_east)
+        )
+    return covered_regions

@@ -4,30 +4,20 @@ from collections.abc import Mapping
 
 Tags = Mapping[str, str]
 
-# Cost per metre. The path search requires that no factor is below 1.
-COST_FACTORS = {
-    "footway": 1.0,
-    "path": 1.0,
-    "pedestrian": 1.0,
-    "track": 1.0,
-    "living_street": 1.05,
-    "cycleway": 1.1,
-    "residential": 1.1,
-    "bridleway": 1.15,
-    "service": 1.15,
-    "unclassified": 1.15,
-    "road": 1.2,
-    "tertiary": 1.2,
-    "secondary": 1.3,
-    "platform": 1.4,
-    "primary": 1.4,
-    "steps": 1.4,
-    "trunk": 2.0,
+# Valhalla has pedestrian cost factors for only a few kinds of way, so each of our classes is
+# written as one of them. `engine.build_costing` sets the factors.
+PATH_TAGS = {"highway": "footway"}
+STEPS_TAGS = {"highway": "steps"}
+STREET_TAGS = {"highway": "service"}
+BUSY_ROAD_TAGS = {"highway": "service", "service": "alley"}
+ENCLOSED_TAGS = {"highway": "service", "service": "driveway"}
+GRAPH_TAGS_BY_HIGHWAY = {
+    **dict.fromkeys(["footway", "path", "pedestrian", "track", "cycleway", "bridleway"], PATH_TAGS),
+    **dict.fromkeys(["living_street", "residential", "service", "unclassified"], STREET_TAGS),
+    **dict.fromkeys(["road", "tertiary"], STREET_TAGS),
+    **dict.fromkeys(["secondary", "primary", "trunk", "platform"], BUSY_ROAD_TAGS),
+    "steps": STEPS_TAGS,
 }
-# For any other kind of highway that explicitly allows pedestrians.
-DEFAULT_COST_FACTOR = 1.5
-# There is no GPS signal in a tunnel or indoors.
-ENCLOSED_COST_FACTOR = 3
 EXCLUDED_HIGHWAYS = {"motorway", "construction", "proposed", "abandoned", "razed"}
 ALLOWED_ACCESS = {"yes", "designated", "permissive", "official", "destination"}
 DENIED_ACCESS = {"no", "private", "military", "permit", "customers", "use_sidepath"}
@@ -51,7 +41,7 @@ def is_bridge(tags: Tags) -> bool:
     return tags.get("bridge", "no") != "no"
 
 
-def get_cost_factor(tags: Tags) -> float | None:
+def build_graph_tags(tags: Tags) -> dict[str, str] | None:
     """Return None for a way that is closed to pedestrians."""
     highway = get_highway_class(tags)
     if not highway or highway in EXCLUDED_HIGHWAYS:
@@ -59,12 +49,17 @@ def get_cost_factor(tags: Tags) -> float | None:
     if is_foot_access_denied(tags) or tags.get("sac_scale") in ALPINE_GRADES:
         return None
     is_for_vehicles = tags.get("motorroad") == "yes" or (highway == "service" and is_tunnel(tags))
-    needs_permission = is_for_vehicles or highway not in COST_FACTORS
+    needs_permission = is_for_vehicles or highway not in GRAPH_TAGS_BY_HIGHWAY
     if needs_permission and tags.get("foot") not in ALLOWED_ACCESS:
         return None
-    cost_factor = COST_FACTORS.get(highway, DEFAULT_COST_FACTOR)
-    is_enclosed = is_tunnel(tags) or tags.get("indoor", "no") != "no"
-    return cost_factor * ENCLOSED_COST_FACTOR if is_enclosed else cost_factor
+    # There is no GPS signal in a tunnel or indoors.
+    if is_tunnel(tags) or tags.get("indoor", "no") != "no":
+        class_tags = ENCLOSED_TAGS
+    elif tags.get("footway") == "sidewalk":
+        class_tags = STREET_TAGS
+    else:
+        class_tags = GRAPH_TAGS_BY_HIGHWAY.get(highway, BUSY_ROAD_TAGS)
+    return class_tags | {key: tags[key] for key in ("name", "bridge", "tunnel") if key in tags}
 
 
 def is_blocking_barrier(tags: Tags) -> bool:

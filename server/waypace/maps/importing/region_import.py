@@ -1,23 +1,32 @@
+import os
+import shutil
+import sqlite3
 from collections.abc import Callable, Sequence
+from contextlib import closing
 from pathlib import Path
+from uuid import uuid4
 
-import numpy as np
-import shapely
-from shapely.geometry.base import BaseGeometry
+import osmium
 
 from waypace.kit.settings import MapSettings
-from waypace.maps.array_archive import Arrays, add_prefix, pack_blobs, write_array_archive
-from waypace.maps.basemap_style import LAYER_STYLES
-from waypace.maps.geometry_table import GeometryArray, build_geometry_table
+from waypace.maps.feature_store import FEATURE_FILE_NAME
 from waypace.maps.importing.errors import MapImportError
-from waypace.maps.importing.extract import Extract, Place
-from waypace.maps.importing.network import build_edge_table
-from waypace.maps.importing.osm_reader import read_extract
-from waypace.maps.importing.sea import build_sea_polygons
-from waypace.maps.importing.srtm import read_terrain_grid
-from waypace.maps.projection import calculate_bounds, project_coordinates
-from waypace.maps.regions import FORMAT_VERSION, REGION_SUFFIX
-from waypace.tracks.geo import FloatArray
+from waypace.maps.importing.feature_writer import FeatureWriter
+from waypace.maps.importing.graph import build_graph
+from waypace.maps.importing.osm_reader import count_ways, read_features
+from waypace.maps.importing.sea import write_sea
+from waypace.maps.importing.srtm import write_elevation_tiles
+from waypace.maps.importing.walkable_extract import WalkableExtract
+from waypace.maps.regions import REGION_SUFFIX
+
+FEATURES_END_PERCENT = 65
+GRAPH_START_PERCENT = 70
+WALKABLE_EXTRACT_NAME = "walkable.osm.pbf"
+# By default, osmium decodes about 150 MB ahead of its reader. Only the environment changes that.
+OSMIUM_LIMITS = {
+    "OSMIUM_POOL_THREADS": "1",
+    **{f"OSMIUM_MAX_{name}_QUEUE_SIZE": "2" for name in ("INPUT", "OSMDATA", "OUTPUT", "WORK")},
+}
 
 
 def get_region_path(settings: MapSettings, extract_path: Path) -> Path:
@@ -31,62 +40,64 @@ def import_region(
     *,
     report_progress: Callable[[int], None] = lambda percent: None,
 ) -> Path:
-    """Return the path of the region file, which is written only after every input has been read."""
-    extract = read_extract(extract_path, lambda fraction: report_progress(int(75 * fraction)))
-    if not extract.ways:
-        raise MapImportError(f"{extract_path.name} contains no walkable way")
-    edge_table = build_edge_table(extract.ways, extract.blocked_node_ids)
-    report_progress(85)
-    bounds = calculate_bounds(edge_table["bounds"].reshape(-1, 2))
-    arrays = {
-        "format_version": np.array(FORMAT_VERSION),
-        "bounds": bounds,
-        **build_terrain_arrays(tile_paths, bounds),
-        **add_prefix("edges", edge_table),
-        **add_prefix("structures", build_geometry_table(project_geometries(extract.structures))),
-        **add_prefix("places", build_place_table(extract.places)),
-        **add_prefix("basemap", build_basemap_tables(extract, bounds)),
-    }
-    report_progress(95)
+    """Return the path of the region's link, which changes only once the region is complete."""
     region_path = get_region_path(settings, extract_path)
-    region_path.parent.mkdir(parents=True, exist_ok=True)
-    write_array_archive(region_path, arrays)
-    report_progress(100)
+    directory = region_path.with_name(f"{region_path.name}-{uuid4().hex[:8]}").resolve()
+    directory.mkdir(parents=True)
+    try:
+        write_features(extract_path, tile_paths, directory, report_progress)
+        build_graph(
+            directory / WALKABLE_EXTRACT_NAME,
+            directory,
+            lambda fraction: report_progress(
+                int(GRAPH_START_PERCENT + (100 - GRAPH_START_PERCENT) * fraction)
+            ),
+        )
+        (directory / WALKABLE_EXTRACT_NAME).unlink()
+    except BaseException:
+        shutil.rmtree(directory)
+        raise
+    publish_region(region_path, directory)
     return region_path
 
 
-def project_geometries(geometries: list[BaseGeometry]) -> GeometryArray:
-    return shapely.transform(
-        np.array(geometries, dtype=object),
-        lambda locations: project_coordinates(locations[:, ::-1]),
-    )
+def write_features(
+    extract_path: Path,
+    tile_paths: Sequence[Path],
+    directory: Path,
+    report_progress: Callable[[int], None],
+) -> None:
+    os.environ.update(OSMIUM_LIMITS)
+    way_count = count_ways(extract_path)
+    with (
+        closing(sqlite3.connect(directory / FEATURE_FILE_NAME)) as connection,
+        osmium.SimpleWriter(directory / WALKABLE_EXTRACT_NAME) as osm_writer,
+    ):
+        walkable_extract = WalkableExtract(osm_writer)
+        writer = FeatureWriter(connection)
+        read_features(
+            extract_path,
+            writer,
+            walkable_extract,
+            directory,
+            lambda read_count: report_progress(FEATURES_END_PERCENT * read_count // way_count),
+        )
+        bounds = writer.calculate_way_bounds()
+        if bounds is None or walkable_extract.is_empty:
+            raise MapImportError(f"{extract_path.name} contains no walkable way")
+        write_elevation_tiles(tile_paths, bounds, directory)
+        write_sea(connection, writer, bounds)
+        writer.index_place_names()
+        writer.write_summary(bounds, has_elevation=bool(tile_paths))
+        connection.commit()
+    report_progress(GRAPH_START_PERCENT)
 
 
-def build_terrain_arrays(tile_paths: Sequence[Path], bounds: FloatArray) -> Arrays:
-    grids = [grid for path in tile_paths if (grid := read_terrain_grid(path, bounds))]
-    if tile_paths and not grids:
-        tile_names = ", ".join(path.name for path in tile_paths)
-        raise MapImportError(f"the extract lies outside the elevation tiles {tile_names}")
-    arrays = {"terrain_count": np.array(len(grids))}
-    for index, grid in enumerate(grids):
-        arrays |= add_prefix(f"terrain/{index}", vars(grid))
-    return arrays
-
-
-def build_place_table(places: list[Place]) -> Arrays:
-    return {
-        **build_geometry_table(project_geometries([place.geometry for place in places])),
-        **pack_blobs("name", [place.name.encode() for place in places]),
-        "is_park": np.array([place.is_park for place in places], dtype=np.bool_),
-    }
-
-
-def build_basemap_tables(extract: Extract, bounds: FloatArray) -> Arrays:
-    layers = {name: project_geometries(extract.layers[name]) for name in LAYER_STYLES}
-    if extract.coastlines:
-        sea_polygons = build_sea_polygons(project_geometries(extract.coastlines), bounds)
-        layers["water"] = np.concatenate([layers["water"], sea_polygons])
-    arrays: Arrays = {}
-    for name, geometries in layers.items():
-        arrays |= add_prefix(name, build_geometry_table(geometries))
-    return arrays
+def publish_region(region_path: Path, directory: Path) -> None:
+    """Point `region_path` at `directory` atomically, and delete the previous import."""
+    previous_directory = region_path.resolve()
+    new_link_path = directory / "link"
+    new_link_path.symlink_to(directory.name, target_is_directory=True)
+    new_link_path.replace(region_path)
+    if previous_directory.match(f"{region_path.name}-*") and previous_directory.is_dir():
+        shutil.rmtree(previous_directory)

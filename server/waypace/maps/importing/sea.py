@@ -1,13 +1,34 @@
 """OpenStreetMap has no sea polygons, only coastlines that have the land on their left."""
 
+import math
+import sqlite3
+from itertools import pairwise, product
+
 import numpy as np
 import shapely
 
-from waypace.maps.geometry_table import GeometryArray
+from waypace.maps.feature_store import GeometryArray, query_features
+from waypace.maps.importing.feature_writer import FeatureWriter
 from waypace.tracks.geo import FloatArray, IndexArray
 
 # The distance of a probe point from its coastline segment, as a fraction of the segment's length.
 PROBE_OFFSET_FRACTION = 0.001
+# In projected units. The coastline of one cell is in memory at a time.
+MAX_CELL_SIZE = 40_000
+
+
+def write_sea(connection: sqlite3.Connection, writer: FeatureWriter, bounds: FloatArray) -> None:
+    """A cell that no coastline crosses stays land, even far out at sea."""
+    column_ranges, row_ranges = (
+        pairwise(np.linspace(start, end, math.ceil((end - start) / MAX_CELL_SIZE) + 1))
+        for start, end in bounds.reshape(2, 2).T
+    )
+    for (min_x, max_x), (min_y, max_y) in product(column_ranges, row_ranges):
+        cell_bounds = np.array([min_x, min_y, max_x, max_y])
+        _, coastlines = query_features(connection, "coastlines", cell_bounds)
+        if len(coastlines) > 0:
+            polygons = build_sea_polygons(coastlines, cell_bounds)
+            writer.insert_projected_features("water", polygons, [None] * len(polygons))
 
 
 def build_sea_polygons(coastlines: GeometryArray, bounds: FloatArray) -> GeometryArray:

@@ -1,65 +1,119 @@
-"""Generates different loops of one distance from one start."""
+"""Generates different loops of one distance from one start.
+
+A loop is routed through via points on a circle that passes the start. The circle is rescaled until
+the loop has the requested distance, and the circles with the best surroundings are tried first.
+Every routed loop is also a source of candidates: see `loop_candidates`.
+"""
 
 import math
 import random
+from itertools import product
 
 import numpy as np
 
-from waypace.maps.projection import calculate_bounds, calculate_units_per_meter, unproject_points
+from waypace.maps.engine import Costing
+from waypace.maps.projection import project_coordinates, unproject_points
 from waypace.maps.regions import Region
-from waypace.maps.routing.loop_search import Loop, LoopSearch, Offset
-from waypace.maps.routing.snapping import EdgePosition
-from waypace.maps.routing.subgraph import Subgraph
+from waypace.maps.routing.loop_candidates import LoopCandidates
+from waypace.maps.routing.loop_scoring import SURROUNDINGS_SAMPLE_COUNT, LoopScorer
+from waypace.maps.routing.paths import offset_point
+from waypace.maps.schemas import LoopRequest
 from waypace.tracks.geo import FloatArray
 
 MAX_LOOP_COUNT = 3
-# More outbound corners fit a longer loop into a confined network, such as an island.
-CORNER_COUNTS_BY_ATTEMPT = [1] * 8 + [2] * 6 + [3] * 6
-MAX_SHARED_FRACTION = 0.6
-SUFFICIENT_SCORE = 0.2
-# Steps of the golden angle spread any number of bearings evenly.
-BEARING_STEP_RAD = math.pi * (3 - math.sqrt(5))
-# Straight-line distances from the start, as fractions of the loop's distance.
-SEARCH_RADIUS_FRACTION = 0.36
-CORNER_DISTANCE_FRACTIONS = (0.2, 0.34)
+BEARING_COUNT = 12
+MAX_RESCALE_COUNT = 3
+# Logarithms of the scale. A smaller change finds the same loop, and a larger one is hopeless.
+MIN_RESCALE_CHANGE = 0.04
+MAX_RESCALE_CHANGE = 1.1
+# The search ends after the first limit once it has a loop, and after the second regardless.
+PREFERRED_ROUTE_COUNT = 12
+MAX_ROUTE_COUNT = 50
+# More via points fit a longer loop into a confined network, such as an island.
+VIA_COUNTS = (3, 6)
+MAX_SCORED_COUNT = 6
+# A typical loop's length, as a multiple of its circle's radius.
+INITIAL_LENGTH_PER_RADIUS = 7.2
+# Lets another seed try other circles first, among those with similar surroundings.
+SCORE_JITTER = 0.15
+
+
+def build_loop_costing(request: LoopRequest) -> Costing:
+    """A loop has no destination to hurry to, so it prefers paths more than a leg does."""
+    return Costing(street_factor=1.25, busy_road_factor=1.8, avoids_hills=request.terrain == "flat")
+
+
+def build_circle(start: FloatArray, bearing_rad: float, radius_m: float, count: int) -> FloatArray:
+    """Return `count` projected points. The first and the last are at the coordinate `start`."""
+    center = offset_point(project_coordinates(start), bearing_rad, radius_m)
+    return offset_point(center, bearing_rad + np.linspace(-math.pi, math.pi, count), radius_m)
+
+
+class LoopSearch:
+    def __init__(self, region: Region, start: FloatArray, request: LoopRequest) -> None:
+        self._region = region
+        self._start = start
+        self._request = request
+        self.candidates = LoopCandidates(request.distance_m)
+        self.route_count = 0
+
+    def search_bearing(self, bearing_rad: float, via_count: int) -> None:
+        radius_m = self._request.distance_m / INITIAL_LENGTH_PER_RADIUS
+        previous_count = self.candidates.count_round_loops()
+        for _ in range(MAX_RESCALE_COUNT):
+            coordinates = self._route_circle(bearing_rad, radius_m, via_count)
+            if coordinates is None:
+                return
+            length_m = self.candidates.add_routed_loop(coordinates)
+            if self.candidates.count_round_loops() > previous_count:
+                return
+            scale = self._request.distance_m / max(length_m, 1)
+            if not MIN_RESCALE_CHANGE < abs(math.log(scale)) < MAX_RESCALE_CHANGE:
+                return
+            radius_m *= scale
+
+    def _route_circle(
+        self, bearing_rad: float, radius_m: float, via_count: int
+    ) -> FloatArray | None:
+        self.route_count += 1
+        vias = unproject_points(build_circle(self._start, bearing_rad, radius_m, via_count + 2))[
+            1:-1
+        ]
+        path = self._region.engine.find_path(
+            np.vstack([self._start, vias, self._start]),
+            build_loop_costing(self._request),
+            via_radius_m=round(2 * radius_m),
+        )
+        return np.vstack([self._start, path.coordinates[1:-1], self._start]) if path else None
+
+
+def rank_bearings(scorer: LoopScorer, start: FloatArray, request: LoopRequest) -> list[float]:
+    generator = random.Random(request.seed)
+    bearings_rad = (np.arange(BEARING_COUNT) + generator.random()) * math.tau / BEARING_COUNT
+    radius_m = request.distance_m / INITIAL_LENGTH_PER_RADIUS
+    circles = [
+        build_circle(start, bearing_rad, radius_m, SURROUNDINGS_SAMPLE_COUNT)
+        for bearing_rad in bearings_rad
+    ]
+    jitters = [generator.uniform(0, SCORE_JITTER) for _ in circles]
+    scores = scorer.score_surroundings(np.array(circles)) + jitters
+    ranked_bearings_rad: list[float] = bearings_rad[np.argsort(-scores)].tolist()
+    return ranked_bearings_rad
 
 
 def generate_loops(
-    region: Region, start: EdgePosition, *, distance_m: float, seed: int
+    region: Region, start: FloatArray, request: LoopRequest, *, max_count: int = MAX_LOOP_COUNT
 ) -> list[FloatArray]:
-    """Return the coordinates of up to MAX_LOOP_COUNT loops, the best first."""
-    radius = SEARCH_RADIUS_FRACTION * distance_m * calculate_units_per_meter(start.point)
-    subgraph = Subgraph(region.edges, calculate_bounds(start.point, radius), [start])
-    search = LoopSearch(subgraph, distance_m)
-    generator = random.Random(seed)
-    first_bearing_rad = generator.uniform(0, math.tau)
-    candidates: list[Loop] = []
-    loops: list[Loop] = []
-    for attempt_index, corner_count in enumerate(CORNER_COUNTS_BY_ATTEMPT):
-        bearing_rad = first_bearing_rad + attempt_index * BEARING_STEP_RAD
-        corner_distance_m = generator.uniform(*CORNER_DISTANCE_FRACTIONS) * distance_m
-        loop = search.find_loop(build_corner_offsets(bearing_rad, corner_distance_m, corner_count))
-        if loop:
-            candidates.append(loop)
-            loops = select_distinct_loops(subgraph, candidates)
-        if len(loops) == MAX_LOOP_COUNT and loops[-1].score >= SUFFICIENT_SCORE:
+    """Return the coordinates of up to `max_count` loops, the best first. `start` is on a way."""
+    scorer = LoopScorer(region, project_coordinates(start), request)
+    search = LoopSearch(region, start, request)
+    bearings_rad = rank_bearings(scorer, start, request)
+    for via_count, bearing_rad in product(VIA_COUNTS, bearings_rad):
+        search.search_bearing(bearing_rad, via_count)
+        route_limit = PREFERRED_ROUTE_COUNT if search.candidates.loops else MAX_ROUTE_COUNT
+        if search.candidates.count_round_loops() >= max_count or search.route_count >= route_limit:
             break
-    return [unproject_points(subgraph.read_path_points(loop.path)) for loop in loops]
-
-
-def build_corner_offsets(first_bearing_rad: float, distance_m: float, count: int) -> list[Offset]:
-    bearings_rad = [first_bearing_rad + index * math.pi / 2 for index in range(count)]
-    return [(distance_m * math.sin(angle), distance_m * math.cos(angle)) for angle in bearings_rad]
-
-
-def select_distinct_loops(subgraph: Subgraph, candidates: list[Loop]) -> list[Loop]:
-    loops: list[Loop] = []
-    for candidate in sorted(candidates, key=lambda loop: loop.score, reverse=True):
-        if not any(are_loops_similar(subgraph, candidate, loop) for loop in loops):
-            loops.append(candidate)
-    return loops[:MAX_LOOP_COUNT]
-
-
-def are_loops_similar(subgraph: Subgraph, first: Loop, second: Loop) -> bool:
-    shared_m = subgraph.lengths_m[np.intersect1d(first.edges, second.edges)].sum()
-    return bool(shared_m > MAX_SHARED_FRACTION * subgraph.lengths_m[first.edges].sum())
+    loops = search.candidates.loops[:MAX_SCORED_COUNT]
+    return [
+        loop.coordinates for loop in sorted(loops, key=scorer.score_loop, reverse=True)[:max_count]
+    ]
