@@ -146,7 +146,7 @@ test.describe('files', () => {
     await openImportScreen(page);
     await chooseFile(page, await writeSampleArchive());
     await pressButton(page, /^history.zip/);
-    await page.getByRole('radio', {name: 'Routes'}).click();
+    await pressButton(page, 'Routes');
 
     await pressButton(page, 'Save Island circuit as a route');
 

@@ -1,4 +1,10 @@
-import type {FileDownload, Files, PickedFile, SharedFile} from '../../src/platform/files';
+import {
+  type FileDownload,
+  type Files,
+  getUriFileName,
+  type PickedFile,
+  type SharedFile,
+} from '../../src/platform/files';
 
 export class FakeFiles implements Files {
   /** What the user chooses in the picker. */
@@ -7,6 +13,10 @@ export class FakeFiles implements Files {
 
   async pickFiles(): Promise<PickedFile[]> {
     return this.selection.map(file => ({...file, buildFormData: () => new FormData()}));
+  }
+
+  openFile(uri: string): PickedFile {
+    return {name: getUriFileName(uri), sizeBytes: null, buildFormData: () => new FormData()};
   }
 
   async shareTextFile(file: SharedFile, text: string): Promise<void> {

@@ -23,17 +23,19 @@ test('import and report', async ({page}) => {
   await uploadWorkout(account, {startAt: '2025-06-02T06:00:00Z', durationS: 1800, movingS: 1800});
   await openApp(page, account);
   await openImportScreen(page);
-  await captureAtText(page, 'Bring your history with you', 'import-empty');
+  await captureAtText(page, 'Where is your history now?', 'import-empty');
+  await pressButton(page, 'Strava');
+  await captureAtText(page, /^You get every activity/, 'import-source');
   await chooseFile(page, archivePath);
   await captureAtText(page, /2 added/, 'import-finished');
   await pressButton(page, /^history.zip/);
   await captureAtText(page, 'Park tempo', 'import-report');
-  await page.getByRole('radio', {name: 'Routes'}).click();
+  await pressButton(page, 'Routes');
   await captureAtText(page, 'Island circuit', 'import-report-routes');
-  await page.getByRole('radio', {name: 'Skipped'}).click();
+  await pressButton(page, 'Skipped');
   await captureAtText(page, 'broken.fit', 'import-report-skipped');
   await failRequests(page, '/imports');
-  await page.getByRole('radio', {name: 'Merged'}).click();
+  await pressButton(page, 'Merged');
   await captureAtText(page, 'That did not load', 'import-report-error');
   await pressButton(page, 'Back');
   await chooseFile(page, archivePath);
@@ -41,6 +43,29 @@ test('import and report', async ({page}) => {
   await stallRequests(page, '/imports');
   await pressButton(page, 'Retry');
   await captureAtText(page, /^Uploading/, 'import-uploading');
+});
+
+test('guessed sport and restored account', async ({page}) => {
+  await openApp(page, await createAccount());
+  await openImportScreen(page);
+  await chooseFile(page, 'server/tests/released/fixtures/account_archive_1.zip');
+  await pressButton(page, /account data restored/);
+  await pressButton(page, 'Restored');
+  await captureAtText(page, 'Training plans', 'import-report-restored');
+  await pressButton(page, 'Back');
+  await chooseFile(page, 'server/tests/imports/cases/strava-index-totals.zip');
+  await pressButton(page, /^strava-index-totals.zip.*added/);
+  await captureAtText(page, /Its file was missing/, 'import-report-missing-file');
+  await pressButton(page, 'Back');
+  await chooseFile(page, 'server/tests/imports/cases/mi-fitness-treadmill.tcx');
+  await captureAtText(page, /1 sport guessed/, 'import-several');
+  await pressButton(page, /1 sport guessed/);
+  await captureAtText(page, /sets no record/, 'import-report-guessed-sport');
+});
+
+test('opened file', async ({page}) => {
+  await openApp(page, await createAccount(), '/import?fileUri=file%3A%2FLong-run.fit');
+  await captureAtText(page, 'Ready to import', 'import-opened-file');
 });
 
 test('import in progress', async ({page}) => {
@@ -111,6 +136,7 @@ test('running form', async ({page}) => {
       {metric: 'groundContact', value: 262},
       oscillation,
     ],
+    cadenceTrend: {direction: 'faded', firstThirdValue: 163, lastThirdValue: 154},
     tips: [
       {...cadence, isImprovement: false},
       {...oscillation, isImprovement: true},

@@ -1,3 +1,7 @@
+import {attempt, isError} from 'lodash';
+
+const MAX_FILE_NAME_LENGTH = 255;
+
 export interface PickedFile {
   name: string;
   /** Null when the file's provider does not say. */
@@ -20,6 +24,15 @@ export interface FileDownload {
 export interface Files {
   /** Empty when the user cancels. */
   pickFiles(): Promise<PickedFile[]>;
+  /** A file that the share sheet or a file manager has handed over. */
+  openFile(uri: string): PickedFile;
   shareTextFile(file: SharedFile, text: string): Promise<void>;
   shareDownloadedFile(file: SharedFile, download: FileDownload): Promise<void>;
+}
+
+/** Android's main activity adds the display name as the fragment, since its URIs are often ids. */
+export function getUriFileName(uri: string): string {
+  const encodedName = uri.split(/[/#]/).pop() || 'file';
+  const name = attempt(decodeURIComponent, encodedName);
+  return (isError(name) ? encodedName : name).slice(-MAX_FILE_NAME_LENGTH);
 }

@@ -18,6 +18,7 @@ import {
   type ImportItem,
   type ImportOutcome,
 } from '../services/api/imports.api';
+import {isServerQuery} from './queryClient';
 
 const IMPORTS_QUERY_KEY = ['imports'];
 const POLL_INTERVAL_MS = 1500;
@@ -26,7 +27,7 @@ function hasUnfinishedImport(imports: FileImport[] = []): boolean {
   return imports.some(fileImport => fileImport.finishedAt === null);
 }
 
-/** Polls while an import runs, and pulls its workouts when it ends. */
+/** Polls while an import runs, and pulls its workouts as they arrive. */
 function buildImportsQuery({
   api,
   queryClient,
@@ -37,8 +38,16 @@ function buildImportsQuery({
     queryFn: async () => {
       const imports = await fetchImports(api);
       const previousImports = queryClient.getQueryData<FileImport[]>(IMPORTS_QUERY_KEY);
-      if (!isEqual(map(imports, 'finishedAt'), map(previousImports, 'finishedAt'))) {
+      const hasChanged = (field: keyof FileImport): boolean =>
+        !isEqual(map(imports, field), map(previousImports, field));
+      if (hasChanged('finishedAt') || hasChanged('processedCount')) {
         workoutSync.syncWorkouts();
+      }
+      // An archive also brings shoes, plans and settings.
+      if (previousImports && hasChanged('finishedAt')) {
+        queryClient.invalidateQueries({
+          predicate: query => isServerQuery(query) && !isEqual(query.queryKey, IMPORTS_QUERY_KEY),
+        });
       }
       return imports;
     },

@@ -1,4 +1,5 @@
 import {screen, waitFor} from '@testing-library/react-native';
+import {Linking} from 'react-native';
 
 import {buildStraightTrack} from '../support/builders';
 import {HttpError} from '../support/InMemoryServer';
@@ -61,6 +62,43 @@ describe('Import workouts', () => {
     expect(await screen.findByText('2 added · 1 skipped')).toBeVisible();
   });
 
+  it("says how to get the chosen app's export", async () => {
+    await openImports();
+
+    await pressControl('Polar');
+
+    expect(await screen.findByText(/account.polar.com/)).toBeVisible();
+  });
+
+  it("shows a single bad file's cause in its row", async () => {
+    const {server} = await openImports();
+    const counts = {imported: 0, merged: 0, route: 0, skipped: 1};
+    server.setHandler('POST /imports', () => {
+      server.setHandler('GET /imports', () => [
+        {...FINISHED_IMPORT, counts, skipReason: 'empty_file'},
+      ]);
+    });
+
+    await pressControl('Choose files');
+
+    expect(await screen.findByText('It is empty. Export it again.')).toBeVisible();
+  });
+
+  it('uploads a file that another app handed over', async () => {
+    const phone = await startPhone();
+    acceptUploads(phone);
+    jest.spyOn(Linking, 'getInitialURL').mockResolvedValueOnce('content://media/17#Long%20run.fit');
+    await renderApp(phone);
+
+    await pressControl('Import this file');
+
+    await waitFor(() =>
+      expect(phone.server.listRequests('POST /imports')).toMatchObject([
+        {params: {fileName: 'Long run.fit'}},
+      ]),
+    );
+  });
+
   it('gives the reason for a skipped file', async () => {
     const {server} = await openImports();
     server.setHandler('GET /imports/:importId/items', ({params}) =>
@@ -69,7 +107,7 @@ describe('Import workouts', () => {
     await pressControl('Choose files');
     await pressControl(/history.zip/);
 
-    await pressControl('Skipped', 'radio');
+    await pressControl('Skipped');
 
     expect(await screen.findByText('It does not say on which date it happened.')).toBeVisible();
   });
@@ -113,6 +151,32 @@ describe('an imported run', () => {
     expect(
       await screen.findByText(/bounced 4.0 in a step, against your usual 3.5 in/),
     ).toBeVisible();
+  });
+
+  it("says that a first run's cadence faded", async () => {
+    const phone = await startPhone();
+    phone.server.setHandler('GET /workouts/:workoutId/running-form', () => ({
+      metrics: [{metric: 'cadence', value: 168, usualValue: null}],
+      tips: [],
+      cadenceTrend: {direction: 'faded', firstThirdValue: 172, lastThirdValue: 164},
+    }));
+
+    await openRun(phone);
+
+    expect(await screen.findByText(/faded from 172 spm in the first third to 164/)).toBeVisible();
+  });
+
+  it('stops asking about its guessed sport once that is confirmed', async () => {
+    const phone = await startPhone();
+    const origins = {activityTypeId: 'calculated'};
+    await phone.createWorkout({title: 'Harbour loop', source: 'import', origins});
+    await renderApp(phone);
+    await pressControl(/Harbour loop/);
+
+    await pressControl('Confirm run');
+
+    await waitFor(() => expect(screen.queryByText(/sets no record/)).toBeNull());
+    expect((await phone.listWorkouts())[0].origins.activityTypeId).toBe('entered');
   });
 
   it('is shared as a GPX file named after it', async () => {

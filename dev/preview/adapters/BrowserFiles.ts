@@ -1,6 +1,12 @@
 import axios from 'axios';
 
-import type {FileDownload, Files, PickedFile, SharedFile} from '../../../src/platform/files';
+import {
+  type FileDownload,
+  type Files,
+  getUriFileName,
+  type PickedFile,
+  type SharedFile,
+} from '../../../src/platform/files';
 
 function convertToPickedFile(file: File): PickedFile {
   return {
@@ -29,6 +35,11 @@ export class BrowserFiles implements Files {
       input.oncancel = () => resolve([]);
       input.click();
     });
+  }
+
+  /** A page cannot read a file by its URI, so the file is empty. */
+  openFile(uri: string): PickedFile {
+    return convertToPickedFile(new File([], getUriFileName(uri)));
   }
 
   async shareTextFile(file: SharedFile, text: string): Promise<void> {

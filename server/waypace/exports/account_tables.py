@@ -44,15 +44,15 @@ def build_table_queries(user_id: UUID) -> dict[str, Select[Any]]:
     return {
         name: select(
             *(item for item in tables[name].columns if not SECRET_COLUMN_PATTERN.search(item.name))
-        ).where(_build_owner_condition(tables[name], user_id))
+        ).where(build_owner_condition(tables[name], user_id))
         for name in OWNER_COLUMNS_BY_TABLE
     }
 
 
-def _build_owner_condition(table: Table, user_id: UUID) -> ColumnElement[bool]:
+def build_owner_condition(table: Table, user_id: UUID) -> ColumnElement[bool]:
     owner_column = table.columns[OWNER_COLUMNS_BY_TABLE[table.name]]
     if table.name == "users":
         return owner_column == user_id
     [foreign_key] = owner_column.foreign_keys
-    parent_condition = _build_owner_condition(foreign_key.column.table, user_id)
+    parent_condition = build_owner_condition(foreign_key.column.table, user_id)
     return owner_column.in_(select(foreign_key.column).where(parent_condition))

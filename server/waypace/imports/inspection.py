@@ -37,5 +37,6 @@ def inspect_workout(workout: IncomingWorkout) -> InspectedWorkout:
         track_distance_m=round(measured.distance_m, 1) if measured else None,
         track_elev_gain_m=None if elev_gain_m is None else round(elev_gain_m, 1),
         activity_type=ACTIVITY_TYPES_BY_ID[fields.activity_type_id].name,
+        is_type_inferred=workout.is_type_inferred,
         is_damaged=workout.is_damaged,
     )

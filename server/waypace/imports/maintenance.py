@@ -30,7 +30,14 @@ async def clean_up_imports(context: JobContext) -> None:
             delete(FileImport).where(FileImport.finished_at < now - REPORT_LIFETIME)
         )
         unfinished = await db_session.scalars(select(FileImport).filter_by(finished_at=None))
-        used_paths = {item.get_upload_path(context.settings) for item in unfinished}
+        used_paths = {
+            path
+            for item in unfinished
+            for path in (
+                item.get_upload_path(context.settings),
+                item.get_listing_path(context.settings),
+            )
+        }
     for path in set(context.settings.upload_directory.glob("*/imports/*")) - used_paths:
         if datetime.fromtimestamp(path.stat().st_mtime, UTC) < now - MIN_ORPHAN_AGE:
             path.unlink()

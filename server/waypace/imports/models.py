@@ -2,7 +2,7 @@ from datetime import datetime
 from pathlib import Path
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, func
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, false, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waypace.imports.errors import RefusalReason
@@ -36,6 +36,9 @@ class FileImport(Base):
     def get_upload_path(self, settings: Settings) -> Path:
         return settings.get_user_directory(self.user_id) / "imports" / str(self.id)
 
+    def get_listing_path(self, settings: Settings) -> Path:
+        return self.get_upload_path(settings).with_suffix(".jsonl")
+
 
 class ImportItem(Base):
     """One line of an import's report."""
@@ -50,5 +53,7 @@ class ImportItem(Base):
     outcome: Mapped[ImportOutcome]
     skip_reason: Mapped[SkipReason | None]
     is_damaged: Mapped[bool] = mapped_column(default=False)
+    is_sport_guessed: Mapped[bool] = mapped_column(server_default=false())
+    file_error: Mapped[RefusalReason | None]
     workout_id: Mapped[WorkoutId | None] = mapped_column(index=True)
     route: Mapped[OfferedRoute | None] = mapped_column(JsonDocument(OfferedRoute))

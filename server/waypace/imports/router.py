@@ -54,7 +54,7 @@ async def upload_import(
     rate_limiter: AppRateLimiter,
     job_queue: AppJobQueue,
 ) -> ImportProgress:
-    """Accepts a FIT, GPX or TCX file, which may be gzipped, or a zip archive of them."""
+    """Accepts a FIT, GPX or TCX file, which may be gzipped, or a zip archive of an account."""
     await rate_limiter.enforce_limit(UPLOAD_RATE_LIMIT, action="upload_import", subject=user.id)
     async with request.form(max_files=1, max_fields=0) as form:
         upload = form.get("file")

@@ -6,7 +6,6 @@ workouts are locked only while an entry is stored, never while it is decoded.
 """
 
 import logging
-from collections.abc import Sequence
 from contextlib import closing
 from datetime import UTC, datetime
 from enum import Enum, auto
@@ -22,10 +21,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.imports.errors import FileRefusedError, RefusalReason
 from waypace.imports.models import FileImport
-from waypace.imports.pipeline import import_item, read_entry
+from waypace.imports.pipeline import EntryContent, import_entry, load_entry
 from waypace.imports.stages.archive_quota import ArchiveLimitError, ArchiveQuota
 from waypace.imports.stages.stage1_unpack import UploadEntry, UploadReader, build_refused_entry
-from waypace.imports.stages.stage3_analyze import AnalyzedItem
 from waypace.kit.jobs.job import JobContext
 from waypace.users.locking import lock_user
 from waypace.users.models import User
@@ -84,7 +82,12 @@ async def _update_unfinished_import(
 def _create_reader(
     context: JobContext, file_import: FileImport, quota: ArchiveQuota
 ) -> UploadReader:
-    return UploadReader(file_import.get_upload_path(context.settings), file_import.file_name, quota)
+    return UploadReader(
+        file_import.get_upload_path(context.settings),
+        file_import.file_name,
+        quota,
+        file_import.get_listing_path(context.settings),
+    )
 
 
 async def _count_entries(context: JobContext, file_import: FileImport) -> None:
@@ -129,7 +132,7 @@ async def _process_entry(
 ) -> EntryResult:
     try:
         return await _commit_entry(
-            context, file_import, index, entry.name, read_entry(entry), quota
+            context, file_import, index, entry.name, load_entry(entry), quota
         )
     # A fault of the database or the disk is not the file's, and a later run retries it.
     except (ArchiveLimitError, StorageQuotaError, OperationalError, OSError):
@@ -146,7 +149,7 @@ async def _commit_entry(
     file_import: FileImport,
     index: int,
     entry_name: str,
-    items: Sequence[AnalyzedItem],
+    content: EntryContent,
     quota: ArchiveQuota,
 ) -> EntryResult:
     async with context.session_factory.begin() as db_session:
@@ -163,13 +166,9 @@ async def _commit_entry(
             expansion_bytes=quota.expansion_bytes,
         ):
             return EntryResult.SUPERSEDED
-        for item in items:
-            # A Garmin export holds thousands of FIT files about sleep and steps.
-            is_other_data = isinstance(item, FileRefusedError) and item.reason == "not_an_activity"
-            if not is_other_data or file_import.entry_count == 1:
-                report_item = await import_item(db_session, user, item, entry_name)
-                report_item.import_id = file_import.id
-                db_session.add(report_item)
+        for item in await import_entry(db_session, user, content, entry_name, context.settings):
+            item.import_id = file_import.id
+            db_session.add(item)
     return EntryResult.STORED
 
 
@@ -184,3 +183,4 @@ async def _finish_import(
             failure_reason=failure_reason,
         )
     file_import.get_upload_path(context.settings).unlink(missing_ok=True)
+    file_import.get_listing_path(context.settings).unlink(missing_ok=True)

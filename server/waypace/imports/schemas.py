@@ -8,7 +8,7 @@ from waypace.imports.errors import RefusalReason
 from waypace.kit.schemas import ApiModel
 from waypace.workouts.laps import Lap
 
-ImportOutcome = Literal["imported", "merged", "route", "skipped"]
+ImportOutcome = Literal["imported", "merged", "route", "skipped", "restored", "other"]
 SkipReason = Literal[RefusalReason, "already_imported"]
 
 
@@ -39,6 +39,10 @@ class ImportProgress(ApiModel):
 
 class ImportResponse(ImportProgress):
     counts: ImportCounts
+    restored_count: int = Field(description="The kinds of account data that were restored.")
+    other_file_count: int = Field(description="The archive's files that hold no workout.")
+    guessed_sport_count: int
+    skip_reason: SkipReason | None = Field(description="Set if exactly one item was skipped.")
 
 
 class ImportItemsQuery(ApiModel):
@@ -50,10 +54,14 @@ class ImportItemsQuery(ApiModel):
 class ImportItemResponse(ApiModel):
     id: UUID
     position: int
-    name: str = Field(description="The name of the file that the item came from.")
+    name: str = Field(description="The item's file, its row in an index, or the restored data.")
     outcome: ImportOutcome
     skip_reason: SkipReason | None
     is_damaged: bool = Field(description="Only a part of the file was readable.")
+    is_sport_guessed: bool = Field(description="Only the speed gave the sport.")
+    file_error: RefusalReason | None = Field(
+        description="Why the workout came from its row in the index alone."
+    )
     workout_id: UUID | None
     route: OfferedRoute | None
 
@@ -72,6 +80,9 @@ class InspectedWorkout(ApiModel):
     track_distance_m: float | None
     track_elev_gain_m: float | None
     activity_type: str
+    is_type_inferred: bool
+    title: str
+    notes: str
     device_name: str | None
     is_damaged: bool
     laps: list[Lap]

@@ -1,5 +1,6 @@
 import os
 import shutil
+from collections import Counter
 from contextlib import suppress
 from pathlib import Path
 from typing import IO, get_args
@@ -18,6 +19,7 @@ from waypace.imports.schemas import (
     ImportOutcome,
     ImportProgress,
     ImportResponse,
+    SkipReason,
 )
 from waypace.kit.errors import ConflictError, NotFoundError
 from waypace.kit.settings import Settings
@@ -71,16 +73,34 @@ async def list_imports(db_session: AsyncSession, user_id: UUID) -> list[ImportRe
     query = select(FileImport).filter_by(user_id=user_id).order_by(FileImport.created_at.desc())
     file_imports = list(await db_session.scalars(query.limit(LISTED_IMPORT_COUNT)))
     rows = await db_session.execute(
-        select(ImportItem.import_id, ImportItem.outcome, func.count())
+        select(
+            ImportItem.import_id,
+            ImportItem.outcome,
+            func.count(),
+            func.count().filter(ImportItem.is_sport_guessed),
+            func.min(ImportItem.skip_reason),
+        )
         .where(ImportItem.import_id.in_([file_import.id for file_import in file_imports]))
         .group_by(ImportItem.import_id, ImportItem.outcome)
     )
     counts = {item.id: dict.fromkeys(get_args(ImportOutcome), 0) for item in file_imports}
-    for import_id, outcome, item_count in rows:
+    guessed_counts: Counter[UUID] = Counter()
+    skip_reasons: dict[UUID, SkipReason | None] = {}
+    for import_id, outcome, item_count, guessed_count, skip_reason in rows:
         counts[import_id][outcome] = item_count
+        guessed_counts[import_id] += guessed_count
+        if outcome == "skipped" and item_count == 1:
+            skip_reasons[import_id] = skip_reason
     return [
         ImportResponse(
-            **dict(ImportProgress.model_validate(item)), counts=ImportCounts(**counts[item.id])
+            **dict(ImportProgress.model_validate(item)),
+            counts=ImportCounts(
+                **{name: counts[item.id][name] for name in ImportCounts.model_fields}
+            ),
+            restored_count=counts[item.id]["restored"],
+            other_file_count=counts[item.id]["other"],
+            guessed_sport_count=guessed_counts[item.id],
+            skip_reason=skip_reasons.get(item.id),
         )
         for item in file_imports
     ]

@@ -5,7 +5,8 @@ import type {FileImport} from '../../services/api/imports.api';
 import {RootStack} from '../RootStack';
 
 export type ImportParamList = {
-  ImportFiles: undefined;
+  /** `fileUri` is a file that another app has handed over. */
+  ImportFiles: {fileUri?: string} | undefined;
   /** A finished import with at least one item. */
   ImportReport: {fileImport: FileImport};
   ExportData: undefined;

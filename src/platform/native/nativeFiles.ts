@@ -7,11 +7,15 @@ import {
 } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 
-import type {Files, PickedFile, SharedFile} from '../files';
+import {type Files, getUriFileName, type PickedFile, type SharedFile} from '../files';
 
 const DOWNLOAD_READ_TIMEOUT_MS = 60_000;
 
-function convertToPickedFile({uri, name, size}: DocumentPickerResponse): PickedFile {
+function convertToPickedFile({
+  uri,
+  name,
+  size,
+}: Pick<DocumentPickerResponse, 'uri' | 'name' | 'size'>): PickedFile {
   return {
     name: name ?? 'file',
     sizeBytes: size,
@@ -48,6 +52,9 @@ export const nativeFiles: Files = {
       throw error;
     }
   },
+
+  openFile: uri =>
+    convertToPickedFile({uri: uri.replace(/#.*/, ''), name: getUriFileName(uri), size: null}),
 
   async shareTextFile(file, text) {
     await writeFile(buildCachePath(file), text, 'utf8');

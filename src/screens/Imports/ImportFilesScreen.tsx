@@ -3,26 +3,24 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
-import {List, ListRow} from '../../components/ListRow';
+import {List} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
+import {useAdapters} from '../../core/contexts';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import type {RootScreenProps} from '../../navigation/types';
 import {useImportsQuery} from '../../queries/imports';
 import type {FileImport} from '../../services/api/imports.api';
 import {formatNumber} from '../../utils/format';
 import {ImportRow} from './ImportRow';
+import {OpenedFileCard} from './OpenedFileCard';
 import {ProgressRow} from './ProgressRow';
+import {SourceCard} from './SourceCard';
 import {type FileUpload, useFileUpload} from './useFileUpload';
 
-const COLLAPSED_IMPORT_COUNT = 6;
-const SOURCES = [
-  {name: 'strava', icon: 'folder-zip-outline'},
-  {name: 'garmin', icon: 'folder-zip-outline'},
-  {name: 'device', icon: 'watch'},
-] as const;
+const COLLAPSED_IMPORT_COUNT = 3;
 
 function UploadCard({upload}: {upload: FileUpload}) {
   const {t} = useTranslation();
@@ -67,50 +65,44 @@ function RecentImportsCard({imports}: {imports: FileImport[]}) {
   );
 }
 
-export function ImportFilesScreen() {
+export function ImportFilesScreen({navigation, route}: RootScreenProps<'ImportFiles'>) {
   const {t} = useTranslation();
+  const {files} = useAdapters();
   const isOnline = useIsOnline();
   const importsQuery = useImportsQuery();
   const upload = useFileUpload();
+  const fileUri = route.params?.fileUri;
+  const openedFile = fileUri ? files.openFile(fileUri) : null;
+  const dismissOpenedFile = () => navigation.setParams({fileUri: undefined});
+
+  function startUpload(): void {
+    if (openedFile) {
+      upload.uploadFiles([openedFile]);
+      dismissOpenedFile();
+    } else {
+      upload.chooseFiles();
+    }
+  }
+
   return (
     <Screen
       title={t('imports.title')}
       onRefresh={importsQuery.refetch}
       footer={
         <Button
-          label={t('imports.chooseFiles')}
+          label={t(openedFile ? 'imports.opened.import' : 'imports.chooseFiles')}
           icon="file-plus-outline"
           isLoading={upload.isBusy}
           isDisabled={!isOnline}
-          onPress={upload.chooseFiles}
+          onPress={startUpload}
         />
       }>
+      {openedFile && <OpenedFileCard file={openedFile} onDismiss={dismissOpenedFile} />}
       {(upload.progress !== null || upload.failures.length > 0) && <UploadCard upload={upload} />}
       <QueryBoundary query={importsQuery} skeleton={<ListSkeleton rowCount={3} />}>
-        {imports =>
-          imports.length > 0 ? (
-            <RecentImportsCard imports={imports} />
-          ) : (
-            <EmptyState
-              icon="tray-arrow-down"
-              title={t('imports.emptyTitle')}
-              message={t('imports.emptyMessage')}
-            />
-          )
-        }
+        {imports => imports.length > 0 && <RecentImportsCard imports={imports} />}
       </QueryBoundary>
-      <Card title={t('imports.sourcesTitle')}>
-        <List>
-          {SOURCES.map(({name, icon}) => (
-            <ListRow
-              key={name}
-              icon={icon}
-              title={t(`imports.sources.${name}.title`)}
-              subtitle={t(`imports.sources.${name}.hint`)}
-            />
-          ))}
-        </List>
-      </Card>
+      <SourceCard />
     </Screen>
   );
 }

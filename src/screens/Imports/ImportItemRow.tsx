@@ -7,7 +7,9 @@ import {IconBadge} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {PolylineThumbnail} from '../../components/PolylineThumbnail';
 import {Tag} from '../../components/Tag';
+import {GuessedSportNotice, isSportGuessed} from '../../components/workout/GuessedSportNotice';
 import {WorkoutRow} from '../../components/workout/WorkoutRow';
+import {i18n} from '../../core/i18n';
 import {showSuccessMessage} from '../../core/toast';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useCreateRouteMutation, useRouteListQuery} from '../../queries/routes';
@@ -68,8 +70,28 @@ function ImportedWorkoutRow({item, workoutId}: {item: ImportItem; workoutId: str
       {item.isDamaged && (
         <Tag label={t('imports.damaged')} icon="alert-outline" tone="warning" style={styles.tag} />
       )}
+      {item.fileError && (
+        <Tag
+          label={t(
+            item.fileError === 'missing_file' ? 'imports.fileMissing' : 'imports.fileUnusable',
+          )}
+          icon="file-alert-outline"
+          tone="warning"
+          style={styles.tag}
+        />
+      )}
+      {workout && isSportGuessed(workout) && (
+        <View style={styles.tag}>
+          <GuessedSportNotice workout={workout} />
+        </View>
+      )}
     </View>
   );
+}
+
+/** A newer server may restore data that this app has no name for. */
+function getAccountDataName({name}: ImportItem): string {
+  return i18n.t(`imports.restored.${name}`, {defaultValue: name});
 }
 
 export function ImportItemRow({item}: {item: ImportItem}) {
@@ -83,11 +105,19 @@ export function ImportItemRow({item}: {item: ImportItem}) {
       );
     return (
       <ListRow
-        title={item.name}
+        title={item.skipReason === 'not_restored' ? getAccountDataName(item) : item.name}
         subtitle={t(`imports.reasons.${item.skipReason}`)}
         leading={badge}
       />
     );
+  }
+  if (item.outcome === 'restored') {
+    const badge = <IconBadge name="check" color="successText" background="successTint" />;
+    return <ListRow title={getAccountDataName(item)} leading={badge} />;
+  }
+  if (item.outcome === 'other') {
+    const badge = <IconBadge name="file-outline" color="textMuted" background="surfaceMuted" />;
+    return <ListRow title={item.name} leading={badge} />;
   }
   if (item.route) {
     return <OfferedRouteRow route={item.route} />;

@@ -2,16 +2,17 @@ import {chunk} from 'lodash';
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
+import {Chip} from '../../components/Chip';
 import {ErrorState} from '../../components/ErrorState';
-import {Column} from '../../components/Layout';
+import {Column, Row} from '../../components/Layout';
 import {List} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ListScreen} from '../../components/Screen';
-import {SegmentedControl} from '../../components/SegmentedControl';
 import {ListSkeleton} from '../../components/Skeleton';
 import {StatGrid} from '../../components/StatValue';
 import type {RootScreenProps} from '../../navigation/types';
@@ -37,10 +38,7 @@ interface SummaryCardProps {
 function SummaryCard({fileImport, outcome, onOutcomeChange}: SummaryCardProps) {
   const {t} = useTranslation();
   const {fileName, createdAt, counts, failureReason} = fileImport;
-  const options = listOutcomes(fileImport).map(value => ({
-    value,
-    label: t(`imports.outcomes.${value}.label`),
-  }));
+  const outcomes = listOutcomes(fileImport);
   return (
     <Card>
       <Column>
@@ -64,13 +62,22 @@ function SummaryCard({fileImport, outcome, onOutcomeChange}: SummaryCardProps) {
           message={t(`imports.reasons.${failureReason}`)}
         />
       )}
-      {options.length > 1 && (
-        <SegmentedControl
-          label={t('imports.outcomeFilter')}
-          options={options}
-          value={outcome}
-          onChange={onOutcomeChange}
-        />
+      {outcomes.length > 1 && (
+        <Row
+          role="group"
+          aria-label={t('imports.outcomeFilter')}
+          gap={8}
+          isWrapping
+          style={styles.chips}>
+          {outcomes.map(value => (
+            <Chip
+              key={value}
+              label={t(`imports.outcomes.${value}.label`)}
+              isSelected={value === outcome}
+              onPress={() => onOutcomeChange(value)}
+            />
+          ))}
+        </Row>
       )}
       <AppText variant="caption" color="textMuted">
         {t(`imports.outcomes.${outcome}.hint`)}
@@ -116,3 +123,7 @@ export function ImportReportScreen({route}: RootScreenProps<'ImportReport'>) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  chips: {rowGap: 0},
+});

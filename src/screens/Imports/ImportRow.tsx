@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {compact} from 'lodash';
+import {compact, without} from 'lodash';
 import {useTranslation} from 'react-i18next';
 
 import {IconBadge, type IconName} from '../../components/Icon';
@@ -10,26 +10,41 @@ import type {FileImport, ImportOutcome} from '../../services/api/imports.api';
 import {formatNumber} from '../../utils/format';
 import {ProgressRow} from './ProgressRow';
 
-const OUTCOMES: ImportOutcome[] = ['imported', 'merged', 'route', 'skipped'];
+const WORKOUT_OUTCOMES = ['imported', 'merged', 'route', 'skipped'] as const;
 
-export function listOutcomes({counts}: FileImport): ImportOutcome[] {
-  return OUTCOMES.filter(outcome => counts[outcome] > 0);
+export function listOutcomes({counts, restoredCount, otherFileCount}: FileImport): ImportOutcome[] {
+  const allCounts = {...counts, restored: restoredCount, other: otherFileCount};
+  return [...WORKOUT_OUTCOMES, 'restored' as const, 'other' as const].filter(
+    outcome => allCounts[outcome] > 0,
+  );
+}
+
+/** The reason stands for the whole upload if its only item was skipped. */
+function findLoneSkipReason(fileImport: FileImport): FileImport['skipReason'] {
+  return without(listOutcomes(fileImport), 'other').length === 1 ? fileImport.skipReason : null;
 }
 
 function describeResult(fileImport: FileImport): string {
-  const {counts, failureReason} = fileImport;
-  const countTexts = listOutcomes(fileImport).map(outcome =>
+  const {counts, failureReason, guessedSportCount, restoredCount} = fileImport;
+  const skipReason = findLoneSkipReason(fileImport);
+  const countTexts = WORKOUT_OUTCOMES.filter(outcome => counts[outcome] > 0).map(outcome =>
     i18n.t(`imports.counts.${outcome}`, {count: counts[outcome]}),
   );
-  const failureText = failureReason && i18n.t(`imports.reasons.${failureReason}`);
-  return compact([...countTexts, failureText]).join(' · ');
+  return compact([
+    ...(skipReason ? [i18n.t(`imports.reasons.${skipReason}`)] : countTexts),
+    guessedSportCount > 0 && i18n.t('imports.counts.guessed', {count: guessedSportCount}),
+    restoredCount > 0 && i18n.t('imports.counts.restored'),
+    failureReason && i18n.t(`imports.reasons.${failureReason}`),
+  ]).join(' · ');
 }
 
-function selectBadge({counts, failureReason}: FileImport): [IconName, Tone] {
-  if (failureReason) {
+function selectBadge(fileImport: FileImport): [IconName, Tone] {
+  const {counts, failureReason, restoredCount} = fileImport;
+  const skipReason = findLoneSkipReason(fileImport);
+  if (failureReason || (skipReason && skipReason !== 'already_imported')) {
     return ['alert-outline', 'warning'];
   }
-  if (counts.imported + counts.merged > 0) {
+  if (counts.imported + counts.merged > 0 || restoredCount > 0) {
     return ['check', 'success'];
   }
   return counts.route > 0 ? ['map-marker-path', 'info'] : ['file-cancel-outline', 'neutral'];

@@ -28,6 +28,7 @@ export interface FileUpload {
   progress: UploadProgress | null;
   failures: UploadFailure[];
   chooseFiles(): void;
+  uploadFiles(files: PickedFile[]): void;
   retryFailures(): void;
 }
 
@@ -55,8 +56,8 @@ export function useFileUpload(): FileUpload {
   }
 
   const mutation = useAsyncAction(
-    async (retriedFiles?: PickedFile[]) => {
-      const files = retriedFiles ?? (await services.adapters.files.pickFiles());
+    async (givenFiles?: PickedFile[]) => {
+      const files = givenFiles ?? (await services.adapters.files.pickFiles());
       setFailures([]);
       for (const file of files) {
         const reason = await uploadFile(file);
@@ -77,6 +78,7 @@ export function useFileUpload(): FileUpload {
     progress,
     failures,
     chooseFiles: () => mutation.mutate(undefined),
+    uploadFiles: files => mutation.mutate(files),
     retryFailures: () => mutation.mutate(failures.map(failure => failure.file)),
   };
 }

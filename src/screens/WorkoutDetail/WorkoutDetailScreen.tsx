@@ -10,6 +10,7 @@ import {useTrackQuery} from '../../queries/workouts';
 import {ChartCards} from './ChartCards';
 import {DetailsCard} from './DetailsCard';
 import {GoalResultCard} from './GoalResultCard';
+import {GuessedSportCard} from './GuessedSportCard';
 import {IconLayout} from './IconLayout';
 import {MapLayout} from './MapLayout';
 import {RunningFormCard} from './RunningFormCard';
@@ -27,6 +28,7 @@ const UpperCards = memo(function UpperCardGroup({workout}: {workout: Workout}) {
   return (
     <>
       <SummaryCard workout={workout} />
+      <GuessedSportCard workout={workout} />
       <SuggestedTrimNotice workout={workout} />
       <GoalResultCard workout={workout} />
     </>

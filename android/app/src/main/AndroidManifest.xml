@@ -72,6 +72,19 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="waypace" />
             </intent-filter>
+            <!-- Most apps have no type for FIT or TCX, and call them application/octet-stream. -->
+            <intent-filter>
+                <action android:name="android.intent.action.VIEW" />
+                <action android:name="android.intent.action.SEND" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <data android:mimeType="application/gpx+xml" />
+                <data android:mimeType="application/vnd.ant.fit" />
+                <data android:mimeType="application/vnd.garmin.tcx+xml" />
+                <data android:mimeType="application/octet-stream" />
+                <data android:mimeType="application/xml" />
+                <data android:mimeType="text/xml" />
+                <data android:mimeType="application/zip" />
+            </intent-filter>
         </activity>
 
         <!-- Health Connect opens the activity up to Android 13, and the alias from Android 14. -->

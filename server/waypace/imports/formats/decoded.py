@@ -7,6 +7,8 @@ from typing import Any
 import numpy as np
 from numpy.typing import NDArray
 
+from waypace.imports.errors import RefusalReason
+from waypace.tracks.geo import FloatArray
 from waypace.tracks.schemas import AltitudeSource
 from waypace.workouts.laps import Lap
 
@@ -47,12 +49,21 @@ def merge_simultaneous_rows(rows: Samples, time_column: str) -> Samples:
     return merged
 
 
+def drop_paused_rows(rows: Samples, times_s: FloatArray, pauses: FloatArray) -> Samples:
+    """`pauses` are ascending (stop, restart) rows."""
+    stop_counts = np.searchsorted(pauses[:, 0], times_s, side="left")
+    restart_counts = np.searchsorted(pauses[:, 1], times_s, side="right")
+    return rows.compress(stop_counts <= restart_counts)
+
+
 @dataclass
 class DecodedActivity:
     samples: Samples = field(default_factory=build_samples)
     # The times at which recording continued after a pause.
     resume_times_s: list[float] = field(default_factory=list)
     start_time_s: float = np.nan
+    # The times are the user's local ones, read as if they were UTC.
+    is_start_local: bool = False
     # Keyed by the field names of WorkoutMetrics and RunningDynamics. NaN is a missing value.
     stated_totals: dict[str, float] = field(default_factory=dict)
     # They can include those of the file's other activities.
@@ -62,11 +73,14 @@ class DecodedActivity:
     title: str = ""
     notes: str = ""
     device_name: str = ""
+    gear_name: str = ""
     utc_offset_min: int | None = None
     altitude_source: AltitudeSource = "gps"
     has_timer_events: bool = False
     # A planned route, whose times, if any, are those of a virtual partner.
     is_course: bool = False
     is_damaged: bool = False
+    # Why the activity comes from its row in an archive's index alone.
+    file_error: RefusalReason | None = None
     # Set in a GPX file that Waypace wrote.
     exported_workout_id: str = ""

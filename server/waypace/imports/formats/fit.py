@@ -6,11 +6,11 @@ from math import inf, isnan
 import numpy as np
 
 from waypace.form_tips.schemas import DYNAMICS_RANGES
-from waypace.imports.errors import FileRefusedError
 from waypace.imports.formats.decoded import (
     SAMPLE_DTYPE,
     DecodedActivity,
     Samples,
+    drop_paused_rows,
     merge_simultaneous_rows,
 )
 from waypace.imports.formats.fit_device import resolve_device_name
@@ -22,6 +22,7 @@ from waypace.imports.formats.fit_messages import (
     Message,
     get_number,
     read_fit_messages,
+    validate_file_type,
 )
 from waypace.tracks.geo import FloatArray
 from waypace.tracks.resampling import resample_readings
@@ -39,8 +40,7 @@ DYNAMICS_FIELD_NAMES = {
 def decode_fit(content: bytes) -> list[DecodedActivity]:
     messages = read_fit_messages(content)
     file_id = messages.get_first("file_id")
-    if file_id.get("type", "activity") not in ("activity", "course"):
-        raise FileRefusedError("not_an_activity", f"the FIT file's type is {file_id['type']}")
+    validate_file_type(file_id)
     pauses = _list_pauses(messages)
     records = _select_unpaused_records(messages, pauses)
     # Watches and bike computers have a barometer, or smooth their altitude to the same effect.
@@ -107,9 +107,7 @@ def _select_unpaused_records(messages: FitMessages, pauses: FloatArray) -> Sampl
         beat_times_s, rates = np.array(heartbeats).T
         strap_hr = resample_readings(beat_times_s, rates, times_s)
         records["heart_rate"] = np.where(np.isnan(strap_hr), records["heart_rate"], strap_hr)
-    stop_counts = np.searchsorted(pauses[:, 0], times_s, side="left")
-    restart_counts = np.searchsorted(pauses[:, 1], times_s, side="right")
-    return records.compress(stop_counts <= restart_counts)
+    return drop_paused_rows(records, times_s, pauses)
 
 
 def _select_session_records(records: Samples, session: Message, next_session: Message) -> Samples:

@@ -23,13 +23,15 @@ Message = dict[Any, Any]
 MAX_MESSAGE_COUNT = 300_000
 # fitfast holds every message in memory, at up to 100 times the file's size.
 MAX_NATIVE_DECODING_BYTES = 4 * 1024**2
+SIGNATURE = b".FIT"
+SIGNATURE_OFFSET = 8
 HEADER_DATA_SIZE = slice(4, 8)
 HEADER_CRC_OFFSET = 12
 CRC_BYTES = 2
 TIME_TYPE_NAMES = ("date_time", "local_date_time")
 # The fields that are kept, by message name.
 FIELD_NAMES = {
-    "file_id": {"type", "manufacturer", "product", "product_name"},
+    "file_id": {"type", "manufacturer", "product", "product_name", "time_created"},
     "activity": {"timestamp", "local_timestamp"},
     "course": {"name"},
     "sport": {"sport", "sub_sport"},
@@ -109,6 +111,21 @@ def get_number(message: Message, field_name: str, default: float = nan) -> float
     return value if isinstance(value, (int, float)) else default
 
 
+def is_fit(content: bytes) -> bool:
+    return content.startswith(SIGNATURE, SIGNATURE_OFFSET)
+
+
+def validate_file_type(file_id: Message) -> None:
+    if file_id.get("type", "activity") not in ("activity", "course"):
+        raise FileRefusedError("not_an_activity", f"the FIT file's type is {file_id['type']}")
+
+
+def read_file_id(content: bytes) -> Message:
+    """`content` can be the start of a file, since `file_id` is its first message."""
+    frame = next(_iterate_kept_frames(content, FitMessages()), None)
+    return _read_frame(frame) if frame and frame.name == "file_id" else {}
+
+
 def read_fit_messages(content: bytes) -> FitMessages:
     if len(content) <= MAX_NATIVE_DECODING_BYTES:
         with suppress(fitfast.FitDecodeError):
@@ -142,12 +159,7 @@ def read_message_stream(content: bytes) -> FitMessages:
     messages = FitMessages()
     for message_count, frame in enumerate(_iterate_kept_frames(content, messages), start=1):
         _validate_message_count(message_count)
-        # In reverse, so that a native field overrides a developer field of the same name.
-        values = dict(
-            _read_field(item) for item in reversed(frame.fields) if item.value is not None
-        )
-        kept_names = FIELD_NAMES[frame.name] & values.keys()
-        messages.by_name[frame.name].append({name: values[name] for name in kept_names})
+        messages.by_name[frame.name].append(_read_frame(frame))
     return messages
 
 
@@ -171,6 +183,12 @@ def _iterate_kept_frames(content: bytes, messages: FitMessages) -> Iterator[Any]
     # fitdecode reports some corrupt input through assertions and built-in errors.
     except (fitdecode.FitError, AssertionError, LookupError, TypeError, ValueError):
         messages.is_damaged = True
+
+
+def _read_frame(frame: Any) -> Message:
+    # In reverse, so that a native field overrides a developer field of the same name.
+    values = dict(_read_field(item) for item in reversed(frame.fields) if item.value is not None)
+    return {name: values[name] for name in FIELD_NAMES[frame.name] & values.keys()}
 
 
 def _read_field(item: Any) -> tuple[str, Any]:

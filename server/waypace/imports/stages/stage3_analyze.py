@@ -70,6 +70,10 @@ def _analyze_activity(
     has_stated_time = not activity.stated_totals.keys().isdisjoint({"duration_s", "moving_s"})
     has_sample_times = _has_distinct_times(activity.samples)
 
+    if activity.file_error and not has_stated_time:
+        return [
+            FileRefusedError(activity.file_error, "the file is unusable, and its row has no time")
+        ]
     if activity.is_course or not (has_sample_times or has_stated_time):
         return [_build_route(activity)]
     has_start = sample_rules.is_absolute_time(activity.start_time_s) and has_stated_time

@@ -2,7 +2,8 @@
 
 import re
 from contextlib import suppress
-from datetime import timedelta
+from dataclasses import dataclass, replace
+from datetime import UTC, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -10,7 +11,7 @@ from tzfpy import get_tz
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.exports.archive_format import ArchivedWorkout
-from waypace.imports.errors import FileRefusedError
+from waypace.imports.errors import FileRefusedError, RefusalReason
 from waypace.imports.schemas import OfferedRoute
 from waypace.imports.stages.samples import select_positioned_samples
 from waypace.imports.stages.stage3_analyze import AnalyzedItem, AnalyzedWorkout
@@ -37,7 +38,16 @@ GENERATED_TITLE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 
-PersonalizedItem = IncomingWorkout | OfferedRoute | FileRefusedError
+
+@dataclass
+class ImportedWorkout(IncomingWorkout):
+    shoe_name: str = ""
+    file_error: RefusalReason | None = None
+    # From Waypace's own archive, which holds every field.
+    is_from_archive: bool = False
+
+
+PersonalizedItem = ImportedWorkout | OfferedRoute | FileRefusedError
 
 
 def personalize_item(item: AnalyzedItem, user: User) -> PersonalizedItem:
@@ -46,18 +56,37 @@ def personalize_item(item: AnalyzedItem, user: User) -> PersonalizedItem:
     if isinstance(item, ArchivedWorkout):
         fields = item.build_workout_fields().replace_values(privacy="private")
         fields = add_missing_origins(fields, user, may_be_edited=True)
-        return IncomingWorkout(
-            fields, item.track, item.build_dynamics(), exported_workout_id=item.id
+        return ImportedWorkout(
+            fields,
+            item.track,
+            item.build_dynamics(),
+            exported_workout_id=item.id,
+            is_from_archive=True,
         )
-    incoming = IncomingWorkout(
+    if item.activity.is_start_local:
+        item = _convert_local_times(item, user)
+    is_on_foot = ACTIVITY_TYPES_BY_ID[item.activity_type_id].is_on_foot
+    incoming = ImportedWorkout(
         _build_fields(item, user),
         item.track,
         item.dynamics,
         is_damaged=item.activity.is_damaged,
+        shoe_name=item.activity.gear_name if is_on_foot else "",
+        file_error=item.activity.file_error,
     )
     with suppress(ValueError):
         incoming.exported_workout_id = UUID(item.activity.exported_workout_id)
     return incoming
+
+
+def _convert_local_times(workout: AnalyzedWorkout, user: User) -> AnalyzedWorkout:
+    time_zone = ZoneInfo(_find_start_time_zone(workout) or user.time_zone)
+    start_at = workout.start_at.replace(tzinfo=time_zone).astimezone(UTC)
+    shift_ms = (start_at - workout.start_at) // timedelta(milliseconds=1)
+    track = workout.track
+    if track is not None:
+        track = track.model_copy(update={"t": [time_ms + shift_ms for time_ms in track.t]})
+    return replace(workout, start_at=start_at, track=track)
 
 
 def _find_start_time_zone(workout: AnalyzedWorkout) -> str | None:
