@@ -8,7 +8,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [
-    'node_modules/(?!(.*react-native.*|@react-navigation|standard-navigation|uuid|d3-.*|internmap)/)',
+    'node_modules/(?!(.*react-native.*|@react-navigation|@op-engineering|nitro-core|standard-navigation|uuid|d3-.*|internmap)/)',
   ],
   testTimeout: 60000,
   // A worker of over 1 GB needs longer to exit than the 500 ms after which Jest reports a leak.

@@ -1,10 +1,16 @@
-/** Builds both release bundles, and fails if either contains development or test code. */
+/** Builds and compiles both release bundles. Neither may contain development or test code. */
 import {execFileSync} from 'node:child_process';
 import {mkdirSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 
 const OUTPUT_DIRECTORY = '.cache/bundles';
 const FORBIDDEN_DIRECTORIES = ['dev', 'test', 'e2e', 'server/dev', 'server/tests'];
+
+const HERMESC_PATH = path.join(
+  'node_modules/hermes-compiler/hermesc',
+  process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin',
+  'hermesc',
+);
 
 /** Returns the absolute path of each module in the bundle. */
 function buildReleaseBundle(platform: string): string[] {
@@ -20,6 +26,8 @@ function buildReleaseBundle(platform: string): string[] {
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
   ]);
+  // Fails for syntax that Hermes lacks. `-w` omits the warnings about React Native's globals.
+  execFileSync(HERMESC_PATH, ['-emit-binary', '-O', '-w', '-out', `${bundlePath}.hbc`, bundlePath]);
   return JSON.parse(readFileSync(sourceMapPath, 'utf8')).sources;
 }
 
@@ -39,5 +47,7 @@ for (const platform of ['ios', 'android']) {
   if (forbiddenPaths.length > 0) {
     throw new Error(`the ${platform} release bundle contains ${forbiddenPaths.join(', ')}`);
   }
-  console.log(`${platform}: ${modulePaths.length} modules, none for development or tests`);
+  console.log(
+    `${platform}: ${modulePaths.length} modules compiled by hermesc, none for development or tests`,
+  );
 }

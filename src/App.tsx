@@ -1,6 +1,4 @@
-import {focusManager} from '@tanstack/react-query';
 import {StyleSheet, useColorScheme} from 'react-native';
-import useAppState from 'react-native-appstate-hook';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 
@@ -16,10 +14,6 @@ import {DarkThemeContext} from './theme/useTheme';
 
 export function App({adapters}: {adapters: PlatformAdapters}) {
   const isDark = useColorScheme() === 'dark';
-  useAppState({
-    onForeground: () => focusManager.setFocused(true),
-    onBackground: () => focusManager.setFocused(false),
-  });
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -4,6 +4,7 @@ import type {PermissionName, Permissions, PermissionStatus} from '../../src/plat
 
 type FakePermissionState = Record<PermissionName, PermissionStatus> & {
   isBatteryRestricted: boolean;
+  isLocationPowerSaved: boolean;
 };
 
 export function buildPermissionState(status: PermissionStatus): FakePermissionState {
@@ -15,6 +16,7 @@ export function buildPermissionState(status: PermissionStatus): FakePermissionSt
     notifications: status,
     bluetooth: status,
     isBatteryRestricted: false,
+    isLocationPowerSaved: false,
   };
 }
 
@@ -42,5 +44,13 @@ export class FakePermissions implements Permissions {
 
   async openBatterySettings(): Promise<void> {
     this.store.setState({isBatteryRestricted: false});
+  }
+
+  async isLocationPowerSaved(): Promise<boolean> {
+    return this.store.getState().isLocationPowerSaved;
+  }
+
+  async openBatterySaverSettings(): Promise<void> {
+    this.store.setState({isLocationPowerSaved: false});
   }
 }

@@ -8,13 +8,21 @@ import {Button} from './Button';
 import {EmptyState} from './EmptyState';
 import {Column} from './Layout';
 
-export function RecoveryScreen({message, onRetry}: {message: string; onRetry(): void}) {
+interface RecoveryScreenProps {
+  message: string;
+  onRetry(): void;
+  /** The way out when the account's data does not open. It stays on the phone. */
+  onSignOut?(): void;
+}
+
+export function RecoveryScreen({message, onRetry, onSignOut}: RecoveryScreenProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   return (
     <Column flex={1} justify="center" style={styles.screen}>
       <EmptyState icon="lifebuoy" title={t('errors.recoveryTitle')} message={message}>
         <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
+        {onSignOut && <Button label={t('signOut.action')} variant="muted" onPress={onSignOut} />}
       </EmptyState>
     </Column>
   );

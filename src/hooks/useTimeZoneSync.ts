@@ -1,9 +1,10 @@
 import {useEffect, useEffectEvent} from 'react';
 
+import {watchAppState} from '../platform/appState';
 import {useUpdateUser} from '../queries/users';
 import {useAthlete} from './useAthlete';
 
-/** Sends the phone's time zone once per launch; the server ends days and weeks by it. */
+/** Sends the phone's time zone at launch and after travel; the server ends days and weeks by it. */
 export function useTimeZoneSync(): void {
   const athlete = useAthlete();
   const updateUser = useUpdateUser();
@@ -13,5 +14,8 @@ export function useTimeZoneSync(): void {
       updateUser({timeZone});
     }
   });
-  useEffect(() => sendTimeZone(), []);
+  useEffect(() => {
+    sendTimeZone();
+    return watchAppState(() => sendTimeZone());
+  }, []);
 }

@@ -94,7 +94,11 @@ export function RootNavigator() {
       return null;
     case 'failed':
       return (
-        <RecoveryScreen message={t('errors.startFailed')} onRetry={() => runtime.loadServices()} />
+        <RecoveryScreen
+          message={t('errors.startFailed')}
+          onRetry={() => runtime.loadServices()}
+          onSignOut={() => runtime.auth.signOut()}
+        />
       );
     case 'signedOut':
       return <StackContainer>{authScreens}</StackContainer>;

@@ -12,4 +12,7 @@ export interface Permissions {
   /** Whether Android's battery optimization may stop a recording. Always false on iOS. */
   isBatteryRestricted(): Promise<boolean>;
   openBatterySettings(): Promise<void>;
+  /** Whether Android's Battery Saver limits location while the screen is off. */
+  isLocationPowerSaved(): Promise<boolean>;
+  openBatterySaverSettings(): Promise<void>;
 }

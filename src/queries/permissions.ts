@@ -45,3 +45,12 @@ export function useIsBatteryRestricted(): boolean {
   });
   return query.data ?? false;
 }
+
+export function useIsLocationPowerSaved(): boolean {
+  const {permissions} = useAdapters();
+  const query = useQuery({
+    queryKey: [...PERMISSIONS_QUERY_KEY, 'batterySaver'],
+    queryFn: () => permissions.isLocationPowerSaved(),
+  });
+  return query.data ?? false;
+}

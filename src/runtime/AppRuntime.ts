@@ -1,10 +1,12 @@
-import {onlineManager} from '@tanstack/react-query';
+import {focusManager, onlineManager} from '@tanstack/react-query';
 import {Mutex} from 'async-mutex';
 import {memoize} from 'lodash';
+import {AppState} from 'react-native';
 import {createStore} from 'zustand/vanilla';
 
 import {getPreferencesKey} from '../core/preferences';
 import type {PlatformAdapters} from '../platform/adapters';
+import {watchAppState} from '../platform/appState';
 import {combineSubscriptions, type Unsubscribe} from '../platform/subscription';
 import {type ApiClient, createPublicApiClient} from '../services/api/apiClient';
 import {AuthService} from '../services/auth/AuthService';
@@ -20,6 +22,10 @@ type RuntimeState =
   | {status: 'signedIn'; services: AccountServices}
   | {status: 'failed'; error: unknown};
 
+function updateFocus(): void {
+  focusManager.setFocused(!['inactive', 'background'].includes(AppState.currentState));
+}
+
 /** Starts the services of the signed-in account, and stops them when it signs out. */
 export class AppRuntime {
   readonly store = createStore<RuntimeState>(() => ({status: 'starting'}));
@@ -34,7 +40,9 @@ export class AppRuntime {
     const pendingSignOuts = new PendingSignOuts(adapters);
     this.auth = new AuthService(this.publicApi, adapters.keyValueStore, pendingSignOuts);
     onlineManager.setEventListener(setOnline => adapters.networkStatus.watchStatus(setOnline));
+    updateFocus();
     this.unsubscribe = combineSubscriptions([
+      watchAppState(updateFocus),
       this.auth.store.subscribe(() => this.loadServices()),
       // Its subscription also keeps onlineManager listening to the adapter.
       pendingSignOuts.startRetries(),

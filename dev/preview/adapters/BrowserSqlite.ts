@@ -1,4 +1,5 @@
 import {clear, createStore, get, promisifyRequest, set, type UseStore, values} from 'idb-keyval';
+import {findLastIndex} from 'lodash';
 import type {Database, SqlJsStatic} from 'sql.js';
 
 import type {SqlExecutor, SqliteDriver, SqlValue} from '../../../src/platform/storage';
@@ -7,6 +8,15 @@ import {executeStatement} from '../../fakes/MemorySqlite';
 const SNAPSHOT_KEY = 'snapshot';
 
 type JournalEntry = [sql: string, parameters: SqlValue[]];
+
+/** Leaves out a transaction that a reload interrupted: `export` throws while one is open. */
+export function replayJournal(database: Database, journal: JournalEntry[]): void {
+  const index = findLastIndex(journal, ([sql]) => /^(begin|commit|rollback)$/i.test(sql));
+  const isInterrupted = journal[index]?.[0].toUpperCase() === 'BEGIN';
+  for (const entry of isInterrupted ? journal.slice(0, index) : journal) {
+    executeStatement(database, ...entry);
+  }
+}
 
 /**
  * sql.js, made durable in IndexedDB: each write is appended to a journal before it returns, and
@@ -44,8 +54,7 @@ export class BrowserSqlite implements SqliteDriver {
   private async restoreDatabase(store: UseStore): Promise<Database> {
     const database = new this.engine.Database(await get<Uint8Array>(SNAPSHOT_KEY, store));
     const journal = (await values<JournalEntry>(store)).filter(value => Array.isArray(value));
-    journal.forEach(entry => executeStatement(database, ...entry));
-    // Exporting reopens the database, which rolls back a transaction that a reload interrupted.
+    replayJournal(database, journal);
     const snapshot = database.export();
     await store('readwrite', objectStore => {
       objectStore.clear();

@@ -46,18 +46,25 @@ export function PermissionsSection({phone}: PanelProps) {
   const state = useStore(store);
   return (
     <PanelSection title="Permissions">
-      {Object.entries(omit(state, 'isBatteryRestricted')).map(([name, status]) => (
-        <Checkbox
-          key={name}
-          label={startCase(name)}
-          isChecked={status === 'granted'}
-          onChange={isGranted => store.setState({[name]: isGranted ? 'granted' : 'blocked'})}
-        />
-      ))}
+      {Object.entries(omit(state, 'isBatteryRestricted', 'isLocationPowerSaved')).map(
+        ([name, status]) => (
+          <Checkbox
+            key={name}
+            label={startCase(name)}
+            isChecked={status === 'granted'}
+            onChange={isGranted => store.setState({[name]: isGranted ? 'granted' : 'blocked'})}
+          />
+        ),
+      )}
       <Checkbox
         label="Battery restricted"
         isChecked={state.isBatteryRestricted}
         onChange={isBatteryRestricted => store.setState({isBatteryRestricted})}
+      />
+      <Checkbox
+        label="Battery Saver limits location"
+        isChecked={state.isLocationPowerSaved}
+        onChange={isLocationPowerSaved => store.setState({isLocationPowerSaved})}
       />
     </PanelSection>
   );

@@ -17,9 +17,22 @@ import NativeAppSystem from './specs/NativeAppSystem';
 
 /** iOS ignores the duration. */
 const PULSE_DURATION_MS = 300;
+const TIME_ZONE_MAX_AGE_MS = 10_000;
+
+let timeZoneReadAtMs = Date.now();
+
+/** Hermes never notices a change of the time zone, and every local date starts from this time. */
+function getTimeMs(): number {
+  const timeMs = Date.now();
+  if (Math.abs(timeMs - timeZoneReadAtMs) >= TIME_ZONE_MAX_AGE_MS) {
+    timeZoneReadAtMs = timeMs;
+    NativeAppSystem.resetTimeZoneCache();
+  }
+  return timeMs;
+}
 
 export const nativeClock: Clock = {
-  getTimeMs: () => Date.now(),
+  getTimeMs,
   getMonotonicMs: () => NativeAppSystem.getMonotonicMs(),
   startInterval(callback, intervalMs) {
     const intervalId = setInterval(callback, intervalMs);

@@ -35,9 +35,15 @@ export function createNativeLocation(): LocationProvider {
   const listeners = new Set<LocationListener>();
   let watchId: number | null = null;
   let hasFailed = false;
+  /**
+   * Android's "turn on location" dialog puts the app in the background, and each screen watches
+   * again on its return. So a dialog that was shown is not offered again before the next fix.
+   */
+  let dialogState: 'available' | 'requested' | 'shown' = 'available';
 
   function handlePosition(position: GeoPosition): void {
     hasFailed = false;
+    dialogState = 'available';
     // iOS marks an invalid coordinate with a negative accuracy.
     if (position.coords.accuracy >= 0) {
       listeners.forEach(listener => listener.onFix(convertPosition(position)));
@@ -62,6 +68,7 @@ export function createNativeLocation(): LocationProvider {
   function restartRequest(showLocationDialog: boolean): void {
     stopRequest();
     hasFailed = false;
+    dialogState = showLocationDialog ? 'requested' : dialogState;
     watchId = Geolocation.watchPosition(handlePosition, handleError, {
       ...WATCH_OPTIONS,
       showLocationDialog,
@@ -70,6 +77,9 @@ export function createNativeLocation(): LocationProvider {
 
   // The library never retries a request that failed to start, such as before a permission grant.
   AppState.addEventListener('change', appState => {
+    if (appState === 'background' && dialogState === 'requested') {
+      dialogState = 'shown';
+    }
     if (appState === 'active' && hasFailed && listeners.size > 0) {
       restartRequest(false);
     }
@@ -79,7 +89,7 @@ export function createNativeLocation(): LocationProvider {
     watchLocation(listener) {
       listeners.add(listener);
       if (watchId === null || hasFailed) {
-        restartRequest(AppState.currentState === 'active');
+        restartRequest(AppState.currentState === 'active' && dialogState !== 'shown');
       }
       return () => {
         listeners.delete(listener);

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import notifee from 'react-native-notify-kit';
 import {
   check,
@@ -17,6 +17,7 @@ import {
 
 import type {PermissionName, Permissions, PermissionStatus} from '../permissions';
 import {checkHealthPermission, requestHealthPermission} from './nativeHealthStore';
+import NativeAppSystem from './specs/NativeAppSystem';
 
 const {ANDROID, IOS} = PERMISSIONS;
 const ANDROID_10_API_LEVEL = 29;
@@ -128,4 +129,6 @@ export const nativePermissions: Permissions = {
   openSettings: () => openSettings(),
   isBatteryRestricted: () => notifee.isBatteryOptimizationEnabled(),
   openBatterySettings: () => notifee.openBatteryOptimizationSettings(),
+  isLocationPowerSaved: async () => NativeAppSystem.isLocationPowerSaved(),
+  openBatterySaverSettings: () => Linking.sendIntent('android.settings.BATTERY_SAVER_SETTINGS'),
 };

@@ -2,7 +2,26 @@ import {useTranslation} from 'react-i18next';
 
 import {BatteryRestrictionNotice} from '../../components/BatteryRestrictionNotice';
 import {Notice} from '../../components/Notice';
-import {usePermission} from '../../queries/permissions';
+import {useAdapters} from '../../core/contexts';
+import {useIsLocationPowerSaved, usePermission} from '../../queries/permissions';
+
+function BatterySaverNotice() {
+  const {t} = useTranslation();
+  const {permissions} = useAdapters();
+  return (
+    useIsLocationPowerSaved() && (
+      <Notice
+        icon="battery-alert-variant-outline"
+        tone="warning"
+        message={t('permissions.batterySaver')}
+        action={{
+          label: t('permissions.openBatterySaverSettings'),
+          onPress: () => permissions.openBatterySaverSettings(),
+        }}
+      />
+    )
+  );
+}
 
 /** The reasons why a GPS recording could fail. */
 export function LocationWarnings() {
@@ -27,6 +46,7 @@ export function LocationWarnings() {
           }}
         />
       )}
+      <BatterySaverNotice />
       <BatteryRestrictionNotice />
     </>
   );

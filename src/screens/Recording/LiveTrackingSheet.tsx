@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useStore} from 'zustand';
 
 import {BottomSheet, type SheetProps} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
@@ -8,6 +7,7 @@ import {Notice} from '../../components/Notice';
 import {useAdapters, useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
 import {useConfirmation} from '../../hooks/useConfirmation';
+import {useVisibleStore} from '../../hooks/useVisibleStore';
 import {LIVE_STATUS_STYLES, useLiveStatus} from './useLiveStatus';
 
 function LinkButtons({url}: {url: string}) {
@@ -37,7 +37,7 @@ function LinkButtons({url}: {url: string}) {
 export function LiveTrackingSheet(sheetProps: SheetProps) {
   const {t} = useTranslation();
   const {liveTracking} = useServices();
-  const {session} = useStore(liveTracking.store);
+  const {session} = useVisibleStore(liveTracking.store);
   const status = useLiveStatus();
   const requestConfirmation = useConfirmation();
   const isWaitingForLink = status !== 'off' && !session;

@@ -1,8 +1,7 @@
-import {useStore} from 'zustand';
-
 import {useServices} from '../../core/contexts';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useRecording} from '../../hooks/useRecording';
+import {useVisibleStore} from '../../hooks/useVisibleStore';
 
 export const LIVE_STATUS_STYLES = {
   off: {icon: 'access-point-off', tone: 'neutral'},
@@ -13,7 +12,7 @@ export const LIVE_STATUS_STYLES = {
 } as const;
 
 export function useLiveStatus(): keyof typeof LIVE_STATUS_STYLES {
-  const {isSharing, isConnected} = useStore(useServices().liveTracking.store);
+  const {isSharing, isConnected} = useVisibleStore(useServices().liveTracking.store);
   const isOnline = useIsOnline();
   const hasPosition = useRecording(snapshot => snapshot.gpsStatus === 'ready');
   if (!isSharing) {

@@ -6,7 +6,6 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {WorkoutDetailsFields} from '../../components/workout/WorkoutDetailsFields';
 import {useServices} from '../../core/contexts';
 import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useDiscardRecording} from '../../hooks/useDiscardRecording';
 import {useRecording} from '../../hooks/useRecording';
 import type {RootScreenProps} from '../../navigation/types';
@@ -26,8 +25,6 @@ function SaveWorkoutForm({
     navigation.popTo('Tabs');
     navigation.navigate('WorkoutDetail', {workoutId: snapshot.workoutId});
   });
-
-  useDiscardGuard(form.dirty && !form.isSubmitting && status === 'finished');
 
   useEffect(() => {
     if (isActiveStatus(status)) {

@@ -1,3 +1,5 @@
+import {omit} from 'lodash';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
@@ -5,12 +7,11 @@ import {
   type WorkoutDetailsValues,
 } from '../../components/workout/workoutDetailsForm';
 import {useServices} from '../../core/contexts';
-import type {RecordingSnapshot} from '../../domain/recording/recording';
-import {MIN_WORKOUT_DURATION_S} from '../../domain/workout';
+import {isShortRecording, type RecordingSnapshot} from '../../domain/recording/recording';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useConfirmation} from '../../hooks/useConfirmation';
 import {type Form, useForm} from '../../hooks/useForm';
 import {usePreferences} from '../../hooks/usePreferences';
+import {useRecordingConfirmation} from '../../hooks/useRecordingConfirmation';
 import {
   buildDistanceSchema,
   formatDistanceInput,
@@ -29,7 +30,7 @@ export function useSaveWorkoutForm(
   const {recorder} = useServices();
   const unit = getDistanceUnit(snapshot.options.activityTypeId, useAthlete().units);
   const [{lastPrivacy}, updatePreferences] = usePreferences();
-  const requestConfirmation = useConfirmation();
+  const requestConfirmation = useRecordingConfirmation();
 
   const measuredDistance =
     snapshot.gpsStatus === 'unused' ? formatDistanceInput(snapshot.distanceM, unit) : '';
@@ -42,7 +43,7 @@ export function useSaveWorkoutForm(
     });
   }
 
-  return useForm<SaveWorkoutValues>({
+  const form = useForm<SaveWorkoutValues>({
     initialValues: {
       title: buildDefaultTitle(snapshot.options.activityTypeId, new Date(snapshot.startAt)),
       isTitleEntered: false,
@@ -53,10 +54,11 @@ export function useSaveWorkoutForm(
       isMapWhole: false,
       shoeId: snapshot.options.shoeId,
       distance: measuredDistance,
+      ...snapshot.options.saveDraft,
     },
     validationSchema: workoutDetailsSchema.shape({distance: buildDistanceSchema(unit)}),
     onSubmit: async ({distance, ...details}) => {
-      if (snapshot.durationS < MIN_WORKOUT_DURATION_S && !(await confirmShortWorkout())) {
+      if (isShortRecording(snapshot) && !(await confirmShortWorkout())) {
         return;
       }
       const isDistanceEntered = distance !== measuredDistance;
@@ -69,4 +71,17 @@ export function useSaveWorkoutForm(
       onSaved();
     },
   });
+
+  // Stored with the recording, so that the entries survive a kill, Resume and leaving the screen.
+  const {values, initialValues} = form;
+  useEffect(() => {
+    if (values !== initialValues) {
+      const saveDraft = values.distance === measuredDistance ? omit(values, 'distance') : values;
+      recorder.updateOptions({saveDraft}).catch(() => {
+        // The storage is full. The form keeps the entries, and Save reports the failure.
+      });
+    }
+  }, [recorder, values, initialValues, measuredDistance]);
+
+  return form;
 }

@@ -16,7 +16,8 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** From the background, both systems need background location, and Android no battery restriction. */
 async function canStartLocation(permissions: Permissions): Promise<boolean> {
-  if ((await permissions.checkPermission('location')) !== 'granted') {
+  const isGranted = (await permissions.checkPermission('location')) === 'granted';
+  if (!isGranted || (await permissions.isLocationPowerSaved())) {
     return false;
   }
   return (

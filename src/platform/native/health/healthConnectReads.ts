@@ -1,4 +1,5 @@
 import {get} from 'lodash';
+import {AppState} from 'react-native';
 import {
   aggregateRecord,
   ExerciseSegmentType,
@@ -22,6 +23,12 @@ type Session = RecordResult<'ExerciseSession'>;
 interface Cursor {
   changesToken: string;
   pageToken?: string;
+}
+
+interface SessionPage {
+  sessions: Session[];
+  cursor: Cursor | null;
+  hasMore: boolean;
 }
 
 /** The user may allow sessions but refuse their distance, calories or heart rate. */
@@ -89,7 +96,12 @@ async function loadWorkout(session: Session): Promise<HealthWorkout> {
   };
 }
 
-function buildPage(sessions: Session[], cursor: Cursor, hasMore: boolean): HealthWorkoutPage {
+/** Unlike its declared type, the `type` of a route that was read is a string. */
+function isRouteWithheld({exerciseRoute}: Session): boolean {
+  return String(exerciseRoute?.type) === 'CONSENT_REQUIRED';
+}
+
+function buildPage({sessions, cursor, hasMore}: SessionPage): HealthWorkoutPage {
   const entries = sessions.map(session => ({
     externalId: session.metadata!.id!,
     sourceId: session.metadata!.dataOrigin!,
@@ -98,7 +110,7 @@ function buildPage(sessions: Session[], cursor: Cursor, hasMore: boolean): Healt
   return {entries, nextCursor: JSON.stringify(cursor), hasMore};
 }
 
-async function listExistingSessions(cursor: Cursor | null): Promise<HealthWorkoutPage> {
+async function listExistingSessions(cursor: Cursor | null): Promise<SessionPage> {
   // Requested before the first page, so that no session written meanwhile is missed.
   const changesToken =
     cursor?.changesToken ?? (await getChanges({recordTypes: ['ExerciseSession']})).nextChangesToken;
@@ -107,7 +119,7 @@ async function listExistingSessions(cursor: Cursor | null): Promise<HealthWorkou
     pageSize: PAGE_SIZE,
     pageToken: cursor?.pageToken,
   });
-  return buildPage(records, {changesToken, pageToken}, Boolean(pageToken));
+  return {sessions: records, cursor: {changesToken, pageToken}, hasMore: Boolean(pageToken)};
 }
 
 /** The filter selects sessions by their start, so it begins early enough for any that overlaps. */
@@ -127,8 +139,7 @@ export async function listWorkoutsDuring(segment: TimeSegment): Promise<StoredHe
     .filter(({endMs}) => endMs >= segment.startMs);
 }
 
-export async function listWorkouts(serializedCursor: string | null): Promise<HealthWorkoutPage> {
-  const cursor: Cursor | null = serializedCursor && JSON.parse(serializedCursor);
+async function listSessions(cursor: Cursor | null): Promise<SessionPage> {
   if (!cursor || cursor.pageToken) {
     return listExistingSessions(cursor);
   }
@@ -140,5 +151,18 @@ export async function listWorkouts(serializedCursor: string | null): Promise<Hea
   const sessions = changes.upsertionChanges.flatMap(({record}) =>
     record.recordType === 'ExerciseSession' ? record : [],
   );
-  return buildPage(sessions, {changesToken: changes.nextChangesToken}, changes.hasMore);
+  return {sessions, cursor: {changesToken: changes.nextChangesToken}, hasMore: changes.hasMore};
+}
+
+/**
+ * In the background Health Connect withholds every other app's routes, whatever the user allows.
+ * The cursor then stays, so that the next import in the foreground reads the page again.
+ */
+export async function listWorkouts(serializedCursor: string | null): Promise<HealthWorkoutPage> {
+  const cursor: Cursor | null = serializedCursor && JSON.parse(serializedCursor);
+  const wasActive = AppState.currentState === 'active';
+  const page = await listSessions(cursor);
+  const isForeground = wasActive && AppState.currentState === 'active';
+  const mustReadAgain = !isForeground && page.sessions.some(isRouteWithheld);
+  return buildPage(mustReadAgain ? {...page, cursor, hasMore: false} : page);
 }
