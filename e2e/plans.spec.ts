@@ -64,7 +64,7 @@ test('deleting a linked workout returns its session to missed', async ({page}) =
   await openApp(page, account);
   await openTab(page, 'Plans');
   await pressButton(page, 'Previous week');
-  await pressButton(page, /5 of 5 km/);
+  await pressButton(page, /4.5 of 4.5 km/);
   await pressButton(page, 'View workout');
 
   await pressButton(page, 'More actions');
@@ -92,7 +92,7 @@ test('a free user follows a fixed plan, also offline', async ({page}) => {
   await expect(findText(page, 'Run-walk: 5 × 1 min')).toBeVisible();
 
   await setOnline(page, false);
-  await page.getByRole('button', {name: 'Start', exact: true}).first().click();
+  await pressButton(page, 'Start');
   await startRecording(page);
   await page.evaluate(() => window.phone.adapters.clock.skipTime(20 * 60_000));
   await simulateRun(page, {distanceM: 40, speedMps: 2});
@@ -137,14 +137,14 @@ test("today's session is coached on a loop of its length", async ({page}) => {
   await openApp(page, account);
   await setPhoneDate(page, session.date);
 
-  await pressButton(page, 'Make a loop of 5 km');
+  await pressButton(page, 'Make a loop of 4.5 km');
   const useButton = page.getByRole('button', {name: /^Use: .+ loop$/});
   await deliverFixesUntil(page, useButton);
   await useButton.click();
   await startRecording(page);
 
-  await expect(findMetric(page, '5.00 km to go')).toBeVisible();
-  await expect(findText(page, /^(4\.[5-9]|5|5\.[0-5]) km left$/)).toBeVisible();
+  await expect(findMetric(page, '3.30 km to go')).toBeVisible();
+  await expect(findText(page, /^(4(\.\d)?|5) km left$/)).toBeVisible();
 });
 
 test('a session is swapped, shortened and skipped', async ({page}) => {
@@ -153,19 +153,18 @@ test('a session is swapped, shortened and skipped', async ({page}) => {
   await openApp(page, account);
   await setPhoneDate(page, plan.weeks[1].startDate);
   await openTab(page, 'Plans');
-  await pressButton(page, /Intervals/);
+  await pressButton(page, /Hills/);
 
   await pressButton(page, 'Move or swap');
-  await page.getByRole('radio', {name: /^Tue/}).click();
-  await pressButton(page, 'Save');
+  await pressButton(page, /^Tue.*Swap with/);
   await pressButton(page, 'Make it shorter or longer');
   await pressButton(page, 'Shorter');
   await pressButton(page, 'Save');
   await pressButton(page, 'Skip this session');
   await pressButton(page, 'Back');
 
-  await expect(page.getByRole('button', {name: /^Tue.*3 × 600 m.*Skipped/})).toBeVisible();
-  await expect(findText(page, / · 19.5 km$/)).toBeVisible();
+  await expect(page.getByRole('button', {name: /^Tue.*5 × 200 m.*Skipped/})).toBeVisible();
+  await expect(findText(page, / · 15.5 km$/)).toBeVisible();
 });
 
 test('setup refuses a date 3 weeks away', async ({page}) => {

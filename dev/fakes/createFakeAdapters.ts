@@ -14,6 +14,7 @@ import {FakeMotionSensors} from './FakeMotionSensors';
 import {FakeNetworkStatus} from './FakeNetworkStatus';
 import {buildPermissionState, FakePermissions} from './FakePermissions';
 import {FakePush} from './FakePush';
+import {FakeReminders} from './FakeReminders';
 import {FakeSpeech} from './FakeSpeech';
 import {FakeWatchBridge} from './FakeWatchBridge';
 import {FakeDisplay, FakeForegroundService, FakeHaptics, FakeSharing} from './outputFakes';
@@ -56,6 +57,7 @@ export async function createFakeAdapters(host: HostAdapters) {
     networkStatus,
     permissions,
     push: new FakePush(environment),
+    reminders: new FakeReminders(),
     sharing: new FakeSharing(),
     speech: new FakeSpeech(),
     watchBridge: new FakeWatchBridge(environment),

@@ -44,12 +44,10 @@ test('active plan', async ({page}) => {
   await pressButton(page, /^Change days/);
   await captureScreen(page, 'plans-change-days');
   await pressButton(page, 'Close');
-  await pressButton(page, /Intervals/);
+  await pressButton(page, /Threshold|Intervals|Hills|Race pace|Easy run/);
   await captureScreen(page, 'plan-session');
   await pressButton(page, 'Move or swap');
-  await page.getByRole('radio', {name: /^Sat/}).click();
-  await pressButton(page, 'Save');
-  await captureAtText(page, 'need a day between', 'plan-session-move');
+  await captureScreen(page, 'plan-session-move');
   await pressButton(page, 'Close');
   await pressButton(page, 'Make it shorter or longer');
   await pressButton(page, 'Shorter');
@@ -98,7 +96,7 @@ test('session of the day', async ({page}) => {
 test('catalog', async ({page}) => {
   await openApp(page, await createAccount({units: 'imperial'}));
   await openTab(page, 'Plans');
-  await captureAtText(page, 'Choose a plan', 'plans-catalog');
+  await captureAtText(page, 'What are you training for?', 'plans-catalog');
   await captureAtText(page, 'Unlock with Premium', 'plans-locked');
   await pressButton(page, /^First 5K/);
   await captureScreen(page, 'plan-setup-catalog');
@@ -110,7 +108,7 @@ test('personalized setup', async ({page}) => {
   const account = await grantPremium(await createAccount());
   await openApp(page, account);
   await openTab(page, 'Plans');
-  await captureAtText(page, 'Choose a plan', 'plans-catalog-premium');
+  await captureAtText(page, 'What are you training for?', 'plans-catalog-premium');
   await pressButton(page, 'Build my plan');
   await captureScreen(page, 'plan-setup');
   await page.getByRole('radio', {name: 'Marathon'}).click();

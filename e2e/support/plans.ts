@@ -4,8 +4,8 @@ import moment from 'moment';
 import type {Plan, PlanSession} from '../../src/domain/plans/plan';
 import type {PlanRequest} from '../../src/services/api/plans.api';
 import {TIME_ZONE} from './environment';
-import {advanceTime, pressButton} from './phone';
-import {type Account, runServerCommand, uploadWorkout} from './server';
+import {advanceTime, findText, openApp, pressButton} from './phone';
+import {type Account, buildCredentials, runServerCommand, uploadWorkout} from './server';
 
 /** The date `dayCount` days after today, in the time zone of the flows' phones and accounts. */
 export function getFutureDate(dayCount: number) {
@@ -17,7 +17,7 @@ export async function getPlan(account: Account): Promise<Plan> {
   return (await account.api.get('/plans/current')).data;
 }
 
-/** By default the fixed 10K plan, whose week 1 is 5 km, 3 × 600 m, 3.5 km and 7 km. */
+/** By default the fixed 10K plan, whose week 1 is 4.5 km with strides, 5 × 200 m hills, 4 km and 7 km. */
 export async function startPlan(account: Account, overrides: Partial<PlanRequest> = {}) {
   const request = {
     kind: 'catalog',
@@ -62,8 +62,31 @@ export async function setPhoneDate(page: Page, date: string) {
   await advanceTime(page, 30);
 }
 
-export async function chooseTargetDate(page: Page, date: string) {
-  await pressButton(page, /^(Race day|Target date):/);
+export async function chooseTargetDate(
+  page: Page,
+  date: string,
+  label = /^(Race day|Target date):/,
+) {
+  await pressButton(page, label);
   await page.locator('input[type=date]').fill(date);
   await pressButton(page, 'Done');
+}
+
+/** Signs up a new account and stops at the question about its goal. */
+export async function signUpForGoal(page: Page) {
+  const {email, password} = buildCredentials();
+  await openApp(page);
+  await pressButton(page, 'Create an account');
+  await page.getByRole('textbox', {name: 'Email'}).fill(email);
+  await page.getByRole('textbox', {name: 'Password'}).fill(password);
+  await pressButton(page, 'Create account');
+  await page.getByLabel('Name').fill('Ada Runner');
+  await page.getByLabel('Birth year').fill('1992');
+  await page.getByRole('radio', {name: 'Female'}).click();
+  await page.getByLabel('Weight').fill('60');
+  await page.getByLabel('Height').fill('170');
+  await pressButton(page, 'Continue');
+  await findText(page, 'drains the battery heavily').waitFor();
+  await pressButton(page, 'Continue');
+  await findText(page, 'What brings you here?').waitFor();
 }

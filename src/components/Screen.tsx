@@ -24,6 +24,8 @@ export const CORNER_OVERLAP = SIZES.cardRadius;
 interface ScreenFrameProps extends HeaderProps {
   /** Stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  /** False for content that has strong colours of its own. */
+  hasGradient?: boolean;
 }
 
 interface ScreenProps extends ScreenFrameProps {
@@ -34,6 +36,7 @@ interface ScreenProps extends ScreenFrameProps {
 export function ScreenFrame({
   footer,
   hasCards,
+  hasGradient = true,
   children,
   ...headerProps
 }: ScreenFrameProps & {hasCards?: boolean; children: ReactNode}) {
@@ -45,7 +48,9 @@ export function ScreenFrame({
   const bottomInset = isInTabs ? CORNER_OVERLAP : insets.bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <Gradient {...(isDark ? DARK_GRADIENT : LIGHT_GRADIENT)} style={styles.gradient} />
+      {hasGradient && (
+        <Gradient {...(isDark ? DARK_GRADIENT : LIGHT_GRADIENT)} style={styles.gradient} />
+      )}
       <Header {...headerProps} />
       <View style={styles.body}>{children}</View>
       <StatusBars bottomInset={footer ? CORNER_OVERLAP : bottomInset} isOverlapping={hasCards} />

@@ -10,9 +10,13 @@ import {createPersistedStore} from './stores';
 export interface Preferences {
   hasSeenPermissions: boolean;
   isAutoPauseEnabled: boolean;
+  /** A new account has not yet said what it wants from the app. */
+  isGoalPending: boolean;
   isKeepAwakeEnabled: boolean;
   lastActivityTypeId: number;
   lastPrivacy: Privacy;
+  /** The local hour of plan session reminders. Null turns them off. */
+  reminderHour: number | null;
 }
 
 export type PreferencesStore = StoreApi<Preferences>;
@@ -20,9 +24,11 @@ export type PreferencesStore = StoreApi<Preferences>;
 const DEFAULT_PREFERENCES: Preferences = {
   hasSeenPermissions: false,
   isAutoPauseEnabled: true,
+  isGoalPending: false,
   isKeepAwakeEnabled: false,
   lastActivityTypeId: RUN_ACTIVITY_TYPE_ID,
   lastPrivacy: 'private',
+  reminderHour: null,
 };
 
 export function getPreferencesKey(userId: string): string {

@@ -16,6 +16,7 @@ import type {MotionSensors} from './motionSensors';
 import type {ApiTransport, NetworkStatus} from './network';
 import type {Permissions} from './permissions';
 import type {Push} from './push';
+import type {Reminders} from './reminders';
 import type {Sharing} from './sharing';
 import type {Speech} from './speech';
 import type {KeyValueStore, SqliteDriver} from './storage';
@@ -43,6 +44,7 @@ export interface PlatformAdapters {
   permissions: Permissions;
   /** Null in a build without a push adapter. */
   push: Push | null;
+  reminders: Reminders;
   sharing: Sharing;
   speech: Speech;
   sqlite: SqliteDriver;

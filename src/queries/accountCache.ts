@@ -2,6 +2,7 @@ import type {QueryClient} from '@tanstack/react-query';
 
 import type {AccountCache} from '../services/accountCache';
 import {saveNutritionDays} from './nutrition';
+import {findCachedPlan} from './plans';
 import {updateCachedSubscription} from './premium';
 import {invalidateServerQueries} from './queryClient';
 import {enqueueRequest} from './requestQueue';
@@ -13,6 +14,7 @@ export function createAccountCache(queryClient: QueryClient): AccountCache {
   return {
     addListener: listener => queryClient.getQueryCache().subscribe(listener),
     enqueueRequest: request => enqueueRequest(queryClient, request, []),
+    findCurrentPlan: () => findCachedPlan(queryClient),
     invalidateServerData: () => invalidateServerQueries(queryClient),
     invalidateWorkouts: () => invalidateWorkoutQueries(queryClient),
     listShoes: () => listCachedShoes(queryClient),

@@ -1,4 +1,5 @@
 import {
+  type QueryClient,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -19,7 +20,8 @@ import {enqueueRequest} from './requestQueue';
 import {CURRENT_USER_QUERY_KEY} from './users';
 
 const CURRENT_PLAN_QUERY_KEY = ['plans', 'current'];
-const CATALOG_QUERY_KEY = ['plans', 'catalog'];
+/** The number keeps out a cached catalog of release 1.0.0, which has no race distances. */
+const CATALOG_QUERY_KEY = ['plans', 'catalog', 2];
 
 /** The data is null without a plan. A completed plan stays current until the user closes it. */
 export function useCurrentPlanQuery(): UseQueryResult<Plan | null> {
@@ -29,6 +31,10 @@ export function useCurrentPlanQuery(): UseQueryResult<Plan | null> {
     queryFn: () => fetchCurrentPlan(api),
     ...KEEP_OFFLINE,
   });
+}
+
+export function findCachedPlan(queryClient: QueryClient): Plan | null {
+  return queryClient.getQueryData<Plan | null>(CURRENT_PLAN_QUERY_KEY) ?? null;
 }
 
 export function useActivePlan(): Plan | null {

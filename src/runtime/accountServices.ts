@@ -11,6 +11,7 @@ import {ConnectionService} from '../services/connections/ConnectionService';
 import type {CoreServices} from '../services/coreServices';
 import {RecordingAnnouncer} from '../services/cues/RecordingAnnouncer';
 import {LiveTrackingService} from '../services/live/LiveTrackingService';
+import {SessionReminders} from '../services/plans/SessionReminders';
 import {StepCoach} from '../services/plans/StepCoach';
 import {SubscriptionService} from '../services/premium/SubscriptionService';
 import {RouteGuide} from '../services/routes/RouteGuide';
@@ -24,6 +25,7 @@ interface FeatureServices {
   routeGuide: RouteGuide;
   goalCoach: GoalCoach;
   stepCoach: StepCoach;
+  sessionReminders: SessionReminders;
   liveTracking: LiveTrackingService;
   subscription: SubscriptionService;
   sensors: SensorService;
@@ -43,6 +45,7 @@ function createFeatureServices(core: CoreServices): FeatureServices {
     routeGuide: new RouteGuide(core),
     goalCoach: new GoalCoach(core),
     stepCoach: new StepCoach(core),
+    sessionReminders: new SessionReminders(core),
     liveTracking: new LiveTrackingService(core),
     subscription: new SubscriptionService(core),
     sensors: new SensorService(core),

@@ -1,4 +1,5 @@
 import type {NutritionDay} from '../domain/connections/nutrition';
+import type {Plan} from '../domain/plans/plan';
 import type {Shoe} from '../domain/shoes';
 import type {Unsubscribe} from '../platform/subscription';
 import type {Subscription} from './api/premium.api';
@@ -10,6 +11,7 @@ export interface AccountCache {
   addListener(listener: () => void): Unsubscribe;
   /** Sends `request` now, or when the server can next be reached. */
   enqueueRequest(request: ApiRequest): void;
+  findCurrentPlan(): Plan | null;
   invalidateServerData(): Promise<void>;
   invalidateWorkouts(): Promise<void>;
   listShoes(): Shoe[];

@@ -1,3 +1,5 @@
+import {countBy, sumBy} from 'lodash';
+
 import {i18n} from '../core/i18n';
 import {findSpeedRange, getIntensity, type SessionSteps} from '../domain/plans/coachedSession';
 import type {ScheduledSession, SessionKind, TrainingSpeeds} from '../domain/plans/plan';
@@ -26,26 +28,45 @@ export function formatSessionSize(
     : formatMinutes(targetDurationS);
 }
 
-/** "5 × 600 m" for equal `steps`, or the size of a single one. */
+/** "5 × 600 m" for equal `steps`, and "2 × 10 min + 3 min" for unequal ones. */
 export function formatRepeats(steps: WorkoutStep[], units: Units): string {
-  return i18n.t('planSession.repeats', {
-    count: steps.length,
-    size: formatStepSize(steps[0]!, units),
-  });
+  return Object.entries(countBy(steps, step => formatStepSize(step, units)))
+    .map(([size, count]) => i18n.t('planSession.repeats', {count, size}))
+    .join(' + ');
 }
 
 /** The session without its warm-up, recoveries and cool-down. */
 export function formatMainSet({steps}: SessionSteps, units: Units): string {
-  return formatRepeats(steps.length > 1 ? steps.filter(isRepeatStep) : steps, units);
+  const repeats = steps.filter(isRepeatStep);
+  return formatRepeats(repeats.length > 0 ? repeats : steps, units);
 }
 
 export function formatSessionKind(kind: SessionKind): string {
   return i18n.t(`planSession.kinds.${kind}`);
 }
 
+type FocusedSession = Pick<ScheduledSession, 'kind' | 'focus'>;
+
+function getFocusKey({kind, focus}: FocusedSession): FocusedSession['focus'] | 'long_race_pace' {
+  return kind === 'long' && focus === 'race_pace' ? 'long_race_pace' : focus;
+}
+
+/** "Threshold", "Long run" or the name of the user's own workout. */
+export function formatSessionTitle(session: ScheduledSession): string {
+  const key = getFocusKey(session);
+  return (
+    session.name ?? (key ? i18n.t(`planSession.focuses.${key}`) : formatSessionKind(session.kind))
+  );
+}
+
+export function describePurpose(session: FocusedSession): string {
+  const key = getFocusKey(session);
+  return i18n.t(key ? `planSession.focusPurposes.${key}` : `planSession.purposes.${session.kind}`);
+}
+
 /** "Easy run, 5 km". */
 export function formatSessionLabel(session: ScheduledSession, units: Units): string {
-  return `${formatSessionKind(session.kind)}, ${formatSessionSize(session, units).text}`;
+  return `${formatSessionTitle(session)}, ${formatSessionSize(session, units).text}`;
 }
 
 /** "at 6:00–6:35 /km", or the effort when there is no pace for the step. */
@@ -75,5 +96,12 @@ export function describeSession(
   units: Units,
 ): string {
   const mainStep = session.steps.find(isRepeatStep) ?? session.steps[0]!;
-  return `${formatMainSet(session, units)} ${formatIntensity(session.kind, mainStep, speeds, units)}`;
+  const mainSet = `${formatMainSet(session, units)} ${formatIntensity(session.kind, mainStep, speeds, units)}`;
+  // In a run that is mostly steady, the whole distance matters more than the faster part.
+  const isMostlySteady = session.steps[0]!.kind === 'steady' && mainStep !== session.steps[0];
+  if (!isMostlySteady || !session.steps.every(step => step.distanceM)) {
+    return mainSet;
+  }
+  const size = formatShortDistance(sumBy(session.steps, 'distanceM'), units).text;
+  return i18n.t('planSession.withSet', {size, mainSet});
 }

@@ -1,13 +1,14 @@
 import {range} from 'lodash';
 
 import {addDays} from '../../src/domain/dates';
-import type {Plan, PlanSession, PlanStep} from '../../src/domain/plans/plan';
+import type {Plan, PlanSession} from '../../src/domain/plans/plan';
+import type {WorkoutStep} from '../../src/domain/steps/step';
 
-export function buildDistanceStep(kind: PlanStep['kind'], distanceM: number): PlanStep {
+export function buildDistanceStep(kind: WorkoutStep['kind'], distanceM: number): WorkoutStep {
   return {kind, distanceM, durationS: null};
 }
 
-export function buildTimedStep(kind: PlanStep['kind'], durationS: number): PlanStep {
+export function buildTimedStep(kind: WorkoutStep['kind'], durationS: number): WorkoutStep {
   return {kind, distanceM: null, durationS};
 }
 
@@ -18,6 +19,8 @@ export function buildSession(overrides: Partial<PlanSession> = {}): PlanSession 
     date: '2026-05-06',
     weekNumber: 1,
     kind: 'easy',
+    focus: null,
+    name: null,
     status: 'planned',
     workoutId: null,
     targetDistanceM: 5000,
@@ -46,8 +49,17 @@ export function buildPlan(overrides: Partial<Plan> = {}): Plan {
       number,
       startDate: addDays('2026-04-27', 7 * number),
       phase: 'build',
+      stage: 'base',
+      change: null,
     })),
+    weeklyDistanceM: 20_000,
     speeds: null,
+    goalOutlook: null,
+    warning: null,
+    breaks: [],
+    returnOffer: null,
+    canRepeatWeek: true,
+    canRepeatWeekByPostponing: true,
     sessions: [buildSession()],
     adjustments: [],
     weightEntries: [],

@@ -8,6 +8,7 @@ const INCREASE: PlanAdjustment = {
   doneCount: 4,
   averageEffort: 5,
   baselineVolumeM: 30_000,
+  baselineDurationS: null,
   volumeM: 32_000,
   durationS: null,
 };
@@ -19,9 +20,32 @@ it.each<[Partial<PlanAdjustment>, string]>([
     'You finished 1 of 4 sessions, so this week comes down 10% to 27 km.',
   ],
   [
-    {reason: 'high_effort', averageEffort: 6.25, durationS: 3600},
+    {
+      reason: 'high_effort',
+      averageEffort: 6.25,
+      volumeM: 30_000,
+      baselineDurationS: 3600,
+      durationS: 3600,
+    },
     'You finished every run, but at effort 6.3, so this week stays at 60 min.',
   ],
+  [
+    {reason: 'fewer_days', baselineVolumeM: 25_000, volumeM: 20_500},
+    'You train on fewer days now, so this week comes down 18% to 20.5 km.',
+  ],
+  [
+    {reason: 'low_completion', doneCount: 1, baselineVolumeM: 25_000, volumeM: 26_500},
+    'You finished 1 of 4 sessions. With the changes to your plan, this week goes up 6% to 26.5 km.',
+  ],
+  [
+    {volumeM: 40_000},
+    'You finished every run at effort 5. With the changes to your plan, this week goes up 33% to 40 km.',
+  ],
+  [
+    {reason: 'return_from_break', baselineVolumeM: 0},
+    'You are coming back from a break, so this week is 32 km.',
+  ],
+  [{volumeM: 0}, 'This week has no training runs.'],
 ])('explains the adjustment %j', (overrides, expectedText) => {
   expect(describeAdjustment({...INCREASE, ...overrides}, 'metric')).toBe(expectedText);
 });

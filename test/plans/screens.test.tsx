@@ -1,4 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
+import {omit} from 'lodash';
 
 import type {Plan} from '../../src/domain/plans/plan';
 import {buildStraightTrack} from '../support/builders';
@@ -40,7 +41,7 @@ it('returns to the catalog after the plan is abandoned', async () => {
   await pressControl('Abandon plan');
   await pressControl('Abandon plan');
 
-  expect(await screen.findByText('Choose a plan')).toBeOnTheScreen();
+  expect(await screen.findByText('What are you training for?')).toBeOnTheScreen();
 });
 
 it('offers only the remaining days of the week for a move', async () => {
@@ -49,7 +50,7 @@ it('offers only the remaining days of the week for a move', async () => {
   await pressControl(/Easy run/);
   await pressControl('Move or swap');
 
-  expect(screen.getAllByRole('radio')).toHaveLength(4);
+  expect(screen.getAllByRole('button', {name: /^(Thu|Fri|Sat|Sun) \d+ May/})).toHaveLength(4);
 });
 
 it('keeps the chosen size when saving it fails', async () => {
@@ -85,4 +86,43 @@ it('shows the tip about the latest run on Home', async () => {
   await renderApp(phone);
 
   expect(await screen.findByText(/^That was your first run in 26 days/)).toBeOnTheScreen();
+});
+
+it("leaves a skipped session out of the week's total", async () => {
+  const skipped = buildSession({id: 'session-2', date: '2026-05-10', status: 'skipped'});
+
+  await openPlans({sessions: [buildSession(), skipped]});
+
+  expect(await screen.findByText(/ · 5 km$/)).toBeOnTheScreen();
+});
+
+it('does not praise a plan with one of three sessions done', async () => {
+  const sessions = (['done', 'missed', 'missed'] as const).map(status => buildSession({status}));
+
+  await openPlans({state: 'completed', sessions});
+
+  expect(await screen.findByText(/^You did 1 of 3 sessions/)).toBeOnTheScreen();
+});
+
+it('cautions against a loss of more than 1 kg a week', async () => {
+  const weightEntries = [
+    {date: '2026-04-28', weightKg: 80},
+    {date: '2026-05-05', weightKg: 75.7},
+  ];
+
+  await openPlans({goalType: 'weight', targetValue: 72, weightEntries});
+
+  expect(await screen.findByText(/4.3 kg a week.*faster than is healthy/)).toBeOnTheScreen();
+});
+
+it('shows a plan that release 1.0.0 cached', async () => {
+  const session = omit(buildSession(), 'focus', 'name');
+  const plan = omit(buildPlan({sessions: [session]}), 'breaks', 'warning', 'returnOffer');
+  const phone = await startPhone();
+  phone.server.setHandler('GET /plans/current', () => plan);
+  await renderApp(phone);
+
+  await pressControl('Plans', 'tab');
+
+  expect(await screen.findByText('Fixed plan')).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ it('projects the trend to the target date', () => {
     weeklyChangeKg: -0.5,
     projectedKg: 75,
     isOnTarget: true,
+    isTooFast: false,
   });
 });
 
@@ -21,6 +22,7 @@ it('ignores a loss from more than four weeks ago', () => {
     weeklyChangeKg: 0,
     projectedKg: 77,
     isOnTarget: false,
+    isTooFast: false,
   });
 });
 

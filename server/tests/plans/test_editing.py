@@ -63,7 +63,7 @@ async def test_longer_interval_session_has_more_repeats(driver):
 
     session = await driver.get_session(INTERVAL_DATE)
     assert session["targetDistanceM"] == 7_000
-    assert [step["distanceM"] for step in session["steps"] if step["kind"] == "fast"] == [600] * 5
+    assert [step["distanceM"] for step in session["steps"] if step["kind"] == "fast"] == [200] * 8
 
 
 async def test_size_outside_the_range_is_refused(driver):
@@ -87,3 +87,22 @@ async def test_fewer_days_lower_the_volume_instead_of_lengthening_runs(driver):
     await driver.client.put(f"{driver.plan_url}/days", json=days)
 
     assert await driver.get_week_volume(2) == 11_000
+
+
+async def test_saving_the_same_days_changes_nothing(driver):
+    await driver.update_session("2026-05-12", date="2026-05-13", size=3_000)
+    plan = await driver.get_plan()
+
+    await driver.send_change("PUT", "days", weekdays=[1, 3, 5, 6], longRunWeekday=6)
+
+    assert await driver.get_plan() == plan
+
+
+async def test_skips_and_sizes_move_to_the_new_days(driver):
+    await driver.update_session("2026-05-12", isSkipped=True)
+    await driver.update_session("2026-05-17", size=9_000)
+
+    await driver.send_change("PUT", "days", weekdays=[0, 3, 4, 5], longRunWeekday=5)
+
+    assert (await driver.get_session("2026-05-11"))["status"] == "skipped"
+    assert (await driver.get_session("2026-05-16"))["targetDistanceM"] == 9_000

@@ -25,7 +25,8 @@ async def test_week_done_at_effort_5_raises_the_next_one(driver):
             "doneCount": 4,
             "averageEffort": 5,
             "baselineVolumeM": 20_000,
-            "volumeM": 21_500,
+            "volumeM": 22_000,
+            "baselineDurationS": None,
             "durationS": None,
         }
     ]
@@ -63,7 +64,7 @@ async def test_fixed_plan_does_not_adapt(driver):
 
     await driver.run_job(SECOND_MONDAY)
 
-    assert await driver.get_week_volume(2) == 21_500
+    assert await driver.get_week_volume(2) == 22_000
 
 
 async def test_plan_becomes_fixed_when_premium_expires(driver):
@@ -73,7 +74,7 @@ async def test_plan_becomes_fixed_when_premium_expires(driver):
     await driver.run_job(SECOND_MONDAY)
 
     assert (await driver.get_plan())["adaptive"] is False
-    assert await driver.get_week_volume(2) == 21_500
+    assert await driver.get_week_volume(2) == 22_000
 
 
 async def test_late_workouts_are_evaluated_from_the_same_baseline(driver):
@@ -83,7 +84,7 @@ async def test_late_workouts_are_evaluated_from_the_same_baseline(driver):
     await driver.complete_week(1)
 
     assert [row["reason"] for row in (await driver.get_plan())["adjustments"]] == ["progress"]
-    assert await driver.get_week_volume(2) == 21_500
+    assert await driver.get_week_volume(2) == 22_000
 
 
 async def test_adaptation_keeps_the_edits_of_the_user(driver):
@@ -164,11 +165,11 @@ async def test_late_workouts_do_not_move_this_week_to_the_new_days(
     await driver.run_job("2026-05-13T12:00")
     days = {"weekdays": weekdays, "longRunWeekday": long_run_weekday}
     await driver.client.put(f"{driver.plan_url}/days", json=days)
-    expected_sessions = await driver.list_week_sessions(2)
 
     await driver.complete_week(1)
 
-    assert await driver.list_week_sessions(2) == expected_sessions
+    days_of_may = [int(row["date"][-2:]) for row in await driver.list_week_sessions(2)]
+    assert days_of_may == [12, 14, 16, 17]
 
 
 async def test_skipped_session_counts_as_not_done(driver):
@@ -183,3 +184,12 @@ async def test_skipped_session_counts_as_not_done(driver):
     [adjustment] = (await driver.get_plan())["adjustments"]
     assert adjustment["doneCount"] == 3
     assert adjustment["sessionCount"] == 4
+
+
+async def test_unrated_week_grows_by_its_estimated_effort(driver):
+    await driver.start_plan()
+    await driver.complete_week(1, effort=None)
+
+    await driver.run_job(SECOND_MONDAY)
+
+    assert await driver.get_week_volume(2) == 22_000

@@ -20,8 +20,8 @@ async def link_workout(driver, workout_id, date):
 @pytest.mark.parametrize(
     ("fields", "expected_status"),
     [
-        ({"distanceM": 3_500}, "done"),
-        ({"distanceM": 3_499}, "planned"),
+        ({"distanceM": 3_150}, "done"),
+        ({"distanceM": 3_149}, "planned"),
         ({"activityTypeId": 4}, "planned"),
         ({"startAt": "2026-05-04T22:00:00Z", "utcOffsetMin": 180}, "done"),
         ({"startAt": "2026-05-04T22:00:00Z", "utcOffsetMin": 0}, "planned"),
@@ -110,3 +110,30 @@ async def test_link_survives_a_merge_with_an_import(driver):
     await push_mutations(driver.client, duplicate)
 
     assert (await driver.get_session(TUESDAY))["workoutId"] == workout_id
+
+
+async def test_second_matching_run_takes_over_when_the_first_is_deleted(driver):
+    first_id = await driver.save_workout(TUESDAY)
+    second_id = await driver.save_workout(TUESDAY, startAt=f"{TUESDAY}T09:00:00Z")
+
+    await driver.delete_workout(first_id)
+
+    assert (await driver.get_session(TUESDAY))["workoutId"] == second_id
+
+
+async def test_second_matching_run_takes_over_when_the_first_becomes_a_ride(driver):
+    first_id = await driver.save_workout(TUESDAY)
+    second_id = await driver.save_workout(TUESDAY, startAt=f"{TUESDAY}T09:00:00Z")
+
+    await driver.save_workout(TUESDAY, "edit", workout_id=first_id, activityTypeId=4)
+
+    assert (await driver.get_session(TUESDAY))["workoutId"] == second_id
+
+
+async def test_walk_counts_for_a_run_walk(driver):
+    await driver.client.delete(driver.plan_url)
+    await driver.start_plan(weeklyDistanceM=0)
+
+    await driver.save_workout(TUESDAY, activityTypeId=2)
+
+    assert (await driver.get_session(TUESDAY))["status"] == "done"

@@ -45,6 +45,7 @@ async def test_preview_stores_nothing(driver):
         ({"weekdays": [6]}, "weekdays", "too_short"),
         ({"weekdays": [0, 1, 2, 3, 4, 5, 6]}, "weekdays", "too_long"),
         ({"weekdays": [6, 6]}, "weekdays", "value_error"),
+        ({"goalTimeS": 600}, "goalTimeS", "race_time_implausible"),
         ({"longRunWeekday": 0}, "longRunWeekday", "value_error"),
     ],
 )
@@ -68,10 +69,27 @@ async def test_preview_suggests_five_days_for_a_marathon(driver, weekdays):
         targetValue=42_195, weekdays=weekdays, weeklyDistanceM=60_000
     )
 
-    assert response.json()["warning"] == {
-        "recommendedRunM": 28_000,
-        "alternatives": [{"daysPerWeek": 5, "targetDate": "2026-07-26"}],
-    }
+    warning = response.json()["warning"]
+    assert warning["requiredDayCount"] == 5
+    assert warning["alternatives"] == [{"daysPerWeek": 5, "targetDate": "2026-07-26"}]
+
+
+async def test_half_marathon_on_three_days_is_not_enough_training(driver):
+    response = await driver.preview_plan(
+        targetValue=21_098, weekdays=[1, 3, 6], weeklyDistanceM=50_000
+    )
+
+    assert response.json()["warning"]["requiredDayCount"] == 4
+
+
+@pytest.mark.parametrize("day", range(4, 11))
+async def test_plan_can_start_today_on_any_weekday(driver, day):
+    driver.set_time(f"2026-05-{day:02}T12:00")
+    days = {"weekdays": [1, 3, 5], "longRunWeekday": 5}
+
+    plan = await driver.start_plan(**FIXED_PLAN | days, isStartingToday=True)
+
+    assert plan["sessions"][0]["date"] == f"2026-05-{day:02}"
 
 
 async def test_suggested_date_removes_the_warning(driver):

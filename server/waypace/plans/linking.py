@@ -7,7 +7,7 @@ from uuid import UUID
 from sqlalchemy import exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
+from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
 from waypace.plans.models import PlanSession
 from waypace.workouts.models import Workout
 
@@ -16,10 +16,16 @@ MIN_TARGET_PERCENT = 70
 MATCHED_FIELDS = ("activity_type_id", "start_at", "utc_offset_min", "distance_m", "moving_s")
 
 
+def _is_matching_activity(session: PlanSession, workout: Workout) -> bool:
+    """A watch, or its wearer, may call a run-walk either a run or a walk."""
+    family = ACTIVITY_TYPES_BY_ID[workout.activity_type_id].activity_family
+    if session.kind == "run_walk":
+        return family in ("run", "walk")
+    return (family == "run") != (session.kind == "cross")
+
+
 def is_match(session: PlanSession, workout: Workout) -> bool:
-    """Runs match running sessions, and every other activity matches cross-training."""
-    is_run = workout.activity_type_id in RUN_ACTIVITY_TYPE_IDS
-    if workout.local_date != session.date or is_run == (session.kind == "cross"):
+    if workout.local_date != session.date or not _is_matching_activity(session, workout):
         return False
     content = session.content
     if content.target_distance_m is not None:
@@ -28,14 +34,20 @@ def is_match(session: PlanSession, workout: Workout) -> bool:
 
 
 async def link_stored_workouts(
-    db_session: AsyncSession, user_id: UUID, sessions: Sequence[PlanSession]
+    db_session: AsyncSession,
+    user_id: UUID,
+    sessions: Sequence[PlanSession],
+    excluded_id: UUID | None = None,
 ) -> None:
     """Link new or changed `sessions` to workouts that were saved before them."""
     sessions_by_date = {session.date: session for session in sessions}
+    if not sessions_by_date:
+        return
     workouts = await db_session.scalars(
         select(Workout)
         .where(
             Workout.user_id == user_id,
+            Workout.id != excluded_id,
             # The margin covers every UTC offset.
             Workout.start_at >= min(sessions_by_date) - timedelta(days=1),
             Workout.start_at < max(sessions_by_date) + timedelta(days=2),

@@ -1,4 +1,5 @@
 import datetime as dt
+from operator import attrgetter
 from typing import Literal
 from uuid import UUID, uuid4
 
@@ -10,8 +11,10 @@ from waypace.kit.columns import JsonDocument, UserId
 from waypace.kit.database import Base
 from waypace.plans.catalog import CatalogId
 from waypace.plans.generator.adaptation import AdjustmentReason
+from waypace.plans.generator.events import PlanEvents
 from waypace.plans.generator.parameters import PlanParameters
-from waypace.plans.generator.sessions import SessionContent, SessionKind, Step
+from waypace.plans.generator.sessions import SessionContent, SessionFocus, SessionKind
+from waypace.workouts.steps import WorkoutStep
 
 GoalType = Literal["distance", "weight"]
 PlanState = Literal["active", "completed", "abandoned"]
@@ -29,8 +32,12 @@ class PlanSession(Base):
     # The date before any move. It identifies the session when its week is generated again.
     generated_date: Mapped[dt.date]
     kind: Mapped[SessionKind]
-    steps: Mapped[tuple[Step, ...]] = mapped_column(JsonDocument(tuple[Step, ...]))
+    focus: Mapped[SessionFocus | None]
+    # Only a workout that the user put in has a name.
+    name: Mapped[str | None]
+    steps: Mapped[tuple[WorkoutStep, ...]] = mapped_column(JsonDocument(tuple[WorkoutStep, ...]))
     status: Mapped[SessionStatus]
+    # The user chose the content, so generating the week again keeps it.
     is_resized: Mapped[bool] = mapped_column(default=False)
     workout_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("workouts.id", ondelete="SET NULL"), unique=True
@@ -39,12 +46,13 @@ class PlanSession(Base):
 
     @property
     def content(self) -> SessionContent:
-        return SessionContent(self.kind, self.steps)
+        return SessionContent(self.kind, self.steps, self.focus)
 
     @content.setter
     def content(self, content: SessionContent) -> None:
         self.kind = content.kind
         self.steps = content.steps
+        self.focus = content.focus
 
     def link_workout(self, workout_id: UUID, *, is_manual: bool = False) -> None:
         self.workout_id = workout_id
@@ -71,9 +79,11 @@ class PlanAdjustment(Base):
     session_count: Mapped[int]
     done_count: Mapped[int]
     average_effort: Mapped[float | None]
+    # The totals of the week before and of this week, as the app shows them.
     baseline_volume_m: Mapped[int]
     volume_m: Mapped[int]
-    # The volume as a time, for a week of run-walk sessions.
+    # The same totals as times, for a week of timed sessions.
+    baseline_duration_s: Mapped[int | None]
     duration_s: Mapped[int | None]
 
 
@@ -109,6 +119,12 @@ class Plan(Base):
     weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
     long_run_weekday: Mapped[int]
     weekly_distance_m: Mapped[int]
+    goal_time_s: Mapped[int | None]
+    # The fitness score of the result that the user entered at setup.
+    result_score: Mapped[float | None]
+    events: Mapped[PlanEvents] = mapped_column(JsonDocument(PlanEvents), server_default="{}")
+    # When the user last declined the gentler way back after a gap.
+    return_declined_on: Mapped[dt.date | None]
     # The volume that each week is generated from, indexed by week number.
     week_volumes_m: Mapped[list[int]] = mapped_column(ARRAY(Integer))
     # The week that the daily job last saw, and the user's next midnight, when it is due again.
@@ -129,13 +145,23 @@ class Plan(Base):
             weekdays=tuple(self.weekdays),
             long_run_weekday=self.long_run_weekday,
             weekly_distance_m=self.weekly_distance_m,
+            events=self.events,
         )
 
+    def is_scheduled(self, session: PlanSession) -> bool:
+        """A break hides its sessions, so that they return with their edits if it is removed."""
+        return session.status == "done" or not self.events.is_break_day(session.date)
+
+    def list_scheduled_sessions(self) -> list[PlanSession]:
+        return sorted(filter(self.is_scheduled, self.sessions), key=attrgetter("date"))
+
     def list_week_sessions(self, week_number: int) -> list[PlanSession]:
-        return [session for session in self.sessions if session.week_number == week_number]
+        sessions = (session for session in self.sessions if session.week_number == week_number)
+        return list(filter(self.is_scheduled, sessions))
 
     def find_session_on(self, date: dt.date) -> PlanSession | None:
-        return next((session for session in self.sessions if session.date == date), None)
+        sessions = (session for session in self.sessions if session.date == date)
+        return next(filter(self.is_scheduled, sessions), None)
 
     def find_linked_session(self, workout_id: UUID) -> PlanSession | None:
         return next((row for row in self.sessions if row.workout_id == workout_id), None)

@@ -1,52 +1,83 @@
-"""Training speeds, derived from the race times that recent best efforts predict."""
+"""A plan's paces and the outlook for its goal time, from the runner's present fitness."""
 
-from collections.abc import Sequence
-from math import isclose
+from datetime import date
+from operator import attrgetter
 
-from waypace.plans.schemas import TrainingSpeeds
-from waypace.records.schemas import RacePrediction
-from waypace.workouts.steps import SpeedRange
+from sqlalchemy.ext.asyncio import AsyncSession
 
-# Beyond this 5K time the easy range would be a walk.
-MAX_REFERENCE_DURATION_S = 40 * 60
-# Each pair multiplies a predicted time: the 5K's for training, and the race's own for race day.
-EASY_PACE_FACTORS = (1.2, 1.32)
-FAST_PACE_FACTORS = (0.98, 1.02)
-RACE_PACE_FACTORS = (1, 1.03)
-PACE_INCREMENT_S = 5
+from waypace.fitness import paces
+from waypace.fitness.estimate import Fitness, FitnessHistory, RunEvidence
+from waypace.fitness.formulas import predict_duration_s, predict_slow_duration_s
+from waypace.fitness.service import list_run_evidence
+from waypace.plans.generator.sessions import SessionContent
+from waypace.plans.models import Plan
+from waypace.plans.schemas import GoalOutlook, GoalVerdict, TrainingSpeeds
+from waypace.workouts.steps import WorkoutStep
 
-
-def _build_range(prediction: RacePrediction, pace_factors: tuple[float, float]) -> SpeedRange:
-    fastest_s, slowest_s = (prediction.duration_s * factor for factor in pace_factors)
-
-    def convert_to_speed_mps(duration_s: float) -> float:
-        kilometer_s = 1_000 * duration_s / prediction.distance_m
-        return 1_000 / (round(kilometer_s / PACE_INCREMENT_S) * PACE_INCREMENT_S)
-
-    return SpeedRange(
-        min_mps=convert_to_speed_mps(prediction.max_duration_s or slowest_s),
-        max_mps=convert_to_speed_mps(fastest_s),
-    )
+# What consistent training adds to the fitness score.
+WEEKLY_GAIN = 0.004
+MAX_GAIN = 0.08
+# A goal down to this share of the expected time is ambitious.
+AMBITIOUS_TIME_FACTOR = 0.96
 
 
-def _find_prediction(
-    predictions: Sequence[RacePrediction], distance_m: int
-) -> RacePrediction | None:
-    return next(
-        (row for row in predictions if isclose(row.distance_m, distance_m, rel_tol=0.1)), None
-    )
+async def get_plan_fitness(db_session: AsyncSession, plan: Plan, today: date) -> Fitness | None:
+    """The result that was entered at setup counts as a race on the plan's first day."""
+    runs = await list_run_evidence(db_session, plan.user_id, today)
+    if plan.result_score is not None:
+        result_date = min(plan.start_date, today)
+        runs.append(RunEvidence(plan.id, result_date, plan.result_score, True, None, None))
+    return FitnessHistory(sorted(runs, key=attrgetter("local_date"))).get_fitness(today)
 
 
-def calculate_training_speeds(
-    predictions: Sequence[RacePrediction], race_distance_m: int | None
+def calculate_plan_speeds(
+    fitness: Fitness | None, race_distance_m: int | None
 ) -> TrainingSpeeds | None:
     """Return None when sessions should be described by effort instead."""
-    reference = _find_prediction(predictions, 5_000)
-    if reference is None or reference.duration_s > MAX_REFERENCE_DURATION_S:
+    if fitness is None or fitness.is_lower_bound:
         return None
-    race = _find_prediction(predictions, race_distance_m or 0)
+    speeds = paces.calculate_training_speeds(fitness.score)
+    if speeds is None:
+        return None
+    race = paces.calculate_race_speeds(fitness.score, race_distance_m) if race_distance_m else None
     return TrainingSpeeds(
-        easy=_build_range(reference, EASY_PACE_FACTORS),
-        fast=_build_range(reference, FAST_PACE_FACTORS),
-        race=_build_range(race, RACE_PACE_FACTORS) if race else None,
+        easy=speeds.easy, threshold=speeds.threshold, fast=speeds.interval, race=race
+    )
+
+
+def add_tune_up_pace(content: SessionContent, fitness: Fitness | None) -> tuple[WorkoutStep, ...]:
+    """Return the steps of `content`. A tune-up has the pace of its own distance, not the plan's."""
+    if content.focus != "tune_up":
+        return content.steps
+    speeds = calculate_plan_speeds(fitness, content.target_distance_m)
+    speed_range = speeds.race if speeds else None
+    return tuple(step.model_copy(update={"speed_range": speed_range}) for step in content.steps)
+
+
+def _predict_time_s(score: float, distance_m: float) -> int:
+    """The middle of the range, where the prediction is one."""
+    duration_s = predict_duration_s(score, distance_m)
+    return round((duration_s + (predict_slow_duration_s(score, distance_m) or duration_s)) / 2)
+
+
+def assess_goal_time(
+    plan: Plan, fitness: Fitness | None, today: date, *, is_prepared: bool
+) -> GoalOutlook | None:
+    """`is_prepared` is false if the plan's long runs are too short for the race."""
+    if plan.goal_time_s is None:
+        return None
+    unknown = GoalOutlook(goal_time_s=plan.goal_time_s, verdict="unknown", expected_time_s=None)
+    if fitness is None:
+        return unknown
+    gain = min(WEEKLY_GAIN * max((plan.target_date - today).days, 0) / 7, MAX_GAIN)
+    expected_time_s = _predict_time_s(fitness.score * (1 + gain), plan.target_value)
+    verdict: GoalVerdict = "out_of_reach"
+    if plan.goal_time_s >= expected_time_s:
+        verdict = "in_reach" if is_prepared else "needs_more_training"
+    elif fitness.is_lower_bound:
+        return unknown
+    elif plan.goal_time_s >= expected_time_s * AMBITIOUS_TIME_FACTOR:
+        verdict = "ambitious"
+    return GoalOutlook(
+        goal_time_s=plan.goal_time_s, verdict=verdict, expected_time_s=expected_time_s
     )

@@ -5,24 +5,24 @@ from fastapi import APIRouter, status
 
 from waypace.auth.dependencies import CurrentUser
 from waypace.kit.database import DbSession
-from waypace.plans import editing, service, weights
+from waypace.plans import change_router, editing, service, weights
 from waypace.plans.adjustments import reevaluate_week
 from waypace.plans.dependencies import OwnPlan, RequestedPlan, RequestTime
+from waypace.plans.efforts import update_hard_efforts
 from waypace.plans.linking import link_stored_workouts
 from waypace.plans.local_time import get_local_date
 from waypace.plans.request_schemas import (
     PlanSessionUpdate,
-    TrainingDays,
     WeightEntryUpdate,
     WorkoutLinkUpdate,
 )
 from waypace.plans.responses import build_catalog, build_plan_preview, build_plan_response
 from waypace.plans.schemas import CatalogPlan, PlanPreview, PlanResponse
-from waypace.plans.workout_handlers import release_workout_session
 from waypace.users.locking import lock_user
 from waypace.workouts.queries import get_own_workout
 
 router = APIRouter(prefix="/plans", tags=["plans"])
+router.include_router(change_router.router)
 
 
 @router.get("/catalog")
@@ -31,8 +31,8 @@ async def list_catalog_plans(_: CurrentUser) -> list[CatalogPlan]:
 
 
 @router.post("/preview")
-async def preview_plan(plan: RequestedPlan, db_session: DbSession, now: RequestTime) -> PlanPreview:
-    return await build_plan_preview(db_session, plan, now)
+async def preview_plan(plan: RequestedPlan, db_session: DbSession) -> PlanPreview:
+    return await build_plan_preview(db_session, plan)
 
 
 @router.post("", status_code=status.HTTP_201_CREATED)
@@ -41,6 +41,7 @@ async def create_plan(
 ) -> PlanResponse:
     await lock_user(db_session, user.id)
     await service.start_plan(db_session, plan)
+    await update_hard_efforts(db_session, plan, user, plan.start_date)
     if plan.goal_type == "weight" and user.weight_kg is not None:
         await weights.store_weight_entry(db_session, plan, user, plan.start_date, user.weight_kg)
     return await build_plan_response(db_session, plan, user, now)
@@ -58,14 +59,6 @@ async def get_current_plan(
 async def close_plan(plan: OwnPlan) -> None:
     """Abandon an active plan, or dismiss a completed one."""
     service.close_plan(plan)
-
-
-@router.put("/{plan_id}/days")
-async def update_plan_days(
-    days: TrainingDays, plan: OwnPlan, user: CurrentUser, db_session: DbSession, now: RequestTime
-) -> PlanResponse:
-    editing.change_training_days(plan, days, get_local_date(user, now))
-    return await build_plan_response(db_session, plan, user, now)
 
 
 @router.patch("/{plan_id}/sessions/{session_id}")
@@ -96,7 +89,11 @@ async def update_workout_link(
 ) -> PlanResponse:
     """Count the workout for the given session, or for none."""
     workout = await get_own_workout(db_session, workout_id=workout_id, user_id=user.id)
-    await release_workout_session(db_session, user, workout)
+    if linked := plan.find_linked_session(workout.id):
+        linked.reset_status(get_local_date(user, now))
+        await reevaluate_week(db_session, plan, user, linked.week_number, now)
+        # `workout_id` is unique, so the old link must be gone before the new one is written.
+        await db_session.flush()
     if update.session_id is not None:
         session = editing.get_session(plan, update.session_id)
         session.link_workout(workout.id, is_manual=True)

@@ -1,23 +1,28 @@
 """Validates a setup request and turns it into an unsaved plan."""
 
+from dataclasses import replace
 from datetime import date, datetime, timedelta
 
+from waypace.fitness.formulas import calculate_fitness_score
 from waypace.kit.errors import InvalidFieldError
 from waypace.plans.catalog import CATALOG
+from waypace.plans.generator.adaptation import generate_volumes
+from waypace.plans.generator.events import PlanEvents
 from waypace.plans.generator.feasibility import MAX_PLAN_LENGTH, MIN_PLAN_LENGTH
 from waypace.plans.generator.goals import RACE_PROFILES_BY_MAX_DISTANCE_M
 from waypace.plans.generator.parameters import PlanParameters
-from waypace.plans.generator.volume import generate_volumes
 from waypace.plans.local_time import get_local_date, get_next_midnight
 from waypace.plans.models import Plan
 from waypace.plans.request_schemas import PersonalizedPlanRequest, PlanRequest
-from waypace.plans.schedule import regenerate_sessions
+from waypace.plans.schedule import replan
 from waypace.users.models import User
 
 MIN_RACE_DISTANCE_M = 3_000
 MAX_RACE_DISTANCE_M = max(RACE_PROFILES_BY_MAX_DISTANCE_M)
 MAX_WEEKLY_LOSS_KG = 1
 MIN_TARGET_BMI = 18.5
+MIN_RACE_SPEED_MPS = 1
+MAX_RACE_SPEED_MPS = 7.3
 
 
 def _build_target_error(message: str, code: str) -> InvalidFieldError:
@@ -38,6 +43,15 @@ def _validate_target_weight(user: User, target_kg: float | None, length: timedel
             f"must need a loss of at most {MAX_WEEKLY_LOSS_KG} kg a week", "weight_loss_too_fast"
         )
     return target_kg
+
+
+def _validate_race_speed(field: str, speed_mps: float) -> None:
+    if not MIN_RACE_SPEED_MPS <= speed_mps <= MAX_RACE_SPEED_MPS:
+        raise InvalidFieldError(
+            field,
+            f"speed must be {MIN_RACE_SPEED_MPS} to {MAX_RACE_SPEED_MPS} m/s, got {speed_mps:.2f}",
+            code="race_time_implausible",
+        )
 
 
 def _build_personalized_parameters(request: PersonalizedPlanRequest, today: date) -> PlanParameters:
@@ -73,6 +87,13 @@ def build_plan(user: User, request: PlanRequest, now: datetime) -> Plan:
     target_value = parameters.race_distance_m or _validate_target_weight(
         user, request.target_value, parameters.target_date - today
     )
+    events = PlanEvents(has_session_on_start_date=request.is_starting_today)
+    parameters = replace(parameters, events=events)
+    goal_time_s = request.goal_time_s if parameters.race_distance_m else None
+    if goal_time_s:
+        _validate_race_speed("goalTimeS", target_value / goal_time_s)
+    if result := request.recent_result:
+        _validate_race_speed("recentResult", result.distance_m / result.duration_s)
     plan = Plan(
         user_id=user.id,
         state="active",
@@ -86,10 +107,13 @@ def build_plan(user: User, request: PlanRequest, now: datetime) -> Plan:
         long_run_weekday=parameters.long_run_weekday,
         weekly_distance_m=parameters.weekly_distance_m,
         week_volumes_m=generate_volumes(parameters),
+        events=parameters.events,
+        goal_time_s=goal_time_s,
+        result_score=result and calculate_fitness_score(result.distance_m, result.duration_s),
         current_week_number=parameters.get_week_number(today),
         next_update_at=get_next_midnight(user, now),
         sessions=[],
         adjustments=[],
     )
-    regenerate_sessions(plan, first_week_number=0)
+    replan(plan, 0)
     return plan

@@ -2,15 +2,17 @@ import {useTranslation} from 'react-i18next';
 
 import type {ScheduledSession} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
-import {formatMainSet, formatSessionKind, formatSessionSize} from '../../utils/sessionText';
+import {formatMainSet, formatSessionSize, formatSessionTitle} from '../../utils/sessionText';
 import {AppText} from '../AppText';
 import {Column, Row} from '../Layout';
 
 export function SessionHeading({session, caption}: {session: ScheduledSession; caption: string}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
-  const kind = formatSessionKind(session.kind);
+  const kind = formatSessionTitle(session);
   const size = formatSessionSize(session, units);
+  const isSetInTitle =
+    !session.name && (session.kind === 'interval' || session.kind === 'run_walk');
   return (
     <Row gap={8}>
       <Column flex={1}>
@@ -18,7 +20,7 @@ export function SessionHeading({session, caption}: {session: ScheduledSession; c
           {caption}
         </AppText>
         <AppText role="heading" variant="title">
-          {session.steps.length > 1
+          {isSetInTitle
             ? t('planSession.titleWithSet', {kind, mainSet: formatMainSet(session, units)})
             : kind}
         </AppText>

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {ScheduledSession} from '../../domain/plans/plan';
 import {DATE_FORMATS} from '../../utils/dateFormats';
-import {formatSessionKind} from '../../utils/sessionText';
+import {formatSessionTitle} from '../../utils/sessionText';
 import {AppText} from '../AppText';
 import {Column, Row} from '../Layout';
 import {ListRow} from '../ListRow';
@@ -18,7 +18,7 @@ export function SessionRow({session, ...rowProps}: SessionRowProps) {
   const date = moment(session.date);
   return (
     <ListRow
-      title={formatSessionKind(session.kind)}
+      title={formatSessionTitle(session)}
       leading={
         <Row gap={10}>
           <Column align="center" style={styles.date}>

@@ -1,15 +1,16 @@
-import {max} from 'lodash';
+import {maxBy} from 'lodash';
 import {useTranslation} from 'react-i18next';
 
+import type {WeekTotal} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
-import {formatShortDistance} from '../../utils/format';
+import {formatWeekTotal} from '../../utils/planText';
 import {type Bar, BarChart} from '../charts/BarChart';
 
 const MAX_LABEL_COUNT = 12;
 
 interface VolumeChartProps {
   /** From week 1. */
-  volumesM: number[];
+  totals: WeekTotal[];
   /** Omitted for a plan that has not started. */
   currentWeekNumber?: number;
   /** Past weeks in this list are grey instead of green. */
@@ -27,22 +28,22 @@ function getBarColor(
   return weekNumber === currentWeekNumber ? 'primary' : 'border';
 }
 
-/** One bar per week, with week numbers below and the distance above the biggest. */
-export function VolumeChart({volumesM, currentWeekNumber, missedWeekNumbers}: VolumeChartProps) {
+/** One bar per week, with week numbers below and the total above the biggest. */
+export function VolumeChart({totals, currentWeekNumber, missedWeekNumbers}: VolumeChartProps) {
   const {t} = useTranslation();
-  const peakM = max(volumesM) ?? 0;
-  const peak = formatShortDistance(peakM, useAthlete().units).text;
-  const labelInterval = Math.ceil(volumesM.length / MAX_LABEL_COUNT);
-  const bars = volumesM.map((value, index) => ({
-    value,
+  const peakTotal = maxBy(totals, 'volumeM')!;
+  const peak = formatWeekTotal(peakTotal, useAthlete().units);
+  const labelInterval = Math.ceil(totals.length / MAX_LABEL_COUNT);
+  const bars = totals.map((total, index) => ({
+    value: total.volumeM,
     color: getBarColor(index + 1, currentWeekNumber, missedWeekNumbers),
     label: index % labelInterval === 0 ? String(index + 1) : undefined,
-    valueLabel: index === volumesM.indexOf(peakM) ? peak : undefined,
+    valueLabel: total === peakTotal ? peak : undefined,
     isCurrent: index + 1 === currentWeekNumber,
   }));
   return (
     <BarChart
-      accessibilityLabel={t('plans.volumeChart', {weekCount: volumesM.length, peak})}
+      accessibilityLabel={t('plans.volumeChart', {weekCount: totals.length, peak})}
       bars={bars}
       height={48}
     />

@@ -11,7 +11,7 @@ export interface SessionSteps {
   kind: SessionKind;
   steps: WorkoutStep[];
   /** Only a built workout has one. */
-  name?: string;
+  name?: string | null;
 }
 
 /** A session and the runner's progress in it. It is stored with the recording. */

@@ -1,10 +1,12 @@
-import {meanBy, sumBy} from 'lodash';
+import {meanBy, round, sumBy} from 'lodash';
 import moment from 'moment';
 
 import type {Plan} from './plan';
 
 type WeightPlan = Pick<Plan, 'weightEntries' | 'targetDate' | 'targetValue'>;
 
+/** Setup refuses a target that needs more. */
+export const MAX_WEEKLY_LOSS_KG = 1;
 const TREND_WINDOW_DAYS = 28;
 /** Over fewer days, water weight outweighs any trend. */
 const MIN_TREND_DAYS = 7;
@@ -15,6 +17,7 @@ interface WeightTrend {
   /** The weight on the target date if the trend continues. */
   projectedKg: number;
   isOnTarget: boolean;
+  isTooFast: boolean;
 }
 
 /** A least-squares line through the last four weeks of entries; null while they span too little. */
@@ -39,6 +42,7 @@ export function calculateWeightTrend(plan: WeightPlan): WeightTrend | null {
   return {
     weeklyChangeKg: dailyChangeKg * 7,
     projectedKg,
+    isTooFast: round(-dailyChangeKg * 7, 1) > MAX_WEEKLY_LOSS_KG,
     isOnTarget: projectedKg <= plan.targetValue + TARGET_TOLERANCE_KG,
   };
 }

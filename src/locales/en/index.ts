@@ -7,6 +7,7 @@ import community from './community.json';
 import connections from './connections.json';
 import imports from './imports.json';
 import onboarding from './onboarding.json';
+import planChanges from './planChanges.json';
 import plans from './plans.json';
 import premium from './premium.json';
 import recording from './recording.json';
@@ -21,6 +22,7 @@ type Translations = typeof account &
   typeof connections &
   typeof imports &
   typeof onboarding &
+  typeof planChanges &
   typeof plans &
   typeof premium &
   typeof recording &
@@ -38,6 +40,7 @@ export const en: Translations = merge(
   connections,
   imports,
   onboarding,
+  planChanges,
   plans,
   premium,
   recording,

@@ -1,5 +1,8 @@
 import type {CatalogPlan, PlanPreview} from '../../domain/plans/plan';
+import {GoalScreen} from '../../screens/Onboarding/GoalScreen';
 import {PlanCalendarScreen} from '../../screens/PlanCalendar/PlanCalendarScreen';
+import type {PlanChangeKind} from '../../screens/PlanChange/ChangeFormScreen';
+import {PlanChangeScreen} from '../../screens/PlanChange/PlanChangeScreen';
 import {PlanSessionScreen} from '../../screens/PlanSession/PlanSessionScreen';
 import {PlanPreviewScreen} from '../../screens/PlanSetup/PlanPreviewScreen';
 import {PlanSetupScreen} from '../../screens/PlanSetup/PlanSetupScreen';
@@ -11,6 +14,9 @@ export type PlanParamList = {
   PlanSetup: {catalogPlan: CatalogPlan} | undefined;
   PlanPreview: {request: PlanRequest; preview: PlanPreview};
   PlanCalendar: undefined;
+  /** `date` preselects the day of the user's own workout. */
+  PlanChange: {kind: PlanChangeKind; date?: string};
+  Goal: undefined;
   PlanSession: {sessionId: string};
 };
 
@@ -20,5 +26,7 @@ export const planScreens = (
     <RootStack.Screen name="PlanPreview" component={PlanPreviewScreen} />
     <RootStack.Screen name="PlanCalendar" component={PlanCalendarScreen} />
     <RootStack.Screen name="PlanSession" component={PlanSessionScreen} />
+    <RootStack.Screen name="PlanChange" component={PlanChangeScreen} />
+    <RootStack.Screen name="Goal" component={GoalScreen} />
   </RootStack.Group>
 );

@@ -18,6 +18,7 @@ import {createNativeLocation} from './nativeLocation';
 import {NativeMap} from './NativeMap';
 import {createNativeMotionSensors} from './nativeMotionSensors';
 import {nativePermissions} from './nativePermissions';
+import {nativeReminders} from './nativeReminders';
 import {nativeSpeech} from './nativeSpeech';
 import {createNativeSqlite} from './nativeSqlite';
 import {NativeDatePicker, NativeGradient} from './nativeViews';
@@ -44,6 +45,7 @@ export function createNativeAdapters(): PlatformAdapters {
     networkStatus: createNativeNetworkStatus(),
     permissions: nativePermissions,
     push: null,
+    reminders: nativeReminders,
     sharing: nativeSharing,
     speech: nativeSpeech,
     sqlite: createNativeSqlite(),

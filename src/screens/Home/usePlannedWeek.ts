@@ -8,17 +8,25 @@ import {useActivePlan} from '../../queries/plans';
 interface PlannedWeek {
   targetDistanceM: number;
   distanceMByDate: Record<string, number>;
+  /** Set for a week of timed sessions, whose distance is only an estimate. */
+  sessionProgress: {doneCount: number; sessionCount: number} | null;
 }
 
-/** The distances that the active plan asks for this week. Null outside its numbered weeks. */
+/** What the active plan asks for this week. Null outside it, and in a lead-in by distance. */
 export function usePlannedWeek(): PlannedWeek | null {
-  const sessions = useActivePlan()?.sessions.filter(session => session.weekNumber > 0) ?? [];
   const weekDates = listWeekDates(useToday());
+  const sessions = (useActivePlan()?.sessions ?? []).filter(
+    session => weekDates.includes(session.date) && session.status !== 'skipped',
+  );
   const distanceMByDate = Object.fromEntries(
-    sessions
-      .filter(session => weekDates.includes(session.date) && session.status !== 'skipped')
-      .map(session => [session.date, getSessionDistanceM(session)]),
+    sessions.map(session => [session.date, getSessionDistanceM(session)]),
   );
   const targetDistanceM = sum(Object.values(distanceMByDate));
-  return targetDistanceM > 0 ? {targetDistanceM, distanceMByDate} : null;
+  const isTimed = sessions.some(session => session.kind === 'run_walk');
+  if (targetDistanceM === 0 || (sessions[0]!.weekNumber === 0 && !isTimed)) {
+    return null;
+  }
+  const doneCount = sessions.filter(session => session.status === 'done').length;
+  const sessionProgress = isTimed ? {doneCount, sessionCount: sessions.length} : null;
+  return {targetDistanceM, distanceMByDate, sessionProgress};
 }

@@ -8,6 +8,7 @@ import {Card} from '../../components/Card';
 import {ConnectionErrorNotice} from '../../components/ConnectionErrorNotice';
 import {EmptyState} from '../../components/EmptyState';
 import {Notice} from '../../components/Notice';
+import {CalorieTargetCard} from '../../components/plans/CalorieTargetCard';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
@@ -80,12 +81,15 @@ function EnergyBalances({days}: {days: NutritionDay[]}) {
 
   if (!connection && intakes.every(({caloriesIn}) => caloriesIn === 0)) {
     return (
-      <EmptyState
-        icon="food-apple"
-        title={t('nutrition.emptyTitle')}
-        message={t('nutrition.emptyMessage', {store: healthStore.name})}>
-        <ConnectButton />
-      </EmptyState>
+      <>
+        <EmptyState
+          icon="food-apple"
+          title={t('nutrition.emptyTitle')}
+          message={t('nutrition.emptyMessage', {store: healthStore.name})}>
+          <ConnectButton />
+        </EmptyState>
+        <CalorieTargetCard />
+      </>
     );
   }
   return (
@@ -99,6 +103,7 @@ function EnergyBalances({days}: {days: NutritionDay[]}) {
               balance={todayBalance}
               notice={<ConnectionNotice hasFood={todayBalance.caloriesIn > 0} />}
             />
+            <CalorieTargetCard />
             <WeekBalanceCard days={balances} />
             <Card title={t('nutrition.methodTitle')}>
               <AppText color="textMuted">{t('nutrition.method')}</AppText>

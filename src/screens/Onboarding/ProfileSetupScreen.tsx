@@ -8,6 +8,7 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {CardSkeleton} from '../../components/Skeleton';
 import type {User} from '../../domain/athlete';
+import {usePreferences} from '../../hooks/usePreferences';
 import {useSignOut} from '../../hooks/useSignOut';
 import {useCurrentUserQuery, useUpdateUser} from '../../queries/users';
 
@@ -21,7 +22,12 @@ function SignOutButton() {
 
 function ProfileSetupForm({user}: {user: User}) {
   const {t} = useTranslation();
-  const form = useProfileForm(user, useUpdateUser());
+  const updateUser = useUpdateUser();
+  const [, updatePreferences] = usePreferences();
+  const form = useProfileForm(user, profile => {
+    updatePreferences({isGoalPending: true});
+    updateUser(profile);
+  });
   return (
     <FormScreen
       kind="plain"

@@ -6,11 +6,12 @@ import type {DateData} from 'react-native-calendars';
 
 import {AppText} from '../../components/AppText';
 import {Icon} from '../../components/Icon';
+import {BREAK_ICONS} from '../../components/plans/breakIcons';
 import {STATUS_TAGS} from '../../components/plans/SessionStatusTag';
 import {useSessionColors} from '../../components/plans/useSessionColors';
 import {TONES} from '../../components/Tag';
 import {Touchable} from '../../components/Touchable';
-import {getSessionStatus, type PlanSession} from '../../domain/plans/plan';
+import {findBreak, getSessionStatus, type PlanSession} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
 import {useCurrentPlanQuery} from '../../queries/plans';
@@ -49,8 +50,8 @@ export function CalendarDay({date}: {date?: DateData}) {
   const styles = useStyles();
   const {units} = useAthlete();
   const today = useToday();
-  const sessions = useCurrentPlanQuery().data?.sessions;
-  const session = sessions?.find(candidate => candidate.date === date?.dateString);
+  const plan = useCurrentPlanQuery().data;
+  const session = plan?.sessions.find(candidate => candidate.date === date?.dateString);
   const cellStyle = [styles.cell, date?.dateString === today && styles.today];
   const dayNumber = (
     <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
@@ -58,7 +59,17 @@ export function CalendarDay({date}: {date?: DateData}) {
     </AppText>
   );
   if (!session) {
-    return <View style={cellStyle}>{dayNumber}</View>;
+    const planBreak = plan && date && findBreak(plan, date.dateString);
+    return (
+      <View style={cellStyle}>
+        {dayNumber}
+        {planBreak && (
+          <View accessible role="img" aria-label={t(`planBreaks.${planBreak.reason}`)}>
+            <Icon name={BREAK_ICONS[planBreak.reason]} size={18} color="textMuted" />
+          </View>
+        )}
+      </View>
+    );
   }
   const status = getSessionStatus(session, today);
   return (

@@ -11,7 +11,7 @@ import {Column, Row} from '../../components/Layout';
 import {Pager} from '../../components/Pager';
 import {useSessionColors} from '../../components/plans/useSessionColors';
 import {ISO_DATE_FORMAT} from '../../domain/dates';
-import {getSessionDistanceM, type Plan, type PlanSession} from '../../domain/plans/plan';
+import {getSessionDistanceM, isSkipped, type Plan, type PlanSession} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
 import {DATE_FORMATS, formatWeekday} from '../../utils/dateFormats';
@@ -58,13 +58,14 @@ export function MonthCard({plan}: {plan: Plan}) {
   const today = useToday();
   const [month, setMonth] = useState(() => moment.min(moment(today), moment(plan.targetDate)));
   const sessions = plan.sessions.filter(session => month.isSame(session.date, 'month'));
+  const countedSessions = sessions.filter(session => !isSkipped(session));
   return (
     <Card>
       <Pager
         title={month.format(DATE_FORMATS.monthAndYear)}
         subtitle={t('planCalendar.monthSummary', {
-          count: sessions.length,
-          distance: formatDistance(sumBy(sessions, getSessionDistanceM), units, 0).text,
+          count: countedSessions.length,
+          distance: formatDistance(sumBy(countedSessions, getSessionDistanceM), units, 0).text,
         })}
         previous={{
           label: t('planCalendar.previousMonth'),

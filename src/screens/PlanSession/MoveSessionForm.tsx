@@ -1,36 +1,46 @@
 import moment from 'moment';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
 
-import {List, RadioRow} from '../../components/ListRow';
+import {RequestError} from '../../components/form/FormError';
+import {List, ListRow} from '../../components/ListRow';
 import {listMoveTargets} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
+import {usePlanMutation} from '../../queries/plans';
+import {updatePlanSession} from '../../services/api/plans.api';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatSessionLabel} from '../../utils/sessionText';
-import {SaveSessionButton, type SessionFormProps} from './SaveSessionButton';
+import type {SessionFormProps} from './SaveSessionButton';
 
-export function MoveSessionForm(props: SessionFormProps) {
+/** A tap on a day moves the session there. */
+export function MoveSessionForm({plan, session, onClose}: SessionFormProps) {
   const {t} = useTranslation();
   const {units} = useAthlete();
-  const targets = listMoveTargets(props.plan, props.session, useToday());
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const {mutate, error, isPending, variables} = usePlanMutation(updatePlanSession);
+
+  function moveSession(date: string): void {
+    if (!isPending) {
+      mutate({planId: plan.id, sessionId: session.id, date}, {onSuccess: onClose});
+    }
+  }
+
   return (
     <>
+      <RequestError error={error} />
       <List>
-        {targets.map(({date, other}) => (
-          <RadioRow
+        {listMoveTargets(plan, session, useToday()).map(({date, other}) => (
+          <ListRow
             key={date}
             title={moment(date).format(DATE_FORMATS.weekdayAndDate)}
             subtitle={
               other && t('planSession.swapWith', {session: formatSessionLabel(other, units)})
             }
-            isSelected={date === selectedDate}
-            onPress={() => setSelectedDate(date)}
+            trailing={isPending && variables.date === date ? <ActivityIndicator /> : undefined}
+            onPress={() => moveSession(date)}
           />
         ))}
       </List>
-      <SaveSessionButton {...props} update={selectedDate === null ? null : {date: selectedDate}} />
     </>
   );
 }

@@ -8,7 +8,9 @@ import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {Row} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
+import {DoTodayButton} from '../../components/plans/DoTodayButton';
 import {LoopButton} from '../../components/plans/LoopButton';
+import {GoalTimeNotice} from '../../components/plans/OutlookNotices';
 import {SessionHeading} from '../../components/plans/SessionHeading';
 import {SessionStatusTag} from '../../components/plans/SessionStatusTag';
 import {StepChart} from '../../components/plans/StepChart';
@@ -25,6 +27,8 @@ import type {RootScreenProps} from '../../navigation/types';
 import {useCurrentPlanQuery} from '../../queries/plans';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatWeekTitle} from '../../utils/planText';
+import {describePurpose} from '../../utils/sessionText';
+import {RemoveSessionButton} from './RemoveSessionButton';
 import {SessionActionsCard} from './SessionActionsCard';
 import {SessionStepsCard} from './SessionStepsCard';
 
@@ -35,6 +39,7 @@ function SessionDetails({plan, session}: {plan: Plan; session: PlanSession}) {
   const {startSession} = useSessionStart(plan, session);
   const status = getSessionStatus(session, today);
   const {workoutId} = session;
+  const isAdded = session.focus === 'tune_up' || session.focus === 'custom';
   return (
     <>
       <Card>
@@ -45,7 +50,9 @@ function SessionDetails({plan, session}: {plan: Plan; session: PlanSession}) {
           </Row>
         )}
         <StepChart session={session} />
-        <AppText color="textMuted">{t(`planSession.purposes.${session.kind}`)}</AppText>
+        <AppText color="textMuted">{describePurpose(session)}</AppText>
+        {session.date === plan.targetDate && <GoalTimeNotice plan={plan} />}
+        <DoTodayButton plan={plan} session={session} />
         {status === 'planned' && session.date === today && (
           <>
             <Button label={t('common.start')} icon="play" onPress={startSession} />
@@ -66,6 +73,9 @@ function SessionDetails({plan, session}: {plan: Plan; session: PlanSession}) {
       <SessionStepsCard session={session} speeds={plan.speeds} />
       {plan.state === 'active' && isSessionEditable(session) && (
         <SessionActionsCard plan={plan} session={session} />
+      )}
+      {plan.state === 'active' && isAdded && status !== 'done' && session.date >= today && (
+        <RemoveSessionButton plan={plan} session={session} />
       )}
     </>
   );

@@ -45,11 +45,13 @@ export function SessionActionsCard({plan, session}: {plan: Plan; session: PlanSe
         )}
         {isUpcoming && (
           <>
-            <ListRow
-              icon="arrow-expand-horizontal"
-              title={t('planSession.resize')}
-              onPress={() => setOpenSheet('resize')}
-            />
+            {session.sizeRange && (
+              <ListRow
+                icon="arrow-expand-horizontal"
+                title={t('planSession.resize')}
+                onPress={() => setOpenSheet('resize')}
+              />
+            )}
             <ListRow
               icon={isSkipped ? 'undo' : 'debug-step-over'}
               title={t(isSkipped ? 'planSession.restore' : 'planSession.skip')}

@@ -9,6 +9,7 @@ import {getIntensity, type Intensity} from '../../domain/plans/coachedSession';
 import type {PlanSession, TrainingSpeeds} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import {formatIntensity, formatRepeats} from '../../utils/sessionText';
+import {formatStepName} from '../../utils/stepText';
 
 const INTENSITY_ICONS: Record<Intensity, IconName> = {
   easy: 'run',
@@ -28,27 +29,31 @@ interface SessionStepsCardProps {
   speeds: TrainingSpeeds | null;
 }
 
-/** One row for each kind of step, since the repeats of a session are all alike. */
+/** Steps with the same kind and target share a row. */
 export function SessionStepsCard({session, speeds}: SessionStepsCardProps) {
   const {t} = useTranslation();
   const {units} = useAthlete();
+  const groups = groupBy(
+    session.steps,
+    step => `${step.kind} ${formatIntensity(session.kind, step, speeds, units)}`,
+  );
   return (
     <Card title={t('planSession.stepsTitle')}>
       <List>
-        {Object.values(groupBy(session.steps, 'kind')).map(steps => {
+        {Object.entries(groups).map(([key, steps]) => {
           const step = steps[0]!;
           return (
             <ListRow
-              key={step.kind}
+              key={key}
               icon={INTENSITY_ICONS[getIntensity(session.kind, step)]}
-              title={t(`planSession.steps.${step.kind}`)}
+              title={formatStepName(step)}
               subtitle={upperFirst(formatIntensity(session.kind, step, speeds, units))}
               trailing={<AppText variant="bodyStrong">{formatRepeats(steps, units)}</AppText>}
             />
           );
         })}
       </List>
-      {session.targetDistanceM !== null && (
+      {session.targetDistanceM !== null && session.focus !== 'custom' && (
         <AppText variant="caption" color="textMuted">
           {t(speeds ? 'planSession.paceSource' : 'planSession.noPaces')}
         </AppText>

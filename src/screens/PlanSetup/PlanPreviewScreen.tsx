@@ -1,4 +1,4 @@
-import {max, maxBy} from 'lodash';
+import {maxBy} from 'lodash';
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,15 +8,19 @@ import {Card} from '../../components/Card';
 import {RequestError} from '../../components/form/FormError';
 import {List} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
+import {GoalTimeNotice, WarningNotice} from '../../components/plans/OutlookNotices';
 import {SessionRow} from '../../components/plans/SessionRow';
 import {VolumeChart} from '../../components/plans/VolumeChart';
 import {WeekPager} from '../../components/plans/WeekPager';
 import {Screen} from '../../components/Screen';
 import {StatGrid} from '../../components/StatValue';
 import {
+  calculateWeekTotal,
   countWeeks,
+  findLongestRun,
+  getFirstWeekNumber,
   listWeekSessions,
-  listWeekVolumesM,
+  listWeekTotals,
   type PlanPreview,
 } from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
@@ -28,33 +32,33 @@ import {formatNumber, formatShortDistance} from '../../utils/format';
 import {formatPlanTitle} from '../../utils/planText';
 import {describeSession, formatSessionSize} from '../../utils/sessionText';
 
-function FeasibilityNotice({preview, peakRunM}: {preview: PlanPreview; peakRunM: number}) {
+/** Rounding alone moves the first week by less than this. */
+const MIN_EXPLAINED_START_CHANGE_M = 500;
+
+function FeasibilityNotice({preview}: {preview: PlanPreview}) {
+  const {t} = useTranslation();
+  const message = t(`planPreview.feasible.${preview.goalType}`);
+  return preview.warning ? (
+    <WarningNotice plan={preview} />
+  ) : (
+    <Notice icon="check-circle-outline" tone="success" message={message} />
+  );
+}
+
+/** Says why week 1 differs from the weekly distance that the user entered. */
+function FirstWeekNotice({preview}: {preview: PlanPreview}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
-  if (!preview.warning) {
-    const message = t(`planPreview.feasible.${preview.goalType}`);
-    return <Notice icon="check-circle-outline" tone="success" message={message} />;
+  const {volumeM, durationS} = calculateWeekTotal(preview, 1);
+  const changeM = volumeM - preview.weeklyDistanceM;
+  if (preview.catalogId || durationS || Math.abs(changeM) < MIN_EXPLAINED_START_CHANGE_M) {
+    return null;
   }
-  const alternatives = preview.warning.alternatives.map(({daysPerWeek, targetDate}) => {
-    const values = {daysPerWeek, date: moment(targetDate).format(DATE_FORMATS.fullDate)};
-    if (targetDate === preview.targetDate) {
-      return t('planPreview.moreDays', values);
-    }
-    return daysPerWeek === preview.daysPerWeek
-      ? t('planPreview.laterDate', values)
-      : t('planPreview.moreDaysAndLaterDate', values);
+  const message = t(changeM < 0 ? 'planPreview.lowerStart' : 'planPreview.higherStart', {
+    firstWeek: formatShortDistance(volumeM, units).text,
+    current: formatShortDistance(preview.weeklyDistanceM, units).text,
   });
-  return (
-    <Notice
-      icon="alert-outline"
-      tone="warning"
-      message={t('planPreview.peakRunTooShort', {
-        peakRun: formatShortDistance(peakRunM, units).text,
-        recommendedRun: formatShortDistance(preview.warning.recommendedRunM, units).text,
-        advice: alternatives.join(t('planPreview.or')) || t('planPreview.shorterRace'),
-      })}
-    />
-  );
+  return <Notice icon="information-outline" message={message} />;
 }
 
 export function PlanPreviewScreen({route, navigation}: RootScreenProps<'PlanPreview'>) {
@@ -62,9 +66,10 @@ export function PlanPreviewScreen({route, navigation}: RootScreenProps<'PlanPrev
   const {units} = useAthlete();
   const {request, preview} = route.params;
   const {mutate, error, isPending} = usePlanMutation(createPlan);
-  const [weekNumber, setWeekNumber] = useState(1);
-  const volumesM = listWeekVolumesM(preview);
-  const peakRun = maxBy(preview.sessions, 'volumeM')!;
+  const [weekNumber, setWeekNumber] = useState(getFirstWeekNumber(preview));
+  const totals = listWeekTotals(preview);
+  const {volumeM, durationS} = maxBy(totals, 'volumeM')!;
+  const peakWeek = {targetDistanceM: volumeM, targetDurationS: durationS};
   const startPlan = (): void =>
     mutate(request, {onSuccess: () => navigation.popTo('Tabs', {screen: 'PlansTab'})});
   return (
@@ -90,15 +95,17 @@ export function PlanPreviewScreen({route, navigation}: RootScreenProps<'PlanPrev
         caption={t('plans.endDate', {
           date: moment(preview.targetDate).format(DATE_FORMATS.fullDate),
         })}>
-        <FeasibilityNotice preview={preview} peakRunM={peakRun.volumeM} />
+        <FeasibilityNotice preview={preview} />
+        <GoalTimeNotice plan={preview} />
+        <FirstWeekNotice preview={preview} />
         <StatGrid
           stats={[
             {label: t('planPreview.weeks'), value: formatNumber(countWeeks(preview))},
-            {label: t('planPreview.peakWeek'), ...formatShortDistance(max(volumesM) ?? 0, units)},
-            {label: t('planPreview.peakRun'), ...formatSessionSize(peakRun, units)},
+            {label: t('planPreview.peakWeek'), ...formatSessionSize(peakWeek, units)},
+            {label: t('planPreview.peakRun'), ...formatSessionSize(findLongestRun(preview), units)},
           ]}
         />
-        <VolumeChart volumesM={volumesM} />
+        <VolumeChart totals={totals} />
       </Card>
       <Card>
         <WeekPager plan={preview} weekNumber={weekNumber} onChange={setWeekNumber} />

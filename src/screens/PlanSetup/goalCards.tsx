@@ -1,30 +1,33 @@
-import {sumBy} from 'lodash';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {DateField} from '../../components/form/DateField';
+import {DayField} from '../../components/form/DayField';
 import {SegmentedField} from '../../components/form/SegmentedField';
 import {TextField} from '../../components/form/TextField';
 import {Notice} from '../../components/Notice';
 import {VolumeChart} from '../../components/plans/VolumeChart';
 import {SegmentedControl} from '../../components/SegmentedControl';
-import {isRun} from '../../domain/activityCatalog';
-import {addDays, getLocalDate} from '../../domain/dates';
 import type {CatalogPlan} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import type {Form} from '../../hooks/useForm';
 import {useToday} from '../../hooks/useToday';
-import {useWorkoutsBetweenQuery} from '../../queries/workouts';
+import {usePlanCatalogQuery} from '../../queries/plans';
 import {formatDistance, formatWeight} from '../../utils/format';
 import {NAMED_RACES} from '../../utils/planText';
-import {CUSTOM_DISTANCE, type PlanSetupValues} from './planSetupForm';
+import {CUSTOM_DISTANCE, findProposedDays, type PlanSetupValues} from './planSetupForm';
 
-const RECENT_WEEK_COUNT = 4;
+/** A fixed plan that starts further than this from the user's weekly distance gets a warning. */
+const MAX_MISMATCH_FACTOR = 1.4;
 
 interface FormProps {
   form: Form<PlanSetupValues>;
+}
+
+interface GoalCardProps extends FormProps {
+  /** From the user's history. */
+  weeklyDistanceM: number;
 }
 
 function TargetWeightField({form}: FormProps) {
@@ -44,6 +47,18 @@ function TargetWeightField({form}: FormProps) {
 function RaceDistanceFields({form}: FormProps) {
   const {t} = useTranslation();
   const {units} = useAthlete();
+  const catalog = usePlanCatalogQuery().data ?? [];
+  const findDays = (distanceM: number) =>
+    distanceM ? findProposedDays(catalog, distanceM) : undefined;
+  const proposedDays = findDays(form.values.raceDistanceM);
+
+  /** A race that needs more days than are chosen selects its proposed ones. */
+  function chooseRace(raceDistanceM: number): void {
+    const days = findDays(raceDistanceM);
+    const isMoreDays = days && days.weekdays.length > form.values.weekdays.length;
+    form.setValues({...form.values, ...(isMoreDays && days), raceDistanceM});
+  }
+
   const races = NAMED_RACES.map(({name, distanceM}) => ({
     value: distanceM,
     label: t(`planSetup.races.${name}`),
@@ -54,7 +69,8 @@ function RaceDistanceFields({form}: FormProps) {
         label={t('metrics.distance')}
         options={[...races, {value: CUSTOM_DISTANCE, label: t('planSetup.races.custom')}]}
         value={form.values.raceDistanceM}
-        onChange={distanceM => form.setFieldValue('raceDistanceM', distanceM)}
+        hint={proposedDays && t('planSetup.proposedDays', {dayCount: proposedDays.weekdays.length})}
+        onChange={chooseRace}
       />
       {form.values.raceDistanceM === CUSTOM_DISTANCE && (
         <TextField
@@ -68,20 +84,16 @@ function RaceDistanceFields({form}: FormProps) {
   );
 }
 
-function WeeklyDistanceField({form}: FormProps) {
+function WeeklyDistanceField({form, weeklyDistanceM}: GoalCardProps) {
   const {t} = useTranslation();
   const {units} = useAthlete();
-  const today = useToday();
-  const workouts = useWorkoutsBetweenQuery(addDays(today, 1 - 7 * RECENT_WEEK_COUNT), today).data;
-  const runs = workouts?.filter(workout => isRun(workout.activityTypeId));
-  const averageM = sumBy(runs, run => run.distanceM ?? 0) / RECENT_WEEK_COUNT;
   return (
     <TextField
       {...form.bindTextField('weeklyDistance')}
       label={t('planSetup.weeklyDistance')}
       hint={
-        averageM > 0
-          ? t('planSetup.recentAverage', {distance: formatDistance(averageM, units, 0).text})
+        weeklyDistanceM > 0
+          ? t('planSetup.recentAverage', {distance: formatDistance(weeklyDistanceM, units, 0).text})
           : t('planSetup.beginnerHint')
       }
       unit={t(`units.distance.${units}`)}
@@ -90,7 +102,7 @@ function WeeklyDistanceField({form}: FormProps) {
   );
 }
 
-export function PersonalizedGoalCard({form}: FormProps) {
+export function PersonalizedGoalCard({form, weeklyDistanceM}: GoalCardProps) {
   const {t} = useTranslation();
   const {goalType, targetDate} = form.values;
   const weekCount = Math.max(moment(targetDate).diff(useToday(), 'weeks'), 0);
@@ -110,36 +122,50 @@ export function PersonalizedGoalCard({form}: FormProps) {
       ) : (
         <RaceDistanceFields form={form} />
       )}
-      <DateField
-        mode="date"
+      <DayField
+        form={form}
+        name="targetDate"
         label={t(`planSetup.targetDate.${goalType}`)}
         hint={t('planSetup.weeksAway', {count: weekCount})}
-        error={form.getFieldError('targetDate')}
-        value={moment(targetDate).toDate()}
-        onChange={date => form.setFieldValue('targetDate', getLocalDate(date.getTime()))}
       />
-      <WeeklyDistanceField form={form} />
+      <WeeklyDistanceField form={form} weeklyDistanceM={weeklyDistanceM} />
     </Card>
   );
 }
 
-export function CatalogGoalCard({form, catalogPlan}: FormProps & {catalogPlan: CatalogPlan}) {
+function PrerequisiteNotice({planM, currentM}: {planM: number; currentM: number}) {
   const {t} = useTranslation();
-  const {id, goalType, weeklyDistanceM, weekVolumesM} = catalogPlan;
-  const distance = formatDistance(weeklyDistanceM, useAthlete().units, 0).text;
+  const {units} = useAthlete();
+  const values = {
+    distance: formatDistance(planM, units, 0).text,
+    current: formatDistance(currentM, units, 0).text,
+  };
+  const ratio = currentM / planM;
+  if (
+    planM > 0 &&
+    currentM > 0 &&
+    (ratio > MAX_MISMATCH_FACTOR || ratio < 1 / MAX_MISMATCH_FACTOR)
+  ) {
+    const message = t(ratio > 1 ? 'planCatalog.belowRunner' : 'planCatalog.aboveRunner', values);
+    return <Notice icon="alert-outline" tone="warning" message={message} />;
+  }
+  const message = t(planM > 0 ? 'planCatalog.prerequisite' : 'planCatalog.noPrerequisite', values);
+  return <Notice icon="shoe-sneaker" message={message} />;
+}
+
+export function CatalogGoalCard({
+  form,
+  catalogPlan,
+  weeklyDistanceM,
+}: GoalCardProps & {catalogPlan: CatalogPlan}) {
+  const {t} = useTranslation();
+  const {id, goalType, weekVolumesM} = catalogPlan;
   return (
     <Card title={t('planCatalog.weekCount', {weekCount: weekVolumesM.length})}>
       <AppText color="textMuted">{t(`planCatalog.plans.${id}.description`)}</AppText>
       {goalType === 'weight' && <TargetWeightField form={form} />}
-      <VolumeChart volumesM={weekVolumesM} />
-      <Notice
-        icon="shoe-sneaker"
-        message={
-          weeklyDistanceM > 0
-            ? t('planCatalog.prerequisite', {distance})
-            : t('planCatalog.noPrerequisite')
-        }
-      />
+      <VolumeChart totals={weekVolumesM.map(volumeM => ({volumeM, durationS: null}))} />
+      <PrerequisiteNotice planM={catalogPlan.weeklyDistanceM} currentM={weeklyDistanceM} />
     </Card>
   );
 }

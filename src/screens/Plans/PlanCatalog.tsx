@@ -1,54 +1,60 @@
 import {useNavigation} from '@react-navigation/native';
+import {sortBy} from 'lodash';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import type {IconName} from '../../components/Icon';
-import {List, ListRow} from '../../components/ListRow';
+import {Column} from '../../components/Layout';
 import {LockedCard} from '../../components/LockedCard';
 import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
-import {ListSkeleton} from '../../components/Skeleton';
-import type {CatalogPlan} from '../../domain/plans/plan';
+import {CardSkeleton} from '../../components/Skeleton';
+import {type CatalogPlan, findSuggestedPlan} from '../../domain/plans/plan';
+import {useAthlete} from '../../hooks/useAthlete';
 import {usePremium} from '../../hooks/usePremium';
+import {useWeeklyDistance} from '../../hooks/useWeeklyDistance';
 import {usePlanCatalogQuery} from '../../queries/plans';
+import {formatDistance} from '../../utils/format';
+import {CatalogCard} from './CatalogCard';
 
-const CATALOG_ICONS: Record<CatalogPlan['id'], IconName> = {
-  first_5k: 'shoe-sneaker',
-  '5k': 'run',
-  '10k': 'run-fast',
-  half_marathon: 'medal-outline',
-  marathon: 'trophy-outline',
-  get_active: 'scale-bathroom',
-};
+const CARD_HEIGHT = 150;
 
-function CatalogRow({catalogPlan}: {catalogPlan: CatalogPlan}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <ListRow
-      icon={CATALOG_ICONS[catalogPlan.id]}
-      title={t(`planCatalog.plans.${catalogPlan.id}.title`)}
-      subtitle={t(`planCatalog.plans.${catalogPlan.id}.summary`)}
-      onPress={() => navigation.navigate('PlanSetup', {catalogPlan})}>
-      <AppText variant="captionStrong" color="primary">
-        {t('planCatalog.schedule', {
-          weekCount: catalogPlan.weekVolumesM.length,
-          dayCount: catalogPlan.weekdays.length,
-        })}
-      </AppText>
-    </ListRow>
-  );
+function CatalogCards({
+  catalog,
+  weeklyDistanceM,
+}: {
+  catalog: CatalogPlan[];
+  weeklyDistanceM: number;
+}) {
+  const suggested = findSuggestedPlan(catalog, weeklyDistanceM);
+  return sortBy(catalog, plan => plan !== suggested).map(plan => (
+    <CatalogCard key={plan.id} plan={plan} isSuggested={plan === suggested} />
+  ));
 }
 
 export function PlanCatalog() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {units} = useAthlete();
   const {isPremium} = usePremium();
   const catalogQuery = usePlanCatalogQuery();
+  const weeklyDistanceM = useWeeklyDistance() ?? 0;
   return (
     <>
+      <Column style={styles.heading}>
+        <AppText role="heading" variant="title">
+          {t('planCatalog.question')}
+        </AppText>
+        <AppText variant="caption" color="textMuted">
+          {weeklyDistanceM > 0
+            ? t('planCatalog.weeklyDistance', {
+                distance: formatDistance(weeklyDistanceM, units, 0).text,
+              })
+            : t('planCatalog.noRecentRuns')}
+        </AppText>
+      </Column>
       {isPremium && (
         <Card title={t('planCatalog.adaptiveTitle')}>
           <AppText color="textMuted">{t('planCatalog.adaptiveMessage')}</AppText>
@@ -59,16 +65,8 @@ export function PlanCatalog() {
           />
         </Card>
       )}
-      <QueryBoundary query={catalogQuery} skeleton={<ListSkeleton rowCount={6} />}>
-        {catalog => (
-          <Card title={t('planCatalog.title')}>
-            <List>
-              {catalog.map(catalogPlan => (
-                <CatalogRow key={catalogPlan.id} catalogPlan={catalogPlan} />
-              ))}
-            </List>
-          </Card>
-        )}
+      <QueryBoundary query={catalogQuery} skeleton={<CardSkeleton height={CARD_HEIGHT} />}>
+        {catalog => <CatalogCards catalog={catalog} weeklyDistanceM={weeklyDistanceM} />}
       </QueryBoundary>
       {!isPremium && (
         <LockedCard
@@ -81,3 +79,7 @@ export function PlanCatalog() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {paddingHorizontal: 8},
+});

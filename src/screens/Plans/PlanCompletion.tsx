@@ -1,4 +1,4 @@
-import {max, sum, sumBy} from 'lodash';
+import {max, sumBy} from 'lodash';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
@@ -8,6 +8,7 @@ import {Column} from '../../components/Layout';
 import {VolumeChart} from '../../components/plans/VolumeChart';
 import {RingCard} from '../../components/RingCard';
 import {StatGrid} from '../../components/StatValue';
+import {i18n} from '../../core/i18n';
 import {showErrorToast} from '../../core/toast';
 import {countDoneSessions, countWeeks, listWeekSessions, type Plan} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
@@ -21,6 +22,28 @@ import {
   formatShortDistance,
 } from '../../utils/format';
 import {WeightCard} from './WeightCard';
+
+const MIN_COMPLETION_FOR_PRAISE = 0.7;
+
+function describeOutcome(plan: Plan): {title: string; message: string} {
+  const counts = {doneCount: countDoneSessions(plan), sessionCount: plan.sessions.length};
+  const isRaceDone = plan.sessions.some(
+    ({kind, date, status}) => kind === 'race' && date === plan.targetDate && status === 'done',
+  );
+  if (counts.doneCount >= counts.sessionCount * MIN_COMPLETION_FOR_PRAISE) {
+    return {title: i18n.t('planCompletion.title'), message: i18n.t('planCompletion.message')};
+  }
+  if (isRaceDone) {
+    return {title: i18n.t('planCompletion.title'), message: i18n.t('planCompletion.raceMessage')};
+  }
+  return {
+    title: i18n.t('planCompletion.endedTitle'),
+    message:
+      counts.doneCount > 0
+        ? i18n.t('planCompletion.partialMessage', counts)
+        : i18n.t('planCompletion.noSessionsMessage'),
+  };
+}
 
 export function PlanCompletion({plan}: {plan: Plan}) {
   const {t} = useTranslation();
@@ -39,23 +62,25 @@ export function PlanCompletion({plan}: {plan: Plan}) {
       sumBy(listWeekSessions(plan, week.number), ({workoutId}) => distancesM.get(workoutId) ?? 0),
     );
   const doneCount = countDoneSessions(plan);
+  const totalM = sumBy(workouts, workout => workout.distanceM ?? 0);
+  const outcome = describeOutcome(plan);
   return (
     <>
       <RingCard
         progress={doneCount / plan.sessions.length}
         value={formatNumber(doneCount)}
         caption={t('planCompletion.ofSessions', {sessionCount: plan.sessions.length})}
-        leftStat={{label: t('metrics.distance'), ...formatDistance(sum(weekDistancesM), units, 0)}}
+        leftStat={{label: t('metrics.distance'), ...formatDistance(totalM, units, 0)}}
         rightStat={{
           label: t('metrics.time'),
           value: formatHoursAndMinutes(sumBy(workouts, 'movingS')),
         }}>
         <Column gap={4}>
           <AppText role="heading" variant="metric" align="center">
-            {t('planCompletion.title')}
+            {outcome.title}
           </AppText>
           <AppText color="textMuted" align="center">
-            {t(doneCount > 0 ? 'planCompletion.message' : 'planCompletion.noSessionsMessage')}
+            {outcome.message}
           </AppText>
         </Column>
         <Button
@@ -79,7 +104,10 @@ export function PlanCompletion({plan}: {plan: Plan}) {
               },
             ]}
           />
-          <VolumeChart volumesM={weekDistancesM} currentWeekNumber={Infinity} />
+          <VolumeChart
+            totals={weekDistancesM.map(volumeM => ({volumeM, durationS: null}))}
+            currentWeekNumber={Infinity}
+          />
         </Card>
       )}
       {plan.goalType === 'weight' && <WeightCard plan={plan} />}

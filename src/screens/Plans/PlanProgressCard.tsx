@@ -1,8 +1,10 @@
+import {useNavigation} from '@react-navigation/native';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 
 import {Notice} from '../../components/Notice';
 import {getAdjustmentIcon} from '../../components/plans/adjustmentIcon';
+import {GoalTimeNotice, WarningNotice} from '../../components/plans/OutlookNotices';
 import {VolumeChart} from '../../components/plans/VolumeChart';
 import {RingCard} from '../../components/RingCard';
 import {
@@ -10,7 +12,7 @@ import {
   countWeeks,
   getWeekNumber,
   listWeekSessions,
-  listWeekVolumesM,
+  listWeekTotals,
   type Plan,
 } from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
@@ -53,11 +55,19 @@ function WeekNotice({plan, today}: {plan: Plan; today: string}) {
     );
   }
   const phase = today < week.startDate ? 'lead_in' : week.phase;
-  return <Notice icon="flag-outline" message={t(`plans.phaseNotes.${phase}`)} />;
+  if (week.change) {
+    return <Notice icon="calendar-sync-outline" message={t(`plans.changeNotes.${week.change}`)} />;
+  }
+  const message =
+    phase === 'build' && week.stage && week.stage !== 'taper'
+      ? t(`plans.stageNotes.${week.stage}`)
+      : t(`plans.phaseNotes.${phase}`);
+  return <Notice icon="flag-outline" message={message} />;
 }
 
 export function PlanProgressCard({plan}: {plan: Plan}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const weekCount = countWeeks(plan);
   const isLeadIn = today < plan.weeks[1]!.startDate;
@@ -74,11 +84,23 @@ export function PlanProgressCard({plan}: {plan: Plan}) {
       }}
       rightStat={{label: t(`plans.daysLeft.${plan.goalType}`), value: String(remainingDayCount)}}>
       <VolumeChart
-        volumesM={listWeekVolumesM(plan)}
+        totals={listWeekTotals(plan)}
         currentWeekNumber={weekNumber}
         missedWeekNumbers={listMissedWeekNumbers(plan)}
       />
       <WeekNotice plan={plan} today={today} />
+      <WarningNotice
+        plan={plan}
+        action={
+          plan.warning?.alternatives.some(({targetDate}) => targetDate !== plan.targetDate)
+            ? {
+                label: t('planChanges.targetDate.title'),
+                onPress: () => navigation.navigate('PlanChange', {kind: 'targetDate'}),
+              }
+            : undefined
+        }
+      />
+      <GoalTimeNotice plan={plan} />
     </RingCard>
   );
 }

@@ -17,6 +17,7 @@ import {usePremium} from '../../hooks/usePremium';
 import {usePlanMutation} from '../../queries/plans';
 import {closePlan, updateTrainingDays} from '../../services/api/plans.api';
 import {DATE_FORMATS, formatWeekday} from '../../utils/dateFormats';
+import {ReminderRows} from './ReminderRows';
 
 function TrainingDaysForm({plan, onClose}: {plan: Plan; onClose(): void}) {
   const {t} = useTranslation();
@@ -76,6 +77,7 @@ export function PlanSettingsCard({plan}: {plan: Plan}) {
           subtitle={plan.weekdays.map(weekday => formatWeekday(weekday)).join(', ')}
           onPress={() => setIsDaysSheetOpen(true)}
         />
+        <ReminderRows />
         <ListRow
           icon="flag-remove-outline"
           title={t('plans.abandon')}

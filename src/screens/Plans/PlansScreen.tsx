@@ -2,6 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../components/Button';
+import {CalorieTargetCard} from '../../components/plans/CalorieTargetCard';
+import {ReturnOfferCard} from '../../components/plans/ReturnOfferCard';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {CardSkeleton, ListSkeleton} from '../../components/Skeleton';
@@ -11,6 +13,7 @@ import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useCurrentPlanQuery} from '../../queries/plans';
 import {formatPlanTitle} from '../../utils/planText';
 import {PlanCatalog} from './PlanCatalog';
+import {PlanChangesCard} from './PlanChangesCard';
 import {PlanCompletion} from './PlanCompletion';
 import {PlanProgressCard} from './PlanProgressCard';
 import {PlanSettingsCard} from './PlanSettingsCard';
@@ -18,14 +21,24 @@ import {WeekSessionsCard} from './WeekSessionsCard';
 import {WeightCard} from './WeightCard';
 
 function CurrentPlan({plan}: {plan: Plan}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
   if (plan.state === 'completed') {
     return <PlanCompletion plan={plan} />;
   }
   return (
     <>
       <PlanProgressCard plan={plan} />
+      <ReturnOfferCard plan={plan} />
       <WeekSessionsCard plan={plan} />
       {plan.goalType === 'weight' && <WeightCard plan={plan} />}
+      <CalorieTargetCard
+        action={{
+          label: t('calorieTarget.nutrition'),
+          onPress: () => navigation.navigate('Nutrition'),
+        }}
+      />
+      <PlanChangesCard plan={plan} />
       <PlanSettingsCard plan={plan} />
     </>
   );
@@ -42,6 +55,7 @@ export function PlansScreen() {
       // Starting or closing a plan replaces the whole content, so the scroll position resets too.
       key={planQuery.data?.id}
       kind="tab"
+      hasGradient={planQuery.data !== null}
       title={planQuery.data ? formatPlanTitle(planQuery.data, units) : t('tabs.PlansTab')}
       actions={
         planQuery.data && (

@@ -6,15 +6,18 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
-import {List} from '../../components/ListRow';
+import {List, ListRow} from '../../components/ListRow';
+import {BREAK_ICONS} from '../../components/plans/breakIcons';
 import {SessionRow} from '../../components/plans/SessionRow';
 import {SessionStatusTag} from '../../components/plans/SessionStatusTag';
 import {WeekPager} from '../../components/plans/WeekPager';
 import {i18n} from '../../core/i18n';
 import {addDays} from '../../domain/dates';
 import {
+  countWeeks,
   getSessionStatus,
   getWeekNumber,
+  listDeclaredBreaks,
   listWeekSessions,
   type Plan,
   type PlanSession,
@@ -26,6 +29,7 @@ import {useSessionStart} from '../../hooks/useSessionStart';
 import {useToday} from '../../hooks/useToday';
 import {useWorkoutsBetweenQuery} from '../../queries/workouts';
 import {createThemedStyles} from '../../theme/useTheme';
+import {formatDateRange} from '../../utils/dateFormats';
 import {describeSession, formatSessionSize} from '../../utils/sessionText';
 
 function describeResult(session: PlanSession, workout: Workout, units: Units): string {
@@ -79,14 +83,28 @@ function WeekSessionRow({plan, session, workout}: WeekSessionRowProps) {
 }
 
 export function WeekSessionsCard({plan}: {plan: Plan}) {
-  const currentWeekNumber = getWeekNumber(plan, useToday());
-  const [weekNumber = currentWeekNumber, setWeekNumber] = useState<number>();
+  const {t} = useTranslation();
+  const today = useToday();
+  const [chosenNumber = getWeekNumber(plan, today), setWeekNumber] = useState<number>();
+  // Moving the race can remove the chosen week.
+  const weekNumber = Math.min(chosenNumber, countWeeks(plan));
   const {startDate} = plan.weeks[weekNumber]!;
   const workouts = useWorkoutsBetweenQuery(startDate, addDays(startDate, 6)).data;
+  const breaks = listDeclaredBreaks(plan).filter(
+    ({firstDate, lastDate}) => firstDate <= addDays(startDate, 6) && lastDate >= startDate,
+  );
   return (
     <Card>
       <WeekPager plan={plan} weekNumber={weekNumber} onChange={setWeekNumber} />
       <List>
+        {breaks.map(planBreak => (
+          <ListRow
+            key={planBreak.firstDate}
+            icon={BREAK_ICONS[planBreak.reason]}
+            title={t(`planBreaks.${planBreak.reason}`)}
+            subtitle={formatDateRange(planBreak, today)}
+          />
+        ))}
         {listWeekSessions(plan, weekNumber).map(session => (
           <WeekSessionRow
             key={session.id}

@@ -9,7 +9,7 @@ import {Notice} from '../../components/Notice';
 import {StatGrid} from '../../components/StatValue';
 import {i18n} from '../../core/i18n';
 import type {Plan} from '../../domain/plans/plan';
-import {calculateWeightTrend} from '../../domain/plans/weightTrend';
+import {calculateWeightTrend, MAX_WEEKLY_LOSS_KG} from '../../domain/plans/weightTrend';
 import type {Units} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
@@ -22,6 +22,12 @@ const LISTED_ENTRY_COUNT = 3;
 
 function describeWeightTrend(plan: Plan, latestKg: number, units: Units): string {
   const trend = calculateWeightTrend(plan);
+  if (trend?.isTooFast) {
+    return i18n.t('weightLog.trend.tooFast', {
+      weeklyLoss: formatWeight(-trend.weeklyChangeKg, units).text,
+      maxLoss: formatWeight(MAX_WEEKLY_LOSS_KG, units).text,
+    });
+  }
   if (latestKg <= plan.targetValue) {
     return i18n.t('weightLog.trend.reached');
   }
@@ -60,7 +66,11 @@ export function WeightCard({plan}: {plan: Plan}) {
         ]}
       />
       <WeightChart plan={plan} />
-      <Notice icon="scale-bathroom" message={describeWeightTrend(plan, latestKg, units)} />
+      <Notice
+        icon="scale-bathroom"
+        tone={calculateWeightTrend(plan)?.isTooFast ? 'warning' : 'info'}
+        message={describeWeightTrend(plan, latestKg, units)}
+      />
       <List>
         {plan.weightEntries
           .slice(-LISTED_ENTRY_COUNT)

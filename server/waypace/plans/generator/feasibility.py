@@ -1,13 +1,15 @@
 """Whether a plan prepares a runner for its race, and which changes would."""
 
 from bisect import bisect_left
+from collections.abc import Sequence
 from dataclasses import replace
 from datetime import timedelta
 
+from waypace.plans.generator.adaptation import generate_volumes, project_volumes
+from waypace.plans.generator.interruptions import find_preceding_gap
 from waypace.plans.generator.parameters import PlanParameters
-from waypace.plans.generator.sessions import round_down
-from waypace.plans.generator.volume import COARSE_INCREMENT_M, generate_volumes
-from waypace.plans.generator.weeks import build_week
+from waypace.plans.generator.runs import build_runs
+from waypace.plans.generator.sessions import COARSE_INCREMENT_M, round_down
 
 MIN_PLAN_LENGTH = timedelta(weeks=4)
 MAX_PLAN_LENGTH = timedelta(weeks=52)
@@ -19,11 +21,27 @@ def get_recommended_peak_run_m(parameters: PlanParameters) -> int:
     return round_down(distance_m, COARSE_INCREMENT_M)
 
 
-def is_feasible(parameters: PlanParameters) -> bool:
-    # Week 1 is always a whole build week, so it can stand for the peak week.
-    peak_week = build_week(parameters, 1, max(generate_volumes(parameters)))
-    peak_run_m = max(session.volume_m for session in peak_week.values())
-    return peak_run_m >= get_recommended_peak_run_m(parameters)
+def has_enough_days(parameters: PlanParameters) -> bool:
+    return len(parameters.weekdays) >= parameters.profile.min_day_count
+
+
+def is_feasible(parameters: PlanParameters, known_volumes_m: Sequence[int] = ()) -> bool:
+    """Judge the weeks that follow `known_volumes_m`, or all of them."""
+    volumes_m = (
+        project_volumes(parameters, known_volumes_m)
+        if known_volumes_m
+        else generate_volumes(parameters)
+    )
+    build_volumes_m = [
+        volumes_m[number]
+        for number in range(len(known_volumes_m), len(volumes_m))
+        if parameters.phases[number] == "build" and not find_preceding_gap(parameters, number)
+    ]
+    if not (build_volumes_m and has_enough_days(parameters)):
+        return False
+    # Week 1 is always a build week, so it can stand for the peak week.
+    peak_runs = build_runs(parameters, 1, max(build_volumes_m)).values()
+    return max(run.volume_m for run in peak_runs) >= get_recommended_peak_run_m(parameters)
 
 
 def _list_variants_with_more_days(parameters: PlanParameters) -> list[PlanParameters]:
@@ -34,26 +52,30 @@ def _list_variants_with_more_days(parameters: PlanParameters) -> list[PlanParame
     ]
 
 
-def _find_earliest_feasible_variant(parameters: PlanParameters) -> PlanParameters | None:
-    max_extension = parameters.start_date + MAX_PLAN_LENGTH - parameters.target_date
-    variants = [
-        replace(parameters, target_date=parameters.target_date + timedelta(weeks=week_count))
-        for week_count in range(1, max_extension.days // 7 + 1)
-    ]
-    index = bisect_left(variants, True, key=is_feasible)
-    return variants[index] if index < len(variants) else None
-
-
-def list_feasible_variants(parameters: PlanParameters) -> list[PlanParameters]:
+def list_feasible_variants(
+    parameters: PlanParameters, known_volumes_m: Sequence[int] = ()
+) -> list[PlanParameters]:
     """Return the fewest extra days and the fewest extra weeks, or both if neither is enough."""
+
+    def is_variant_feasible(variant: PlanParameters) -> bool:
+        return is_feasible(variant, known_volumes_m)
+
+    def find_earliest_variant(base: PlanParameters) -> PlanParameters | None:
+        max_extension = base.start_date + MAX_PLAN_LENGTH - base.target_date
+        variants = [
+            replace(base, target_date=base.target_date + timedelta(weeks=week_count))
+            for week_count in range(1, max_extension.days // 7 + 1)
+            if has_enough_days(base)
+        ]
+        index = bisect_left(variants, True, key=is_variant_feasible)
+        return variants[index] if index < len(variants) else None
+
     more_days = _list_variants_with_more_days(parameters)
     single_changes = [
-        next(filter(is_feasible, more_days), None),
-        _find_earliest_feasible_variant(parameters),
+        next(filter(is_variant_feasible, more_days), None),
+        find_earliest_variant(parameters),
     ]
     if any(single_changes):
         return [variant for variant in single_changes if variant]
-    for variant in more_days:
-        if extended_variant := _find_earliest_feasible_variant(variant):
-            return [extended_variant]
-    return []
+    extended_variant = next(filter(None, map(find_earliest_variant, more_days)), None)
+    return [extended_variant] if extended_variant else []

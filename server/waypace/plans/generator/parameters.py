@@ -1,11 +1,12 @@
 """The generator's input, and the calendar that follows from it."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field, replace
 from datetime import date, timedelta
 from functools import cached_property
-from typing import Literal
+from typing import Literal, Self
 
-from waypace.plans.generator.goals import GoalProfile, get_goal_profile
+from waypace.plans.generator.events import PlanEvents
+from waypace.plans.generator.goals import GoalProfile, TrainingStage, get_goal_profile
 
 WeekPhase = Literal["lead_in", "build", "recovery", "taper", "final"]
 
@@ -14,6 +15,10 @@ MIN_RUNNER_VOLUME_M = 4_000
 # With fewer days before the race in its own week, the week before it is the final training week.
 MIN_FINAL_WEEK_DAYS = 3
 MIN_DAYS_FOR_CROSS_TRAINING = 4
+# Shares of the weeks before the taper.
+BASE_STAGE_SHARE = 0.3
+PEAK_STAGE_SHARE = 0.3
+MAX_PEAK_WEEK_COUNT = 6
 
 
 @dataclass(frozen=True)
@@ -28,6 +33,7 @@ class PlanParameters:
     weekdays: tuple[int, ...]
     long_run_weekday: int
     weekly_distance_m: int
+    events: PlanEvents = field(default_factory=PlanEvents)
 
     @cached_property
     def profile(self) -> GoalProfile:
@@ -53,9 +59,33 @@ class PlanParameters:
         return self.week_count - 1 if is_early_race else self.week_count
 
     @cached_property
+    def last_peak_week_number(self) -> int:
+        """The week before the taper."""
+        week_number = self.final_week_number - self.profile.taper_week_count
+        taper_length = self.target_date - self.get_date(week_number, self.long_run_weekday)
+        if taper_length.days < self.profile.min_taper_day_count:
+            week_number -= 1
+        return max(week_number, 1)
+
+    @cached_property
+    def first_peak_week_number(self) -> int:
+        week_count = round(self.last_peak_week_number * PEAK_STAGE_SHARE)
+        week_number = self.last_peak_week_number - min(max(week_count, 1), MAX_PEAK_WEEK_COUNT) + 1
+        # The stage must not start with a recovery week, which could be all of it.
+        return week_number - 1 if week_number % RECOVERY_WEEK_INTERVAL == 0 else week_number
+
+    @cached_property
     def phases(self) -> list[WeekPhase]:
         """Indexed by week number."""
         return [self._get_phase(number) for number in range(self.week_count + 1)]
+
+    def get_stage(self, week_number: int) -> TrainingStage:
+        if week_number > self.last_peak_week_number:
+            return "taper"
+        if week_number >= self.first_peak_week_number:
+            return "peak"
+        base_week_count = round(self.last_peak_week_number * BASE_STAGE_SHARE)
+        return "base" if week_number <= base_week_count else "build"
 
     def get_week_number(self, day: date) -> int:
         return (day - get_first_monday(self.start_date)).days // 7 + 1
@@ -63,12 +93,24 @@ class PlanParameters:
     def get_date(self, week_number: int, weekday: int = 0) -> date:
         return get_first_monday(self.start_date) + timedelta(weeks=week_number - 1, days=weekday)
 
+    def select_week_days(self, week_number: int) -> Self:
+        """Return the parameters with the training days that `week_number` has."""
+        for days in self.events.earlier_days:
+            if week_number <= days.last_week_number:
+                return replace(self, weekdays=days.weekdays, long_run_weekday=days.long_run_weekday)
+        return self
+
+    def is_repeated_week(self, week_number: int) -> bool:
+        """A repeat lapses if the race is moved so that the week is part of the taper."""
+        is_requested = week_number in self.events.repeated_week_numbers
+        return is_requested and week_number <= self.last_peak_week_number
+
     def _get_phase(self, week_number: int) -> WeekPhase:
         if week_number == 0:
             return "lead_in"
         if week_number >= self.final_week_number:
             return "final"
-        if week_number > self.final_week_number - self.profile.taper_week_count:
+        if week_number > self.last_peak_week_number:
             return "taper"
         return "recovery" if week_number % RECOVERY_WEEK_INTERVAL == 0 else "build"
 

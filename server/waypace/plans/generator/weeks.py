@@ -1,155 +1,57 @@
 """Turns a week's volume into sessions on dates."""
 
-from datetime import date, timedelta
-from itertools import combinations
+from collections.abc import Sequence
+from datetime import timedelta
 
-from waypace.plans.generator import sessions, volume
+from waypace.plans.generator import run_walk, sessions, volume
+from waypace.plans.generator.adaptation import generate_volumes
+from waypace.plans.generator.interruptions import Week, apply_events, find_preceding_gap
 from waypace.plans.generator.parameters import RECOVERY_WEEK_INTERVAL, PlanParameters
+from waypace.plans.generator.repeats import build_strides_run
+from waypace.plans.generator.runs import build_equal_runs, build_runs
 from waypace.plans.generator.sessions import SessionContent, build_steady_run, round_down
+from waypace.plans.generator.weekdays import choose_run_weekdays
 
-MAX_LONG_RUN_PERCENT = 35
-# From five runs a week the others can take over enough distance to shorten the long run.
-RECOVERY_LONG_RUN_PERCENT = 30
-MIN_RUNS_FOR_SHORTER_LONG_RUN = 5
-SHORTER_OF_TWO_RUNS_SHARE = 0.45
-ADJACENT_RUN_WEIGHT = 0.7
 CROSS_DURATION_S = 30 * 60
-
 RACE_WEEK_RUN_FACTOR = 0.65
-MAX_RACE_WEEK_RUN_M = 6_000
-MAX_RACE_WEEK_RUN_COUNT = 3
-
-# The length of each run in a run-walk session that lasts at least the key, in minutes.
-RUN_MINUTES_BY_SESSION_MINUTES = {
-    0: 1,
-    22: 1.5,
-    24: 3,
-    26: 5,
-    28: 8,
-    30: 10,
-    33: 21,
-    36: 26,
-    39: 30,
-}
-
-
-def _count_days_apart(first_weekday: int, second_weekday: int) -> int:
-    """Sunday and Monday are one day apart."""
-    return min((first_weekday - second_weekday) % 7, (second_weekday - first_weekday) % 7)
-
-
-def _choose_run_weekdays(parameters: PlanParameters, run_count: int) -> tuple[int, ...]:
-    """Return the most evenly spread training days that include the long run day."""
-    return max(
-        (
-            weekdays
-            for weekdays in combinations(parameters.weekdays, run_count)
-            if parameters.long_run_weekday in weekdays
-        ),
-        key=lambda weekdays: sorted(_count_days_apart(*pair) for pair in combinations(weekdays, 2)),
-    )
-
-
-def _build_run_walk(session_m: int, factor: float = 1) -> SessionContent:
-    session_minutes = session_m // sessions.RUN_WALK_METERS_PER_MINUTE
-    run_minutes = max(
-        minutes
-        for min_session_minutes, minutes in RUN_MINUTES_BY_SESSION_MINUTES.items()
-        if session_minutes >= min_session_minutes
-    )
-    duration_s = max(round(session_minutes * factor) * 60, sessions.MIN_RUN_WALK_S)
-    return sessions.build_run_walk_session(duration_s, round(run_minutes * 60))
-
-
-def _split_distance(total_m: int, weights: dict[int, float], increment_m: int) -> dict[int, int]:
-    """Split `total_m` in proportion to `weights`, in whole increments that add up exactly."""
-    distances_m: dict[int, int] = {}
-    remaining_weight = sum(weights.values())
-    for weekday, weight in weights.items():
-        share_m = (total_m - sum(distances_m.values())) * weight / remaining_weight
-        distances_m[weekday] = round(share_m / increment_m) * increment_m
-        remaining_weight -= weight
-    return distances_m
-
-
-def _build_main_run(parameters: PlanParameters, week_number: int, volume_m: int) -> SessionContent:
-    """The run on the long run day. Neither of two runs can stay within the long run's limit."""
-    run_count = volume.count_runs(parameters, volume_m)
-    increment_m = volume.get_increment_m(parameters, volume_m)
-    if run_count == volume.MIN_RUN_COUNT:
-        shorter_m = round_down(volume_m * SHORTER_OF_TWO_RUNS_SHARE, increment_m)
-        return build_steady_run("easy", volume_m - max(shorter_m, sessions.MIN_RUN_M))
-    is_shortened = (
-        parameters.phases[week_number] == "recovery" and run_count >= MIN_RUNS_FOR_SHORTER_LONG_RUN
-    )
-    percent = RECOVERY_LONG_RUN_PERCENT if is_shortened else MAX_LONG_RUN_PERCENT
-    distance_m = min(volume_m * percent // 100, parameters.profile.max_long_run_m)
-    return build_steady_run("long", round_down(distance_m, increment_m))
-
-
-def _build_runs(
-    parameters: PlanParameters, week_number: int, volume_m: int
-) -> dict[int, SessionContent]:
-    weekdays = _choose_run_weekdays(parameters, volume.count_runs(parameters, volume_m))
-    if volume.is_run_walk_volume(parameters, volume_m):
-        return dict.fromkeys(weekdays, _build_run_walk(volume_m // len(weekdays)))
-
-    main_run = _build_main_run(parameters, week_number, volume_m)
-    gaps = {
-        weekday: _count_days_apart(weekday, parameters.long_run_weekday)
-        for weekday in weekdays
-        if weekday != parameters.long_run_weekday
-    }
-    # With three runs, shortening one would make the other longer than the long run.
-    adjacent_weight = ADJACENT_RUN_WEIGHT if len(weekdays) > 3 else 1
-    distances_m = _split_distance(
-        volume_m - main_run.volume_m,
-        {weekday: adjacent_weight if gap == 1 else 1 for weekday, gap in gaps.items()},
-        volume.get_increment_m(parameters, volume_m),
-    )
-    runs = {weekday: build_steady_run("easy", distances_m[weekday]) for weekday in gaps}
-
-    interval_weekday = max(gaps, key=lambda weekday: gaps[weekday])
-    repeat_distances_m = parameters.profile.repeat_distances_m
-    # 0 in a recovery week and in the lead-in.
-    cycle_week_number = week_number % RECOVERY_WEEK_INTERVAL
-    if (
-        repeat_distances_m
-        and main_run.kind == "long"
-        and cycle_week_number > 0
-        and gaps[interval_weekday] > 1
-        and distances_m[interval_weekday] >= sessions.MIN_INTERVAL_SESSION_M
-    ):
-        runs[interval_weekday] = sessions.build_interval_session(
-            distances_m[interval_weekday], repeat_distances_m[cycle_week_number - 1]
-        )
-    return runs | {parameters.long_run_weekday: main_run}
+MAX_RACE_WEEK_RUN_M = 8_000
+MAX_RACE_WEEK_RUN_COUNT = 4
 
 
 def _build_race_week_runs(
     parameters: PlanParameters, week_number: int, volume_m: int
 ) -> dict[int, SessionContent]:
     """A few short runs, sized from the preceding `volume_m`, and none the day before the race."""
-    if week_number > parameters.final_week_number:
-        return {}
     run_count = volume.count_runs(parameters, volume_m)
-    if volume.is_run_walk_volume(parameters, volume_m):
-        run = _build_run_walk(volume_m // run_count, RACE_WEEK_RUN_FACTOR)
-    else:
-        run_m = round_down(volume_m / run_count * RACE_WEEK_RUN_FACTOR, volume.COARSE_INCREMENT_M)
-        run = build_steady_run("easy", min(max(run_m, sessions.MIN_RUN_M), MAX_RACE_WEEK_RUN_M))
     last_run_date = parameters.target_date - timedelta(days=2)
     weekdays = [
         weekday
-        for weekday in _choose_run_weekdays(parameters, run_count)
+        for weekday in choose_run_weekdays(parameters, run_count)
         if parameters.get_date(week_number, weekday) <= last_run_date
-    ]
-    return dict.fromkeys(weekdays[:MAX_RACE_WEEK_RUN_COUNT], run)
+    ][:MAX_RACE_WEEK_RUN_COUNT]
+    if week_number > parameters.final_week_number or not weekdays:
+        return {}
+    if volume.is_run_walk_volume(parameters, volume_m):
+        minutes = volume_m // run_count // sessions.RUN_WALK_METERS_PER_MINUTE
+        duration_s = max(round(minutes * RACE_WEEK_RUN_FACTOR) * 60, run_walk.MIN_RUN_WALK_S)
+        session = run_walk.build_run_walk_session(duration_s, run_walk.get_run_s(minutes))
+        return dict.fromkeys(weekdays, session)
+    run_m = round_down(volume_m / run_count * RACE_WEEK_RUN_FACTOR, sessions.COARSE_INCREMENT_M)
+    run_m = min(max(run_m, sessions.MIN_RUN_M), MAX_RACE_WEEK_RUN_M)
+    runs = dict.fromkeys(weekdays, build_steady_run("easy", run_m))
+    if find_preceding_gap(parameters, week_number):
+        return runs
+    return runs | {weekdays[0]: build_strides_run(run_m)}
 
 
-def _clip_to_plan_dates(
-    parameters: PlanParameters, week: dict[date, SessionContent]
-) -> dict[date, SessionContent]:
+def _get_template_week_number(parameters: PlanParameters, week_number: int) -> int:
+    """The week whose sessions `week_number` has. A fourth week stays without a hard session."""
+    while parameters.is_repeated_week(week_number) and week_number % RECOVERY_WEEK_INTERVAL:
+        week_number -= 1
+    return week_number
+
+
+def _clip_to_plan_dates(parameters: PlanParameters, week: Week) -> Week:
     """A partial week has no long run, which would exceed its share; a short run replaces it."""
     dates = [day for day in week if parameters.start_date <= day <= parameters.target_date]
     if len(dates) == len(week):
@@ -158,26 +60,53 @@ def _clip_to_plan_dates(
     return {day: short_run if week[day].kind == "long" else week[day] for day in dates}
 
 
-def build_week(
-    parameters: PlanParameters, week_number: int, volume_m: int
-) -> dict[date, SessionContent]:
-    """Return the week's sessions in date order. A date without a session is a rest day."""
+def _start_on_start_date(parameters: PlanParameters, week: Week, whole_week: Week) -> Week:
+    """Bring the first session forward to the start date, or add a short one if there is none."""
+    if parameters.start_date in week:
+        return week
+    later_sessions = dict(week)
+    if week:
+        first_session = later_sessions.pop(min(week))
+    else:
+        runs = [content for content in whole_week.values() if content.volume_m]
+        first_session = min(runs, key=lambda content: content.volume_m)
+    return {parameters.start_date: first_session} | later_sessions
+
+
+def build_week(plan_parameters: PlanParameters, week_number: int, volume_m: int) -> Week:
+    """Return the week's sessions in date order, before `apply_events`."""
+    parameters = plan_parameters.select_week_days(week_number)
     if parameters.race_distance_m and parameters.phases[week_number] == "final":
         contents = _build_race_week_runs(parameters, week_number, volume_m)
         if week_number == parameters.week_count:
             race = build_steady_run("race", parameters.race_distance_m)
             contents[parameters.target_date.weekday()] = race
     else:
+        template_number = _get_template_week_number(parameters, week_number)
+        is_return = any(
+            find_preceding_gap(parameters, number) for number in (week_number, template_number)
+        )
         cross_session = sessions.build_cross_session(CROSS_DURATION_S)
-        contents = dict.fromkeys(parameters.weekdays, cross_session)
-        contents |= _build_runs(parameters, week_number, volume_m)
-    week = {parameters.get_date(week_number, day): contents[day] for day in sorted(contents)}
-    return _clip_to_plan_dates(parameters, week)
+        contents = dict.fromkeys(parameters.weekdays, cross_session) | (
+            build_equal_runs(parameters, volume_m)
+            if is_return
+            else build_runs(parameters, template_number, volume_m)
+        )
+    whole_week = {parameters.get_date(week_number, day): contents[day] for day in sorted(contents)}
+    week = _clip_to_plan_dates(parameters, whole_week)
+    is_first_week = week_number == parameters.get_week_number(parameters.start_date)
+    if is_first_week and parameters.events.has_session_on_start_date:
+        return _start_on_start_date(parameters, week, whole_week)
+    return week
 
 
-def generate_weeks(parameters: PlanParameters) -> list[dict[date, SessionContent]]:
-    """Return the sessions of a new plan, indexed by week number."""
+def generate_weeks(parameters: PlanParameters, volumes_m: Sequence[int] = ()) -> list[Week]:
+    """Return the sessions of a plan without edits, indexed by week number."""
+    events = parameters.events
+    weeks = (
+        apply_events(parameters, week_number, build_week(parameters, week_number, volume_m))
+        for week_number, volume_m in enumerate(volumes_m or generate_volumes(parameters))
+    )
     return [
-        build_week(parameters, week_number, volume_m)
-        for week_number, volume_m in enumerate(volume.generate_volumes(parameters))
+        {day: week[day] for day in sorted(week) if not events.is_break_day(day)} for week in weeks
     ]
