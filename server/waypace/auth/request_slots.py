@@ -48,7 +48,10 @@ class RequestSlotMiddleware(HttpMiddleware):
         except TimeoutError:
             message = f"earlier requests of this account did not end within {SLOT_TIMEOUT_S} s"
             error = RateLimitedError(message, retry_after_s=SLOT_TIMEOUT_S)
-            await build_error_response(error)(scope, receive, send)
+            response = build_error_response(error)
+            # Otherwise the unread body would keep the connection open.
+            response.headers["Connection"] = "close"
+            await response(scope, receive, send)
             return
         with ExitStack() as slot:
             slot.callback(semaphore.release)
