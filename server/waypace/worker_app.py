@@ -27,18 +27,19 @@ def create_worker_app(
     """Only a worker calls `load_settings` and imports the database code, never the scheduler."""
     app = create_celery_app(broker_settings, redis_timeout_s=WORKER_REDIS_TIMEOUT_S)
 
+    # Built on first use, after the fork.
     @cache
     def get_job_runner() -> "JobRunner":
         from waypace.kit.jobs.runner import JobRunner
 
         return JobRunner(load_settings())
 
-    class PreloadJobRunner(Step):
-        """Refuses invalid settings at once, and lets the forked processes share the modules."""
+    class PrepareFork(Step):
+        """Refuses invalid settings when the worker starts, and not at its first job."""
 
         def create(self, parent: Any) -> None:
-            get_job_runner()
-            # A collection in a forked process would otherwise copy the shared pages.
+            load_settings()
+            # A collection in a forked process would otherwise copy the pages that it shares.
             gc.freeze()
 
     def register_job(job: Job) -> None:
@@ -48,7 +49,7 @@ def create_worker_app(
 
     for job in JOBS:
         register_job(job)
-    app.steps["worker"].add(PreloadJobRunner)
+    app.steps["worker"].add(PrepareFork)
     app.steps["consumer"].add(BulkConsumer)
     app.conf.beat_schedule = {
         job.name: {"task": job.name, "schedule": job.interval} for job in JOBS if job.interval
