@@ -10,8 +10,10 @@ import pytest
 from tests.support.api_process import SERVER_DIRECTORY, build_environment
 from waypace.kit.jobs.catalog import JOBS
 
-HEAVY_PACKAGES = {"scipy", "shapely", "valhalla", "osmium", "PIL", "tzfpy", "timezonefinder"}
-DECODER_PACKAGES = {"lxml", "fitdecode", "fitfast"}
+# `import scipy` alone is small, and loads a submodule on its first use.
+SCIPY_SUBMODULES = {"scipy.ndimage", "scipy.sparse", "scipy.spatial"}
+HEAVY_PACKAGES = SCIPY_SUBMODULES | {"shapely", "valhalla", "osmium", "PIL", "tzfpy"}
+DECODER_PACKAGES = {"lxml", "fitdecode", "fitfast", "dateparser"}
 
 
 def list_imported_packages(*module_names):

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 import numpy as np
-from scipy.ndimage import find_objects, label, median_filter
+import scipy
 
 from waypace.fitness.formulas import calculate_oxygen_cost, calculate_sustainable_fraction
 from waypace.fitness.paces import INTERVAL_FRACTIONS
@@ -39,11 +39,11 @@ def score_repeat_samples(samples: RunSamples) -> float | None:
         return None
     # A descent earns no credit, and the adjustment for a climb is too uncertain to earn any.
     speeds_mps = np.minimum(samples.speeds_mps, samples.grade_adjusted_speeds_mps)
-    smoothed_mps = median_filter(speeds_mps, SMOOTHING_SAMPLE_COUNT)
+    smoothed_mps = scipy.ndimage.median_filter(speeds_mps, SMOOTHING_SAMPLE_COUNT)
     is_fast = smoothed_mps > MIN_FAST_FRACTION * np.percentile(smoothed_mps, FAST_PERCENTILE)
     repeats = [
         speeds_mps[indexes]
-        for (indexes,) in find_objects(label(is_fast)[0])
+        for (indexes,) in scipy.ndimage.find_objects(scipy.ndimage.label(is_fast)[0])
         if MIN_REPEAT_S <= (indexes.stop - indexes.start) * SAMPLE_INTERVAL_S <= MAX_REPEAT_S
     ]
     if len(repeats) < MIN_REPEAT_COUNT or np.mean(~is_fast) < MIN_SLOW_SHARE:

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 
 import numpy as np
-from scipy.ndimage import uniform_filter1d
+import scipy
 
 from waypace.tracks.geo import FloatArray
 from waypace.tracks.measurement import TrackArrays
@@ -43,8 +43,8 @@ def sample_run(track: Track, series: DistanceSeries, duration_s: int) -> RunSamp
     rises_m = np.zeros_like(steps_m)
     if (has_altitude := ~np.isnan(points.alt_m)).any():
         rises_m = np.diff(np.interp(times_s, offsets_s[has_altitude], points.alt_m[has_altitude]))
-    gradients = uniform_filter1d(rises_m, GRADIENT_SAMPLE_COUNT) / np.maximum(
-        uniform_filter1d(steps_m, GRADIENT_SAMPLE_COUNT), 1
+    gradients = scipy.ndimage.uniform_filter1d(rises_m, GRADIENT_SAMPLE_COUNT) / np.maximum(
+        scipy.ndimage.uniform_filter1d(steps_m, GRADIENT_SAMPLE_COUNT), 1
     )
     speeds_mps = steps_m / SAMPLE_INTERVAL_S
     hr, _ = hold_readings(offsets_s, np.where(points.hr > 0, points.hr, np.nan), times_s[1:])

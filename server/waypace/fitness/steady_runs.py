@@ -6,7 +6,7 @@ from datetime import date, timedelta
 from statistics import fmean, median
 
 import numpy as np
-from scipy.ndimage import uniform_filter1d
+import scipy
 
 from waypace.fitness.estimate import RunEvidence
 from waypace.fitness.samples import SAMPLE_INTERVAL_S, RunSamples
@@ -41,7 +41,7 @@ def measure_steady_run(samples: RunSamples) -> tuple[float, float] | None:
         return None
     warm_up_count = WARM_UP_S // SAMPLE_INTERVAL_S
     speeds_mps, hr = speeds_mps[warm_up_count:], hr[warm_up_count:]
-    smoothed_mps = uniform_filter1d(speeds_mps, SMOOTHING_S // SAMPLE_INTERVAL_S)
+    smoothed_mps = scipy.ndimage.uniform_filter1d(speeds_mps, SMOOTHING_S // SAMPLE_INTERVAL_S)
     slow_mps, median_mps, fast_mps = np.percentile(smoothed_mps, [10, 50, 90])
     if fast_mps - slow_mps > MAX_SPEED_SPREAD * median_mps:
         return None

@@ -6,14 +6,13 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from waypace.kit.columns import UserId, WorkoutId
 from waypace.kit.database import Base
-from waypace.tracks.geo import METERS_PER_MILE
 from waypace.workouts.models import Workout
 
 RaceDistance = Literal["1k", "mile", "5k", "10k", "half", "marathon"]
 
 RACE_DISTANCES_M: dict[RaceDistance, float] = {
     "1k": 1_000,
-    "mile": METERS_PER_MILE,
+    "mile": 1_609.344,
     "5k": 5_000,
     "10k": 10_000,
     "half": 21_097.5,
