@@ -37,6 +37,12 @@ def test_scheduled_jobs_import_no_map_image_or_decoder_package():
     assert list_imported_packages(*module_names) & (HEAVY_PACKAGES | DECODER_PACKAGES) == set()
 
 
+def test_api_loads_routing_and_decoders_on_demand():
+    forbidden = SCIPY_SUBMODULES | {"valhalla", "osmium", "tzfpy", "fitfast", "dateparser"}
+
+    assert list_imported_packages("waypace.main") & forbidden == set()
+
+
 @pytest.mark.parametrize("job", JOBS, ids=lambda job: job.name)
 def test_handler_path_names_a_coroutine_function(job):
     assert iscoroutinefunction(resolve_name(job.handler_path))

@@ -5,8 +5,8 @@ from collections.abc import Sequence
 from itertools import product
 
 import numpy as np
+import scipy
 import shapely
-from scipy.ndimage import label
 
 from waypace.maps.feature_store import StructureLayer
 from waypace.maps.projection import (
@@ -63,7 +63,7 @@ def sample_terrain_m(regions: Regions, points: FloatArray) -> FloatArray:
 
 
 def count_longest_run(mask: BoolArray) -> int:
-    run_labels, _ = label(mask)
+    run_labels, _ = scipy.ndimage.label(mask)
     return int(np.bincount(run_labels)[1:].max(initial=0))
 
 

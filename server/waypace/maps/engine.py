@@ -7,7 +7,6 @@ from typing import Any
 
 import numpy as np
 from pypolyline import cutil
-from valhalla import Actor, ValhallaError
 
 from waypace.maps.resource_pool import ResourcePool
 from waypace.maps.valhalla_config import prepare_config_file
@@ -70,12 +69,17 @@ def build_location(coordinate: FloatArray, radius_m: float = SNAP_RADIUS_M) -> d
 
 class RoutingEngine:
     def __init__(self, region_directory: Path) -> None:
+        # Imported on demand, so that a process that never routes stays small.
+        from valhalla import Actor
+
         config_path = prepare_config_file(region_directory)
         # An Actor keeps the state of its search, so threads cannot share one.
         self._actors = ResourcePool(lambda: Actor(config_path))
 
     def send_request(self, action: str, request: dict[str, Any]) -> Any:
         """Return None if Valhalla finds no way, path or match for `request`."""
+        from valhalla import ValhallaError
+
         with self._actors.acquire_resource() as actor:
             try:
                 return json.loads(getattr(actor, action)(json.dumps(request)))

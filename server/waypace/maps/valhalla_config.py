@@ -5,8 +5,6 @@ from copy import deepcopy
 from pathlib import Path
 from uuid import uuid4
 
-import valhalla
-
 GRAPH_DIRECTORY_NAME = "graph"
 GRAPH_ARCHIVE_NAME = "graph.tar"
 ELEVATION_DIRECTORY_NAME = "elevation"
@@ -14,6 +12,8 @@ ELEVATION_DIRECTORY_NAME = "elevation"
 
 def build_config_json(directory: Path) -> str:
     """The defaults name /data/valhalla, sockets in /tmp and a TCP port. All move to `directory`."""
+    import valhalla
+
     # get_config returns nested dictionaries that all its callers share.
     config = deepcopy(valhalla.get_config(tile_extract="", tile_dir=""))
     del config["statsd"]

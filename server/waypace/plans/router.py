@@ -19,7 +19,11 @@ from waypace.plans.request_schemas import (
 from waypace.plans.responses import build_catalog, build_plan_preview, build_plan_response
 from waypace.plans.schemas import CatalogPlan, PlanPreview, PlanResponse
 from waypace.users.locking import lock_user
+from waypace.users.storage_quota import reserve_storage
 from waypace.workouts.queries import get_own_workout
+
+# An upper bound of a stored session with its steps.
+SESSION_BYTES = 4096
 
 router = APIRouter(prefix="/plans", tags=["plans"])
 router.include_router(change_router.router)
@@ -40,6 +44,7 @@ async def create_plan(
     plan: RequestedPlan, user: CurrentUser, db_session: DbSession, now: RequestTime
 ) -> PlanResponse:
     await lock_user(db_session, user.id)
+    await reserve_storage(db_session, user.id, SESSION_BYTES * len(plan.sessions))
     await service.start_plan(db_session, plan)
     await update_hard_efforts(db_session, plan, user, plan.start_date)
     if plan.goal_type == "weight" and user.weight_kg is not None:

@@ -13,10 +13,13 @@ from waypace.routes import geometry, queries
 from waypace.routes.models import Route, SavedRoute
 from waypace.routes.schemas import RouteCreate, RouteUpdate
 from waypace.users.locking import lock_user
+from waypace.users.storage_quota import reserve_storage
 
 # Applies separately to a user's own routes and their saved routes; the phone caches both lists.
 MAX_ROUTE_COUNT = 300
 SHARE_TOKEN_BYTES = 16
+# A route stores its line whole, as shared and as a preview, each with elevations.
+ROUTE_COPY_COUNT = 6
 
 
 async def create_route(
@@ -29,6 +32,7 @@ async def create_route(
         await update_route(db_session, route, RouteUpdate.model_validate(fields), settings)
         return route
     await _enforce_route_count(db_session, queries.select_own_routes(owner_id))
+    await reserve_storage(db_session, owner_id, ROUTE_COPY_COUNT * len(fields.model_dump_json()))
     route = Route(
         id=fields.id,
         owner_id=owner_id,

@@ -4,8 +4,8 @@ import math
 from functools import lru_cache
 
 import numpy as np
+import scipy
 import shapely
-from scipy.spatial import KDTree
 
 from waypace.maps.elevation import detect_structures, sample_terrain_m
 from waypace.maps.projection import calculate_bounds, calculate_units_per_meter
@@ -39,7 +39,9 @@ def sample_path(path: MeasuredPath) -> FloatArray:
 
 def measure_repeated_fraction(loop: MeasuredPath) -> float:
     samples_m = sample_path(loop)
-    first, second = KDTree(samples_m).query_pairs(SAME_WAY_RADIUS_M, output_type="ndarray").T
+    first, second = (
+        scipy.spatial.KDTree(samples_m).query_pairs(SAME_WAY_RADIUS_M, output_type="ndarray").T
+    )
     index_gaps = np.minimum(second - first, len(samples_m) - (second - first))
     return len(np.unique(second[index_gaps >= MIN_REPEAT_INDEX_GAP])) / len(samples_m)
 
@@ -53,7 +55,7 @@ def measure_roundness(loop: MeasuredPath) -> float:
 @lru_cache(maxsize=128)
 def measure_shared_fraction(loop: MeasuredPath, other_loop: MeasuredPath) -> float:
     """Both loops must have the same start."""
-    distances_m, _ = KDTree(sample_path(other_loop)).query(sample_path(loop))
+    distances_m, _ = scipy.spatial.KDTree(sample_path(other_loop)).query(sample_path(loop))
     return float(np.mean(distances_m <= SAME_WAY_RADIUS_M))
 
 

@@ -7,7 +7,7 @@ bend, and names the street.
 from dataclasses import dataclass
 
 import numpy as np
-from scipy.ndimage import maximum_filter1d
+import scipy
 
 from waypace.maps.engine import MatchedEdge
 from waypace.maps.places import find_parallel_street_name
@@ -59,7 +59,9 @@ def find_corners(path: MeasuredPath) -> list[Corner]:
     chord_ends = [path.interpolate_points(distances_m + side * CHORD_LENGTH_M) for side in (-1, 1)]
     tie_breakers = 1e-3 * np.hypot(*(chord_ends[1] - chord_ends[0]).T) + 1e-9 * distances_m
     side_angles_deg = np.outer([-1, 1], angles_deg) - tie_breakers
-    window_maxima_deg = maximum_filter1d(side_angles_deg, CHORD_LENGTH_M // SAMPLE_SPACING_M + 1)
+    window_maxima_deg = scipy.ndimage.maximum_filter1d(
+        side_angles_deg, CHORD_LENGTH_M // SAMPLE_SPACING_M + 1
+    )
     is_peak = (side_angles_deg == window_maxima_deg) & (side_angles_deg >= MIN_CORNER_ANGLE_DEG)
     return [
         Corner(distances_m[index], inbound_deg[index], angles_deg[index])
