@@ -2,11 +2,12 @@
 
 import asyncio
 from collections.abc import Mapping
-from contextlib import ExitStack
+from contextlib import ExitStack, suppress
 from weakref import WeakValueDictionary
 
 from fastapi import Request
 from fastapi.security.utils import get_authorization_scheme_param
+from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from waypace.auth.tokens import decode_access_token
@@ -24,6 +25,17 @@ def _find_user_id(request: Request) -> str | None:
         return str(decode_access_token(access_token, request.app.state.settings)["sub"])
     except UnauthorizedError:
         return None
+
+
+async def _refuse_request(scope: Scope, receive: Receive, send: Send) -> None:
+    # An unread body would keep the connection open, or reset it before the response is read.
+    with suppress(HTTPException):
+        while (await receive()).get("more_body"):
+            pass
+    message = f"earlier requests of this account did not end within {SLOT_TIMEOUT_S} s"
+    response = build_error_response(RateLimitedError(message, retry_after_s=SLOT_TIMEOUT_S))
+    response.headers["Connection"] = "close"
+    await response(scope, receive, send)
 
 
 class RequestSlotMiddleware(HttpMiddleware):
@@ -46,12 +58,7 @@ class RequestSlotMiddleware(HttpMiddleware):
         try:
             await asyncio.wait_for(semaphore.acquire(), SLOT_TIMEOUT_S)
         except TimeoutError:
-            message = f"earlier requests of this account did not end within {SLOT_TIMEOUT_S} s"
-            error = RateLimitedError(message, retry_after_s=SLOT_TIMEOUT_S)
-            response = build_error_response(error)
-            # Otherwise the unread body would keep the connection open.
-            response.headers["Connection"] = "close"
-            await response(scope, receive, send)
+            await _refuse_request(scope, receive, send)
             return
         with ExitStack() as slot:
             slot.callback(semaphore.release)
