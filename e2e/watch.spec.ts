@@ -1,7 +1,7 @@
-import {expect} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
 
-import {advanceTime, listSpokenCues, simulateRun, test} from './support/phone';
-import type {Account} from './support/server';
+import {advanceTime, listSpokenCues, openApp, simulateRun, test} from './support/phone';
+import {type Account, createAccount} from './support/server';
 import {
   DESKTOP_VIEWPORT,
   findPhone,
@@ -69,4 +69,37 @@ test('a run out of reach arrives once when the first acknowledgement is lost', a
   await expect
     .poll(() => listServerWorkouts(account))
     .toMatchObject([{deviceName: 'Preview watch', durationS: 100}]);
+});
+
+async function setPhoneLeftBehind(page: Page, isLeftBehind: boolean) {
+  await page.getByLabel('Phone unreachable').setChecked(isLeftBehind);
+  await page.evaluate(
+    hasSignal => window.phone.adapters.replay.store.setState({hasSignal}),
+    !isLeftBehind,
+  );
+}
+
+test('a run that the watch joins late and finishes alone is one whole workout', async ({page}) => {
+  const account = await createAccount();
+  await openApp(page, account);
+  await findPhone(page).getByRole('button', {name: 'Start', exact: true}).click();
+  await findPhone(page).getByRole('button', {name: 'Start run'}).click();
+  await findPhone(page).getByRole('button', {name: 'Start now'}).click();
+  await expect(findPhone(page).getByRole('button', {name: 'Pause'})).toBeVisible();
+  await simulateRun(page, {distanceM: 300, speedMps: 5});
+  await pressWatchButton(page, 'Open Waypace');
+  await expect(findWatch(page)).toContainText('Recording on phone');
+  await simulateRun(page, {distanceM: 300, speedMps: 5});
+  await setPhoneLeftBehind(page, true);
+  await simulateRun(page, {distanceM: 400, speedMps: 5});
+  await pressWatchButton(page, 'Finish');
+  await advanceTime(page, 60);
+
+  await setPhoneLeftBehind(page, false);
+
+  await expect(findWatch(page)).toContainText('Now on your phone');
+  await expect
+    .poll(() => listServerWorkouts(account))
+    .toMatchObject([{distanceM: expect.closeTo(1000, -1.6), durationS: 200}]);
+  await expect(findPhone(page).getByRole('button', {name: /run (Today|Yesterday)/})).toHaveCount(1);
 });
