@@ -13,6 +13,7 @@ import {
   advanceTime,
   findText,
   finishAndSave,
+  finishRecording,
   pressButton,
   setOnline,
   simulateRun,
@@ -60,6 +61,26 @@ test('a session is stale after 10 minutes, until the next position', async ({pag
   await expect(viewerPage.getByText(/^1\d min ago$/)).toBeVisible();
   await advanceTime(page, 15);
   await expect(viewerPage.getByRole('status')).toHaveText('Live');
+});
+
+test('the runner sees that no position is sent without GPS', async ({page, browser}) => {
+  await startWatchedRun(page, browser);
+
+  await page.evaluate(() => window.phone.adapters.replay.store.setState({hasSignal: false}));
+  await advanceTime(page, 40);
+
+  await expect(page.getByRole('button', {name: 'Live tracking: No signal'})).toBeVisible();
+});
+
+test('a finished run does not become stale before it is saved', async ({page, browser}) => {
+  const {account, viewerPage} = await startWatchedRun(page, browser);
+  const finishResponse = page.waitForResponse('**/finish');
+  await finishRecording(page);
+  await finishResponse;
+
+  await ageLiveSessions(account, 10);
+
+  await expect(viewerPage.getByRole('status')).toHaveText('Finished', {timeout: 40_000});
 });
 
 test('a viewer who reconnects gets the missed positions', async ({page, browser}) => {

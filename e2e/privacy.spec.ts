@@ -89,7 +89,7 @@ test("an address's real owner claims it and gets no workouts", async ({page}) =>
   const credentials = {email: account.email, password: 'battery staple'};
   await openApp(page);
 
-  await pressButton(page, 'Create account');
+  await pressButton(page, 'Create an account');
   await fillField(page, 'Email', account.email);
   await fillField(page, 'Password', credentials.password);
   await pressButton(page, 'Create account');

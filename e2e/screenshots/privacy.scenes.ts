@@ -45,7 +45,7 @@ test('confirming an address', async ({page}) => {
 test('claiming an address', async ({page}) => {
   const {email, password} = await createUnconfirmedAccount();
   await openApp(page);
-  await pressButton(page, 'Create account');
+  await pressButton(page, 'Create an account');
   await page.getByRole('textbox', {name: 'Email'}).last().fill(email);
   await page.getByRole('textbox', {name: 'Password'}).last().fill(password);
   await pressButton(page, 'Create account');

@@ -3,7 +3,7 @@ import re
 import pytest
 from sqlalchemy import select
 
-from tests.factories import list_workouts
+from tests.factories import create_user, list_workouts
 from tests.released.fixture_files import (
     FIXTURE_DIRECTORY,
     read_json_fixture,
@@ -11,6 +11,7 @@ from tests.released.fixture_files import (
     select_released_fields,
 )
 from waypace.kit.metadata import load_metadata
+from waypace.workouts.models import Workout
 
 RESPONSES = read_json_fixture("responses.json")
 DUMP = (FIXTURE_DIRECTORY / "database_0011.sql").read_text()
@@ -85,3 +86,20 @@ async def test_an_account_resets_its_password(anonymous_client, deliver_mails):
     response = await anonymous_client.post("/account/password-reset", json=body)
 
     assert response.status_code == 200
+
+
+async def test_a_released_public_workout_gives_a_stranger_no_map(db_session, create_client):
+    client = create_client(await create_user(db_session))
+    query = select(Workout.id).where(Workout.privacy == "public", Workout.summary_polyline != "")
+
+    responses = [await client.get(f"/shared-workouts/{id_}") for id_ in await db_session.scalars(query)]
+
+    assert {response.json()["polyline"] for response in responses} == {None}
+
+
+async def test_a_zone_that_one_workout_needs_is_assigned_to_it(create_released_client):
+    zones = (await (await create_released_client()).get("/privacy-zones")).json()
+
+    assigned_lats = [round(zone["lat"], 2) for zone in zones if zone["workoutId"]]
+
+    assert assigned_lats == [60.18]

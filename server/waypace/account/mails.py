@@ -52,7 +52,7 @@ def enqueue_reset_refused_mail(outbox: MailOutbox, user: User) -> None:
         body=(
             "This address was never confirmed, so it cannot be used to reset a password.\n\n"
             "If you are still signed in on a phone, confirm the address there and try again.\n\n"
-            "If someone else signed up with your address, tap Create account in Waypace and "
+            "If someone else signed up with your address, tap Create an account in Waypace and "
             'then "This address is mine". You get a new, empty account.'
         ),
         lifetime=CODE_LIFETIME,

@@ -33,10 +33,17 @@ const supportMessageSchema = object({
   message: buildRequiredTextSchema(4000),
 });
 
+/** An account whose address was claimed by its real owner has none to reply to. */
+function useReplyText(): string {
+  const {t} = useTranslation();
+  const {email, emailStatus} = useAthlete();
+  return emailStatus === 'claimed' ? t('support.noReply') : t('support.replyTo', {email});
+}
+
 function SupportForm({onSent}: {onSent(): void}) {
   const {t} = useTranslation();
   const {api, adapters} = useServices();
-  const {email} = useAthlete();
+  const replyText = useReplyText();
   // Sending the same text again after a lost response must not mail it twice.
   const [getMessageId] = useState(() => memoize((_text: string) => generateUuid()));
   const form = useForm<{topic: Topic | null; message: string}>({
@@ -76,7 +83,7 @@ function SupportForm({onSent}: {onSent(): void}) {
       <Notice
         icon="information-outline"
         tone="neutral"
-        message={t('support.attachedDetails', {...adapters.deviceInfo, email})}
+        message={t('support.attachedDetails', {...adapters.deviceInfo, replyText})}
       />
       <SubmitControls form={form} label={t('support.submit')} icon="send" />
     </Card>
@@ -85,7 +92,7 @@ function SupportForm({onSent}: {onSent(): void}) {
 
 export function ContactSupportScreen({navigation}: RootScreenProps<'ContactSupport'>) {
   const {t} = useTranslation();
-  const {email} = useAthlete();
+  const replyText = useReplyText();
   const [isSent, setIsSent] = useState(false);
   return (
     <Screen title={t('support.title')}>
@@ -93,7 +100,7 @@ export function ContactSupportScreen({navigation}: RootScreenProps<'ContactSuppo
         <EmptyState
           icon="email-check-outline"
           title={t('support.sentTitle')}
-          message={t('support.sentMessage', {email})}>
+          message={t('support.sentMessage', {replyText})}>
           <Button label={t('common.done')} onPress={navigation.goBack} />
         </EmptyState>
       ) : (

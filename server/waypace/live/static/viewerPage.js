@@ -11,7 +11,7 @@ const STATUSES = {
     label: 'No recent signal',
     tone: 'warning',
     message:
-      'Nothing has arrived for over 10 minutes. The phone may be out of coverage or battery.',
+      'Nothing has arrived for over 10 minutes. The phone may have no GPS signal, coverage or battery.',
   },
   finished: {
     label: 'Finished',
