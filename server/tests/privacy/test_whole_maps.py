@@ -14,7 +14,7 @@ from tests.factories import (
     list_workouts,
     push_mutations,
 )
-from tests.routes.factories import build_polyline
+from tests.routes.factories import build_polyline, post_route
 from waypace.visibility.zones import load_zones
 
 RACE = {"privacy": "public", "summary_polyline": build_polyline((0, 0), (5000, 0))}
@@ -57,6 +57,15 @@ async def test_a_zone_that_another_workout_needs_stays(db_session, user, client,
 
     assert await get_polyline(other_client, race) is None
     assert len(await load_zones(db_session, user.id)) == 2
+
+
+async def test_a_zone_that_hides_a_routes_start_stays(db_session, user, client, other_client):
+    race = await create_workout(db_session, user, **RACE)
+    await post_route(client, privacy="public")
+
+    await edit_workout(client, race.id, isMapWhole=True)
+
+    assert await get_polyline(other_client, race) is None
 
 
 async def test_hiding_a_place_on_the_course_withdraws_the_map(

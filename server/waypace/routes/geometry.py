@@ -12,7 +12,7 @@ from waypace.routes.shared_part import MIN_ROUTE_DISTANCE_M, extract_ring
 from waypace.tracks.geo import FloatArray, calculate_length_m
 from waypace.tracks.polyline_codec import decode_polyline
 from waypace.tracks.summary_polyline import decode_valid_segments
-from waypace.visibility.zones import load_zones
+from waypace.visibility.zones import load_zones, retain_zones
 
 MAX_ROUTE_DISTANCE_M = 1_000_000
 
@@ -63,6 +63,8 @@ async def apply_privacy_zones(db_session: AsyncSession, route: Route, settings: 
     if is_shared and starts_where_user_was:
         # A new zone that covers the route makes it private.
         await protect_positions(db_session, route.owner_id, whole[[0, -1]])
+    elif is_shared and not route.is_generated_loop and not route.is_shared_whole:
+        await retain_zones(db_session, route.owner_id, whole[[0, -1]])
     zones = await load_zones(db_session, route.owner_id)
     if route.is_shared != is_shared or not redact_route(route, zones):
         raise ConflictError(

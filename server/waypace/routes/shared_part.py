@@ -19,7 +19,9 @@ MIN_ROUTE_DISTANCE_M = 100
 SAME_STREET_DISTANCE_M = 20
 # Removes the vertex that the real start leaves in the middle of a street.
 LOOP_TOLERANCE_M = 3
-START_SPACING_M = 10
+# These bound the work for a long line.
+MAX_SAMPLE_COUNT = 5_000
+START_CANDIDATE_COUNT = 500
 MIN_START_SHIFT_M = 200
 
 
@@ -40,7 +42,7 @@ def extract_ring(loop: FloatArray) -> FloatArray | None:
     Returns None for an open line, a pure out-and-back, and laps that each return along the stretch.
     """
     length_m = calculate_length_m(loop)
-    offsets_m = np.arange(0, length_m / 2)
+    offsets_m = np.arange(0, length_m / 2, max(1, length_m / 2 / MAX_SAMPLE_COUNT))
     outbound, inbound = _interpolate(loop, offsets_m), _interpolate(loop, length_m - offsets_m)
     is_apart = calculate_haversine_m(*outbound.T, *inbound.T) > SAME_STREET_DISTANCE_M
     if is_apart[0] or not is_apart.any():
@@ -60,7 +62,7 @@ def _move_start(
 ) -> FloatArray:
     """The new start avoids the real start and the zones wherever the ring leaves them."""
     length_m = calculate_length_m(ring)
-    offsets_m = np.arange(START_SPACING_M, length_m - START_SPACING_M, START_SPACING_M)
+    offsets_m = np.linspace(0, length_m, START_CANDIDATE_COUNT + 2)[1:-1]
     points = _interpolate(ring, offsets_m)
     is_near_start = mark_hidden_points(points, [real_start])
     penalties = 2 * is_near_start + mark_hidden_points(points, zones)

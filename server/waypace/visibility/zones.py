@@ -50,6 +50,13 @@ async def load_zones_of_others(
     return tuple(Circle(lat, lng, radius_m) for lat, lng, radius_m in rows)
 
 
+async def retain_zones(db_session: AsyncSession, user_id: UUID, positions: FloatArray) -> None:
+    """Make the zones around `positions` permanent, whichever workout created them."""
+    for zone in await db_session.scalars(select(PrivacyZone).filter_by(user_id=user_id)):
+        if mark_hidden_points(positions, [Circle(zone.lat, zone.lng, zone.radius_m)]).any():
+            zone.workout_id = None
+
+
 async def delete_zones_of_workout(db_session: AsyncSession, workout_id: UUID) -> None:
     await db_session.execute(delete(PrivacyZone).filter_by(workout_id=workout_id))
 
