@@ -14,6 +14,18 @@ describe('Welcome', () => {
     expect(await screen.findByText(/You were signed out/)).toBeVisible();
   });
 
+  it('takes a code that the user already has without sending another', async () => {
+    const phone = await startPhone({isSignedIn: false});
+    await renderApp(phone);
+    await typeText('Email', 'ada@example.com');
+    await pressControl('Forgot your password?');
+
+    await pressControl('I already have a code');
+
+    expect(screen.getByLabelText('Code from the email')).toBeVisible();
+    expect(phone.server.listRequests('POST /account/reset-code')).toEqual([]);
+  });
+
   it('leads to the privacy notice before an account exists', async () => {
     await renderApp(await startPhone({isSignedIn: false}));
     await pressControl('Create an account');

@@ -11,9 +11,15 @@ const WHOLE_MAP_SWITCH = {name: /^Show everyone the whole map/};
 async function openSharing({isOwnZone}: {isOwnZone: boolean}) {
   const phone = await startPhone();
   const summaryPolyline = encodeSummaryPolyline([buildPath([-1000, 0], [1000, 0])]);
-  const workoutId = await phone.createWorkout({title: 'City 10K', privacy: 'public', summaryPolyline});
+  const workoutId = await phone.createWorkout({
+    title: 'City 10K',
+    privacy: 'public',
+    summaryPolyline,
+  });
   const zone = {id: 'zone', ...buildPath([0, 300])[0], radiusM: 400};
-  phone.server.setHandler('GET /privacy-zones', () => [{...zone, workoutId: isOwnZone ? workoutId : null}]);
+  phone.server.setHandler('GET /privacy-zones', () => [
+    {...zone, workoutId: isOwnZone ? workoutId : null},
+  ]);
   await renderApp(phone);
   await pressControl(/^City 10K/);
   await pressControl('What others see');

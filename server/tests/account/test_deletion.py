@@ -1,6 +1,8 @@
 import pytest
 
 from tests.account.api_requests import EMAIL, PASSWORD, delete_account, get_field_error, sign_in
+from tests.factories import create_user
+from tests.support.committed_data import open_committed_session
 from waypace.account.tasks import purge_deleted_accounts
 
 
@@ -64,3 +66,18 @@ async def test_the_operator_command_names_an_unknown_address(run_command):
     result = await run_command("delete-account", "nobody@example.com")
 
     assert "no account has the address" in result.output
+
+
+@pytest.mark.parametrize(
+    ("email_status", "is_deleted"), [("confirmed", True), ("unconfirmed", False)]
+)
+async def test_the_operator_deletes_by_confirmed_address(
+    engine, run_command, email_status, is_deleted
+):
+    async with open_committed_session(engine) as db_session:
+        user = await create_user(db_session, email_status=email_status)
+
+        await run_command("delete-account", user.email)
+
+        await db_session.refresh(user)
+        assert (user.deleted_at is not None) == is_deleted

@@ -5,8 +5,10 @@ import polyline
 import pytest
 import shapely
 
+from dev.seed.map_region import import_sample_region
 from tests.routes.factories import build_polyline, convert_to_meters, create_route, post_route
 from waypace.routes.backfill import backfill_routes
+from waypace.tracks.geo import calculate_haversine_m
 from waypace.visibility.models import PrivacyZone
 
 RING = [(300, 0), (300, 700), (1500, 700), (1500, -700), (300, -700), (300, 0)]
@@ -73,6 +75,26 @@ async def test_a_generated_route_that_turns_at_its_start_is_cut(share_route, off
     route = await share_route(polyline=build_polyline(*offsets_m), isGeneratedLoop=True)
 
     assert measure_distance_from_origin_m(route) >= 199
+
+
+async def test_no_loop_of_the_sample_region_is_shared_from_its_start(
+    client, other_client, settings
+):
+    import_sample_region(settings)
+    distances_m = []
+
+    for distance_m in (2_000, 5_000, 14_000):
+        body = {"start": {"lat": 60.1671, "lng": 24.946}, "distanceM": distance_m}
+        found = (await client.post("/routes/loops", json=body)).json()
+        for loop in found["loops"] + found["alternatives"]:
+            own = await post_route(
+                client, polyline=loop["polyline"], privacy="public", isGeneratedLoop=True
+            )
+            shared = (await other_client.get(f"/routes/{own['id']}")).json()
+            starts = [route[name] for route in (own, shared) for name in ("startLat", "startLng")]
+            distances_m.append(calculate_haversine_m(*starts))
+
+    assert min(distances_m) >= 195
 
 
 async def test_renaming_a_loop_keeps_its_shared_start(share_route, client, other_client):

@@ -92,7 +92,9 @@ async def test_a_released_public_workout_gives_a_stranger_no_map(db_session, cre
     client = create_client(await create_user(db_session))
     query = select(Workout.id).where(Workout.privacy == "public", Workout.summary_polyline != "")
 
-    responses = [await client.get(f"/shared-workouts/{id_}") for id_ in await db_session.scalars(query)]
+    responses = [
+        await client.get(f"/shared-workouts/{id_}") for id_ in await db_session.scalars(query)
+    ]
 
     assert {response.json()["polyline"] for response in responses} == {None}
 
