@@ -24,6 +24,10 @@ def read_strava_row(content, **row_options):
         pytest.param(STRAVA_INDEX.replace("5400.5", '"5,400.5"'), id="thousands"),
         pytest.param(STRAVA_INDEX.replace("2026-05-04 07:00:00", "04.05.2026 07:00"), id="date"),
         pytest.param(STRAVA_INDEX.replace("Time,Distance\n", "Time,Distance.1\n"), id="header"),
+        pytest.param(
+            "\n".join(",".join(line.split(",")[::-1]) for line in STRAVA_INDEX.splitlines()),
+            id="reversed columns",
+        ),
         pytest.param("\ufeffMy runs,,\r\n\r\n" + STRAVA_INDEX + ",,,\r\n", id="title and gaps"),
     ],
 )
@@ -113,6 +117,12 @@ def test_a_row_with_an_unusable_file_is_a_workout(content):
     [workout] = read_strava_row(content)
 
     assert (workout.title, workout.distance_m) == ("Park loop", 2400)
+
+
+def test_a_row_that_was_stopped_days_late_keeps_its_moving_time():
+    [workout] = read_archive({"activities.csv": STRAVA_INDEX.replace(",1800,", ",300000,")})
+
+    assert workout.duration_s == 1800
 
 
 def test_runkeepers_imperial_units_are_converted():

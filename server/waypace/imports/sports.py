@@ -4,6 +4,7 @@ import json
 import re
 from collections.abc import Iterable
 from importlib.resources import files
+from unicodedata import normalize
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID, CATALOG
 
@@ -19,7 +20,7 @@ ALIASES_BY_CATALOG_NAME: dict[str, list[str]] = json.loads(
 
 
 def _normalize_name(name: str) -> str:
-    return re.sub(r"[\W_]", "", name.lower())
+    return re.sub(r"[\W_]", "", normalize("NFKC", name).lower())
 
 
 TYPE_IDS_BY_NAME = {_normalize_name(item.name): item.id for item in CATALOG.activity_types}

@@ -21,6 +21,7 @@ from waypace.imports.formats.fit_messages import (
     FitMessages,
     Message,
     get_number,
+    read_column,
     read_fit_messages,
     validate_file_type,
 )
@@ -99,7 +100,7 @@ def _select_unpaused_records(messages: FitMessages, pauses: FloatArray) -> Sampl
         len(messages.by_name["record"]), [(name, float) for name in FIELD_NAMES["record"]]
     )
     for name in FIELD_NAMES["record"]:
-        records[name] = [get_number(record, name) for record in messages.by_name["record"]]
+        records[name] = read_column(messages.by_name["record"], name)
     # Of several records with one timestamp the last reading wins.
     records = merge_simultaneous_rows(records[::-1], "timestamp")[::-1]
     times_s = records["timestamp"]

@@ -14,9 +14,11 @@ from typing import Any
 
 import fitdecode
 import fitfast
+import numpy as np
 from fastcrc import crc16
 
 from waypace.imports.errors import FileRefusedError
+from waypace.tracks.geo import FloatArray
 
 Message = dict[Any, Any]
 
@@ -111,6 +113,13 @@ def get_number(message: Message, field_name: str, default: float = nan) -> float
     return value if isinstance(value, (int, float)) else default
 
 
+def read_column(messages: list[Message], field_name: str) -> FloatArray:
+    """`get_number` of each message. NumPy converts an ordinary column several times as fast."""
+    with suppress(TypeError, ValueError):
+        return np.fromiter((item.get(field_name, nan) for item in messages), float, len(messages))
+    return np.array([get_number(item, field_name) for item in messages], dtype=float)
+
+
 def is_fit(content: bytes) -> bool:
     return content.startswith(SIGNATURE, SIGNATURE_OFFSET)
 
@@ -135,8 +144,9 @@ def read_fit_messages(content: bytes) -> FitMessages:
 
 def read_whole_file(content: bytes) -> FitMessages:
     content = _exclude_header_from_crc(content)
-    counts_by_name = fitfast.message_counts(content)
-    _validate_message_count(sum(counts_by_name.values()))
+    # A message has at least one byte.
+    if len(content) > MAX_MESSAGE_COUNT:
+        _validate_message_count(fitfast.count(content)[0])
     decoded = fitfast.parse(content)
     return FitMessages(defaultdict(list, {name: decoded.get(name, []) for name in FIELD_NAMES}))
 

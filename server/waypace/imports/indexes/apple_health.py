@@ -23,6 +23,7 @@ from waypace.workouts.schemas import MAX_DURATION_S
 PATH_PATTERN = re.compile(r"((^|/)export|apple_health_export[^/]*/[^/]*(?<!_cda))\.xml$", re.I)
 CHUNK_BYTES = 1024**2
 MAX_ELEMENT_BYTES = 16 * 1024**2
+MAX_HEART_RATE_COUNT = 10 * 366 * 86_400 // HEART_RATE_INTERVAL_S
 WORKOUT_START_PATTERN = re.compile(rb"<Workout\s[^<]*")
 WORKOUT_END = b"</Workout>"
 HEART_RATE_PATTERN = re.compile(
@@ -106,7 +107,10 @@ def _build_row(label: str, workout: Element) -> IndexRow:
         "moving_s": _read_attribute(workout, "duration"),
         "distance_m": _read_attribute(workout, "totalDistance"),
         "calories": _read_attribute(workout, "totalEnergyBurned"),
-        "elev_gain_m": _convert_quantity(ascent, ascent_unit),
+        # Other apps write this value as free text.
+        "elev_gain_m": _convert_quantity(ascent, ascent_unit)
+        if ascent_unit in FACTORS_BY_UNIT
+        else None,
     }
     for statistic in workout.findall("WorkoutStatistics"):
         for type_prefix, (name, attribute) in STATISTICS.items():
@@ -157,6 +161,7 @@ def _attach_heart_rates(open_file: OpenFile, rows: list[IndexRow]) -> None:
     # Two apps can record overlapping workouts. The one that ends last gets the readings.
     latest_windows = list(accumulate(windows, lambda *pair: max(pair, key=lambda item: item[1])))
     readings_by_row: dict[int, bytearray] = {}
+    total_slot_count = 0
     for time_s, bpm in _iterate_heart_rates(open_file):
         if (window_index := bisect_right(start_times_s, time_s) - 1) < 0:
             continue
@@ -164,6 +169,8 @@ def _attach_heart_rates(open_file: OpenFile, rows: list[IndexRow]) -> None:
         if time_s <= end_time_s and bpm < 255:
             if row_index not in readings_by_row:
                 slot_count = int(end_time_s - start_time_s) // HEART_RATE_INTERVAL_S + 1
+                if (total_slot_count := total_slot_count + slot_count) > MAX_HEART_RATE_COUNT:
+                    raise FileRefusedError("file_too_large", "the workouts last over ten years")
                 readings_by_row[row_index] = bytearray(slot_count)
             readings_by_row[row_index][int(time_s - start_time_s) // HEART_RATE_INTERVAL_S] = bpm
     for row_index, readings in readings_by_row.items():

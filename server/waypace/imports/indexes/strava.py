@@ -41,7 +41,7 @@ COLUMNS_BY_TOTAL = {
 
 def read_strava_rows(open_file: OpenFile) -> Iterator[IndexRow]:
     table = read_csv_table(open_file)
-    english_indexes = _find_english_columns(table.headers)
+    english_indexes = _find_english_columns(table)
     column_indexes = english_indexes or _find_translated_columns(table)
     if missing_columns := REQUIRED_COLUMNS - column_indexes.keys():
         raise FileRefusedError("unreadable_index", f"the index lacks {sorted(missing_columns)}")
@@ -70,20 +70,25 @@ def read_strava_rows(open_file: OpenFile) -> Iterator[IndexRow]:
     return table.iterate_rows(column_indexes, build_row)
 
 
-def _find_english_columns(headers: list[str]) -> dict[str, int]:
-    """Of two equal headers the first counts, but a second distance is the one in metres."""
+def _find_english_columns(table: CsvTable) -> dict[str, int]:
+    headers = table.headers
     names = [header.removeprefix("activity ") for header in headers]
     if "elapsed time" not in names:
         return {}
     indexes = {name: names.index(name) for name in names}
     # The later "Type" and "Gear" columns hold ids.
     indexes |= {names[i]: i for i, header in enumerate(headers) if header.startswith("activity ")}
-    distance_indexes = [index for index, name in enumerate(names) if name == "distance"]
-    if distance_indexes:
-        indexes["short distance"] = indexes.pop("distance")
-    if len(distance_indexes) > 1:
-        indexes["distance"] = distance_indexes[1]
-    return indexes
+    indexes.pop("distance", None)
+    # The two distances have one header, and a spreadsheet may have moved them.
+    distance_indexes = sorted(
+        (index for index, name in enumerate(names) if name == "distance"),
+        key=lambda index: _count_integer_digits(table.list_cells(index)),
+    )
+    return indexes | dict(zip(("short distance", "distance"), distance_indexes, strict=False))
+
+
+def _count_integer_digits(cells: list[str]) -> int:
+    return sum(len(re.sub(r"[.,]\d*$", "", cell)) for cell in cells)
 
 
 def _find_translated_columns(table: CsvTable) -> dict[str, int]:

@@ -1,7 +1,7 @@
 """Combines a file's activities with its rows in the archive's index, whose values win."""
 
 from dataclasses import replace
-from math import isnan
+from math import inf, isnan
 
 import numpy as np
 
@@ -12,6 +12,7 @@ from waypace.imports.sports import find_activity_type_id
 from waypace.imports.stages import samples as sample_rules
 from waypace.imports.stages.totals import select_valid_totals
 from waypace.tracks.geo import calculate_length_m
+from waypace.workouts.schemas import MAX_DURATION_S
 
 MAX_START_DIFFERENCE_S = 120
 MIN_CROPPED_S = 30
@@ -54,6 +55,9 @@ def _measure_gap_s(activity: DecodedActivity, row: IndexRow) -> float:
 def _apply_row(activity: DecodedActivity, row: IndexRow, *, uses_totals: bool) -> DecodedActivity:
     # An index writes 0 for what it does not know.
     totals = select_valid_totals({name: value for name, value in row.totals.items() if value})
+    # A recording that was stopped days late still has its moving time.
+    if totals.get("duration_s", 0) > MAX_DURATION_S >= totals.get("moving_s", inf):
+        del totals["duration_s"]
     if not _is_recording(activity):
         start_time_s = np.nan if row.start_time_s is None else row.start_time_s
         activity = replace(activity, start_time_s=start_time_s, is_start_local=row.is_start_local)
