@@ -167,7 +167,7 @@ test('imperial units appear on every screen of a run and in its cues', async ({p
   await openTab(page, 'History');
   await expectImperialScreen('Miles per week');
   await pressButton(page, 'See all records');
-  await expectImperialScreen('26.2 mi');
+  await expectImperialScreen('Race predictions');
 
   const distanceCues = (await listSpokenCues(page)).filter(cue => cue.startsWith('Distance'));
   expect(distanceCues).toEqual([expect.stringMatching(/^Distance 1 mile\..*per mile/)]);

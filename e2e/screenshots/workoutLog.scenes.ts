@@ -10,6 +10,7 @@ import {
   setOnline,
   test,
 } from '../support/phone';
+import {openProgress} from '../support/progress';
 import {type Account, createAccount, uploadWorkout} from '../support/server';
 import {
   captureAtText,
@@ -35,12 +36,13 @@ async function scrollToTop(locator: Locator) {
 test('history', async ({page}) => {
   await openHistory(page);
   await findText(page, 'Personal records').waitFor();
-  await findText(page, 'Kilometres per week').waitFor();
+  await findText(page, 'Kilometres per month').waitFor();
   await captureScreen(page, 'history');
   for (const period of ['Week', 'Month', 'Year']) {
     await page.getByRole('radio', {name: period, exact: true}).click();
     await captureScreen(page, `history-${period.toLowerCase()}`);
   }
+  await page.getByRole('radio', {name: 'All time'}).click();
   await scrollToTop(page.getByRole('heading', {name: 'This week', exact: true}));
   await captureScreen(page, 'history-list');
   await pressButton(page, 'See all records');
@@ -82,13 +84,15 @@ test('history without a match', async ({page}) => {
 
 test('records without content', async ({page}) => {
   await stallRequests(page, '/records');
-  await openHistory(page, await createAccount());
+  const account = await createAccount();
+  await uploadWorkout(account, {activityTypeId: 2});
+  await openProgress(page, account);
   await pressButton(page, 'Personal records');
   await captureScreen(page, 'records-loading');
 
   await failRequests(page, '/records');
   await restartApp(page);
-  await openTab(page, 'History');
+  await pressButton(page, /^Your progress/);
   await pressButton(page, 'Personal records');
   await captureAtText(page, 'That did not load', 'records-error');
 

@@ -25,6 +25,9 @@ export const RUN_ACTIVITY_TYPE_ID = 1;
 export const GENERIC_ACTIVITY_TYPE_ID = 12;
 export const ACTIVITY_CATEGORIES: ActivityCategory[] = catalog.categories;
 export const ACTIVITY_TYPES: ActivityType[] = catalog.activityTypes;
+export const RUN_ACTIVITY_TYPE_IDS = ACTIVITY_TYPES.filter(
+  type => type.activityFamily === 'run',
+).map(type => type.id);
 
 const activityTypesById = new Map(ACTIVITY_TYPES.map(type => [type.id, type]));
 const categoriesById = new Map(ACTIVITY_CATEGORIES.map(category => [category.id, category]));

@@ -1,12 +1,18 @@
-import {groupBy, sumBy} from 'lodash';
+import {groupBy, max, min, sumBy} from 'lodash';
 import moment from 'moment';
 
 import {ISO_DATE_FORMAT} from './dates';
 import type {Workout} from './workout';
 
-export const HISTORY_PERIODS = ['week', 'month', 'twelveWeeks', 'year'] as const;
+export const PERIOD_UNITS = ['week', 'month', 'year', 'all'] as const;
+const MIN_ALL_TIME_WEEK_COUNT = 12;
 
-export type HistoryPeriod = (typeof HISTORY_PERIODS)[number];
+export interface HistoryPeriod {
+  unit: (typeof PERIOD_UNITS)[number];
+  /** 0 for the current week, month or year, and -1 for the one before. */
+  offset: number;
+}
+
 export type BucketUnit = 'day' | 'week' | 'month' | 'year';
 
 /** Local dates, both inclusive. */
@@ -18,6 +24,7 @@ export interface DateRange {
 export interface WorkoutFilter {
   activityTypeIds?: number[];
   dateRange?: DateRange;
+  searchText?: string;
 }
 
 export interface Totals {
@@ -35,7 +42,7 @@ export interface WorkoutWeek extends DateRange {
 }
 
 /** The calendar day, week, month or year that contains `date`. */
-function getCalendarRange(date: moment.MomentInput, unit: BucketUnit): DateRange {
+export function getCalendarRange(date: moment.MomentInput, unit: BucketUnit): DateRange {
   const calendarUnit = unit === 'week' ? 'isoWeek' : unit;
   return {
     firstDate: moment(date).startOf(calendarUnit).format(ISO_DATE_FORMAT),
@@ -43,23 +50,21 @@ function getCalendarRange(date: moment.MomentInput, unit: BucketUnit): DateRange
   };
 }
 
-/** The twelve calendar units that end with the current one. */
-function getTrailingRange(today: string, unit: BucketUnit): DateRange {
-  return {
-    firstDate: getCalendarRange(moment(today).subtract(11, unit), unit).firstDate,
-    lastDate: getCalendarRange(today, unit).lastDate,
-  };
+/** Undefined for all time. */
+export function getPeriodRange(
+  {unit, offset}: HistoryPeriod,
+  today: string,
+): DateRange | undefined {
+  return unit === 'all' ? undefined : getCalendarRange(moment(today).add(offset, unit), unit);
 }
 
-export function getPeriodRange(period: HistoryPeriod, today: string): DateRange {
-  switch (period) {
-    case 'twelveWeeks':
-      return getTrailingRange(today, 'week');
-    case 'year':
-      return getTrailingRange(today, 'month');
-    default:
-      return getCalendarRange(today, period);
-  }
+/** The range that a chart of all time spans. A new user's has room to grow. */
+export function getAllTimeRange(firstWorkoutDate: string, today: string): DateRange {
+  const {firstDate} = getCalendarRange(
+    moment(today).subtract(MIN_ALL_TIME_WEEK_COUNT - 1, 'weeks'),
+    'week',
+  );
+  return {firstDate: min([firstDate, firstWorkoutDate])!, lastDate: today};
 }
 
 /** The smallest unit that divides the range into at most about 31 bars. */
@@ -90,10 +95,15 @@ export function buildBuckets(days: DayTotals[], range: DateRange): (DateRange & 
   }));
 }
 
-export function groupWorkoutsByWeek(workouts: Workout[]): WorkoutWeek[] {
+/** A week that `range` cuts has only the dates inside it. */
+export function groupWorkoutsByWeek(workouts: Workout[], range?: DateRange): WorkoutWeek[] {
   const workoutsByWeek = groupBy(workouts, ({localDate}) => moment(localDate).format('GGGG-[W]WW'));
-  return Object.values(workoutsByWeek).map(weekWorkouts => ({
-    ...getCalendarRange(weekWorkouts[0]!.localDate, 'week'),
-    workouts: weekWorkouts,
-  }));
+  return Object.values(workoutsByWeek).map(weekWorkouts => {
+    const {firstDate, lastDate} = getCalendarRange(weekWorkouts[0]!.localDate, 'week');
+    return {
+      firstDate: max([firstDate, range?.firstDate])!,
+      lastDate: min([lastDate, range?.lastDate])!,
+      workouts: weekWorkouts,
+    };
+  });
 }

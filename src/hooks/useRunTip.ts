@@ -10,6 +10,7 @@ import type {Workout} from '../domain/workout';
 import {useCurrentPlanQuery} from '../queries/plans';
 import {useTrackQuery, useWorkoutsBetweenQuery} from '../queries/workouts';
 import {useAthlete} from './useAthlete';
+import {useRecentLoad} from './useLoadHistory';
 
 const HISTORY_DAYS = 180;
 
@@ -22,17 +23,18 @@ export function useRunHistory(lastDate: string): Workout[] | undefined {
 export function useRunTip(run: Workout): CoachingTip | null {
   const {units} = useAthlete();
   const runs = useRunHistory(run.localDate);
+  const recentLoad = useRecentLoad();
   const {data: track, isLoading: isTrackLoading} = useTrackQuery(run);
   const sessions = useCurrentPlanQuery().data?.sessions;
   const sessionKind = sessions?.find(session => session.workoutId === run.id)?.kind;
   return useMemo(() => {
-    if (!runs || isTrackLoading) {
+    if (!runs || !recentLoad || isTrackLoading) {
       return null;
     }
     const splits = track
       ? calculateSplits(measureWorkoutTrack(run, track), METERS_PER_DISTANCE_UNIT[units])
       : [];
     const earlierRuns = runs.filter(({startAt}) => Date.parse(startAt) < Date.parse(run.startAt));
-    return findRunTip({run, earlierRuns, splits, sessionKind});
-  }, [run, runs, track, isTrackLoading, sessionKind, units]);
+    return findRunTip({run, earlierRuns, splits, sessionKind, recentLoad});
+  }, [run, runs, track, isTrackLoading, sessionKind, recentLoad, units]);
 }

@@ -8,6 +8,7 @@ import type {ConnectionParamList} from './groups/connectionScreens';
 import type {ImportParamList} from './groups/importScreens';
 import type {PlanParamList} from './groups/planScreens';
 import type {PremiumParamList} from './groups/premiumScreens';
+import type {ProgressParamList} from './groups/progressScreens';
 import type {RecordingParamList} from './groups/recordingScreens';
 import type {RouteParamList} from './groups/routeScreens';
 import type {WorkoutParamList} from './groups/workoutScreens';
@@ -32,6 +33,7 @@ export type RootStackParamList = {
 } & AuthParamList &
   RecordingParamList &
   WorkoutParamList &
+  ProgressParamList &
   AccountParamList &
   RouteParamList &
   PremiumParamList &

@@ -70,3 +70,11 @@ export const DARK_GRADIENT = {
   colors: ['#1B2463', '#0B3F7E', DARK_COLORS.background],
   locations: [0.2, 0.5, 1],
 };
+
+export const MEDAL_GRADIENTS = {
+  gold: ['#FFD66B', '#F5A623'],
+  red: ['#F5A623', '#D92D43'],
+  blue: ['#19B5F2', '#28348A'],
+  green: ['#2FCB6E', '#0B7A3E'],
+  violet: ['#A883F5', '#5B2BB8'],
+};

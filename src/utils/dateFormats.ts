@@ -13,6 +13,7 @@ export const DATE_FORMATS = {
   fullDate: 'D MMM YYYY',
   fullDateAndTime: 'ddd D MMM YYYY, HH:mm',
   shortMonth: 'MMM',
+  shortMonthAndYear: 'MMM YYYY',
   monthAndYear: 'MMMM YYYY',
 };
 
@@ -31,6 +32,12 @@ export function formatRelativeDate(date: string, today: string): string {
 
 /** "4 May – 10 May", with a year wherever it is not implied. */
 export function formatDateRange({firstDate, lastDate}: DateRange, today: string): string {
+  if (firstDate === lastDate) {
+    const isThisYear = moment(firstDate).isSame(today, 'year');
+    return moment(firstDate).format(
+      isThisYear ? DATE_FORMATS.weekdayAndDate : DATE_FORMATS.fullDate,
+    );
+  }
   const formatDate = (date: string, referenceDate: string): string =>
     moment(date).format(
       moment(date).isSame(referenceDate, 'year') ? DATE_FORMATS.dayAndMonth : DATE_FORMATS.fullDate,

@@ -23,6 +23,7 @@ function findTip(context: Partial<RunContext>) {
     earlierRuns,
     splits: [],
     sessionKind: undefined,
+    recentLoad: {status: 'normal'},
     ...context,
   });
 }
@@ -77,4 +78,14 @@ it('praises four weeks of at least two runs each', () => {
   const earlierRuns = [3, 7, 10, 14, 17, 21, 24, 28].map(ageDays => buildRun(ageDays));
 
   expect(findTip({earlierRuns})).toEqual({kind: 'steadyProgress', runCount: 8, distanceM: 40_000});
+});
+
+it.each([
+  ['spike', 'loadSpike'],
+  ['high', undefined],
+  ['plannedRise', undefined],
+])('asks for no sprints when the load is "%s"', (status, expectedKind) => {
+  const earlierRuns = [3, 7, 10, 14, 17, 21, 24, 28].map(ageDays => buildRun(ageDays));
+
+  expect(findTip({earlierRuns, recentLoad: {status}})?.kind).toBe(expectedKind);
 });

@@ -20,8 +20,8 @@ describe('History', () => {
   it.each([
     ['Week', '5.0'],
     ['Month', '10.0'],
-    ['12 weeks', '15.0'],
-    ['Year', '20.0'],
+    ['Year', '15.0'],
+    ['All time', '25.0'],
   ])('totals the period "%s"', async (period, expectedDistance) => {
     await openHistory([1, 4, 40, 200, 400]);
 

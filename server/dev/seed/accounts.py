@@ -12,7 +12,7 @@ from waypace.premium.service import grant_premium
 from waypace.users.models import User
 from waypace.users.schemas import UserUpdate
 
-ACCOUNT_AGE = timedelta(weeks=13)
+ACCOUNT_AGE = timedelta(weeks=61)
 TEST_LOGINS = json.loads((Path(__file__).parents[3] / "dev" / "testLogins.json").read_text())
 
 

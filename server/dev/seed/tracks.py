@@ -52,8 +52,14 @@ def build_seed_track(
     settings: Settings, profile: TrackProfile, *, start_at: datetime, seed: int
 ) -> Track:
     """`seed` chooses the streets and the variation in pace."""
-    generator = np.random.default_rng(seed)
     path = np.array(build_street_path(settings, distance_m=profile.distance_m, seed=seed))
+    return build_path_track(path, profile, start_at=start_at, seed=seed)
+
+
+def build_path_track(
+    path: FloatArray, profile: TrackProfile, *, start_at: datetime, seed: int
+) -> Track:
+    generator = np.random.default_rng(seed)
     lat, lng, alt_m = _resample_path(path)
     point_count = len(lat)
     part_indexes = np.arange(point_count) * len(profile.speed_factors) // point_count

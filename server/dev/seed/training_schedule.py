@@ -7,6 +7,19 @@ from typing import Any
 from dev.seed.tracks import TrackProfile
 
 WEEK_COUNT = 12
+# Before those weeks, the premium login ran three times a week.
+BASE_WEEK_COUNT = 48
+HOLIDAY_WEEK_INDEXES = (13,)
+BASE_LONG_RUN_DISTANCES_KM = (9, 10, 11, 8)
+# By week index: the title, the distance and the time.
+BASE_RACES = {
+    1: ("Parkrun", 5_000, 1_642),
+    9: ("Parkrun", 5_000, 1_621),
+    17: ("Harbour 10K", 10_000, 3_322),
+    25: ("Parkrun", 5_000, 1_579),
+    33: ("Helsinki half marathon", 21_097.5, 7_168),
+    41: ("Parkrun", 5_000, 1_538),
+}
 RACE_WEEK_INDEX = 7
 LONG_RUN_DISTANCES_KM = (8, 9, 10, 8, 10.5, 11, 12, 9, 12, 14, 11, 12)
 EASY_TITLES = ("Easy loop", "Before work", "Around Kaisaniemi", "Coffee run", "Esplanadi and back")
@@ -14,6 +27,7 @@ RECOVERY_TITLES = ("Recovery jog", "Shake-out", "Evening run", "Slow and chatty"
 LONG_RUN_TITLES = ("Long run", "City tour", "Töölönlahti loops")
 LONG_RUN_NOTES = ("Felt strong in the last two kilometres.", "", "Windy by the bay.", "")
 INTERVAL_SPEED_FACTORS = (0.92, 0.96, 0.96, *(1.24, 0.84) * 5, 0.94, 0.9)
+TEMPO_SPEED_FACTORS = (0.92, 1.06, 1.07, 1.08, 0.9)
 MORNING, WEEKEND_MORNING, EVENING = time(7), time(9, 30), time(17, 45)
 
 
@@ -52,7 +66,7 @@ def _build_hard_run(week_index: int, easy_pace_s_per_km: float) -> WorkoutTempla
     if week_index % 2 == 1:
         profile = TrackProfile(6_200, easy_pace_s_per_km - 12, 154, INTERVAL_SPEED_FACTORS)
         return WorkoutTemplate("Five fast repeats", EVENING, 7, profile, {"privacy": "friends"})
-    profile = TrackProfile(6_800, easy_pace_s_per_km - 25, 158, (0.92, 1.06, 1.07, 1.08, 0.9))
+    profile = TrackProfile(6_800, easy_pace_s_per_km - 25, 158, TEMPO_SPEED_FACTORS)
     return WorkoutTemplate("Tempo run", EVENING, 6, profile, {"privacy": "friends"})
 
 
@@ -79,14 +93,37 @@ def _build_week(week_index: int) -> dict[int, WorkoutTemplate]:
     }
 
 
+def _build_base_week(week_index: int) -> dict[int, WorkoutTemplate]:
+    if week_index in HOLIDAY_WEEK_INDEXES:
+        return {}
+    pace_s_per_km = 402 - week_index / 2 + (4, -3, 0, 2, -4)[week_index % 5]
+    long_run = TrackProfile(
+        BASE_LONG_RUN_DISTANCES_KM[week_index % 4] * 1000, pace_s_per_km + 8, 133
+    )
+    sunday_run = WorkoutTemplate(LONG_RUN_TITLES[week_index % 3], WEEKEND_MORNING, 5, long_run)
+    if week_index in BASE_RACES:
+        title, distance_m, duration_s = BASE_RACES[week_index]
+        profile = TrackProfile(distance_m, 1000 * duration_s / distance_m, hr=172)
+        race = {"distance_m": distance_m, "duration_s": duration_s}
+        sunday_run = WorkoutTemplate(title, WEEKEND_MORNING, 9, profile, {"race": race})
+    tempo_run = TrackProfile(6_800, pace_s_per_km - 25, 158, TEMPO_SPEED_FACTORS)
+    easy_run = TrackProfile(6_200, pace_s_per_km, 128)
+    return {
+        1: WorkoutTemplate("Tempo run", EVENING, 6, tempo_run),
+        4: WorkoutTemplate(EASY_TITLES[week_index % 5], MORNING, 4, easy_run),
+        6: sunday_run,
+    }
+
+
 def list_training_workouts(today: date) -> list[tuple[date, WorkoutTemplate]]:
-    """Twelve weeks up to yesterday. A Monday has its own run, so the current week is not empty."""
+    """Sixty weeks up to yesterday. A Monday has its own run, so the current week is not empty."""
     monday = today - timedelta(days=today.weekday())
     last_date = max(monday, today - timedelta(days=1))
+    weeks = [*map(_build_base_week, range(BASE_WEEK_COUNT)), *map(_build_week, range(WEEK_COUNT))]
     workouts = [
-        (monday + timedelta(weeks=week_index + 1 - WEEK_COUNT, days=weekday), template)
-        for week_index in range(WEEK_COUNT)
-        for weekday, template in _build_week(week_index).items()
+        (monday + timedelta(weeks=week_index + 1 - len(weeks), days=weekday), template)
+        for week_index, week in enumerate(weeks)
+        for weekday, template in week.items()
     ]
     return [(local_date, template) for local_date, template in workouts if local_date <= last_date]
 

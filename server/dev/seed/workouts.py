@@ -2,17 +2,21 @@
 
 import math
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from typing import Any
 from uuid import uuid4
 
+import numpy as np
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import SeedAccounts
-from dev.seed.tracks import build_seed_track
+from dev.seed.streets import build_street_path
+from dev.seed.tracks import build_path_track
 from dev.seed.training_schedule import list_beginner_workouts, list_training_workouts
 from dev.workout_fields import complete_workout_fields
 from waypace.kit.settings import Settings
 from waypace.sync.workout_writes import create_workout
+from waypace.tracks.geo import FloatArray
 from waypace.tracks.schemas import Track
 from waypace.users.models import User
 from waypace.workouts.calories import calculate_calories
@@ -54,6 +58,12 @@ async def seed_workouts(
     today = now.date()
     # Early enough for a workout of today to have ended.
     latest_start_at = now - timedelta(hours=1)
+
+    @cache
+    def get_course(distance_m: float) -> FloatArray:
+        """Runs of one length share their streets, as a runner's regular routes do."""
+        return np.array(build_street_path(settings, distance_m=distance_m, seed=round(distance_m)))
+
     for user, scheduled_workouts in (
         (accounts.premium_user, list_training_workouts(today)),
         (accounts.free_user, list_beginner_workouts(today)),
@@ -63,7 +73,8 @@ async def seed_workouts(
             start_at = min(start_at + timedelta(minutes=index * 7 % 30), latest_start_at)
             track = None
             if template.profile is not None:
-                track = build_seed_track(settings, template.profile, start_at=start_at, seed=index)
+                course = get_course(template.profile.distance_m)
+                track = build_path_track(course, template.profile, start_at=start_at, seed=index)
             await create_seed_workout(
                 db_session,
                 user,

@@ -36,6 +36,8 @@ class User(Base):
     max_hr: Mapped[int | None]
     hr_zone_bounds: Mapped[list[int] | None] = mapped_column(ARRAY(SmallInteger))
     weekly_goal_m: Mapped[float | None]
+    monthly_goal_m: Mapped[float | None]
+    yearly_goal_m: Mapped[float | None]
     voice_settings: Mapped[VoiceSettings | None] = mapped_column(JsonDocument(VoiceSettings))
 
     # When each profile field and voice setting was last changed.

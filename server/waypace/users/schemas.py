@@ -98,6 +98,8 @@ class UserUpdate(ApiModel):
     max_hr: Annotated[int, Field(ge=100, le=230)] | None = None
     hr_zone_bounds: HrZoneBounds | None = None
     weekly_goal_m: Annotated[float, Field(ge=1_000, le=1_000_000)] | None = None
+    monthly_goal_m: Annotated[float, Field(ge=1_000, le=4_000_000)] | None = None
+    yearly_goal_m: Annotated[float, Field(ge=1_000, le=40_000_000)] | None = None
     voice_settings: VoiceSettingsUpdate | None = None
     updated_at: Timestamp | None = Field(
         default=None, description="When the user made the change, by the phone's clock."
@@ -127,6 +129,8 @@ class UserResponse(ApiModel):
     max_hr: int | None
     hr_zone_bounds: list[int] | None
     weekly_goal_m: float | None
+    monthly_goal_m: float | None = None
+    yearly_goal_m: float | None = None
     voice_settings: VoiceSettings | None
     premium_until: datetime | None
     created_at: datetime

@@ -66,6 +66,6 @@ export function BarChart({accessibilityLabel, bars, height}: BarChartProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: {width: '78%', maxWidth: 26, marginBottom: 2, borderRadius: 8},
+  bar: {width: '78%', maxWidth: 26, marginBottom: 2, borderRadius: 5},
   label: {width: LABEL_WIDTH, fontSize: 12, lineHeight: 18},
 });

@@ -7,6 +7,7 @@ import type {Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useRunTip} from '../../hooks/useRunTip';
 import {formatPace, formatShortDistance} from '../../utils/format';
+import {describeLoad} from '../../utils/progressText';
 import {AppText} from '../AppText';
 import {Card} from '../Card';
 import {IconBadge} from '../Icon';
@@ -14,6 +15,8 @@ import {Column, Row} from '../Layout';
 
 function describeTip(tip: CoachingTip, units: Units): string {
   switch (tip.kind) {
+    case 'loadSpike':
+      return i18n.t('coachingTips.loadSpike.message', {comparison: describeLoad(tip.week, units)});
     case 'distanceSpike':
       return i18n.t('coachingTips.distanceSpike.message', {
         distance: formatShortDistance(tip.distanceM, units).text,
@@ -40,7 +43,11 @@ export function TipCard({tip}: {tip: CoachingTip}) {
   return (
     <Card>
       <Row gap={12}>
-        <IconBadge name="lightbulb-on-outline" color="warningText" background="warningTint" />
+        <IconBadge
+          name={tip.kind === 'loadSpike' ? 'alert-outline' : 'lightbulb-on-outline'}
+          color="warningText"
+          background="warningTint"
+        />
         <Column flex={1}>
           <AppText variant="caption" color="textMuted">
             {t('coachingTips.caption')}

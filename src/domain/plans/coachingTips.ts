@@ -1,6 +1,7 @@
 import {max, range, sumBy} from 'lodash';
 import moment from 'moment';
 
+import type {LoadStatus, LoadWeek} from '../progress/load';
 import type {Split} from '../track/splits';
 import type {Workout} from '../workout';
 import type {SessionKind} from './plan';
@@ -15,6 +16,8 @@ const MIN_HARD_EFFORT = 7;
 const HARD_STREAK_RUN_COUNT = 3;
 const STEADY_WEEK_COUNT = 4;
 const MIN_STEADY_RUNS_PER_WEEK = 2;
+/** No tip asks for more on top of these, or during a planned rest. */
+const FULL_STATUSES: LoadStatus[] = ['spike', 'high', 'plannedRise', 'plannedRest'];
 
 type Run = Pick<Workout, 'localDate' | 'distanceM' | 'effort'>;
 
@@ -24,9 +27,12 @@ export interface RunContext {
   earlierRuns: Run[];
   splits: Split[];
   sessionKind: SessionKind | undefined;
+  /** Up to today, since a tip is advice for the next runs. */
+  recentLoad: LoadWeek;
 }
 
 export type CoachingTip =
+  | {kind: 'loadSpike'; week: LoadWeek}
   | {kind: 'ongoingBreak' | 'returnAfterBreak'; dayCount: number}
   | {kind: 'distanceSpike'; distanceM: number; previousLongestM: number}
   | {kind: 'fastStart'; firstSpeedMps: number; laterSpeedMps: number}
@@ -36,6 +42,10 @@ export type CoachingTip =
 
 function countDaysBetween(earlierDate: string, laterDate: string): number {
   return moment(laterDate).diff(earlierDate, 'days');
+}
+
+export function findLoadSpike({recentLoad}: Pick<RunContext, 'recentLoad'>): CoachingTip | null {
+  return recentLoad.status === 'spike' ? {kind: 'loadSpike', week: recentLoad} : null;
 }
 
 function findReturnAfterBreak({run, earlierRuns: [previousRun]}: RunContext): CoachingTip | null {
@@ -79,7 +89,7 @@ function findHardEffort({run, earlierRuns, sessionKind}: RunContext): CoachingTi
     : null;
 }
 
-function findSteadyProgress({run, earlierRuns}: RunContext): CoachingTip | null {
+function findSteadyProgress({run, earlierRuns, recentLoad}: RunContext): CoachingTip | null {
   const runs = [run, ...earlierRuns]
     .map(({localDate, distanceM}) => ({
       ageWeeks: moment(run.localDate).diff(localDate, 'weeks'),
@@ -90,14 +100,15 @@ function findSteadyProgress({run, earlierRuns}: RunContext): CoachingTip | null 
     weekIndex =>
       runs.filter(({ageWeeks}) => ageWeeks === weekIndex).length >= MIN_STEADY_RUNS_PER_WEEK,
   );
-  return isSteady
+  return isSteady && !FULL_STATUSES.includes(recentLoad.status)
     ? {kind: 'steadyProgress', runCount: runs.length, distanceM: sumBy(runs, 'distanceM')}
     : null;
 }
 
-/** The most important tip about one run: injury risks first, encouragement last. */
+/** The most important tip about one run: warnings first, encouragement last. */
 export function findRunTip(context: RunContext): CoachingTip | null {
   return (
+    findLoadSpike(context) ??
     findReturnAfterBreak(context) ??
     findDistanceSpike(context) ??
     findFastStart(context) ??

@@ -10,6 +10,7 @@ import onboarding from './onboarding.json';
 import planChanges from './planChanges.json';
 import plans from './plans.json';
 import premium from './premium.json';
+import progress from './progress.json';
 import recording from './recording.json';
 import routes from './routes.json';
 import steps from './steps.json';
@@ -25,6 +26,7 @@ type Translations = typeof account &
   typeof planChanges &
   typeof plans &
   typeof premium &
+  typeof progress &
   typeof recording &
   typeof routes &
   typeof steps &
@@ -43,6 +45,7 @@ export const en: Translations = merge(
   planChanges,
   plans,
   premium,
+  progress,
   recording,
   routes,
   steps,

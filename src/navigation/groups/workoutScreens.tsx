@@ -5,6 +5,7 @@ import {WorkoutMapScreen} from '../../screens/WorkoutDetail/WorkoutMapScreen';
 import {EditWorkoutScreen} from '../../screens/WorkoutForm/EditWorkoutScreen';
 import {ManualEntryScreen} from '../../screens/WorkoutForm/ManualEntryScreen';
 import {COVER_OPTIONS, RootStack} from '../RootStack';
+import {progressScreens} from './progressScreens';
 
 export type WorkoutParamList = {
   WorkoutDetail: {workoutId: string};
@@ -21,5 +22,6 @@ export const workoutScreens = (
     <RootStack.Screen name="EditWorkout" component={EditWorkoutScreen} />
     <RootStack.Screen name="TrimWorkout" component={TrimWorkoutScreen} options={COVER_OPTIONS} />
     <RootStack.Screen name="ManualEntry" component={ManualEntryScreen} />
+    {progressScreens}
   </RootStack.Group>
 );

@@ -1,10 +1,9 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 
 import {HistoryScreen} from '../../screens/History/HistoryScreen';
-import {RecordsScreen} from '../../screens/Records/RecordsScreen';
 import {STACK_OPTIONS} from '../RootStack';
 
-export type HistoryStackParamList = {History: undefined; Records: undefined};
+export type HistoryStackParamList = {History: undefined};
 
 const Stack = createNativeStackNavigator<HistoryStackParamList>();
 
@@ -12,7 +11,6 @@ export function HistoryStack() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="History" component={HistoryScreen} />
-      <Stack.Screen name="Records" component={RecordsScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,141 +1,166 @@
-import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button, IconButton} from '../../components/Button';
-import {Chip} from '../../components/Chip';
 import {EmptyState} from '../../components/EmptyState';
-import {Column, Row} from '../../components/Layout';
+import {TextField} from '../../components/form/TextField';
+import {Column} from '../../components/Layout';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ListScreen} from '../../components/Screen';
 import {CardSkeleton, ListSkeleton} from '../../components/Skeleton';
 import {InitialDownloadBoundary} from '../../components/workout/InitialDownloadBoundary';
 import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
-import type {HistoryPeriod} from '../../domain/history';
+import {getPeriodRange, type HistoryPeriod} from '../../domain/history';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useToday} from '../../hooks/useToday';
-import type {HistoryStackParamList} from '../../navigation/tabs/HistoryStack';
 import {useWorkoutWeeksQuery} from '../../queries/history';
+import {useFirstWorkoutDateQuery} from '../../queries/progress';
 import {SIZES} from '../../theme/sizes';
-import {formatDateRange} from '../../utils/dateFormats';
+import {FilterChips} from './FilterChips';
 import {FilterSheet} from './FilterSheet';
-import type {FilterProps, HistoryFilter} from './historyFilter';
+import type {HistoryFilter} from './historyFilter';
 import {RecordsCard} from './RecordsCard';
 import {TotalsCard} from './TotalsCard';
 import {WeeklyZonesCard} from './WeeklyZonesCard';
 import {WorkoutWeekCard} from './WorkoutWeekCard';
 
-/** Pressing a chip removes its part of the filter. */
-function FilterChips({filter: {activity, dateRange}, onChange}: FilterProps) {
-  const today = useToday();
-  return (
-    <Row isWrapping gap={8}>
-      {activity && (
-        <Chip
-          label={activity.label}
-          actionIcon="close"
-          isFloating
-          onPress={() => onChange({dateRange})}
-        />
-      )}
-      {dateRange && (
-        <Chip
-          label={formatDateRange(dateRange, today)}
-          actionIcon="close"
-          isFloating
-          onPress={() => onChange({activity})}
-        />
-      )}
-    </Row>
-  );
-}
+const ALL_TIME: HistoryPeriod = {unit: 'all', offset: 0};
+const MAX_SEARCH_LENGTH = 100;
 
-function NoMatchesState({onClear}: {onClear(): void}) {
+function NoMatchesState({isFiltered, onClear}: {isFiltered: boolean; onClear(): void}) {
   const {t} = useTranslation();
+  const textKey = isFiltered ? 'noMatches' : 'emptyPeriod';
   return (
     <EmptyState
-      icon="magnify"
-      title={t('history.noMatchesTitle')}
-      message={t('history.noMatchesMessage')}>
-      <Button label={t('history.clearFilter')} variant="secondary" onPress={onClear} />
+      icon={isFiltered ? 'magnify' : 'calendar-blank-outline'}
+      title={t(`history.${textKey}.title`)}
+      message={t(`history.${textKey}.message`)}>
+      <Button label={t(`history.${textKey}.action`)} variant="secondary" onPress={onClear} />
     </EmptyState>
   );
 }
 
-export function HistoryScreen({
-  navigation,
-}: NativeStackScreenProps<HistoryStackParamList, 'History'>) {
+function HistoryActions({onOpenFilter}: {onOpenFilter(): void}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <IconButton
+        icon="chart-line"
+        label={t('progress.title')}
+        variant="onDark"
+        onPress={() => navigation.navigate('Progress')}
+      />
+      <IconButton
+        icon="tune-variant"
+        label={t('history.filter')}
+        variant="onDark"
+        onPress={onOpenFilter}
+      />
+    </>
+  );
+}
+
+/** The totals and the rows read one filter, so the totals always cover the rows. */
+export function HistoryScreen() {
+  const {t} = useTranslation();
+  const today = useToday();
   const refreshAll = useRefreshAll();
   const [filter, setFilter] = useState<HistoryFilter>({});
-  const [period, setPeriod] = useState<HistoryPeriod>('twelveWeeks');
+  const [period, setPeriod] = useState(ALL_TIME);
+  const [typedText, setTypedText] = useState('');
   const [isFilterOpen, setIsFilterOpen] = useState(false);
-  const {activity, dateRange} = filter;
-  const isFiltered = activity !== undefined || dateRange !== undefined;
-  const workoutFilter = {activityTypeIds: activity?.activityTypeIds, dateRange};
+  const searchText = useDebouncedValue(typedText.trim());
+  const firstWorkoutDate = useFirstWorkoutDateQuery().data;
+
+  const dateRange = filter.dateRange ?? getPeriodRange(period, today);
+  const workoutFilter = {activityTypeIds: filter.activity?.activityTypeIds, dateRange, searchText};
   const weeksQuery = useWorkoutWeeksQuery(workoutFilter);
   const {data: weeks = [], hasNextPage, fetchNextPage} = weeksQuery;
-  const openRecords = (): void => navigation.navigate('Records');
+  const hasChips = filter.activity !== undefined || filter.dateRange !== undefined;
+  const isFiltered = hasChips || searchText !== '';
+  const isNarrowed = isFiltered || dateRange !== undefined;
 
-  const header = (
+  function changeSearchText(text: string): void {
+    // A new search looks everywhere.
+    if (typedText === '') {
+      setPeriod(ALL_TIME);
+    }
+    setTypedText(text);
+  }
+
+  function showAllWorkouts(): void {
+    setFilter({});
+    setPeriod(ALL_TIME);
+    setTypedText('');
+  }
+
+  const header = firstWorkoutDate ? (
     <Column gap={SIZES.cardMargin}>
-      {isFiltered && <FilterChips filter={filter} onChange={setFilter} />}
-      {weeks.length > 0 && (
+      <TextField
+        label={t('history.search')}
+        isLabelHidden
+        icon="magnify"
+        inputMode="search"
+        clearButtonMode="while-editing"
+        autoCorrect={false}
+        maxLength={MAX_SEARCH_LENGTH}
+        value={typedText}
+        onChangeText={changeSearchText}
+      />
+      {hasChips && <FilterChips filter={filter} onChange={setFilter} />}
+      {(weeks.length > 0 || !isFiltered || period.unit !== 'all') && (
         <InitialDownloadBoundary skeleton={<CardSkeleton />}>
-          <TotalsCard filter={workoutFilter} period={period} onPeriodChange={setPeriod} />
+          <TotalsCard
+            filter={workoutFilter}
+            period={filter.dateRange ? null : period}
+            firstWorkoutDate={firstWorkoutDate}
+            isCompact={searchText !== '' && period.unit === 'all'}
+            onPeriodChange={setPeriod}
+            onDaySelect={date =>
+              setFilter({...filter, dateRange: {firstDate: date, lastDate: date}})
+            }
+          />
         </InitialDownloadBoundary>
       )}
-      {!isFiltered && <RecordsCard onOpen={openRecords} />}
+      {!isNarrowed && <RecordsCard />}
     </Column>
-  );
+  ) : null;
 
   return (
     <>
       <ListScreen
         // A new key returns the list to its top.
-        key={JSON.stringify(workoutFilter)}
+        key={JSON.stringify(filter)}
         kind="tab"
         title={t('tabs.HistoryTab')}
-        actions={
-          <>
-            <IconButton
-              icon="trophy-outline"
-              label={t('records.title')}
-              variant="onDark"
-              onPress={openRecords}
-            />
-            <IconButton
-              icon="tune-variant"
-              label={t('history.filter')}
-              variant="onDark"
-              onPress={() => setIsFilterOpen(true)}
-            />
-          </>
-        }
+        actions={<HistoryActions onOpenFilter={() => setIsFilterOpen(true)} />}
         onRefresh={refreshAll}
         data={weeks}
         keyExtractor={week => week.firstDate}
         renderItem={({item, index}) => (
           <Column gap={SIZES.cardMargin}>
             <WorkoutWeekCard week={item} isComplete={!hasNextPage || index < weeks.length - 1} />
-            {index === 0 && !isFiltered && <WeeklyZonesCard />}
+            {index === 0 && !isNarrowed && <WeeklyZonesCard />}
           </Column>
         )}
         initialNumToRender={3}
         windowSize={7}
         onEndReached={() => hasNextPage && fetchNextPage({cancelRefetch: false})}
-        ListHeaderComponent={isFiltered || weeks.length > 0 ? header : null}
+        ListHeaderComponent={header}
         ListEmptyComponent={
           <QueryBoundary query={weeksQuery} skeleton={<ListSkeleton />}>
-            {() =>
-              isFiltered ? (
-                <NoMatchesState onClear={() => setFilter({})} />
-              ) : (
-                <InitialDownloadBoundary skeleton={<ListSkeleton />}>
+            {() => (
+              <InitialDownloadBoundary skeleton={<ListSkeleton />}>
+                {isNarrowed ? (
+                  <NoMatchesState isFiltered={isFiltered} onClear={showAllWorkouts} />
+                ) : (
                   <NoWorkoutsState />
-                </InitialDownloadBoundary>
-              )
-            }
+                )}
+              </InitialDownloadBoundary>
+            )}
           </QueryBoundary>
         }
       />

@@ -3,12 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/Layout';
 import {QueryBoundary} from '../../components/QueryBoundary';
-import {SegmentedControl} from '../../components/SegmentedControl';
 import {CardSkeleton} from '../../components/Skeleton';
 import {StatValue} from '../../components/StatValue';
 import {
-  getPeriodRange,
-  HISTORY_PERIODS,
+  getAllTimeRange,
   type HistoryPeriod,
   sumTotals,
   type Totals,
@@ -18,6 +16,8 @@ import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
 import {useRangeTotalsQuery} from '../../queries/history';
 import {formatDistance, formatHoursAndMinutes, formatNumber} from '../../utils/format';
+import {MonthCalendar} from './MonthCalendar';
+import {PeriodControls} from './PeriodControls';
 import {TotalsChart} from './TotalsChart';
 
 /** From this distance on, a decimal would not fit the column. */
@@ -25,8 +25,13 @@ const MIN_WHOLE_DISTANCE_M = 100_000;
 
 interface TotalsCardProps {
   filter: WorkoutFilter;
-  period: HistoryPeriod;
+  /** Null while the user's own dates apply. */
+  period: HistoryPeriod | null;
+  firstWorkoutDate: string;
+  /** Only the numbers, so that search results stay in view. */
+  isCompact: boolean;
   onPeriodChange(period: HistoryPeriod): void;
+  onDaySelect(date: string): void;
 }
 
 function TotalStats({distanceM, movingS, workoutCount}: Totals) {
@@ -45,29 +50,35 @@ function TotalStats({distanceM, movingS, workoutCount}: Totals) {
   );
 }
 
-/** The totals of the filter's date range, or else of the chosen period. */
-export function TotalsCard({filter, period, onPeriodChange}: TotalsCardProps) {
-  const {t} = useTranslation();
+export function TotalsCard({
+  filter,
+  period,
+  firstWorkoutDate,
+  isCompact,
+  onPeriodChange,
+  onDaySelect,
+}: TotalsCardProps) {
   const today = useToday();
-  const dateRange = filter.dateRange ?? getPeriodRange(period, today);
-  const totalsQuery = useRangeTotalsQuery({...filter, dateRange});
+  const chartRange = filter.dateRange ?? getAllTimeRange(firstWorkoutDate, today);
+  const totalsQuery = useRangeTotalsQuery(filter, chartRange);
+  const hasChart = !isCompact && chartRange.firstDate !== chartRange.lastDate;
   return (
     <QueryBoundary query={totalsQuery} skeleton={<CardSkeleton />}>
       {totals => (
         <Card>
-          {!filter.dateRange && (
-            <SegmentedControl
-              label={t('history.period')}
-              options={HISTORY_PERIODS.map(value => ({
-                value,
-                label: t(`history.periods.${value}`),
-              }))}
-              value={period}
+          {period && !isCompact && (
+            <PeriodControls
+              period={period}
+              firstWorkoutDate={firstWorkoutDate}
               onChange={onPeriodChange}
             />
           )}
           <TotalStats {...sumTotals(totals.days)} />
-          <TotalsChart {...totals} />
+          {period?.unit === 'month' ? (
+            <MonthCalendar days={totals.days} dateRange={chartRange} onDaySelect={onDaySelect} />
+          ) : (
+            hasChart && <TotalsChart {...totals} />
+          )}
         </Card>
       )}
     </QueryBoundary>

@@ -1,36 +1,44 @@
-import {maxBy} from 'lodash';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 
-import {AppText} from '../../components/AppText';
-import {type Bar, BarChart} from '../../components/charts/BarChart';
-import {Column} from '../../components/Layout';
-import {type BucketUnit, buildBuckets, selectBucketUnit, type Totals} from '../../domain/history';
+import {type AxisBar, AxisBarChart} from '../../components/charts/AxisBarChart';
+import {
+  type BucketUnit,
+  buildBuckets,
+  type DateRange,
+  selectBucketUnit,
+} from '../../domain/history';
 import {METERS_PER_DISTANCE_UNIT} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
 import type {RangeTotals} from '../../queries/history';
-import {DATE_FORMATS} from '../../utils/dateFormats';
-import {formatNumber} from '../../utils/format';
+import {DATE_FORMATS, formatDateRange} from '../../utils/dateFormats';
+import {formatDistance, formatHoursAndMinutes, formatNumber} from '../../utils/format';
 
-/** With more bars than this, only some of them have room for a label. */
-const MAX_LABELLED_BAR_COUNT = 7;
-const SPARSE_LABEL_COUNT = 4;
-const LABEL_FORMATS: Record<BucketUnit, string> = {
-  day: DATE_FORMATS.dayAndMonth,
-  week: DATE_FORMATS.dayAndMonth,
-  month: DATE_FORMATS.shortMonth,
-  year: 'YYYY',
-};
+const WEEK_DAY_COUNT = 7;
+const LABEL_COUNT = 3;
+const BUCKET_FORMATS = {month: DATE_FORMATS.shortMonthAndYear, year: 'YYYY'};
 
-function formatAxisLabel(date: string, unit: BucketUnit, index: number, barCount: number): string {
-  if (unit === 'day' && barCount <= MAX_LABELLED_BAR_COUNT) {
-    return moment(date).format(DATE_FORMATS.shortWeekday);
+function formatAxisLabel(
+  buckets: DateRange[],
+  index: number,
+  unit: BucketUnit,
+  today: string,
+): string {
+  const date = moment(buckets[index]!.firstDate);
+  if (unit === 'day' && buckets.length <= WEEK_DAY_COUNT) {
+    return date.format(DATE_FORMATS.shortWeekday);
   }
-  const step = Math.ceil(barCount / SPARSE_LABEL_COUNT);
-  return index % step === Math.floor((step - 1) / 2)
-    ? moment(date).format(LABEL_FORMATS[unit])
-    : '';
+  const step = Math.ceil(buckets.length / LABEL_COUNT);
+  if (index % step !== Math.floor((step - 1) / 2)) {
+    return '';
+  }
+  if (unit === 'day' || unit === 'week') {
+    return date.format(
+      date.isSame(today, 'year') ? DATE_FORMATS.dayAndMonth : DATE_FORMATS.fullDate,
+    );
+  }
+  return date.format(BUCKET_FORMATS[unit]);
 }
 
 /** Distance per bucket, or minutes when the workouts have no distance. */
@@ -38,35 +46,37 @@ export function TotalsChart({days, dateRange}: RangeTotals) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const today = useToday();
-  const bucketUnit = selectBucketUnit(dateRange);
+  const unit = selectBucketUnit(dateRange);
   const buckets = buildBuckets(days, dateRange);
   const isDuration = days.length > 0 && days.every(day => day.distanceM === 0);
-  const getValue = ({distanceM, movingS}: Totals): number =>
-    isDuration ? movingS / 60 : distanceM / METERS_PER_DISTANCE_UNIT[units];
-  const highestBucket = maxBy(buckets, getValue);
 
-  const bars = buckets.map((bucket, index): Bar => {
-    const value = getValue(bucket);
-    const isCurrent = bucket.firstDate <= today && today <= bucket.lastDate;
-    const hasValueLabel = buckets.length <= MAX_LABELLED_BAR_COUNT || bucket === highestBucket;
-    const fractionDigits = isDuration || value >= 100 ? 0 : 1;
+  const bars = buckets.map((bucket, index): AxisBar => {
+    const {firstDate, distanceM, movingS} = bucket;
+    const dates =
+      unit === 'day' || unit === 'week'
+        ? formatDateRange(bucket, today)
+        : moment(firstDate).format(BUCKET_FORMATS[unit]);
+    const amount = isDuration
+      ? formatHoursAndMinutes(movingS)
+      : formatDistance(distanceM, units, 1).text;
     return {
-      value,
-      color: isCurrent ? 'primary' : 'chartMuted',
-      label: formatAxisLabel(bucket.firstDate, bucketUnit, index, buckets.length),
-      valueLabel: value > 0 && hasValueLabel ? formatNumber(value, fractionDigits) : undefined,
+      value: isDuration ? movingS / 60 : distanceM / METERS_PER_DISTANCE_UNIT[units],
+      color: 'primary',
+      label: formatAxisLabel(buckets, index, unit, today),
+      description: `${dates}: ${amount}`,
     };
   });
-  const description = t(`history.chart.${bucketUnit}`, {
+  const caption = t(`history.chart.${unit}`, {
     unit: t(`history.chartUnit.${isDuration ? 'duration' : units}`),
   });
-
   return (
-    <Column gap={2}>
-      <BarChart accessibilityLabel={description} bars={bars} height={72} />
-      <AppText aria-hidden variant="caption" color="textMuted" align="center">
-        {description}
-      </AppText>
-    </Column>
+    <AxisBarChart
+      // A new key clears the selected bar.
+      key={dateRange.firstDate + dateRange.lastDate}
+      caption={caption}
+      bars={bars}
+      height={112}
+      formatTick={formatNumber}
+    />
   );
 }

@@ -6,6 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {List} from '../../components/ListRow';
 import {WorkoutRow} from '../../components/workout/WorkoutRow';
+import {addDays} from '../../domain/dates';
 import type {WorkoutWeek} from '../../domain/history';
 import type {Units} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
@@ -31,7 +32,10 @@ export const WorkoutWeekCard = memo(function WeekCard({week, isComplete}: Workou
   const {units} = useAthlete();
   const today = useToday();
   const ageWeeks = moment(today).startOf('isoWeek').diff(week.firstDate, 'weeks');
-  const relativeTitle = [t('history.thisWeek'), t('history.lastWeek')][ageWeeks];
+  const isWholeWeek = addDays(week.firstDate, 6) === week.lastDate;
+  const relativeTitle = isWholeWeek
+    ? [t('history.thisWeek'), t('history.lastWeek')][ageWeeks]
+    : undefined;
   return (
     <Card
       title={relativeTitle ?? formatDateRange(week, today)}

@@ -20,6 +20,7 @@ import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useRecentWorkoutsQuery} from '../../queries/workouts';
 import {LatestTipCard} from './LatestTipCard';
 import {NotificationBell} from './NotificationBell';
+import {ProgressLinkCard} from './ProgressLinkCard';
 import {TodayCard} from './TodayCard';
 import {WeekCard} from './WeekCard';
 
@@ -68,6 +69,7 @@ export function HomeScreen() {
       {!workoutsQuery.isPending && <TodayCard isHistoryEmpty={isEmpty} />}
       <EmailReminder />
       <LatestTipCard />
+      <ProgressLinkCard />
       <QueryBoundary query={workoutsQuery} skeleton={<ListSkeleton />}>
         {workouts =>
           workouts.length > 0 ? (

@@ -1,4 +1,4 @@
-import {range, sumBy, uniq} from 'lodash';
+import {sumBy, uniq} from 'lodash';
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -7,34 +7,21 @@ import {Calendar} from 'react-native-calendars';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {Column, Row} from '../../components/Layout';
+import {Row} from '../../components/Layout';
 import {Pager} from '../../components/Pager';
 import {useSessionColors} from '../../components/plans/useSessionColors';
+import {WeekdayNames} from '../../components/WeekdayNames';
 import {ISO_DATE_FORMAT} from '../../domain/dates';
 import {getSessionDistanceM, isSkipped, type Plan, type PlanSession} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
-import {DATE_FORMATS, formatWeekday} from '../../utils/dateFormats';
+import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatDistance} from '../../utils/format';
 import {formatSessionKind} from '../../utils/sessionText';
 import {CalendarDay} from './CalendarDay';
 
 const MONDAY = 1;
 const CALENDAR_THEME = {calendarBackground: 'transparent'};
-
-function WeekdayNames() {
-  return (
-    <Row aria-hidden>
-      {range(7).map(weekday => (
-        <Column key={weekday} flex={1} align="center">
-          <AppText variant="captionStrong" color="textMuted" maxFontSizeMultiplier={1.2}>
-            {formatWeekday(weekday)}
-          </AppText>
-        </Column>
-      ))}
-    </Row>
-  );
-}
 
 function Legend({sessions}: {sessions: PlanSession[]}) {
   const sessionColors = useSessionColors();

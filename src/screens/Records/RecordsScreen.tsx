@@ -1,88 +1,51 @@
 import {useNavigation} from '@react-navigation/native';
+import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
-import {HalfPills} from '../../components/HalfPills';
-import {IconBadge} from '../../components/Icon';
-import {Column} from '../../components/Layout';
-import {List, ListRow} from '../../components/ListRow';
+import {PredictionTiles} from '../../components/progress/PredictionTiles';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
-import {ListSkeleton} from '../../components/Skeleton';
-import {RowMetrics} from '../../components/workout/WorkoutRow';
+import {CardSkeleton} from '../../components/Skeleton';
+import {StatTiles} from '../../components/StatTiles';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
-import {useToday} from '../../hooks/useToday';
+import {useProgressQuery} from '../../queries/progress';
 import {useRecordsQuery} from '../../queries/records';
 import type {Records} from '../../services/api/records.api';
-import {formatRelativeDate} from '../../utils/dateFormats';
-import {
-  formatDistance,
-  formatDuration,
-  formatHoursAndMinutes,
-  formatPace,
-} from '../../utils/format';
+import {DATE_FORMATS} from '../../utils/dateFormats';
+import {formatDistance, formatDuration} from '../../utils/format';
 
-function RecordRow({record}: {record: Records['records'][number]}) {
+function BestEffortsCard({records}: Pick<Records, 'records'>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {units} = useAthlete();
-  const {kind, distanceM, durationS, workoutId} = record;
-  const date = formatRelativeDate(record.localDate, useToday());
-  const result =
-    kind === 'longest' ? formatDistance(distanceM, units).text : formatDuration(durationS);
+  const tiles = records.map(({kind, distanceM, durationS, localDate, workoutId}) => ({
+    label: t(`records.name.${kind}`),
+    value: kind === 'longest' ? formatDistance(distanceM, units).text : formatDuration(durationS),
+    detail: moment(localDate).format(DATE_FORMATS.fullDate),
+    onPress: () => navigation.navigate('WorkoutDetail', {workoutId}),
+  }));
   return (
-    <ListRow
-      title={t(`records.name.${kind}`)}
-      subtitle={`${date} · ${record.workoutTitle}`}
-      leading={<IconBadge name="trophy" color="warningText" background="warningTint" />}
-      trailing={
-        <RowMetrics primary={result} secondary={formatPace(distanceM / durationS, units).text} />
-      }
-      onPress={() => navigation.navigate('WorkoutDetail', {workoutId})}
-    />
+    <Card title={t('records.bestEfforts')} caption={t('records.allTime')}>
+      <StatTiles tiles={tiles} minWidth="48%" />
+    </Card>
   );
-}
-
-function PredictionPills({prediction}: {prediction: Records['predictions'][number]}) {
-  const {t} = useTranslation();
-  const {units} = useAthlete();
-  const {raceDistance, distanceM, durationS, maxDurationS} = prediction;
-  const pace = formatPace(distanceM / durationS, units);
-  const right = maxDurationS
-    ? {
-        label: t('common.range', {
-          from: pace.value,
-          to: formatPace(distanceM / maxDurationS, units).text,
-        }),
-        value: t('common.range', {
-          from: formatHoursAndMinutes(durationS),
-          to: formatHoursAndMinutes(maxDurationS),
-        }),
-      }
-    : {label: pace.text, value: formatDuration(durationS)};
-  const left = {
-    label: formatDistance(distanceM, units, 1).text,
-    value: t(`records.name.${raceDistance}`),
-  };
-  return <HalfPills left={left} right={right} />;
 }
 
 function PredictionsCard({predictions}: Pick<Records, 'predictions'>) {
   const {t} = useTranslation();
+  const isLowerBound = useProgressQuery().data?.fitness?.isLowerBound;
+  const hintKey = isLowerBound ? 'fitness.lowerBoundHint' : 'records.predictionsHint';
   return (
     <Card title={t('records.predictions')}>
-      <Column gap={8}>
-        {predictions.map(prediction => (
-          <PredictionPills key={prediction.raceDistance} prediction={prediction} />
-        ))}
-        <AppText variant="caption" color="textMuted">
-          {t(predictions.length > 0 ? 'records.predictionsHint' : 'records.noPredictions')}
-        </AppText>
-      </Column>
+      {predictions.length > 0 && <PredictionTiles predictions={predictions} hasPaces />}
+      <AppText variant="caption" color="textMuted">
+        {t(predictions.length > 0 ? hintKey : 'records.noPredictions')}
+      </AppText>
     </Card>
   );
 }
@@ -103,13 +66,7 @@ function RecordCards({records, predictions}: Records) {
   }
   return (
     <>
-      <Card title={t('records.bestEfforts')} caption={t('records.allTime')}>
-        <List>
-          {records.map(record => (
-            <RecordRow key={record.kind} record={record} />
-          ))}
-        </List>
-      </Card>
+      <BestEffortsCard records={records} />
       <PredictionsCard predictions={predictions} />
     </>
   );
@@ -121,7 +78,7 @@ export function RecordsScreen() {
   const refreshAll = useRefreshAll();
   return (
     <Screen title={t('records.title')} onRefresh={refreshAll}>
-      <QueryBoundary query={recordsQuery} skeleton={<ListSkeleton rowCount={5} />}>
+      <QueryBoundary query={recordsQuery} skeleton={<CardSkeleton height={320} />}>
         {records => <RecordCards {...records} />}
       </QueryBoundary>
     </Screen>

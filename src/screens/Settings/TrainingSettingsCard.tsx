@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 
 import {Card} from '../../components/Card';
 import {formatCueInterval} from '../../components/CueIntervalPicker';
+import {DistanceGoalSheet} from '../../components/DistanceGoalSheet';
 import {List, ListRow} from '../../components/ListRow';
 import {UnitsField} from '../../components/profile/UnitsField';
 import {Tag} from '../../components/Tag';
-import {WeeklyGoalSheet} from '../../components/WeeklyGoalSheet';
 import {useAthlete, useVoiceSettings} from '../../hooks/useAthlete';
 import {usePremium, usePremiumAction} from '../../hooks/usePremium';
 import {useUpdateUser} from '../../queries/users';
@@ -31,7 +31,7 @@ export function TrainingSettingsCard() {
       <List>
         <ListRow
           icon="flag-checkered"
-          title={t('weeklyGoal.title')}
+          title={t('distanceGoal.week.title')}
           subtitle={
             weeklyGoalM ? formatShortDistance(weeklyGoalM, units).text : t('settings.noGoal')
           }
@@ -50,7 +50,11 @@ export function TrainingSettingsCard() {
           onPress={openZones}
         />
       </List>
-      <WeeklyGoalSheet isVisible={isGoalSheetOpen} onClose={() => setIsGoalSheetOpen(false)} />
+      <DistanceGoalSheet
+        period="week"
+        isVisible={isGoalSheetOpen}
+        onClose={() => setIsGoalSheetOpen(false)}
+      />
     </Card>
   );
 }

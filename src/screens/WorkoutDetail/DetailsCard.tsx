@@ -9,14 +9,20 @@ import {useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
 import {isRun} from '../../domain/activityCatalog';
 import {getLocalStart, type Workout} from '../../domain/workout';
+import {useProgressQuery} from '../../queries/progress';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatDuration} from '../../utils/format';
+import {RaceRow} from './RaceRow';
 
 export function DetailsCard({workout}: {workout: Workout}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {workouts} = useServices();
   const {id, notes, effort, durationS, trim} = workout;
+  const estimatedEffort = useProgressQuery().data?.estimatedEfforts[id];
+  const unratedTitle = estimatedEffort
+    ? t('load.estimatedEffort', {effort: estimatedEffort})
+    : t('workoutDetail.unrated');
 
   function undoTrim(): void {
     workouts.updateWorkout(id, {trim: null}).catch(showErrorToast);
@@ -31,9 +37,10 @@ export function DetailsCard({workout}: {workout: Workout}) {
       }}>
       {notes ? <AppText selectable>{notes}</AppText> : null}
       <List>
+        {isRun(workout.activityTypeId) && <RaceRow workout={workout} />}
         <ListRow
           icon="gauge"
-          title={effort ? t('effort.value', {effort}) : t('workoutDetail.unrated')}
+          title={effort ? t('effort.value', {effort}) : unratedTitle}
           subtitle={t('workoutDetail.ownerOnly')}
         />
         <ListRow

@@ -4,8 +4,12 @@ import {Animated} from 'react-native';
 
 import {Row} from '../../components/Layout';
 import {Tag} from '../../components/Tag';
+import {isRun} from '../../domain/activityCatalog';
+import {useAthlete} from '../../hooks/useAthlete';
 import {useReducedMotion} from '../../hooks/useReducedMotion';
 import {useRecordsQuery} from '../../queries/records';
+import {useWorkoutQuery} from '../../queries/workouts';
+import {formatRaceResult} from '../../utils/progressText';
 
 function RecordBadge({label}: {label: string}) {
   const isReducedMotion = useReducedMotion();
@@ -23,13 +27,22 @@ function RecordBadge({label}: {label: string}) {
   );
 }
 
-/** The personal records that a workout holds. */
+/** A workout's race result, and the personal records that it holds. */
 export function RecordBadges({workoutId}: {workoutId: string}) {
   const {t} = useTranslation();
   const records = useRecordsQuery().data?.records.filter(record => record.workoutId === workoutId);
-  return records?.length ? (
+  const {units} = useAthlete();
+  const workout = useWorkoutQuery(workoutId).data;
+  const race = workout && isRun(workout.activityTypeId) && workout.race;
+  return race || records?.length ? (
     <Row isWrapping gap={6}>
-      {records.map(({kind}) => (
+      {race && (
+        <Tag
+          icon="flag-checkered"
+          label={t('race.badge', {result: formatRaceResult(race, units)})}
+        />
+      )}
+      {records?.map(({kind}) => (
         <RecordBadge key={kind} label={t(`records.badge.${kind}`)} />
       ))}
     </Row>

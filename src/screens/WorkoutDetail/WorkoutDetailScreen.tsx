@@ -13,7 +13,9 @@ import {GoalResultCard} from './GoalResultCard';
 import {GuessedSportCard} from './GuessedSportCard';
 import {IconLayout} from './IconLayout';
 import {MapLayout} from './MapLayout';
+import {MilestoneCard} from './MilestoneCard';
 import {RunningFormCard} from './RunningFormCard';
+import {SameCourseCard} from './SameCourseCard';
 import {SplitsCard} from './SplitsCard';
 import {SummaryCard} from './SummaryCard';
 import {PartialTrackNotice, SuggestedTrimNotice} from './TrackNotices';
@@ -27,6 +29,7 @@ import {WorkoutZonesCard} from './WorkoutZonesCard';
 const UpperCards = memo(function UpperCardGroup({workout}: {workout: Workout}) {
   return (
     <>
+      <MilestoneCard workout={workout} />
       <SummaryCard workout={workout} />
       <GuessedSportCard workout={workout} />
       <SuggestedTrimNotice workout={workout} />
@@ -38,6 +41,7 @@ const UpperCards = memo(function UpperCardGroup({workout}: {workout: Workout}) {
 const LowerCards = memo(function LowerCardGroup({workout}: {workout: Workout}) {
   return (
     <>
+      <SameCourseCard workout={workout} />
       <WorkoutZonesCard workout={workout} />
       <WorkoutShoeCard workout={workout} />
       <RunningFormCard workout={workout} />

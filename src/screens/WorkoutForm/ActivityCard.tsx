@@ -1,16 +1,15 @@
 import moment from 'moment';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 
 import {ActivityPicker} from '../../components/activity/ActivityPicker';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {DateField} from '../../components/form/DateField';
+import {DurationField} from '../../components/form/DurationField';
 import {Field, useFieldStyles} from '../../components/form/Field';
 import {TextField} from '../../components/form/TextField';
 import {getActivityIcon, Icon} from '../../components/Icon';
-import {Row} from '../../components/Layout';
 import {List, SwitchRow} from '../../components/ListRow';
 import {Touchable} from '../../components/Touchable';
 import {useAdapters} from '../../core/contexts';
@@ -21,13 +20,10 @@ import type {Form} from '../../hooks/useForm';
 import {getDistanceUnit} from '../../utils/format';
 import {
   changeActivityType,
-  type DurationInput,
   parseStart,
   updateDefaultValues,
   type WorkoutFormValues,
 } from './workoutForm';
-
-const DURATION_PARTS: (keyof DurationInput)[] = ['hours', 'minutes', 'seconds'];
 
 interface FormProps {
   form: Form<WorkoutFormValues>;
@@ -74,30 +70,12 @@ function MetricFields({form}: FormProps) {
   const {units} = useAthlete();
   return (
     <>
-      <Field label={t('workoutForm.duration')} error={form.getFieldError('duration')}>
-        <Row gap={6}>
-          {DURATION_PARTS.map(part => (
-            <TextField
-              key={part}
-              label={t(`workoutForm.durationParts.${part}.label`)}
-              unit={t(`workoutForm.durationParts.${part}.unit`)}
-              isLabelHidden
-              placeholder="0"
-              inputMode="numeric"
-              value={form.values.duration[part]}
-              onChangeText={text =>
-                form.setValues(
-                  updateDefaultValues({
-                    ...form.values,
-                    duration: {...form.values.duration, [part]: text},
-                  }),
-                )
-              }
-              style={part === 'minutes' ? styles.widePart : styles.part}
-            />
-          ))}
-        </Row>
-      </Field>
+      <DurationField
+        label={t('workoutForm.duration')}
+        value={form.values.duration}
+        error={form.getFieldError('duration')}
+        onChange={duration => form.setValues(updateDefaultValues({...form.values, duration}))}
+      />
       {hasDistance(form.values.activityTypeId) && (
         <TextField
           {...form.bindTextField('distance')}
@@ -172,8 +150,3 @@ export function ActivityCard({form, hasStartField, hasMetricFields}: ActivityCar
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  part: {flex: 4},
-  widePart: {flex: 5},
-});

@@ -1,5 +1,5 @@
 /** The values and rules that manual entry and editing share. */
-import {mapValues, omit, omitBy, pick} from 'lodash';
+import {omit, omitBy, pick} from 'lodash';
 import moment from 'moment';
 import {type AnyObjectSchema, mixed, number, string} from 'yup';
 
@@ -10,13 +10,8 @@ import {
 import {i18n} from '../../core/i18n';
 import {hasDistance} from '../../domain/activityCatalog';
 import {parseOptionalNumber} from '../../domain/numberInput';
-import {SECONDS_PER_HOUR, type Units} from '../../domain/units';
-import {
-  isCalculated,
-  MAX_WORKOUT_DURATION_S,
-  MIN_WORKOUT_DURATION_S,
-  type WorkoutFields,
-} from '../../domain/workout';
+import {type Units} from '../../domain/units';
+import {isCalculated, MAX_WORKOUT_DURATION_S, type WorkoutFields} from '../../domain/workout';
 import type {WorkoutEdit} from '../../domain/workoutEdit';
 import {
   buildDistanceSchema,
@@ -24,7 +19,13 @@ import {
   formatDistanceInput,
   parseDistanceInput,
 } from '../../utils/distanceInput';
-import {getDistanceUnit, splitDuration} from '../../utils/format';
+import {
+  type DurationInput,
+  findDurationError,
+  formatDurationInput,
+  parseDurationInput,
+} from '../../utils/durationInput';
+import {getDistanceUnit} from '../../utils/format';
 import {buildNumberSchema, formatNumberInput} from '../../utils/validation';
 import {buildWorkoutTitle} from '../../utils/workoutTitle';
 
@@ -39,8 +40,6 @@ const DETAIL_FIELDS = [
   'shoeId',
 ] as const;
 
-export type DurationInput = Record<'hours' | 'minutes' | 'seconds', string>;
-
 export interface WorkoutFormValues extends WorkoutDetailsValues {
   activityTypeId: number;
   startAtMs: number;
@@ -53,25 +52,6 @@ export interface WorkoutFormValues extends WorkoutDetailsValues {
   distance: string;
   /** Empty for the estimate. */
   calories: string;
-}
-
-export function parseDurationInput({hours, minutes, seconds}: Partial<DurationInput>): number {
-  const parsePart = (text = ''): number => parseOptionalNumber(text) ?? 0;
-  return Math.round(
-    parsePart(hours) * SECONDS_PER_HOUR + parsePart(minutes) * 60 + parsePart(seconds),
-  );
-}
-
-/** Formik passes an empty text to the schema as undefined. */
-function findDurationError(input: Partial<DurationInput> = {}, originalS?: number): string | null {
-  if (Object.values(input).some(text => text?.trim() && parseOptionalNumber(text) === null)) {
-    return i18n.t('validation.number');
-  }
-  const durationS = parseDurationInput(input);
-  if (durationS < MIN_WORKOUT_DURATION_S && durationS !== originalS) {
-    return i18n.t('errorCodes.duration_too_short');
-  }
-  return durationS > MAX_WORKOUT_DURATION_S ? i18n.t('workoutForm.durationTooLong') : null;
 }
 
 /** A recording may be outside the limits of manual entry, so the values of `original` pass. */
@@ -111,7 +91,7 @@ export function convertWorkoutToValues(workout: WorkoutFields, units: Units): Wo
     startAtMs: Date.parse(workout.startAt),
     utcOffsetMin: workout.utcOffsetMin,
     defaultEndAtMs: null,
-    duration: mapValues(splitDuration(workout.movingS), part => formatNumberInput(part || null)),
+    duration: formatDurationInput(workout.movingS),
     distance: formatDistanceInput(distanceM, getDistanceUnit(workout.activityTypeId, units)),
     calories: isCalculated(workout, 'calories') ? '' : formatNumberInput(workout.calories),
   };

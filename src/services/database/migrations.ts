@@ -62,4 +62,15 @@ export const MIGRATIONS: string[][] = [
     // The next sync downloads every summary again, with its origins and edit times.
     `UPDATE key_values SET value = json_set(value, '$.revision', 0) WHERE key = 'syncCursor'`,
   ],
+  [
+    'ALTER TABLE workouts ADD COLUMN search_text TEXT',
+    'CREATE INDEX workouts_without_search_text ON workouts (id) WHERE search_text IS NULL',
+    // These hold every column that a search or a total reads, so neither loads a whole row.
+    'DROP INDEX workouts_by_start',
+    `CREATE INDEX workouts_by_start ON workouts
+      (start_at_ms, id, search_text, activity_type_id, distance_m)`,
+    'DROP INDEX workouts_by_local_date',
+    `CREATE INDEX workouts_by_local_date ON workouts
+      (local_date, activity_type_id, distance_m, moving_s, elev_gain_m, search_text)`,
+  ],
 ];

@@ -37,6 +37,8 @@ export const workouts = sqliteTable('workouts', {
   pendingEdits: text({mode: 'json'}).$type<PendingEdits>(),
   /** Null until the server has sent the workout. */
   serverState: text({mode: 'json'}).$type<ServerState>(),
+  /** The title and notes without case and accents. Null until `prepareSearch` fills it. */
+  searchText: text(),
 });
 
 export const tracks = sqliteTable('tracks', {

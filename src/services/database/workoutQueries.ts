@@ -8,6 +8,7 @@ import type {Workout} from '../../domain/workout';
 import type {QueryRunner} from './database';
 import {tombstones, tracks, type WorkoutRow, workouts} from './schema';
 import {convertRowToWorkout} from './workoutRows';
+import {buildSearchCondition} from './workoutSearch';
 
 export type WorkoutCursor = Pick<Workout, 'startAt' | 'id'>;
 
@@ -71,10 +72,15 @@ export async function listIdsWithoutRecords(
   return [...deletions.map(row => row.workoutId), ...excludedRows.map(row => row.id)];
 }
 
-function buildFilterCondition({activityTypeIds, dateRange}: WorkoutFilter): SQL | undefined {
+function buildFilterCondition({
+  activityTypeIds,
+  dateRange,
+  searchText = '',
+}: WorkoutFilter): SQL | undefined {
   return and(
     activityTypeIds && inArray(workouts.activityTypeId, activityTypeIds),
     dateRange && between(workouts.localDate, dateRange.firstDate, dateRange.lastDate),
+    buildSearchCondition(searchText),
   );
 }
 
@@ -109,9 +115,11 @@ export async function listWorkoutsBetween(
   return rows.map(convertRowToWorkout);
 }
 
+/** With `isByMonth`, one of a month's dates carries the totals of all of them. */
 export async function listDayTotals(
   queryRunner: QueryRunner,
   filter: WorkoutFilter,
+  {isByMonth = false} = {},
 ): Promise<DayTotals[]> {
   return queryRunner
     .select({
@@ -123,7 +131,7 @@ export async function listDayTotals(
     })
     .from(workouts)
     .where(buildFilterCondition(filter))
-    .groupBy(workouts.localDate);
+    .groupBy(isByMonth ? sql`substr(${workouts.localDate}, 1, 7)` : workouts.localDate);
 }
 
 /** The most recently used type first. */

@@ -1,4 +1,5 @@
 import {ISO_DATE_FORMAT} from '../../domain/dates';
+import {splitIntoTerms} from '../../domain/searchTerms';
 import {getLocalStart, type Workout, type WorkoutFields} from '../../domain/workout';
 import type {WorkoutRow} from './schema';
 
@@ -12,6 +13,10 @@ type SyncColumn =
   | 'serverState'
   | 'fieldErrors';
 
+export function buildSearchText({title, notes}: WorkoutFields): string {
+  return splitIntoTerms(`${title} ${notes}`).join(' ');
+}
+
 export function buildFieldColumns(fields: WorkoutFields): Omit<WorkoutRow, SyncColumn> {
   return {
     fields,
@@ -22,6 +27,7 @@ export function buildFieldColumns(fields: WorkoutFields): Omit<WorkoutRow, SyncC
     distanceM: fields.distanceM,
     elevGainM: fields.elevGainM,
     calories: fields.calories,
+    searchText: buildSearchText(fields),
   };
 }
 

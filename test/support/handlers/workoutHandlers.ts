@@ -81,6 +81,13 @@ export function registerWorkoutHandlers(server: InMemoryServer) {
   server.setHandler('GET /workouts/newest', () =>
     orderBy([...server.workouts.values()], 'startAt', 'desc').slice(0, NEWEST_PAGE_SIZE),
   );
+  server.setHandler('GET /progress', () => ({
+    fitness: null,
+    steadySpeed: {referenceHr: null, runCount: 0, weeks: [], trends: []},
+    yearBests: [],
+    estimatedEfforts: {},
+  }));
+  server.setHandler('GET /progress/map', () => ({workoutIds: []}));
   server.setHandler('GET /workouts/:workoutId/track', ({pathParams}) =>
     server.tracks.get(pathParams.workoutId),
   );

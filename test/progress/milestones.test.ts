@@ -1,0 +1,52 @@
+import {assessGoal} from '../../src/domain/progress/distanceGoals';
+import {calculateStreak, getWeekIndex} from '../../src/domain/progress/streak';
+import {isEarned, listTrophies} from '../../src/domain/progress/trophies';
+import {compareYears} from '../../src/domain/progress/yearComparison';
+import {TODAY} from './builders';
+
+describe('a goal of 310 km on 6 May', () => {
+  it.each([
+    [42_000, 'behind', 8000],
+    [50_000, 'onTrack', 0],
+    [60_000, 'onTrack', 0],
+    [75_000, 'ahead', 15_000],
+    [310_000, 'reached', 0],
+  ])('with %d m is %s by %d m', (doneM, status, gapM) => {
+    expect(assessGoal(310_000, doneM, 'month', TODAY)).toEqual({doneM, status, gapM});
+  });
+});
+
+describe('a streak', () => {
+  const findStreak = (...dates: string[]) => calculateStreak(dates.map(getWeekIndex), TODAY);
+
+  it('lasts while this week has no workout yet', () => {
+    expect(findStreak('2026-04-20', '2026-05-03').currentCount).toBe(2);
+  });
+
+  it('ends with a week without a workout, and stays the longest', () => {
+    expect(findStreak('2026-04-19', '2026-04-20', '2026-05-04')).toEqual({
+      currentCount: 1,
+      longestCount: 2,
+      hasThisWeek: true,
+    });
+  });
+});
+
+it('earns the trophies up to the totals', () => {
+  const totals = {runCount: 30, distanceM: 170_000, elevGainM: 900};
+
+  const trophies = listTrophies(totals, 11, [{distanceM: 10_000}], 'imperial').filter(isEarned);
+
+  expect(trophies.map(({target}) => Math.round(target))).toEqual([1, 5000, 10_000, 4, 160_934]);
+});
+
+it('compares this year with the same date of a leap year', () => {
+  const days = ['2024-02-29', '2024-03-02', '2025-03-01'].map(localDate => ({
+    localDate,
+    distanceM: 5000,
+  }));
+
+  const {todayIndex, thisYearM, lastYearM} = compareYears(days, '2025-03-01');
+
+  expect([thisYearM[todayIndex], lastYearM[todayIndex]]).toEqual([5000, 5000]);
+});
