@@ -120,13 +120,13 @@ test('an interval session speaks its steps in order', async ({page}) => {
   await expect(findText(page, 'Session complete')).toBeVisible();
   expect((await listSpokenCues(page)).filter(cue => !cue.startsWith('Distance'))).toEqual([
     'Workout started.',
-    'Warm up. 1.3 kilometres at a chatting pace.',
-    'Repeat 1 of 3. 600 metres at a strong effort.',
-    'Recover. 200 metres at a slow jog.',
-    'Repeat 2 of 3. 600 metres at a strong effort.',
-    'Recover. 200 metres at a slow jog.',
-    'Repeat 3 of 3. 600 metres at a strong effort.',
-    'Cool down. 1 kilometre at a chatting pace.',
+    'Warm up. 1.5 kilometres at a chatting pace.',
+    ...[1, 2, 3, 4].flatMap(number => [
+      `Hill ${number} of 5. 200 metres strong up a hill.`,
+      'Recover. 200 metres at a slow jog.',
+    ]),
+    'Hill 5 of 5. 200 metres strong up a hill.',
+    'Cool down. 1.2 kilometres at a chatting pace.',
     'Session complete. Nice work.',
   ]);
 });

@@ -47,6 +47,7 @@ test('a new account reaches an empty Home with zero totals', async ({page}) => {
   await pressButton(page, 'Continue');
   await expect(findText(page, 'drains the battery heavily')).toBeVisible();
   await pressButton(page, 'Continue');
+  await pressButton(page, /^Just track my workouts/);
 
   await expect(findText(page, 'Record your first workout.')).toBeVisible();
   await expect(page.getByRole('button', {name: '0.0 km this week'})).toBeVisible();

@@ -27,14 +27,22 @@ import {linking} from './linking';
 import {RootStack, STACK_OPTIONS} from './RootStack';
 import {TabNavigator} from './TabNavigator';
 
-function StackContainer({children, ...props}: {children: ReactNode; linking?: typeof linking}) {
+interface StackContainerProps {
+  children: ReactNode;
+  linking?: typeof linking;
+  initialRouteName?: 'Goal';
+}
+
+function StackContainer({children, initialRouteName, ...props}: StackContainerProps) {
   const {isDark} = useTheme();
   return (
     <NavigationContainer
       {...props}
       theme={isDark ? DarkTheme : DefaultTheme}
       documentTitle={{enabled: false}}>
-      <RootStack.Navigator screenOptions={STACK_OPTIONS}>{children}</RootStack.Navigator>
+      <RootStack.Navigator initialRouteName={initialRouteName} screenOptions={STACK_OPTIONS}>
+        {children}
+      </RootStack.Navigator>
     </NavigationContainer>
   );
 }
@@ -42,7 +50,7 @@ function StackContainer({children, ...props}: {children: ReactNode; linking?: ty
 /** Each stage has its own container, so a deep link that launched the app opens after sign-in. */
 function SignedInNavigator() {
   const user = useCurrentUserQuery().data;
-  const [{hasSeenPermissions}] = usePreferences();
+  const [{hasSeenPermissions, isGoalPending}] = usePreferences();
 
   if (!user || !isProfileComplete(user)) {
     return (
@@ -60,7 +68,7 @@ function SignedInNavigator() {
   }
   return (
     <AthleteContext value={user}>
-      <StackContainer linking={linking}>
+      <StackContainer linking={linking} initialRouteName={isGoalPending ? 'Goal' : undefined}>
         <RootStack.Screen name="Tabs" component={TabNavigator} />
         <RootStack.Screen name="Permissions" component={PermissionsScreen} />
         {recordingScreens}

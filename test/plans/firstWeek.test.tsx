@@ -25,6 +25,21 @@ async function openHome(sessions: PlanSession[]) {
   return phone;
 }
 
+it("has one Start on a new user's Home", async () => {
+  await openHome([buildRunWalk({})]);
+
+  expect(screen.getAllByRole('button', {name: 'Start'})).toHaveLength(1);
+});
+
+it('counts sessions in the ring of a timed week', async () => {
+  await openHome([
+    buildRunWalk({date: '2026-05-04', status: 'done'}),
+    buildRunWalk({id: 'session-2'}),
+  ]);
+
+  expect(screen.getByText('of 2 sessions')).toBeOnTheScreen();
+});
+
 it('measures the longest run of a run-walk plan without its walking', () => {
   const plan = buildPlan({sessions: [buildRunWalk({})]});
 

@@ -11,10 +11,6 @@ from waypace.kit.errors import ConflictError
 from waypace.plans.linking import link_stored_workouts
 from waypace.plans.models import Plan
 from waypace.users.models import User
-from waypace.users.storage_quota import reserve_storage
-
-# An upper bound for a generated session's row.
-MAX_SESSION_BYTES = 4_000
 
 
 def is_adaptive(plan: Plan, user: User, now: datetime) -> bool:
@@ -39,7 +35,6 @@ async def start_plan(db_session: AsyncSession, plan: Plan) -> None:
             raise ConflictError(f"plan {previous_plan.id} is active", code="plan_already_active")
         close_plan(previous_plan)
         await db_session.flush()
-    await reserve_storage(db_session, plan.user_id, len(plan.sessions) * MAX_SESSION_BYTES)
     db_session.add(plan)
     await link_stored_workouts(db_session, plan.user_id, plan.sessions)
 

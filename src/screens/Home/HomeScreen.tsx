@@ -17,6 +17,7 @@ import type {Workout} from '../../domain/workout';
 import {useIsInitialDownload} from '../../hooks/useIsInitialDownload';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
+import {useActivePlan} from '../../queries/plans';
 import {useRecentWorkoutsQuery} from '../../queries/workouts';
 import {LatestTipCard} from './LatestTipCard';
 import {NotificationBell} from './NotificationBell';
@@ -45,12 +46,13 @@ function RecentWorkouts({workouts}: {workouts: Workout[]}) {
   );
 }
 
-/** In a short window the ring leaves no room for the illustration above Start. */
+/** A plan's card has the Start. In a short window the ring leaves no room for the illustration. */
 function FirstWorkoutCard() {
   const {t} = useTranslation();
-  return useIsShortWindow() ? (
+  const hasPlan = useActivePlan() !== null;
+  return useIsShortWindow() || hasPlan ? (
     <Card title={t('home.emptyTitle')}>
-      <StartButtons />
+      {!hasPlan && <StartButtons />}
       <AppText color="textMuted">{t('home.emptyMessage')}</AppText>
     </Card>
   ) : (

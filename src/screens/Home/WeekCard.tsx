@@ -96,6 +96,7 @@ export function WeekCard() {
         label: t('metrics.time'),
         value: isLoading ? MISSING_VALUE : formatHoursAndMinutes(sumMetric(workouts, 'movingS')),
       }}
+      {...plannedWeek?.sessionRing}
       rightStat={{
         label: t('metrics.calories'),
         value: isLoading ? MISSING_VALUE : formatNumber(sumMetric(workouts, 'calories')),

@@ -1,4 +1,5 @@
 import {sum} from 'lodash';
+import {useTranslation} from 'react-i18next';
 
 import {listWeekDates} from '../../domain/dates';
 import {getSessionDistanceM} from '../../domain/plans/plan';
@@ -9,11 +10,12 @@ interface PlannedWeek {
   targetDistanceM: number;
   distanceMByDate: Record<string, number>;
   /** Set for a week of timed sessions, whose distance is only an estimate. */
-  sessionProgress: {doneCount: number; sessionCount: number} | null;
+  sessionRing: {progress: number; value: string; caption: string} | null;
 }
 
 /** What the active plan asks for this week. Null outside it, and in a lead-in by distance. */
 export function usePlannedWeek(): PlannedWeek | null {
+  const {t} = useTranslation();
   const weekDates = listWeekDates(useToday());
   const sessions = (useActivePlan()?.sessions ?? []).filter(
     session => weekDates.includes(session.date) && session.status !== 'skipped',
@@ -27,6 +29,10 @@ export function usePlannedWeek(): PlannedWeek | null {
     return null;
   }
   const doneCount = sessions.filter(session => session.status === 'done').length;
-  const sessionProgress = isTimed ? {doneCount, sessionCount: sessions.length} : null;
-  return {targetDistanceM, distanceMByDate, sessionProgress};
+  const sessionRing = {
+    progress: doneCount / sessions.length,
+    value: String(doneCount),
+    caption: t('plans.sessionsOfWeek', {count: sessions.length}),
+  };
+  return {targetDistanceM, distanceMByDate, sessionRing: isTimed ? sessionRing : null};
 }
