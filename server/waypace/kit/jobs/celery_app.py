@@ -5,7 +5,7 @@ from waypace.kit.redis_options import REDIS_TIMEOUT_S, build_timeout_options
 
 BULK_QUEUE_NAME = "bulk"
 # A process that has passed this peak is replaced after its job, which returns the memory.
-MAX_WORKER_PROCESS_MEMORY_KIB = 250 * 1024
+MAX_WORKER_PROCESS_MEMORY_KIB = 320 * 1024
 
 
 def create_celery_app(
