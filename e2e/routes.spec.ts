@@ -102,6 +102,40 @@ test('a loop is generated and followed to its end', async ({page}) => {
   expect(await listRouteCues(page)).toEqual(['You have reached the end of the route.']);
 });
 
+test('turns are spoken offline, and Take me back retraces the run', async ({page}) => {
+  await openApp(page, await createAccount());
+  await openTab(page, 'Routes');
+  const path = decodePolyline((await generateLoop(page, '3')).polyline);
+  const turnsResponse = page.waitForResponse('**/routes/turns');
+  await pressButton(page, /^Use: .+ loop$/);
+  await turnsResponse;
+  await setOnline(page, false);
+  await startRecording(page);
+
+  await simulateRun(page, {path, distanceM: 1000, speedMps: 8});
+  await pressButton(page, 'Take me back');
+
+  await expect
+    .poll(() => listSpokenCues(page))
+    .toEqual(
+      expect.arrayContaining([
+        expect.stringMatching(/^In \d0 metres, turn (left|right)/),
+        expect.stringMatching(/^Turn around and go back the way you came/),
+      ]),
+    );
+});
+
+test('a district is found by its name', async ({page}) => {
+  await openApp(page, await createAccount());
+  await openTab(page, 'Routes');
+
+  await page.getByLabel('Search a place or route').fill('kamppi');
+  const request = page.waitForRequest(/routes\/nearby\?.*lat=60\.16/);
+  await pressButton(page, /^Kamppi/);
+
+  expect(new URL((await request).url()).searchParams.get('lng')).toMatch(/^24\.9[34]/);
+});
+
 test('leaving and rejoining a route are each spoken once', async ({page}) => {
   const [start, junction, end] = [24.9445, 24.9465, 24.9525].map(lng => ({lat: 60.1672, lng}));
   const account = await createAccount();
@@ -116,7 +150,7 @@ test('leaving and rejoining a route are each spoken once', async ({page}) => {
   await simulateRun(page, {path, distanceM: 420, speedMps: 5});
 
   expect(await listRouteCues(page)).toEqual([
-    'You have left the route.',
+    expect.stringMatching(/^You have left the route\. It is \d+ metres behind you\.$/),
     'You are back on the route.',
   ]);
 });

@@ -120,6 +120,22 @@ test('making and following a loop', async ({page}) => {
   const farPath = [60.1656, 60.165].map(lat => ({lat, lng: 24.9395}));
   await simulateRun(page, {path: farPath, distanceM: 40, speedMps: 4});
   await captureScreen(page, 'recording-off-route');
+  await pressButton(page, 'Take me back');
+  await page.getByRole('button', {name: 'Cancel way back'}).waitFor();
+  await captureScreen(page, 'recording-way-back');
+});
+
+test('places and laps', async ({page}) => {
+  await openNearbyRoutes(page, await createAccount());
+  await captureScreen(page, 'routes-nearby');
+  await page.getByLabel('Search a place or route').fill('Ka');
+  await page.getByRole('button', {name: /^Kamppi/}).waitFor();
+  await captureScreen(page, 'routes-places');
+  await pressButton(page, /^Kamppi/);
+  await captureScreen(page, 'routes-place');
+  await generateLoop(page, '14');
+  await findText(page, /laps, because/).waitFor();
+  await captureScreen(page, 'make-loop-laps');
 });
 
 test('shared route', async ({page}) => {

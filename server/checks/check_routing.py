@@ -8,15 +8,17 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated
 
+import numpy as np
 import osmium
 import polyline
 import typer
 
+from checks.turn_replays import check_turns
 from waypace.kit.settings import MapSettings
 from waypace.maps.importing.region_import import import_region
 from waypace.maps.schemas import LoopRequest, MeasuredPolyline, Waypoint
 from waypace.maps.service import find_loops, snap_waypoints
-from waypace.tracks.geo import calculate_haversine_m
+from waypace.tracks.geo import FloatArray, calculate_haversine_m
 
 MAX_LEG_ERROR = 0.1
 MIN_LEG_PASS_RATE = 0.95
@@ -79,6 +81,11 @@ def check_loops(settings: MapSettings, extract_path: Path, seed: int) -> list[bo
     return results
 
 
+def read_real_loops(directory: Path) -> list[FloatArray]:
+    loops = json.loads((directory / "loops.json").read_bytes())["loops"]
+    return [np.array(loop["geometry"]) for loop in loops]
+
+
 def report_results(label: str, results: list[bool], min_pass_rate: float) -> bool:
     is_met = sum(results) / len(results) >= min_pass_rate
     status = "met" if is_met else "MISSED"
@@ -89,7 +96,7 @@ def report_results(label: str, results: list[bool], min_pass_rate: float) -> boo
 def main(
     directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)], seed: int = 0
 ) -> None:
-    """DIRECTORY holds one .osm.pbf extract and reference-legs.json."""
+    """DIRECTORY holds one .osm.pbf extract, reference-legs.json and loops.json."""
     extract_path = next(directory.glob("*.osm.pbf"), None)
     reference_path = directory / "reference-legs.json"
     if extract_path is None or not reference_path.exists():
@@ -99,7 +106,9 @@ def main(
         import_region(settings, extract_path, list(directory.glob("*.hgt*")))
         leg_results = check_legs(settings, reference_path)
         loop_results = check_loops(settings, extract_path, seed)
+        are_turns_met = check_turns(settings, read_real_loops(directory))
     target_results = [
+        are_turns_met,
         report_results("Legs within 10% of the reference", leg_results, MIN_LEG_PASS_RATE),
         report_results("Loops within 5% that repeat under 20%", loop_results, MIN_LOOP_PASS_RATE),
     ]

@@ -1,4 +1,5 @@
 import type {Coordinate} from '../domain/geo';
+import type {DirectionArrow} from '../domain/routes/directionArrows';
 import type {MapMarker, MapPolyline} from '../platform/mapView';
 import {BRAND_COLORS} from '../theme/colors';
 
@@ -33,4 +34,19 @@ export function buildPositionMarker(coordinate: Coordinate): MapMarker {
     fillColor: BRAND_COLORS.sky,
     borderColor: BRAND_COLORS.white,
   };
+}
+
+export function buildArrowMarkers(
+  arrows: DirectionArrow[],
+  fillColor: string,
+  borderColor: string,
+): MapMarker[] {
+  return arrows.map(({coordinate, bearingDeg}) => ({
+    id: `arrow-${coordinate.lat}-${coordinate.lng}-${bearingDeg}`,
+    coordinate,
+    size: 16,
+    fillColor,
+    borderColor,
+    arrowBearingDeg: bearingDeg,
+  }));
 }

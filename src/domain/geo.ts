@@ -29,3 +29,14 @@ export function projectToMeters(
     y: (coordinate.lat - origin.lat) * METERS_PER_LATITUDE_DEGREE,
   };
 }
+
+/** The inverse of `projectToMeters`. */
+export function unprojectFromMeters(
+  {x, y}: {x: number; y: number},
+  origin: Coordinate,
+): Coordinate {
+  return {
+    lat: origin.lat + y / METERS_PER_LATITUDE_DEGREE,
+    lng: origin.lng + x / (METERS_PER_LATITUDE_DEGREE * Math.cos(origin.lat * RADIANS_PER_DEGREE)),
+  };
+}

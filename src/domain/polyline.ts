@@ -19,7 +19,7 @@ export function decodePolyline(polyline: string): Coordinate[] {
   return decode(polyline).map(([lat, lng]) => ({lat, lng}));
 }
 
-function simplifySegment<T extends Coordinate>(segment: T[], toleranceM: number): T[] {
+export function simplifySegment<T extends Coordinate>(segment: T[], toleranceM: number): T[] {
   const vertices = segment.map(point => ({...projectToMeters(point, segment[0]!), point}));
   return (simplify(vertices, toleranceM, IS_DOUGLAS_PEUCKER_ONLY) as typeof vertices).map(
     vertex => vertex.point,

@@ -24,7 +24,7 @@ export function useFollowRoute(
     const activityTypeId = usesGps ? preferredTypeId : RUN_ACTIVITY_TYPE_ID;
     const recording = recorder.store.getState();
     if (isActiveStatus(recording?.status) && recording?.gpsStatus !== 'unused') {
-      recorder.updateOptions({route}).catch(showErrorToast);
+      recorder.updateOptions({route, wayBack: null}).catch(showErrorToast);
     }
     navigation.navigate('PreRecord', {...options, activityTypeId, route}, {pop: true, merge: true});
   };

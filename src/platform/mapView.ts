@@ -20,6 +20,8 @@ export interface MapMarker {
   borderColor: string;
   /** Drawn in `borderColor`. */
   label?: string;
+  /** Draws an arrow in `borderColor`, clockwise from north, instead of a label and a border. */
+  arrowBearingDeg?: number;
   /** Makes the marker draggable. */
   onDragEnd?(coordinate: Coordinate): void;
 }

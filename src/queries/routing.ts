@@ -1,11 +1,30 @@
-import {keepPreviousData, skipToken, useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  type QueryClient,
+  skipToken,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {round} from 'lodash';
 
 import {useServices} from '../core/contexts';
 import type {Coordinate} from '../domain/geo';
+import type {RouteTurns} from '../domain/routes/turns';
 import type {SnappedRoute} from '../domain/routes/waypoints';
-import {generateLoops, snapWaypoints} from '../services/api/routes.api';
+import type {ApiClient} from '../services/api/apiClient';
+import {
+  fetchCoveredRegions,
+  fetchRouteTurns,
+  generateLoops,
+  searchPlaces,
+  snapWaypoints,
+} from '../services/api/routes.api';
 import type {Schemas} from '../services/api/schemas';
 import {LOCAL_QUERY_KEY, TRANSIENT_QUERY_OPTIONS} from './queryClient';
+
+const MIN_PLACE_TEXT_LENGTH = 2;
+/** Turns and coverage change only when the operator imports a map. */
+const MAP_STALE_TIME_MS = 3_600_000;
 
 export function useLoopsQuery(
   request: Schemas['LoopRequest'] | null,
@@ -27,5 +46,59 @@ export function useSnapQuery(waypoints: Coordinate[]): UseQueryResult<SnappedRou
     queryFn: () => snapWaypoints(api, waypoints),
     enabled: waypoints.length > 1,
     placeholderData: keepPreviousData,
+  });
+}
+
+function buildTurnsQueryKey(polyline: string | null): string[] {
+  return ['routeTurns', polyline ?? ''];
+}
+
+/** The result is persisted, so a route that was loaded once has its turns offline. */
+export function useRouteTurnsQuery(polyline: string | null): UseQueryResult<RouteTurns> {
+  const {api} = useServices();
+  return useQuery({
+    queryKey: buildTurnsQueryKey(polyline),
+    queryFn: polyline ? () => fetchRouteTurns(api, polyline) : skipToken,
+    staleTime: MAP_STALE_TIME_MS,
+  });
+}
+
+export function prefetchRouteTurns(
+  queryClient: QueryClient,
+  api: ApiClient,
+  polyline: string,
+): void {
+  queryClient.prefetchQuery({
+    queryKey: buildTurnsQueryKey(polyline),
+    queryFn: () => fetchRouteTurns(api, polyline),
+  });
+}
+
+export function findCachedRouteTurns(
+  queryClient: QueryClient,
+  polyline: string,
+): RouteTurns | undefined {
+  return queryClient.getQueryData(buildTurnsQueryKey(polyline));
+}
+
+export function usePlacesQuery(
+  text: string,
+  center: Coordinate | null,
+): UseQueryResult<Schemas['Place'][]> {
+  const {api} = useServices();
+  const query = {text, ...(center && {lat: round(center.lat, 2), lng: round(center.lng, 2)})};
+  return useQuery({
+    ...TRANSIENT_QUERY_OPTIONS,
+    queryKey: [LOCAL_QUERY_KEY, 'places', query],
+    queryFn: text.length >= MIN_PLACE_TEXT_LENGTH ? () => searchPlaces(api, query) : skipToken,
+  });
+}
+
+export function useCoveredRegionsQuery(): UseQueryResult<Schemas['CoveredRegion'][]> {
+  const {api} = useServices();
+  return useQuery({
+    queryKey: ['coveredRegions'],
+    queryFn: () => fetchCoveredRegions(api),
+    staleTime: MAP_STALE_TIME_MS,
   });
 }

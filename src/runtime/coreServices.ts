@@ -26,7 +26,7 @@ export async function createCoreServices(
   const api = createApiClient(adapters.apiTransport, tokens, adapters.clock);
   const database = await openAccountDatabase(adapters.sqlite, userId);
   const preferences = await createPreferencesStore(adapters.keyValueStore, userId);
-  const cache = createAccountCache(queryClient);
+  const cache = createAccountCache(queryClient, api);
   configureRequestQueue(queryClient, api);
   await restoreQueryCache(queryClient, database);
 

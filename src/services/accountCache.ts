@@ -1,5 +1,6 @@
 import type {NutritionDay} from '../domain/connections/nutrition';
 import type {Plan} from '../domain/plans/plan';
+import type {RouteTurns} from '../domain/routes/turns';
 import type {Shoe} from '../domain/shoes';
 import type {Unsubscribe} from '../platform/subscription';
 import type {Subscription} from './api/premium.api';
@@ -12,9 +13,12 @@ export interface AccountCache {
   /** Sends `request` now, or when the server can next be reached. */
   enqueueRequest(request: ApiRequest): void;
   findCurrentPlan(): Plan | null;
+  findRouteTurns(polyline: string): RouteTurns | undefined;
   invalidateServerData(): Promise<void>;
   invalidateWorkouts(): Promise<void>;
   listShoes(): Shoe[];
+  /** Offline, the request waits for a connection. */
+  prefetchRouteTurns(polyline: string): void;
   saveNutritionDays(days: NutritionDay[]): void;
   saveShoe(shoe: Shoe): void;
   updatePremiumUntil(premiumUntil: string | null): void;

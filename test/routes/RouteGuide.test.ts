@@ -22,14 +22,18 @@ function getRemainingM(phone: TestPhone) {
   return round(phone.services.routeGuide.store.getState().remainingM, -2);
 }
 
-it('speaks once on leaving the route and once on rejoining it', async () => {
+it('says where the route is on leaving it, again as the distance grows, and on rejoining it', async () => {
   const phone = await startRecordingPhone({route: buildRoute()});
   await runNorth(phone, 100);
 
   await runStraight(phone, 200, [100, 0], [100, 900]);
   await runStraight(phone, 200, [100, 200], [100, -900]);
 
-  expect(listRouteCues(phone)).toEqual(['You have left the route.', 'You are back on the route.']);
+  expect(listRouteCues(phone)).toEqual([
+    'You have left the route. It is 70 metres behind you.',
+    'You are still off the route. It is 170 metres behind you.',
+    'You are back on the route.',
+  ]);
 });
 
 it('stays silent while the recording is paused', async () => {
@@ -51,7 +55,10 @@ it('does not repeat the alert after a restart', async () => {
   await phone.services.recorder.resumeRecording();
   await runStraight(phone, 100, [100, 100], [100, -900]);
 
-  expect(listRouteCues(phone)).toEqual(['You have left the route.', 'You are back on the route.']);
+  expect(listRouteCues(phone)).toEqual([
+    'You have left the route. It is 70 metres behind you.',
+    'You are back on the route.',
+  ]);
 });
 
 it('restores the return leg of an out-and-back after a restart', async () => {

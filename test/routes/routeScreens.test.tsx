@@ -151,6 +151,21 @@ describe('Route builder', () => {
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 
+  it('forgets "too short" once the route has grown', async () => {
+    const {server} = await drawStraightLeg();
+    server.failEndpoint('POST /routes', new HttpError(422, 'route_too_short'));
+    await pressControl('Save route');
+    await typeText('Route name', 'Northward');
+    await pressControl('Save');
+    await screen.findByText('This route is too short to save.');
+    fireEvent.press(screen.getAllByLabelText('Close').at(-1));
+
+    await emitMapEvent('onPress', buildPath([3000, 0])[0]);
+    await pressControl('Save route');
+
+    expect(screen.queryByText('This route is too short to save.')).toBeNull();
+  });
+
   it('repeats the same id after a lost response', async () => {
     const {server} = await drawStraightLeg();
     server.failEndpoint('POST /routes', new NetworkError());

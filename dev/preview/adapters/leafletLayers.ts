@@ -25,6 +25,7 @@ export function createMarkerLayer({
   fillColor,
   borderColor,
   label,
+  arrowBearingDeg,
   onDragEnd,
 }: MapMarker): Layer {
   const element = document.createElement('div');
@@ -33,6 +34,12 @@ export function createMarkerLayer({
     display: grid; place-content: center; box-sizing: border-box; height: 100%;
     border: ${label ? 1.5 : 3}px solid; border-radius: 50%;
     background: ${fillColor}; color: ${borderColor}; font: 10px ${FONTS.semiBold};`;
+  if (arrowBearingDeg !== undefined) {
+    element.style.cssText += `border: 0; rotate: ${arrowBearingDeg}deg;`;
+    element.appendChild(document.createElement('div')).style.cssText = `
+      width: 5px; height: 5px; margin-top: 3px; box-sizing: content-box;
+      border: solid; border-width: 2px 0 0 2px; rotate: 45deg;`;
+  }
   const isDraggable = onDragEnd !== undefined;
   const layer = marker(coordinate, {
     icon: divIcon({html: element, className: '', iconSize: [size, size]}),

@@ -27,6 +27,8 @@ def build_config_json(directory: Path) -> str:
         "shortcuts": False,
         # Each build thread holds a tile and an elevation grid in memory.
         "concurrency": 1,
+        # The default reserves memory for the node ids of the whole planet.
+        "id_table_size": 1_000_000,
         "max_cache_size": 100_000_000,
     }
     for key in ("traffic_extract", "admin", "landmarks", "timezone"):

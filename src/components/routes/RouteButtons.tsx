@@ -4,6 +4,7 @@ import {showErrorMessage} from '../../core/toast';
 import type {Route} from '../../domain/routes/route';
 import {useFollowRoute} from '../../hooks/useFollowRoute';
 import {useLatestRoute, useSavedRoute} from '../../queries/routes';
+import {useRouteTurnsQuery} from '../../queries/routing';
 import type {RouteReference} from '../../services/api/routes.api';
 import {Button} from '../Button';
 import {Column, Row} from '../Layout';
@@ -60,6 +61,8 @@ export function RouteButtons({route, reference, isCompact}: RouteButtonsProps) {
   const {isSaved, toggleSaved} = useSavedRoute(route, reference);
   const {t} = useTranslation();
   const followRoute = useFollowRoute();
+  // Saved and own routes are promised to work offline, so their turns load before they are used.
+  useRouteTurnsQuery(isSaved || route.ownerDetails ? route.polyline : null);
   const getLatestRoute = useLatestRoute();
 
   async function followLatestRoute(): Promise<void> {

@@ -4,12 +4,29 @@ import {StyleSheet, View} from 'react-native';
 
 import type {Coordinate} from '../../domain/geo';
 import {decodePolyline} from '../../domain/polyline';
+import {type DirectionArrow, listDirectionArrows} from '../../domain/routes/directionArrows';
+import {RouteIndex} from '../../domain/routes/RouteIndex';
 import type {MapViewProps} from '../../platform/mapView';
 import {useTheme} from '../../theme/useTheme';
 import {AppMap} from '../AppMap';
-import {buildPositionMarker, buildStartMarker, buildTrackPolylines} from '../mapShapes';
+import {
+  buildArrowMarkers,
+  buildPositionMarker,
+  buildStartMarker,
+  buildTrackPolylines,
+} from '../mapShapes';
 
 const MUTED_ALPHA_HEX = '59';
+const ARROW_COUNT = 8;
+const MIN_ARROW_SPACING_M = 150;
+
+function listRouteArrows(coordinates: Coordinate[]): DirectionArrow[] {
+  if (coordinates.length === 0) {
+    return [];
+  }
+  const index = new RouteIndex(coordinates);
+  return listDirectionArrows(index, Math.max(index.lengthM / ARROW_COUNT, MIN_ARROW_SPACING_M));
+}
 
 interface RouteMapProps extends Partial<MapViewProps> {
   /** Memoize the array: a new one is decoded and drawn again. */
@@ -52,13 +69,15 @@ export function RouteMap({
     ],
     [mutedPolylines, coordinates, colors],
   );
+  const arrows = useMemo(() => listRouteArrows(coordinates), [coordinates]);
   const markers = useMemo(
     () =>
       compact([
+        ...buildArrowMarkers(arrows, colors.primary, colors.onPrimary),
         position && buildPositionMarker(position),
         coordinates[0] && buildStartMarker(coordinates[0]),
       ]),
-    [position, coordinates],
+    [arrows, colors, position, coordinates],
   );
   // A panel or the keyboard resizes the map, and the copy makes the camera fit the route again.
   const routeFit = useMemo(() => (height > 0 ? [...coordinates] : []), [coordinates, height]);

@@ -2,6 +2,7 @@ import {getActivityType} from '../activityCatalog';
 import type {Coordinate} from '../geo';
 import type {CoachedSession} from '../plans/coachedSession';
 import type {FollowedRoute} from '../routes/followedRoute';
+import type {WayBack} from '../routes/wayBack';
 import type {TrackTotals} from '../track/TrackAccumulator';
 import {MIN_WORKOUT_DURATION_S, type RunGoal, type WorkoutFields} from '../workout';
 
@@ -23,6 +24,7 @@ export interface RecordingOptions {
   planSession: CoachedSession | null;
   shoeId: string | null;
   saveDraft?: SaveDraft;
+  wayBack?: WayBack | null;
 }
 
 /**

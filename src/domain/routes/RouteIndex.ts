@@ -1,6 +1,6 @@
-import {clamp, range} from 'lodash';
+import {clamp, minBy, range, sortedIndexBy} from 'lodash';
 
-import {calculateHaversineM, type Coordinate, projectToMeters} from '../geo';
+import {calculateHaversineM, type Coordinate, projectToMeters, unprojectFromMeters} from '../geo';
 
 const MATCH_RADIUS_M = 50;
 const MAX_EDGE_LENGTH_M = 50;
@@ -73,6 +73,29 @@ export class RouteIndex {
           offsetM <= Math.min(MATCH_RADIUS_M, getOffsetM(index - 1), getOffsetM(index + 1)),
       )
       .map(([, match]) => match);
+  }
+
+  /** `progressM` is clamped to the route. */
+  interpolateCoordinate(progressM: number): Coordinate {
+    const index = sortedIndexBy(this.vertices, {x: 0, y: 0, progressM}, 'progressM');
+    const from = this.vertices[index - 1];
+    const to = this.vertices[index];
+    const point =
+      from && to
+        ? interpolateVertex(
+            from,
+            to,
+            (progressM - from.progressM) / (to.progressM - from.progressM),
+          )
+        : (from ?? to!);
+    return unprojectFromMeters(point, this.origin);
+  }
+
+  /** Unlike `findMatches`, this reads every edge. */
+  findNearest(coordinate: Coordinate): Coordinate {
+    const point = projectToMeters(coordinate, this.origin);
+    const matches = this.vertices.slice(1).map((_, index) => this.matchEdge(index, point));
+    return this.interpolateCoordinate(minBy(matches, 'offsetM')?.progressM ?? 0);
   }
 
   private addEdge(end: Vertex): void {

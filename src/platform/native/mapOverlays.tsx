@@ -45,12 +45,14 @@ export function CircleOverlay({circle}: {circle: MapCircle}) {
 }
 
 export function MarkerOverlay({marker}: {marker: MapMarker}) {
-  const {coordinate, size, fillColor, borderColor, label, onDragEnd} = marker;
+  const {coordinate, size, fillColor, borderColor, label, arrowBearingDeg, onDragEnd} = marker;
+  const isArrow = arrowBearingDeg !== undefined;
   const appearance = {
     width: size,
     height: size,
     borderRadius: size / 2,
     borderWidth: label ? 1.5 : 3,
+    ...(isArrow && {borderWidth: 0, transform: [{rotate: `${arrowBearingDeg}deg`}]}),
     borderColor,
     backgroundColor: fillColor,
   };
@@ -61,9 +63,13 @@ export function MarkerOverlay({marker}: {marker: MapMarker}) {
       draggable={onDragEnd !== undefined}
       onDragEnd={event => onDragEnd?.(convertToCoordinate(event.nativeEvent.coordinate))}>
       <View style={[styles.marker, appearance]}>
-        <Text allowFontScaling={false} style={[styles.label, {color: borderColor}]}>
-          {label}
-        </Text>
+        {isArrow ? (
+          <View style={[styles.chevron, {borderColor}]} />
+        ) : (
+          <Text allowFontScaling={false} style={[styles.label, {color: borderColor}]}>
+            {label}
+          </Text>
+        )}
       </View>
     </Marker>
   );
@@ -71,5 +77,13 @@ export function MarkerOverlay({marker}: {marker: MapMarker}) {
 
 const styles = StyleSheet.create({
   marker: {alignItems: 'center', justifyContent: 'center'},
+  chevron: {
+    width: 7,
+    height: 7,
+    marginTop: 3,
+    borderTopWidth: 2,
+    borderLeftWidth: 2,
+    transform: [{rotate: '45deg'}],
+  },
   label: {fontFamily: FONTS.semiBold, fontSize: 10, includeFontPadding: false},
 });

@@ -5,14 +5,14 @@ import {useTranslation} from 'react-i18next';
 import {SaveAndUseButtons} from '../../components/routes/RouteButtons';
 import {SaveRouteSheet, useRouteForm} from '../../components/routes/RouteForm';
 import type {RecordingOptions} from '../../domain/recording/recording';
-import type {MeasuredPolyline} from '../../domain/routes/route';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useFollowRoute} from '../../hooks/useFollowRoute';
 import {useCreateRoute, useRouteListQuery} from '../../queries/routes';
 import {formatShortDistance} from '../../utils/format';
+import {formatAlternativeKind, type LoopOption} from './loopOption';
 
 interface LoopButtonsProps {
-  loop: MeasuredPolyline;
+  loop: LoopOption;
   recordingOptions?: Partial<RecordingOptions>;
 }
 
@@ -26,7 +26,11 @@ export function LoopButtons({loop, recordingOptions}: LoopButtonsProps) {
   const savedRoute = useRouteListQuery('mine').data?.find(
     route => route.polyline === loop.polyline,
   );
-  const name = t('makeLoop.name', {distance: formatShortDistance(loop.distanceM, units).text});
+  const distance = formatShortDistance(loop.distanceM, units).text;
+  const kind = formatAlternativeKind(loop);
+  const name = kind
+    ? t('makeLoop.alternativeName', {distance, kind})
+    : t('makeLoop.name', {distance});
   const form = useRouteForm({name}, async details => {
     await createRoute({...details, polyline: loop.polyline, isGeneratedLoop: true});
     setIsSheetOpen(false);

@@ -1,3 +1,4 @@
+import {compact} from 'lodash';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
@@ -6,10 +7,13 @@ import {FormError, RequestError} from '../../components/form/FormError';
 import {TextField} from '../../components/form/TextField';
 import {Column, Row} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
+import {SegmentedControl} from '../../components/SegmentedControl';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useCoverageText} from '../../hooks/useCoverage';
 import type {LoopSearch} from './useLoopSearch';
 
 const SUGGESTED_DISTANCES = {metric: ['3', '5', '10'], imperial: ['2', '3', '6']};
+const TERRAINS = ['any', 'flat', 'hilly'] as const;
 
 export type StartSource = 'position' | 'map' | 'locating' | 'locationOff';
 
@@ -23,6 +27,7 @@ export function LoopForm({search: {form, query}, startSource, onDraw}: LoopFormP
   const {t} = useTranslation();
   const {units} = useAthlete();
   const unit = t(`units.distance.${units}`);
+  const coverageText = useCoverageText();
   const failureReason = query.data?.failureReason;
   return (
     <>
@@ -38,7 +43,10 @@ export function LoopForm({search: {form, query}, startSource, onDraw}: LoopFormP
         <Notice
           icon="map-marker-question-outline"
           tone="warning"
-          message={t(`makeLoop.failure.${failureReason}`)}
+          message={compact([
+            t(`makeLoop.failure.${failureReason}`),
+            failureReason === 'outside_map' && coverageText,
+          ]).join(' ')}
           action={{label: t('makeLoop.drawInstead'), onPress: onDraw}}
         />
       )}
@@ -62,6 +70,12 @@ export function LoopForm({search: {form, query}, startSource, onDraw}: LoopFormP
           />
         ))}
       </Row>
+      <SegmentedControl
+        label={t('makeLoop.terrain.label')}
+        options={TERRAINS.map(value => ({value, label: t(`makeLoop.terrain.${value}`)}))}
+        value={form.values.terrain}
+        onChange={terrain => form.setFieldValue('terrain', terrain)}
+      />
     </>
   );
 }

@@ -6,15 +6,15 @@ import {Chip} from '../../components/Chip';
 import {MapPanelLayout} from '../../components/routes/MapPanelLayout';
 import {RouteMap} from '../../components/routes/RouteMap';
 import type {Coordinate} from '../../domain/geo';
-import type {MeasuredPolyline} from '../../domain/routes/route';
 import {type PositionState, usePosition} from '../../hooks/usePosition';
 import type {RootScreenProps} from '../../navigation/types';
 import {LoopButtons} from './LoopButtons';
 import {LoopChoice} from './LoopChoice';
 import {LoopForm, type StartSource} from './LoopForm';
+import type {LoopOption} from './loopOption';
 import {useLoopSearch} from './useLoopSearch';
 
-const NO_LOOPS: MeasuredPolyline[] = [];
+const NO_LOOPS: LoopOption[] = [];
 
 function getStartSource({position, isLocationOff}: PositionState): StartSource {
   if (position) {
@@ -31,7 +31,8 @@ export function MakeLoopScreen({route: {params}, navigation}: RootScreenProps<'M
   const start = tappedStart ?? location.position;
   const center = start ?? params?.center ?? location.likelyPosition;
   const search = useLoopSearch(start, params?.distanceM);
-  const loops = search.query.data?.loops ?? NO_LOOPS;
+  const result = search.query.data;
+  const loops = (result?.failureReason ? result.alternatives : result?.loops) ?? NO_LOOPS;
   const selectedIndex = chosenIndex < loops.length ? chosenIndex : 0;
   const loop = loops[selectedIndex];
   const mapProps = {routes: loops, selectedIndex, position: start, onSelect: setChosenIndex};

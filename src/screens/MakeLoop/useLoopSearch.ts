@@ -17,8 +17,10 @@ const MIN_DISTANCE_M = 1000;
 const MAX_DISTANCE_M = 50_000;
 const DEFAULT_DISTANCES = {metric: 5, imperial: 3};
 
+type LoopTerrain = NonNullable<Schemas['LoopRequest']['terrain']>;
+
 export interface LoopSearch {
-  form: Form<{distance: string}>;
+  form: Form<{distance: string; terrain: LoopTerrain}>;
   query: UseQueryResult<Schemas['LoopResponse']>;
   requestOtherLoops(): void;
   clearLoops(): void;
@@ -28,6 +30,7 @@ export interface LoopSearch {
 export function useLoopSearch(start: Coordinate | null, initialDistanceM?: number): LoopSearch {
   const {units} = useAthlete();
   const metersPerUnit = METERS_PER_DISTANCE_UNIT[units];
+  const [terrain, setTerrain] = useState<LoopTerrain>('any');
   const [seed, setSeed] = useState(0);
   const [distanceM, setDistanceM] = useState(
     initialDistanceM ? clamp(initialDistanceM, MIN_DISTANCE_M, MAX_DISTANCE_M) : null,
@@ -38,6 +41,7 @@ export function useLoopSearch(start: Coordinate | null, initialDistanceM?: numbe
         distanceM ? distanceM / metersPerUnit : DEFAULT_DISTANCES[units],
         1,
       ),
+      terrain,
     },
     validationSchema: object({
       distance: buildNumberSchema({
@@ -47,12 +51,13 @@ export function useLoopSearch(start: Coordinate | null, initialDistanceM?: numbe
     }),
     onSubmit: values => {
       Keyboard.dismiss();
+      setTerrain(values.terrain);
       setDistanceM(parseOptionalNumber(values.distance)! * metersPerUnit);
       // Submitting again after a failure must send a new request.
       setSeed(distanceM ? seed + 1 : 0);
     },
   });
-  const request = start && distanceM ? {start, distanceM, seed} : null;
+  const request = start && distanceM ? {start, distanceM, seed, terrain} : null;
   const query = useLoopsQuery(request);
   return {
     form,

@@ -4,15 +4,28 @@ import {StyleSheet, View} from 'react-native';
 import useAppState from 'react-native-appstate-hook';
 
 import {AppMap} from '../../components/AppMap';
-import {buildPositionMarker, buildTrackPolylines} from '../../components/mapShapes';
+import {
+  buildArrowMarkers,
+  buildPositionMarker,
+  buildTrackPolylines,
+} from '../../components/mapShapes';
+import {useServices} from '../../core/contexts';
 import {calculateHaversineM, type Coordinate} from '../../domain/geo';
 import {decodePolyline} from '../../domain/polyline';
+import {listDirectionArrows} from '../../domain/routes/directionArrows';
+import {RouteIndex} from '../../domain/routes/RouteIndex';
 import {useRecording} from '../../hooks/useRecording';
+import {useVisibleStore} from '../../hooks/useVisibleStore';
+import type {MapMarker} from '../../platform/mapView';
 import {DARK_COLORS} from '../../theme/colors';
 import {SIZES} from '../../theme/sizes';
 import {RouteProgress} from './RouteProgress';
+import {TurnBanner} from './TurnBanner';
+import {WayBackButton} from './WayBackButton';
 
 const CAMERA_STEP_M = 30;
+const ARROW_SPACING_M = 120;
+const ARROW_RADIUS_M = 400;
 /** Wide enough that the runner stays in view between two camera steps. */
 const MAP_PADDING = {top: 28, right: 28, bottom: 28, left: 28};
 
@@ -38,23 +51,42 @@ function useFitCoordinates(
   return coordinates;
 }
 
+/** The arrows around `center`, in the direction in which the runner follows the route. */
+function useArrowMarkers(
+  route: Coordinate[] | undefined,
+  center: Coordinate | undefined,
+): MapMarker[] {
+  const isReversed = useVisibleStore(useServices().routeGuide.store)?.isReversed;
+  const arrows = useMemo(() => {
+    const coordinates = route && isReversed ? [...route].reverse() : route;
+    return coordinates ? listDirectionArrows(new RouteIndex(coordinates), ARROW_SPACING_M) : [];
+  }, [route, isReversed]);
+  return useMemo(() => {
+    const nearbyArrows = arrows.filter(
+      ({coordinate}) => center && calculateHaversineM(center, coordinate) <= ARROW_RADIUS_M,
+    );
+    return buildArrowMarkers(nearbyArrows, DARK_COLORS.textMuted, DARK_COLORS.ink);
+  }, [arrows, center]);
+}
+
 /** Subscribes to positions only, so a tick of the clock does not re-render it. */
 function TraceMap() {
   const trace = useRecording(snapshot => snapshot.polylines) ?? [];
   const position = useRecording(snapshot => snapshot.position);
-  const routePolyline = useRecording(snapshot => snapshot.options.route?.polyline);
+  const routePolyline = useRecording(({options}) => (options.wayBack ?? options.route)?.polyline);
   const routeSegments = useMemo(
     () => (routePolyline ? [decodePolyline(routePolyline)] : []),
     [routePolyline],
   );
   const fitCoordinates = useFitCoordinates(trace, routeSegments[0], position);
+  const arrowMarkers = useArrowMarkers(routeSegments[0], fitCoordinates.at(-1));
   return (
     <AppMap
       polylines={[
         ...buildTrackPolylines(routeSegments, DARK_COLORS.textMuted, 'route'),
         ...buildTrackPolylines(trace, DARK_COLORS.primary),
       ]}
-      markers={position ? [buildPositionMarker(position)] : []}
+      markers={position ? [...arrowMarkers, buildPositionMarker(position)] : []}
       fitCoordinates={fitCoordinates}
       padding={MAP_PADDING}
       isInteractive={false}
@@ -67,9 +99,13 @@ export function RecordingMap() {
   const {appState} = useAppState({});
   return (
     <View style={styles.frame}>
-      <RouteProgress />
+      <TurnBanner />
       {/* Drawing the map in the background would cost battery for the whole run. */}
-      <View style={styles.map}>{appState !== 'background' && <TraceMap />}</View>
+      <View style={styles.map}>
+        {appState !== 'background' && <TraceMap />}
+        <WayBackButton />
+      </View>
+      <RouteProgress />
     </View>
   );
 }

@@ -8,6 +8,7 @@ import {Column, Row} from '../../components/Layout';
 import {ProgressBar} from '../../components/ProgressBar';
 import {useServices} from '../../core/contexts';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useRecording} from '../../hooks/useRecording';
 import {createThemedStyles} from '../../theme/useTheme';
 import {formatDistance} from '../../utils/format';
 
@@ -23,6 +24,7 @@ export function RouteProgress(): ReactNode {
   const {units} = useAthlete();
   const styles = useStyles();
   const guidance = useStore(useServices().routeGuide.store);
+  const isWayBack = useRecording(snapshot => Boolean(snapshot.options.wayBack));
   if (!guidance) {
     return null;
   }
@@ -33,7 +35,7 @@ export function RouteProgress(): ReactNode {
       <Row gap={8}>
         <Icon name={icon} size={20} color={color} />
         <AppText role="status" variant="bodyStrong" color={color} style={styles.status}>
-          {t(`routeGuide.status.${status}`)}
+          {t(`routeGuide.${isWayBack ? 'wayBackStatus' : 'status'}.${status}`)}
         </AppText>
         {status !== 'finished' && (
           <AppText variant="bodyStrong">

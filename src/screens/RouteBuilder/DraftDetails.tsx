@@ -4,11 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {Notice} from '../../components/Notice';
 import {ElevationProfile} from '../../components/routes/ElevationProfile';
 import {describeError} from '../../core/errorText';
+import {useCoverageText} from '../../hooks/useCoverage';
 import type {RouteDraft} from './useRouteDraft';
 
 /** The next step, a problem with the line, or the elevation profile. */
 export function DraftDetails({draft, chartHeight}: {draft: RouteDraft; chartHeight: number}) {
   const {t} = useTranslation();
+  const coverageText = useCoverageText();
   const {waypoints, snappedRoute, snapQuery} = draft;
   if (snapQuery.isPaused) {
     return <Notice icon="cloud-off-outline" tone="warning" message={t('routeBuilder.offline')} />;
@@ -35,7 +37,10 @@ export function DraftDetails({draft, chartHeight}: {draft: RouteDraft; chartHeig
           key={reason}
           icon="dots-horizontal"
           tone="warning"
-          message={t(`routeBuilder.straightLeg.${reason}`)}
+          message={compact([
+            t(`routeBuilder.straightLeg.${reason}`),
+            reason === 'outside_map' && coverageText,
+          ]).join(' ')}
         />
       ))}
       <ElevationProfile route={snappedRoute} height={chartHeight} />

@@ -39,6 +39,12 @@ export function RouteBuilderScreen({route: {params}, navigation}: RootScreenProp
   });
   useDiscardGuard(draft.waypoints.length > 1 && !form.isSubmitting);
 
+  function openSaveSheet(): void {
+    // The previous refusal, such as "too short", was about the route as it was then.
+    form.setStatus(undefined);
+    setIsSheetOpen(true);
+  }
+
   return (
     <MapPanelLayout
       renderMap={padding => <BuilderMap draft={draft} center={params.center} padding={padding} />}
@@ -66,7 +72,7 @@ export function RouteBuilderScreen({route: {params}, navigation}: RootScreenProp
           label={t('routeForm.saveRoute')}
           isDisabled={!snappedRoute || snapQuery.isPlaceholderData}
           isLoading={snapQuery.isFetching}
-          onPress={() => setIsSheetOpen(true)}
+          onPress={openSaveSheet}
         />
       }>
       <RouteStats {...snappedRoute} />

@@ -1,30 +1,41 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
-import {Button} from '../../components/Button';
+import {Button, IconButton} from '../../components/Button';
 import {Row} from '../../components/Layout';
 import type {Coordinate} from '../../domain/geo';
 
-/** `center` is the place that the user is looking at, where both screens open their map. */
-export function NewRouteButtons({center}: {center: Coordinate | null}) {
+interface NewRouteButtonsProps {
+  /** The place that the user is looking at, where both screens open their map. */
+  center: Coordinate | null;
+  /** Icons in a column, which cover less of a small map. */
+  isStacked?: boolean;
+}
+
+export function NewRouteButtons({center, isStacked}: NewRouteButtonsProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  return (
+  const buttons = [
+    {
+      label: t('makeLoop.title'),
+      icon: 'auto-fix',
+      variant: 'floating',
+      onPress: () => navigation.navigate('MakeLoop', {center}),
+    },
+    {
+      label: t('routes.draw'),
+      icon: 'plus',
+      variant: 'inverse',
+      onPress: () => navigation.navigate('RouteBuilder', {center}),
+    },
+  ] as const;
+  return isStacked ? (
+    buttons.map(button => <IconButton key={button.icon} {...button} />)
+  ) : (
     <Row gap={8}>
-      <Button
-        label={t('makeLoop.title')}
-        icon="auto-fix"
-        variant="floating"
-        isCompact
-        onPress={() => navigation.navigate('MakeLoop', {center})}
-      />
-      <Button
-        label={t('routes.draw')}
-        icon="plus"
-        variant="inverse"
-        isCompact
-        onPress={() => navigation.navigate('RouteBuilder', {center})}
-      />
+      {buttons.map(button => (
+        <Button key={button.icon} {...button} isCompact />
+      ))}
     </Row>
   );
 }

@@ -9,6 +9,8 @@ import {IconBadge, type IconName} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
 import {ListSkeleton} from '../../components/Skeleton';
 import {describeError} from '../../core/errorText';
+import type {Coordinate} from '../../domain/geo';
+import {useCoverage, useCoverageText} from '../../hooks/useCoverage';
 import type {PositionState} from '../../hooks/usePosition';
 import type {RouteFilter, RouteResults} from '../../hooks/useRouteResults';
 
@@ -18,7 +20,9 @@ interface NoRoutesStateProps {
   location: PositionState;
   /** A low card without the illustration, for use above the map. */
   isCompact: boolean;
+  searchCenter: Coordinate | null;
   onFilterChange(changes: Partial<RouteFilter>): void;
+  onShowPlace(center: Coordinate): void;
 }
 
 interface Explanation {
@@ -43,9 +47,13 @@ function useExplanation({
   query,
   filter,
   location,
+  searchCenter,
   onFilterChange,
+  onShowPlace,
 }: NoRoutesStateProps): Explanation | null {
   const {t} = useTranslation();
+  const coverageText = useCoverageText();
+  const {isOutsideRegions, nearestRegion} = useCoverage(searchCenter);
 
   function buildExplanation(
     reason: keyof typeof ICONS,
@@ -59,6 +67,17 @@ function useExplanation({
     return location.isLocationOff
       ? buildExplanation('locationOff', action)
       : buildExplanation('locating');
+  }
+  if (query.data && isOutsideRegions && filter.listName === 'nearby' && filter.text === '') {
+    return {
+      icon: 'map-search-outline',
+      title: t('places.outsideTitle'),
+      message: coverageText,
+      action: nearestRegion && {
+        label: t('places.showRegion', {name: nearestRegion.name}),
+        onPress: () => onShowPlace(nearestRegion.center),
+      },
+    };
   }
   if (query.data) {
     const onPress = (): void => onFilterChange({text: '', distanceRange: {}});

@@ -5,6 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
 import {PolylineThumbnail} from '../../components/PolylineThumbnail';
@@ -13,6 +14,7 @@ import {Touchable} from '../../components/Touchable';
 import {calculateHaversineM, type Coordinate} from '../../domain/geo';
 import {getRouteStart, type Route} from '../../domain/routes/route';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useFollowRoute} from '../../hooks/useFollowRoute';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useRunningSpeed} from '../../hooks/useRunningSpeed';
 import {formatDistance, formatRoundedDuration} from '../../utils/format';
@@ -21,7 +23,7 @@ import {formatRouteAscent} from '../../utils/routeText';
 interface RouteCardProps {
   route: Route;
   position: Coordinate | null;
-  /** Leaves out the thumbnail and the start, to keep the map visible. */
+  /** One row, to keep the map visible. Save is then on the route's own screen. */
   isCompact?: boolean;
 }
 
@@ -32,12 +34,13 @@ export const RouteCard = memo(function RouteSummaryCard({
 }: RouteCardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const followRoute = useFollowRoute();
   const {units} = useAthlete();
   const thumbnailSize = useIsNarrowWindow() ? 40 : 62;
   const duration = formatRoundedDuration(route.distanceM / useRunningSpeed().speedMps).text;
   const metrics = compact([
     formatRouteAscent(route.elevGainM, units),
-    t('routes.estimatedDuration', {duration}),
+    !isCompact && t('routes.estimatedDuration', {duration}),
   ]);
   const startDetails = compact([
     position &&
@@ -49,7 +52,9 @@ export const RouteCard = memo(function RouteSummaryCard({
   ]);
   return (
     <Card style={isCompact ? styles.compactCard : styles.card}>
-      <Touchable onPress={() => navigation.navigate('RouteDetail', {routeId: route.id})}>
+      <Touchable
+        onPress={() => navigation.navigate('RouteDetail', {routeId: route.id})}
+        style={isCompact && styles.compactSummary}>
         <Row gap={12}>
           {!isCompact && <PolylineThumbnail polyline={route.polyline} size={thumbnailSize} />}
           <Column flex={1}>
@@ -70,12 +75,29 @@ export const RouteCard = memo(function RouteSummaryCard({
           </Column>
         </Row>
       </Touchable>
-      <RouteButtons route={route} isCompact />
+      {isCompact ? (
+        <Button
+          label={t('routes.use')}
+          accessibilityLabel={`${t('routes.use')}: ${route.name}`}
+          isCompact
+          onPress={() => followRoute(route)}
+        />
+      ) : (
+        <RouteButtons route={route} isCompact />
+      )}
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
   card: {padding: 16},
-  compactCard: {gap: 4, paddingVertical: 8, paddingHorizontal: 16},
+  compactCard: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingVertical: 10,
+    paddingLeft: 16,
+    paddingRight: 10,
+  },
+  compactSummary: {flex: 1},
 });

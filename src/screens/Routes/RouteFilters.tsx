@@ -1,5 +1,5 @@
 import {isEmpty, isEqual, zip} from 'lodash';
-import {useState} from 'react';
+import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
@@ -41,9 +41,11 @@ function formatDistanceRange({minDistanceM, maxDistanceM}: DistanceRange, units:
 interface RouteFiltersProps {
   filter: RouteFilter;
   onChange(changes: Partial<RouteFilter>): void;
+  /** Shown under the search field. */
+  children: ReactNode;
 }
 
-export function RouteFilters({filter, onChange}: RouteFiltersProps) {
+export function RouteFilters({filter, onChange, children}: RouteFiltersProps) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -62,6 +64,7 @@ export function RouteFilters({filter, onChange}: RouteFiltersProps) {
         onChangeText={text => onChange({text})}
         style={styles.search}
       />
+      {children}
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 
 import {Button, IconButton} from '../../components/Button';
-import {Column, Row} from '../../components/Layout';
+import {Column} from '../../components/Layout';
 import {RouteMap} from '../../components/routes/RouteMap';
 import {CORNER_OVERLAP} from '../../components/Screen';
 import type {Coordinate} from '../../domain/geo';
@@ -16,13 +16,16 @@ import {RouteCarousel, type RouteCarouselHandle} from './RouteCarousel';
 
 /** Clears the filters above the map, and the buttons and the card below it. */
 const MAP_PADDING = {top: 156, right: 32, bottom: 256, left: 32};
-const SHORT_MAP_PADDING = {top: 144, right: 32, bottom: 216, left: 32};
+const SHORT_MAP_PADDING = {top: 96, right: 64, bottom: 112, left: 24};
 
 interface RouteMapViewProps {
   routes: Route[];
   position: Coordinate | null;
   searchCenter: Coordinate | null;
   emptyState: ReactElement;
+  /** A search result, which the map shows until a route is chosen. */
+  place: Coordinate | null;
+  onPlaceLeave(): void;
   onSearchArea(center: Coordinate): void;
   onLocate(): void;
 }
@@ -33,6 +36,8 @@ export function RouteMapView({
   position,
   searchCenter,
   emptyState,
+  place,
+  onPlaceLeave,
   onSearchArea,
   onLocate,
 }: RouteMapViewProps) {
@@ -60,10 +65,19 @@ export function RouteMapView({
     [showRoute],
   );
 
+  const chooseRoute = useCallback(
+    (index: number) => {
+      onPlaceLeave();
+      selectRoute(index);
+    },
+    [onPlaceLeave, selectRoute],
+  );
+
   // New results start at their first card.
   useEffect(() => selectRoute(0), [selectRoute, firstRouteId]);
 
   function locateUser(): void {
+    onPlaceLeave();
     setPannedCenter(null);
     // A new object moves the camera even if the position is unchanged.
     setLocatedCenter(position && {...position});
@@ -82,9 +96,9 @@ export function RouteMapView({
         routes={routes}
         selectedIndex={selectedIndex}
         position={position}
-        center={locatedCenter ?? (selectedRoute ? null : searchCenter)}
+        center={place ?? locatedCenter ?? (selectedRoute ? null : searchCenter)}
         padding={isShortWindow ? SHORT_MAP_PADDING : MAP_PADDING}
-        onSelect={selectRoute}
+        onSelect={chooseRoute}
         onPress={Keyboard.dismiss}
         onCenterChange={setPannedCenter}
       />
@@ -98,7 +112,7 @@ export function RouteMapView({
           />
         )}
       </Column>
-      <Row justify="space-between" style={[styles.passThrough, styles.buttons]}>
+      <View style={[styles.passThrough, styles.buttons, isShortWindow && styles.stackedButtons]}>
         <IconButton
           icon="crosshairs-gps"
           label={t('routes.locate')}
@@ -109,15 +123,21 @@ export function RouteMapView({
           center={
             pannedCenter ?? searchCenter ?? (selectedRoute ? getRouteStart(selectedRoute) : null)
           }
+          isStacked={isShortWindow}
         />
-      </Row>
+      </View>
       <View style={styles.cards}>
         {selectedRoute ? (
           <RouteCarousel
             ref={carouselRef}
             routes={routes}
             position={position}
-            onIndexChange={showRoute}
+            onIndexChange={index => {
+              if (index !== cardIndex) {
+                onPlaceLeave();
+              }
+              showRoute(index);
+            }}
           />
         ) : (
           <View style={styles.emptyState}>{emptyState}</View>
@@ -129,7 +149,13 @@ export function RouteMapView({
 
 const styles = StyleSheet.create({
   passThrough: {pointerEvents: 'box-none'},
-  buttons: {paddingHorizontal: SIZES.cardMargin},
+  buttons: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: SIZES.cardMargin,
+  },
+  stackedButtons: {flexDirection: 'column', alignSelf: 'flex-end', gap: 8},
   cards: {marginBottom: CORNER_OVERLAP},
   emptyState: {...FLOATING_SHADOW, margin: SIZES.cardMargin, borderRadius: SIZES.cardRadius},
 });

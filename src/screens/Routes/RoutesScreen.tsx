@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 
 import {IconButton} from '../../components/Button';
 import {ScreenFrame} from '../../components/Screen';
@@ -9,6 +10,7 @@ import {usePosition} from '../../hooks/usePosition';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {NEARBY_FILTER, type RouteFilter, useRouteResults} from '../../hooks/useRouteResults';
 import {NoRoutesState} from './NoRoutesState';
+import {PlaceResults} from './PlaceResults';
 import {RouteFilters} from './RouteFilters';
 import {RouteListView} from './RouteListView';
 import {RouteMapView} from './RouteMapView';
@@ -20,12 +22,28 @@ export function RoutesScreen() {
   const [isMapShown, setIsMapShown] = useState(true);
   const [filter, setFilter] = useState(NEARBY_FILTER);
   const [searchedArea, setSearchedArea] = useState<Coordinate | null>(null);
+  const [shownPlace, setShownPlace] = useState<Coordinate | null>(null);
+  const hidePlace = useCallback(() => setShownPlace(null), []);
   const searchCenter = searchedArea ?? location.likelyPosition;
-  const appliedFilter = {...filter, text: useDebouncedValue(filter.text.trim())};
+  const debouncedText = useDebouncedValue(filter.text.trim());
+  const appliedFilter = {...filter, text: filter.text && debouncedText};
   const {routes, query} = useRouteResults(appliedFilter, searchCenter);
 
   function updateFilter(changes: Partial<RouteFilter>): void {
     setFilter({...filter, ...changes});
+    hidePlace();
+  }
+
+  function searchArea(center: Coordinate): void {
+    setSearchedArea(center);
+    updateFilter({listName: 'nearby', text: ''});
+  }
+
+  function showPlace({lat, lng}: Coordinate): void {
+    const center = {lat, lng};
+    Keyboard.dismiss();
+    searchArea(center);
+    setShownPlace(center);
   }
 
   const emptyState = (
@@ -34,7 +52,9 @@ export function RoutesScreen() {
       filter={appliedFilter}
       location={location}
       isCompact={isMapShown}
+      searchCenter={searchCenter}
       onFilterChange={updateFilter}
+      onShowPlace={showPlace}
     />
   );
   const viewProps = {routes, position: location.position, searchCenter, emptyState};
@@ -50,14 +70,21 @@ export function RoutesScreen() {
           onPress={() => setIsMapShown(!isMapShown)}
         />
       }>
-      <RouteFilters filter={filter} onChange={updateFilter} />
+      <RouteFilters filter={filter} onChange={updateFilter}>
+        <PlaceResults
+          key={appliedFilter.text}
+          text={filter.listName === 'nearby' ? appliedFilter.text : ''}
+          center={searchCenter}
+          hasMatchingRoutes={routes.length > 0}
+          onSelect={showPlace}
+        />
+      </RouteFilters>
       {isMapShown ? (
         <RouteMapView
           {...viewProps}
-          onSearchArea={center => {
-            setSearchedArea(center);
-            updateFilter({listName: 'nearby', text: ''});
-          }}
+          place={shownPlace}
+          onPlaceLeave={hidePlace}
+          onSearchArea={searchArea}
           onLocate={() => {
             setSearchedArea(null);
             location.refreshPosition();

@@ -1,4 +1,5 @@
 import type {AxiosRequestConfig} from 'axios';
+import {pick} from 'lodash';
 
 import type {Coordinate} from '../../domain/geo';
 import type {DistanceRange, Route} from '../../domain/routes/route';
@@ -90,4 +91,28 @@ export function generateLoops(
   request: Schemas['LoopRequest'],
 ): Promise<Schemas['LoopResponse']> {
   return sendRequest(api, 'POST /routes/loops', {body: request});
+}
+
+export function fetchRouteTurns(api: ApiClient, polyline: string): Promise<Schemas['RouteTurns']> {
+  return sendRequest(api, 'POST /routes/turns', {body: {polyline}});
+}
+
+export function findShortestPath(
+  api: ApiClient,
+  {start, end}: Schemas['ShortestPathRequest'],
+  timeoutMs: number,
+): Promise<Schemas['ShortestPath'] | null> {
+  const body = {start: pick(start, 'lat', 'lng'), end: pick(end, 'lat', 'lng')};
+  return sendRequest(api, 'POST /routes/shortest-path', {body}, {timeout: timeoutMs});
+}
+
+export function searchPlaces(
+  api: ApiClient,
+  query: {text: string} & Partial<Coordinate>,
+): Promise<Schemas['Place'][]> {
+  return sendRequest(api, 'GET /maps/places', {query});
+}
+
+export function fetchCoveredRegions(api: ApiClient): Promise<Schemas['CoveredRegion'][]> {
+  return sendRequest(api, 'GET /maps/regions', {});
 }

@@ -12,6 +12,17 @@ const MAX_CUE_DELAY_MS = 20_000;
 const SPEECH_MS_PER_CHARACTER = 70;
 /** A speech engine that was interrupted may never report the end of its utterance. */
 const UTTERANCE_TIMEOUT_MS = 40_000;
+/** A turn that is spoken later than this may already be behind the runner. */
+const MAX_URGENT_DELAY_MS = 10_000;
+const PRIORITIES = {normal: 0, interrupted: 1, urgent: 2};
+
+type Outcome = 'spoken' | 'interrupted' | 'timedOut';
+
+interface QueuedCue {
+  text: string;
+  voiceId: string | null;
+  deadlineMs: number;
+}
 
 interface Dependencies {
   clock: Clock;
@@ -25,10 +36,14 @@ export class CueSpeaker {
   readonly events = mitt<{cue: string}>();
   private readonly mutex = new Mutex();
   private queuedCharacterCount = 0;
+  private waitingUrgentCount = 0;
+  /** Set while a cue that is not urgent is being spoken. */
+  private interruptCue: (() => void) | null = null;
 
   constructor(private readonly dependencies: Dependencies) {}
 
-  speakCue(text: string): void {
+  /** An urgent cue goes first. The cue that it interrupts is spoken again after it. */
+  speakCue(text: string, {isUrgent = false} = {}): void {
     const {clock, getAthlete} = this.dependencies;
     const {enabled, voiceId} = getVoiceSettings(getAthlete());
     this.events.emit('cue', text);
@@ -36,28 +51,51 @@ export class CueSpeaker {
       return;
     }
     const expectedDelayMs = this.queuedCharacterCount * SPEECH_MS_PER_CHARACTER;
-    const deadlineMs = clock.getMonotonicMs() + expectedDelayMs + MAX_CUE_DELAY_MS;
-    this.queuedCharacterCount += text.length;
+    const maxDelayMs = isUrgent ? MAX_URGENT_DELAY_MS : expectedDelayMs + MAX_CUE_DELAY_MS;
+    const cue = {text, voiceId, deadlineMs: clock.getMonotonicMs() + maxDelayMs};
+    this.enqueueCue(cue, isUrgent ? PRIORITIES.urgent : PRIORITIES.normal);
+    if (isUrgent) {
+      this.interruptCue?.();
+    }
+  }
+
+  private enqueueCue(cue: QueuedCue, priority: number): void {
+    const isUrgent = priority === PRIORITIES.urgent;
+    this.queuedCharacterCount += cue.text.length;
+    this.waitingUrgentCount += Number(isUrgent);
     this.mutex
       .runExclusive(async () => {
-        if (clock.getMonotonicMs() <= deadlineMs) {
-          await this.speakWithTimeout(text, voiceId);
+        this.waitingUrgentCount -= Number(isUrgent);
+        if (this.dependencies.clock.getMonotonicMs() > cue.deadlineMs) {
+          return;
         }
-      })
+        const mustYield = !isUrgent && this.waitingUrgentCount > 0;
+        if (mustYield || (await this.speakWithTimeout(cue, isUrgent)) === 'interrupted') {
+          this.enqueueCue(cue, PRIORITIES.interrupted);
+        }
+      }, priority)
       .catch(() => {
         // A speech failure costs one cue and must not disturb the recording.
       })
       .finally(() => {
-        this.queuedCharacterCount -= text.length;
+        this.queuedCharacterCount -= cue.text.length;
       });
   }
 
-  private speakWithTimeout(text: string, voiceId: string | null): Promise<void> {
+  private async speakWithTimeout({text, voiceId}: QueuedCue, isUrgent: boolean): Promise<Outcome> {
     const {clock, speech} = this.dependencies;
     let stopTimer: Unsubscribe;
-    const timeout = new Promise<void>(resolve => {
-      stopTimer = clock.startTimeout(() => resolve(speech.stopSpeaking()), UTTERANCE_TIMEOUT_MS);
+    const outcome = await new Promise<Outcome>((resolve, reject) => {
+      stopTimer = clock.startTimeout(() => resolve('timedOut'), UTTERANCE_TIMEOUT_MS);
+      this.interruptCue = isUrgent ? null : () => resolve('interrupted');
+      speech.speakText(text, voiceId).then(() => resolve('spoken'), reject);
+    }).finally(() => {
+      stopTimer();
+      this.interruptCue = null;
     });
-    return Promise.race([speech.speakText(text, voiceId), timeout]).finally(() => stopTimer());
+    if (outcome !== 'spoken') {
+      await speech.stopSpeaking();
+    }
+    return outcome;
   }
 }

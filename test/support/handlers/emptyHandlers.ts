@@ -17,5 +17,10 @@ export function registerEmptyHandlers(server: InMemoryServer) {
   for (const listName of ['nearby', 'search', 'saved', 'mine']) {
     server.setHandler(`GET /routes/${listName}`, () => []);
   }
+  server.setHandler('POST /routes/turns', () => ({forward: [], backward: []}));
+  server.setHandler('GET /maps/places', () => []);
+  server.setHandler('GET /maps/regions', () => [
+    {name: 'Finland', southWest: {lat: 59, lng: 20}, northEast: {lat: 70, lng: 31}},
+  ]);
   server.setHandler('POST /routes/:routeId/save', () => null);
 }

@@ -1,0 +1,70 @@
+"""Checks the spoken turns of real loops, by replaying them through the app's own follower."""
+
+import json
+import subprocess
+from pathlib import Path
+from typing import Any
+
+import numpy as np
+
+from waypace.kit.settings import MapSettings
+from waypace.maps.engine import decode_shape, encode_shape
+from waypace.maps.projection import unproject_points
+from waypace.maps.regions import Region, load_regions
+from waypace.maps.routing.paths import MeasuredPath
+from waypace.maps.routing.turns import normalize_angle_deg
+from waypace.maps.service import find_route_turns
+from waypace.tracks.geo import FloatArray
+from waypace.tracks.polyline_codec import encode_polyline
+
+APP_DIRECTORY = Path(__file__).parents[2]
+# Valhalla's maneuver types: turn and sharp turn.
+SIDES_BY_MANEUVER_TYPE = {10: "right", 11: "right", 14: "left", 15: "left"}
+CHORD_LENGTH_M = 30
+MIN_ANGLE_DEG = 50
+# Nothing can be spoken 20 m ahead of a turn that is this near the start or the finish.
+END_MARGIN_M = 60
+
+
+def list_reference_turns(region: Region, coordinates: FloatArray) -> list[dict[str, Any]]:
+    """Valhalla's own turn maneuvers, without those that only change the pavement."""
+    path = MeasuredPath(coordinates)
+    distances_m = np.union1d(path.distances_m, np.arange(0, path.length_m, 20))
+    trace = unproject_points(path.interpolate_points(distances_m))
+    request = {"encoded_polyline": encode_shape(trace), "costing": "pedestrian"}
+    response = region.engine.send_request("trace_route", request | {"shape_match": "map_snap"})
+    leg = response["trip"]["legs"][0]
+    matched_path = MeasuredPath(decode_shape(leg["shape"]))
+    turns = []
+    for maneuver in leg["maneuvers"]:
+        index = maneuver["begin_shape_index"]
+        is_nearby = np.abs(path.distances_m - matched_path.distances_m[index]) < 200
+        offsets = np.hypot(*(path.points - matched_path.points[index]).T)
+        distance_m = path.distances_m[np.where(is_nearby, offsets, np.inf).argmin()]
+        starts_m = np.array([distance_m - CHORD_LENGTH_M, distance_m])
+        inbound_deg, outbound_deg = path.calculate_bearings_deg(starts_m, starts_m + CHORD_LENGTH_M)
+        angle_deg = normalize_angle_deg(float(outbound_deg - inbound_deg))
+        side = SIDES_BY_MANEUVER_TYPE.get(maneuver["type"])
+        is_turn = side == ("right" if angle_deg > 0 else "left") and abs(angle_deg) >= MIN_ANGLE_DEG
+        if is_turn and END_MARGIN_M < distance_m < path.length_m - END_MARGIN_M:
+            turns.append({"distanceM": distance_m, "side": side})
+    return turns
+
+
+def check_turns(settings: MapSettings, loops: list[FloatArray]) -> bool:
+    [region] = load_regions(settings)
+    cases = [
+        {
+            "polyline": encode_polyline(loop),
+            "turns": find_route_turns(settings, encode_polyline(loop)).model_dump(by_alias=True),
+            "isReversed": is_reversed,
+            "referenceTurns": list_reference_turns(region, loop[::-1] if is_reversed else loop),
+        }
+        for loop in loops
+        for is_reversed in (False, True)
+    ]
+    command = ["npx", "tsx", "scripts/replayTurns.ts"]
+    result = subprocess.run(
+        command, cwd=APP_DIRECTORY, input=json.dumps(cases), text=True, check=False
+    )
+    return result.returncode == 0

@@ -1,0 +1,53 @@
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+
+import {Button} from '../../components/Button';
+import {useServices} from '../../core/contexts';
+import {showErrorToast} from '../../core/toast';
+import {calculateHaversineM} from '../../domain/geo';
+import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
+import {useRecording} from '../../hooks/useRecording';
+
+const MIN_START_DISTANCE_M = 150;
+
+function isAwayFromStart({status, position, polylines}: RecordingSnapshot): boolean {
+  const start = polylines[0]?.[0];
+  return Boolean(
+    isActiveStatus(status) &&
+    start &&
+    position &&
+    calculateHaversineM(start, position) >= MIN_START_DISTANCE_M,
+  );
+}
+
+export function WayBackButton(): ReactNode {
+  const {t} = useTranslation();
+  const {routeGuide} = useServices();
+  const hasWayBack = useRecording(snapshot => Boolean(snapshot.options.wayBack));
+  const isOffered = useRecording(isAwayFromStart);
+  const [isLoading, setIsLoading] = useState(false);
+
+  function toggleWayBack(): void {
+    setIsLoading(true);
+    (hasWayBack ? routeGuide.cancelWayBack() : routeGuide.startWayBack())
+      .catch(showErrorToast)
+      .finally(() => setIsLoading(false));
+  }
+
+  return hasWayBack || isOffered ? (
+    <Button
+      label={t(hasWayBack ? 'routeGuide.cancelWayBack' : 'routeGuide.takeMeBack')}
+      icon={hasWayBack ? 'close' : 'home-import-outline'}
+      variant="floating"
+      isCompact
+      isLoading={isLoading}
+      onPress={toggleWayBack}
+      style={styles.button}
+    />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  button: {position: 'absolute', right: 8, bottom: 8, paddingHorizontal: 14},
+});
