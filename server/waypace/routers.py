@@ -23,6 +23,7 @@ from waypace.routes.router import router as routes_router
 from waypace.shoes.router import router as shoes_router
 from waypace.support.router import router as support_router
 from waypace.sync.router import router as sync_router
+from waypace.workout_templates.router import router as workout_templates_router
 from waypace.workouts.router import router as workouts_router
 
 ROUTERS = (
@@ -49,5 +50,6 @@ ROUTERS = (
     shoes_router,
     support_router,
     sync_router,
+    workout_templates_router,
     workouts_router,
 )

@@ -17,6 +17,10 @@ export function calculateDefaultZoneBounds(maxHr: number): number[] {
   return DEFAULT_BOUND_PERCENTS.map(percent => Math.round((maxHr * percent) / 100));
 }
 
+export function getZoneBounds(athlete: Athlete, timeMs: number): number[] {
+  return athlete.hrZoneBounds ?? calculateDefaultZoneBounds(getMaxHr(athlete, timeMs));
+}
+
 /** `bounds` are the inclusive lower bounds. Null below zone 1. */
 export function findZone(hr: number, bounds: number[]): Zone | null {
   return ZONES[findLastIndex(bounds, bound => hr >= bound)] ?? null;

@@ -1,12 +1,12 @@
 import {type FormikProps, type FormikValues, useFormik} from 'formik';
-import type {AnyObjectSchema} from 'yup';
+import type {AnyObjectSchema, Lazy} from 'yup';
 
 import {getErrorBody} from '../core/apiError';
 import {describeError, describeFieldError} from '../core/errorText';
 
 interface FormOptions<Values> {
   initialValues: Values;
-  validationSchema: AnyObjectSchema | (() => AnyObjectSchema);
+  validationSchema: AnyObjectSchema | Lazy<unknown> | (() => AnyObjectSchema);
   onSubmit(values: Values): Promise<unknown> | void;
 }
 

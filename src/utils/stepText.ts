@@ -1,8 +1,11 @@
+import {uniq} from 'lodash';
+
 import {i18n} from '../core/i18n';
-import type {SessionSteps} from '../domain/plans/coachedSession';
-import {isRepeatStep, type WorkoutStep} from '../domain/steps/step';
+import {getIntensity, type SessionSteps} from '../domain/plans/coachedSession';
+import {isRepeatStep, type SpeedRange, type WorkoutStep} from '../domain/steps/step';
+import type {StepProgress} from '../domain/steps/stepProgress';
 import {METERS_PER_DISTANCE_UNIT, METERS_PER_KILOMETER, type Units} from '../domain/units';
-import {formatDistance, formatDuration} from './format';
+import {buildMeasurement, formatDistance, formatDuration, formatPace, type Measurement} from './format';
 
 export function isDistanceInMeters(distanceM: number, units: Units): boolean {
   return units === 'metric' && distanceM < METERS_PER_KILOMETER;
@@ -47,4 +50,50 @@ export function formatStepTitle({kind, steps, name}: SessionSteps, stepIndex: nu
   return repeatCount > 1
     ? i18n.t('steps.numbered', {name: stepName, repeatNumber, repeatCount})
     : i18n.t('steps.names.run');
+}
+
+/** "4:15–4:25 /km". */
+export function formatPaceRange({minMps, maxMps}: SpeedRange, units: Units): Measurement {
+  const slowest = formatPace(minMps, units);
+  return buildMeasurement(`${formatPace(maxMps, units).value}–${slowest.value}`, slowest.unit);
+}
+
+/** "4:15–4:25 /km", "Zone 4" or "Slow jog". */
+export function formatStepTarget(step: WorkoutStep, units: Units): string {
+  if (step.speedRange) {
+    return formatPaceRange(step.speedRange, units).text;
+  }
+  return step.hrZone
+    ? i18n.t('zones.zone', {zone: step.hrZone})
+    : i18n.t(`steps.efforts.${getIntensity('interval', step)}`);
+}
+
+/** "420 metres to go" or "1:05 to go". A step that Lap ends shows its time so far. */
+export function formatStepRemainder(progress: StepProgress, units: Units): Measurement {
+  const {step, remaining, covered} = progress;
+  if (remaining === null) {
+    const time = formatDuration(Math.floor(covered.timerS));
+    return buildMeasurement(time, i18n.t('stepProgress.untilLap'));
+  }
+  const distance = isDistanceInMeters(Math.ceil(remaining), units)
+    ? {value: String(Math.ceil(remaining)), unit: i18n.t('stepProgress.meters')}
+    : formatDistance(remaining, units);
+  const {value, unit} = step.distanceM
+    ? distance
+    : buildMeasurement(formatDuration(Math.ceil(remaining)));
+  return buildMeasurement(value, i18n.t('stepProgress.remaining', {unit}).trim());
+}
+
+/** "6 × 1 km", "5 repeats" or "3 steps". */
+export function formatStepSummary(steps: WorkoutStep[], units: Units): string {
+  const repeats = steps.filter(isRepeatStep);
+  const [size, otherSize] = uniq(repeats.map(step => formatStepSize(step, units)));
+  const isSized = repeats.every(step => step.distanceM ?? step.durationS);
+  if (repeats.length > 1) {
+    const key = isSized && !otherSize ? 'steps.repeats' : 'steps.mixedRepeats';
+    return i18n.t(key, {repeatCount: repeats.length, size});
+  }
+  return size && isSized
+    ? i18n.t('steps.singleRun', {size})
+    : i18n.t('steps.stepCount', {count: steps.length});
 }

@@ -15,6 +15,7 @@ import {LiveTrackingOptionRow} from './LiveTrackingOptionRow';
 import type {RecordingOptionProps} from './optionProps';
 import {PlanSessionOptionRow} from './PlanSessionOptionRow';
 import {RouteOptionRow} from './RouteOptionRow';
+import {WorkoutOptionRow} from './WorkoutOptionRow';
 
 function CueRows({activityTypeId}: {activityTypeId: number}) {
   const {t} = useTranslation();
@@ -62,6 +63,7 @@ export function OptionRows(optionProps: RecordingOptionProps) {
   return (
     <List>
       <PlanSessionOptionRow {...optionProps} />
+      <WorkoutOptionRow {...optionProps} />
       {usesGps && <RouteOptionRow {...optionProps} />}
       <GoalOptionRow {...optionProps} />
       {usesGps && <LiveTrackingOptionRow {...optionProps} />}

@@ -16,14 +16,15 @@ export function PlanSessionOptionRow({options, onChange}: RecordingOptionProps) 
   const plan = useActivePlan();
   const today = useToday();
   const todaySession = plan && findPlannedSession(plan, today);
+  const chosenSession = options.planSession?.isOutsidePlan ? null : options.planSession;
   const session =
-    options.planSession ?? (todaySession && buildCoachedSession(todaySession, plan.speeds));
+    chosenSession ?? (todaySession && buildCoachedSession(todaySession, plan.speeds));
   return session ? (
     <SwitchRow
       icon="calendar-check"
       title={t('planSession.coachOption', {kind: formatSessionKind(session.kind)})}
       subtitle={describeSession(session, session.speeds, units)}
-      isOn={options.planSession !== null}
+      isOn={chosenSession !== null}
       onChange={isOn => onChange({planSession: isOn ? session : null})}
     />
   ) : null;

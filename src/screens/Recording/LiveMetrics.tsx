@@ -36,7 +36,7 @@ interface LiveMetricProps extends ComponentProps<typeof TickingNumber> {
   children?: ReactNode;
 }
 
-function LiveMetric({label, children, ...numberProps}: LiveMetricProps) {
+export function LiveMetric({label, children, ...numberProps}: LiveMetricProps) {
   const {width} = useWindowDimensions();
   const isShortWindow = useIsShortWindow();
   const isPrimary = numberProps.variant === 'heroMetric';

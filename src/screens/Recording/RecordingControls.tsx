@@ -1,10 +1,11 @@
+import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {IconButton} from '../../components/Button';
 import {Icon} from '../../components/Icon';
-import {Row} from '../../components/Layout';
+import {Column, Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {useServices} from '../../core/contexts';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
@@ -32,15 +33,26 @@ function UnlockButton({height, onUnlock}: {height: number; onUnlock(): void}) {
   );
 }
 
+function SideButton(props: ComponentProps<typeof IconButton>) {
+  return (
+    <Column align="center">
+      <IconButton {...props} variant="muted" />
+      <AppText aria-hidden variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+        {props.label}
+      </AppText>
+    </Column>
+  );
+}
+
 export function RecordingControls({
   isLocked,
-  onLockChange,
+  onUnlock,
 }: {
   isLocked: boolean;
-  onLockChange(isLocked: boolean): void;
+  onUnlock(): void;
 }) {
   const {t} = useTranslation();
-  const {recorder} = useServices();
+  const {recorder, stepCoach} = useServices();
   const requestConfirmation = useRecordingConfirmation();
   const sizes = useIsShortWindow() ? SHORT_WINDOW_BUTTON_SIZES : BUTTON_SIZES;
   const isPaused = useRecording(snapshot => snapshot.status === 'paused');
@@ -58,16 +70,15 @@ export function RecordingControls({
   }
 
   if (isLocked) {
-    return <UnlockButton height={sizes.main} onUnlock={() => onLockChange(false)} />;
+    return <UnlockButton height={sizes.main} onUnlock={onUnlock} />;
   }
   return (
     <Row justify="space-evenly">
-      <IconButton
-        icon="lock-outline"
-        label={t('recording.lock')}
-        variant="muted"
+      <SideButton
+        icon="timer-refresh-outline"
+        label={t('laps.lap')}
         size={sizes.side}
-        onPress={() => onLockChange(true)}
+        onPress={() => stepCoach.markLap()}
       />
       <IconButton
         icon={isPaused ? 'play' : 'pause'}
@@ -77,10 +88,9 @@ export function RecordingControls({
         onPress={() => (isPaused ? recorder.resumeRecording() : recorder.pauseRecording())}
         style={isPaused && styles.resumeButton}
       />
-      <IconButton
+      <SideButton
         icon="flag-checkered"
         label={t('recording.finish')}
-        variant="muted"
         size={sizes.side}
         onPress={confirmFinish}
       />

@@ -7,6 +7,7 @@ import {ActivityBadge} from '../../components/activity/ActivityBadge';
 import {FocusedStatusBar} from '../../components/FocusedStatusBar';
 import {useAdapters} from '../../core/contexts';
 import {isActiveStatus} from '../../domain/recording/recording';
+import {findLapStep} from '../../domain/steps/stepProgress';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useRecording} from '../../hooks/useRecording';
@@ -15,6 +16,7 @@ import {BRAND_COLORS} from '../../theme/colors';
 import {SIZES} from '../../theme/sizes';
 import {DarkThemeContext} from '../../theme/useTheme';
 import {GoalProgress} from './GoalProgress';
+import {LapProgress} from './LapProgress';
 import {PrimaryMetric, SecondaryMetrics} from './LiveMetrics';
 import {RecordingControls} from './RecordingControls';
 import {RecordingMap} from './RecordingMap';
@@ -22,6 +24,7 @@ import {RecordingStatusBanner} from './RecordingStatusBanner';
 import {RecordingTopBar} from './RecordingTopBar';
 import {RecoveryControls} from './RecoveryControls';
 import {StepProgress} from './StepProgress';
+import {StepView} from './StepView';
 
 function useKeepAwake(): void {
   const {display} = useAdapters();
@@ -38,6 +41,8 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
   const status = useRecording(snapshot => snapshot.status);
   const usesGps = useRecording(snapshot => snapshot.gpsStatus !== 'unused');
   const activityTypeId = useRecording(snapshot => snapshot.options.activityTypeId);
+  const isInStep = useRecording(snapshot => findLapStep(snapshot.options.planSession) !== null);
+  const hasRoute = useRecording(snapshot => snapshot.options.route !== null);
   const isShortWindow = useIsShortWindow();
   const canFitMap = !isShortWindow || status !== 'interrupted';
   const [isLocked, setIsLocked] = useState(false);
@@ -59,7 +64,7 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
       <View style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom + 12}]}>
         <FocusedStatusBar isOnDark />
         <View style={[styles.body, isLocked && styles.locked]}>
-          <RecordingTopBar />
+          <RecordingTopBar onLock={isLocked ? undefined : () => setIsLocked(true)} />
           <RecordingStatusBanner />
           <ScrollView
             showsVerticalScrollIndicator={false}
@@ -68,20 +73,27 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
               isShortWindow && styles.shortContent,
               !usesGps && styles.indoorContent,
             ]}>
-            {!usesGps && !isShortWindow && activityTypeId !== null && (
+            {!usesGps && !isShortWindow && !isInStep && activityTypeId !== null && (
               <ActivityBadge activityTypeId={activityTypeId} />
             )}
-            <PrimaryMetric />
-            <StepProgress />
-            <GoalProgress />
-            <SecondaryMetrics />
-            {usesGps && canFitMap && <RecordingMap />}
+            {isInStep ? (
+              <StepView />
+            ) : (
+              <>
+                <PrimaryMetric />
+                <StepProgress />
+                <LapProgress />
+                <GoalProgress />
+                <SecondaryMetrics />
+              </>
+            )}
+            {usesGps && canFitMap && (!isInStep || hasRoute) && <RecordingMap />}
           </ScrollView>
         </View>
         {status === 'interrupted' ? (
           <RecoveryControls />
         ) : (
-          <RecordingControls isLocked={isLocked} onLockChange={setIsLocked} />
+          <RecordingControls isLocked={isLocked} onUnlock={() => setIsLocked(false)} />
         )}
       </View>
     </DarkThemeContext>

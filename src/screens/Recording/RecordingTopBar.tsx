@@ -13,10 +13,13 @@ import {useRecording} from '../../hooks/useRecording';
 import {SIZES} from '../../theme/sizes';
 import {LiveIndicator} from './LiveIndicator';
 
-export function RecordingTopBar() {
+/** Without `onLock` the screen is locked. */
+export function RecordingTopBar({onLock}: {onLock?(): void}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const activityTypeId = useRecording(snapshot => snapshot.options.activityTypeId);
+  const sessionName = useRecording(snapshot => snapshot.options.planSession?.name);
+  const isActive = useRecording(snapshot => isActiveStatus(snapshot.status));
   const gpsStatus = useRecording(snapshot =>
     isActiveStatus(snapshot.status) ? snapshot.gpsStatus : 'unused',
   );
@@ -29,11 +32,11 @@ export function RecordingTopBar() {
         icon="chevron-down"
         label={t('recording.minimize')}
         onPress={() => navigation.navigate('Tabs', undefined, {pop: true})}
-        style={styles.minimize}
+        style={styles.edgeButton}
       />
       <Icon name={getActivityIcon(activityTypeId)} size={20} />
       <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
-        {getActivityType(activityTypeId).name}
+        {sessionName ?? getActivityType(activityTypeId).name}
       </AppText>
       {gpsStatus !== 'unused' && (
         <Tag
@@ -43,12 +46,20 @@ export function RecordingTopBar() {
         />
       )}
       <LiveIndicator />
+      {isActive && onLock && (
+        <IconButton
+          icon="lock-outline"
+          label={t('recording.lock')}
+          onPress={onLock}
+          style={styles.edgeButton}
+        />
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {minHeight: SIZES.minTouchTarget, paddingRight: 8},
-  minimize: {marginHorizontal: -6},
+  edgeButton: {marginHorizontal: -6},
   name: {flex: 1},
 });

@@ -1,38 +1,38 @@
-import {clamp} from 'lodash';
 import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
-import {IconButton} from '../../components/Button';
 import {Column, Row} from '../../components/Layout';
 import {ProgressBar} from '../../components/ProgressBar';
 import {Tag} from '../../components/Tag';
 import {TickingNumber} from '../../components/TickingNumber';
-import {useServices} from '../../core/contexts';
-import {
-  calculateStepProgress,
-  type CoachedSession,
-  getStepSize,
-} from '../../domain/plans/coachedSession';
-import type {WorkoutStep} from '../../domain/steps/step';
+import {measureStep} from '../../domain/steps/stepProgress';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useRecording} from '../../hooks/useRecording';
 import {SIZES} from '../../theme/sizes';
 import {createThemedStyles} from '../../theme/useTheme';
-import {buildMeasurement, formatDistance, formatDuration} from '../../utils/format';
 import {formatIntensity} from '../../utils/sessionText';
-import {formatStepSize, formatStepTitle} from '../../utils/stepText';
+import {formatStepRemainder, formatStepSize, formatStepTitle} from '../../utils/stepText';
 
-function CurrentStep({session, step}: {session: CoachedSession; step: WorkoutStep}) {
+/** Beside the whole-run metrics: a plan's steady run, or the end of any session. */
+export function StepProgress() {
   const {t} = useTranslation();
   const styles = useStyles();
   const {units} = useAthlete();
-  const {stepCoach} = useServices();
-  const progress = clamp(useRecording(totals => calculateStepProgress(session, totals)) ?? 0, 0, 1);
-  const remainingSize = getStepSize(step) * (1 - progress);
-  const remaining = step.distanceM
-    ? formatDistance(remainingSize, units)
-    : buildMeasurement(formatDuration(remainingSize));
-  const remainingLabel = t('stepProgress.remaining', {unit: remaining.unit}).trim();
+  const snapshot = useRecording(current => (current.options.planSession ? current : null));
+  const session = snapshot?.options.planSession;
+  if (!session) {
+    return null;
+  }
+  const progress = measureStep(session, snapshot);
+  if (!progress) {
+    return (
+      <Row justify="center">
+        <Tag label={t('stepProgress.complete')} icon="check-circle" tone="success" />
+      </Row>
+    );
+  }
+  const {step, remaining} = progress;
+  const remainder = formatStepRemainder(progress, units);
   return (
     <Column gap={4} style={styles.card}>
       <Row gap={8}>
@@ -43,43 +43,15 @@ function CurrentStep({session, step}: {session: CoachedSession; step: WorkoutSte
             {formatIntensity(session.kind, step, session.speeds, units)}
           </AppText>
         </Column>
-        <Column
-          accessible
-          role="group"
-          aria-label={`${remaining.value} ${remainingLabel}`}
-          align="center">
-          <TickingNumber variant="metric" value={remaining.value} />
+        <Column accessible role="group" aria-label={remainder.text} align="center">
+          <TickingNumber variant="metric" value={remainder.value} />
           <AppText variant="caption" color="textMuted">
-            {remainingLabel}
+            {remainder.unit}
           </AppText>
         </Column>
-        {session.steps.length > 1 && (
-          <IconButton
-            icon="skip-next"
-            label={t('stepProgress.skip')}
-            variant="muted"
-            onPress={() => stepCoach.skipStep()}
-          />
-        )}
       </Row>
-      <ProgressBar fraction={progress} />
+      <ProgressBar fraction={1 - (remaining ?? 1) / (step.distanceM ?? step.durationS ?? 1)} />
     </Column>
-  );
-}
-
-export function StepProgress() {
-  const {t} = useTranslation();
-  const session = useRecording(snapshot => snapshot.options.planSession);
-  if (!session) {
-    return null;
-  }
-  const step = session.steps[session.stepIndex];
-  return step ? (
-    <CurrentStep session={session} step={step} />
-  ) : (
-    <Row justify="center">
-      <Tag label={t('stepProgress.complete')} icon="check-circle" tone="success" />
-    </Row>
   );
 }
 

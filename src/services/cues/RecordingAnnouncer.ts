@@ -8,6 +8,7 @@ import {
   selectCueSettings,
 } from '../../domain/recording/cueSchedule';
 import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
+import {isInMainSet} from '../../domain/steps/stepProgress';
 import type {Unsubscribe} from '../../platform/subscription';
 import {buildGoalStatusCue} from '../coaching/goalCues';
 import type {CoreServices} from '../coreServices';
@@ -86,7 +87,7 @@ export class RecordingAnnouncer {
     const settings = selectCueSettings(getVoiceSettings(athlete), hasDistance);
     const start = settings.intervalKind === 'distance' ? this.lastDistanceChange : previous;
     const boundary = findCueBoundary(start, current, settings, athlete.units);
-    if (!boundary) {
+    if (!boundary || isInMainSet(current.options.planSession, current)) {
       return null;
     }
     const snapshot = {...current, ...boundary};

@@ -1,0 +1,68 @@
+import {round} from 'lodash';
+
+import type {Schemas} from '../../services/api/schemas';
+import {interpolateLinear} from '../interpolation';
+import type {WorkoutStep} from '../steps/step';
+import type {MeasuredTrack} from '../track/measureTrack';
+
+/** The server refuses a workout with more. */
+export const MAX_LAP_COUNT = 1000;
+/** A second press within this time is a slip of the finger. */
+export const MIN_LAP_S = 1;
+
+export type Lap = Schemas['Lap'];
+
+export interface RecordingTotals {
+  timerS: number;
+  distanceM: number;
+}
+
+/** The recording's totals at the end of a lap, and the step that the lap was. */
+export interface LapMark extends RecordingTotals {
+  step: WorkoutStep | null;
+}
+
+export const ZERO_TOTALS: RecordingTotals = {timerS: 0, distanceM: 0};
+
+export function subtractTotals(end: RecordingTotals, start: RecordingTotals): RecordingTotals {
+  return {
+    timerS: Math.max(end.timerS - start.timerS, 0),
+    distanceM: Math.max(end.distanceM - start.distanceM, 0),
+  };
+}
+
+/** The time and distance of the lap that ends at `marks[index]`. */
+export function measureMarkedLap(marks: LapMark[], index: number): LapMark {
+  const mark = marks[index]!;
+  return {...subtractTotals(mark, marks[index - 1] ?? ZERO_TOTALS), step: mark.step};
+}
+
+/** Cuts `track` at each mark's time. What follows the last mark is a lap of `openStep`. */
+export function buildLaps(
+  track: MeasuredTrack,
+  marks: Omit<LapMark, 'distanceM'>[],
+  openStep: WorkoutStep | null = null,
+): Lap[] | null {
+  const {points, movingS} = track;
+  const hasOpenLap = movingS - (marks.at(-1)?.timerS ?? 0) >= MIN_LAP_S;
+  if (points.length === 0 || (marks.length === 0 && !openStep)) {
+    return null;
+  }
+  const timesS = points.map(point => point.movingS);
+  const timesMs = points.map(point => point.t);
+  const distancesM = points.map(point => point.distanceM);
+  const ends = hasOpenLap ? [...marks, {timerS: movingS, step: openStep}] : marks;
+  const boundariesS = [0, ...ends.map(end => Math.min(end.timerS, movingS))];
+  return ends.slice(0, MAX_LAP_COUNT).map(({step}, index) => {
+    const [startS, endS] = [boundariesS[index]!, boundariesS[index + 1]!];
+    const distanceM =
+      interpolateLinear(endS, timesS, distancesM) - interpolateLinear(startS, timesS, distancesM);
+    return {
+      startMs: Math.round(interpolateLinear(startS, timesS, timesMs)),
+      endMs: Math.round(interpolateLinear(endS, timesS, timesMs)),
+      movingS: round(endS - startS, 2),
+      distanceM: track.distanceM > 0 ? round(distanceM, 1) : null,
+      step,
+    };
+  });
+}
