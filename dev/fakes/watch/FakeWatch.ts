@@ -2,6 +2,7 @@ import {reject} from 'lodash';
 import {v4 as generateUuid} from 'uuid';
 import type {StoreApi} from 'zustand/vanilla';
 
+import {i18n} from '../../../src/core/i18n';
 import type {
   PhoneMessage,
   PhoneState,
@@ -9,6 +10,7 @@ import type {
   WatchMessage,
 } from '../../../src/domain/watch/watchMessages';
 import type {Clock} from '../../../src/platform/clock';
+import {formatSpokenDuration} from '../../../src/services/cues/spokenText';
 import {MessageCodec} from '../../../src/services/watch/MessageCodec';
 import type {FakeEnvironment} from '../fakeEnvironment';
 import {FakeWatchSession} from './FakeWatchSession';
@@ -80,6 +82,20 @@ export class FakeWatch {
     }
     this.advanceCommand(session);
     this.updateDisplay();
+  }
+
+  markLap(): void {
+    const session = this.session!;
+    const lapS = session.markLap();
+    if (lapS === null) {
+      return;
+    }
+    this.sendLapMessage(session);
+    // The phone gives the cue of a recording that it owns.
+    if (session.owner === 'watch') {
+      const duration = formatSpokenDuration(lapS);
+      this.playCue(i18n.t('stepCues.lap', {lapNumber: session.lapTimesS.length, duration}));
+    }
   }
 
   receiveMessage(json: string): void {
@@ -174,9 +190,17 @@ export class FakeWatch {
       if (session.owner === 'watch' && this.tickCount % TICKS_PER_CHECKPOINT === 0) {
         this.storeWorkout(session);
       }
+      this.sendLapMessage(session);
       this.advanceCommand(session);
     }
     this.updateDisplay();
+  }
+
+  private sendLapMessage(session: FakeWatchSession): void {
+    const message = session.lapMessages.pop();
+    if (message) {
+      this.sendMessage(message);
+    }
   }
 
   /** A workout that the watch owns ends the phone's recording by arriving there. */

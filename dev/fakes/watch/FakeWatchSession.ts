@@ -7,6 +7,7 @@ import type {
   LiveRecording,
   WatchAction,
   WatchCommand,
+  WatchMessage,
   WatchSettings,
   WatchWorkout,
 } from '../../../src/domain/watch/watchMessages';
@@ -21,6 +22,8 @@ const STATE_TIMEOUT_MS = 30_000;
 const MIN_MISSED_DISTANCE_M = 20;
 const MIN_MISSED_FRACTION = 0.05;
 const INDOOR_CUE_INTERVAL_S = 300;
+const MIN_LAP_S = 1;
+const LAP_SEND_COUNT = 3;
 
 /** One workout on the watch. Its sensors run throughout, so that it can take ownership at any time. */
 export class FakeWatchSession {
@@ -32,6 +35,9 @@ export class FakeWatchSession {
   pendingCommand: WatchCommand | null = null;
   /** The user has pressed Finish on the watch. */
   isFinishing = false;
+  readonly lapTimesS: number[] = [];
+  /** One is sent each second, in case the one before was lost. */
+  lapMessages: WatchMessage[] = [];
   private commandMs = 0;
   private lastStateMs: number;
   private isPhonePaused = false;
@@ -116,6 +122,21 @@ export class FakeWatchSession {
     }
   }
 
+  /** Returns the lap's time, or null if the press follows another too closely. */
+  markLap(): number | null {
+    const {timerS} = this.recorder.buildRecording(this.workoutId);
+    const lapS = timerS - (this.lapTimesS.at(-1) ?? 0);
+    if (lapS < MIN_LAP_S) {
+      return null;
+    }
+    this.lapTimesS.push(timerS);
+    if (this.phoneWorkoutId) {
+      const message = {type: 'lap', workoutId: this.phoneWorkoutId, commandId: generateUuid()};
+      this.lapMessages = Array(LAP_SEND_COUNT).fill(message);
+    }
+    return lapS;
+  }
+
   takeOwnership(): void {
     if (this.owner === 'phone') {
       this.owner = 'watch';
@@ -149,6 +170,7 @@ export class FakeWatchSession {
       replacesWorkoutId: this.phoneWorkoutId ?? undefined,
       activityTypeId: this.joinedRecording?.activityTypeId,
       isPartial: !this.isFinishing,
+      lapTimesS: [...this.lapTimesS],
       userId,
       deviceName: FAKE_WATCH_NAME,
       utcOffsetMin: moment(this.clock.getTimeMs()).utcOffset(),

@@ -74,24 +74,34 @@ function WorkoutScreen(props: RecordingScreenProps) {
   const isPaused = recording.status === 'paused' || recording.status === 'interrupted';
   const isLive = recording.status === 'recording' && (owner === 'watch' || isPhoneReachable);
   const formatRate = recording.isOnFoot ? formatPace : formatSpeed;
+  const {step} = recording;
+  const primaryMetric = step
+    ? buildMeasurement(step.remainder, step.remainderUnit)
+    : formatDistance(recording.distanceM, units);
   return (
     <>
-      <p className={isLive ? 'watch-success' : 'watch-warning'}>{describeStatus(props)}</p>
-      <Metric {...formatDistance(recording.distanceM, units)} className="watch-primary" />
+      <p className={isLive ? 'watch-success' : 'watch-warning'}>
+        {isLive && step ? step.title : describeStatus(props)}
+      </p>
+      <Metric {...primaryMetric} className="watch-primary" />
+      {step && <p>{step.target}</p>}
       <div className="watch-grid">
         <Metric {...buildMeasurement(formatDuration(Math.floor(recording.timerS)))} />
-        <Metric {...formatRate(recording.speedMps, units)} />
+        <Metric {...formatRate((step ?? recording).speedMps, units)} />
         <Metric {...formatHeartRate(recording.hr)} />
         <Metric {...buildMeasurement(formatNumber(recording.cadence), 'spm')} />
       </div>
       <div className="watch-grid">
-        <button className="watch-secondary" onClick={() => watch.controlWorkout('finish')}>
-          Finish
+        <button className="watch-secondary" onClick={() => watch.markLap()}>
+          Lap
         </button>
         <button onClick={() => watch.controlWorkout(isPaused ? 'resume' : 'pause')}>
           {isPaused ? 'Resume' : 'Pause'}
         </button>
       </div>
+      <button className="watch-secondary" onClick={() => watch.controlWorkout('finish')}>
+        Finish
+      </button>
     </>
   );
 }

@@ -3,7 +3,8 @@ import {round} from 'lodash';
 import type {Schemas} from '../../services/api/schemas';
 import {interpolateLinear} from '../interpolation';
 import type {WorkoutStep} from '../steps/step';
-import type {MeasuredTrack} from '../track/measureTrack';
+import {measureTrack} from '../track/measureTrack';
+import type {Track} from '../track/trackPoint';
 
 /** The server refuses a workout with more. */
 export const MAX_LAP_COUNT = 1000;
@@ -39,19 +40,23 @@ export function measureMarkedLap(marks: LapMark[], index: number): LapMark {
 
 /** Cuts `track` at each mark's time. What follows the last mark is a lap of `openStep`. */
 export function buildLaps(
-  track: MeasuredTrack,
+  track: Track,
+  activityTypeId: number,
   marks: Omit<LapMark, 'distanceM'>[],
   openStep: WorkoutStep | null = null,
 ): Lap[] | null {
-  const {points, movingS} = track;
-  const hasOpenLap = movingS - (marks.at(-1)?.timerS ?? 0) >= MIN_LAP_S;
-  if (points.length === 0 || (marks.length === 0 && !openStep)) {
+  if (track.points.length === 0 || (marks.length === 0 && !openStep)) {
     return null;
   }
+  const {points, movingS, distanceM: totalM} = measureTrack(track, activityTypeId);
+  const hasOpenLap = movingS - (marks.at(-1)?.timerS ?? 0) >= MIN_LAP_S;
   const timesS = points.map(point => point.movingS);
   const timesMs = points.map(point => point.t);
   const distancesM = points.map(point => point.distanceM);
-  const ends = hasOpenLap ? [...marks, {timerS: movingS, step: openStep}] : marks;
+  // A recording that the watch ends is cut back to that time, possibly to before a mark.
+  const ends = [...marks, ...(hasOpenLap ? [{timerS: movingS, step: openStep}] : [])].filter(
+    (_, index) => (marks[index - 1]?.timerS ?? 0) < movingS,
+  );
   const boundariesS = [0, ...ends.map(end => Math.min(end.timerS, movingS))];
   return ends.slice(0, MAX_LAP_COUNT).map(({step}, index) => {
     const [startS, endS] = [boundariesS[index]!, boundariesS[index + 1]!];
@@ -61,7 +66,7 @@ export function buildLaps(
       startMs: Math.round(interpolateLinear(startS, timesS, timesMs)),
       endMs: Math.round(interpolateLinear(endS, timesS, timesMs)),
       movingS: round(endS - startS, 2),
-      distanceM: track.distanceM > 0 ? round(distanceM, 1) : null,
+      distanceM: totalM > 0 ? round(distanceM, 1) : null,
       step,
     };
   });

@@ -25,6 +25,16 @@ export interface WatchSettings {
   cueInterval: number;
 }
 
+/** The session's current step. Its texts are ready to show, in the user's units. */
+export interface LiveStep {
+  title: string;
+  remainder: string;
+  remainderUnit: string;
+  target: string;
+  /** The average since the step began. */
+  speedMps: number | null;
+}
+
 export interface LiveRecording {
   workoutId: string;
   status: RecordingStatus | 'autoPaused';
@@ -36,6 +46,7 @@ export interface LiveRecording {
   speedMps: number | null;
   hr: number | null;
   cadence: number | null;
+  step?: LiveStep;
 }
 
 export interface WatchWorkout extends SampleSeries {
@@ -50,6 +61,8 @@ export interface WatchWorkout extends SampleSeries {
   deviceName: string;
   utcOffsetMin: number;
   distanceM: number;
+  /** The moving time within `segments` at each press of Lap. */
+  lapTimesS?: number[];
 }
 
 export type WatchAction = 'start' | 'pause' | 'resume' | 'finish';
@@ -80,5 +93,6 @@ export type PhoneMessage =
 export type WatchMessage =
   | {type: 'hello'}
   | ({type: 'command'} & WatchCommand)
+  | {type: 'lap'; workoutId: string; commandId: string}
   | {type: 'heartRate'; hr: number}
   | {type: 'workout'; workout: WatchWorkout};

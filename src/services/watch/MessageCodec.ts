@@ -11,7 +11,7 @@ import type {Clock} from '../../platform/clock';
 type Message = PhoneMessage | WatchMessage;
 
 const MAX_LIVE_MESSAGE_AGE_MS = 10_000;
-const LIVE_TYPES: Message['type'][] = ['state', 'cue', 'command', 'heartRate'];
+const LIVE_TYPES: Message['type'][] = ['state', 'cue', 'command', 'lap', 'heartRate'];
 /** A message of these types supersedes the earlier ones of its type. */
 const ORDERED_TYPES: Message['type'][] = ['settings', 'state', 'command', 'heartRate'];
 

@@ -13,6 +13,7 @@ import type {
 } from '../../domain/watch/watchMessages';
 import {combineSubscriptions, type Unsubscribe} from '../../platform/subscription';
 import type {PairedWatch} from '../../platform/watchBridge';
+import type {StepCoach} from '../coaching/StepCoach';
 import type {CoreServices} from '../coreServices';
 import {readJsonValue, writeJsonValue} from '../database/keyValueQueries';
 import {MessageCodec} from './MessageCodec';
@@ -53,12 +54,16 @@ export class WatchService {
   private readonly mutex = new Mutex();
   private readonly codec: MessageCodec<PhoneMessage, WatchMessage>;
   private readonly confirmations: Omit<PhoneState, 'recording'> = {};
+  private lastLapCommandId: string | null = null;
   private lastStateMs = -Infinity;
   /** The profile from which the latest `settings` was built. */
   private settingsAthlete: Athlete | null = null;
   private cancelSyncTimeout: Unsubscribe | null = null;
 
-  constructor(private readonly services: CoreServices) {
+  constructor(
+ private readonly services: CoreServices,
+ private readonly stepCoach: Pick<StepCoach, 'markLap'>,
+) {
     this.codec = new MessageCodec(services.adapters.clock);
   }
 
@@ -147,6 +152,8 @@ export class WatchService {
         return this.completeSync();
       case 'command':
         return this.handleCommand(message);
+      case 'lap':
+        return this.handleLap(message.workoutId, message.commandId);
       case 'heartRate':
         return this.services.sensorReadings.reportReading('hr', 'watch', message.hr);
       case 'workout':
@@ -166,6 +173,14 @@ export class WatchService {
     this.sendState();
     if (isRefused) {
       this.sendMessage({type: 'startRefusal', workoutId});
+    }
+  }
+
+  private handleLap(workoutId: string, commandId: string): void {
+    const isCurrent = workoutId === this.services.recorder.store.getState()?.workoutId;
+    if (isCurrent && commandId !== this.lastLapCommandId) {
+      this.lastLapCommandId = commandId;
+      this.stepCoach.markLap();
     }
   }
 
@@ -212,9 +227,9 @@ export class WatchService {
 
   private sendState(): void {
     this.lastStateMs = this.services.adapters.clock.getMonotonicMs();
-    this.sendMessage(
-      buildStateMessage(this.services.recorder.store.getState(), this.confirmations),
-    );
+    const units = this.services.findAthlete()?.units ?? 'metric';
+    const snapshot = this.services.recorder.store.getState();
+    this.sendMessage(buildStateMessage(snapshot, this.confirmations, units));
   }
 
   private sendCue(text: string): void {

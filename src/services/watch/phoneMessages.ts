@@ -2,7 +2,10 @@ import {getActivityCategory, getActivityType} from '../../domain/activityCatalog
 import {type Athlete, getVoiceSettings} from '../../domain/athlete';
 import {calculateCueInterval} from '../../domain/recording/cueSchedule';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
-import type {PhoneMessage, PhoneState} from '../../domain/watch/watchMessages';
+import {measureStep} from '../../domain/steps/stepProgress';
+import type {Units} from '../../domain/units';
+import type {LiveStep, PhoneMessage, PhoneState} from '../../domain/watch/watchMessages';
+import {formatStepRemainder, formatStepTarget, formatStepTitle} from '../../utils/stepText';
 
 export function buildSettingsMessage(athlete: Athlete): PhoneMessage {
   const voiceSettings = getVoiceSettings(athlete);
@@ -18,9 +21,26 @@ export function buildSettingsMessage(athlete: Athlete): PhoneMessage {
   };
 }
 
+function buildLiveStep(snapshot: RecordingSnapshot, units: Units): LiveStep | undefined {
+  const session = snapshot.options.planSession;
+  const progress = session && measureStep(session, snapshot);
+  if (!progress) {
+    return undefined;
+  }
+  const {value, unit} = formatStepRemainder(progress, units);
+  return {
+    title: formatStepTitle(session, session.stepIndex),
+    remainder: value,
+    remainderUnit: unit,
+    target: formatStepTarget(progress.step, units),
+    speedMps: progress.speedMps,
+  };
+}
+
 export function buildStateMessage(
   snapshot: RecordingSnapshot | null,
   confirmations: Omit<PhoneState, 'recording'>,
+  units: Units,
 ): PhoneMessage {
   return {
     type: 'state',
@@ -36,6 +56,7 @@ export function buildStateMessage(
       speedMps: snapshot.currentSpeedMps,
       hr: snapshot.hr,
       cadence: snapshot.cadence,
+      step: buildLiveStep(snapshot, units),
     },
   };
 }

@@ -1,5 +1,6 @@
 import {RUN_ACTIVITY_TYPE_ID} from '../../domain/activityCatalog';
 import type {Athlete} from '../../domain/athlete';
+import {buildLaps} from '../../domain/laps/lap';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
 import {buildSampledTrack} from '../../domain/track/sampledTrack';
 import type {WatchWorkout} from '../../domain/watch/watchMessages';
@@ -35,6 +36,7 @@ function convertWatchWorkout(
     durationS: Math.round((endMs - startMs) / 1000),
   };
   const metrics = calculateWorkoutMetrics(track, summary, athlete);
+  const lapMarks = (workout.lapTimesS ?? []).map(timerS => ({timerS, step: null}));
   const fields: WorkoutFields = {
     ...WORKOUT_DEFAULTS,
     ...summary,
@@ -46,6 +48,7 @@ function convertWatchWorkout(
     utcOffsetMin: workout.utcOffsetMin,
     deviceName: workout.deviceName,
     shoeId,
+    laps: buildLaps(track, summary.activityTypeId, lapMarks),
     replacesWorkoutId: workout.replacesWorkoutId ?? null,
     origins: {
       activityTypeId: 'stated',

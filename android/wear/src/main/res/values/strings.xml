@@ -16,6 +16,7 @@
     <string name="auto_paused">Auto-paused</string>
     <string name="sensors_stopped">The sensors have stopped</string>
     <string name="save_failed">Could not save. Free up space, then finish.</string>
+    <string name="lap">Lap</string>
     <string name="pause">Pause</string>
     <string name="resume">Resume</string>
     <string name="finish">Finish</string>
@@ -28,4 +29,5 @@
     <string name="done">Done</string>
 
     <string name="cue">Distance %1$s. Time %2$s.</string>
+    <string name="lap_cue">Lap %1$d. %2$s.</string>
 </resources>
