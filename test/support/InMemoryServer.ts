@@ -9,6 +9,7 @@ import {registerCommunityHandlers} from './handlers/communityHandlers';
 import {registerConnectionHandlers} from './handlers/connectionHandlers';
 import {registerEmptyHandlers} from './handlers/emptyHandlers';
 import {registerPremiumHandlers} from './handlers/premiumHandlers';
+import {registerTemplateHandlers} from './handlers/templateHandlers';
 import {registerWorkoutHandlers} from './handlers/workoutHandlers';
 
 interface ServerRequest {
@@ -54,6 +55,7 @@ export class InMemoryServer {
     registerConnectionHandlers(this);
     registerEmptyHandlers(this);
     registerPremiumHandlers(this);
+    registerTemplateHandlers(this);
     registerWorkoutHandlers(this);
   }
 

@@ -39,7 +39,10 @@
   display: flex;
   flex-direction: column;
   align-items: center;
-  justify-content: space-evenly;
+  justify-content: safe center;
+  gap: 6px;
+  overflow-y: auto;
+  scrollbar-width: none;
   width: 192px;
   height: 228px;
   padding: 10px 12px;
@@ -62,6 +65,7 @@
   font: 12px/1.4 Poppins-Medium;
 }
 .watch-screen button {
+  flex-shrink: 0;
   width: 100%;
   height: 44px;
   border: 0;

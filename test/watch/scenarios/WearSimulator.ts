@@ -58,6 +58,10 @@ export class WearSimulator {
     this.sendInput({type: 'control', action});
   }
 
+  markLap() {
+    this.sendInput({type: 'lap'});
+  }
+
   receiveMessage(json: string) {
     this.sendInput({type: 'message', json});
   }
