@@ -88,7 +88,8 @@ test('session of the day', async ({page}) => {
   await pressButton(page, 'Start');
   await captureScreen(page, 'plan-pre-record');
   await startRecording(page);
-  await pressButton(page, 'Next step');
+  await simulateRun(page, {distanceM: 20});
+  await pressButton(page, 'Lap');
   await simulateRun(page, {distanceM: 400, speedMps: 3.4});
   await captureScreen(page, 'plan-recording');
 });

@@ -131,7 +131,8 @@ test('recording with plan steps, a route, a goal, sensors and live tracking', as
   await captureScreen(page, 'pre-record-all-options');
 
   await startRecording(page);
-  await pressButton(page, 'Next step');
+  await simulateRun(page, {distanceM: 20});
+  await pressButton(page, 'Lap');
   await simulateRun(page, {distanceM: 420, speedMps: 3.3});
   await captureScreen(page, 'recording-all-options');
   await pressButton(page, 'Pause');

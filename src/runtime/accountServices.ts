@@ -7,12 +7,12 @@ import {createQueryClient} from '../queries/queryClient';
 import {resumeRequestQueue} from '../queries/requestQueue';
 import type {AccessTokenSource} from '../services/api/apiClient';
 import {GoalCoach} from '../services/coaching/GoalCoach';
+import {StepCoach} from '../services/coaching/StepCoach';
 import {ConnectionService} from '../services/connections/ConnectionService';
 import type {CoreServices} from '../services/coreServices';
 import {RecordingAnnouncer} from '../services/cues/RecordingAnnouncer';
 import {LiveTrackingService} from '../services/live/LiveTrackingService';
 import {SessionReminders} from '../services/plans/SessionReminders';
-import {StepCoach} from '../services/plans/StepCoach';
 import {SubscriptionService} from '../services/premium/SubscriptionService';
 import {RouteGuide} from '../services/routes/RouteGuide';
 import {SensorService} from '../services/sensors/SensorService';
@@ -39,12 +39,13 @@ export interface AccountServices extends CoreServices, FeatureServices {
 }
 
 function createFeatureServices(core: CoreServices): FeatureServices {
-  const watch = new WatchService(core);
+  const stepCoach = new StepCoach(core);
+  const watch = new WatchService(core, stepCoach);
   return {
     recordingAnnouncer: new RecordingAnnouncer(core),
     routeGuide: new RouteGuide(core),
     goalCoach: new GoalCoach(core),
-    stepCoach: new StepCoach(core),
+    stepCoach,
     sessionReminders: new SessionReminders(core),
     liveTracking: new LiveTrackingService(core),
     subscription: new SubscriptionService(core),

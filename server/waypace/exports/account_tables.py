@@ -23,6 +23,7 @@ OWNER_COLUMNS_BY_TABLE = {
     "plan_weight_entries": "plan_id",
     "devices": "user_id",
     "shoes": "user_id",
+    "workout_templates": "user_id",
     "nutrition_days": "user_id",
     "follows": "follower_id",
     "blocks": "blocker_id",

@@ -1,10 +1,6 @@
+import type {RecordingTotals} from '../laps/lap';
 import type {SpeedRange, WorkoutStep} from '../steps/step';
 import type {SessionKind, TrainingSpeeds} from './plan';
-
-interface RecordingTotals {
-  timerS: number;
-  distanceM: number;
-}
 
 /** What a plan session and a built workout have in common. */
 export interface SessionSteps {
@@ -20,6 +16,8 @@ export interface CoachedSession extends SessionSteps {
   /** Equal to the number of steps once the session is complete. */
   stepIndex: number;
   stepStart: RecordingTotals;
+  /** A built workout that was chosen in Pre-record. */
+  isOutsidePlan?: boolean;
 }
 
 /** An intensity that `TrainingSpeeds` lacks is always described by effort. */
@@ -61,32 +59,4 @@ export function findSpeedRange(
 /** In metres, or in seconds for a timed step. */
 export function getStepSize(step: WorkoutStep): number {
   return step.distanceM ?? step.durationS ?? 0;
-}
-
-/** The completed share of the current step: 1 or more when it is finished. */
-export function calculateStepProgress(session: CoachedSession, totals: RecordingTotals): number {
-  const step = session.steps[session.stepIndex];
-  const metric = step?.distanceM ? 'distanceM' : 'timerS';
-  return step ? (totals[metric] - session.stepStart[metric]) / getStepSize(step) : 0;
-}
-
-export function startNextStep(
-  session: CoachedSession,
-  {timerS, distanceM}: RecordingTotals,
-): CoachedSession {
-  return {...session, stepIndex: session.stepIndex + 1, stepStart: {timerS, distanceM}};
-}
-
-/** Returns `session` itself while its current step is unfinished. */
-export function advanceSteps(session: CoachedSession, totals: RecordingTotals): CoachedSession {
-  if (calculateStepProgress(session, totals) < 1) {
-    return session;
-  }
-  const {durationS, distanceM} = session.steps[session.stepIndex]!;
-  // The next step starts at the exact boundary, so that overshoot does not lengthen the session.
-  const boundary = {
-    timerS: durationS ? session.stepStart.timerS + durationS : totals.timerS,
-    distanceM: distanceM ? session.stepStart.distanceM + distanceM : totals.distanceM,
-  };
-  return advanceSteps(startNextStep(session, boundary), totals);
 }

@@ -12,11 +12,11 @@ import {DetailsCard} from './DetailsCard';
 import {GoalResultCard} from './GoalResultCard';
 import {GuessedSportCard} from './GuessedSportCard';
 import {IconLayout} from './IconLayout';
+import {LapsCard} from './LapsCard';
 import {MapLayout} from './MapLayout';
 import {MilestoneCard} from './MilestoneCard';
 import {RunningFormCard} from './RunningFormCard';
 import {SameCourseCard} from './SameCourseCard';
-import {SplitsCard} from './SplitsCard';
 import {SummaryCard} from './SummaryCard';
 import {PartialTrackNotice, SuggestedTrimNotice} from './TrackNotices';
 import {useWorkoutAnalysis} from './useWorkoutAnalysis';
@@ -58,24 +58,22 @@ function WorkoutDetail({workout}: {workout: Workout}) {
   const [cursorIndex, setCursorIndex] = useState<number | null>(null);
   const cursor = cursorIndex === null ? undefined : analysis?.samples[cursorIndex];
 
-  const trackCards = analysis && (
-    <>
-      <PartialTrackNotice coverage={analysis.partialCoverage} />
-      <SplitsCard splits={analysis.splits} activityTypeId={workout.activityTypeId} />
+  const chartCards = analysis && (
       <ChartCards
         workout={workout}
         samples={analysis.samples}
         cursor={cursor}
         onCursorChange={setCursorIndex}
       />
-    </>
   );
   const cards = (
     <>
       <UpperCards workout={workout} />
+      {analysis && <PartialTrackNotice coverage={analysis.partialCoverage} />}
+      <LapsCard workout={workout} analysis={analysis} />
       {workout.hasTrack && (
         <QueryBoundary query={trackQuery} skeleton={<CardSkeleton />}>
-          {() => trackCards}
+          {() => chartCards}
         </QueryBoundary>
       )}
       <LowerCards workout={workout} />

@@ -1,4 +1,6 @@
 import type {Athlete} from '../../domain/athlete';
+import {buildLaps} from '../../domain/laps/lap';
+import {findLapStep} from '../../domain/steps/stepProgress';
 import {
   calculateWorkoutCalories,
   calculateWorkoutMetrics,
@@ -38,6 +40,7 @@ export function buildRecordedWorkout(
     utcOffsetMin: recording.row.utcOffsetMin,
     routeId: options.route?.id ?? null,
     goal: options.goal,
+    laps: buildLaps(track, options.activityTypeId, options.lapMarks ?? [], findLapStep(options.planSession)),
     shoeId: options.shoeId,
     ...details,
     origins: {

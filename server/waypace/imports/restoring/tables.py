@@ -23,6 +23,8 @@ from waypace.users.equipment import MAX_EQUIPMENT_COUNT
 from waypace.users.models import User
 from waypace.users.schemas import WeightKg
 from waypace.visibility.models import PrivacyZone
+from waypace.workout_templates.models import WorkoutTemplate
+from waypace.workout_templates.schemas import WorkoutTemplateContent
 
 MAX_PLAN_WEEK_COUNT = 60
 
@@ -79,6 +81,18 @@ class PrivacyZoneLimits(ApiModel):
     radius_m: float = Field(ge=100, le=5_000)
 
 
+class WorkoutTemplateLimits(ApiModel):
+    name: str
+    blocks: list[Any]
+    is_deleted: bool
+
+    @model_validator(mode="after")
+    def validate_content(self) -> Self:
+        if self.name or self.blocks or not self.is_deleted:
+            WorkoutTemplateContent(name=self.name, blocks=self.blocks)
+        return self
+
+
 async def keep_current_plan(db_session: AsyncSession, user: User, values: Values) -> None:
     if await db_session.scalar(select(Plan.id).filter_by(user_id=user.id, is_current=True)):
         values["is_current"] = False
@@ -103,6 +117,7 @@ RESTORED_GROUPS: dict[str, list[RestoredTable]] = {
         RestoredTable(PlanAdjustment, 5_000),
         RestoredTable(WeightEntry, 10_000, WeightEntryLimits),
     ],
+    "workoutTemplates": [RestoredTable(WorkoutTemplate, 2_000, WorkoutTemplateLimits)],
     "privacyZones": [RestoredTable(PrivacyZone, 1_000, PrivacyZoneLimits)],
     "nutrition": [RestoredTable(NutritionDay, 20_000, NutritionDayFields)],
 }
