@@ -5,7 +5,13 @@ import {getIntensity, type SessionSteps} from '../domain/plans/coachedSession';
 import {isRepeatStep, type SpeedRange, type WorkoutStep} from '../domain/steps/step';
 import type {StepProgress} from '../domain/steps/stepProgress';
 import {METERS_PER_DISTANCE_UNIT, METERS_PER_KILOMETER, type Units} from '../domain/units';
-import {buildMeasurement, formatDistance, formatDuration, formatPace, type Measurement} from './format';
+import {
+  buildMeasurement,
+  formatDistance,
+  formatDuration,
+  formatPace,
+  type Measurement,
+} from './format';
 
 export function isDistanceInMeters(distanceM: number, units: Units): boolean {
   return units === 'metric' && distanceM < METERS_PER_KILOMETER;

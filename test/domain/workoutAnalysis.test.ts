@@ -102,6 +102,7 @@ describe('analyzeWorkout', () => {
     expect(analyzeTrack(buildStraightTrack({distanceM: 0}))).toEqual({
       partialCoverage: null,
       splits: [],
+      laps: [],
       samples: [],
       paceSegments: [],
       distanceMarkers: [],

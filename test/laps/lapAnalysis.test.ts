@@ -36,7 +36,10 @@ it.each([
 it('gives splits and laps their heart rate and grade adjustment', () => {
   const track = buildStraightTrack({
     distanceM: 2000,
-    getOverrides: northM => ({altM: 0.05 * Math.max(northM - 1000, 0), hr: northM < 1000 ? 140 : 170}),
+    getOverrides: northM => ({
+      altM: 0.05 * Math.max(northM - 1000, 0),
+      hr: northM < 1000 ? 140 : 170,
+    }),
   });
   const workout = {...buildTrackedFields(track), laps: buildLaps([250, 1000], [250, 1000])};
 
@@ -68,7 +71,7 @@ describe('a trim', () => {
   });
 });
 
-it("scales laps to a distance that the user typed", () => {
+it('scales laps to a distance that the user typed', () => {
   const laps = buildLaps([300, 900], [300, 900]);
 
   const analyzed = analyzeLaps(buildWorkoutFields({movingS: 600, distanceM: 2000, laps}), null);

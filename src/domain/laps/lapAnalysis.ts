@@ -95,7 +95,8 @@ function inferRepeats(laps: Lap[]): Lap[] {
     (speedMps, index) =>
       !laps[index]!.isAutomatic &&
       index < laps.length - 1 &&
-      speedMps > MIN_REPEAT_SPEED_RATIO * Math.max(speedsMps[index - 1] ?? 0, speedsMps[index + 1]!),
+      speedMps >
+        MIN_REPEAT_SPEED_RATIO * Math.max(speedsMps[index - 1] ?? 0, speedsMps[index + 1]!),
   );
   if (laps.some(lap => lap.step) || compact(repeatFlags).length < MIN_INFERRED_REPEAT_COUNT) {
     return laps;

@@ -1,5 +1,6 @@
 import {getActivityType} from '../activityCatalog';
 import type {Coordinate} from '../geo';
+import type {LapMark} from '../laps/lap';
 import type {CoachedSession} from '../plans/coachedSession';
 import type {FollowedRoute} from '../routes/followedRoute';
 import type {WayBack} from '../routes/wayBack';
@@ -22,6 +23,7 @@ export interface RecordingOptions {
   route: FollowedRoute | null;
   goal: RunGoal | null;
   planSession: CoachedSession | null;
+  lapMarks?: LapMark[];
   shoeId: string | null;
   saveDraft?: SaveDraft;
   wayBack?: WayBack | null;

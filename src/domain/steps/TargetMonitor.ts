@@ -20,8 +20,7 @@ const ALERT_INTERVAL_S = {repeat: 60, other: 240};
 const MAX_SAMPLE_GAP_S = 10;
 
 export type TargetAlert =
-  | {kind: 'slow' | 'fast'; speedMps: number}
-  | {kind: 'belowZone' | 'aboveZone'; hr: number};
+  {kind: 'slow' | 'fast'; speedMps: number} | {kind: 'belowZone' | 'aboveZone'; hr: number};
 
 /** Decides when a runner has been off one step's target for long enough to be told. */
 export class TargetMonitor {

@@ -1,7 +1,7 @@
 /** The edits of the workout builder. Each returns new blocks. */
 import {findLastIndex, sumBy} from 'lodash';
 
-import {type CoachedSession, buildCoachedSession} from '../plans/coachedSession';
+import {buildCoachedSession, type CoachedSession} from '../plans/coachedSession';
 import {
   expandBlocks,
   isRecoveryStep,
@@ -83,7 +83,9 @@ export function moveStep(
 ): StepBlock[] | null {
   const {steps} = blocks[blockIndex]!;
   if (steps[stepIndex + offset]) {
-    return updateBlock(blocks, blockIndex, {steps: swapItems(steps, stepIndex, stepIndex + offset)});
+    return updateBlock(blocks, blockIndex, {
+      steps: swapItems(steps, stepIndex, stepIndex + offset),
+    });
   }
   return blocks[blockIndex + offset] ? swapItems(blocks, blockIndex, blockIndex + offset) : null;
 }

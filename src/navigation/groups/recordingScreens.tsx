@@ -19,12 +19,12 @@ export type RecordingParamList = {
 
 export const recordingScreens = (
   <>
-  <RootStack.Group screenOptions={COVER_OPTIONS}>
-    <RootStack.Screen name="PreRecord" component={PreRecordScreen} />
-    <RootStack.Screen name="Recording" component={RecordingScreen} />
-    <RootStack.Screen name="SaveWorkout" component={SaveWorkoutScreen} />
-  </RootStack.Group>
-  <RootStack.Screen name="WorkoutTemplates" component={WorkoutTemplatesScreen} />
-  <RootStack.Screen name="WorkoutBuilder" component={WorkoutBuilderScreen} />
+    <RootStack.Group screenOptions={COVER_OPTIONS}>
+      <RootStack.Screen name="PreRecord" component={PreRecordScreen} />
+      <RootStack.Screen name="Recording" component={RecordingScreen} />
+      <RootStack.Screen name="SaveWorkout" component={SaveWorkoutScreen} />
+    </RootStack.Group>
+    <RootStack.Screen name="WorkoutTemplates" component={WorkoutTemplatesScreen} />
+    <RootStack.Screen name="WorkoutBuilder" component={WorkoutBuilderScreen} />
   </>
 );

@@ -17,8 +17,7 @@ export function PlanSessionOptionRow({options, onChange}: RecordingOptionProps) 
   const today = useToday();
   const todaySession = plan && findPlannedSession(plan, today);
   const chosenSession = options.planSession?.isOutsidePlan ? null : options.planSession;
-  const session =
-    chosenSession ?? (todaySession && buildCoachedSession(todaySession, plan.speeds));
+  const session = chosenSession ?? (todaySession && buildCoachedSession(todaySession, plan.speeds));
   return session ? (
     <SwitchRow
       icon="calendar-check"

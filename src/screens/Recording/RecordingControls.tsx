@@ -44,13 +44,7 @@ function SideButton(props: ComponentProps<typeof IconButton>) {
   );
 }
 
-export function RecordingControls({
-  isLocked,
-  onUnlock,
-}: {
-  isLocked: boolean;
-  onUnlock(): void;
-}) {
+export function RecordingControls({isLocked, onUnlock}: {isLocked: boolean; onUnlock(): void}) {
   const {t} = useTranslation();
   const {recorder, stepCoach} = useServices();
   const requestConfirmation = useRecordingConfirmation();

@@ -57,7 +57,11 @@ function LastRepeatMetric({snapshot}: {snapshot: RecordingSnapshot}) {
   return step?.durationS && distanceM > 0 ? (
     <LiveMetric variant="metric" label={t('stepProgress.lastPace')} value={pace.value} />
   ) : (
-    <LiveMetric variant="metric" label={t('stepProgress.lastTime')} value={formatDuration(timerS)} />
+    <LiveMetric
+      variant="metric"
+      label={t('stepProgress.lastTime')}
+      value={formatDuration(timerS)}
+    />
   );
 }
 

@@ -6,7 +6,12 @@ import {AppText} from '../../components/AppText';
 import {Column, Row} from '../../components/Layout';
 import {Tag} from '../../components/Tag';
 import {TickingNumber} from '../../components/TickingNumber';
-import {calculatePaceS, comparePace, compareZone, type RepeatResult} from '../../domain/laps/repeats';
+import {
+  calculatePaceS,
+  comparePace,
+  compareZone,
+  type RepeatResult,
+} from '../../domain/laps/repeats';
 import {isRecoveryStep, isRepeatStep} from '../../domain/steps/step';
 import type {StepProgress} from '../../domain/steps/stepProgress';
 import type {Units} from '../../domain/units';

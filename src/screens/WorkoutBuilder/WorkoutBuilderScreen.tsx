@@ -41,7 +41,10 @@ export function WorkoutBuilderScreen({route, navigation}: RootScreenProps<'Worko
   const nextActionRef = useRef<'close' | 'start' | 'delete'>('close');
   const form = useForm({
     // A name that describes the steps keeps following them.
-    initialValues: {name: name === formatStepSummary(expandBlocks(blocks), units) ? '' : name, blocks},
+    initialValues: {
+      name: name === formatStepSummary(expandBlocks(blocks), units) ? '' : name,
+      blocks,
+    },
     validationSchema: templateSchema,
     onSubmit: values => {
       const template = {

@@ -15,7 +15,13 @@ import {
 import {formatStepName} from '../../utils/stepText';
 import {LapTable, useEffortColumns} from './LapTable';
 
-export function AllLapsTable({laps, activityTypeId}: {laps: AnalyzedLap[]; activityTypeId: number}) {
+export function AllLapsTable({
+  laps,
+  activityTypeId,
+}: {
+  laps: AnalyzedLap[];
+  activityTypeId: number;
+}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const {gradeAdjustedPace, heartRate} = useEffortColumns(laps);

@@ -19,7 +19,13 @@ import {useEarlierSessionsQuery} from '../../queries/laps';
 import {formatPace} from '../../utils/format';
 
 /** Compares the repeats with those of the last workout that had the same ones. */
-export function PreviousSessionCard({workout, repeats}: {workout: Workout; repeats: AnalyzedLap[]}) {
+export function PreviousSessionCard({
+  workout,
+  repeats,
+}: {
+  workout: Workout;
+  repeats: AnalyzedLap[];
+}) {
   const {t} = useTranslation();
   const navigation = useNavigation<NativeStackNavigationProp<RootStackParamList>>();
   const {units} = useAthlete();

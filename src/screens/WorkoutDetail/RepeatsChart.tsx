@@ -19,6 +19,8 @@ const LABEL_HEIGHT = 18;
 const MAX_LABEL_COUNT = 12;
 const TICK_INTERVALS_S = [10, 20, 30, 60, 120, 300, 600, 3600];
 const MAX_TICK_COUNT = 4;
+/** Below any axis, for a repeat without a distance. */
+const MIN_SPEED_MPS = 0.01;
 
 function getBarColor({kind}: RepeatResult): ColorName {
   if (kind === 'cutShort') {
@@ -38,7 +40,13 @@ function listTicksS(pacesS: number[]): number[] {
 }
 
 /** A faster repeat has a taller bar. The band behind it is its target. */
-export function RepeatsChart({repeats, results}: {repeats: AnalyzedLap[]; results: RepeatResult[]}) {
+export function RepeatsChart({
+  repeats,
+  results,
+}: {
+  repeats: AnalyzedLap[];
+  results: RepeatResult[];
+}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const {colors} = useTheme();
@@ -95,7 +103,7 @@ export function RepeatsChart({repeats, results}: {repeats: AnalyzedLap[]; result
                   style={[
                     styles.bar,
                     {
-                      height: speedMps ? getHeight(speedMps) : 0,
+                      height: getHeight(speedMps ?? MIN_SPEED_MPS),
                       backgroundColor: colors[getBarColor(results[index]!)],
                     },
                   ]}

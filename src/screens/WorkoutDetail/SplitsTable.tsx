@@ -7,7 +7,12 @@ import type {AnalyzedSplit} from '../../domain/analysis/workoutAnalysis';
 import {METERS_PER_DISTANCE_UNIT, type Units} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
 import {createThemedStyles} from '../../theme/useTheme';
-import {formatDistance, formatElevation, formatPaceOrSpeed, MISSING_VALUE} from '../../utils/format';
+import {
+  formatDistance,
+  formatElevation,
+  formatPaceOrSpeed,
+  MISSING_VALUE,
+} from '../../utils/format';
 import {LapTable, useEffortColumns} from './LapTable';
 
 interface SplitsTableProps {

@@ -59,12 +59,12 @@ function WorkoutDetail({workout}: {workout: Workout}) {
   const cursor = cursorIndex === null ? undefined : analysis?.samples[cursorIndex];
 
   const chartCards = analysis && (
-      <ChartCards
-        workout={workout}
-        samples={analysis.samples}
-        cursor={cursor}
-        onCursorChange={setCursorIndex}
-      />
+    <ChartCards
+      workout={workout}
+      samples={analysis.samples}
+      cursor={cursor}
+      onCursorChange={setCursorIndex}
+    />
   );
   const cards = (
     <>

@@ -10,7 +10,11 @@ import {
   ZERO_TOTALS,
 } from '../../domain/laps/lap';
 import type {CoachedSession} from '../../domain/plans/coachedSession';
-import {isActiveStatus, type RecordingOptions, type RecordingSnapshot} from '../../domain/recording/recording';
+import {
+  isActiveStatus,
+  type RecordingOptions,
+  type RecordingSnapshot,
+} from '../../domain/recording/recording';
 import {
   findLapStep,
   findStepEnd,

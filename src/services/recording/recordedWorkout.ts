@@ -40,7 +40,12 @@ export function buildRecordedWorkout(
     utcOffsetMin: recording.row.utcOffsetMin,
     routeId: options.route?.id ?? null,
     goal: options.goal,
-    laps: buildLaps(track, options.activityTypeId, options.lapMarks ?? [], findLapStep(options.planSession)),
+    laps: buildLaps(
+      track,
+      options.activityTypeId,
+      options.lapMarks ?? [],
+      findLapStep(options.planSession),
+    ),
     shoeId: options.shoeId,
     ...details,
     origins: {

@@ -61,9 +61,9 @@ export class WatchService {
   private cancelSyncTimeout: Unsubscribe | null = null;
 
   constructor(
- private readonly services: CoreServices,
- private readonly stepCoach: Pick<StepCoach, 'markLap'>,
-) {
+    private readonly services: CoreServices,
+    private readonly stepCoach: Pick<StepCoach, 'markLap'>,
+  ) {
     this.codec = new MessageCodec(services.adapters.clock);
   }
 
