@@ -34,6 +34,7 @@ function setScreenLocked(page: Page, isLocked: boolean) {
 test('a workout built offline reaches a second phone', async ({page, browser}) => {
   const account = await createAccount();
   await openApp(page, account);
+  await expect(findText(page, 'Record your first workout.')).toBeVisible();
   await setOnline(page, false);
   await openWorkouts(page);
   await pressButton(page, 'New workout');
@@ -64,7 +65,7 @@ test('a built workout is coached through a lock and a restart, and reviewed', as
   await pressButton(page, 'Start');
   await startRecording(page);
 
-  await run(30, 360);
+  await run(30, 320);
   await pressButton(page, 'Lap');
   await run(52, 260);
   await expect(page.getByRole('heading', {name: 'Repeat 1 of 3'})).toBeVisible();
@@ -73,7 +74,7 @@ test('a built workout is coached through a lock and a restart, and reviewed', as
 
   await setScreenLocked(page, true);
   await run(52, 260);
-  await run(90, 400);
+  await run(90, 320);
   await run(60, 300);
   await setScreenLocked(page, false);
   await expect(page.getByRole('heading', {name: 'Repeat 2 of 3'})).toBeVisible();
@@ -88,7 +89,7 @@ test('a built workout is coached through a lock and a restart, and reviewed', as
   await restartApp(page);
   await pressButton(page, 'Resume');
   await expect(page.getByRole('heading', {name: 'Recover'})).toBeVisible();
-  await run(78, 400);
+  await run(78, 320);
   await run(115, 260);
   await expect(page.getByRole('heading', {name: 'Cool down'})).toBeVisible();
   await finishAndSave(page);

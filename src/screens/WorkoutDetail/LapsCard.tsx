@@ -44,7 +44,7 @@ export const LapsCard = memo(function LapViews({workout, analysis}: LapsCardProp
     <>
       <Card title={views.length === 1 ? t(`laps.views.${view}`) : undefined}>
         {views.length > 1 && (
-          <SegmentedControl
+          <SegmentedControl<LapView>
             label={t('laps.viewLabel')}
             options={views.map(value => ({value, label: t(`laps.views.${value}`)}))}
             value={view}
