@@ -8,7 +8,7 @@ from typing import Any
 import numpy as np
 
 from waypace.kit.settings import MapSettings
-from waypace.maps.engine import decode_shape, encode_shape
+from waypace.maps.engine import build_location, decode_shape, encode_shape
 from waypace.maps.projection import unproject_points
 from waypace.maps.regions import Region, load_regions
 from waypace.maps.routing.paths import MeasuredPath
@@ -26,8 +26,15 @@ MIN_ANGLE_DEG = 50
 END_MARGIN_M = 60
 
 
+def is_junction(region: Region, coordinate: FloatArray) -> bool:
+    """Valhalla also gives a maneuver at a bend where one way ends and the next begins."""
+    request = {"locations": [build_location(coordinate)], "costing": "pedestrian", "verbose": True}
+    [location] = region.engine.send_request("locate", request)
+    return any(node["edge_count"] > 2 for node in location["nodes"] or [])
+
+
 def list_reference_turns(region: Region, coordinates: FloatArray) -> list[dict[str, Any]]:
-    """Valhalla's own turn maneuvers, without those that only change the pavement."""
+    """Valhalla's own turn maneuvers at junctions, without those that only change the pavement."""
     path = MeasuredPath(coordinates)
     distances_m = np.union1d(path.distances_m, np.arange(0, path.length_m, 20))
     trace = unproject_points(path.interpolate_points(distances_m))
@@ -46,7 +53,8 @@ def list_reference_turns(region: Region, coordinates: FloatArray) -> list[dict[s
         angle_deg = normalize_angle_deg(float(outbound_deg - inbound_deg))
         side = SIDES_BY_MANEUVER_TYPE.get(maneuver["type"])
         is_turn = side == ("right" if angle_deg > 0 else "left") and abs(angle_deg) >= MIN_ANGLE_DEG
-        if is_turn and END_MARGIN_M < distance_m < path.length_m - END_MARGIN_M:
+        is_inside = END_MARGIN_M < distance_m < path.length_m - END_MARGIN_M
+        if is_turn and is_inside and is_junction(region, matched_path.coordinates[index]):
             turns.append({"distanceM": distance_m, "side": side})
     return turns
 

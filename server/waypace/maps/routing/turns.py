@@ -27,8 +27,10 @@ MIN_U_TURN_ANGLE_DEG = 168
 # Two opposite corners within this distance, after which the bearing is the same, change pavement.
 MAX_SIDESTEP_LENGTH_M = 24
 MAX_SIDESTEP_ANGLE_DEG = 30
-MAX_JUNCTION_OFFSET_M = 16
-# Another way competes with the route unless it turns off this much more sharply.
+# The corners of a sidestep of 16 m have this angle. A wider one leads into another street.
+MAX_SIDESTEP_CORNER_DEG = 66
+MAX_JUNCTION_OFFSET_M = 20
+# At a slight corner, another way competes unless it turns off this much more sharply.
 COMPETING_BRANCH_MARGIN_DEG = 30
 MATCH_OFFSETS_M = np.arange(-36, 37, 12)
 STREET_OFFSETS_M = np.array([16, 36])
@@ -70,7 +72,7 @@ def find_corners(path: MeasuredPath) -> list[Corner]:
 
 
 def remove_sidesteps(corners: list[Corner]) -> list[Corner]:
-    """Of two close corners, keep neither if they cancel out, and otherwise the sharper."""
+    """Of two close corners, keep neither if they cancel out, and otherwise both."""
     kept_corners: list[Corner] = []
     for corner in corners:
         if (
@@ -82,13 +84,15 @@ def remove_sidesteps(corners: list[Corner]) -> list[Corner]:
         previous = kept_corners.pop()
         exit_bearing_deg = corner.inbound_bearing_deg + corner.angle_deg
         net_angle_deg = normalize_angle_deg(exit_bearing_deg - previous.inbound_bearing_deg)
-        if abs(net_angle_deg) > MAX_SIDESTEP_ANGLE_DEG:
-            kept_corners.append(max(previous, corner, key=lambda other: abs(other.angle_deg)))
+        is_wide = max(abs(previous.angle_deg), abs(corner.angle_deg)) > MAX_SIDESTEP_CORNER_DEG
+        if is_wide or abs(net_angle_deg) > MAX_SIDESTEP_ANGLE_DEG:
+            kept_corners += [previous, corner]
     return kept_corners
 
 
 def has_competing_branch(corner: Corner, coordinate: FloatArray, edges: list[MatchedEdge]) -> bool:
-    max_angle_deg = abs(corner.angle_deg) + COMPETING_BRANCH_MARGIN_DEG
+    is_slight = abs(corner.angle_deg) < MIN_TURN_ANGLE_DEG
+    max_angle_deg = abs(corner.angle_deg) + COMPETING_BRANCH_MARGIN_DEG if is_slight else 180
     return any(
         abs(normalize_angle_deg(bearing_deg - corner.inbound_bearing_deg)) <= max_angle_deg
         for edge in edges
