@@ -1,6 +1,7 @@
 import {expect, type Page} from '@playwright/test';
 
 import {addDays} from '../src/domain/dates';
+import {listWeekSessions} from '../src/domain/plans/plan';
 import {findText, openApp, openTab, pressButton, test} from './support/phone';
 import {
   backdatePlan,
@@ -110,4 +111,17 @@ test('the next session moves to a rest day in one tap', async ({page}) => {
   await pressButton(page, 'Do it today');
 
   await expect(findText(page, 'Today · Week 2 of 12')).toBeVisible();
+});
+
+test("one's own workout replaces a session", async ({page}) => {
+  const {account, plan} = await openNewPlan(page);
+  const {date} = listWeekSessions(plan, 2)[1];
+
+  await pressButton(page, 'Put in my own workout');
+  await chooseTargetDate(page, date, /^Day:/);
+  await page.getByRole('radio').first().click();
+  await pressButton(page, 'Update my plan');
+  await findText(page, 'Your workout is in the plan.').waitFor();
+
+  expect(listWeekSessions(await getPlan(account), 2)[1]).toMatchObject({date, focus: 'custom'});
 });

@@ -46,6 +46,7 @@ test('changes to a plan', async ({page}) => {
   for (const [label, name] of [
     ['Repeat this week', 'repeat'],
     ['Add a tune-up race', 'tune-up'],
+    ['Put in my own workout', 'custom'],
   ]) {
     await pressButton(page, label);
     await captureScreen(page, `plan-change-${name}`);

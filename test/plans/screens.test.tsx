@@ -104,6 +104,18 @@ it('does not praise a plan with one of three sessions done', async () => {
   expect(await screen.findByText(/^You did 1 of 3 sessions/)).toBeOnTheScreen();
 });
 
+it("counts the lead-in in a completed plan's distance", async () => {
+  const phone = await startPhone();
+  const id = await phone.createWorkout({distanceM: 7000});
+  const sessions = [buildSession({weekNumber: 0, status: 'done', workoutId: id})];
+  phone.server.setHandler('GET /plans/current', () => buildPlan({state: 'completed', sessions}));
+  await renderApp(phone);
+
+  await pressControl('Plans', 'tab');
+
+  expect(await screen.findByLabelText('Distance: 7 km')).toBeOnTheScreen();
+});
+
 it('cautions against a loss of more than 1 kg a week', async () => {
   const weightEntries = [
     {date: '2026-04-28', weightKg: 80},

@@ -4,6 +4,7 @@ import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {List, ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
+import {ListSkeleton} from '../../components/Skeleton';
 import {usePreferences} from '../../hooks/usePreferences';
 import type {RootScreenProps} from '../../navigation/types';
 import {usePlanCatalogQuery} from '../../queries/plans';
@@ -32,6 +33,13 @@ export function GoalScreen({navigation}: RootScreenProps<'Goal'>) {
     updatePreferences({isGoalPending: false});
   }
 
+  if (catalogQuery.isLoading) {
+    return (
+      <Screen kind="plain" title={t('onboardingGoal.title')}>
+        <ListSkeleton rowCount={GOALS.length} />
+      </Screen>
+    );
+  }
   return (
     <Screen kind="plain" title={t('onboardingGoal.title')}>
       <Card title={t('onboardingGoal.question')}>

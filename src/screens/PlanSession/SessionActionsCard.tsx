@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
@@ -15,6 +16,7 @@ import {ResizeSessionForm} from './ResizeSessionForm';
 
 export function SessionActionsCard({plan, session}: {plan: Plan; session: PlanSession}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const today = useToday();
   const skipMutation = usePlanMutation(updatePlanSession);
   const [openSheet, setOpenSheet] = useState<'move' | 'resize' | null>(null);
@@ -52,6 +54,13 @@ export function SessionActionsCard({plan, session}: {plan: Plan; session: PlanSe
                 onPress={() => setOpenSheet('resize')}
               />
             )}
+            <ListRow
+              icon="playlist-plus"
+              title={t('planSession.replace')}
+              onPress={() =>
+                navigation.navigate('PlanChange', {kind: 'custom', date: session.date})
+              }
+            />
             <ListRow
               icon={isSkipped ? 'undo' : 'debug-step-over'}
               title={t(isSkipped ? 'planSession.restore' : 'planSession.skip')}

@@ -64,6 +64,7 @@ export function PlanChangesCard({plan}: {plan: Plan}) {
     'break',
     (plan.canRepeatWeek || plan.canRepeatWeekByPostponing) && 'repeat',
     isRace && 'tuneUp',
+    'custom',
     isRace && 'targetDate',
   ]);
   return (
