@@ -40,10 +40,11 @@ export interface AccountServices extends CoreServices, FeatureServices {
 
 function createFeatureServices(core: CoreServices): FeatureServices {
   const stepCoach = new StepCoach(core);
-  const watch = new WatchService(core, stepCoach);
+  const routeGuide = new RouteGuide(core);
+  const watch = new WatchService(core, stepCoach, routeGuide);
   return {
     recordingAnnouncer: new RecordingAnnouncer(core),
-    routeGuide: new RouteGuide(core),
+    routeGuide,
     goalCoach: new GoalCoach(core),
     stepCoach,
     sessionReminders: new SessionReminders(core),

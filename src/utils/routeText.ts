@@ -59,3 +59,14 @@ export function formatRouteOffset({offset}: RouteGuidance, units: Units): string
     })
   );
 }
+
+/** One line for the watch: "50 m · Left onto Bulevardi". */
+export function formatGuidanceSummary(guidance: RouteGuidance, units: Units): string | undefined {
+  const [turn] = guidance.turns;
+  return turn
+    ? i18n.t('routeGuide.watchTurn', {
+        distance: formatGuidanceDistance(turn.aheadM, units).text,
+        action: formatTurnAction(turn),
+      })
+    : (formatRouteOffset(guidance, units) ?? undefined);
+}

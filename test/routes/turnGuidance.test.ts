@@ -4,6 +4,7 @@ import type {Athlete} from '../../src/domain/athlete';
 import {decodePolyline, encodePolyline} from '../../src/domain/polyline';
 import type {RouteTurns} from '../../src/domain/routes/turns';
 import {buildTraceWayBack} from '../../src/domain/routes/wayBack';
+import {buildStateMessage} from '../../src/services/watch/phoneMessages';
 import {flushPromises} from '../support/flushPromises';
 import {NetworkError} from '../support/InMemoryServer';
 import {runNorth, startRecordingPhone} from '../support/recording';
@@ -105,6 +106,21 @@ describe('turns', () => {
     await runPath(phone, 400, [100, 0], ...CORNER.slice(1));
 
     expect(listGuidanceCues(phone)).toEqual(['In 50 metres, turn left onto Bulevardi.']);
+  });
+
+  it('sends the next turn to the watch', async () => {
+    const phone = await startRoute(CORNER, CORNER_TURNS);
+
+    await runPath(phone, 204, ...CORNER);
+
+    const {recorder, routeGuide} = phone.services;
+    const message = buildStateMessage(
+      recorder.store.getState(),
+      {},
+      'metric',
+      routeGuide.store.getState(),
+    );
+    expect(message).toMatchObject({recording: {guidance: '100 m · Left onto Bulevardi'}});
   });
 
   it('interrupts another cue, and repeats that cue afterwards', async () => {

@@ -83,6 +83,7 @@ function WorkoutScreen(props: RecordingScreenProps) {
       <p className={isLive ? 'watch-success' : 'watch-warning'}>
         {isLive && step ? step.title : describeStatus(props)}
       </p>
+      {isLive && recording.guidance && <p>{recording.guidance}</p>}
       <Metric {...primaryMetric} className="watch-primary" />
       {step && <p>{step.target}</p>}
       <div className="watch-grid">

@@ -47,6 +47,8 @@ export interface LiveRecording {
   hr: number | null;
   cadence: number | null;
   step?: LiveStep;
+  /** The next turn, or where the route lies. It is ready to show, in the user's units. */
+  guidance?: string;
 }
 
 export interface WatchWorkout extends SampleSeries {

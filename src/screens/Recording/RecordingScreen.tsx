@@ -42,7 +42,7 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
   const usesGps = useRecording(snapshot => snapshot.gpsStatus !== 'unused');
   const activityTypeId = useRecording(snapshot => snapshot.options.activityTypeId);
   const isInStep = useRecording(snapshot => findLapStep(snapshot.options.planSession) !== null);
-  const hasRoute = useRecording(snapshot => snapshot.options.route !== null);
+  const hasRoute = useRecording(({options}) => Boolean(options.wayBack ?? options.route));
   const isShortWindow = useIsShortWindow();
   const canFitMap = !isShortWindow || status !== 'interrupted';
   const [isLocked, setIsLocked] = useState(false);
@@ -76,6 +76,7 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
             {!usesGps && !isShortWindow && !isInStep && activityTypeId !== null && (
               <ActivityBadge activityTypeId={activityTypeId} />
             )}
+            {usesGps && canFitMap && hasRoute && <RecordingMap />}
             {isInStep ? (
               <StepView />
             ) : (
@@ -87,7 +88,7 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
                 <SecondaryMetrics />
               </>
             )}
-            {usesGps && canFitMap && (!isInStep || hasRoute) && <RecordingMap />}
+            {usesGps && canFitMap && !isInStep && !hasRoute && <RecordingMap />}
           </ScrollView>
         </View>
         {status === 'interrupted' ? (

@@ -16,6 +16,7 @@ import type {PairedWatch} from '../../platform/watchBridge';
 import type {StepCoach} from '../coaching/StepCoach';
 import type {CoreServices} from '../coreServices';
 import {readJsonValue, writeJsonValue} from '../database/keyValueQueries';
+import type {RouteGuide} from '../routes/RouteGuide';
 import {MessageCodec} from './MessageCodec';
 import {buildSettingsMessage, buildStateMessage} from './phoneMessages';
 import {executeWatchCommand} from './watchCommands';
@@ -63,6 +64,7 @@ export class WatchService {
   constructor(
     private readonly services: CoreServices,
     private readonly stepCoach: Pick<StepCoach, 'markLap'>,
+    private readonly routeGuide: Pick<RouteGuide, 'store'>,
   ) {
     this.codec = new MessageCodec(services.adapters.clock);
   }
@@ -229,7 +231,9 @@ export class WatchService {
     this.lastStateMs = this.services.adapters.clock.getMonotonicMs();
     const units = this.services.findAthlete()?.units ?? 'metric';
     const snapshot = this.services.recorder.store.getState();
-    this.sendMessage(buildStateMessage(snapshot, this.confirmations, units));
+    this.sendMessage(
+      buildStateMessage(snapshot, this.confirmations, units, this.routeGuide.store.getState()),
+    );
   }
 
   private sendCue(text: string): void {

@@ -2,9 +2,11 @@ import {getActivityCategory, getActivityType} from '../../domain/activityCatalog
 import {type Athlete, getVoiceSettings} from '../../domain/athlete';
 import {calculateCueInterval} from '../../domain/recording/cueSchedule';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
+import type {RouteGuidance} from '../../domain/routes/RouteFollower';
 import {measureStep} from '../../domain/steps/stepProgress';
 import type {Units} from '../../domain/units';
 import type {LiveStep, PhoneMessage, PhoneState} from '../../domain/watch/watchMessages';
+import {formatGuidanceSummary} from '../../utils/routeText';
 import {formatStepRemainder, formatStepTarget, formatStepTitle} from '../../utils/stepText';
 
 export function buildSettingsMessage(athlete: Athlete): PhoneMessage {
@@ -41,6 +43,7 @@ export function buildStateMessage(
   snapshot: RecordingSnapshot | null,
   confirmations: Omit<PhoneState, 'recording'>,
   units: Units,
+  guidance: RouteGuidance | null,
 ): PhoneMessage {
   return {
     type: 'state',
@@ -57,6 +60,7 @@ export function buildStateMessage(
       hr: snapshot.hr,
       cadence: snapshot.cadence,
       step: buildLiveStep(snapshot, units),
+      guidance: guidance ? formatGuidanceSummary(guidance, units) : undefined,
     },
   };
 }
