@@ -22,6 +22,7 @@ const NATIVE_ONLY_LIBRARIES = [
   'react-native-maps',
   'react-native-notify-kit',
   'react-native-permissions',
+  'react-native-image-crop-picker',
   'react-native-share',
 ];
 

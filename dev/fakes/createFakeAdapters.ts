@@ -22,7 +22,7 @@ import {FakeDisplay, FakeForegroundService, FakeHaptics, FakeSharing} from './ou
 /** The parts that differ between the browser and Jest. */
 interface HostAdapters extends Pick<
   PlatformAdapters,
-  'files' | 'keyValueStore' | 'sqlite' | 'DatePicker' | 'Gradient' | 'MapView'
+  'files' | 'images' | 'keyValueStore' | 'sqlite' | 'DatePicker' | 'Gradient' | 'MapView'
 > {
   apiTransport: {baseURL: string; adapter: AxiosAdapter};
   clock: FakeClock;

@@ -8,6 +8,7 @@ import {getAppRuntime} from '../../src/runtime/AppRuntime';
 import {createFakeAdapters} from '../fakes/createFakeAdapters';
 import {FakeClock} from '../fakes/FakeClock';
 import {BrowserFiles} from './adapters/BrowserFiles';
+import {BrowserImages} from './adapters/BrowserImages';
 import {BrowserSqlite} from './adapters/BrowserSqlite';
 import {BrowserDatePicker, BrowserGradient} from './adapters/browserViews';
 import {LeafletMap} from './adapters/LeafletMap';
@@ -31,6 +32,7 @@ export async function createPreviewPhone(): Promise<PreviewPhone> {
     // A fast replay puts the clock ahead of real time, and a reload must not set it back.
     clock: new FakeClock(Math.max(Date.now(), clockSettings.getState().timeMs)),
     files: new BrowserFiles(),
+    images: new BrowserImages(),
     keyValueStore,
     sqlite: new BrowserSqlite(await initSqlJs({locateFile: () => sqlWasmUrl})),
     DatePicker: BrowserDatePicker,

@@ -22,6 +22,7 @@ from waypace.kit.rate_limit import RateLimiter
 from waypace.kit.schemas import ErrorResponse
 from waypace.kit.settings import Settings
 from waypace.live.socket_server import mount_socket_server
+from waypace.photos.schemas import MAX_PHOTO_BODY_BYTES, PHOTO_UPLOAD_PATH
 from waypace.premium.verifier import PurchaseVerifier
 from waypace.routers import ROUTERS
 from waypace.web.static_files import mount_static_files
@@ -32,9 +33,10 @@ MAX_BODY_BYTES_BY_PATH = {
     # A 48-hour track with every sensor column is about 12 MB of JSON.
     SYNC_PATH: 20 * 1024**2,
     UPLOAD_PATH: MAX_UPLOAD_BYTES + MULTIPART_OVERHEAD_BYTES,
+    PHOTO_UPLOAD_PATH: MAX_PHOTO_BODY_BYTES,
 }
 # A second sync of an account could only wait for the first one's lock.
-SLOT_COUNTS_BY_PATH = {SYNC_PATH: 1, UPLOAD_PATH: 2}
+SLOT_COUNTS_BY_PATH = {SYNC_PATH: 1, UPLOAD_PATH: 2, PHOTO_UPLOAD_PATH: 1}
 
 
 def create_app(

@@ -3,6 +3,7 @@
 from waypace.account.router import router as account_router
 from waypace.activities.router import router as activities_router
 from waypace.auth.router import router as auth_router
+from waypace.challenges.router import router as challenges_router
 from waypace.community.router import router as community_router
 from waypace.devices.router import router as devices_router
 from waypace.exports.router import router as exports_router
@@ -12,7 +13,9 @@ from waypace.imports.router import router as imports_router
 from waypace.inbox.router import router as inbox_router
 from waypace.live.router import router as live_router
 from waypace.maps.router import router as maps_router
+from waypace.moderation.router import router as moderation_router
 from waypace.nutrition.router import router as nutrition_router
+from waypace.photos.router import router as photos_router
 from waypace.plans.router import router as plans_router
 from waypace.premium.router import router as premium_router
 from waypace.privacy.router import router as privacy_router
@@ -30,6 +33,7 @@ ROUTERS = (
     account_router,
     activities_router,
     auth_router,
+    challenges_router,
     community_router,
     devices_router,
     exports_router,
@@ -39,7 +43,9 @@ ROUTERS = (
     inbox_router,
     live_router,
     maps_router,
+    moderation_router,
     nutrition_router,
+    photos_router,
     plans_router,
     premium_router,
     privacy_router,

@@ -1,5 +1,6 @@
-import {StyleSheet, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 
+import {usePhotoQuery} from '../queries/photos';
 import type {ColorName} from '../theme/colors';
 import {SIZES} from '../theme/sizes';
 import {useTheme} from '../theme/useTheme';
@@ -7,6 +8,7 @@ import {AppText} from './AppText';
 
 interface AvatarProps {
   displayName: string;
+  photoId?: string | null;
   size?: number;
   background?: ColorName;
   color?: ColorName;
@@ -20,8 +22,15 @@ function getInitials(displayName: string): string {
     .toUpperCase();
 }
 
-export function Avatar({displayName, size = 36, background = 'sky', color = 'ink'}: AvatarProps) {
+export function Avatar({
+  displayName,
+  photoId,
+  size = 36,
+  background = 'sky',
+  color = 'ink',
+}: AvatarProps) {
   const {colors} = useTheme();
+  const uri = usePhotoQuery(photoId, 'thumbnail').data;
   return (
     <View
       aria-hidden
@@ -33,10 +42,16 @@ export function Avatar({displayName, size = 36, background = 'sky', color = 'ink
         style={{fontSize: size * 0.38, lineHeight: size * 0.56}}>
         {getInitials(displayName)}
       </AppText>
+      {uri && <Image source={{uri}} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  avatar: {alignItems: 'center', justifyContent: 'center', borderRadius: SIZES.pillRadius},
+  avatar: {
+    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: SIZES.pillRadius,
+  },
 });

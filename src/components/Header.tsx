@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useAthlete} from '../hooks/useAthlete';
+import {useOwnPhotoId} from '../hooks/usePhotos';
 import {SIZES} from '../theme/sizes';
 import {createThemedStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
@@ -31,7 +32,7 @@ function AccountButton() {
       aria-label={t('common.account')}
       onPress={() => navigation.navigate('Account')}
       style={styles.account}>
-      <Avatar displayName={useAthlete().displayName} />
+      <Avatar displayName={useAthlete().displayName} photoId={useOwnPhotoId()} />
     </Touchable>
   );
 }

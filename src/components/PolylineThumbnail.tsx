@@ -1,13 +1,11 @@
-import {line} from 'd3-shape';
-import {max, min} from 'lodash';
 import {memo} from 'react';
 import Svg, {Path} from 'react-native-svg';
 
-import {projectToMeters} from '../domain/geo';
 import {decodeSummaryPolyline} from '../domain/polyline';
 import {useTheme} from '../theme/useTheme';
 import {Icon, type IconName} from './Icon';
 import {Column} from './Layout';
+import {buildSvgPath} from './svgPath';
 
 const DRAWING_FRACTION = 0.72;
 
@@ -17,23 +15,6 @@ interface PolylineThumbnailProps {
   /** Shown when there is no polyline. */
   icon?: IconName;
   size?: number;
-}
-
-function buildSvgPath(polyline: string, size: number): string {
-  const segments = decodeSummaryPolyline(polyline);
-  const origin = segments[0]![0]!;
-  const projectedSegments = segments.map(segment =>
-    segment.map(point => projectToMeters(point, origin)),
-  );
-  const xValues = projectedSegments.flat().map(point => point.x);
-  const yValues = projectedSegments.flat().map(point => point.y);
-  const [minX, maxX, minY, maxY] = [min(xValues)!, max(xValues)!, min(yValues)!, max(yValues)!];
-  const scale = (size * DRAWING_FRACTION) / Math.max(maxX - minX, maxY - minY, 1);
-  const buildLine = line<{x: number; y: number}>(
-    point => size / 2 + (point.x - (minX + maxX) / 2) * scale,
-    point => size / 2 - (point.y - (minY + maxY) / 2) * scale,
-  );
-  return projectedSegments.map(segment => buildLine(segment)).join('');
 }
 
 export const PolylineThumbnail = memo(function Thumbnail({
@@ -53,7 +34,11 @@ export const PolylineThumbnail = memo(function Thumbnail({
       {polyline ? (
         <Svg width={size} height={size}>
           <Path
-            d={buildSvgPath(polyline, size)}
+            d={buildSvgPath(
+              decodeSummaryPolyline(polyline),
+              {width: size, height: size},
+              DRAWING_FRACTION,
+            )}
             fill="none"
             stroke={colors.primary}
             strokeWidth={2}

@@ -6,6 +6,10 @@ export type PersonProfile = Schemas['PersonProfile'];
 export type SharedWorkout = Schemas['SharedWorkout'];
 export type Audience = 'friends' | 'everyone';
 export type WorkoutComment = Schemas['CommentResponse'];
+export interface CommentThread {
+  kind: 'workout' | 'challenge';
+  id: string;
+}
 export type AppNotification = Schemas['NotificationResponse'];
 export type NotificationTarget = Pick<AppNotification, 'kind' | 'targetId'>;
 export type ReportedContent = Pick<

@@ -8,7 +8,7 @@ import {useConfirmation} from './useConfirmation';
 /** Returns a function that asks first. */
 export function useAccessChange(
   changeName: AccessChangeName,
-  {id, displayName: name}: PersonSummary,
+  {id, displayName: name}: Pick<PersonSummary, 'id' | 'displayName'>,
 ): () => Promise<void> {
   const {t} = useTranslation();
   const changeAccess = useChangeAccess(changeName);

@@ -18,7 +18,7 @@ export function useProfileAction(personId: string): MenuAction {
 
 /** Report and Block, unless the content is the user's own. */
 export function useModerationActions(
-  author: PersonSummary,
+  author: Pick<PersonSummary, 'id' | 'displayName'>,
   content: ReportedContent,
 ): MenuAction[] {
   const {t} = useTranslation();

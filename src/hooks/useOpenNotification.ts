@@ -9,6 +9,10 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
       case 'like':
       case 'comment':
         return navigation.navigate('SharedWorkout', {workoutId: targetId});
+      case 'invitation':
+        return navigation.navigate('Challenge', {challengeId: targetId});
+      case 'challengeComment':
+        return navigation.navigate('ChallengeComments', {challengeId: targetId});
       case 'follow':
         return navigation.navigate('PersonProfile', {personId: targetId});
       case 'plan':

@@ -15,6 +15,7 @@ import {ProfileSetupScreen} from '../screens/Onboarding/ProfileSetupScreen';
 import {useTheme} from '../theme/useTheme';
 import {accountScreens} from './groups/accountScreens';
 import {authScreens} from './groups/authScreens';
+import {challengeScreens} from './groups/challengeScreens';
 import {communityScreens} from './groups/communityScreens';
 import {connectionScreens} from './groups/connectionScreens';
 import {importScreens} from './groups/importScreens';
@@ -80,6 +81,7 @@ function SignedInNavigator() {
         {connectionScreens}
         {importScreens}
         {communityScreens}
+        {challengeScreens}
       </StackContainer>
     </AthleteContext>
   );

@@ -13,7 +13,12 @@ export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['waypace://'],
   config: {
     initialRouteName: 'Tabs',
-    screens: {ImportFiles: 'import', SharedRoute: 'r/:shareToken'},
+    screens: {
+      ImportFiles: 'import',
+      SharedRoute: 'r/:shareToken',
+      ChallengeLink: 'c/:inviteToken',
+      FriendLink: 'i/:inviteToken',
+    },
   },
   async getInitialURL() {
     const url = await Linking.getInitialURL();

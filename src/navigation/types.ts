@@ -3,6 +3,7 @@ import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 
 import type {AccountParamList} from './groups/accountScreens';
 import type {AuthParamList} from './groups/authScreens';
+import type {ChallengeParamList} from './groups/challengeScreens';
 import type {CommunityParamList} from './groups/communityScreens';
 import type {ConnectionParamList} from './groups/connectionScreens';
 import type {ImportParamList} from './groups/importScreens';
@@ -40,6 +41,7 @@ export type RootStackParamList = {
   PlanParamList &
   ConnectionParamList &
   ImportParamList &
+  ChallengeParamList &
   CommunityParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

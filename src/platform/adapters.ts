@@ -10,6 +10,7 @@ import type {Files} from './files';
 import type {ForegroundService} from './foregroundService';
 import type {Haptics} from './haptics';
 import type {HealthStore} from './healthStore';
+import type {Images} from './images';
 import type {LocationProvider} from './location';
 import type {MapViewProps} from './mapView';
 import type {MotionSensors} from './motionSensors';
@@ -37,6 +38,7 @@ export interface PlatformAdapters {
   foregroundService: ForegroundService;
   haptics: Haptics;
   healthStore: HealthStore;
+  images: Images;
   keyValueStore: KeyValueStore;
   location: LocationProvider;
   motionSensors: MotionSensors;

@@ -3,6 +3,7 @@ import type {QueryClient} from '@tanstack/react-query';
 import type {AccountCache} from '../services/accountCache';
 import type {ApiClient} from '../services/api/apiClient';
 import {saveNutritionDays} from './nutrition';
+import {addUploadedPhoto} from './photos';
 import {findCachedPlan} from './plans';
 import {updateCachedSubscription} from './premium';
 import {invalidateServerQueries} from './queryClient';
@@ -15,6 +16,7 @@ import {invalidateWorkoutQueries} from './workouts';
 export function createAccountCache(queryClient: QueryClient, api: ApiClient): AccountCache {
   return {
     addListener: listener => queryClient.getQueryCache().subscribe(listener),
+    addUploadedPhoto: photo => addUploadedPhoto(queryClient, photo),
     enqueueRequest: request => enqueueRequest(queryClient, request, []),
     findCurrentPlan: () => findCachedPlan(queryClient),
     findRouteTurns: polyline => findCachedRouteTurns(queryClient, polyline),

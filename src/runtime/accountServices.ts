@@ -12,6 +12,7 @@ import {ConnectionService} from '../services/connections/ConnectionService';
 import type {CoreServices} from '../services/coreServices';
 import {RecordingAnnouncer} from '../services/cues/RecordingAnnouncer';
 import {LiveTrackingService} from '../services/live/LiveTrackingService';
+import {PhotoService} from '../services/photos/PhotoService';
 import {SessionReminders} from '../services/plans/SessionReminders';
 import {SubscriptionService} from '../services/premium/SubscriptionService';
 import {RouteGuide} from '../services/routes/RouteGuide';
@@ -30,6 +31,7 @@ interface FeatureServices {
   subscription: SubscriptionService;
   sensors: SensorService;
   connections: ConnectionService;
+  photos: PhotoService;
   watch: WatchService;
 }
 
@@ -52,6 +54,7 @@ function createFeatureServices(core: CoreServices): FeatureServices {
     subscription: new SubscriptionService(core),
     sensors: new SensorService(core),
     connections: new ConnectionService(core, watch.store),
+    photos: new PhotoService(core),
     watch,
   };
 }

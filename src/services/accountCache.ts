@@ -1,4 +1,5 @@
 import type {NutritionDay} from '../domain/connections/nutrition';
+import type {PendingPhoto} from '../domain/photos';
 import type {Plan} from '../domain/plans/plan';
 import type {RouteTurns} from '../domain/routes/turns';
 import type {Shoe} from '../domain/shoes';
@@ -10,6 +11,7 @@ import type {ApiRequest} from './api/requests';
 export interface AccountCache {
   /** `listener` runs after any change to the cache. */
   addListener(listener: () => void): Unsubscribe;
+  addUploadedPhoto(photo: Pick<PendingPhoto, 'id' | 'workoutId'>): void;
   /** Sends `request` now, or when the server can next be reached. */
   enqueueRequest(request: ApiRequest): void;
   findCurrentPlan(): Plan | null;

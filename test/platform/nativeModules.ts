@@ -71,6 +71,7 @@ export function loadNativeAdapters(initialAppState = 'active') {
     RNBackgroundFetch: createModule(),
     RNBootSplash: createModule(),
     RNCClipboard: createModule(),
+    RNCImageCropPicker: createModule(),
     RNCNetInfo: createModule({getCurrentState: async () => ({type: 'unknown', isConnected: null})}),
     RNDatePicker: createModule(),
     RNDeviceInfo: createModule({

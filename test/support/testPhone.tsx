@@ -5,6 +5,7 @@ import {v4 as generateUuid} from 'uuid';
 import {createFakeAdapters} from '../../dev/fakes/createFakeAdapters';
 import {FakeClock} from '../../dev/fakes/FakeClock';
 import {FakeFiles} from '../../dev/fakes/FakeFiles';
+import {FakeImages} from '../../dev/fakes/FakeImages';
 import {buildPermissionState} from '../../dev/fakes/FakePermissions';
 import {MemorySqlite} from '../../dev/fakes/MemorySqlite';
 import {buildDefaultRecordingOptions} from '../../src/core/preferences';
@@ -104,6 +105,7 @@ export async function startPhone({
     apiTransport: {baseURL: 'http://127.0.0.1', adapter: server.adapter},
     clock: new FakeClock(NOW_MS),
     files: new FakeFiles(),
+    images: new FakeImages(),
     keyValueStore: createMemoryKeyValueStore(),
     sqlite: new MemorySqlite(await initSqlJs()),
     DatePicker: props => <View testID="datePicker" {...props} />,

@@ -20,6 +20,16 @@ function convertToPickedFile(file: File): PickedFile {
   };
 }
 
+/** Empty when the user cancels. */
+export function openFileDialog(options: {multiple: boolean; accept?: string}): Promise<File[]> {
+  const input = Object.assign(document.createElement('input'), {type: 'file', ...options});
+  return new Promise(resolve => {
+    input.onchange = () => resolve(Array.from(input.files ?? []));
+    input.oncancel = () => resolve([]);
+    input.click();
+  });
+}
+
 function saveFile(file: SharedFile, content: Blob | string): void {
   const href = URL.createObjectURL(new Blob([content], {type: file.mimeType}));
   Object.assign(document.createElement('a'), {href, download: file.name}).click();
@@ -28,13 +38,8 @@ function saveFile(file: SharedFile, content: Blob | string): void {
 
 /** Picks with the browser's file dialog, and saves a download in place of the share sheet. */
 export class BrowserFiles implements Files {
-  pickFiles(): Promise<PickedFile[]> {
-    const input = Object.assign(document.createElement('input'), {type: 'file', multiple: true});
-    return new Promise(resolve => {
-      input.onchange = () => resolve(Array.from(input.files ?? [], convertToPickedFile));
-      input.oncancel = () => resolve([]);
-      input.click();
-    });
+  async pickFiles(): Promise<PickedFile[]> {
+    return (await openFileDialog({multiple: true})).map(convertToPickedFile);
   }
 
   /** A page cannot read a file by its URI, so the file is empty. */

@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from dev.seed.accounts import seed_accounts
+from dev.seed.challenges import seed_challenge, seed_photos
 from dev.seed.community import seed_community
 from dev.seed.devices import seed_devices
 from dev.seed.map_region import import_sample_region
@@ -14,7 +15,16 @@ from waypace.kit.database import open_transaction
 from waypace.kit.settings import Settings
 from waypace.users.models import User
 
-SEED_STEPS = (seed_workouts, seed_watch_run, seed_devices, seed_routes, seed_plans, seed_community)
+SEED_STEPS = (
+    seed_workouts,
+    seed_watch_run,
+    seed_devices,
+    seed_routes,
+    seed_plans,
+    seed_community,
+    seed_challenge,
+    seed_photos,
+)
 
 
 async def seed_all(settings: Settings) -> None:

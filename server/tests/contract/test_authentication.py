@@ -64,6 +64,8 @@ def test_only_public_pages_are_outside_the_openapi_file(shared_app):
     undocumented_operations = served_operations - set(map(str, OPERATIONS))
 
     assert undocumented_operations == {
+        "GET /c/{invite_token}",
+        "GET /i/{invite_token}",
         "GET /r/{share_token}",
         "GET /live",
         "GET /privacy",

@@ -4,7 +4,13 @@ from waypace.exports.account_tables import OWNER_COLUMNS_BY_TABLE, build_table_q
 from waypace.kit.metadata import load_metadata
 
 TABLES_IN_WORKOUT_FILES = {"workouts", "workout_tracks", "workout_dynamics", "workout_copies"}
-CREDENTIAL_TABLES = {"refresh_tokens", "deleted_sessions", "email_codes", "outbox_mails"}
+CREDENTIAL_TABLES = {
+    "friend_links",
+    "refresh_tokens",
+    "deleted_sessions",
+    "email_codes",
+    "outbox_mails",
+}
 TABLES_WITHOUT_CONTENT = {
     "sync_state",
     "applied_mutations",

@@ -14,7 +14,17 @@ from waypace.imports.restoring.tables import RESTORED_TABLE_NAMES
 
 RELEASED_ARCHIVE = (FIXTURE_DIRECTORY / "account_archive_1.zip").read_bytes()
 DERIVED_TABLES = {"best_efforts", "run_measurements", "import_fingerprints"}
-TABLES_ABOUT_OTHER_USERS = {"follows", "blocks", "likes", "comments", "reports", "notifications"}
+TABLES_ABOUT_OTHER_USERS = {
+    "challenges",
+    "challenge_members",
+    "follows",
+    "blocks",
+    "likes",
+    "comments",
+    "reports",
+    "notifications",
+}
+TABLES_RESTORED_FROM_FILES = {"photos"}
 TABLES_OF_ONE_ACCOUNT = {
     "subscriptions",
     "devices",
@@ -52,7 +62,9 @@ async def file_import(client, job_context):
 
 
 def test_every_exported_table_is_restored_or_has_a_reason():
-    omitted_tables = OWNER_COLUMNS_BY_TABLE.keys() - RESTORED_TABLE_NAMES
+    omitted_tables = (
+        OWNER_COLUMNS_BY_TABLE.keys() - RESTORED_TABLE_NAMES - TABLES_RESTORED_FROM_FILES
+    )
 
     assert omitted_tables == DERIVED_TABLES | TABLES_ABOUT_OTHER_USERS | TABLES_OF_ONE_ACCOUNT
 

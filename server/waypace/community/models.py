@@ -1,14 +1,14 @@
 from typing import Literal
 from uuid import UUID
 
-from sqlalchemy import Index, func
+from sqlalchemy import ForeignKey, Index, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from waypace.kit.columns import CreatedAt, UserId, WorkoutId
 from waypace.kit.database import Base
 from waypace.users.models import User
 
-ContentKind = Literal["person", "workout", "comment", "route"]
+ContentKind = Literal["person", "workout", "comment", "route", "photo", "challenge"]
 ReportReason = Literal["harassment", "inappropriate", "spam", "privacy", "other"]
 
 
@@ -25,11 +25,22 @@ class Comment(Base):
     __table_args__ = (Index(None, "workout_id", "created_at"),)
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    workout_id: Mapped[WorkoutId]
+    # A comment is in the thread of a workout or of a challenge.
+    workout_id: Mapped[WorkoutId | None]
+    challenge_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("challenges.id", ondelete="CASCADE"), index=True
+    )
     user_id: Mapped[UserId] = mapped_column(index=True)
     # None after deletion. The row remains, so that a retried request cannot restore the comment.
     text: Mapped[str | None]
     created_at: Mapped[CreatedAt]
+
+
+class FriendLink(Base):
+    __tablename__ = "friend_links"
+
+    user_id: Mapped[UserId] = mapped_column(primary_key=True)
+    invite_token: Mapped[str] = mapped_column(unique=True)
 
 
 class Report(Base):

@@ -32,6 +32,7 @@ def _select_people(viewer_id: UUID) -> AnySelect:
     return select(
         User.id,
         User.display_name,
+        User.photo_id,
         build_follow_predicate(viewer_id, User.id).label("is_followee"),
         build_follow_predicate(User.id, viewer_id).label("is_follower"),
     ).where(User.display_name.is_not(None), User.deleted_at.is_(None))
@@ -137,7 +138,11 @@ async def get_profile(
     db_session: AsyncSession, *, person_id: UUID, viewer_id: UUID
 ) -> PersonProfile:
     person = await get_visible_person(db_session, person_id=person_id, viewer_id=viewer_id)
-    workouts = select(Workout.id).where(
+    workout_totals = select(
+        func.count().label("workout_count"),
+        func.coalesce(func.sum(Workout.distance_m), 0).label("distance_m"),
+        func.coalesce(func.sum(Workout.moving_s), 0).label("moving_s"),
+    ).where(
         Workout.user_id == person_id,
         IS_SHARED,
         build_visibility_predicate(Workout.user_id, Workout.privacy, viewer_id=viewer_id),
@@ -146,7 +151,7 @@ async def get_profile(
         select(
             _count_rows(select_followers(person_id, viewer_id)).label("follower_count"),
             _count_rows(select_followees(person_id, viewer_id)).label("followee_count"),
-            _count_rows(workouts).label("workout_count"),
+            workout_totals.subquery(),
         )
     )
     return PersonProfile(**dict(person), **counts.one()._asdict())

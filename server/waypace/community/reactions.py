@@ -11,9 +11,8 @@ from waypace.community.schemas import CommentCreate, CommentPage, CommentRespons
 from waypace.kit.errors import NotFoundError
 from waypace.kit.pagination import AnySelect, Cursor, fetch_page
 from waypace.notifications.models import Notification
-from waypace.notifications.service import NotificationEvent, add_notification
+from waypace.notifications.service import NotificationEvent, add_notification, add_notifications
 from waypace.users.models import User
-from waypace.users.storage_quota import ROW_OVERHEAD_BYTES, reserve_storage
 from waypace.visibility.predicates import (
     build_unblocked_predicate,
     build_user_visibility_predicate,
@@ -37,19 +36,27 @@ async def remove_like(db_session: AsyncSession, *, workout_id: UUID, user_id: UU
     )
 
 
+async def insert_comment(db_session: AsyncSession, fields: CommentCreate, **ids: UUID) -> bool:
+    """`ids` name the author and the thread. Return False for a comment that exists."""
+    statement = insert(Comment).values(id=fields.id, text=fields.text, **ids)
+    comment_id = await db_session.scalar(statement.on_conflict_do_nothing().returning(Comment.id))
+    return comment_id is not None
+
+
 async def add_comment(
     db_session: AsyncSession, workout: Workout, user_id: UUID, fields: CommentCreate
 ) -> None:
-    await reserve_storage(db_session, user_id, ROW_OVERHEAD_BYTES + len(fields.text.encode()))
-    comment_id = await db_session.scalar(
-        insert(Comment)
-        .values(id=fields.id, text=fields.text, workout_id=workout.id, user_id=user_id)
-        .on_conflict_do_nothing()
-        .returning(Comment.id)
+    """Notifies the owner, and the others who have written in the thread."""
+    if not await insert_comment(db_session, fields, user_id=user_id, workout_id=workout.id):
+        return
+    author_ids = await db_session.scalars(
+        select(Comment.user_id).where(Comment.workout_id == workout.id, Comment.text.is_not(None))
     )
-    if comment_id is not None:
-        event = NotificationEvent(workout.user_id, "comment", user_id, workout.id, comment_id)
-        await add_notification(db_session, event)
+    events = [
+        NotificationEvent(recipient_id, "comment", user_id, workout.id, fields.id)
+        for recipient_id in {workout.user_id, *author_ids}
+    ]
+    await add_notifications(db_session, events)
 
 
 async def get_deletable_comment(
@@ -76,7 +83,7 @@ async def delete_comment(db_session: AsyncSession, comment: Comment) -> None:
 def select_visible_comments(viewer_id: UUID) -> AnySelect:
     """A block between a comment's author and the workout's owner hides it from everyone."""
     return (
-        select(Comment, User.display_name)
+        select(Comment, User.display_name, User.photo_id)
         .join(User, User.id == Comment.user_id)
         .join(Workout, Workout.id == Comment.workout_id)
         .where(
@@ -92,16 +99,23 @@ async def list_comments(
     db_session: AsyncSession, cursor: Cursor, *, workout_id: UUID, viewer_id: UUID
 ) -> CommentPage:
     statement = select_visible_comments(viewer_id).where(Comment.workout_id == workout_id)
+    return await fetch_comment_page(db_session, statement, cursor)
+
+
+async def fetch_comment_page(
+    db_session: AsyncSession, statement: AnySelect, cursor: Cursor
+) -> CommentPage:
+    """`statement` selects a comment, and its author's name and photo id."""
     rows, next_cursor = await fetch_page(
         db_session, statement, cursor, order_by=(Comment.created_at, Comment.id)
     )
     items = [
         CommentResponse(
             id=comment.id,
-            author=PersonSummary(id=comment.user_id, display_name=author_name),
+            author=PersonSummary(id=comment.user_id, display_name=author_name, photo_id=photo_id),
             text=comment.text,
             created_at=comment.created_at,
         )
-        for comment, author_name, *_ in rows
+        for comment, author_name, photo_id, *_ in rows
     ]
     return CommentPage(items=items, next_cursor=next_cursor)

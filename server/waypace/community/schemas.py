@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Literal
+from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import Field
@@ -13,9 +13,13 @@ from waypace.routes.schemas import ShareToken
 Audience = Literal["friends", "everyone"]
 
 
+InviteToken = Annotated[UserText, Field(max_length=100)]
+
+
 class PersonSummary(ApiModel):
     id: UUID
     display_name: str
+    photo_id: UUID | None
 
 
 class Person(PersonSummary):
@@ -27,6 +31,12 @@ class PersonProfile(Person):
     follower_count: int
     followee_count: int
     workout_count: int = Field(description="The shared workouts that the viewer may see.")
+    distance_m: float = Field(description="Of those workouts.")
+    moving_s: int = Field(description="Of those workouts.")
+
+
+class FriendLinkResponse(ApiModel):
+    url: str
 
 
 class PersonPage(Page[Person]):
@@ -54,6 +64,7 @@ class SharedWorkout(ApiModel):
     )
     is_map_whole: bool = False
     record_kinds: list[RecordKind]
+    photo_ids: list[UUID]
     like_count: int
     comment_count: int
     is_liked: bool

@@ -87,7 +87,9 @@ def _build_shared_workouts(
         shared_workouts.append(
             SharedWorkout(
                 id=workout.id,
-                owner=PersonSummary(id=workout.user_id, display_name=row.owner_name),
+                owner=PersonSummary(
+                    id=workout.user_id, display_name=row.owner_name, photo_id=row.owner_photo_id
+                ),
                 activity_type_id=workout.activity_type_id,
                 title=workout.title,
                 privacy=workout.privacy,
@@ -97,6 +99,7 @@ def _build_shared_workouts(
                 polyline=shared_map.polyline,
                 is_map_whole=shared_map.is_whole,
                 record_kinds=record_kinds,
+                photo_ids=row.photo_ids,
                 like_count=row.like_count,
                 comment_count=row.comment_count,
                 is_liked=row.is_liked,

@@ -22,6 +22,7 @@ from sqlalchemy import (
 
 from waypace.community.models import Comment, Like
 from waypace.kit.pagination import AnySelect, Cursor
+from waypace.photos.models import Photo
 from waypace.users.models import User
 from waypace.visibility.models import Follow
 from waypace.visibility.predicates import (
@@ -121,12 +122,19 @@ def _merge_streams(
 
 
 def _select_workout_details(viewer_id: UUID) -> AnySelect:
+    photo_ids = (
+        select(Photo.id)
+        .where(Photo.workout_id == Workout.id, ~Photo.is_removed)
+        .order_by(Photo.created_at)
+    )
     return select(
         Workout,
         func.coalesce(User.display_name, "").label("owner_name"),
         _count_reactions(Like, viewer_id).label("like_count"),
         _count_reactions(Comment, viewer_id, Comment.text.is_not(None)).label("comment_count"),
         exists().where(Like.workout_id == Workout.id, Like.user_id == viewer_id).label("is_liked"),
+        User.photo_id.label("owner_photo_id"),
+        func.array(photo_ids.scalar_subquery()).label("photo_ids"),
         (build_friend_predicate(Workout.user_id, viewer_id) | (Workout.user_id == viewer_id)).label(
             "is_friend"
         ),

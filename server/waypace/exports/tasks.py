@@ -26,7 +26,11 @@ async def build_account_export(context: JobContext, export_id: str) -> bool:
     try:
         partial_path = _claim_checkpoint(archive_path.parent)
         workout_count = await extend_account_archive(
-            context.session_factory, export.user_id, partial_path, time_limit_s=TIME_SLICE_S
+            context.session_factory,
+            context.settings,
+            export.user_id,
+            partial_path,
+            time_limit_s=TIME_SLICE_S,
         )
     # A fault of the database is not this export's, and the scheduler restarts it.
     except OperationalError:

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.models import ImportItem
 from waypace.imports.restoring.account import AccountRestorer
+from waypace.imports.restoring.photos import ArchivedPhoto, restore_photo
 from waypace.imports.stages.archive_quota import ArchiveLimitError
 from waypace.imports.stages.stage1_unpack import AccountFiles, OtherFiles, UnpackedFile, UploadEntry
 from waypace.imports.stages.stage2_decode import decode_file
@@ -14,7 +15,7 @@ from waypace.imports.stages.stage5_store import store_item, store_other_files
 from waypace.kit.settings import Settings
 from waypace.users.models import User
 
-EntryContent = list[AnalyzedItem] | OtherFiles | AccountFiles
+EntryContent = list[AnalyzedItem] | OtherFiles | AccountFiles | ArchivedPhoto
 
 
 def load_entry(entry: UploadEntry) -> EntryContent:
@@ -45,6 +46,8 @@ async def import_entry(
     """The caller holds `lock_user`."""
     if isinstance(content, OtherFiles):
         return await store_other_files(db_session, user, content.names)
+    if isinstance(content, ArchivedPhoto):
+        return await restore_photo(db_session, user, content, settings)
     if isinstance(content, AccountFiles):
         restorer = AccountRestorer(db_session, user, content.contents_by_table, settings)
         return await restorer.restore_account()

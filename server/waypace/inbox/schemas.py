@@ -13,11 +13,12 @@ from waypace.plans.schemas import PlanAdjustmentResponse
 class NotificationResponse(ApiModel):
     id: UUID
     kind: NotificationKind
-    target_id: UUID = Field(description="The workout, the follower or the plan, by `kind`.")
+    target_id: UUID = Field(description="The workout, challenge, follower or plan, by `kind`.")
     is_read: bool
     created_at: datetime
     actor: PersonSummary | None
     workout_title: str | None
+    challenge_name: str | None
     comment_text: str | None
     plan_adjustment: PlanAdjustmentResponse | None
 

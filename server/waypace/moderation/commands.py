@@ -22,7 +22,7 @@ async def _commit_removal(content_kind: ContentKind, content_id: UUID) -> None:
 
 @app.command("remove-content")
 def run_remove_content(content_kind: ContentKind, content_id: UUID) -> None:
-    """Delete a comment or route, make a workout private and untitled, or reset a person's name."""
+    """Delete a comment, route or photo, unshare a workout, or reset a profile or a name."""
     try:
         asyncio.run(_commit_removal(content_kind, content_id))
     except NoResultFound as error:

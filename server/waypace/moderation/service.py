@@ -5,8 +5,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypace.challenges.models import Challenge
 from waypace.community.models import Comment, ContentKind
 from waypace.community.reactions import delete_comment
+from waypace.photos.models import Photo
+from waypace.photos.service import remove_photos
 from waypace.routes.models import Route
 from waypace.sync.edits import apply_edits
 from waypace.users.models import User
@@ -15,6 +18,7 @@ from waypace.workouts.models import Workout
 from waypace.workouts.schemas import WorkoutFields
 
 REPLACEMENT_DISPLAY_NAME = "Runner"
+REPLACEMENT_CHALLENGE_NAME = "Challenge"
 
 
 async def remove_content(
@@ -25,10 +29,17 @@ async def remove_content(
         case "person":
             user = await db_session.get_one(User, content_id)
             user.display_name = REPLACEMENT_DISPLAY_NAME
+            await remove_photos(db_session, Photo.id == user.photo_id)
         case "workout":
             await _unshare_workout(db_session, await db_session.get_one(Workout, content_id), now)
         case "comment":
             await delete_comment(db_session, await db_session.get_one(Comment, content_id))
+        case "photo":
+            photo = await db_session.get_one(Photo, content_id)
+            await remove_photos(db_session, Photo.id == photo.id)
+        case "challenge":
+            challenge = await db_session.get_one(Challenge, content_id)
+            challenge.name = REPLACEMENT_CHALLENGE_NAME
         case "route":
             await db_session.delete(await db_session.get_one(Route, content_id))
 

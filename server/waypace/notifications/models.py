@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 from waypace.kit.columns import CreatedAt, UserId, WorkoutId
 from waypace.kit.database import Base
 
-NotificationKind = Literal["like", "comment", "follow", "plan"]
+NotificationKind = Literal["like", "comment", "follow", "plan", "invitation", "challengeComment"]
 
 
 class Notification(Base):
@@ -34,6 +34,9 @@ class Notification(Base):
     workout_id: Mapped[WorkoutId | None] = mapped_column(index=True)
     comment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("comments.id", ondelete="CASCADE"), index=True
+    )
+    challenge_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("challenges.id", ondelete="CASCADE"), index=True
     )
     plan_id: Mapped[UUID | None] = mapped_column(index=True)
     week_number: Mapped[int | None]

@@ -19,6 +19,7 @@ class NotificationEvent:
     comment_id: UUID | None = None
     plan_id: UUID | None = None
     week_number: int | None = None
+    challenge_id: UUID | None = None
 
     @property
     def notification_id(self) -> UUID:
@@ -26,13 +27,19 @@ class NotificationEvent:
         return uuid5(self.user_id, ":".join(str(value) for value in astuple(self) if value))
 
 
+async def add_notifications(db_session: AsyncSession, events: list[NotificationEvent]) -> None:
+    """Nobody is notified of their own action."""
+    rows = [
+        {"id": event.notification_id, **asdict(event)}
+        for event in events
+        if event.actor_id != event.user_id
+    ]
+    if rows:
+        await db_session.execute(insert(Notification).values(rows).on_conflict_do_nothing())
+
+
 async def add_notification(db_session: AsyncSession, event: NotificationEvent) -> None:
-    if event.actor_id != event.user_id:
-        await db_session.execute(
-            insert(Notification)
-            .values(id=event.notification_id, **asdict(event))
-            .on_conflict_do_nothing()
-        )
+    await add_notifications(db_session, [event])
 
 
 async def remove_notification(db_session: AsyncSession, event: NotificationEvent) -> None:

@@ -1,10 +1,10 @@
 import asyncio
-from dataclasses import asdict
+from dataclasses import asdict, replace
 
 from sqlalchemy import delete, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
+from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID, RUN_ACTIVITY_TYPE_IDS
 from waypace.fitness.models import RunMeasurement
 from waypace.records.models import BestEffort
 from waypace.records.run_analysis import RunAnalysis, analyze_run
@@ -44,6 +44,10 @@ async def update_run_analysis(db_session: AsyncSession, event: WorkoutSaved) -> 
         await db_session.execute(
             insert(RunMeasurement), [owner_values | asdict(analysis.measurement)]
         )
+    elif ACTIVITY_TYPES_BY_ID[workout.activity_type_id].is_on_foot:
+        # A walk sets no record, but a drive in it must count towards no challenge either.
+        fields, track = WorkoutFields.model_validate(workout), await event.get_track(db_session)
+        analysis = replace(await asyncio.to_thread(analyze_run, fields, track), best_efforts_s={})
     workout.non_running_distance_m = analysis.non_running_distance_m
     workout.non_running_s = analysis.non_running_s
     workout.suggested_trim = analysis.suggested_trim

@@ -5,22 +5,13 @@ from typing import NamedTuple
 from fastapi.responses import HTMLResponse
 
 from waypace.routes.models import Route
-from waypace.tracks.geo import METERS_PER_MILE
 from waypace.tracks.polyline_codec import decode_polyline
 from waypace.users.models import User
 from waypace.web.pages import render_page
+from waypace.web.units import DISTANCE_UNITS, ELEVATION_UNITS
 
 # Keeps a small variation from filling the chart's whole height.
 MIN_CHART_SPAN_M = 30
-
-
-class Unit(NamedTuple):
-    symbol: str
-    meters: float
-
-
-DISTANCE_UNITS = {"metric": Unit("km", 1000), "imperial": Unit("mi", METERS_PER_MILE)}
-ELEVATION_UNITS = {"metric": Unit("m", 1), "imperial": Unit("ft", 0.3048)}
 
 
 class ElevationChart(NamedTuple):

@@ -2,7 +2,9 @@
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypace.challenges.totals import count_workout_in_challenges, update_challenge_totals
 from waypace.live.workout_handlers import end_live_session_of_workout
+from waypace.photos.service import remove_workout_photos
 from waypace.plans.workout_handlers import link_workout_to_session, release_workout_session
 from waypace.privacy.workout_handlers import create_zones_for_workout
 from waypace.progress.run_map import remove_from_run_map, update_run_map
@@ -18,6 +20,7 @@ async def handle_workout_saved(db_session: AsyncSession, event: WorkoutSaved) ->
     await update_run_map(db_session, event)
     await create_zones_for_workout(db_session, event)
     await link_workout_to_session(db_session, event)
+    await count_workout_in_challenges(db_session, event)
     await end_live_session_of_workout(
         db_session, user_id=event.user.id, workout_id=event.workout.id
     )
@@ -27,6 +30,11 @@ async def handle_workout_deleting(db_session: AsyncSession, user: User, workout:
     await release_workout_session(db_session, user, workout)
     await remove_from_run_map(db_session, workout)
     await detach_import_fingerprints(db_session, workout)
+    await remove_workout_photos(db_session, workout)
+
+
+async def handle_workout_deleted(db_session: AsyncSession, workout: Workout) -> None:
+    await update_challenge_totals(db_session, workout)
 
 
 async def handle_tombstone_created(db_session: AsyncSession, tombstone: WorkoutTombstone) -> None:

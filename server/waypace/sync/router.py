@@ -3,10 +3,10 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from waypace.auth.dependencies import CurrentUser
+from waypace.auth.large_json import LargeJsonRoute
 from waypace.kit.client_clock import RequestClock
 from waypace.kit.database import DbSession
 from waypace.sync import pull, push
-from waypace.sync.large_json import LargeJsonRoute
 from waypace.sync.schemas import SyncRequest, SyncResponse, WorkoutChanges
 from waypace.users.locking import lock_user
 from waypace.workouts.schemas import WorkoutResponse

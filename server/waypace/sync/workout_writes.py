@@ -93,6 +93,8 @@ async def delete_workout(
     """Delete the row; foreign keys cascade to everything that belongs to the workout."""
     await lifecycle.handle_workout_deleting(db_session, user, workout)
     await db_session.delete(workout)
+    await db_session.flush()
+    await lifecycle.handle_workout_deleted(db_session, workout)
     return await create_tombstone(db_session, user_id=user.id, workout_id=workout.id)
 
 

@@ -26,6 +26,8 @@ class User(Base):
 
     # The five profile fields are null until profile setup is complete.
     display_name: Mapped[str | None]
+    # The profile photo. `photos` maintains it.
+    photo_id: Mapped[UUID | None]
     birth_year: Mapped[int | None]
     sex: Mapped[Sex | None]
     weight_kg: Mapped[float | None]

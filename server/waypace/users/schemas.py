@@ -120,6 +120,7 @@ class UserResponse(ApiModel):
     email: str
     email_status: EmailStatus = "confirmed"
     display_name: str | None
+    photo_id: UUID | None
     birth_year: int | None
     sex: Sex | None
     weight_kg: float | None

@@ -14,5 +14,12 @@ const PALETTES = [
 export function PersonAvatar({person, size = 40}: {person: PersonSummary; size?: number}) {
   const isSelf = useAthlete().id === person.id;
   const palette = PALETTES[parseInt(person.id.slice(-4), 16) % PALETTES.length];
-  return <Avatar displayName={person.displayName} size={size} {...(!isSelf && palette)} />;
+  return (
+    <Avatar
+      displayName={person.displayName}
+      photoId={person.photoId}
+      size={size}
+      {...(!isSelf && palette)}
+    />
+  );
 }

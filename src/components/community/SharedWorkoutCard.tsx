@@ -11,6 +11,7 @@ import {useRelativeTime} from '../../hooks/useRelativeTime';
 import {ActionMenu, type MenuAction} from '../ActionMenu';
 import {Card} from '../Card';
 import {Row} from '../Layout';
+import {PhotoGrid} from '../photos/PhotoGrid';
 import {Touchable} from '../Touchable';
 import {PersonLink} from './PersonRow';
 import {ReactionBar} from './ReactionBar';
@@ -54,12 +55,16 @@ export const SharedWorkoutCard = memo(function WorkoutCard({
   onCommentPress,
 }: SharedWorkoutCardProps) {
   const navigation = useNavigation();
+  const isOwn = useAthlete().id === workout.owner.id;
   const openWorkout = () => navigation.navigate('SharedWorkout', {workoutId: workout.id});
   const summary = <SharedWorkoutSummary workout={workout} />;
   return (
     <Card>
       <OwnerRow workout={workout} />
       {onCommentPress ? summary : <Touchable onPress={openWorkout}>{summary}</Touchable>}
+      {workout.photoIds?.length > 0 && (
+        <PhotoGrid photoIds={workout.photoIds} workoutId={workout.id} isOwn={isOwn} />
+      )}
       <ReactionBar workout={workout} onCommentPress={onCommentPress ?? openWorkout} />
     </Card>
   );

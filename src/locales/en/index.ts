@@ -2,11 +2,13 @@ import {merge} from 'lodash';
 
 import account from './account.json';
 import cadenceTrend from './cadenceTrend.json';
+import challenges from './challenges.json';
 import common from './common.json';
 import community from './community.json';
 import connections from './connections.json';
 import imports from './imports.json';
 import onboarding from './onboarding.json';
+import photos from './photos.json';
 import planChanges from './planChanges.json';
 import plans from './plans.json';
 import premium from './premium.json';
@@ -18,12 +20,14 @@ import workoutLog from './workoutLog.json';
 
 type Translations = typeof account &
   typeof cadenceTrend &
+  typeof challenges &
   typeof common &
   typeof community &
   typeof connections &
   typeof imports &
   typeof onboarding &
   typeof planChanges &
+  typeof photos &
   typeof plans &
   typeof premium &
   typeof progress &
@@ -37,12 +41,14 @@ export const en: Translations = merge(
   {},
   account,
   cadenceTrend,
+  challenges,
   common,
   community,
   connections,
   imports,
   onboarding,
   planChanges,
+  photos,
   plans,
   premium,
   progress,

@@ -14,6 +14,7 @@ import {
 import {nativeFiles} from './nativeFiles';
 import {createNativeForegroundService} from './nativeForegroundService';
 import {nativeHealthStore} from './nativeHealthStore';
+import {nativeImages} from './nativeImages';
 import {createNativeLocation} from './nativeLocation';
 import {NativeMap} from './NativeMap';
 import {createNativeMotionSensors} from './nativeMotionSensors';
@@ -38,6 +39,7 @@ export function createNativeAdapters(): PlatformAdapters {
     foregroundService: createNativeForegroundService(),
     haptics: nativeHaptics,
     healthStore: nativeHealthStore,
+    images: nativeImages,
     // It holds the tokens. The library excludes this default instance from iOS backups.
     keyValueStore: AsyncStorage,
     location: createNativeLocation(),

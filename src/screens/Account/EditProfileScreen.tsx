@@ -9,6 +9,7 @@ import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import type {RootScreenProps} from '../../navigation/types';
 import {useUpdateUser} from '../../queries/users';
 import {pickChangedFields} from './profileChanges';
+import {ProfilePhotoCard} from './ProfilePhotoCard';
 
 export function EditProfileScreen({navigation}: RootScreenProps<'EditProfile'>) {
   const {t} = useTranslation();
@@ -25,6 +26,7 @@ export function EditProfileScreen({navigation}: RootScreenProps<'EditProfile'>) 
   useDiscardGuard(form.dirty && !form.isSubmitting);
   return (
     <FormScreen title={t('editProfile.title')} form={form} submitLabel={t('common.save')}>
+      <ProfilePhotoCard />
       <ProfileFields form={form} />
     </FormScreen>
   );

@@ -10,6 +10,7 @@ import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
 import {Tag} from '../../components/Tag';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useOwnPhotoId} from '../../hooks/usePhotos';
 import {usePremium} from '../../hooks/usePremium';
 import {SIZES} from '../../theme/sizes';
 import {createThemedStyles} from '../../theme/useTheme';
@@ -28,7 +29,7 @@ export function ProfileCard() {
   return (
     <Card style={styles.card}>
       <View style={styles.avatar}>
-        <Avatar displayName={displayName} size={AVATAR_SIZE} />
+        <Avatar displayName={displayName} photoId={useOwnPhotoId()} size={AVATAR_SIZE} />
       </View>
       <Column>
         <AppText variant="metric" align="center">

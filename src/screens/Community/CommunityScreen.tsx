@@ -3,6 +3,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../components/Button';
+import {ChallengesCard} from '../../components/challenges/ChallengesCard';
 import {SharedWorkoutCard} from '../../components/community/SharedWorkoutCard';
 import {PagedListScreen} from '../../components/PagedListScreen';
 import {useSharedWorkoutList} from '../../queries/sharedWorkouts';
@@ -35,6 +36,7 @@ export function CommunityScreen() {
       }
       list={feed}
       layout="cards"
+      ListHeaderComponent={<ChallengesCard hasEmptyState />}
       renderItem={workout => <SharedWorkoutCard workout={workout} />}
       emptyState={<EmptyFeed />}
     />

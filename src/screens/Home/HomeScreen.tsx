@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
+import {ChallengesCard} from '../../components/challenges/ChallengesCard';
 import {List} from '../../components/ListRow';
 import {Logo} from '../../components/Logo';
 import {EmailReminder} from '../../components/profile/EmailReminder';
@@ -70,6 +71,7 @@ export function HomeScreen() {
       <WeekCard />
       {!workoutsQuery.isPending && <TodayCard isHistoryEmpty={isEmpty} />}
       <EmailReminder />
+      <ChallengesCard />
       <LatestTipCard />
       <ProgressLinkCard />
       <QueryBoundary query={workoutsQuery} skeleton={<ListSkeleton />}>

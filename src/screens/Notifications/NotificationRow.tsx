@@ -16,6 +16,8 @@ import {describeAdjustment} from '../../utils/planText';
 const KIND_ICONS = {
   like: {name: 'heart', color: 'danger'},
   comment: {name: 'comment', color: 'primary'},
+  challengeComment: {name: 'comment', color: 'primary'},
+  invitation: {name: 'flag-checkered', color: 'primary'},
   follow: {name: 'account-plus', color: 'successText'},
   plan: {name: 'calendar-check', color: 'primary'},
 } as const;
@@ -24,11 +26,12 @@ export function NotificationRow({notification}: {notification: AppNotification})
   const {t} = useTranslation();
   const {units} = useAthlete();
   const openNotification = useOpenNotification();
-  const {kind, actor, planAdjustment, workoutTitle, commentText, isRead} = notification;
+  const {kind, actor, planAdjustment, workoutTitle, challengeName, commentText, isRead} =
+    notification;
   const message =
     kind === 'plan'
       ? planAdjustment && describeAdjustment(planAdjustment, units)
-      : t(`notifications.message.${kind}`, {workoutTitle, commentText});
+      : t(`notifications.message.${kind}`, {workoutTitle, challengeName, commentText});
   return (
     <ListRow
       title={
@@ -43,7 +46,7 @@ export function NotificationRow({notification}: {notification: AppNotification})
       }
       trailing={isRead ? null : <Tag label={t('notifications.unread')} />}
       onPress={() => openNotification(notification)}>
-      <AppText numberOfLines={kind === 'comment' ? 3 : undefined}>{message}</AppText>
+      <AppText numberOfLines={commentText ? 3 : undefined}>{message}</AppText>
       <Row gap={6}>
         <Icon {...KIND_ICONS[kind]} size={14} />
         <AppText variant="caption" color="textMuted">

@@ -12,6 +12,7 @@ import {useAthlete} from '../../hooks/useAthlete';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {usePeopleList} from '../../queries/people';
+import {InviteFriendRow} from './InviteFriendRow';
 
 const MAX_SEARCH_LENGTH = 50;
 
@@ -46,6 +47,7 @@ export function FindPeopleScreen() {
             enterKeyHint="search"
             onChangeText={setInputText}
           />
+          {text === '' && <InviteFriendRow />}
           {text === '' && (
             <Notice
               icon="account-multiple-check-outline"

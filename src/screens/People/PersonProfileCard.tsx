@@ -11,12 +11,13 @@ import {StatValue} from '../../components/StatValue';
 import {Touchable} from '../../components/Touchable';
 import {getRelationship, type PersonProfile} from '../../domain/community';
 import {useAthlete} from '../../hooks/useAthlete';
-import {formatNumber} from '../../utils/format';
+import {formatDistance, formatHoursAndMinutes, formatNumber} from '../../utils/format';
 
 export function PersonProfileCard({profile}: {profile: PersonProfile}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isSelf = useAthlete().id === profile.id;
+  const {id: userId, units} = useAthlete();
+  const isSelf = userId === profile.id;
   const lists = [
     {kind: 'followers', count: profile.followerCount},
     {kind: 'followees', count: profile.followeeCount},
@@ -54,6 +55,27 @@ export function PersonProfileCard({profile}: {profile: PersonProfile}) {
           </Touchable>
         ))}
       </Row>
+      {profile.movingS > 0 && (
+        <Column gap={4}>
+          <Row>
+            <StatValue
+              label={t('metrics.distance')}
+              {...formatDistance(profile.distanceM, units, 0)}
+              align="center"
+              style={styles.stat}
+            />
+            <StatValue
+              label={t('metrics.time')}
+              value={formatHoursAndMinutes(profile.movingS)}
+              align="center"
+              style={styles.stat}
+            />
+          </Row>
+          <AppText variant="caption" color="textMuted" align="center">
+            {t(isSelf ? 'personProfile.ownTotalsHint' : 'personProfile.totalsHint')}
+          </AppText>
+        </Column>
+      )}
       <FollowButton person={profile} />
     </Card>
   );

@@ -20,6 +20,7 @@ import {SameCourseCard} from './SameCourseCard';
 import {SummaryCard} from './SummaryCard';
 import {PartialTrackNotice, SuggestedTrimNotice} from './TrackNotices';
 import {useWorkoutAnalysis} from './useWorkoutAnalysis';
+import {WorkoutPhotosCard} from './WorkoutPhotosCard';
 import {WorkoutPlanCard} from './WorkoutPlanCard';
 import {WorkoutShoeCard} from './WorkoutShoeCard';
 import {WorkoutSocialCard} from './WorkoutSocialCard';
@@ -46,6 +47,7 @@ const LowerCards = memo(function LowerCardGroup({workout}: {workout: Workout}) {
       <WorkoutShoeCard workout={workout} />
       <RunningFormCard workout={workout} />
       <WorkoutPlanCard workout={workout} />
+      <WorkoutPhotosCard workout={workout} />
       <DetailsCard workout={workout} />
       <WorkoutSocialCard workout={workout} />
     </>

@@ -1,4 +1,4 @@
-import type {Audience, SharedWorkout, WorkoutComment} from '../../domain/community';
+import type {Audience, SharedWorkout} from '../../domain/community';
 import type {ApiClient} from './apiClient';
 import {
   type ApiRequest,
@@ -8,7 +8,6 @@ import {
   resolveNotFoundAsNull,
   sendRequest,
 } from './requests';
-import type {Schemas} from './schemas';
 
 /** The workouts of `personId`, or the feed when that is null. */
 export function fetchSharedWorkouts(
@@ -35,30 +34,8 @@ export function fetchSharedWorkout(
   );
 }
 
-export function fetchComments(
-  api: ApiClient,
-  workoutId: string,
-  cursor: PageCursor,
-): Promise<Page<WorkoutComment>> {
-  return sendRequest(api, 'GET /shared-workouts/{workout_id}/comments', {
-    path: {workout_id: workoutId},
-    query: {cursor},
-  });
-}
-
 export function buildLikeRequest(workoutId: string, isLiked: boolean): ApiRequest {
   return buildRequest(`${isLiked ? 'PUT' : 'DELETE'} /shared-workouts/{workout_id}/like`, {
     path: {workout_id: workoutId},
   });
-}
-
-export function buildCommentRequest(workoutId: string, data: Schemas['CommentCreate']): ApiRequest {
-  return buildRequest('POST /shared-workouts/{workout_id}/comments', {
-    path: {workout_id: workoutId},
-    body: data,
-  });
-}
-
-export function buildCommentDeletionRequest(commentId: string): ApiRequest {
-  return buildRequest('DELETE /comments/{comment_id}', {path: {comment_id: commentId}});
 }

@@ -73,4 +73,12 @@ export const MIGRATIONS: string[][] = [
     `CREATE INDEX workouts_by_local_date ON workouts
       (local_date, activity_type_id, distance_m, moving_s, elev_gain_m, search_text)`,
   ],
+  [
+    `CREATE TABLE pending_photos (
+      id TEXT PRIMARY KEY NOT NULL,
+      workout_id TEXT,
+      error_code TEXT,
+      data TEXT NOT NULL
+    )`,
+  ],
 ];

@@ -74,6 +74,15 @@ export const recordedPoints = sqliteTable('recorded_points', {
   isAutoPauseEnabled: integer({mode: 'boolean'}).notNull(),
 });
 
+export const pendingPhotos = sqliteTable('pending_photos', {
+  id: text().primaryKey(),
+  /** Null for the profile photo. */
+  workoutId: text(),
+  errorCode: text(),
+  /** A JPEG in base64. */
+  data: text().notNull(),
+});
+
 export const keyValues = sqliteTable('key_values', {
   key: text().primaryKey(),
   value: text().notNull(),

@@ -8,6 +8,7 @@ export function registerEmptyHandlers(server: InMemoryServer) {
   server.setHandler('POST /support/messages', () => null);
   server.setHandler('GET /privacy-zones', () => []);
   server.setHandler('POST /live-sessions/:sessionId/finish', () => null);
+  server.setHandler('GET /challenges', () => []);
   server.setHandler('GET /imports', () => []);
   server.setHandler('GET /me/export', () => null);
   server.setHandler('GET /workouts/:workoutId/running-form', () => ({metrics: [], tips: []}));

@@ -13,12 +13,12 @@ from sqlalchemy import select
 from sqlalchemy.exc import DataError, IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.exports.archive_format import ARCHIVED_WORKOUT_SUFFIX
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.indexes.json_rows import parse_json
-from waypace.imports.models import FileImport, ImportItem
+from waypace.imports.models import ImportItem
 from waypace.imports.restoring.rows import RowRestorer
 from waypace.imports.restoring.tables import RESTORED_GROUPS, RestoredTable
+from waypace.imports.restoring.workout_ids import load_workout_ids
 from waypace.kit.database import Base
 from waypace.kit.errors import DomainError, NotFoundError
 from waypace.kit.schemas import ApiModel
@@ -39,7 +39,6 @@ from waypace.workouts.models import Workout
 logger = logging.getLogger(__name__)
 
 ROWS = TypeAdapter(list[dict[str, Any]])
-UUID_LENGTH = 36
 BAD_DATA_ERRORS = (DataError, DomainError, FileRefusedError, IntegrityError, ValueError)
 
 
@@ -76,7 +75,8 @@ class AccountRestorer:
         await reserve_storage(
             self._db_session, self._user.id, sum(map(len, self._contents_by_table.values()))
         )
-        rows = RowRestorer(self._db_session, self._user, await self._load_workout_ids())
+        workout_ids = await load_workout_ids(self._db_session, self._user.id)
+        rows = RowRestorer(self._db_session, self._user, workout_ids)
         steps: dict[str, Callable[[], Awaitable[int]]] = {
             "settings": self._restore_settings,
             "routes": partial(self._restore_routes, rows),
@@ -101,21 +101,6 @@ class AccountRestorer:
 
     def _read_rows(self, table_name: str) -> list[dict[str, Any]]:
         return ROWS.validate_python(parse_json(self._contents_by_table.get(table_name, b"[]")))
-
-    async def _load_workout_ids(self) -> dict[UUID, UUID]:
-        """The report says which workout each file became, and a file's name has its archived id."""
-        query = select(ImportItem.name, ImportItem.workout_id).join(FileImport)
-        query = query.where(
-            FileImport.user_id == self._user.id, ImportItem.name.endswith(ARCHIVED_WORKOUT_SUFFIX)
-        )
-        ids = {}
-        for name, workout_id in await self._db_session.execute(query.order_by(ImportItem.position)):
-            with suppress(ValueError):
-                if workout_id is not None:
-                    ids[UUID(name.removesuffix(ARCHIVED_WORKOUT_SUFFIX)[-UUID_LENGTH:])] = (
-                        workout_id
-                    )
-        return ids
 
     async def _restore_group(self, rows: RowRestorer, tables: list[RestoredTable]) -> int:
         return sum(

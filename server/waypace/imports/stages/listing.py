@@ -16,6 +16,7 @@ from waypace.imports import limits
 from waypace.imports.errors import FileRefusedError, RefusalReason
 from waypace.imports.indexes.reader import IndexReader, IndexRow
 from waypace.imports.indexes.registry import find_index_reader
+from waypace.imports.restoring.photos import ARCHIVED_PHOTO_PATTERN
 from waypace.imports.restoring.tables import RESTORED_TABLE_NAMES
 from waypace.imports.stages.archive_quota import ArchiveLimitError, ArchiveQuota
 from waypace.imports.stages.file_headers import read_start_time_s
@@ -45,6 +46,8 @@ class ListedEntry(BaseModel):
     other_names: list[str] = []
     # For the account files of Waypace's own archive, the table of each location.
     table_names: list[str] = []
+    # For a photo of that archive, its path.
+    photo_path: str | None = None
 
 
 class Member(NamedTuple):
@@ -72,6 +75,8 @@ def list_entries(files: UploadFiles, upload_name: str) -> list[ListedEntry]:
             indexes.append((member, reader))
         elif account_match and account_match[1] in RESTORED_TABLE_NAMES:
             listing.add_account_file(member, account_match[1])
+        elif ARCHIVED_PHOTO_PATTERN.search(member.path):
+            listing.add_photo(member)
         elif not is_copy:
             listing.add_file(member)
     listing.add_indexes(indexes)
@@ -86,6 +91,7 @@ class Listing:
         self._entries_by_path: dict[str, ListedEntry] = {}
         self._other_names: list[str] = []
         self._account_entry = ListedEntry(name="account")
+        self._photo_entries: list[ListedEntry] = []
 
     def list_members(self, location: Location) -> list[Member]:
         members = []
@@ -122,6 +128,17 @@ class Listing:
         self._account_entry.table_names.append(table_name)
         self._account_entry.size_bytes += member.size_bytes
 
+    def add_photo(self, member: Member) -> None:
+        self._quota.add_unpacked_bytes(member.size_bytes)
+        self._photo_entries.append(
+            ListedEntry(
+                name=posixpath.basename(member.path),
+                locations=[member.location],
+                size_bytes=member.size_bytes,
+                photo_path=member.path,
+            )
+        )
+
     def add_indexes(self, indexes: list[tuple[Member, IndexReader]]) -> None:
         rows = [
             (member, row)
@@ -149,6 +166,7 @@ class Listing:
         # A plan's sessions refer to workouts, so the account comes after them.
         if self._account_entry.locations:
             entries.append(self._account_entry)
+        entries += self._photo_entries
         batches = batched(self._other_names, OTHER_NAMES_PER_ENTRY) if entries else ()
         return entries + [ListedEntry(other_names=list(names)) for names in batches]
 

@@ -10,6 +10,7 @@ from uuid import uuid4
 from waypace.imports import limits
 from waypace.imports.errors import FileRefusedError
 from waypace.imports.indexes.reader import IndexRow
+from waypace.imports.restoring.photos import ArchivedPhoto, read_archived_photo
 from waypace.imports.stages.archive_quota import ArchiveLimitError, ArchiveQuota
 from waypace.imports.stages.listing import ListedEntry, list_entries
 from waypace.imports.stages.upload_files import Location, UploadFiles
@@ -44,7 +45,7 @@ class AccountFiles:
 class UploadEntry:
     name: str
     # Valid until the iteration ends. It raises FileRefusedError for a refused entry.
-    unpack: Callable[[], UnpackedFile | OtherFiles | AccountFiles]
+    unpack: Callable[[], UnpackedFile | OtherFiles | AccountFiles | ArchivedPhoto]
 
 
 def build_refused_entry(name: str, error: FileRefusedError) -> UploadEntry:
@@ -90,11 +91,15 @@ class UploadReader:
             temporary_path.replace(path)
         yield from entries
 
-    def _unpack_entry(self, entry: ListedEntry) -> UnpackedFile | OtherFiles | AccountFiles:
+    def _unpack_entry(
+        self, entry: ListedEntry
+    ) -> UnpackedFile | OtherFiles | AccountFiles | ArchivedPhoto:
         if entry.refusal_reason:
             raise FileRefusedError(entry.refusal_reason, "the entry was refused on listing")
         if entry.other_names:
             return OtherFiles(entry.other_names)
+        if entry.photo_path:
+            return read_archived_photo(entry.photo_path, self._read_file(entry.locations[0]))
         if entry.table_names:
             contents = self._read_files(entry.locations)
             return AccountFiles(dict(zip(entry.table_names, contents, strict=True)))

@@ -20,6 +20,7 @@ JOBS = (
     Job("waypace.exports.maintenance:maintain_exports", timedelta(minutes=1)),
     Job("waypace.imports.maintenance:restart_imports", timedelta(minutes=1)),
     Job("waypace.imports.maintenance:clean_up_imports", timedelta(hours=1)),
+    Job("waypace.photos.tasks:delete_removed_photo_files", timedelta(minutes=1)),
     Job("waypace.plans.tasks:advance_due_plans", timedelta(minutes=5)),
     Job("waypace.routes.tasks:describe_redacted_routes", timedelta(minutes=1)),
 )

@@ -1,15 +1,15 @@
 import {useTranslation} from 'react-i18next';
 
-import {ActionMenu, type MenuAction} from '../../components/ActionMenu';
-import {AppText} from '../../components/AppText';
-import {PersonAvatar} from '../../components/community/PersonAvatar';
-import {Column, Row} from '../../components/Layout';
 import type {WorkoutComment} from '../../domain/community';
 import {useConfirmation} from '../../hooks/useConfirmation';
 import {useModerationActions, useProfileAction} from '../../hooks/useModerationActions';
 import {useRelativeTime} from '../../hooks/useRelativeTime';
 import {useIsCommentQueued} from '../../queries/comments';
 import {createThemedStyles} from '../../theme/useTheme';
+import {ActionMenu, type MenuAction} from '../ActionMenu';
+import {AppText} from '../AppText';
+import {PersonAvatar} from '../community/PersonAvatar';
+import {Column, Row} from '../Layout';
 
 interface CommentRowProps {
   comment: WorkoutComment;

@@ -7,6 +7,9 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypace.challenges.comments import select_challenge_comments
+from waypace.challenges.models import Challenge
+from waypace.challenges.queries import build_access_predicate, get_challenge
 from waypace.community.models import Comment, Report
 from waypace.community.reactions import get_deletable_comment, select_visible_comments
 from waypace.community.schemas import ReportCreate
@@ -14,6 +17,8 @@ from waypace.community.shared_workouts import get_visible_workout
 from waypace.kit.errors import NotFoundError
 from waypace.kit.settings import Settings
 from waypace.mail.outbox import MailOutbox
+from waypace.photos.files import get_photo_path
+from waypace.photos.service import get_visible_photo
 from waypace.routes.queries import get_shared_route, get_visible_route
 from waypace.users.models import User
 
@@ -30,7 +35,7 @@ async def submit_report(
     outbox: MailOutbox,
     settings: Settings,
 ) -> None:
-    content = await _get_visible_content(db_session, report, reporter.id)
+    content = await _get_visible_content(db_session, report, reporter.id, settings)
     report_id = await db_session.scalar(
         insert(Report)
         .values(reporter_id=reporter.id, author_id=content.author_id)
@@ -50,7 +55,7 @@ async def submit_report(
 
 
 async def _get_visible_content(
-    db_session: AsyncSession, report: ReportCreate, viewer_id: UUID
+    db_session: AsyncSession, report: ReportCreate, viewer_id: UUID, settings: Settings
 ) -> ReportedContent:
     row_id = report.content_id
     match report.content_kind:
@@ -73,13 +78,29 @@ async def _get_visible_content(
             route = await get_visible_route(db_session, route_id=row_id, viewer_id=viewer_id)
             return ReportedContent(route.owner_id, route.name)
         case "comment":
-            statement = select_visible_comments(viewer_id).where(Comment.id == row_id)
-            comment = await db_session.scalar(statement) or await get_deletable_comment(
-                db_session, comment_id=row_id, user_id=viewer_id
-            )
+            comment = await _get_visible_comment(db_session, row_id, viewer_id)
             if comment.text is None:
                 raise NotFoundError(f"comment {row_id} does not exist")
             return ReportedContent(comment.user_id, comment.text)
+        case "photo":
+            photo = await get_visible_photo(db_session, photo_id=row_id, viewer_id=viewer_id)
+            path = get_photo_path(settings, photo.user_id, photo.id, "full")
+            return ReportedContent(photo.user_id, f"The file {path}")
+        case "challenge":
+            has_access = build_access_predicate(viewer_id)
+            challenge = await get_challenge(db_session, Challenge.id == row_id, has_access)
+            # A report needs an author, and the creator's account may be gone.
+            return ReportedContent(challenge.creator_id or viewer_id, challenge.name)
+
+
+async def _get_visible_comment(
+    db_session: AsyncSession, comment_id: UUID, viewer_id: UUID
+) -> Comment:
+    for statement in (select_visible_comments(viewer_id), select_challenge_comments(viewer_id)):
+        comment: Comment | None = await db_session.scalar(statement.where(Comment.id == comment_id))
+        if comment is not None:
+            return comment
+    return await get_deletable_comment(db_session, comment_id=comment_id, user_id=viewer_id)
 
 
 def _format_mail_body(reporter: User, report: ReportCreate, content: ReportedContent) -> str:

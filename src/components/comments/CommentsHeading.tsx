@@ -1,33 +1,34 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
-import {QueryBoundary} from '../../components/QueryBoundary';
-import {ListSkeleton} from '../../components/Skeleton';
-import type {SharedWorkout, WorkoutComment} from '../../domain/community';
+import type {WorkoutComment} from '../../domain/community';
 import type {PagedList} from '../../queries/paging';
+import {AppText} from '../AppText';
+import {Button, type ButtonProps} from '../Button';
+import {Card} from '../Card';
+import {QueryBoundary} from '../QueryBoundary';
+import {ListSkeleton} from '../Skeleton';
 
 interface CommentsHeadingProps extends Pick<PagedList<WorkoutComment>, 'query'> {
-  workout: SharedWorkout;
+  action?: Pick<ButtonProps, 'label' | 'onPress'>;
+  onShowEarlier(): void;
 }
 
 /** The top of the comments card, or the whole card while it has no rows. */
-export function CommentsHeading({workout, query}: CommentsHeadingProps) {
+export function CommentsHeading({query, action, onShowEarlier}: CommentsHeadingProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const likesAction = {
-    label: t('comments.seeLikes', {count: workout.likeCount}),
-    onPress: () => navigation.navigate('PeopleList', {kind: 'likes', workoutId: workout.id}),
-  };
+
+  function showEarlier(): void {
+    onShowEarlier();
+    query.fetchNextPage();
+  }
+
   return (
     <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={2} />}>
       {comments => (
         <Card
           title={t('comments.title')}
-          action={workout.likeCount > 0 ? likesAction : undefined}
+          action={action}
           style={comments.length > 0 && styles.openCard}>
           {comments.length === 0 && <AppText color="textMuted">{t('comments.empty')}</AppText>}
           {query.hasNextPage && (
@@ -36,7 +37,7 @@ export function CommentsHeading({workout, query}: CommentsHeadingProps) {
               variant="muted"
               isCompact
               isLoading={query.isFetchingNextPage}
-              onPress={query.fetchNextPage}
+              onPress={showEarlier}
             />
           )}
         </Card>

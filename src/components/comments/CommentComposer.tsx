@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, type TextInput} from 'react-native';
 import {object} from 'yup';
 
-import {IconButton} from '../../components/Button';
-import {TextField} from '../../components/form/TextField';
-import {Row} from '../../components/Layout';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useForm} from '../../hooks/useForm';
 import {SIZES} from '../../theme/sizes';
 import {buildRequiredTextSchema} from '../../utils/validation';
+import {IconButton} from '../Button';
+import {TextField} from '../form/TextField';
+import {Row} from '../Layout';
 
 const commentSchema = object({text: buildRequiredTextSchema(1000)});
 

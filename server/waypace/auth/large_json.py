@@ -1,4 +1,4 @@
-"""Requests that carry a track, which can be megabytes of JSON."""
+"""Requests that carry a track or a photo, which can be megabytes of JSON."""
 
 import asyncio
 import json
