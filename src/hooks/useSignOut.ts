@@ -7,6 +7,7 @@ import {listQueuedRequests} from '../queries/requestQueue';
 import {findCachedUser} from '../queries/users';
 import type {ApiRequest} from '../services/api/requests';
 import {buildWithdrawalRequests} from '../services/auth/unsentChanges';
+import {listPendingPhotos} from '../services/database/photoQueries';
 import {countUnsyncedWorkouts} from '../services/database/workoutQueries';
 import {useConfirmation} from './useConfirmation';
 
@@ -28,9 +29,11 @@ export function useSignOut(): () => Promise<void> {
       return;
     }
     const unsyncedCount = await countUnsyncedWorkouts(database);
+    const photoCount = (await listPendingPhotos(database)).length;
     const warnings = compact([
       findCachedUser(queryClient)?.emailStatus === 'claimed' && t('email.signOutWarning'),
       unsyncedCount > 0 && t('signOut.unsynced', {count: unsyncedCount}),
+      photoCount > 0 && t('photos.signOutWarning', {count: photoCount}),
       (await listUnsentRequests()).length > 0 && t('account.unsentChanges'),
     ]);
     const isConfirmed = await requestConfirmation({

@@ -7,6 +7,7 @@ import {CardSkeleton} from '../../components/Skeleton';
 import {isEarned, type Trophy} from '../../domain/progress/trophies';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
+import {ChallengeTrophiesCard} from './ChallengeTrophiesCard';
 import {formatAmount, TrophyGrid} from './TrophyGrid';
 import {useTrophies} from './useTrophies';
 
@@ -58,6 +59,7 @@ export function TrophiesScreen() {
       ) : (
         <CardSkeleton height={320} />
       )}
+      <ChallengeTrophiesCard />
     </Screen>
   );
 }
