@@ -36,9 +36,13 @@ async def remove_like(db_session: AsyncSession, *, workout_id: UUID, user_id: UU
     )
 
 
-async def insert_comment(db_session: AsyncSession, fields: CommentCreate, *, user_id: UUID, **thread_ids: UUID) -> bool:
+async def insert_comment(
+    db_session: AsyncSession, fields: CommentCreate, *, user_id: UUID, **thread_ids: UUID
+) -> bool:
     """`thread_ids` has a `workout_id` or a `challenge_id`. False for a comment that exists."""
-    statement = insert(Comment).values(id=fields.id, text=fields.text, user_id=user_id, **thread_ids)
+    statement = insert(Comment).values(
+        id=fields.id, text=fields.text, user_id=user_id, **thread_ids
+    )
     comment_id = await db_session.scalar(statement.on_conflict_do_nothing().returning(Comment.id))
     return comment_id is not None
 
