@@ -190,7 +190,7 @@ describe('Take me back', () => {
     await runPath(phone, 696, ...[...CORNER].reverse());
 
     expect(listGuidanceCues(phone)).toEqual([
-      expect.stringMatching(/^Turn around and go back the way you came, for (690|700) metres/),
+      expect.stringMatching(/^Turn around and go back the way you came, for 6[89]0 metres/),
       'In 50 metres, turn right.',
       'You are back at the start.',
     ]);
