@@ -208,7 +208,10 @@ export class WatchService {
   ): void {
     const elapsedMs = this.services.adapters.clock.getMonotonicMs() - this.lastStateMs;
     const hasTicked = Math.floor(current?.timerS ?? 0) !== Math.floor(previous?.timerS ?? 0);
-    if (current?.status !== previous?.status || hasTicked || elapsedMs >= HEARTBEAT_INTERVAL_MS) {
+    const hasChanged =
+      current?.status !== previous?.status ||
+      current?.options.planSession !== previous?.options.planSession;
+    if (hasChanged || hasTicked || elapsedMs >= HEARTBEAT_INTERVAL_MS) {
       this.sendState();
     }
   }
