@@ -77,6 +77,9 @@ async def test_a_profile_counts_what_the_viewer_may_see(client, db_session, othe
         "followerCount": 1,
         "followeeCount": 0,
         "workoutCount": 1,
+        "distanceM": 5_000,
+        "movingS": 1_800,
+        "photoId": None,
     }
 
 

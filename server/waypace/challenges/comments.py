@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.challenges.models import Challenge, ChallengeMember
-from waypace.challenges.queries import build_comment_predicate
+from waypace.challenges.queries import build_comment_predicate, build_joined_predicate
 from waypace.community.models import Comment
 from waypace.community.reactions import insert_comment
 from waypace.community.schemas import CommentCreate
@@ -17,12 +17,11 @@ from waypace.users.models import User
 
 
 def select_challenge_comments(viewer_id: UUID) -> AnySelect:
-    joined_ids = select(ChallengeMember.challenge_id).filter_by(user_id=viewer_id, status="joined")
     return (
         select(Comment, User.display_name, User.photo_id)
         .join(User, User.id == Comment.user_id)
         .join(Challenge, Challenge.id == Comment.challenge_id)
-        .where(Comment.challenge_id.in_(joined_ids), build_comment_predicate(viewer_id))
+        .where(build_joined_predicate(viewer_id), build_comment_predicate(viewer_id))
     )
 
 

@@ -19,10 +19,7 @@ class Challenge(Base):
     __tablename__ = "challenges"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
-    # Null once the creator's account is purged. The other members keep their challenge.
-    creator_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
-    )
+    creator_id: Mapped[UserId] = mapped_column(index=True)
     name: Mapped[str]
     metric: Mapped[ChallengeMetric]
     mode: Mapped[ChallengeMode]

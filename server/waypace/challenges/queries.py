@@ -44,18 +44,20 @@ def build_comment_predicate(viewer_id: UUID | None) -> ColumnElement[bool]:
 def build_access_predicate(viewer_id: UUID) -> ColumnElement[bool]:
     """The viewer has joined, or is invited and has no block with the creator."""
     is_creator_visible = build_user_visibility_predicate(Challenge.creator_id, viewer_id=viewer_id)
-    memberships = select(ChallengeMember.challenge_id).filter_by(user_id=viewer_id)
-    return Challenge.id.in_(memberships.filter_by(status="joined")) | (
-        Challenge.id.in_(memberships) & is_creator_visible
-    )
+    is_invited = Challenge.id.in_(select(ChallengeMember.challenge_id).filter_by(user_id=viewer_id))
+    return build_joined_predicate(viewer_id) | (is_invited & is_creator_visible)
+
+
+def build_joined_predicate(viewer_id: UUID) -> ColumnElement[bool]:
+    """A challenge goes with its creator's account."""
+    joined_ids = select(ChallengeMember.challenge_id).filter_by(user_id=viewer_id, status="joined")
+    has_creator = build_user_visibility_predicate(Challenge.creator_id, viewer_id=None)
+    return Challenge.id.in_(joined_ids) & has_creator
 
 
 def build_link_predicate(invite_token: str, viewer_id: UUID | None) -> ColumnElement[bool]:
-    return (
-        (Challenge.invite_token == invite_token)
-        & Challenge.creator_id.is_not(None)
-        & build_user_visibility_predicate(Challenge.creator_id, viewer_id=viewer_id)
-    )
+    is_creator_visible = build_user_visibility_predicate(Challenge.creator_id, viewer_id=viewer_id)
+    return (Challenge.invite_token == invite_token) & is_creator_visible
 
 
 async def get_challenge(db_session: AsyncSession, *conditions: ColumnElement[bool]) -> Challenge:
@@ -68,9 +70,8 @@ async def get_challenge(db_session: AsyncSession, *conditions: ColumnElement[boo
 async def get_joined_challenge(
     db_session: AsyncSession, *, challenge_id: UUID, user_id: UUID
 ) -> Challenge:
-    joined_ids = select(ChallengeMember.challenge_id).filter_by(user_id=user_id, status="joined")
     return await get_challenge(
-        db_session, Challenge.id == challenge_id, Challenge.id.in_(joined_ids)
+        db_session, Challenge.id == challenge_id, build_joined_predicate(user_id)
     )
 
 
@@ -106,18 +107,18 @@ def _build_response(
     challenge: Challenge = row.Challenge
     progress = None
     if row.status == "joined":
-        has_link = challenge.invite_token is not None and challenge.creator_id is not None
+        invite_token = challenge.invite_token
         progress = ChallengeProgress(
             team_total=row.team_total,
             own_total=row.own_total,
             own_rank=row.own_rank,
             comment_count=row.comment_count,
-            invite_url=f"{public_url}/c/{challenge.invite_token}" if has_link else None,
+            invite_url=invite_token and f"{public_url}/c/{invite_token}",
         )
     return ChallengeResponse(
         **dict(ChallengeRules.model_validate(challenge)),
         status=row.status,
-        is_creator=viewer_id is not None and challenge.creator_id == viewer_id,
+        is_creator=challenge.creator_id == viewer_id,
         member_count=row.member_count,
         progress=progress,
     )

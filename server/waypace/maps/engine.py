@@ -40,7 +40,9 @@ class MatchedEdge:
 
 
 def encode_shape(coordinates: FloatArray) -> str:
-    return cutil.encode_coordinates(coordinates[:, ::-1].tolist(), SHAPE_PRECISION).decode()
+    # Interpolation can leave a coordinate a rounding error out of range, which the encoder refuses.
+    clipped = np.clip(coordinates, (-90, -180), (90, 180))
+    return cutil.encode_coordinates(clipped[:, ::-1].tolist(), SHAPE_PRECISION).decode()
 
 
 def decode_shape(shape: str) -> FloatArray:

@@ -89,8 +89,7 @@ async def _get_visible_content(
         case "challenge":
             has_access = build_access_predicate(viewer_id)
             challenge = await get_challenge(db_session, Challenge.id == row_id, has_access)
-            # A report needs an author, and the creator's account may be gone.
-            return ReportedContent(challenge.creator_id or viewer_id, challenge.name)
+            return ReportedContent(challenge.creator_id, challenge.name)
 
 
 async def _get_visible_comment(

@@ -6,16 +6,9 @@ from waypace.plans.generator import feasibility
 from waypace.plans.models import Plan
 from waypace.plans.schemas import PeakRunWarning, PlanAlternative
 
-# A long run before a gap of this length no longer counts.
-MIN_DETRAINING_DAY_COUNT = 14
-
 
 def _get_peak_run_m(plan: Plan, today: date) -> int:
-    gaps = plan.events.merge_breaks()
-    first_date = max(
-        (gap.return_date for gap in gaps if gap.day_count >= MIN_DETRAINING_DAY_COUNT),
-        default=plan.start_date,
-    )
+    first_date = feasibility.get_first_counted_date(plan.parameters)
     return max(
         (
             row.content.target_distance_m or row.content.volume_m

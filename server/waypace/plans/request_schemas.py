@@ -36,14 +36,14 @@ class TrainingDays(ApiModel):
         return weekday
 
 
-class RaceResult(ApiModel):
+class RecentResult(ApiModel):
     distance_m: float = Field(ge=1_500, le=43_000)
     duration_s: int = Field(gt=0, le=MAX_RACE_DURATION_S)
 
 
 class PlanOptions(TrainingDays):
     goal_time_s: int | None = Field(None, gt=0, le=MAX_RACE_DURATION_S)
-    recent_result: RaceResult | None = None
+    recent_result: RecentResult | None = None
     is_starting_today: bool = Field(False, description="Puts the first session on today.")
 
 

@@ -31,7 +31,7 @@ def upgrade() -> None:
     op.create_table(
         "challenges",
         sa.Column("id", sa.Uuid, primary_key=True),
-        _build_reference("creator_id", "users", "SET NULL", index=True),
+        _build_reference("creator_id", "users", nullable=False, index=True),
         sa.Column("name", sa.Text, nullable=False),
         sa.Column("metric", sa.Text, nullable=False),
         sa.Column("mode", sa.Text, nullable=False),

@@ -3,10 +3,10 @@
 from bisect import bisect_left
 from collections.abc import Sequence
 from dataclasses import replace
-from datetime import timedelta
+from datetime import date, timedelta
 
 from waypace.plans.generator.adaptation import generate_volumes, project_volumes
-from waypace.plans.generator.interruptions import find_preceding_gap
+from waypace.plans.generator.interruptions import find_preceding_gap, is_interrupted_week
 from waypace.plans.generator.parameters import PlanParameters
 from waypace.plans.generator.runs import build_runs
 from waypace.plans.generator.sessions import COARSE_INCREMENT_M, round_down
@@ -14,6 +14,7 @@ from waypace.plans.generator.sessions import COARSE_INCREMENT_M, round_down
 MIN_PLAN_LENGTH = timedelta(weeks=4)
 MAX_PLAN_LENGTH = timedelta(weeks=52)
 MAX_DAYS_PER_WEEK = 6
+MIN_DETRAINING_DAY_COUNT = 14
 
 
 def get_recommended_peak_run_m(parameters: PlanParameters) -> int:
@@ -25,6 +26,15 @@ def has_enough_days(parameters: PlanParameters) -> bool:
     return len(parameters.weekdays) >= parameters.profile.min_day_count
 
 
+def get_first_counted_date(parameters: PlanParameters) -> date:
+    """Long runs before this date no longer prepare for the race."""
+    gaps = parameters.events.merge_breaks()
+    return max(
+        (gap.return_date for gap in gaps if gap.day_count >= MIN_DETRAINING_DAY_COUNT),
+        default=parameters.start_date,
+    )
+
+
 def is_feasible(parameters: PlanParameters, known_volumes_m: Sequence[int] = ()) -> bool:
     """Judge the weeks that follow `known_volumes_m`, or all of them."""
     volumes_m = (
@@ -32,10 +42,12 @@ def is_feasible(parameters: PlanParameters, known_volumes_m: Sequence[int] = ())
         if known_volumes_m
         else generate_volumes(parameters)
     )
+    first_number = parameters.get_week_number(get_first_counted_date(parameters))
     build_volumes_m = [
         volumes_m[number]
-        for number in range(len(known_volumes_m), len(volumes_m))
+        for number in range(max(len(known_volumes_m), first_number), len(volumes_m))
         if parameters.phases[number] == "build" and not find_preceding_gap(parameters, number)
+        if not is_interrupted_week(parameters, number)
     ]
     if not (build_volumes_m and has_enough_days(parameters)):
         return False
