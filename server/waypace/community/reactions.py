@@ -13,6 +13,7 @@ from waypace.kit.pagination import AnySelect, Cursor, fetch_page
 from waypace.notifications.models import Notification
 from waypace.notifications.service import NotificationEvent, add_notification, add_notifications
 from waypace.users.models import User
+from waypace.users.storage_quota import ROW_OVERHEAD_BYTES, reserve_storage
 from waypace.visibility.predicates import (
     build_unblocked_predicate,
     build_user_visibility_predicate,
@@ -40,6 +41,7 @@ async def insert_comment(
     db_session: AsyncSession, fields: CommentCreate, *, user_id: UUID, **thread_ids: UUID
 ) -> bool:
     """`thread_ids` has a `workout_id` or a `challenge_id`. False for a comment that exists."""
+    await reserve_storage(db_session, user_id, ROW_OVERHEAD_BYTES + len(fields.model_dump_json()))
     statement = insert(Comment).values(
         id=fields.id, text=fields.text, user_id=user_id, **thread_ids
     )
