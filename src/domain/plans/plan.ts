@@ -115,8 +115,11 @@ export function getSessionStatus(session: PlanSession, today: string): PlanSessi
   return session.status === 'planned' && session.date < today ? 'missed' : session.status;
 }
 
-export function findPlannedSession(plan: Plan, date: string): PlanSession | undefined {
-  return plan.sessions.find(session => session.date === date && session.status === 'planned');
+/** The server counts a session as missed once its own date has passed, which a traveller's has not. */
+export function findPlannedSession(plan: Plan, today: string): PlanSession | undefined {
+  return plan.sessions.find(
+    ({date, status}) => date === today && (status === 'planned' || status === 'missed'),
+  );
 }
 
 export function isSessionEditable(session: PlanSession): boolean {
