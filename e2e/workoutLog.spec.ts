@@ -162,7 +162,8 @@ test('imperial units appear on every screen of a run and in its cues', async ({p
   await finishRecording(page);
   await expectImperialScreen('Nice work');
   await pressButton(page, 'Save workout');
-  await expectImperialScreen('pace /mi');
+  await expectImperialScreen('Splits');
+  await expectImperialScreen('/mi');
   await pressButton(page, 'Back');
   await openTab(page, 'History');
   await expectImperialScreen('Miles per week');

@@ -59,7 +59,7 @@ test("a title from an offline phone leaves another phone's trim and privacy alon
   await expect.poll(async () => (await fetchWorkout(account)).privacy).toBe('private');
 
   await pressButton(secondPage, 'Edit');
-  await secondPage.getByLabel('Title').fill('Hill reps');
+  await secondPage.getByLabel('Title', {exact: true}).fill('Hill reps');
   await pressButton(secondPage, 'Save changes');
   await setOnline(secondPage, true);
 
