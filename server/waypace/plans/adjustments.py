@@ -8,7 +8,7 @@ from waypace.notifications.service import NotificationEvent, add_notification, r
 from waypace.plans.efforts import calculate_average_effort
 from waypace.plans.local_time import get_local_date, get_next_midnight
 from waypace.plans.models import Plan, PlanAdjustment
-from waypace.plans.schedule import decide_week_volume, replan, update_statuses
+from waypace.plans.schedule import decide_week_volume, regenerate_weeks, update_statuses
 from waypace.plans.service import is_adaptive
 from waypace.plans.totals import calculate_adjustment_totals
 from waypace.users.models import User
@@ -30,7 +30,7 @@ async def _adapt_week(db_session: AsyncSession, plan: Plan, user: User, week_num
     volume_m = decide_week_volume(plan, plan.parameters, week_number)
     has_changed = volume_m != plan.week_volumes_m[week_number]
     if has_changed:
-        replan(plan, week_number)
+        regenerate_weeks(plan, week_number)
     if is_new or has_changed:
         await _notify_plan_adjustment(db_session, plan, week_number)
 

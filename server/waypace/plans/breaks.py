@@ -11,7 +11,7 @@ from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
 from waypace.kit.errors import InvalidFieldError
 from waypace.plans.generator.events import DAY, MIN_GAP_DAY_COUNT, Break
 from waypace.plans.models import Plan
-from waypace.plans.schedule import replan_from_date
+from waypace.plans.schedule import regenerate_weeks_from_date
 from waypace.workouts.models import Workout
 
 MAX_BREAK_COUNT = 50
@@ -26,7 +26,7 @@ def _store_break(plan: Plan, new_break: Break, today: date) -> None:
         is_first_week = 0 < (session.date - new_break.last_date).days <= MIN_GAP_DAY_COUNT
         if is_first_week and session.focus != "custom" and new_break.reason != "away":
             session.is_resized = False
-    replan_from_date(plan, new_break.first_date, today)
+    regenerate_weeks_from_date(plan, new_break.first_date, today)
 
 
 def add_break(plan: Plan, new_break: Break, today: date) -> None:
@@ -55,7 +55,7 @@ def remove_break(plan: Plan, first_date: date, today: date) -> None:
     breaks = tuple(row for row in plan.events.breaks if row.first_date != first_date)
     if breaks != plan.events.breaks:
         plan.events = replace(plan.events, breaks=breaks)
-        replan_from_date(plan, first_date, today)
+        regenerate_weeks_from_date(plan, first_date, today)
 
 
 async def _list_run_dates(db_session: AsyncSession, plan: Plan, today: date) -> list[date]:

@@ -11,7 +11,7 @@ from waypace.plans.generator.resizing import resize_session_content
 from waypace.plans.generator.run_walk import MIN_RUN_WALK_S
 from waypace.plans.models import Plan, PlanSession
 from waypace.plans.request_schemas import CustomSessionUpdate, PlanSessionUpdate
-from waypace.plans.schedule import replan_from_date
+from waypace.plans.schedule import regenerate_weeks_from_date
 from waypace.plans.schemas import SessionSizeRange
 
 SIZE_RANGES: dict[sessions.SessionKind, SessionSizeRange] = {
@@ -83,7 +83,7 @@ def _move_session(plan: Plan, session: PlanSession, new_date: date, today: date)
     session.reset_status(today)
     # The days that are eased are dates, whichever session is on them.
     if is_interrupted_week(plan.parameters, session.week_number):
-        replan_from_date(plan, new_date, today)
+        regenerate_weeks_from_date(plan, new_date, today)
     _validate_hard_session_spacing(plan, [session, other] if other else [session])
 
 
@@ -140,4 +140,4 @@ def remove_custom_session(plan: Plan, day: date, today: date) -> None:
     session = validate_free_date(plan, day, today)
     if session is not None and session.focus == "custom":
         session.focus, session.name, session.is_resized = None, None, False
-        replan_from_date(plan, day, today)
+        regenerate_weeks_from_date(plan, day, today)

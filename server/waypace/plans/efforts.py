@@ -14,7 +14,7 @@ from waypace.fitness.effort import estimate_effort
 from waypace.fitness.service import get_fitness
 from waypace.plans.generator.events import DAY, MAX_EASY_DAY_COUNT, HardEffort
 from waypace.plans.models import Plan
-from waypace.plans.schedule import replan_from_date
+from waypace.plans.schedule import regenerate_weeks_from_date
 from waypace.users.models import User
 from waypace.workouts.models import Workout
 
@@ -81,4 +81,4 @@ async def update_hard_efforts(
     if efforts != stored:
         hard_efforts = tuple(sorted(efforts, key=lambda row: (row.date, row.easy_day_count)))
         plan.events = replace(plan.events, hard_efforts=hard_efforts)
-        replan_from_date(plan, min(row.date for row in efforts ^ stored) + DAY, today)
+        regenerate_weeks_from_date(plan, min(row.date for row in efforts ^ stored) + DAY, today)

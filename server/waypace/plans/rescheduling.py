@@ -10,7 +10,7 @@ from waypace.plans.generator.feasibility import MAX_PLAN_LENGTH, MIN_PLAN_LENGTH
 from waypace.plans.generator.interruptions import EASY_DAY_COUNT_BEFORE_TUNE_UP
 from waypace.plans.models import Plan, PlanSession
 from waypace.plans.request_schemas import TrainingDays
-from waypace.plans.schedule import replan, replan_from_date
+from waypace.plans.schedule import regenerate_weeks, regenerate_weeks_from_date
 
 WEEK = timedelta(weeks=1)
 # From the last easy day after a tune-up race to the plan's end.
@@ -63,7 +63,7 @@ def change_training_days(plan: Plan, days: TrainingDays, today: date) -> None:
     if not earlier_days or earlier_days[-1].last_week_number < present.last_week_number:
         plan.events = replace(plan.events, earlier_days=(*earlier_days, present))
     plan.weekdays, plan.long_run_weekday = list(days.weekdays), days.long_run_weekday
-    replan(plan, next_number)
+    regenerate_weeks(plan, next_number)
 
 
 def _is_clear_of_target_date(tune_up: TuneUp, target_date: date) -> bool:
@@ -95,7 +95,7 @@ def move_target_date(plan: Plan, target_date: date, today: date) -> None:
     # Edits to what is now race week were made for other sessions.
     first_date = max(plan.parameters.get_date(plan.parameters.final_week_number), today + DAY)
     plan.sessions = [session for session in plan.sessions if session.date < first_date]
-    replan_from_date(plan, today, today)
+    regenerate_weeks_from_date(plan, today, today)
 
 
 def can_repeat_week(plan: Plan, today: date, *, is_end_postponed: bool) -> bool:
@@ -123,13 +123,13 @@ def repeat_week(plan: Plan, today: date, *, is_end_postponed: bool) -> None:
     if is_end_postponed:
         move_target_date(plan, plan.target_date + WEEK, today)
     else:
-        replan(plan, next_number)
+        regenerate_weeks(plan, next_number)
 
 
 def _replace_tune_up(plan: Plan, day: date, added: list[TuneUp], today: date) -> None:
     others = [row for row in plan.events.tune_ups if row.date != day]
     plan.events = replace(plan.events, tune_ups=(*others, *added))
-    replan_from_date(plan, day - EASY_DAY_COUNT_BEFORE_TUNE_UP * DAY, today)
+    regenerate_weeks_from_date(plan, day - EASY_DAY_COUNT_BEFORE_TUNE_UP * DAY, today)
 
 
 def _has_tune_up(plan: Plan, day: date) -> bool:

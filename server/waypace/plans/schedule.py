@@ -94,7 +94,7 @@ def decide_week_volume(plan: Plan, parameters: PlanParameters, week_number: int)
     return volume_m
 
 
-def replan(plan: Plan, first_week_number: int, first_date: date = date.min) -> None:
+def regenerate_weeks(plan: Plan, first_week_number: int, first_date: date = date.min) -> None:
     """Generate the weeks from `first_week_number` on again.
 
     Sessions keep their id, date, status and chosen content. Those that are done or before
@@ -111,9 +111,9 @@ def replan(plan: Plan, first_week_number: int, first_date: date = date.min) -> N
         _regenerate_week(plan, parameters, number, sessions_by_week[number], first_date)
 
 
-def replan_from_date(plan: Plan, changed_date: date, today: date) -> None:
+def regenerate_weeks_from_date(plan: Plan, changed_date: date, today: date) -> None:
     """Call after a change to the plan's events that takes effect on `changed_date`."""
-    replan(plan, plan.parameters.get_week_number(changed_date), today)
+    regenerate_weeks(plan, plan.parameters.get_week_number(changed_date), today)
 
 
 def update_statuses(plan: Plan, today: date) -> None:

@@ -14,7 +14,7 @@ from waypace.plans.generator.parameters import PlanParameters
 from waypace.plans.local_time import get_local_date, get_next_midnight
 from waypace.plans.models import Plan
 from waypace.plans.request_schemas import PersonalizedPlanRequest, PlanRequest
-from waypace.plans.schedule import replan
+from waypace.plans.schedule import regenerate_weeks
 from waypace.users.models import User
 
 MIN_RACE_DISTANCE_M = 3_000
@@ -115,5 +115,5 @@ def build_plan(user: User, request: PlanRequest, now: datetime) -> Plan:
         sessions=[],
         adjustments=[],
     )
-    replan(plan, 0)
+    regenerate_weeks(plan, 0)
     return plan
