@@ -20,6 +20,8 @@ export interface AxisBar {
   color: ColorName;
   /** Shown under the bar. */
   label?: string;
+  /** Emphasizes the label. */
+  isCurrent?: boolean;
   /** Shown after a tap. */
   description: string;
   /** A range drawn behind the bar. */
@@ -38,8 +40,8 @@ export function AxisBarChart({bars, height = 124, ...chartProps}: ChartProps & {
       {...chartProps}
       height={height}
       yScale={yScale}
-      xLabels={bars.flatMap(({label}, index) =>
-        label ? [{position: (index + 0.5) / bars.length, text: label}] : [],
+      xLabels={bars.flatMap(({label, isCurrent}, index) =>
+        label ? [{position: (index + 0.5) / bars.length, text: label, isStrong: isCurrent}] : [],
       )}
       selection={bars[selectedIndex]?.description}
       onSelect={position =>

@@ -18,16 +18,20 @@ export interface AxisLabel {
   /** From 0 at the left of the plot to 1 at its right. */
   position: number;
   text: string;
+  isStrong?: boolean;
 }
 
 export interface ChartProps {
-  /** Says in words what the chart shows. It is also its label for screen readers. */
+  /** Says in words what the chart shows. */
   caption: string;
+  /** `caption` by default. */
+  accessibilityLabel?: string;
   height?: number;
   formatTick(value: number): string;
 }
 
-interface ChartFrameProps extends Required<ChartProps> {
+interface ChartFrameProps extends ChartProps {
+  height: number;
   yScale: ScaleLinear<number, number>;
   xLabels: AxisLabel[];
   /** The selected value in words. */
@@ -39,6 +43,7 @@ interface ChartFrameProps extends Required<ChartProps> {
 /** The axes, the tap gesture and the caption that charts over time share. */
 export function ChartFrame({
   caption,
+  accessibilityLabel = caption,
   height,
   yScale,
   xLabels,
@@ -58,7 +63,7 @@ export function ChartFrame({
       <View
         accessible
         role="img"
-        aria-label={caption}
+        aria-label={accessibilityLabel}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         {...cursorHandlers}
         style={[styles.chart, {height}]}>
@@ -73,11 +78,12 @@ export function ChartFrame({
               </G>
             ))}
             {children(getX)}
-            {xLabels.map(({position, text}) => {
+            {xLabels.map(({position, text, isStrong}) => {
               const isAtEdge = text.length > 3 && getX(position) > width - EDGE_LABEL_WIDTH;
               return (
                 <Text
                   {...labelProps}
+                  {...(isStrong && {fill: colors.text, fontFamily: FONTS.semiBold})}
                   key={position}
                   x={isAtEdge ? width : getX(position)}
                   y={height - 4}
