@@ -1,4 +1,8 @@
 @font-face {
+  font-family: Outfit-Bold;
+  src: url('../../assets/fonts/Outfit-Bold.ttf');
+}
+@font-face {
   font-family: Poppins-Regular;
   src: url('../../assets/fonts/Poppins-Regular.ttf');
 }

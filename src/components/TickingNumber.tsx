@@ -2,12 +2,12 @@ import {sumBy} from 'lodash';
 import {StyleSheet} from 'react-native';
 
 import type {ColorName} from '../theme/colors';
-import {TEXT_STYLES, type TextVariant} from '../theme/typography';
+import {NUMERAL_STYLE, TEXT_STYLES, type TextVariant} from '../theme/typography';
 import {AppText} from './AppText';
-import {Row} from './Layout';
 
-const DIGIT_WIDTH_EM = 0.64;
-const SEPARATOR_WIDTH_EM = 0.28;
+/** The advance widths of Outfit's tabular digits and of its widest separator. */
+const DIGIT_WIDTH_EM = 0.59;
+const SEPARATOR_WIDTH_EM = 0.3;
 const MAX_LINE_HEIGHT_EM = 1.3;
 
 interface TickingNumberProps {
@@ -19,7 +19,7 @@ interface TickingNumberProps {
   maxFontSize?: number;
 }
 
-/** Poppins digits differ in width, so each stands in a fixed cell and the number does not jitter. */
+/** A number that changes while it is shown. Its digits are of equal width, so it does not jitter. */
 export function TickingNumber({
   value,
   variant,
@@ -27,38 +27,22 @@ export function TickingNumber({
   maxWidth = Infinity,
   maxFontSize = Infinity,
 }: TickingNumberProps) {
-  const cells = Array.from(value, character => ({
-    character,
-    widthEm: '.,:'.includes(character) ? SEPARATOR_WIDTH_EM : DIGIT_WIDTH_EM,
-  }));
-  const totalWidthEm = sumBy(cells, 'widthEm');
-  const fontSize = Math.min(TEXT_STYLES[variant].fontSize, maxFontSize, maxWidth / totalWidthEm);
+  const widthEm = sumBy([...value], character =>
+    '.,:'.includes(character) ? SEPARATOR_WIDTH_EM : DIGIT_WIDTH_EM,
+  );
+  const fontSize = Math.min(TEXT_STYLES[variant].fontSize, maxFontSize, maxWidth / widthEm);
   const lineHeight = Math.min(TEXT_STYLES[variant].lineHeight, fontSize * MAX_LINE_HEIGHT_EM);
   return (
-    <Row aria-hidden>
-      {cells.map(({character, widthEm}, index) => (
-        <AppText
-          key={index}
-          variant={variant}
-          color={color}
-          align="center"
-          allowFontScaling={false}
-          style={[
-            styles.cell,
-            {
-              fontSize,
-              lineHeight,
-              width: fontSize,
-              marginHorizontal: (fontSize * (widthEm - 1)) / 2,
-            },
-          ]}>
-          {character}
-        </AppText>
-      ))}
-    </Row>
+    <AppText
+      aria-hidden
+      color={color}
+      allowFontScaling={false}
+      style={[styles.number, {fontSize, lineHeight}]}>
+      {value}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: {letterSpacing: 0},
+  number: NUMERAL_STYLE,
 });
