@@ -20,7 +20,7 @@ export function RecoveryScreen({message, onRetry, onSignOut}: RecoveryScreenProp
   const styles = useStyles();
   return (
     <Column flex={1} justify="center" style={styles.screen}>
-      <EmptyState icon="lifebuoy" title={t('errors.recoveryTitle')} message={message}>
+      <EmptyState illustration="error" title={t('errors.recoveryTitle')} message={message}>
         <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
         {onSignOut && <Button label={t('signOut.action')} variant="muted" onPress={onSignOut} />}
       </EmptyState>

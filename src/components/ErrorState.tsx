@@ -7,10 +7,7 @@ import {EmptyState} from './EmptyState';
 export function ErrorState({error, onRetry}: {error: unknown; onRetry(): void}) {
   const {t} = useTranslation();
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      title={t('errors.loadTitle')}
-      message={describeError(error)}>
+    <EmptyState illustration="error" title={t('errors.loadTitle')} message={describeError(error)}>
       <Button label={t('common.retry')} icon="refresh" variant="secondary" onPress={onRetry} />
     </EmptyState>
   );

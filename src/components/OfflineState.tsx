@@ -6,7 +6,7 @@ export function OfflineState() {
   const {t} = useTranslation();
   return (
     <EmptyState
-      icon="cloud-off-outline"
+      illustration="offline"
       title={t('errors.offlineTitle')}
       message={t('errors.offlineMessage')}
     />

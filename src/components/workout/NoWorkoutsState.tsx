@@ -8,7 +8,10 @@ export function NoWorkoutsState() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
-    <EmptyState icon="flag-checkered" title={t('home.emptyTitle')} message={t('home.emptyMessage')}>
+    <EmptyState
+      illustration="workouts"
+      title={t('home.emptyTitle')}
+      message={t('home.emptyMessage')}>
       <Button
         label={t('common.start')}
         icon="play"

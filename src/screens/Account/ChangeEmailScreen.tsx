@@ -43,7 +43,7 @@ export function ChangeEmailScreen({navigation}: RootScreenProps<'ChangeEmail'>) 
     <Screen title={t('email.changeTitle')}>
       <Card>
         <IllustratedHeading
-          icon="email-edit-outline"
+          illustration="mail"
           title={t('email.changeHeading')}
           message={
             emailStatus === 'claimed'

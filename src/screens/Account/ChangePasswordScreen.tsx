@@ -38,7 +38,7 @@ export function ChangePasswordScreen({navigation}: RootScreenProps<'ChangePasswo
     <Screen title={t('changePassword.title')}>
       <Card>
         <IllustratedHeading
-          icon="lock-outline"
+          illustration="password"
           title={t('changePassword.heading')}
           message={t('changePassword.message')}
         />

@@ -36,7 +36,7 @@ export function ConfirmEmailScreen({route, navigation}: RootScreenProps<'Confirm
     <Screen title={t('email.confirmTitle')}>
       <Card>
         <IllustratedHeading
-          icon="email-check-outline"
+          illustration="mail"
           title={t('resetPassword.codeHeading')}
           message={t('email.confirmMessage', {email})}
         />

@@ -98,7 +98,7 @@ export function ContactSupportScreen({navigation}: RootScreenProps<'ContactSuppo
     <Screen title={t('support.title')}>
       {isSent ? (
         <EmptyState
-          icon="email-check-outline"
+          illustration="mail"
           title={t('support.sentTitle')}
           message={t('support.sentMessage', {replyText})}>
           <Button label={t('common.done')} onPress={navigation.goBack} />

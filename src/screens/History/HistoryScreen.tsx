@@ -34,7 +34,7 @@ function NoMatchesState({isFiltered, onClear}: {isFiltered: boolean; onClear(): 
   const textKey = isFiltered ? 'noMatches' : 'emptyPeriod';
   return (
     <EmptyState
-      icon={isFiltered ? 'magnify' : 'calendar-blank-outline'}
+      illustration={isFiltered ? 'search' : 'calendar'}
       title={t(`history.${textKey}.title`)}
       message={t(`history.${textKey}.message`)}>
       <Button label={t(`history.${textKey}.action`)} variant="secondary" onPress={onClear} />

@@ -69,7 +69,7 @@ function NoProgressState() {
   return (
     <>
       <EmptyState
-        icon="chart-line"
+        illustration="progress"
         title={t('progress.emptyTitle')}
         message={t('progress.emptyMessage')}>
         <StartButtons />

@@ -75,7 +75,7 @@ export function RunMapScreen() {
           <QueryBoundary query={areasQuery} skeleton={skeleton}>
             {() => (
               <EmptyState
-                icon="map-marker-path"
+                illustration="map"
                 title={t('runMap.emptyTitle')}
                 message={t('runMap.emptyMessage')}>
                 <StartButtons />

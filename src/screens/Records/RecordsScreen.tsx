@@ -55,7 +55,10 @@ function RecordCards({records, predictions}: Records) {
   const navigation = useNavigation();
   if (records.length === 0) {
     return (
-      <EmptyState icon="trophy" title={t('records.emptyTitle')} message={t('records.emptyMessage')}>
+      <EmptyState
+        illustration="records"
+        title={t('records.emptyTitle')}
+        message={t('records.emptyMessage')}>
         <Button
           label={t('common.start')}
           icon="play"

@@ -45,7 +45,7 @@ export function CreateAccountScreen({route, navigation}: RootScreenProps<'Create
     <Screen title={t('welcome.createAccount')}>
       <Card>
         <IllustratedHeading
-          icon="run-fast"
+          illustration="workouts"
           title={t('createAccount.title')}
           message={t('createAccount.message')}
         />
