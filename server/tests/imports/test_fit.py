@@ -104,6 +104,18 @@ def test_a_truncated_file_keeps_its_readable_part():
     assert workout.activity.is_damaged is True
 
 
+def test_a_file_that_panics_the_native_decoder_keeps_its_readable_part():
+    description = encode_fit_message(
+        "field_description", developer_data_index=0, field_definition_number=0, fit_base_type_id=85
+    )
+    # The definition and the data of a record with only that developer field, whose type is invalid.
+    record = bytes([0x60, 0, 0, 20, 0, 0, 1, 0, 1, 0]) + bytes([0, 5])
+
+    workout = decode_workout(encode_fit_records(), description, record)
+
+    assert workout.metrics.duration_s == 600
+
+
 def test_a_file_whose_data_size_was_never_written_keeps_its_records():
     content = build_fit(encode_fit_records())
 

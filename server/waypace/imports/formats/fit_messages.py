@@ -137,8 +137,12 @@ def read_file_id(content: bytes) -> Message:
 
 def read_fit_messages(content: bytes) -> FitMessages:
     if len(content) <= MAX_NATIVE_DECODING_BYTES:
-        with suppress(fitfast.FitDecodeError):
+        try:
             return read_whole_file(content)
+        # A Rust panic arrives as PanicException, which is neither importable nor an Exception.
+        except BaseException as error:
+            if type(error).__name__ not in ("FitDecodeError", "PanicException"):
+                raise
     return read_message_stream(content)
 
 
