@@ -22,6 +22,8 @@ def read_strava_row(content, **row_options):
         pytest.param(STRAVA_INDEX.replace(",", ";").replace(".", ","), id="semicolons"),
         pytest.param(STRAVA_INDEX.replace(",", "\t"), id="tabs"),
         pytest.param(STRAVA_INDEX.replace("5400.5", '"5,400.5"'), id="thousands"),
+        pytest.param(STRAVA_INDEX.replace("5.40,", "5.40E+00,"), id="exponent in kilometres"),
+        pytest.param(STRAVA_INDEX.replace("5400.5", "5.4005E+03"), id="exponent in metres"),
         pytest.param(STRAVA_INDEX.replace("2026-05-04 07:00:00", "04.05.2026 07:00"), id="date"),
         pytest.param(STRAVA_INDEX.replace("Time,Distance\n", "Time,Distance.1\n"), id="header"),
         pytest.param(

@@ -82,13 +82,16 @@ def _find_english_columns(table: CsvTable) -> dict[str, int]:
     # The two distances have one header, and a spreadsheet may have moved them.
     distance_indexes = sorted(
         (index for index, name in enumerate(names) if name == "distance"),
-        key=lambda index: _count_integer_digits(table.list_cells(index)),
+        key=lambda index: sum(map(_count_integer_digits, table.list_cells(index))),
     )
     return indexes | dict(zip(("short distance", "distance"), distance_indexes, strict=False))
 
 
-def _count_integer_digits(cells: list[str]) -> int:
-    return sum(len(re.sub(r"[.,]\d*$", "", cell)) for cell in cells)
+def _count_integer_digits(cell: str) -> int:
+    """A spreadsheet may write 5400 as 5.40E+03."""
+    if match := re.fullmatch(r"\d[.,]\d*E([-+]\d\d)", cell, re.IGNORECASE):
+        return 1 + int(match[1])
+    return len(re.sub(r"[.,]\d*$", "", cell))
 
 
 def _find_translated_columns(table: CsvTable) -> dict[str, int]:
