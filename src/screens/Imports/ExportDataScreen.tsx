@@ -18,11 +18,6 @@ import {formatNumber} from '../../utils/format';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 const MIN_SHOWN_SIZE_MB = 0.1;
-const STATUS_ICONS = {
-  none: 'tray-arrow-up',
-  preparing: 'timer-sand',
-  failed: 'alert-outline',
-} as const;
 const CONTENTS = [
   {name: 'workouts', icon: 'run'},
   {name: 'routes', icon: 'map-marker-path'},
@@ -35,7 +30,7 @@ function ExportStatus({accountExport}: {accountExport: AccountExport | null}) {
     const status = accountExport?.status ?? 'none';
     return (
       <EmptyState
-        icon={STATUS_ICONS[status]}
+        illustration={status === 'failed' ? 'error' : 'archive'}
         title={t(`exports.status.${status}.title`)}
         message={t(`exports.status.${status}.message`)}
       />

@@ -83,7 +83,7 @@ function EnergyBalances({days}: {days: NutritionDay[]}) {
     return (
       <>
         <EmptyState
-          icon="food-apple"
+          illustration="nutrition"
           title={t('nutrition.emptyTitle')}
           message={t('nutrition.emptyMessage', {store: healthStore.name})}>
           <ConnectButton />

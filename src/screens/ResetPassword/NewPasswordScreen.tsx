@@ -41,7 +41,7 @@ export function NewPasswordScreen({
     <Screen title={t(`${textKey}.title`)}>
       <Card>
         <IllustratedHeading
-          icon="email-outline"
+          illustration="mail"
           title={t('resetPassword.codeHeading')}
           message={t(`${textKey}.codeMessage`, {email})}
         />

@@ -40,7 +40,7 @@ export function ResetPasswordScreen({navigation, route}: RootScreenProps<'ResetP
     <Screen title={t('resetPassword.title')}>
       <Card>
         <IllustratedHeading
-          icon="lock-reset"
+          illustration="password"
           title={t('resetPassword.emailHeading')}
           message={t('resetPassword.emailMessage')}
         />
