@@ -19,6 +19,7 @@ class Challenge(Base):
     __tablename__ = "challenges"
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
+    # `transfer_challenges` replaces it with another member when the account is purged.
     creator_id: Mapped[UserId] = mapped_column(index=True)
     name: Mapped[str]
     metric: Mapped[ChallengeMetric]

@@ -49,10 +49,8 @@ def build_access_predicate(viewer_id: UUID) -> ColumnElement[bool]:
 
 
 def build_joined_predicate(viewer_id: UUID) -> ColumnElement[bool]:
-    """A challenge goes with its creator's account."""
     joined_ids = select(ChallengeMember.challenge_id).filter_by(user_id=viewer_id, status="joined")
-    has_creator = build_user_visibility_predicate(Challenge.creator_id, viewer_id=None)
-    return Challenge.id.in_(joined_ids) & has_creator
+    return Challenge.id.in_(joined_ids)
 
 
 def build_link_predicate(invite_token: str, viewer_id: UUID | None) -> ColumnElement[bool]:

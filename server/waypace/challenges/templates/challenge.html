@@ -3,7 +3,7 @@
 <section class="card">
   <div>
     <h1>{{ challenge.name }}</h1>
-    <p class="muted">A challenge by {{ creator_name }}</p>
+    <p class="muted">Hosted by {{ creator_name }}</p>
   </div>
   <dl class="stats">
     <div>
