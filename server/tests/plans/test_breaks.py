@@ -38,6 +38,13 @@ async def test_longer_break_returns_to_less(driver, last_date, week_number, expe
     assert await driver.get_week_volume(week_number) == expected_m
 
 
+async def test_return_is_a_share_of_the_last_whole_week(driver):
+    """Week 1 was 20 km, and the break cuts short a week of 22 km."""
+    await driver.add_break("2026-05-13", "2026-05-24")
+
+    assert await driver.get_week_volume(4) == 16_000
+
+
 async def test_adding_a_break_twice_changes_nothing(driver):
     plan = (await driver.add_break("2026-05-11", "2026-05-20")).json()
 

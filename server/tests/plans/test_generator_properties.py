@@ -99,14 +99,12 @@ def list_sessions(weeks):
 @check_all_plans
 def test_no_week_rises_more_than_10_percent_above_the_last_whole_one(parameters, weeks):
     last_whole_m = generate_volumes(parameters)[0]
-    was_interrupted = False
     for number, week in list(enumerate(weeks))[1:]:
         volume_m = sum_volume_m(week.values())
-        # An interrupted week may itself have grown before the interruption.
-        assert volume_m * 100 <= last_whole_m * (121 if was_interrupted else 110)
+        assert volume_m * 100 <= last_whole_m * 110
 
-        was_interrupted = is_interrupted_week(parameters, number)
-        last_whole_m = last_whole_m if was_interrupted else volume_m
+        if not is_interrupted_week(parameters, number):
+            last_whole_m = volume_m
 
 
 @check_all_plans

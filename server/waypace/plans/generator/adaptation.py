@@ -55,8 +55,13 @@ class VolumeDecision(NamedTuple):
 def calculate_return_volume(
     parameters: PlanParameters, volumes_m: Sequence[int], gap: Break
 ) -> int:
-    """A share of the last week that the runner trained in. `volumes_m` reaches that week."""
-    before_m = volumes_m[max(parameters.get_week_number(gap.first_date - DAY), 0)]
+    """A share of the last whole week before `gap`. `volumes_m` reaches the gap's first week."""
+    week_number = max(parameters.get_week_number(gap.first_date - DAY), 0)
+    before_m = volumes_m[week_number]
+    weekdays = parameters.select_week_days(week_number).weekdays
+    if week_number > 0 and gap.first_date <= parameters.get_date(week_number, max(weekdays)):
+        # The gap cut the week short, so the runner never did its increase.
+        before_m = min(before_m, volumes_m[week_number - 1])
     volume_m = volume.scale_volume(parameters, before_m, gap.return_factor)
     if not parameters.is_beginner:
         return volume_m
