@@ -1,10 +1,14 @@
 import {randomLcg, randomNormal} from 'd3-random';
+import {noop} from 'lodash';
+import {createStore} from 'zustand/vanilla';
 
+import {RUN_ACTIVITY_TYPE_ID} from '../../src/domain/activityCatalog';
 import {METERS_PER_LATITUDE_DEGREE} from '../../src/domain/geo';
+import {buildLaps} from '../../src/domain/laps/lap';
+import {RecordingTrack} from '../../src/domain/recording/RecordingTrack';
 import type {WorkoutStep} from '../../src/domain/steps/step';
-import {buildPoint} from '../support/builders';
-import {saveRecording} from '../support/recording';
-import {startPhone} from '../support/testPhone';
+import {StepCoach} from '../../src/services/coaching/StepCoach';
+import {buildAthlete, buildPoint} from '../support/builders';
 import {buildSession} from './sessionSupport';
 
 const ERROR_SD_M = 2;
@@ -25,46 +29,69 @@ function createPositionError(drawNormal: () => number) {
   };
 }
 
+/** The real track and coach, without storage or speech, so that thousands of replays are quick. */
+function startCoach(planSession, speakCue: (text: string) => void) {
+  const track = new RecordingTrack(RUN_ACTIVITY_TYPE_ID, 'gps');
+  const store = createStore(() => null);
+  const options = {planSession, lapMarks: []};
+  const athlete = buildAthlete();
+  let isAutoPauseEnabled = true;
+  new StepCoach({
+    recorder: {
+      store,
+      updateOptions: async changes => Object.assign(options, changes),
+      setAutoPauseSuspended: isSuspended => (isAutoPauseEnabled = !isSuspended),
+    },
+    cueSpeaker: {speakCue},
+    adapters: {haptics: {triggerPulse: noop}},
+    getAthlete: () => athlete,
+  }).startService();
+  const publishTotals = (timeMs: number) => {
+    const totals = track.getTotals();
+    const timerS = totals.movingS + track.getUncountedS(timeMs);
+    store.setState({...totals, timerS, options, status: 'recording', hr: null}, true);
+  };
+  return {
+    /** The clock ticks before each fix arrives. */
+    addPoint: point => {
+      publishTotals(point.t);
+      track.addPoint({...point, isAutoPauseEnabled});
+      publishTotals(point.t);
+    },
+    listLaps: () => buildLaps(track.getTrack(), RUN_ACTIVITY_TYPE_ID, options.lapMarks),
+  };
+}
+
 /**
  * Runs a 60 s warm-up at 6:00 and then `repeat` at `getPaceS(secondOfRepeat)`. Returns the alerts
  * by second of the repeat, its recorded lap and the true time of its distance.
  */
-export async function replayRepeat(
+export function replayRepeat(
   repeat: WorkoutStep,
   getPaceS: (second: number) => number,
   seed: number,
 ) {
   const drawNormal = randomNormal.source(randomLcg(seed))();
   const [getNorthErrorM, getEastErrorM] = [0, 1].map(() => createPositionError(drawNormal));
-  const phone = await startPhone();
-  const {clock, location, replay} = phone.adapters;
-  replay.store.setState({hasSignal: false});
   const session = buildSession({kind: 'warm_up', durationS: 60}, repeat, {kind: 'cool_down'});
-  await phone.startRecording({planSession: session});
   const alerts = [];
+  let second = -60;
+  const coach = startCoach(session, text => {
+    if (/^(Speed up|Slow down)/.test(text)) {
+      alerts.push({second, text});
+    }
+  });
   let [northM, speedMps, repeatStartM, trueTimeS] = [0, 1000 / 360, 0, null];
-  for (let second = -59; trueTimeS === null || second < trueTimeS + 6; second++) {
-    await clock.advanceTime(1000);
+  for (; trueTimeS === null || second < trueTimeS + 6; second++) {
     const targetMps = second > 0 ? 1000 / getPaceS(second) : speedMps;
     speedMps = Math.min(targetMps, speedMps + ACCELERATION_MPS2);
     northM += speedMps;
     repeatStartM = second === 0 ? northM : repeatStartM;
     const excessM = northM - repeatStartM - repeat.distanceM;
     trueTimeS ??= second > 0 && excessM >= 0 ? second - excessM / speedMps : null;
-    const {lat, lng} = buildPoint(0, northM + getNorthErrorM());
-    const handleCue = text => /^(Speed up|Slow down)/.test(text) && alerts.push({second, text});
-    phone.services.cueSpeaker.events.on('cue', handleCue);
-    location.emitFix({
-      t: clock.getTimeMs(),
-      lat,
-      // At 60° north a degree of longitude is half as long.
-      lng: lng + (2 * getEastErrorM()) / METERS_PER_LATITUDE_DEGREE,
-      altM: null,
-      accuracyM: 5,
-    });
-    await phone.services.recorder.updateOptions({});
-    phone.services.cueSpeaker.events.off('cue', handleCue);
+    const point = buildPoint(second, northM + getNorthErrorM());
+    // At 60° north a degree of longitude is half as long.
+    coach.addPoint({...point, lng: point.lng + (2 * getEastErrorM()) / METERS_PER_LATITUDE_DEGREE});
   }
-  const {laps} = await saveRecording(phone);
-  return {alerts, lap: laps[1], trueTimeS};
+  return {alerts, lap: coach.listLaps()[1], trueTimeS};
 }

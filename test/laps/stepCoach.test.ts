@@ -172,6 +172,21 @@ describe('a session', () => {
     phone.adapters.replay.store.setState({hasSignal: true});
     await runNorth(phone, 40);
 
+    expect((await saveRecording(phone)).laps[1]).toMatchObject({
+      movingS: expect.closeTo(100, 0),
+      distanceM: 400,
+    });
+  });
+
+  it('times a repeat that starts inside a gap in the signal', async () => {
+    const phone = await startSession(RECOVERY, REPEAT, COOL_DOWN);
+    await runNorth(phone, 20);
+
+    phone.adapters.replay.store.setState({hasSignal: false});
+    await runNorth(phone, 120);
+    phone.adapters.replay.store.setState({hasSignal: true});
+    await runNorth(phone, 420);
+
     expect(listLapTimes(await saveRecording(phone))[1]).toBe(100);
   });
 

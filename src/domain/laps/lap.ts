@@ -1,4 +1,4 @@
-import {round} from 'lodash';
+import {round, sortedUniqBy} from 'lodash';
 
 import type {Schemas} from '../../services/api/schemas';
 import {interpolateLinear} from '../interpolation';
@@ -52,7 +52,10 @@ export function buildLaps(
   const hasOpenLap = movingS - (marks.at(-1)?.timerS ?? 0) >= MIN_LAP_S;
   const timesS = points.map(point => point.movingS);
   const timesMs = points.map(point => point.t);
-  const distancesM = points.map(point => point.distanceM);
+  // The distance of a signal gap is spread over its duration.
+  const positions = sortedUniqBy(points, 'distanceM');
+  const positionTimesS = positions.map(point => point.movingS);
+  const distancesM = positions.map(point => point.distanceM);
   // A recording that the watch ends is cut back to that time, possibly to before a mark.
   const ends = [...marks, ...(hasOpenLap ? [{timerS: movingS, step: openStep}] : [])].filter(
     (_, index) => (marks[index - 1]?.timerS ?? 0) < movingS,
@@ -61,7 +64,8 @@ export function buildLaps(
   return ends.slice(0, MAX_LAP_COUNT).map(({step}, index) => {
     const [startS, endS] = [boundariesS[index]!, boundariesS[index + 1]!];
     const distanceM =
-      interpolateLinear(endS, timesS, distancesM) - interpolateLinear(startS, timesS, distancesM);
+      interpolateLinear(endS, positionTimesS, distancesM) -
+      interpolateLinear(startS, positionTimesS, distancesM);
     return {
       startMs: Math.round(interpolateLinear(startS, timesS, timesMs)),
       endMs: Math.round(interpolateLinear(endS, timesS, timesMs)),

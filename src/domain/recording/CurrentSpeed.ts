@@ -12,6 +12,10 @@ export class CurrentSpeed {
   private readonly points: MeasuredPoint[] = [];
   private lastFixMovingS = 0;
 
+  get lastPositionS(): number {
+    return this.points.at(-1)?.movingS ?? 0;
+  }
+
   addPoint(point: MeasuredPoint): void {
     if (point.hasFix) {
       this.lastFixMovingS = point.movingS;

@@ -59,9 +59,13 @@ export class RecordingTrack {
     }
   }
 
-  getTotals(): TrackTotals & {currentSpeedMps: number | null} {
+  getTotals(): TrackTotals & {currentSpeedMps: number | null; lastPositionS: number} {
     const totals = this.accumulator.getTotals();
-    return {...totals, currentSpeedMps: this.currentSpeed.getSpeedMps(totals.movingS)};
+    return {
+      ...totals,
+      currentSpeedMps: this.currentSpeed.getSpeedMps(totals.movingS),
+      lastPositionS: this.currentSpeed.lastPositionS,
+    };
   }
 
   /** Unlike `elevGainM` of the totals, this never falls. */

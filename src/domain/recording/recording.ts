@@ -54,6 +54,8 @@ export interface RecordingSnapshot extends TrackTotals {
   durationS: number;
   /** The clock on screen: `movingS` plus the seconds that auto-pause may still take back. */
   timerS: number;
+  /** The value of `movingS` at which `distanceM` last grew. */
+  lastPositionS: number;
   currentSpeedMps: number | null;
   hr: number | null;
   cadence: number | null;

@@ -2,16 +2,18 @@ import {findLast} from 'lodash';
 
 import type {RecordingTotals} from '../laps/lap';
 import {compareZone} from '../laps/repeats';
-import {METERS_PER_KILOMETER} from '../units';
 import {isRecoveryStep, isRepeatStep, type SpeedRange, type WorkoutStep} from './step';
 
 /** The runner is still changing pace, so these seconds of a step, or after a stop, do not count. */
-const SETTLING_S = 5;
-/** GPS error averages out with time, so a longer window can detect a smaller deviation. */
-const SHORT_WINDOW = {durationS: 21, marginSPerKm: 15};
-const LONG_WINDOW = {durationS: 75, marginSPerKm: 7};
-/** The pace must be out of range at every position of this period. */
-const PACE_CONFIRMATION_S = 2;
+const SETTLING_S = 4;
+/**
+ * `marginM` is how far the runner may fall behind the range, or lead it, within `durationS`. It is a
+ * distance because GPS error is: about four standard deviations of the drift in that time.
+ */
+const SHORT_WINDOW = {durationS: 25, marginM: 6};
+const LONG_WINDOW = {durationS: 75, marginM: 10};
+/** The opening pace is checked only once, so GPS error has one chance to exceed this margin. */
+const OPENING_WINDOW = {...SHORT_WINDOW, marginM: 4.3};
 /** Heart rate follows a change of effort slowly. */
 const HR_SETTLING_S = 60;
 const HR_CONFIRMATION_S = 15;
@@ -25,7 +27,8 @@ export type TargetAlert =
 /** Decides when a runner has been off one step's target for long enough to be told. */
 export class TargetMonitor {
   private samples: RecordingTotals[] = [];
-  private deviation: {kind: TargetAlert['kind']; startS: number} | null = null;
+  private isOpeningChecked = false;
+  private hrDeviation: {kind: TargetAlert['kind']; startS: number} | null = null;
   private nextAlertS = 0;
 
   /** `startS` is the timer at the start of the step, or at the end of its last pause. */
@@ -44,7 +47,13 @@ export class TargetMonitor {
     const oldestS = sample.timerS - LONG_WINDOW.durationS - MAX_SAMPLE_GAP_S;
     const recentSamples = isAfterGap ? [] : this.samples.filter(({timerS}) => timerS >= oldestS);
     this.samples = [...recentSamples, sample];
-    return this.confirmAlert(this.findPaceAlert(speedRange), sample.timerS, PACE_CONFIRMATION_S);
+    const speedMps = this.measureSpeedMps(SHORT_WINDOW.durationS);
+    if (!speedMps) {
+      return null;
+    }
+    const alert = this.findPaceAlert(speedMps, speedRange);
+    this.isOpeningChecked = true;
+    return alert && this.throttleAlert(alert, sample.timerS);
   }
 
   addHeartRate(hr: number | null, timerS: number, zoneBounds: number[]): TargetAlert | null {
@@ -55,7 +64,11 @@ export class TargetMonitor {
     const isSettled = timerS >= this.startS + HR_SETTLING_S;
     const kind = hr && isSettled && compareZone(hr, hrZone, zoneBounds).kind;
     const alert = hr && (kind === 'belowZone' || kind === 'aboveZone') ? {kind, hr} : null;
-    return this.confirmAlert(alert, timerS, HR_CONFIRMATION_S);
+    if (alert?.kind !== this.hrDeviation?.kind) {
+      this.hrDeviation = alert && {kind: alert.kind, startS: timerS};
+    }
+    const isConfirmed = this.hrDeviation && timerS - this.hrDeviation.startS >= HR_CONFIRMATION_S;
+    return alert && isConfirmed ? this.throttleAlert(alert, timerS) : null;
   }
 
   private measureSpeedMps(windowS: number): number | null {
@@ -64,10 +77,9 @@ export class TargetMonitor {
     return first ? (last.distanceM - first.distanceM) / (last.timerS - first.timerS) : null;
   }
 
-  private findPaceAlert({minMps, maxMps}: SpeedRange): TargetAlert | null {
-    const speedMps = this.measureSpeedMps(SHORT_WINDOW.durationS);
+  private findPaceAlert(speedMps: number, {minMps, maxMps}: SpeedRange): TargetAlert | null {
     // A runner who has already corrected the pace is not told about the past.
-    if (!speedMps || (speedMps >= minMps && speedMps <= maxMps)) {
+    if (speedMps >= minMps && speedMps <= maxMps) {
       return null;
     }
     const kind = speedMps < minMps ? 'slow' : 'fast';
@@ -75,26 +87,18 @@ export class TargetMonitor {
     if (kind === 'slow' && this.step.intensity === 'easy') {
       return null;
     }
-    const windows = isRepeatStep(this.step) ? [SHORT_WINDOW, LONG_WINDOW] : [LONG_WINDOW];
-    const isBeyondMargin = windows.some(({durationS, marginSPerKm}) => {
-      const paceSPerKm = METERS_PER_KILOMETER / (this.measureSpeedMps(durationS) ?? NaN);
-      return kind === 'slow'
-        ? paceSPerKm > METERS_PER_KILOMETER / minMps + marginSPerKm
-        : paceSPerKm < METERS_PER_KILOMETER / maxMps - marginSPerKm;
+    const shortWindow = this.isOpeningChecked ? SHORT_WINDOW : OPENING_WINDOW;
+    const windows = isRepeatStep(this.step) ? [shortWindow, LONG_WINDOW] : [LONG_WINDOW];
+    const isBeyondMargin = windows.some(({durationS, marginM}) => {
+      const averageMps = this.measureSpeedMps(durationS) ?? NaN;
+      const deviationMps = kind === 'slow' ? minMps - averageMps : averageMps - maxMps;
+      return deviationMps * durationS > marginM;
     });
     return isBeyondMargin ? {kind, speedMps} : null;
   }
 
-  private confirmAlert(
-    alert: TargetAlert | null,
-    timerS: number,
-    confirmationS: number,
-  ): TargetAlert | null {
-    if (alert?.kind !== this.deviation?.kind) {
-      this.deviation = alert && {kind: alert.kind, startS: timerS};
-    }
-    const isConfirmed = this.deviation && timerS - this.deviation.startS >= confirmationS;
-    if (!isConfirmed || timerS < this.nextAlertS) {
+  private throttleAlert(alert: TargetAlert, timerS: number): TargetAlert | null {
+    if (timerS < this.nextAlertS) {
       return null;
     }
     this.nextAlertS = timerS + ALERT_INTERVAL_S[isRepeatStep(this.step) ? 'repeat' : 'other'];

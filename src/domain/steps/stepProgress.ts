@@ -15,7 +15,7 @@ export interface StepProgress {
   speedMps: number | null;
 }
 
-type LiveTotals = RecordingTotals & {movingS: number};
+type LiveTotals = RecordingTotals & {lastPositionS: number; currentSpeedMps: number | null};
 
 /** A plan's single steady run is an ordinary run with a target: its step is not a lap. */
 export function hasStepLaps(session: CoachedSession): boolean {
@@ -47,7 +47,7 @@ export function measureStep(session: CoachedSession, totals: LiveTotals): StepPr
   }
   const covered = subtractTotals(totals, session.stepStart);
   const size = step.distanceM ?? step.durationS;
-  const measuredS = totals.movingS - session.stepStart.timerS;
+  const measuredS = totals.lastPositionS - session.stepStart.timerS;
   const hasPace = measuredS >= MIN_PACE_DURATION_S && covered.distanceM > 0;
   return {
     step,
@@ -64,14 +64,30 @@ export function startNextStep(
   return {...session, stepIndex: session.stepIndex + 1, stepStart: {timerS, distanceM}};
 }
 
+/** The distance at `timerS`. Past the latest position it is extrapolated at the current speed. */
+export function estimateDistanceM(
+  timerS: number,
+  totals: LiveTotals,
+  previousPosition: RecordingTotals,
+): number {
+  const {lastPositionS, distanceM, currentSpeedMps} = totals;
+  return timerS >= lastPositionS
+    ? distanceM + (currentSpeedMps ?? 0) * (timerS - lastPositionS)
+    : interpolateLinear(
+        timerS,
+        [previousPosition.timerS, lastPositionS],
+        [previousPosition.distanceM, distanceM],
+      );
+}
+
 /**
  * The exact point at which the current step ended, so that overshoot does not lengthen the session.
- * Null while it lasts. `lastPosition` has the totals at the position before that of `totals`.
+ * Null while it lasts. `previousPosition` has the totals at the position before that of `totals`.
  */
 export function findStepEnd(
   session: CoachedSession,
   totals: LiveTotals,
-  lastPosition: RecordingTotals,
+  previousPosition: RecordingTotals,
 ): LapMark | null {
   const progress = measureStep(session, totals);
   if (progress?.remaining !== 0) {
@@ -79,15 +95,18 @@ export function findStepEnd(
   }
   const {step} = progress;
   const {stepStart} = session;
-  const timesS = [lastPosition.timerS, totals.movingS];
-  const distancesM = [lastPosition.distanceM, totals.distanceM];
   if (step.distanceM) {
+    const timesS = [previousPosition.timerS, totals.lastPositionS];
+    const distancesM = [previousPosition.distanceM, totals.distanceM];
     const distanceM = stepStart.distanceM + step.distanceM;
     const timerS = Math.max(interpolateLinear(distanceM, distancesM, timesS), stepStart.timerS);
     return {step, distanceM, timerS};
   }
   const timerS = stepStart.timerS + step.durationS!;
-  const distanceM = Math.max(interpolateLinear(timerS, timesS, distancesM), stepStart.distanceM);
+  const distanceM = Math.max(
+    estimateDistanceM(timerS, totals, previousPosition),
+    stepStart.distanceM,
+  );
   return {step, timerS, distanceM};
 }
 

@@ -16,6 +16,7 @@ import {
   type RecordingSnapshot,
 } from '../../domain/recording/recording';
 import {
+  estimateDistanceM,
   findLapStep,
   findStepEnd,
   hasStepLaps,
@@ -55,18 +56,20 @@ export class StepCoach {
     if (!snapshot || !isActiveStatus(snapshot.status)) {
       return;
     }
-    const {timerS, distanceM} = snapshot;
+    const {timerS} = snapshot;
     const lapS = timerS - (this.lapMarks.at(-1)?.timerS ?? 0);
     if (lapS >= MIN_LAP_S && this.lapMarks.length < MAX_LAP_COUNT - 1) {
       const step = findLapStep(this.session);
+      const distanceM = estimateDistanceM(timerS, snapshot, this.lastPosition);
       this.endLap({timerS, distanceM, step}, step !== null);
     }
   }
 
-  private loadRecording({options, status, movingS, distanceM, timerS}: RecordingSnapshot): void {
+  private loadRecording(snapshot: RecordingSnapshot): void {
+    const {options, status, lastPositionS, distanceM, timerS} = snapshot;
     this.session = options.planSession;
     this.lapMarks = options.lapMarks ?? [];
-    this.lastPosition = {timerS: movingS, distanceM};
+    this.lastPosition = {timerS: lastPositionS, distanceM};
     this.prepareStep(timerS);
     if (this.session && status === 'recording') {
       this.announce([buildStepCue(this.session, this.services.getAthlete().units)]);
@@ -84,26 +87,43 @@ export class StepCoach {
     if (previous.status !== 'recording' || (previous.isAutoPaused && !current.isAutoPaused)) {
       this.restartTargetMonitor(current.timerS);
     }
-    this.endFinishedSteps(current);
     const hasMoved = current.distanceM > this.lastPosition.distanceM;
     if (hasMoved) {
-      this.lastPosition = {timerS: current.movingS, distanceM: current.distanceM};
+      this.correctEstimatedDistances(current);
+    }
+    this.endFinishedSteps(current);
+    if (hasMoved) {
+      this.lastPosition = {timerS: current.lastPositionS, distanceM: current.distanceM};
     }
     this.coachStep(current, hasMoved);
   }
 
   /** Auto-pause and a kill set the timer back, possibly to before the last mark. */
   private withdrawUncountedTime(timerS: number): void {
-    const {session, lapMarks} = this;
-    if ((lapMarks.at(-1)?.timerS ?? 0) - timerS < MIN_LAP_S) {
-      return;
+    if ((this.lapMarks.at(-1)?.timerS ?? 0) - timerS >= MIN_LAP_S) {
+      this.correctMarks(mark => ({timerS: Math.min(mark.timerS, timerS)}));
     }
-    const limitTime = <T extends RecordingTotals>(totals: T): T => ({
-      ...totals,
-      timerS: Math.min(totals.timerS, timerS),
-    });
-    this.lapMarks = lapMarks.map(limitTime);
-    this.session = session && {...session, stepStart: limitTime(session.stepStart)};
+  }
+
+  /** A mark that was made after the previous position has only an extrapolated distance. */
+  private correctEstimatedDistances(snapshot: RecordingSnapshot): void {
+    const {lapMarks, lastPosition} = this;
+    if ((lapMarks.at(-1)?.timerS ?? 0) > lastPosition.timerS) {
+      this.correctMarks(({timerS}) =>
+        timerS > lastPosition.timerS
+          ? {distanceM: estimateDistanceM(timerS, snapshot, lastPosition)}
+          : {},
+      );
+    }
+  }
+
+  private correctMarks(getCorrection: (mark: RecordingTotals) => Partial<RecordingTotals>): void {
+    const {session} = this;
+    this.lapMarks = this.lapMarks.map(mark => ({...mark, ...getCorrection(mark)}));
+    this.session = session && {
+      ...session,
+      stepStart: {...session.stepStart, ...getCorrection(session.stepStart)},
+    };
     this.storeProgress();
   }
 
