@@ -106,7 +106,7 @@ function ActivityList({onSelect}: ActivityListProps) {
         )}
         ListEmptyComponent={
           <EmptyState
-            icon="magnify"
+            illustration="search"
             title={t('activityPicker.emptyTitle')}
             message={t('activityPicker.emptyMessage')}>
             <Button

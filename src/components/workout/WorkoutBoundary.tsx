@@ -24,7 +24,7 @@ function MissingWorkoutState() {
   return (
     <InitialDownloadBoundary skeleton={<CardSkeleton />}>
       <EmptyState
-        icon="trash-can-outline"
+        illustration="missing"
         title={t('workoutDetail.deletedTitle')}
         message={t('workoutDetail.deletedMessage')}>
         <Button label={t('common.goBack')} variant="secondary" onPress={navigation.goBack} />

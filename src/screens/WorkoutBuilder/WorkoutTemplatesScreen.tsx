@@ -88,7 +88,7 @@ export function WorkoutTemplatesScreen({navigation}: RootScreenProps<'WorkoutTem
             />
           ) : (
             <EmptyState
-              icon="timer-edit-outline"
+              illustration="intervals"
               title={t('templates.emptyTitle')}
               message={t('templates.emptyMessage')}
             />
