@@ -61,6 +61,26 @@ async def test_removing_a_break_restores_the_plan_with_its_edits(driver):
     assert await driver.get_plan() == plan
 
 
+async def test_removing_a_break_counts_a_run_that_was_done_in_it(driver):
+    await driver.add_break("2026-05-11", "2026-05-20", "away")
+    await driver.save_workout("2026-05-12")
+    await driver.run_job("2026-05-15T08:00")
+
+    await driver.send_change("DELETE", "breaks/2026-05-11")
+
+    assert (await driver.get_session("2026-05-12"))["status"] == "done"
+
+
+async def test_ending_a_break_early_counts_a_run_after_its_new_end(driver):
+    await driver.add_break("2026-05-11", "2026-05-20")
+    await driver.save_workout("2026-05-16")
+    await driver.run_job("2026-05-17T08:00")
+
+    await driver.add_break("2026-05-11", "2026-05-15")
+
+    assert (await driver.get_session("2026-05-16"))["status"] == "done"
+
+
 async def test_break_over_race_day_is_refused(driver):
     response = await driver.add_break("2026-07-20", "2026-07-26")
 

@@ -10,10 +10,12 @@ from waypace.auth.dependencies import CurrentUser
 from waypace.kit.database import DbSession
 from waypace.kit.errors import ConflictError
 from waypace.plans import breaks, editing, request_schemas, rescheduling
+from waypace.plans.adjustments import reevaluate_week
 from waypace.plans.dependencies import OwnPlan, RequestTime
 from waypace.plans.generator.events import Break, TuneUp
 from waypace.plans.linking import link_stored_workouts
 from waypace.plans.local_time import get_local_date
+from waypace.plans.models import PlanSession
 from waypace.plans.responses import build_plan_response
 from waypace.plans.schedule import update_statuses
 from waypace.plans.schemas import PlanResponse
@@ -34,6 +36,14 @@ class PlanChange:
     @property
     def today(self) -> date:
         return get_local_date(self.user, self.now)
+
+    async def link_revealed_sessions(self, hidden_sessions: list[PlanSession]) -> None:
+        """The user may have run on the days that a removed or shortened break no longer covers."""
+        sessions = [row for row in self.plan.list_scheduled_sessions() if row in hidden_sessions]
+        await link_stored_workouts(self.db_session, self.user.id, sessions)
+        if sessions:
+            week_number = sessions[0].week_number
+            await reevaluate_week(self.db_session, self.plan, self.user, week_number, self.now)
 
     async def build_response(self) -> PlanResponse:
         session = self.plan.find_session_on(self.today)
@@ -78,13 +88,17 @@ async def repeat_plan_week(repeat: request_schemas.WeekRepeat, change: Change) -
 @router.post("/breaks")
 async def add_plan_break(body: request_schemas.BreakCreate, change: Change) -> PlanResponse:
     """Replaces a break that has the same first date."""
+    hidden_sessions = change.plan.list_hidden_sessions()
     breaks.add_break(change.plan, Break(body.reason, body.first_date, body.last_date), change.today)
+    await change.link_revealed_sessions(hidden_sessions)
     return await change.build_response()
 
 
 @router.delete("/breaks/{first_date}")
 async def remove_plan_break(first_date: date, change: Change) -> PlanResponse:
+    hidden_sessions = change.plan.list_hidden_sessions()
     breaks.remove_break(change.plan, first_date, change.today)
+    await change.link_revealed_sessions(hidden_sessions)
     return await change.build_response()
 
 

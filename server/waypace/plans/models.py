@@ -155,6 +155,9 @@ class Plan(Base):
     def list_scheduled_sessions(self) -> list[PlanSession]:
         return sorted(filter(self.is_scheduled, self.sessions), key=attrgetter("date"))
 
+    def list_hidden_sessions(self) -> list[PlanSession]:
+        return [session for session in self.sessions if not self.is_scheduled(session)]
+
     def list_week_sessions(self, week_number: int) -> list[PlanSession]:
         sessions = (session for session in self.sessions if session.week_number == week_number)
         return list(filter(self.is_scheduled, sessions))
