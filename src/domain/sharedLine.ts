@@ -9,14 +9,21 @@ import type {WorkoutFields} from './workout';
 const HIDDEN_RADIUS_M = 400;
 const MAX_POINT_COUNT = 500;
 
-/** Leaves out everything near the first and the last position, also where the line passes mid-run. */
-function removeEnds(polylines: Coordinate[][]): Coordinate[][] {
-  const ends = [polylines[0]?.[0], polylines.at(-1)?.at(-1)].filter(end => end !== undefined);
+type Circle = Coordinate & {radiusM: number};
+
+function buildEndCircles(polylines: Coordinate[][]): Circle[] {
+  return [polylines[0]?.[0], polylines.at(-1)?.at(-1)]
+    .filter(end => end !== undefined)
+    .map(({lat, lng}) => ({lat, lng, radiusM: HIDDEN_RADIUS_M}));
+}
+
+/** Also where the polylines pass through a circle mid-run. */
+function removePointsInCircles(polylines: Coordinate[][], circles: Circle[]): Coordinate[][] {
   const keptPolylines: Coordinate[][] = [];
   for (const polyline of polylines) {
     keptPolylines.push([]);
     for (const coordinate of polyline) {
-      if (ends.some(end => calculateHaversineM(end, coordinate) < HIDDEN_RADIUS_M)) {
+      if (circles.some(circle => calculateHaversineM(circle, coordinate) < circle.radiusM)) {
         keptPolylines.push([]);
       } else {
         keptPolylines.at(-1)!.push(coordinate);
@@ -26,13 +33,14 @@ function removeEnds(polylines: Coordinate[][]): Coordinate[][] {
   return keptPolylines.filter(polyline => polyline.length > 1);
 }
 
-/** The line for an image of the workout. */
+/** The polylines for an image. Unless `isWhole`, they leave out both ends and the privacy `zones`. */
 export function buildSharedLine(
   workout: WorkoutFields,
   track: Track,
-  hasEnds: boolean,
+  {isWhole, zones = []}: {isWhole: boolean; zones?: Circle[]},
 ): Coordinate[][] {
   const {points} = measureTrack(applyTrim(track, workout), workout.activityTypeId);
   const polylines = splitIntoPolylines(points);
-  return simplifySegments(hasEnds ? polylines : removeEnds(polylines), MAX_POINT_COUNT);
+  const circles = isWhole ? [] : [...buildEndCircles(polylines), ...zones];
+  return simplifySegments(removePointsInCircles(polylines, circles), MAX_POINT_COUNT);
 }

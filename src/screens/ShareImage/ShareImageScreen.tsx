@@ -21,6 +21,7 @@ import {useWorkoutPhotoIds} from '../../hooks/usePhotos';
 import type {RootScreenProps} from '../../navigation/types';
 import {useAsyncAction} from '../../queries/asyncAction';
 import {usePhotoQuery} from '../../queries/photos';
+import {usePrivacyZonesQuery} from '../../queries/privacyZones';
 import {useTrackQuery} from '../../queries/workouts';
 import {SIZES} from '../../theme/sizes';
 import {type ImageFormat, WorkoutImage} from './WorkoutImage';
@@ -35,14 +36,15 @@ function ShareImageForm({workout}: {workout: Workout}) {
   const imageRef = useRef<Svg>(null);
   const [format, setFormat] = useState<ImageFormat>('square');
   const [photoId, setPhotoId] = useState<string | null>(null);
-  const [hasEnds, setHasEnds] = useState(false);
+  const [isWhole, setIsWhole] = useState(false);
   const photoIds = useWorkoutPhotoIds(workout.id);
   const photoQuery = usePhotoQuery(photoId, 'full');
   const trackQuery = useTrackQuery(workout);
   const track = trackQuery.data;
+  const {data: zones, isLoading: areZonesLoading} = usePrivacyZonesQuery();
   const polylines = useMemo(
-    () => (track ? buildSharedLine(workout, track, hasEnds) : []),
-    [workout, track, hasEnds],
+    () => (track ? buildSharedLine(workout, track, {isWhole, zones}) : []),
+    [workout, track, isWhole, zones],
   );
   const sharing = useAsyncAction(() => images.shareDrawing(imageRef.current!), {
     onError: showErrorToast,
@@ -56,7 +58,7 @@ function ShareImageForm({workout}: {workout: Workout}) {
         <Button
           label={t('shareImage.share')}
           icon="share-variant-outline"
-          isDisabled={imageQuery.data === undefined}
+          isDisabled={imageQuery.data === undefined || areZonesLoading}
           isLoading={sharing.isPending}
           onPress={() => sharing.mutate()}
         />
@@ -103,10 +105,10 @@ function ShareImageForm({workout}: {workout: Workout}) {
           <List>
             <SwitchRow
               icon="map-marker-outline"
-              title={t('shareImage.showEnds')}
-              subtitle={t('shareImage.showEndsHint')}
-              isOn={hasEnds}
-              onChange={setHasEnds}
+              title={t('shareImage.showWhole')}
+              subtitle={t('shareImage.showWholeHint')}
+              isOn={isWhole}
+              onChange={setIsWhole}
             />
           </List>
         )}

@@ -20,7 +20,7 @@ import type {Coordinate} from '../../domain/geo';
 import {calculateAverageSpeedMps, type Workout} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {BRAND_COLORS} from '../../theme/colors';
-import {FONTS} from '../../theme/typography';
+import {FONTS, NUMERAL_STYLE} from '../../theme/typography';
 import {
   buildMeasurement,
   formatDuration,
@@ -33,7 +33,7 @@ const WIDTH = 360;
 export const IMAGE_HEIGHTS = {square: 360, tall: 640};
 const MARGIN = 26;
 const HEADER_HEIGHT = 58;
-const FIGURES_HEIGHT = 140;
+const METRICS_HEIGHT = 140;
 
 export type ImageFormat = keyof typeof IMAGE_HEIGHTS;
 
@@ -70,7 +70,7 @@ function Background({height, photoUri}: {height: number; photoUri?: string}) {
   );
 }
 
-function Figures({workout, y}: {workout: Workout; y: number}) {
+function Metrics({workout, y}: {workout: Workout; y: number}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const {activityTypeId, distanceM, movingS, elevGainM} = workout;
@@ -88,7 +88,7 @@ function Figures({workout, y}: {workout: Workout; y: number}) {
   ]);
   return (
     <G transform={`translate(${MARGIN} ${y})`} fill={BRAND_COLORS.white}>
-      <Text y={56} fontFamily={FONTS.bold} fontSize={62}>
+      <Text y={56} fontFamily={NUMERAL_STYLE.fontFamily} fontSize={62}>
         <TSpan>{headline.value}</TSpan>
         <TSpan dx={6} fontFamily={FONTS.semiBold} fontSize={18}>
           {headline.unit}
@@ -101,7 +101,7 @@ function Figures({workout, y}: {workout: Workout; y: number}) {
       )}
       {stats.map(({label, text}, index) => (
         <G key={label} transform={`translate(${index * 108} 0)`}>
-          <Text y={92} fontFamily={FONTS.bold} fontSize={22}>
+          <Text y={92} fontFamily={NUMERAL_STYLE.fontFamily} fontSize={22}>
             {text}
           </Text>
           <Text y={112} fontFamily={FONTS.regular} fontSize={13}>
@@ -113,7 +113,7 @@ function Figures({workout, y}: {workout: Workout; y: number}) {
   );
 }
 
-/** The line and the figures, without a basemap. */
+/** The polylines and the metrics, without a basemap. */
 export function WorkoutImage({
   ref,
   workout,
@@ -124,7 +124,7 @@ export function WorkoutImage({
 }: WorkoutImageProps) {
   const {t} = useTranslation();
   const height = IMAGE_HEIGHTS[format];
-  const lineBox = {width: WIDTH - 2 * MARGIN, height: height - HEADER_HEIGHT - FIGURES_HEIGHT - 12};
+  const lineBox = {width: WIDTH - 2 * MARGIN, height: height - HEADER_HEIGHT - METRICS_HEIGHT - 12};
   const lineProps = {
     fill: 'none',
     stroke: BRAND_COLORS.white,
@@ -153,7 +153,7 @@ export function WorkoutImage({
           transform={`translate(${MARGIN} ${HEADER_HEIGHT})`}
         />
       )}
-      <Figures workout={workout} y={height - FIGURES_HEIGHT} />
+      <Metrics workout={workout} y={height - METRICS_HEIGHT} />
     </Svg>
   );
 }
