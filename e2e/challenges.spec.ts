@@ -16,7 +16,7 @@ import {
 import {createAccount, uploadWorkout} from './support/server';
 
 function findStanding(page: Page, name: string) {
-  return page.getByRole('listitem', {name});
+  return page.getByRole('list', {name: 'Standings'}).getByRole('button', {name});
 }
 
 test('a follower accepts an invitation, and their private run counts', async ({page, browser}) => {

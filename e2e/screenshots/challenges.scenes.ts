@@ -1,6 +1,7 @@
-import {createChallenge, formatDateIn} from '../support/challenges';
+import {createChallenge, joinChallenge} from '../support/challenges';
 import {findText, openApp, openTab, pressButton, setOnline, test} from '../support/phone';
 import {pickPhoto} from '../support/photos';
+import {getFutureDate} from '../support/plans';
 import {createAccount, uploadWorkout} from '../support/server';
 import {captureAtText, captureScreen, getSeededAccount} from './capture';
 
@@ -36,24 +37,48 @@ test('a first challenge', async ({page}) => {
   await captureAtText(page, 'Count workouts entered by hand', 'challenge-form-rules');
 });
 
-test('a link, and a finished challenge', async ({page}) => {
-  const [creator, friend] = [
-    await createAccount(),
-    await createAccount({displayName: 'Bo Friend'}),
-  ];
-  const challenge = await createChallenge(creator, {
-    mode: 'individual',
-    target: 4000,
-    endDate: formatDateIn(-1),
-  });
-  await uploadWorkout(friend, {startAt: `${formatDateIn(-3)}T10:00:00Z`});
+test('links', async ({page}) => {
+  const creator = await createAccount();
+  const challenge = await createChallenge(creator);
   await page.goto(challenge.inviteUrl);
   await captureScreen(page, 'web-challenge');
-  await openApp(page, friend, `/c/${challenge.inviteToken}`);
+  await page.goto((await creator.api.put('/me/friend-link')).data.url);
+  await captureScreen(page, 'web-friend-link');
+  await openApp(page, await createAccount(), `/c/${challenge.inviteToken}`);
   await captureAtText(page, 'Join the challenge', 'challenge-invitation');
-  await pressButton(page, 'Join the challenge');
-  await page.getByRole('list', {name: 'Standings'}).waitFor();
-  await captureScreen(page, 'challenge-trophy');
+  await creator.api.delete(`/challenges/${challenge.id}/link`);
+  await page.goto(`/c/${challenge.inviteToken}`);
+  await captureAtText(page, 'no longer works', 'challenge-link-revoked');
+});
+
+test('challenges of every phase, in miles', async ({page}) => {
+  const creator = await createAccount({displayName: 'Olivia Featherstonehaugh-Cholmondeley'});
+  const member = await createAccount({displayName: 'Bo Friend', units: 'imperial'});
+  const endDate = getFutureDate(-1);
+  const rulesByScene = {
+    trophy: {name: 'Harbour four', mode: 'individual', target: 4000, endDate},
+    missed: {name: 'Ten hours', metric: 'time', target: 36_000, endDate},
+    behind: {name: 'From Helsinki to Utsjoki and all the way back again', target: 2_500_000},
+    upcoming: {
+      name: 'Hill week',
+      metric: 'elevationGain',
+      target: 1000,
+      startDate: getFutureDate(1),
+    },
+  };
+  for (const rules of Object.values(rulesByScene)) {
+    await joinChallenge(member, await createChallenge(creator, rules));
+  }
+  await uploadWorkout(member, {startAt: `${getFutureDate(-3)}T10:00:00Z`});
+  await openApp(page, member);
+  await pressButton(page, 'See all challenges');
+  await captureAtText(page, 'Under way', 'challenges');
+  for (const [scene, {name}] of Object.entries(rulesByScene)) {
+    await pressButton(page, new RegExp(`^${name}`));
+    await page.getByRole('list', {name: 'Standings'}).waitFor();
+    await captureScreen(page, `challenge-${scene}`);
+    await pressButton(page, 'Back');
+  }
 });
 
 test('photos and an image of a run', async ({page}) => {

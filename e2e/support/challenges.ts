@@ -1,12 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
-import moment from 'moment';
-
+import {getFutureDate} from './plans';
 import type {Account} from './server';
-
-export function formatDateIn(dayCount: number) {
-  return moment().add(dayCount, 'days').format('YYYY-MM-DD');
-}
 
 /** 10 km of running together, from five days ago until in five days. */
 export async function createChallenge(creator: Account, overrides = {}) {
@@ -18,8 +13,8 @@ export async function createChallenge(creator: Account, overrides = {}) {
     mode: 'team',
     target: 10_000,
     activityFamilies: ['run'],
-    startDate: formatDateIn(-5),
-    endDate: formatDateIn(5),
+    startDate: getFutureDate(-5),
+    endDate: getFutureDate(5),
     countsManualEntries: true,
     ...overrides,
   });

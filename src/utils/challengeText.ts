@@ -37,14 +37,19 @@ export function getChallengeUnit(
   }[metric];
 }
 
-/** Rounds down, so that a total never reads as the target before it has reached it. */
+/**
+ * Rounds down, so that a total never reads as the target before it has reached it. From 100 on, only
+ * an amount next to the target has a decimal: 100 miles are 160.9 km.
+ */
 export function formatChallengeAmount(
   amount: number,
-  metric: ChallengeMetric,
+  {metric, target}: Pick<Challenge, 'metric' | 'target'>,
   units: Units,
 ): Measurement {
   const {size, label} = getChallengeUnit(metric, units);
-  const hasFraction = (metric === 'distance' || metric === 'time') && amount / size < 100;
+  const isNextToTarget = floor(amount / size) === floor(target / size);
+  const hasFraction =
+    (metric === 'distance' || metric === 'time') && (amount / size < 100 || isNextToTarget);
   const value = floor(amount / size + ROUNDING_TOLERANCE, hasFraction ? 1 : 0);
   const unit = metric === 'activeDays' ? i18n.t('challenge.units.days', {count: value}) : label;
   return buildMeasurement(formatNumber(value, Number.isInteger(value) ? 0 : 1), unit);
@@ -52,7 +57,7 @@ export function formatChallengeAmount(
 
 /** For example "600 km together". */
 export function describeTarget({target, metric, mode}: Challenge, units: Units): string {
-  const amount = formatChallengeAmount(target, metric, units).text;
+  const amount = formatChallengeAmount(target, {metric, target}, units).text;
   return i18n.t(`challenge.target.${mode}`, {
     amount: i18n.t(`challenge.amount.${metric}`, {amount}),
   });
@@ -83,7 +88,7 @@ export function describeProgress(
   today: string,
   units: Units,
 ): {status: 'reached' | 'upcoming' | 'missed' | 'ahead' | 'behind' | 'even'; text: string} {
-  const {metric, mode, target} = challenge;
+  const {mode, target} = challenge;
   const phase = getChallengePhase(challenge, today);
   if (isTargetReached(challenge)) {
     return {status: 'reached', text: i18n.t(`challenge.progress.reached.${mode}`)};
@@ -96,7 +101,7 @@ export function describeProgress(
     return {status: 'missed', text: i18n.t('challenge.progress.missed', {percent})};
   }
   const lead = calculateLead(challenge, today);
-  const {value, text} = formatChallengeAmount(Math.abs(lead), metric, units);
+  const {value, text} = formatChallengeAmount(Math.abs(lead), challenge, units);
   if (value === '0') {
     return {status: 'even', text: i18n.t('challenge.progress.even')};
   }

@@ -22,9 +22,21 @@ it.each([
 });
 
 it('does not round a total up to the target', () => {
-  expect(formatChallengeAmount(299_900, 'distance', 'metric').text).toBe('299 km');
+  expect(formatChallengeAmount(299_900, buildChallenge(0), 'metric').text).toBe('299 km');
 });
 
 it('shows a target in miles as it was typed', () => {
-  expect(formatChallengeAmount(26.2 * 1609.344, 'distance', 'imperial').text).toBe('26.2 mi');
+  expect(formatChallengeAmount(26.2 * 1609.344, buildChallenge(0), 'imperial').text).toBe(
+    '26.2 mi',
+  );
+});
+
+it('tells a total from a target that was set in other units', () => {
+  const challenge = {metric: 'distance', target: 100 * 1609.344};
+
+  const texts = [160_200, challenge.target].map(
+    amount => formatChallengeAmount(amount, challenge, 'metric').text,
+  );
+
+  expect(texts).toEqual(['160.2 km', '160.9 km']);
 });

@@ -16,7 +16,7 @@ export function ChallengeRow({challenge}: {challenge: Challenge}) {
   const navigation = useNavigation();
   const {units} = useAthlete();
   const timeLeft = describeTimeLeft(challenge, useToday());
-  const {id, name, metric, target} = challenge;
+  const {id, name, target} = challenge;
   const openChallenge = () => navigation.navigate('Challenge', {challengeId: id});
 
   if (!isJoined(challenge)) {
@@ -32,7 +32,7 @@ export function ChallengeRow({challenge}: {challenge: Challenge}) {
   }
   const total = getCountedTotal(challenge);
   const progress = t('challenge.totalOfTarget', {
-    total: formatChallengeAmount(total, metric, units).value,
+    total: formatChallengeAmount(total, challenge, units).value,
     target: describeTarget(challenge, units),
   });
   const isReached = isTargetReached(challenge);

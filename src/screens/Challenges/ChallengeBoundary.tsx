@@ -31,7 +31,7 @@ export function ChallengeBoundary({challengeId, children}: ChallengeBoundaryProp
       <QueryBoundary query={challengeQuery} skeleton={<CardSkeleton height={320} />}>
         {() => (
           <MissingContent
-            icon="flag-off-outline"
+            illustration="missing"
             {...t('challenge.missing', {returnObjects: true})}
           />
         )}

@@ -1,12 +1,14 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 
+import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Column} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {showErrorToast} from '../../core/toast';
-import type {Challenge} from '../../domain/challenges';
+import {type Challenge, getChallengePhase} from '../../domain/challenges';
 import {useAthlete} from '../../hooks/useAthlete';
+import {useToday} from '../../hooks/useToday';
 import {useChallengeChange} from '../../queries/challenges';
 import {joinChallenge, removeMember} from '../../services/api/challenges.api';
 import {ChallengeRulesCard} from './ChallengeRulesCard';
@@ -23,6 +25,7 @@ export function ChallengeInvitation({
   const navigation = useNavigation();
   const {id: userId} = useAthlete();
   const challengeId = challenge.id;
+  const isFinished = getChallengePhase(challenge, useToday()) === 'finished';
   const joining = useChallengeChange(api => joinChallenge(api, challengeId, inviteToken));
   const declining = useChallengeChange(api => removeMember(api, challengeId, userId));
 
@@ -32,13 +35,19 @@ export function ChallengeInvitation({
 
   const footer = (
     <Column gap={4}>
-      <Button
-        label={t('challenge.join')}
-        isLoading={joining.isPending}
-        onPress={() =>
-          joining.mutate(undefined, {onSuccess: openChallenge, onError: showErrorToast})
-        }
-      />
+      {isFinished ? (
+        <AppText color="textMuted" align="center">
+          {t('challenge.tooLate')}
+        </AppText>
+      ) : (
+        <Button
+          label={t('challenge.join')}
+          isLoading={joining.isPending}
+          onPress={() =>
+            joining.mutate(undefined, {onSuccess: openChallenge, onError: showErrorToast})
+          }
+        />
+      )}
       {challenge.status === 'invited' && (
         <Button
           label={t('challenge.decline')}

@@ -92,10 +92,7 @@ function FollowerList({challenge}: {challenge: JoinedChallenge}) {
         </PersonRow>
       )}
       emptyState={
-        <EmptyState
-          icon="account-multiple-outline"
-          {...t('challenge.noFollowers', {returnObjects: true})}
-        />
+        <EmptyState illustration="people" {...t('challenge.noFollowers', {returnObjects: true})} />
       }
     />
   );

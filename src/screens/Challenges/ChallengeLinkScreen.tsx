@@ -28,7 +28,10 @@ export function ChallengeLinkScreen({route, navigation}: RootScreenProps<'Challe
     <Screen title={t('challenge.invitation')}>
       <QueryBoundary query={challengeQuery} skeleton={<CardSkeleton height={320} />}>
         {() => (
-          <MissingContent icon="link-off" {...t('challenge.invalidLink', {returnObjects: true})} />
+          <MissingContent
+            illustration="brokenLink"
+            {...t('challenge.invalidLink', {returnObjects: true})}
+          />
         )}
       </QueryBoundary>
     </Screen>

@@ -31,7 +31,7 @@ const TAGS_BY_STATUS = {
 function Trophy({title, challenge}: {title: string; challenge: JoinedChallenge}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
-  const {progress, metric, memberCount} = challenge;
+  const {progress, memberCount} = challenge;
   return (
     <Column align="center" gap={4}>
       <IconBadge name="trophy" size={64} color="ink" background="amber" />
@@ -40,7 +40,7 @@ function Trophy({title, challenge}: {title: string; challenge: JoinedChallenge})
       </AppText>
       <AppText color="textMuted" align="center">
         {t('challenge.ownResult', {
-          amount: formatChallengeAmount(progress.ownTotal, metric, units).text,
+          amount: formatChallengeAmount(progress.ownTotal, challenge, units).text,
           rank: progress.ownRank,
           memberCount,
         })}
@@ -53,7 +53,7 @@ export function ChallengeProgressCard({challenge}: {challenge: JoinedChallenge})
   const {t} = useTranslation();
   const {units} = useAthlete();
   const today = useToday();
-  const {metric, target, memberCount} = challenge;
+  const {target, memberCount} = challenge;
   const total = getCountedTotal(challenge);
   const {status, text} = describeProgress(challenge, today, units);
   const dayCount = countRemainingDays(challenge, today);
@@ -64,8 +64,10 @@ export function ChallengeProgressCard({challenge}: {challenge: JoinedChallenge})
   return (
     <RingCard
       progress={Math.min(total / target, 1)}
-      value={formatChallengeAmount(total, metric, units).value}
-      caption={t('challenge.ofTarget', {target: formatChallengeAmount(target, metric, units).text})}
+      value={formatChallengeAmount(total, challenge, units).value}
+      caption={t('challenge.ofTarget', {
+        target: formatChallengeAmount(target, challenge, units).text,
+      })}
       leftStat={{
         label: t('challenge.membersLabel', {count: memberCount}),
         value: formatNumber(memberCount),

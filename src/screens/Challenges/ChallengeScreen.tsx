@@ -8,7 +8,8 @@ import {Column, Row} from '../../components/Layout';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
-import type {JoinedChallenge} from '../../domain/challenges';
+import {getChallengePhase, type JoinedChallenge} from '../../domain/challenges';
+import {useToday} from '../../hooks/useToday';
 import type {RootScreenProps} from '../../navigation/types';
 import {useStandings} from '../../queries/challenges';
 import {ChallengeBoundary} from './ChallengeBoundary';
@@ -17,9 +18,11 @@ import {ChallengeProgressCard} from './ChallengeProgressCard';
 import {ChallengeRulesCard} from './ChallengeRulesCard';
 import {StandingRow} from './StandingRow';
 
-function ChallengeButtons({challenge: {id: challengeId, progress}}: {challenge: JoinedChallenge}) {
+function ChallengeButtons({challenge}: {challenge: JoinedChallenge}) {
+  const {id: challengeId, progress} = challenge;
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isFinished = getChallengePhase(challenge, useToday()) === 'finished';
   return (
     <Row gap={8}>
       <Button
@@ -28,11 +31,13 @@ function ChallengeButtons({challenge: {id: challengeId, progress}}: {challenge: 
         style={styles.commentsButton}
         onPress={() => navigation.navigate('ChallengeComments', {challengeId})}
       />
-      <Button
-        label={t('challenge.invite')}
-        style={styles.inviteButton}
-        onPress={() => navigation.navigate('ChallengeInvite', {challengeId})}
-      />
+      {!isFinished && (
+        <Button
+          label={t('challenge.invite')}
+          style={styles.inviteButton}
+          onPress={() => navigation.navigate('ChallengeInvite', {challengeId})}
+        />
+      )}
     </Row>
   );
 }
@@ -40,7 +45,7 @@ function ChallengeButtons({challenge: {id: challengeId, progress}}: {challenge: 
 function ChallengeDetail({challenge, onRefresh}: {challenge: JoinedChallenge; onRefresh(): void}) {
   const {t} = useTranslation();
   const {query, refreshList} = useStandings(challenge.id);
-  const ownPlace = t('challenge.ownPlace', {
+  const ownRank = t('challenge.ownRank', {
     rank: challenge.progress.ownRank,
     memberCount: challenge.memberCount,
   });
@@ -56,7 +61,9 @@ function ChallengeDetail({challenge, onRefresh}: {challenge: JoinedChallenge; on
       <ChallengeProgressCard challenge={challenge} />
       <QueryBoundary query={query} skeleton={<ListSkeleton />}>
         {standings => (
-          <Card title={t('challenge.standings')} caption={ownPlace}>
+          <Card
+            title={t('challenge.standings')}
+            caption={challenge.progress.teamTotal > 0 ? ownRank : undefined}>
             <Column role="list" aria-label={t('challenge.standings')}>
               {standings.map(standing => (
                 <StandingRow

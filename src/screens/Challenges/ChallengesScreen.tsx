@@ -23,7 +23,7 @@ function ChallengeSections({challenges}: {challenges: Challenge[]}) {
     challenge.status === 'invited' ? 'invited' : getChallengePhase(challenge, today),
   );
   if (challenges.length === 0) {
-    return <EmptyState icon="flag-checkered" {...t('challenge.empty', {returnObjects: true})} />;
+    return <EmptyState illustration="challenge" {...t('challenge.empty', {returnObjects: true})} />;
   }
   return SECTIONS.filter(section => groups[section]).map(section => (
     <Card key={section} title={t(`challenge.sections.${section}`)}>

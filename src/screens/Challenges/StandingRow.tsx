@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {ActionMenu, type MenuAction} from '../../components/ActionMenu';
 import {AppText} from '../../components/AppText';
@@ -7,13 +7,15 @@ import {PersonAvatar} from '../../components/community/PersonAvatar';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Layout';
 import {ProgressBar} from '../../components/ProgressBar';
+import {Touchable} from '../../components/Touchable';
 import {showErrorToast} from '../../core/toast';
 import type {Challenge, Standing} from '../../domain/challenges';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useConfirmation} from '../../hooks/useConfirmation';
-import {useProfileAction} from '../../hooks/useModerationActions';
+import {useOpenProfile} from '../../hooks/useOpenProfile';
 import {useChallengeChange} from '../../queries/challenges';
 import {removeMember} from '../../services/api/challenges.api';
+import {SIZES} from '../../theme/sizes';
 import {formatChallengeAmount} from '../../utils/challengeText';
 
 interface StandingRowProps {
@@ -53,17 +55,15 @@ export function StandingRow({challenge, standing, maxTotal}: StandingRowProps) {
   const {id: userId, units} = useAthlete();
   const isSelf = standing.id === userId;
   const name = isSelf ? t('challenge.you') : standing.displayName;
-  const amount = formatChallengeAmount(standing.total, challenge.metric, units);
+  const amount = formatChallengeAmount(standing.total, challenge, units);
   const removeAction = useRemoveAction(challenge, standing);
-  const actions = [useProfileAction(standing.id), challenge.isCreator && !isSelf && removeAction];
+  const openProfile = useOpenProfile(standing.id);
   return (
-    <Row style={styles.row}>
-      <Row
-        accessible
-        role="listitem"
+    <Row role="listitem">
+      <Touchable
         aria-label={`${standing.rank}. ${name}, ${amount.text}`}
-        flex={1}
-        gap={10}>
+        onPress={openProfile}
+        style={styles.person}>
         <AppText variant="caption" color="textMuted" style={styles.rank}>
           {standing.rank}
         </AppText>
@@ -88,14 +88,25 @@ export function StandingRow({challenge, standing, maxTotal}: StandingRowProps) {
             color={isSelf ? 'primary' : 'chartMuted'}
           />
         </Column>
-      </Row>
-      <ActionMenu title={name} label={t('feed.actionsFor', {name})} actions={actions} />
+      </Touchable>
+      {challenge.isCreator && (
+        <View style={styles.menu}>
+          {!isSelf && (
+            <ActionMenu
+              title={name}
+              label={t('feed.actionsFor', {name})}
+              actions={[removeAction]}
+            />
+          )}
+        </View>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {marginRight: -12, paddingVertical: 8},
+  person: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 8},
+  menu: {width: SIZES.minTouchTarget, marginRight: -12},
   rank: {minWidth: 12},
   name: {flex: 1},
 });
