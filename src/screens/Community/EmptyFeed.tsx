@@ -16,7 +16,7 @@ export function EmptyFeed() {
   const suggestions = usePeopleList({kind: 'suggestions'}).query.data ?? [];
   return (
     <Column gap={SIZES.cardMargin}>
-      <EmptyState icon="account-group" {...t('feed.empty', {returnObjects: true})}>
+      <EmptyState illustration="people" {...t('feed.empty', {returnObjects: true})}>
         <Button
           label={t('people.find')}
           icon="account-search-outline"

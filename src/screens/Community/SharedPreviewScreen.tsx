@@ -48,7 +48,7 @@ export function SharedPreviewScreen({route, navigation}: RootScreenProps<'Shared
             <SharedWorkoutCard workout={workout} />
           ) : (
             <EmptyState
-              icon="eye-off-outline"
+              illustration="privacy"
               {...t(`sharedPreview.${emptyText}`, {returnObjects: true})}
             />
           )

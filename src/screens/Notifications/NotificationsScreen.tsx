@@ -25,7 +25,9 @@ export function NotificationsScreen({navigation}: RootScreenProps<'Notifications
       layout="rows"
       renderItem={notification => <NotificationRow notification={notification} />}
       emptyState={
-        <EmptyState icon="bell-outline" {...t('notifications.empty', {returnObjects: true})}>
+        <EmptyState
+          illustration="notifications"
+          {...t('notifications.empty', {returnObjects: true})}>
           <Button
             label={t('people.find')}
             variant="secondary"

@@ -37,10 +37,7 @@ export function BlockedPeopleScreen() {
         />
       )}
       emptyState={
-        <EmptyState
-          icon="shield-check-outline"
-          {...t('people.empty.blocked', {returnObjects: true})}
-        />
+        <EmptyState illustration="privacy" {...t('people.empty.blocked', {returnObjects: true})} />
       }
     />
   );

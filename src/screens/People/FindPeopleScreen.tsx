@@ -59,7 +59,7 @@ export function FindPeopleScreen() {
       renderItem={person => <PersonRow person={person} />}
       emptyState={
         <EmptyState
-          icon="account-search-outline"
+          illustration="search"
           {...t(text ? 'people.empty.search' : 'people.empty.suggestions', {returnObjects: true})}
         />
       }

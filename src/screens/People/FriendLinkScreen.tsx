@@ -26,7 +26,7 @@ export function FriendLinkScreen({route, navigation}: RootScreenProps<'FriendLin
         {inviter =>
           !inviter && (
             <MissingContent
-              icon="link-off"
+              illustration="brokenLink"
               {...t('challenge.invalidLink', {returnObjects: true})}
             />
           )

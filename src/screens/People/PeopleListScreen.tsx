@@ -27,7 +27,7 @@ export function PeopleListScreen({route: {params}, navigation}: RootScreenProps<
       )}
       emptyState={
         <EmptyState
-          icon="account-group"
+          illustration="people"
           {...t(`people.empty.${params.kind}`, {returnObjects: true})}>
           <Button
             label={t('people.find')}

@@ -45,7 +45,7 @@ function ProfileWithWorkouts({profile, onRefresh}: {profile: PersonProfile; onRe
       renderItem={workout => <SharedWorkoutCard workout={workout} />}
       emptyState={
         <EmptyState
-          icon="run"
+          illustration="workouts"
           title={t('personProfile.noWorkouts')}
           message={t(isSelf ? 'personProfile.shareHint' : 'personProfile.noWorkoutsHint')}
         />
@@ -68,9 +68,7 @@ export function PersonProfileScreen({route, navigation}: RootScreenProps<'Person
     <Screen title={t('personProfile.title')}>
       <QueryBoundary query={profileQuery} skeleton={<CardSkeleton height={320} />}>
         {() => (
-          <EmptyState
-            icon="account-off-outline"
-            {...t('personProfile.missing', {returnObjects: true})}>
+          <EmptyState illustration="missing" {...t('personProfile.missing', {returnObjects: true})}>
             <Button label={t('common.goBack')} variant="secondary" onPress={navigation.goBack} />
             <Button
               label={t('report.title.person')}

@@ -50,7 +50,7 @@ export function SharedWorkoutScreen({route}: RootScreenProps<'SharedWorkout'>) {
       <QueryBoundary query={workoutQuery} skeleton={<CardSkeleton height={320} />}>
         {() => (
           <MissingContent
-            icon="eye-off-outline"
+            illustration="missing"
             {...t('sharedWorkout.missing', {returnObjects: true})}
           />
         )}
