@@ -42,11 +42,12 @@ test('changes to a plan', async ({page}) => {
   await pressButton(page, 'Ease me back in');
   await findText(page, 'Welcome back').waitFor({state: 'hidden'});
   await openTab(page, 'Plans');
-  await captureScreen(page, 'plans-warning');
+  await captureAtText(page, 'not enough training', 'plans-warning');
   for (const [label, name] of [
     ['Repeat this week', 'repeat'],
     ['Add a tune-up race', 'tune-up'],
     ['Put in my own workout', 'custom'],
+    ['Move the race', 'target-date'],
   ]) {
     await pressButton(page, label);
     await captureScreen(page, `plan-change-${name}`);
@@ -56,7 +57,11 @@ test('changes to a plan', async ({page}) => {
   await chooseTargetDate(page, getFutureDate(5), /^Last day off:/);
   await captureScreen(page, 'plan-change-break');
   await pressButton(page, 'Update my plan');
+  await captureAtText(page, 'Your time off lasts', 'plans-time-off');
   await captureAtText(page, 'Fit it to your life', 'plans-changes');
+  await pressButton(page, /^Change time off/);
+  await captureScreen(page, 'plan-change-break-edit');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Plan calendar');
   await captureScreen(page, 'plan-calendar-break');
 });

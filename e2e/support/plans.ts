@@ -83,7 +83,7 @@ export async function signUpForGoal(page: Page) {
   await page.getByLabel('Name').fill('Ada Runner');
   await page.getByLabel('Birth year').fill('1992');
   await page.getByRole('radio', {name: 'Female'}).click();
-  await page.getByLabel('Weight').fill('60');
+  await page.getByLabel('Weight').fill('60,5');
   await page.getByLabel('Height').fill('170');
   await pressButton(page, 'Continue');
   await findText(page, 'drains the battery heavily').waitFor();

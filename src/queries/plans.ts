@@ -20,8 +20,8 @@ import {enqueueRequest} from './requestQueue';
 import {CURRENT_USER_QUERY_KEY} from './users';
 
 const CURRENT_PLAN_QUERY_KEY = ['plans', 'current'];
-/** The number keeps out a cached catalog of release 1.0.0, which has no race distances. */
-const CATALOG_QUERY_KEY = ['plans', 'catalog', 2];
+/** Increment the number when `CatalogPlan` gains a field, which a cached catalog lacks. */
+const CATALOG_QUERY_KEY = ['plans', 'catalog', 3];
 
 /** The data is null without a plan. A completed plan stays current until the user closes it. */
 export function useCurrentPlanQuery(): UseQueryResult<Plan | null> {

@@ -39,6 +39,11 @@ const EXPECTED_DIRECTIONS: Record<PlanAdjustment['reason'], VolumeDirection[]> =
   interrupted_week: ['same'],
   return_from_break: ['down', 'same'],
 };
+/** The week before these lacks sessions, so a rise over its total is no increase in training. */
+const PARTIAL_BASELINE_REASONS: PlanAdjustment['reason'][] = [
+  'interrupted_week',
+  'return_from_break',
+];
 const MAX_PLANNED_INCREASE_PERCENT = 10;
 
 export function formatPlanTitle(plan: PlanOutline, units: Units): string {
@@ -72,7 +77,10 @@ function getVolumeDirection(adjustment: PlanAdjustment, units: Units): VolumeDir
   if (formatWeekTotal(baseline, units) === formatWeekTotal(adjustment, units)) {
     return 'same';
   }
-  return volumeM > baselineVolumeM ? 'up' : 'down';
+  if (volumeM < baselineVolumeM) {
+    return 'down';
+  }
+  return PARTIAL_BASELINE_REASONS.includes(adjustment.reason) ? 'incomparable' : 'up';
 }
 
 /**

@@ -45,6 +45,14 @@ it.each<[Partial<PlanAdjustment>, string]>([
     {reason: 'return_from_break', baselineVolumeM: 0},
     'You are coming back from a break, so this week is 32 km.',
   ],
+  [
+    {reason: 'return_from_break', baselineVolumeM: 6500, volumeM: 24_500},
+    'You are coming back from a break, so this week is 24.5 km.',
+  ],
+  [
+    {reason: 'interrupted_week', baselineVolumeM: 12_000},
+    'Last week was not a full one, so this week is 32 km.',
+  ],
   [{volumeM: 0}, 'This week has no training runs.'],
 ])('explains the adjustment %j', (overrides, expectedText) => {
   expect(describeAdjustment({...INCREASE, ...overrides}, 'metric')).toBe(expectedText);

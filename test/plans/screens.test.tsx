@@ -96,6 +96,30 @@ it("leaves a skipped session out of the week's total", async () => {
   expect(await screen.findByText(/ · 5 km$/)).toBeOnTheScreen();
 });
 
+describe('during an illness', () => {
+  const breaks = [{reason: 'ill', firstDate: '2026-05-05', lastDate: '2026-05-12'}];
+
+  it('says when the time off ends instead of what the week is for', async () => {
+    await openPlans({breaks, sessions: []});
+
+    expect(await screen.findByText(/^Your time off lasts until 12 May/)).toBeOnTheScreen();
+  });
+
+  it('replaces the break when it is edited', async () => {
+    const phone = await openPlans({breaks, sessions: []});
+    phone.server.setHandler('POST /plans/plan-1/breaks', () => buildPlan());
+
+    await pressControl(/^Change time off/);
+    await pressControl('Injured', 'radio');
+    await pressControl('Update my plan');
+
+    await screen.findByText('Your plan now allows for your time off.');
+    expect(phone.server.listRequests('POST /plans/plan-1/breaks')).toMatchObject([
+      {body: {reason: 'injured', firstDate: '2026-05-05', lastDate: '2026-05-12'}},
+    ]);
+  });
+});
+
 it('does not praise a plan with one of three sessions done', async () => {
   const sessions = (['done', 'missed', 'missed'] as const).map(status => buildSession({status}));
 

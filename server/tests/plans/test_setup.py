@@ -16,6 +16,13 @@ async def test_catalog_lists_the_weeks_of_six_plans(driver):
     }
 
 
+async def test_catalog_gives_a_week_of_run_walks_its_duration(driver):
+    catalog = {plan["id"]: plan for plan in (await driver.client.get("/plans/catalog")).json()}
+
+    assert catalog["first_5k"]["weekDurationsS"][0] == 3_600
+    assert catalog["10k"]["weekDurationsS"][0] is None
+
+
 async def test_free_user_starts_a_fixed_plan(driver):
     await driver.update_user(premium_until=None)
 

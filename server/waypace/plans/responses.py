@@ -15,7 +15,7 @@ from waypace.plans.editing import find_size_range
 from waypace.plans.generator.adaptation import calculate_return_volume, decide_volume
 from waypace.plans.generator.events import PlanEvents
 from waypace.plans.generator.parameters import PlanParameters
-from waypace.plans.generator.sessions import RUN_WALK_METERS_PER_MINUTE, sum_volume_m
+from waypace.plans.generator.sessions import RUN_WALK_METERS_PER_MINUTE
 from waypace.plans.generator.volume import is_run_walk_volume
 from waypace.plans.generator.weeks import generate_weeks
 from waypace.plans.local_time import get_local_date
@@ -29,7 +29,7 @@ from waypace.plans.paces import (
 from waypace.plans.readiness import build_peak_run_warning
 from waypace.plans.rescheduling import can_repeat_week
 from waypace.plans.service import is_adaptive
-from waypace.plans.totals import calculate_adjustment_totals
+from waypace.plans.totals import calculate_adjustment_totals, sum_sessions
 from waypace.plans.weights import list_weight_entries
 from waypace.users.models import User
 
@@ -149,7 +149,7 @@ def build_catalog() -> list[schemas.CatalogPlan]:
     for catalog_id, entry in CATALOG.items():
         # From week 1 on, the volumes do not depend on the start date.
         parameters = entry.build_parameters(date(2024, 1, 1), entry.weekdays, entry.weekdays[-1])
-        weeks = generate_weeks(parameters)[1:]
+        totals = [sum_sessions(week.values()) for week in generate_weeks(parameters)[1:]]
         catalog.append(
             schemas.CatalogPlan(
                 id=catalog_id,
@@ -158,7 +158,8 @@ def build_catalog() -> list[schemas.CatalogPlan]:
                 weekly_distance_m=entry.weekly_distance_m,
                 weekdays=entry.weekdays,
                 long_run_weekday=parameters.long_run_weekday,
-                week_volumes_m=[sum_volume_m(week.values()) for week in weeks],
+                week_volumes_m=[total.volume_m for total in totals],
+                week_durations_s=[total.duration_s for total in totals],
             )
         )
     return catalog

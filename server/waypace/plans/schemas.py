@@ -154,3 +154,4 @@ class CatalogPlan(ApiModel):
     weekdays: list[int]
     long_run_weekday: int
     week_volumes_m: list[int] = Field(description="From week 1.")
+    week_durations_s: list[int | None] = Field(description="Null unless every run is timed.")

@@ -1,8 +1,9 @@
 """A week's total as the app shows it. Every explanation takes its numbers from here."""
 
+from collections.abc import Collection
 from typing import NamedTuple
 
-from waypace.plans.generator.sessions import sum_volume_m
+from waypace.plans.generator.sessions import SessionContent, sum_volume_m
 from waypace.plans.models import Plan
 
 
@@ -12,13 +13,16 @@ class WeekTotal(NamedTuple):
     duration_s: int | None
 
 
-def calculate_week_total(plan: Plan, week_number: int) -> WeekTotal:
-    """A skipped session does not count."""
-    sessions = plan.list_week_sessions(week_number)
-    contents = [session.content for session in sessions if session.status != "skipped"]
+def sum_sessions(contents: Collection[SessionContent]) -> WeekTotal:
     durations_s = [content.target_duration_s or 0 for content in contents if content.volume_m]
     is_timed = bool(durations_s) and all(durations_s)
     return WeekTotal(sum_volume_m(contents), sum(durations_s) if is_timed else None)
+
+
+def calculate_week_total(plan: Plan, week_number: int) -> WeekTotal:
+    """A skipped session does not count."""
+    sessions = plan.list_week_sessions(week_number)
+    return sum_sessions([session.content for session in sessions if session.status != "skipped"])
 
 
 def calculate_adjustment_totals(plan: Plan, week_number: int) -> dict[str, int | None]:

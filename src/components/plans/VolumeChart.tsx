@@ -2,11 +2,13 @@ import {maxBy} from 'lodash';
 import {useTranslation} from 'react-i18next';
 
 import type {WeekTotal} from '../../domain/plans/plan';
+import {METERS_PER_DISTANCE_UNIT} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
+import {formatNumber} from '../../utils/format';
 import {formatWeekTotal} from '../../utils/planText';
-import {type Bar, BarChart} from '../charts/BarChart';
+import {type AxisBar, AxisBarChart} from '../charts/AxisBarChart';
 
-const MAX_LABEL_COUNT = 12;
+const MAX_LABEL_COUNT = 8;
 
 interface VolumeChartProps {
   /** From week 1. */
@@ -21,31 +23,42 @@ function getBarColor(
   weekNumber: number,
   currentWeekNumber = weekNumber,
   missedWeekNumbers: number[] = [],
-): Bar['color'] {
+): AxisBar['color'] {
   if (weekNumber < currentWeekNumber) {
     return missedWeekNumbers.includes(weekNumber) ? 'controlOff' : 'success';
   }
-  return weekNumber === currentWeekNumber ? 'primary' : 'border';
+  return weekNumber === currentWeekNumber ? 'primary' : 'chartMuted';
 }
 
-/** One bar per week, with week numbers below and the total above the biggest. */
+/** One bar per week: in minutes if every week with runs is timed, and otherwise by distance. */
 export function VolumeChart({totals, currentWeekNumber, missedWeekNumbers}: VolumeChartProps) {
   const {t} = useTranslation();
+  const {units} = useAthlete();
   const peakTotal = maxBy(totals, 'volumeM')!;
-  const peak = formatWeekTotal(peakTotal, useAthlete().units);
+  const isTimed = peakTotal.volumeM > 0 && totals.every(total => total.durationS || !total.volumeM);
   const labelInterval = Math.ceil(totals.length / MAX_LABEL_COUNT);
   const bars = totals.map((total, index) => ({
-    value: total.volumeM,
+    value: isTimed ? (total.durationS ?? 0) / 60 : total.volumeM / METERS_PER_DISTANCE_UNIT[units],
     color: getBarColor(index + 1, currentWeekNumber, missedWeekNumbers),
     label: index % labelInterval === 0 ? String(index + 1) : undefined,
-    valueLabel: total === peakTotal ? peak : undefined,
     isCurrent: index + 1 === currentWeekNumber,
+    description: t('plans.volumeChart.week', {
+      weekNumber: index + 1,
+      total: formatWeekTotal(total, units),
+    }),
   }));
+  const caption = t(`plans.volumeChart.${isTimed ? 'minutes' : units}`);
   return (
-    <BarChart
-      accessibilityLabel={t('plans.volumeChart', {weekCount: totals.length, peak})}
+    <AxisBarChart
+      caption={caption}
+      accessibilityLabel={t('plans.volumeChart.label', {
+        caption,
+        weekCount: totals.length,
+        peak: formatWeekTotal(peakTotal, units),
+      })}
       bars={bars}
-      height={48}
+      height={88}
+      formatTick={formatNumber}
     />
   );
 }

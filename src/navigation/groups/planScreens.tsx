@@ -14,7 +14,7 @@ export type PlanParamList = {
   PlanSetup: {catalogPlan: CatalogPlan} | undefined;
   PlanPreview: {request: PlanRequest; preview: PlanPreview};
   PlanCalendar: undefined;
-  /** `date` preselects the day of the user's own workout. */
+  /** `date` preselects the day of the user's own workout, or is the first date of a break to edit. */
   PlanChange: {kind: PlanChangeKind; date?: string};
   Goal: undefined;
   PlanSession: {sessionId: string};

@@ -46,7 +46,7 @@ export function PlanCalendarScreen({navigation}: RootScreenProps<'PlanCalendar'>
         </>
       ) : (
         <EmptyState
-          icon="calendar-blank-outline"
+          illustration="calendar"
           title={t('planCalendar.emptyTitle')}
           message={t('planCalendar.emptyMessage')}>
           <Button label={t('planCatalog.title')} onPress={navigation.goBack} />

@@ -3,13 +3,14 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Screen} from '../../components/Screen';
+import {listDeclaredBreaks} from '../../domain/plans/plan';
 import type {RootScreenProps} from '../../navigation/types';
 import {useActivePlan} from '../../queries/plans';
+import {BreakForm} from './BreakForm';
 import {CustomSessionForm} from './CustomSessionForm';
-import {BreakForm, RepeatForm, TargetDateForm, TuneUpForm} from './scheduleForms';
+import {RepeatForm, TargetDateForm, TuneUpForm} from './scheduleForms';
 
 const FORMS = {
-  break: BreakForm,
   repeat: RepeatForm,
   tuneUp: TuneUpForm,
   targetDate: TargetDateForm,
@@ -23,7 +24,7 @@ export function PlanChangeScreen({route, navigation}: RootScreenProps<'PlanChang
     return (
       <Screen title={t(`planChanges.${kind}.title`)}>
         <EmptyState
-          icon="calendar-blank-outline"
+          illustration="calendar"
           title={t('planCalendar.emptyTitle')}
           message={t('planSession.removedMessage')}>
           <Button label={t('planCatalog.title')} onPress={navigation.goBack} />
@@ -33,6 +34,14 @@ export function PlanChangeScreen({route, navigation}: RootScreenProps<'PlanChang
   }
   if (kind === 'custom') {
     return <CustomSessionForm plan={plan} initialDate={date} />;
+  }
+  if (kind === 'break') {
+    return (
+      <BreakForm
+        plan={plan}
+        editedBreak={listDeclaredBreaks(plan).find(row => row.firstDate === date)}
+      />
+    );
   }
   const ChangeForm = FORMS[kind];
   return <ChangeForm plan={plan} />;

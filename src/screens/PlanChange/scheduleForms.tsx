@@ -7,49 +7,10 @@ import {List, RadioRow} from '../../components/ListRow';
 import {addDays, listWeekDates} from '../../domain/dates';
 import type {Plan} from '../../domain/plans/plan';
 import {useToday} from '../../hooks/useToday';
-import {
-  addBreak,
-  putTuneUp,
-  repeatWeek,
-  updateTargetDate,
-} from '../../services/api/planChanges.api';
-import type {Schemas} from '../../services/api/schemas';
+import {putTuneUp, repeatWeek, updateTargetDate} from '../../services/api/planChanges.api';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {NAMED_RACES} from '../../utils/planText';
 import {ChangeFormScreen} from './ChangeFormScreen';
-
-const BREAK_REASONS = ['ill', 'injured', 'away'] as const;
-const DEFAULT_BREAK_DAY_COUNT = 3;
-
-export function BreakForm({plan}: {plan: Plan}) {
-  const {t} = useTranslation();
-  const today = useToday();
-  const range = {firstDate: plan.startDate, lastDate: addDays(plan.targetDate, -1)};
-  return (
-    <ChangeFormScreen<Schemas['BreakCreate']>
-      kind="break"
-      initialValues={{
-        reason: 'ill',
-        firstDate: today,
-        lastDate: addDays(today, DEFAULT_BREAK_DAY_COUNT - 1),
-      }}
-      sendChange={(api, values) => addBreak(api, {planId: plan.id, ...values})}>
-      {form => (
-        <>
-          <SegmentedField
-            label={t('planChanges.break.reason')}
-            hint={t(`planChanges.break.hints.${form.values.reason}`)}
-            options={BREAK_REASONS.map(value => ({value, label: t(`planBreaks.${value}`)}))}
-            value={form.values.reason}
-            onChange={reason => form.setFieldValue('reason', reason)}
-          />
-          <DayField {...range} form={form} name="firstDate" label={t('planChanges.break.first')} />
-          <DayField {...range} form={form} name="lastDate" label={t('planChanges.break.last')} />
-        </>
-      )}
-    </ChangeFormScreen>
-  );
-}
 
 export function RepeatForm({plan}: {plan: Plan}) {
   const {t} = useTranslation();

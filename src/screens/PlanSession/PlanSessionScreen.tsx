@@ -92,7 +92,7 @@ export function PlanSessionScreen({route, navigation}: RootScreenProps<'PlanSess
   ) : (
     <Screen title={t('tabs.PlansTab')}>
       <EmptyState
-        icon="calendar-remove-outline"
+        illustration="calendar"
         title={t('planSession.removedTitle')}
         message={t('planSession.removedMessage')}>
         <Button label={t('planSession.backToPlan')} onPress={navigation.goBack} />

@@ -159,12 +159,16 @@ export function CatalogGoalCard({
   weeklyDistanceM,
 }: GoalCardProps & {catalogPlan: CatalogPlan}) {
   const {t} = useTranslation();
-  const {id, goalType, weekVolumesM} = catalogPlan;
+  const {id, goalType, weekVolumesM, weekDurationsS} = catalogPlan;
+  const totals = weekVolumesM.map((volumeM, index) => ({
+    volumeM,
+    durationS: weekDurationsS[index]!,
+  }));
   return (
     <Card title={t('planCatalog.weekCount', {weekCount: weekVolumesM.length})}>
       <AppText color="textMuted">{t(`planCatalog.plans.${id}.description`)}</AppText>
       {goalType === 'weight' && <TargetWeightField form={form} />}
-      <VolumeChart totals={weekVolumesM.map(volumeM => ({volumeM, durationS: null}))} />
+      <VolumeChart totals={totals} />
       <PrerequisiteNotice planM={catalogPlan.weeklyDistanceM} currentM={weeklyDistanceM} />
     </Card>
   );

@@ -63,7 +63,7 @@ function RaceDistance({distanceM}: {distanceM: number | null}) {
     return <Icon name="scale-bathroom" size={48} color="white" />;
   }
   return (
-    <AppText variant="headline" color="white" maxFontSizeMultiplier={1.1} style={styles.distance}>
+    <AppText variant="liveMetric" color="white" maxFontSizeMultiplier={1.1} style={styles.distance}>
       {distanceM <= MAX_SHORT_RACE_M
         ? `${distanceM / 1000}K`
         : formatShortDistance(distanceM, units).value}
@@ -116,7 +116,7 @@ export function CatalogCard({plan, isSuggested}: {plan: CatalogPlan; isSuggested
 const styles = StyleSheet.create({
   card: {overflow: 'hidden', borderRadius: SIZES.cardRadius},
   content: {padding: SIZES.cardPadding, paddingTop: 14},
-  distance: {fontSize: 44, lineHeight: 54, letterSpacing: -1.5},
+  distance: {fontSize: 48, lineHeight: 54, letterSpacing: -1},
   badge: {
     overflow: 'hidden',
     marginTop: 2,

@@ -4,6 +4,7 @@ import {useTranslation} from 'react-i18next';
 
 import {IconButton} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {Row} from '../../components/Layout';
 import {List, ListRow} from '../../components/ListRow';
 import {BREAK_ICONS} from '../../components/plans/breakIcons';
 import {showErrorToast} from '../../core/toast';
@@ -24,6 +25,7 @@ const CHANGE_ICONS = {
 
 function BreakRow({plan, planBreak}: {plan: Plan; planBreak: PlanBreak}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const {mutate, isPending} = usePlanMutation(removeBreak);
   const dates = formatDateRange(planBreak, useToday());
@@ -45,12 +47,21 @@ function BreakRow({plan, planBreak}: {plan: Plan; planBreak: PlanBreak}) {
       title={t(`planBreaks.${planBreak.reason}`)}
       subtitle={dates}
       trailing={
-        <IconButton
-          icon="close"
-          label={t('planBreaks.remove', {dates})}
-          isDisabled={isPending}
-          onPress={confirmRemoval}
-        />
+        <Row>
+          <IconButton
+            icon="pencil-outline"
+            label={t('planBreaks.change', {dates})}
+            onPress={() =>
+              navigation.navigate('PlanChange', {kind: 'break', date: planBreak.firstDate})
+            }
+          />
+          <IconButton
+            icon="close"
+            label={t('planBreaks.remove', {dates})}
+            isDisabled={isPending}
+            onPress={confirmRemoval}
+          />
+        </Row>
       }
     />
   );

@@ -1,15 +1,15 @@
-import {useNavigation} from '@react-navigation/native';
 import moment from 'moment';
 import {useTranslation} from 'react-i18next';
 
 import {Notice} from '../../components/Notice';
 import {getAdjustmentIcon} from '../../components/plans/adjustmentIcon';
-import {GoalTimeNotice, WarningNotice} from '../../components/plans/OutlookNotices';
+import {BREAK_ICONS} from '../../components/plans/breakIcons';
 import {VolumeChart} from '../../components/plans/VolumeChart';
 import {RingCard} from '../../components/RingCard';
 import {
   countDoneSessions,
   countWeeks,
+  findBreak,
   getWeekNumber,
   listWeekSessions,
   listWeekTotals,
@@ -18,6 +18,7 @@ import {
 import {useAthlete} from '../../hooks/useAthlete';
 import {usePremium} from '../../hooks/usePremium';
 import {useToday} from '../../hooks/useToday';
+import {DATE_FORMATS} from '../../utils/dateFormats';
 import {describeAdjustment} from '../../utils/planText';
 
 /** The weeks in which under half of the sessions are done. */
@@ -46,6 +47,11 @@ function WeekNotice({plan, today}: {plan: Plan; today: string}) {
       />
     );
   }
+  const planBreak = findBreak(plan, today);
+  if (planBreak) {
+    const date = moment(planBreak.lastDate).format(DATE_FORMATS.dayAndMonth);
+    return <Notice icon={BREAK_ICONS[planBreak.reason]} message={t('plans.breakNote', {date})} />;
+  }
   if (adjustment) {
     return (
       <Notice
@@ -67,7 +73,6 @@ function WeekNotice({plan, today}: {plan: Plan; today: string}) {
 
 export function PlanProgressCard({plan}: {plan: Plan}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const today = useToday();
   const weekCount = countWeeks(plan);
   const isLeadIn = today < plan.weeks[1]!.startDate;
@@ -89,18 +94,6 @@ export function PlanProgressCard({plan}: {plan: Plan}) {
         missedWeekNumbers={listMissedWeekNumbers(plan)}
       />
       <WeekNotice plan={plan} today={today} />
-      <WarningNotice
-        plan={plan}
-        action={
-          plan.warning?.alternatives.some(({targetDate}) => targetDate !== plan.targetDate)
-            ? {
-                label: t('planChanges.targetDate.title'),
-                onPress: () => navigation.navigate('PlanChange', {kind: 'targetDate'}),
-              }
-            : undefined
-        }
-      />
-      <GoalTimeNotice plan={plan} />
     </RingCard>
   );
 }

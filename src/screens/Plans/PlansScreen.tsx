@@ -17,6 +17,7 @@ import {PlanChangesCard} from './PlanChangesCard';
 import {PlanCompletion} from './PlanCompletion';
 import {PlanProgressCard} from './PlanProgressCard';
 import {PlanSettingsCard} from './PlanSettingsCard';
+import {RaceOutlookCard} from './RaceOutlookCard';
 import {WeekSessionsCard} from './WeekSessionsCard';
 import {WeightCard} from './WeightCard';
 
@@ -31,6 +32,7 @@ function CurrentPlan({plan}: {plan: Plan}) {
       <PlanProgressCard plan={plan} />
       <ReturnOfferCard plan={plan} />
       <WeekSessionsCard plan={plan} />
+      <RaceOutlookCard plan={plan} />
       {plan.goalType === 'weight' && <WeightCard plan={plan} />}
       <CalorieTargetCard
         action={{

@@ -1,4 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
+import {sortBy} from 'lodash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -93,27 +94,32 @@ export function WeekSessionsCard({plan}: {plan: Plan}) {
   const breaks = listDeclaredBreaks(plan).filter(
     ({firstDate, lastDate}) => firstDate <= addDays(startDate, 6) && lastDate >= startDate,
   );
+  const breakRows = breaks.map(planBreak => ({
+    date: planBreak.firstDate,
+    element: (
+      <ListRow
+        key={planBreak.firstDate}
+        icon={BREAK_ICONS[planBreak.reason]}
+        title={t(`planBreaks.${planBreak.reason}`)}
+        subtitle={formatDateRange(planBreak, today)}
+      />
+    ),
+  }));
+  const sessionRows = listWeekSessions(plan, weekNumber).map(session => ({
+    date: session.date,
+    element: (
+      <WeekSessionRow
+        key={session.id}
+        plan={plan}
+        session={session}
+        workout={workouts?.find(workout => workout.id === session.workoutId)}
+      />
+    ),
+  }));
   return (
     <Card>
       <WeekPager plan={plan} weekNumber={weekNumber} onChange={setWeekNumber} />
-      <List>
-        {breaks.map(planBreak => (
-          <ListRow
-            key={planBreak.firstDate}
-            icon={BREAK_ICONS[planBreak.reason]}
-            title={t(`planBreaks.${planBreak.reason}`)}
-            subtitle={formatDateRange(planBreak, today)}
-          />
-        ))}
-        {listWeekSessions(plan, weekNumber).map(session => (
-          <WeekSessionRow
-            key={session.id}
-            plan={plan}
-            session={session}
-            workout={workouts?.find(workout => workout.id === session.workoutId)}
-          />
-        ))}
-      </List>
+      <List>{sortBy([...sessionRows, ...breakRows], 'date').map(row => row.element)}</List>
     </Card>
   );
 }
