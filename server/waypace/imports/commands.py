@@ -4,16 +4,16 @@ from typing import Annotated
 
 import typer
 
-from waypace.imports.errors import FileRefusedError
-from waypace.imports.inspection import inspect_workout, iterate_file_items
-from waypace.imports.schemas import OfferedRoute
-
 app = typer.Typer()
 
 
 @app.command("inspect-file")
 def inspect_file(file: Annotated[Path, typer.Argument(exists=True, dir_okay=False)]) -> None:
     """Print the workouts of a FIT, GPX, TCX, gzip or zip FILE as JSON. Needs no database."""
+    from waypace.imports.errors import FileRefusedError
+    from waypace.imports.inspection import inspect_workout, iterate_file_items
+    from waypace.imports.schemas import OfferedRoute
+
     workouts = []
     for name, item in iterate_file_items(file):
         if isinstance(item, FileRefusedError):
