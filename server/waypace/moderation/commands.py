@@ -5,17 +5,17 @@ from uuid import UUID
 import typer
 from sqlalchemy.exc import NoResultFound
 
-from waypace.account.service import mark_account_deleted
 from waypace.auth.service import find_active_user
 from waypace.community.models import ContentKind
 from waypace.kit.database import open_transaction
 from waypace.kit.settings import DatabaseSettings
-from waypace.moderation.service import remove_content
 
 app = typer.Typer()
 
 
 async def _commit_removal(content_kind: ContentKind, content_id: UUID) -> None:
+    from waypace.moderation.service import remove_content
+
     async with open_transaction(DatabaseSettings().database_url) as db_session:
         await remove_content(db_session, content_kind, content_id, now=datetime.now(UTC))
 
@@ -31,6 +31,8 @@ def run_remove_content(content_kind: ContentKind, content_id: UUID) -> None:
 
 
 async def _commit_account_deletion(email: str) -> None:
+    from waypace.account.service import mark_account_deleted
+
     async with open_transaction(DatabaseSettings().database_url) as db_session:
         user = await find_active_user(db_session, email.strip().lower())
         if user is None:
