@@ -1,3 +1,5 @@
+from io import BytesIO
+
 import pytest
 from PIL import ExifTags, Image
 
@@ -43,6 +45,15 @@ async def test_another_format_becomes_a_jpeg(client, image_format, mode):
     photo_id = await upload_photo(client, content=build_image((40, 20), image_format, mode))
 
     assert (await download_image(client, photo_id)).format == "JPEG"
+
+
+async def test_transparency_becomes_white(client):
+    stream = BytesIO()
+    Image.new("RGBA", (40, 20), (0, 0, 0, 0)).save(stream, "PNG")
+
+    photo_id = await upload_photo(client, content=stream.getvalue())
+
+    assert (await download_image(client, photo_id)).getpixel((0, 0)) == (255, 255, 255)
 
 
 @pytest.mark.parametrize(

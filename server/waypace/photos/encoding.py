@@ -14,15 +14,15 @@ JPEG_QUALITY = 82
 
 
 def encode_photo(content: bytes) -> dict[PhotoSize, bytes]:
-    image = _decode_image(content)
+    source = _decode_image(content)
+    # A new image has none of the source's `info`, part of which `save` would write.
+    image = Image.new("RGB", source.size, "white")
+    image.paste(source, mask=source if source.mode == "RGBA" else None)
     jpegs_by_size: dict[PhotoSize, bytes] = {}
     for size, max_side_px in MAX_SIDES_PX.items():
         image.thumbnail((max_side_px, max_side_px))
-        # A new image has none of the source's `info`, part of which `save` would write.
-        opaque_image = Image.new("RGB", image.size, "white")
-        opaque_image.paste(image, mask=image)
         stream = BytesIO()
-        opaque_image.save(stream, "JPEG", quality=JPEG_QUALITY)
+        image.save(stream, "JPEG", quality=JPEG_QUALITY)
         jpegs_by_size[size] = stream.getvalue()
     return jpegs_by_size
 
@@ -36,7 +36,8 @@ def _decode_image(content: bytes) -> Image.Image:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise too_large_error
             image.thumbnail((MAX_SIDES_PX["full"], MAX_SIDES_PX["full"]))
-            return ImageOps.exif_transpose(image).convert("RGBA")
+            mode = "RGBA" if image.has_transparency_data else "RGB"
+            return ImageOps.exif_transpose(image).convert(mode)
     except Image.DecompressionBombError as error:
         raise too_large_error from error
     # Pillow reports damaged data with each of these.
