@@ -102,7 +102,7 @@ test('catalog', async ({page}) => {
   await pressButton(page, /^First 5K/);
   await captureScreen(page, 'plan-setup-catalog');
   await pressButton(page, 'Preview plan');
-  await captureAtText(page, 'Biggest week', 'plan-preview');
+  await captureAtText(page, 'Peak week', 'plan-preview');
 });
 
 test('personalized setup', async ({page}) => {

@@ -57,7 +57,7 @@ export function VolumeChart({totals, currentWeekNumber, missedWeekNumbers}: Volu
         peak: formatWeekTotal(peakTotal, units),
       })}
       bars={bars}
-      height={88}
+      height={100}
       formatTick={formatNumber}
     />
   );
