@@ -33,6 +33,14 @@ async def test_a_race_measured_at_4_98_km_counts_as_a_5k(client, short_parkrun):
     assert (await get_record_durations_s(client))["5k"] == 1_251
 
 
+async def test_the_longest_run_is_no_shorter_than_its_official_distance(client, short_parkrun):
+    await edit_race(client, short_parkrun, PARKRUN)
+
+    longest_run = (await client.get("/records")).json()["records"][-1]
+
+    assert (longest_run["kind"], longest_run["distanceM"]) == ("longest", 5_000)
+
+
 async def test_removing_the_race_mark_removes_its_record(client, short_parkrun):
     await edit_race(client, short_parkrun, PARKRUN)
 

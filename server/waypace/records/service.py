@@ -13,6 +13,7 @@ from sqlalchemy.sql.selectable import TableValuedAlias
 from waypace.activities.catalog import RUN_ACTIVITY_TYPE_IDS
 from waypace.records.models import RACE_DISTANCES_M, RUNNING_DISTANCE_M, BestEffort
 from waypace.records.schemas import PersonalRecord, RecordKind, YearBest
+from waypace.tracks.running_speed import is_too_fast_for_running
 from waypace.users.models import User
 from waypace.workouts.models import Workout
 
@@ -65,6 +66,15 @@ def _select_records(user_ids: Collection[UUID]) -> Subquery:
     ).subquery()
 
 
+def _get_run_distance_m(workout: Workout) -> float:
+    """A race is at least as long as its official distance, whatever GPS measured."""
+    measured_m = (workout.distance_m or 0) - workout.non_running_distance_m
+    race = workout.race
+    if race is None or is_too_fast_for_running(race.distance_m, race.duration_s):
+        return measured_m
+    return max(measured_m, race.distance_m)
+
+
 async def list_personal_records(db_session: AsyncSession, user_id: UUID) -> list[PersonalRecord]:
     """From the shortest race distance to the longest, then the longest run."""
     record_rows = _select_records([user_id])
@@ -85,9 +95,7 @@ async def list_personal_records(db_session: AsyncSession, user_id: UUID) -> list
     records = [
         PersonalRecord(
             kind=kind,
-            distance_m=RACE_DISTANCES_M.get(
-                kind, (workout.distance_m or 0) - workout.non_running_distance_m
-            ),
+            distance_m=RACE_DISTANCES_M.get(kind) or _get_run_distance_m(workout),
             duration_s=duration_s,
             workout_id=workout.id,
             workout_title=workout.title,
