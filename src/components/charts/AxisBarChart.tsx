@@ -5,14 +5,12 @@ import {G, Rect} from 'react-native-svg';
 
 import type {ColorName} from '../../theme/colors';
 import {useTheme} from '../../theme/useTheme';
-import {CHART_MARGIN, ChartFrame, type ChartProps, Y_TICK_COUNT} from './ChartFrame';
+import {CHART_MARGIN, ChartFrame, type ChartProps} from './ChartFrame';
 
 const BAR_WIDTH_FRACTION = 0.68;
 const MAX_BAR_WIDTH = 26;
 const BAR_RADIUS = 5;
 const MIN_BAR_HEIGHT = 3;
-/** Keeps the ticks whole numbers. */
-const MIN_AXIS_MAXIMUM = 3;
 
 export interface AxisBar {
   /** In display units, so that ticks fall on round numbers. */
@@ -28,13 +26,24 @@ export interface AxisBar {
   band?: {min: number; max: number};
 }
 
+interface AxisBarChartProps extends ChartProps {
+  bars: AxisBar[];
+  /** The axis reaches at least this value. The default keeps its ticks whole numbers. */
+  minAxisMaximum?: number;
+}
+
 /** Bars with a value axis. A tap shows a bar's value. */
-export function AxisBarChart({bars, height = 124, ...chartProps}: ChartProps & {bars: AxisBar[]}) {
+export function AxisBarChart({
+  bars,
+  height = 124,
+  minAxisMaximum = 3,
+  ...chartProps
+}: AxisBarChartProps) {
   const {colors} = useTheme();
   const [selectedIndex, setSelectedIndex] = useState(-1);
-  const maxValue = max(bars.flatMap(bar => [bar.value, bar.band?.max ?? 0, MIN_AXIS_MAXIMUM]))!;
+  const maxValue = max(bars.flatMap(bar => [bar.value, bar.band?.max ?? 0, minAxisMaximum]))!;
   const baseline = height - CHART_MARGIN.bottom;
-  const yScale = scaleLinear([0, maxValue], [baseline, CHART_MARGIN.top]).nice(Y_TICK_COUNT);
+  const yScale = scaleLinear([0, maxValue], [baseline, CHART_MARGIN.top]);
   return (
     <ChartFrame
       {...chartProps}

@@ -6,20 +6,13 @@ import Svg, {G, Line, Text} from 'react-native-svg';
 import {FONTS} from '../../theme/typography';
 import {useTheme} from '../../theme/useTheme';
 import {Column} from '../Layout';
+import {type AxisLabel, estimateLabelWidth, layOutLabels} from './axisLabels';
 import {ChartCaption} from './ChartCaption';
 import {useCursorGesture} from './useCursorGesture';
 
-export const CHART_MARGIN = {top: 10, right: 6, bottom: 22, left: 40};
-export const Y_TICK_COUNT = 3;
-/** A label nearer than this to an edge is aligned with it, so that it is not cut. */
-const EDGE_LABEL_WIDTH = 26;
-
-export interface AxisLabel {
-  /** From 0 at the left of the plot to 1 at its right. */
-  position: number;
-  text: string;
-  isStrong?: boolean;
-}
+export const CHART_MARGIN = {top: 10, right: 6, bottom: 22};
+const MIN_THREE_TICK_HEIGHT = 110;
+const TICK_GAP = 6;
 
 export interface ChartProps {
   /** Says in words what the chart shows. */
@@ -40,6 +33,10 @@ interface ChartFrameProps extends ChartProps {
   children(getX: (position: number) => number): ReactNode;
 }
 
+export function getTickCount(height: number): number {
+  return height < MIN_THREE_TICK_HEIGHT ? 2 : 3;
+}
+
 /** The axes, the tap gesture and the caption that charts over time share. */
 export function ChartFrame({
   caption,
@@ -54,9 +51,11 @@ export function ChartFrame({
 }: ChartFrameProps) {
   const {colors} = useTheme();
   const [width, setWidth] = useState(0);
-  const plotWidth = width - CHART_MARGIN.left - CHART_MARGIN.right;
-  const getX = (position: number): number => CHART_MARGIN.left + position * plotWidth;
-  const cursorHandlers = useCursorGesture(x => onSelect((x - CHART_MARGIN.left) / plotWidth));
+  const ticks = yScale.ticks(getTickCount(height));
+  const left = Math.max(...ticks.map(tick => estimateLabelWidth(formatTick(tick)))) + 2 * TICK_GAP;
+  const plotWidth = width - left - CHART_MARGIN.right;
+  const getX = (position: number): number => left + position * plotWidth;
+  const cursorHandlers = useCursorGesture(x => onSelect((x - left) / plotWidth));
   const labelProps = {fill: colors.textMuted, fontFamily: FONTS.regular, fontSize: 11};
   return (
     <Column gap={2}>
@@ -69,29 +68,26 @@ export function ChartFrame({
         style={[styles.chart, {height}]}>
         {width > 0 && (
           <Svg width={width} height={height}>
-            {yScale.ticks(Y_TICK_COUNT).map(tick => (
+            {ticks.map(tick => (
               <G key={tick} y={yScale(tick)}>
-                <Line x1={CHART_MARGIN.left} x2={width} stroke={colors.border} />
-                <Text {...labelProps} x={CHART_MARGIN.left - 6} y={4} textAnchor="end">
+                <Line x1={left} x2={width} stroke={colors.border} />
+                <Text {...labelProps} x={left - TICK_GAP} y={4} textAnchor="end">
                   {formatTick(tick)}
                 </Text>
               </G>
             ))}
             {children(getX)}
-            {xLabels.map(({position, text, isStrong}) => {
-              const isAtEdge = text.length > 3 && getX(position) > width - EDGE_LABEL_WIDTH;
-              return (
-                <Text
-                  {...labelProps}
-                  {...(isStrong && {fill: colors.text, fontFamily: FONTS.semiBold})}
-                  key={position}
-                  x={isAtEdge ? width : getX(position)}
-                  y={height - 4}
-                  textAnchor={isAtEdge ? 'end' : 'middle'}>
-                  {text}
-                </Text>
-              );
-            })}
+            {layOutLabels(xLabels, getX, width).map(({position, centerX, text, isStrong}) => (
+              <Text
+                {...labelProps}
+                {...(isStrong && {fill: colors.text, fontFamily: FONTS.semiBold})}
+                key={position}
+                x={centerX}
+                y={height - 4}
+                textAnchor="middle">
+                {text}
+              </Text>
+            ))}
           </Svg>
         )}
       </View>

@@ -6,13 +6,8 @@ import {useState} from 'react';
 import {Circle, Line, Path} from 'react-native-svg';
 
 import {useTheme} from '../../theme/useTheme';
-import {
-  type AxisLabel,
-  CHART_MARGIN,
-  ChartFrame,
-  type ChartProps,
-  Y_TICK_COUNT,
-} from './ChartFrame';
+import type {AxisLabel} from './axisLabels';
+import {CHART_MARGIN, ChartFrame, type ChartProps, getTickCount} from './ChartFrame';
 
 /** Evenly spaced, in display units. Null is a gap. */
 type Values = (number | null)[];
@@ -51,7 +46,7 @@ export function TrendChart({
   const domain = [minY, Math.max(maxValue, minY + minYSpan)];
   const baseline = height - CHART_MARGIN.bottom;
   const yRange = isInverted ? [CHART_MARGIN.top, baseline] : [baseline, CHART_MARGIN.top];
-  const yScale = scaleLinear(domain, yRange).nice(Y_TICK_COUNT);
+  const yScale = scaleLinear(domain, yRange).nice(getTickCount(height));
 
   return (
     <ChartFrame

@@ -2,7 +2,7 @@ import {uniq, uniqBy} from 'lodash';
 import moment from 'moment';
 
 import {DATE_FORMATS} from '../../utils/dateFormats';
-import type {AxisLabel} from './ChartFrame';
+import type {AxisLabel} from './axisLabels';
 
 const MIN_MONTH_LABEL_DAYS = 120;
 
@@ -16,6 +16,5 @@ export function buildDateLabels(dates: string[], today: string): AxisLabel[] {
     position: index / Math.max(lastIndex, 1),
     text: moment(dates[index]).format(isLong ? DATE_FORMATS.shortMonthAndYear : shortFormat),
   }));
-  // Three full dates do not fit a small phone.
-  return uniqBy(isLong || isThisYear ? labels : [labels[0]!, labels.at(-1)!], 'text');
+  return uniqBy(labels, 'text');
 }

@@ -16,7 +16,6 @@ import {DATE_FORMATS, formatDateRange} from '../../utils/dateFormats';
 import {formatDistance, formatHoursAndMinutes, formatNumber} from '../../utils/format';
 
 const WEEK_DAY_COUNT = 7;
-const LABEL_COUNT = 3;
 const BUCKET_FORMATS = {month: DATE_FORMATS.shortMonthAndYear, year: 'YYYY'};
 
 function formatAxisLabel(
@@ -29,14 +28,13 @@ function formatAxisLabel(
   if (unit === 'day' && buckets.length <= WEEK_DAY_COUNT) {
     return date.format(DATE_FORMATS.shortWeekday);
   }
-  const step = Math.ceil(buckets.length / LABEL_COUNT);
-  if (index % step !== Math.floor((step - 1) / 2)) {
+  const lastIndex = buckets.length - 1;
+  if (![0, Math.floor(lastIndex / 2), lastIndex].includes(index)) {
     return '';
   }
   if (unit === 'day' || unit === 'week') {
-    return date.format(
-      date.isSame(today, 'year') ? DATE_FORMATS.dayAndMonth : DATE_FORMATS.fullDate,
-    );
+    const isThisYear = moment(buckets[0]!.firstDate).isSame(today, 'year');
+    return date.format(isThisYear ? DATE_FORMATS.dayAndMonth : DATE_FORMATS.fullDate);
   }
   return date.format(BUCKET_FORMATS[unit]);
 }
