@@ -51,18 +51,21 @@ const DRAWINGS = {
   offline: CloudDrawing,
   error: ConeDrawing,
 };
+const WIDTH = 220;
+const HEIGHT = 120;
 const BACKDROP_PATH = 'M8 68C4 30 48 2 112 2s102 22 100 58-44 58-104 58S11 100 8 68z';
 
 export type IllustrationName = keyof typeof DRAWINGS;
 
-export function Illustration({name}: {name: IllustrationName}) {
+export function Illustration({name, width}: {name: IllustrationName; width?: number}) {
   const {colors} = useTheme();
   // On a small phone the full size would push the action out of view.
-  const scale = useIsShortWindow() ? 0.6 : 1;
+  const defaultScale = useIsShortWindow() ? 0.6 : 1;
+  const scale = width ? width / WIDTH : defaultScale;
   const Drawing = DRAWINGS[name];
   return (
     <View aria-hidden style={styles.illustration}>
-      <Svg width={220 * scale} height={120 * scale} viewBox="0 0 220 120">
+      <Svg width={WIDTH * scale} height={HEIGHT * scale} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Path d={BACKDROP_PATH} fill={colors.primaryTint} />
         <G
           transform="translate(11 6) scale(0.9)"

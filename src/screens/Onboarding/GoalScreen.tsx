@@ -2,18 +2,20 @@ import {useTranslation} from 'react-i18next';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {List, ListRow} from '../../components/ListRow';
+import {Row} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
 import {usePreferences} from '../../hooks/usePreferences';
 import type {RootScreenProps} from '../../navigation/types';
 import {usePlanCatalogQuery} from '../../queries/plans';
+import {SIZES} from '../../theme/sizes';
+import {GoalTile} from './GoalTile';
 
 const GOALS = [
-  {name: 'startRunning', icon: 'shoe-sneaker', catalogId: 'first_5k', tab: 'PlansTab'},
-  {name: 'race', icon: 'flag-checkered', catalogId: null, tab: 'PlansTab'},
-  {name: 'loseWeight', icon: 'scale-bathroom', catalogId: 'get_active', tab: 'PlansTab'},
-  {name: 'track', icon: 'map-marker-path', catalogId: null, tab: 'HomeTab'},
+  {name: 'startRunning', illustration: 'workouts', catalogId: 'first_5k', tab: 'PlansTab'},
+  {name: 'race', illustration: 'records', catalogId: null, tab: 'PlansTab'},
+  {name: 'loseWeight', illustration: 'nutrition', catalogId: 'get_active', tab: 'PlansTab'},
+  {name: 'track', illustration: 'map', catalogId: null, tab: 'HomeTab'},
 ] as const;
 
 /** The last step of a new account's onboarding. */
@@ -44,18 +46,18 @@ export function GoalScreen({navigation}: RootScreenProps<'Goal'>) {
     <Screen kind="plain" title={t('onboardingGoal.title')}>
       <Card title={t('onboardingGoal.question')}>
         <AppText color="textMuted">{t('onboardingGoal.message')}</AppText>
-        <List>
-          {GOALS.map(goal => (
-            <ListRow
-              key={goal.name}
-              icon={goal.icon}
-              title={t(`onboardingGoal.${goal.name}.title`)}
-              subtitle={t(`onboardingGoal.${goal.name}.hint`)}
-              onPress={() => chooseGoal(goal)}
-            />
-          ))}
-        </List>
       </Card>
+      <Row isWrapping gap={SIZES.cardMargin} align="stretch">
+        {GOALS.map(goal => (
+          <GoalTile
+            key={goal.name}
+            illustration={goal.illustration}
+            title={t(`onboardingGoal.${goal.name}.title`)}
+            hint={t(`onboardingGoal.${goal.name}.hint`)}
+            onPress={() => chooseGoal(goal)}
+          />
+        ))}
+      </Row>
     </Screen>
   );
 }

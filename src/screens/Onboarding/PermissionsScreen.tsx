@@ -56,7 +56,7 @@ function PermissionRow({
   );
 }
 
-/** The last step of onboarding. Settings opens it again later. */
+/** A step of onboarding. Settings opens it again later. */
 export function PermissionsScreen() {
   const {t} = useTranslation();
   const [{hasSeenPermissions}, updatePreferences] = usePreferences();

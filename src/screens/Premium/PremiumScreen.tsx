@@ -50,7 +50,7 @@ export function PremiumScreen({route, navigation}: RootScreenProps<'Premium'>) {
         <Tag label={t('premium.name')} icon="crown" tone="warning" />
       </Row>
       <ScrollView bounces={false} contentContainerStyle={styles.content}>
-        <Column gap={12} justify="center" style={styles.introduction}>
+        <Column gap={isShortWindow ? 12 : 24} justify="center" style={styles.introduction}>
           <Gradient
             colors={[BRAND_COLORS.ink, BRAND_COLORS.navy, BRAND_COLORS.blue]}
             locations={[0, 0.42, 1]}
