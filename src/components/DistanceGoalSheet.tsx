@@ -26,14 +26,18 @@ function DistanceGoalForm({period, onClose}: DistanceGoalSheetProps) {
   const updateUser = useUpdateUser();
   const metersPerUnit = METERS_PER_DISTANCE_UNIT[athlete.units];
   const goalM = athlete[GOAL_FIELDS[period]];
+  const initialText = formatNumberInput(goalM ? goalM / metersPerUnit : null, 1);
   const form = useForm({
-    initialValues: {distance: formatNumberInput(goalM ? goalM / metersPerUnit : null, 1)},
+    initialValues: {distance: initialText},
     validationSchema: object({
       distance: buildNumberSchema({min: 1, max: MAX_DISTANCES[period], isOptional: true}),
     }),
     onSubmit: values => {
       const distance = parseOptionalNumber(values.distance);
-      updateUser({[GOAL_FIELDS[period]]: distance && distance * metersPerUnit});
+      // The initial text is rounded, so saving it would change the goal.
+      if (values.distance !== initialText) {
+        updateUser({[GOAL_FIELDS[period]]: distance && distance * metersPerUnit});
+      }
       onClose();
     },
   });

@@ -107,3 +107,30 @@ it('draws a run on the map before it has synced', async () => {
 
   expect((await screen.findByTestId('map')).props.polylines).toHaveLength(1);
 });
+
+it.each([
+  [{}, 'First 5K: Earned'],
+  [{isExcludedFromRecords: true}, 'First 5K: 0%'],
+])('judges the trophy of an offline 5K with %j as "%s"', async (fields, expectedLabel) => {
+  const phone = await startPhone();
+  phone.adapters.networkStatus.setOnline(false);
+  await phone.createWorkout({distanceM: 5000, ...fields});
+  await openProgress(phone);
+
+  await pressControl('See all trophies');
+
+  expect(await screen.findByLabelText(expectedLabel)).toBeVisible();
+});
+
+it('keeps a goal in kilometres that is saved unchanged in miles', async () => {
+  const phone = await startPhone({athlete: {units: 'imperial', weeklyGoalM: 20_000}});
+  const updateUser = jest.fn();
+  phone.server.setHandler('PUT /me', updateUser);
+  await renderApp(phone);
+  updateUser.mockClear();
+
+  await pressControl(/of 12.4 mi/);
+  await pressControl('Save');
+
+  expect(updateUser).not.toHaveBeenCalled();
+});

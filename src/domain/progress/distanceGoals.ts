@@ -8,12 +8,15 @@ export const GOAL_FIELDS = {
   year: 'yearlyGoalM',
 } as const;
 
+/** A smaller gap would read as 0 km or 0 mi. */
+const MIN_GAP_M = 100;
+
 export type GoalPeriod = keyof typeof GOAL_FIELDS;
 
 export interface GoalProgress {
   doneM: number;
-  status: 'reached' | 'ahead' | 'onTrack' | 'behind';
-  /** How far ahead or behind. */
+  status: 'reached' | 'ahead' | 'onTrack' | 'behind' | 'remaining';
+  /** How far ahead or behind, or what remains. */
   gapM: number;
 }
 
@@ -36,9 +39,15 @@ export function assessGoal(
   if (doneM >= goalM) {
     return {doneM, status: 'reached', gapM: 0};
   }
-  if (doneM < dueM) {
+  // A week has too few runs for a daily share to mean anything.
+  if (period === 'week') {
+    return {doneM, status: 'remaining', gapM: Math.max(goalM - doneM, MIN_GAP_M)};
+  }
+  if (dueM - doneM >= MIN_GAP_M) {
     return {doneM, status: 'behind', gapM: dueM - doneM};
   }
-  const aheadM = Math.max(doneM - dueM - dailyM, 0);
-  return {doneM, status: aheadM > 0 ? 'ahead' : 'onTrack', gapM: aheadM};
+  const aheadM = doneM - dueM - dailyM;
+  return aheadM >= MIN_GAP_M
+    ? {doneM, status: 'ahead', gapM: aheadM}
+    : {doneM, status: 'onTrack', gapM: 0};
 }

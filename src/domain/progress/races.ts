@@ -22,3 +22,15 @@ export function findStandardRace(
 ): StandardRace | undefined {
   return STANDARD_RACES.find(race => Math.abs(distanceM / race.distanceM - 1) <= tolerance);
 }
+
+/** A 10 km run opens the half marathon, and a half marathon the marathon. */
+const MAX_RACE_TO_RUN_RATIO = 2.2;
+
+/** The 5K, and the races that are at most about twice as far as `longestRunM`. */
+export function selectReachableRaces<Race extends {distanceM: number}>(
+  races: Race[],
+  longestRunM: number,
+): Race[] {
+  const maxDistanceM = Math.max(STANDARD_RACES[0].distanceM, longestRunM * MAX_RACE_TO_RUN_RATIO);
+  return races.filter(({distanceM}) => distanceM <= maxDistanceM);
+}

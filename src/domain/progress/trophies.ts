@@ -1,8 +1,5 @@
-import {max} from 'lodash';
-
-import type {Schemas} from '../../services/api/schemas';
 import {METERS_PER_DISTANCE_UNIT, type Units} from '../units';
-import {STANDARD_RACES, type StandardRace} from './races';
+import {findStandardRace, STANDARD_RACES, type StandardRace} from './races';
 
 const TOTAL_DISTANCES = [100, 500, 1000, 5000];
 const STREAK_WEEK_COUNTS = [4, 12, 26, 52];
@@ -15,6 +12,8 @@ export interface RunTotals {
   runCount: number;
   distanceM: number;
   elevGainM: number;
+  /** The longest run that the server has not judged yet, or 0. */
+  longestUnsyncedM: number;
 }
 
 /** Earned once `value` reaches `target`. Both are metres, weeks or runs. */
@@ -32,16 +31,17 @@ export function isEarned({value, target}: Trophy): boolean {
 export function listTrophies(
   totals: RunTotals,
   longestStreakCount: number,
-  records: Pick<Schemas['PersonalRecord'], 'distanceM'>[],
+  longestRunM: number,
   units: Units,
 ): Trophy[] {
-  const longestRunM = max(records.map(record => record.distanceM)) ?? 0;
+  // 3.1 miles is a 5K, and 26.2 miles a marathon.
+  const countedRunM = Math.max(longestRunM, findStandardRace(longestRunM)?.distanceM ?? 0);
   return [
     {kind: 'firstRun', value: totals.runCount, target: 1},
     ...STANDARD_RACES.map(({kind, distanceM}): Trophy => ({
       kind: 'runDistance',
       race: kind,
-      value: longestRunM,
+      value: countedRunM,
       target: distanceM,
     })),
     ...STREAK_WEEK_COUNTS.map((target): Trophy => ({

@@ -9,12 +9,14 @@ import {Column} from '../../components/Layout';
 import {ChartHeading} from '../../components/progress/ChartHeading';
 import {PredictionTiles} from '../../components/progress/PredictionTiles';
 import {StatTiles} from '../../components/StatTiles';
+import {selectReachableRaces} from '../../domain/progress/races';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
 import type {FitnessProgress} from '../../services/api/progress.api';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatNumber, formatPace} from '../../utils/format';
 import {getFitnessVerdict} from '../../utils/progressText';
+import {useLongestRunM} from './useLongestRunM';
 import {useTrendPeriod} from './useTrendPeriod';
 
 const MIN_SCORE_SPAN = 6;
@@ -46,7 +48,8 @@ function FitnessContent({fitness}: {fitness: FitnessProgress}) {
     fitness,
     t('fitness.period'),
   );
-  const {isLowerBound, predictions, speeds} = fitness;
+  const {isLowerBound, speeds} = fitness;
+  const predictions = selectReachableRaces(fitness.predictions, useLongestRunM());
   const verdict = getFitnessVerdict(fitness, trend);
   const formatDate = (date?: string): string => moment(date).format(DATE_FORMATS.fullDate);
   const dates = weeks.map(week => week.date);
@@ -81,7 +84,7 @@ function FitnessContent({fitness}: {fitness: FitnessProgress}) {
           <AppText variant="caption" color="textMuted">
             {t(isLowerBound ? 'fitness.couldRaceAtLeast' : 'fitness.couldRace')}
           </AppText>
-          <PredictionTiles predictions={predictions} />
+          <PredictionTiles predictions={predictions} hasPaces={predictions.length <= 2} />
         </Column>
       )}
       {speeds && <TrainingPaces speeds={speeds} />}

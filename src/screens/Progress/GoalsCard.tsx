@@ -12,6 +12,7 @@ import {Tag, type Tone} from '../../components/Tag';
 import {
   assessGoal,
   GOAL_FIELDS,
+  type GoalPeriod,
   type GoalProgress,
   sumPeriodDistanceM,
 } from '../../domain/progress/distanceGoals';
@@ -23,14 +24,20 @@ import {formatShortDistance} from '../../utils/format';
 import {useYearRunDays} from './useYearRunDays';
 
 const PERIOD_FORMATS = {month: DATE_FORMATS.monthAndYear, year: 'YYYY'};
+const PERIOD_ICONS = {
+  week: 'calendar-week-outline',
+  month: 'calendar-month-outline',
+  year: 'flag-checkered',
+} as const;
 const STATUS_TONES: Record<GoalProgress['status'], Tone> = {
   reached: 'success',
   ahead: 'success',
   onTrack: 'info',
   behind: 'neutral',
+  remaining: 'info',
 };
 
-function GoalRow({period}: {period: keyof typeof PERIOD_FORMATS}) {
+function GoalRow({period}: {period: GoalPeriod}) {
   const {t} = useTranslation();
   const athlete = useAthlete();
   const today = useToday();
@@ -47,8 +54,10 @@ function GoalRow({period}: {period: keyof typeof PERIOD_FORMATS}) {
   return (
     <>
       <ListRow
-        icon={period === 'month' ? 'calendar-month-outline' : 'flag-checkered'}
-        title={moment(today).format(PERIOD_FORMATS[period])}
+        icon={PERIOD_ICONS[period]}
+        title={
+          period === 'week' ? t('history.thisWeek') : moment(today).format(PERIOD_FORMATS[period])
+        }
         subtitle={t(goalM ? 'distanceGoal.progress' : `distanceGoal.${period}.unset`, {
           distance: formatTotal(doneM),
           goal: formatTotal(goalM ?? 0),
@@ -99,6 +108,7 @@ export function GoalsCard() {
   return (
     <Card title={t('distanceGoal.title')}>
       <List>
+        <GoalRow period="week" />
         <GoalRow period="month" />
         <GoalRow period="year" />
         <StreakRow />

@@ -48,18 +48,22 @@ function LinksCard() {
 function ProgressCards() {
   const progressQuery = useProgressQuery();
   const progress = progressQuery.data;
+  const steadyPaceCard = progress && <SteadyPaceCard steadySpeed={progress.steadySpeed} />;
+  // Without a trend the card only says what it needs, which most beginners cannot supply.
+  const hasSteadyTrend = Boolean(progress?.steadySpeed.trends.length);
   return (
     <>
       <QueryBoundary query={progressQuery} skeleton={SKELETON}>
         {({fitness}) => <FitnessCard fitness={fitness} />}
       </QueryBoundary>
       <LoadCard />
-      {progress && <SteadyPaceCard steadySpeed={progress.steadySpeed} />}
-      <GoalsCard />
       <TrophiesCard />
+      <GoalsCard />
+      {hasSteadyTrend && steadyPaceCard}
       <YearCard />
       {progress && <YearBestsCard yearBests={progress.yearBests} />}
       <LinksCard />
+      {!hasSteadyTrend && steadyPaceCard}
     </>
   );
 }

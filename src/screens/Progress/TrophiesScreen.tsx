@@ -28,7 +28,7 @@ function TrophySection({
     <Card>
       <ChartHeading
         title={t(`trophies.sections.${kind}.title`)}
-        sentence={t(`trophies.sections.${kind}.sentence`, {
+        sentence={t(`trophies.sections.${kind}.${lastTrophy.value > 0 ? 'sentence' : 'empty'}`, {
           amount: formatAmount(lastTrophy, lastTrophy.value, units),
         })}
         tag={{

@@ -39,12 +39,13 @@ function BestEffortsCard({records}: Pick<Records, 'records'>) {
 function PredictionsCard({predictions}: Pick<Records, 'predictions'>) {
   const {t} = useTranslation();
   const isLowerBound = useProgressQuery().data?.fitness?.isLowerBound;
-  const hintKey = isLowerBound ? 'fitness.lowerBoundHint' : 'records.predictionsHint';
+  const hasPredictions = predictions.length > 0;
   return (
     <Card title={t('records.predictions')}>
-      {predictions.length > 0 && <PredictionTiles predictions={predictions} hasPaces />}
+      {hasPredictions && <PredictionTiles predictions={predictions} hasPaces />}
       <AppText variant="caption" color="textMuted">
-        {t(predictions.length > 0 ? hintKey : 'records.noPredictions')}
+        {t(hasPredictions ? 'records.predictionsHint' : 'records.noPredictions')}
+        {hasPredictions && isLowerBound && ` ${t('fitness.lowerBoundHint')}`}
       </AppText>
     </Card>
   );

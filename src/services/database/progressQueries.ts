@@ -15,6 +15,7 @@ const MAX_COURSE_RUN_COUNT = 11;
 const FIRST_MONDAY_JULIAN_DAY = 2440584.5;
 
 const IS_RUN = inArray(workouts.activityTypeId, RUN_ACTIVITY_TYPE_IDS);
+const IS_UNSYNCED_RECORD_SOURCE = sql`${isNotNull(workouts.mutationId)} and json_extract(${workouts.fields}, '$.isExcludedFromRecords') is not 1`;
 const SUMMARY_POLYLINE = sql<string | null>`json_extract(${workouts.fields}, '$.summaryPolyline')`;
 
 export async function findFirstWorkoutDate(queryRunner: QueryRunner): Promise<string | null> {
@@ -28,6 +29,7 @@ export async function sumRunTotals(queryRunner: QueryRunner): Promise<RunTotals>
       runCount: count(),
       distanceM: sql<number>`total(${workouts.distanceM})`,
       elevGainM: sql<number>`total(${workouts.elevGainM})`,
+      longestUnsyncedM: sql<number>`coalesce(max(${workouts.distanceM}) filter (where ${IS_UNSYNCED_RECORD_SOURCE}), 0)`,
     })
     .from(workouts)
     .where(IS_RUN);
@@ -87,8 +89,11 @@ export async function listEarlierCourseRuns(
   const runs: Workout[] = [];
   for (const run of rows.map(convertRowToWorkout)) {
     const isComparable = !run.isExcludedFromRecords && run.movingS > 0;
-    if (runs.length < MAX_COURSE_RUN_COUNT && isComparable && run.summaryPolyline) {
-      runs.push(...(isSameCourse(run.summaryPolyline) ? [run] : []));
+    if (isComparable && run.summaryPolyline && isSameCourse(run.summaryPolyline)) {
+      runs.push(run);
+    }
+    if (runs.length === MAX_COURSE_RUN_COUNT) {
+      break;
     }
   }
   return runs;
