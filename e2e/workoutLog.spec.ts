@@ -153,7 +153,7 @@ test('imperial units appear on every screen of a run and in its cues', async ({p
   }
 
   await openApp(page, await createAccount({units: 'imperial'}));
-  await expectImperialScreen('mi this week');
+  await expectImperialScreen('0.0 mi');
   await pressButton(page, 'Start');
   await expectImperialScreen('Every 1 mi');
   await startRecording(page);

@@ -21,7 +21,7 @@ test('progress on the first day', async ({page}) => {
   const account = await createAccount();
   await uploadWorkout(account, {distanceM: 4980});
   await openApp(page, account);
-  await findText(page, /active minutes/).waitFor();
+  await findText(page, 'Recent workouts').waitFor();
   await captureScreen(page, 'home-first-run');
   await pressButton(page, /^Morning run/);
   await captureAtText(page, 'Your first run', 'workout-first-run');
@@ -57,6 +57,7 @@ test('progress in a spike, without the server', async ({page}) => {
 test('search and the same route', async ({page}) => {
   await openApp(page, await getSeededAccount());
   await openTab(page, 'History');
+  await findText(page, 'Kilometres per month').waitFor();
   await page.getByLabel('Search titles and notes').fill('tempo');
   await findText(page, 'Personal records').waitFor({state: 'hidden'});
   await captureScreen(page, 'history-search');

@@ -15,7 +15,7 @@ test('a workout over the storage quota', async ({page}) => {
     route.fulfill({json: {results: [{status: 'rejected', fieldErrors}]}}),
   );
   await pressButton(page, 'Edit');
-  await page.getByLabel('Notes').fill('Windy');
+  await page.getByRole('textbox', {name: 'Notes', exact: true}).fill('Windy');
   await pressButton(page, 'Save changes');
   await findText(page, /10 GB of storage/).waitFor();
   await captureScreen(page, 'workout-over-quota');

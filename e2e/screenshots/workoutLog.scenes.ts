@@ -187,7 +187,7 @@ test('a rejected and a deleted workout', async ({page}) => {
       route.fulfill({json: {results: [{status, ...result}]}}),
     );
     await pressButton(page, 'Edit');
-    await page.getByLabel('Notes').fill(status);
+    await page.getByRole('textbox', {name: 'Notes', exact: true}).fill(status);
     await pressButton(page, 'Save changes');
     await captureScreen(page, `workout-${status}`);
   }

@@ -10,11 +10,18 @@ interface AppTextProps extends TextProps {
   align?: TextStyle['textAlign'];
 }
 
-export function AppText({variant = 'body', color = 'text', align, style, ...props}: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  align,
+  maxFontSizeMultiplier = 2,
+  style,
+  ...props
+}: AppTextProps) {
   const {colors} = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[TEXT_STYLES[variant], {color: colors[color], textAlign: align}, style]}
       {...props}
     />

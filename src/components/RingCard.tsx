@@ -6,6 +6,7 @@ import {AnimatedCircularProgress} from 'react-native-circular-progress';
 import {useIsNarrowWindow} from '../hooks/useIsNarrowWindow';
 import {useReducedMotion} from '../hooks/useReducedMotion';
 import {SIZES} from '../theme/sizes';
+import {NUMERAL_STYLE} from '../theme/typography';
 import {createThemedStyles, useTheme} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Card} from './Card';
@@ -14,6 +15,10 @@ import {StatValue, type StatValueProps} from './StatValue';
 import {Touchable} from './Touchable';
 
 const RING_OVERLAP = 44;
+/** Larger text would not fit beside the ring. */
+const MAX_STAT_FONT_SCALE = 1.1;
+/** Without progress, the round cap of this arc is a dot that marks the start. */
+const MIN_PROGRESS = 0.001;
 
 interface RingCardProps {
   /** From 0 to 1. */
@@ -24,7 +29,8 @@ interface RingCardProps {
   rightStat: StatValueProps;
   /** Makes the ring a button. */
   ringAction?: {label: string; onPress(): void};
-  children: ReactNode;
+  /** Without children there is no card. */
+  children?: ReactNode;
 }
 
 /** The first card of a screen, overlapped by a progress ring with a metric on each side. */
@@ -40,7 +46,13 @@ export function RingCard({
   const {colors} = useTheme();
   const styles = useStyles();
   const isReducedMotion = useReducedMotion();
-  const isNarrowWindow = useIsNarrowWindow();
+  const statProps = {
+    isOnDark: true,
+    isCompact: useIsNarrowWindow(),
+    align: 'center',
+    maxFontSizeMultiplier: MAX_STAT_FONT_SCALE,
+    style: children ? styles.raisedStat : styles.stat,
+  } as const;
   const ring = (
     <View style={styles.ring}>
       <AnimatedCircularProgress
@@ -48,7 +60,7 @@ export function RingCard({
         width={11}
         rotation={0}
         lineCap="round"
-        fill={clamp(progress, 0, 1) * 100}
+        fill={clamp(progress, MIN_PROGRESS, 1) * 100}
         duration={isReducedMotion ? 0 : 700}
         tintColor={colors.success}
         backgroundColor={colors.border}>
@@ -57,13 +69,16 @@ export function RingCard({
             <AppText
               variant={value.length > 4 ? 'metric' : 'headline'}
               color="white"
-              allowFontScaling={false}>
+              allowFontScaling={false}
+              style={styles.value}>
               {value}
             </AppText>
             <AppText
               variant="caption"
               color="mutedOnDark"
               allowFontScaling={false}
+              numberOfLines={1}
+              adjustsFontSizeToFit
               style={styles.caption}>
               {caption}
             </AppText>
@@ -74,14 +89,8 @@ export function RingCard({
   );
   return (
     <View>
-      <Row style={styles.top}>
-        <StatValue
-          {...leftStat}
-          isOnDark
-          isCompact={isNarrowWindow}
-          align="center"
-          style={styles.stat}
-        />
+      <Row style={[styles.top, children ? styles.overlapping : null]}>
+        <StatValue {...leftStat} {...statProps} />
         {ringAction ? (
           <Touchable
             aria-label={`${value} ${caption}. ${ringAction.label}`}
@@ -91,24 +100,21 @@ export function RingCard({
         ) : (
           ring
         )}
-        <StatValue
-          {...rightStat}
-          isOnDark
-          isCompact={isNarrowWindow}
-          align="center"
-          style={styles.stat}
-        />
+        <StatValue {...rightStat} {...statProps} />
       </Row>
-      <Card style={styles.card}>{children}</Card>
+      {children ? <Card style={styles.card}>{children}</Card> : null}
     </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  top: {zIndex: 1, marginBottom: -RING_OVERLAP, marginHorizontal: -SIZES.cardMargin},
-  stat: {flex: 1, marginBottom: RING_OVERLAP + 8},
+  top: {zIndex: 1, marginHorizontal: -SIZES.cardMargin},
+  overlapping: {marginBottom: -RING_OVERLAP},
+  stat: {flex: 1},
+  raisedStat: {flex: 1, marginBottom: RING_OVERLAP + 8},
   ring: {padding: 6, borderRadius: SIZES.pillRadius, backgroundColor: colors.surface},
   ringCenter: {width: 100, height: 100, borderRadius: 50, backgroundColor: colors.header},
-  caption: {marginTop: -4, fontSize: 11},
+  value: {...NUMERAL_STYLE, letterSpacing: 0},
+  caption: {maxWidth: 84, marginTop: -4, fontSize: 11},
   card: {paddingTop: RING_OVERLAP + 8},
 }));

@@ -13,6 +13,7 @@ export interface StatValueProps {
   isOnDark?: boolean;
   isCompact?: boolean;
   align?: 'left' | 'center';
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,9 +25,11 @@ export function StatValue({
   isOnDark,
   isCompact,
   align = 'left',
+  maxFontSizeMultiplier,
   style,
 }: StatValueProps) {
   const mutedColor = isOnDark ? 'white' : 'textMuted';
+  const textProps = {align, maxFontSizeMultiplier};
   return (
     <View
       accessible
@@ -36,11 +39,13 @@ export function StatValue({
       <AppText
         variant={isCompact ? 'title' : 'metric'}
         color={isOnDark ? 'white' : 'text'}
-        align={align}>
+        {...textProps}>
         {value}
-        {unit ? <AppText variant="captionStrong" color={mutedColor}>{` ${unit}`}</AppText> : null}
+        {unit ? (
+          <AppText variant="captionStrong" color={mutedColor} {...textProps}>{` ${unit}`}</AppText>
+        ) : null}
       </AppText>
-      <AppText variant="caption" color={mutedColor} align={align}>
+      <AppText variant="caption" color={mutedColor} {...textProps}>
         {label}
       </AppText>
     </View>

@@ -11,12 +11,9 @@ import {QueryBoundary} from '../../components/QueryBoundary';
 import {Screen} from '../../components/Screen';
 import {ListSkeleton} from '../../components/Skeleton';
 import {InitialDownloadBoundary} from '../../components/workout/InitialDownloadBoundary';
-import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
-import {StartButtons} from '../../components/workout/StartButtons';
 import {WorkoutRow} from '../../components/workout/WorkoutRow';
 import type {Workout} from '../../domain/workout';
 import {useIsInitialDownload} from '../../hooks/useIsInitialDownload';
-import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {useActivePlan} from '../../queries/plans';
 import {useRecentWorkoutsQuery} from '../../queries/workouts';
@@ -24,7 +21,7 @@ import {LatestTipCard} from './LatestTipCard';
 import {NotificationBell} from './NotificationBell';
 import {ProgressLinkCard} from './ProgressLinkCard';
 import {TodayCard} from './TodayCard';
-import {WeekCard} from './WeekCard';
+import {WeekOverview} from './WeekOverview';
 
 const RECENT_WORKOUT_COUNT = 5;
 
@@ -47,29 +44,18 @@ function RecentWorkouts({workouts}: {workouts: Workout[]}) {
   );
 }
 
-/** A plan's card has the Start. In a short window the ring leaves no room for the illustration. */
-function FirstWorkoutCard() {
+export function HomeScreen() {
   const {t} = useTranslation();
   const hasPlan = useActivePlan() !== null;
-  return useIsShortWindow() || hasPlan ? (
-    <Card title={t('home.emptyTitle')}>
-      {!hasPlan && <StartButtons />}
-      <AppText color="textMuted">{t('home.emptyMessage')}</AppText>
-    </Card>
-  ) : (
-    <NoWorkoutsState />
-  );
-}
-
-export function HomeScreen() {
   const workoutsQuery = useRecentWorkoutsQuery(RECENT_WORKOUT_COUNT);
   const refreshAll = useRefreshAll();
   const isInitialDownload = useIsInitialDownload();
   const isEmpty = workoutsQuery.data?.length === 0 && !isInitialDownload;
   return (
     <Screen kind="tab" title={<Logo />} actions={<NotificationBell />} onRefresh={refreshAll}>
-      <WeekCard />
-      {!workoutsQuery.isPending && <TodayCard isHistoryEmpty={isEmpty} />}
+      <WeekOverview isHistoryEmpty={isEmpty}>
+        {!workoutsQuery.isPending && <TodayCard isHistoryEmpty={isEmpty} />}
+      </WeekOverview>
       <EmailReminder />
       <ChallengesCard />
       <LatestTipCard />
@@ -80,7 +66,12 @@ export function HomeScreen() {
             <RecentWorkouts workouts={workouts} />
           ) : (
             <InitialDownloadBoundary skeleton={<ListSkeleton />}>
-              <FirstWorkoutCard />
+              {/* Without a plan, today's card says this. */}
+              {hasPlan && (
+                <Card title={t('home.emptyTitle')}>
+                  <AppText color="textMuted">{t('home.emptyMessage')}</AppText>
+                </Card>
+              )}
             </InitialDownloadBoundary>
           )
         }

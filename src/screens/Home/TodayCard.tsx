@@ -12,6 +12,7 @@ import {ReturnOfferCard} from '../../components/plans/ReturnOfferCard';
 import {SessionHeading} from '../../components/plans/SessionHeading';
 import {SessionRow} from '../../components/plans/SessionRow';
 import {StepChart} from '../../components/plans/StepChart';
+import {NoWorkoutsState} from '../../components/workout/NoWorkoutsState';
 import {StartButtons} from '../../components/workout/StartButtons';
 import {findBreak, findPlannedSession, type Plan, type PlanSession} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
@@ -79,13 +80,28 @@ function NextSessionCard({plan}: {plan: Plan}) {
   );
 }
 
-/** Has Home's only Start, except without a plan while `isHistoryEmpty`: then the empty state has. */
+/** In a short window the ring leaves no room for the illustration. */
+function FirstWorkoutCard() {
+  const {t} = useTranslation();
+  return useIsShortWindow() ? (
+    <Card title={t('home.emptyTitle')}>
+      <StartButtons />
+      <AppText color="textMuted">{t('home.emptyMessage')}</AppText>
+    </Card>
+  ) : (
+    <NoWorkoutsState />
+  );
+}
+
+/** Has Home's only Start. */
 export function TodayCard({isHistoryEmpty}: {isHistoryEmpty: boolean}) {
   const {t} = useTranslation();
   const plan = useActivePlan();
   const today = useToday();
   if (!plan) {
-    return isHistoryEmpty ? null : (
+    return isHistoryEmpty ? (
+      <FirstWorkoutCard />
+    ) : (
       <Card title={t('home.startTitle')}>
         <StartButtons />
       </Card>
