@@ -9,7 +9,6 @@ import {RouteFollower} from '../src/domain/routes/RouteFollower';
 import {RouteIndex} from '../src/domain/routes/RouteIndex';
 import type {RouteTurns} from '../src/domain/routes/turns';
 
-const SPEED_MPS = 3.2;
 const MIN_PASS_RATE = 0.95;
 const MIN_LEAD_M = 20;
 const MAX_LEAD_M = 80;
@@ -20,6 +19,8 @@ interface ReplayCase {
   polyline: string;
   turns: RouteTurns;
   isReversed: boolean;
+  speedMps: number;
+  noiseOffsetS: number;
   referenceTurns: {distanceM: number; side: 'left' | 'right'}[];
 }
 
@@ -31,13 +32,15 @@ function calculateNoiseM(second: number): {x: number; y: number} {
   };
 }
 
-function replayCase({polyline, turns, isReversed, referenceTurns}: ReplayCase): string[] {
+function replayCase(replay: ReplayCase): string[] {
+  const {polyline, turns, isReversed, speedMps, noiseOffsetS, referenceTurns} = replay;
   const coordinates = decodePolyline(polyline);
   const path = new RouteIndex(isReversed ? [...coordinates].reverse() : coordinates);
   const follower = new RouteFollower(coordinates);
   follower.setTurns(turns);
-  const spokenTurns = range(0, path.lengthM, SPEED_MPS).flatMap((spokenAtM, second) => {
-    const fix = unprojectFromMeters(calculateNoiseM(second), path.interpolateCoordinate(spokenAtM));
+  const spokenTurns = range(0, path.lengthM, speedMps).flatMap((spokenAtM, second) => {
+    const noiseM = calculateNoiseM(noiseOffsetS + second);
+    const fix = unprojectFromMeters(noiseM, path.interpolateCoordinate(spokenAtM));
     const alert = follower.addPosition(fix);
     return alert?.kind === 'turns' ? alert.turns.map(turn => ({...turn, spokenAtM})) : [];
   });
@@ -65,7 +68,8 @@ const outcomes = cases.flatMap(replayCase);
 const {passed = 0, wrongSide = 0, late = 0, early = 0, silent = 0} = countBy(outcomes);
 const isMet = passed >= MIN_PASS_RATE * outcomes.length && wrongSide === 0;
 console.log(
-  `Turns spoken 20 to 80 m ahead: ${passed} of ${outcomes.length}; ${late} late, ${early} early, ` +
-    `${silent} silent, ${wrongSide} on the wrong side (target 95% and none: ${isMet ? 'met' : 'MISSED'})`,
+  `Turns of ${process.argv[2]} spoken 20 to 80 m ahead: ${passed} of ${outcomes.length}; ` +
+    `${late} late, ${early} early, ${silent} silent, ${wrongSide} on the wrong side ` +
+    `(target 95% and none: ${isMet ? 'met' : 'MISSED'})`,
 );
 process.exitCode = isMet ? 0 : 1;

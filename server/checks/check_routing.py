@@ -3,6 +3,7 @@
 import json
 import random
 from collections import Counter
+from collections.abc import Iterator
 from itertools import pairwise
 from pathlib import Path
 from tempfile import TemporaryDirectory
@@ -69,49 +70,55 @@ def is_loop_acceptable(loop: MeasuredPolyline, distance_m: float) -> bool:
     )
 
 
-def check_loops(settings: MapSettings, extract_path: Path, seed: int) -> list[bool]:
+def generate_valid_loops(settings: MapSettings, extract_path: Path, seed: int) -> list[FloatArray]:
+    """Return the first acceptable loop of each random request that has one."""
     generator = random.Random(seed)
-    results = []
+    valid_loops = []
     for start in generator.sample(read_town_starts(extract_path), LOOP_REQUEST_COUNT):
         distance_m = generator.randint(3_000, 15_000)
         response = find_loops(settings, LoopRequest(start=start, distance_m=distance_m))
-        results.append(any(is_loop_acceptable(loop, distance_m) for loop in response.loops))
-        if not results[-1]:
+        if loops := [loop for loop in response.loops if is_loop_acceptable(loop, distance_m)]:
+            valid_loops.append(np.array(polyline.decode(loops[0].polyline)))
+        else:
             print(f"Loop of {distance_m} m from {start}: {response.failure_reason or 'inaccurate'}")
-    return results
+    return valid_loops
 
 
-def read_real_loops(directory: Path) -> list[FloatArray]:
-    loops = json.loads((directory / "loops.json").read_bytes())["loops"]
-    return [np.array(loop["geometry"]) for loop in loops]
+def read_real_loops(path: Path) -> list[FloatArray]:
+    return [np.array(loop["geometry"]) for loop in json.loads(path.read_bytes())["loops"]]
 
 
-def report_results(label: str, results: list[bool], min_pass_rate: float) -> bool:
-    is_met = sum(results) / len(results) >= min_pass_rate
+def report_count(label: str, pass_count: int, total_count: int, min_pass_rate: float) -> bool:
+    is_met = pass_count / total_count >= min_pass_rate
     status = "met" if is_met else "MISSED"
-    print(f"{label}: {sum(results)} of {len(results)} (target {min_pass_rate:.0%}: {status})")
+    print(f"{label}: {pass_count} of {total_count} (target {min_pass_rate:.0%}: {status})")
     return is_met
+
+
+def check_targets(settings: MapSettings, extract_path: Path, seed: int) -> Iterator[bool]:
+    if (legs_path := extract_path.with_name("reference-legs.json")).exists():
+        results = check_legs(settings, legs_path)
+        label = "Legs within 10% of the reference"
+        yield report_count(label, sum(results), len(results), MIN_LEG_PASS_RATE)
+    loops = generate_valid_loops(settings, extract_path, seed)
+    label = "Loops within 5% that repeat under 20%"
+    yield report_count(label, len(loops), LOOP_REQUEST_COUNT, MIN_LOOP_PASS_RATE)
+    yield check_turns(settings, "generated loops", loops, seed)
+    if (loops_path := extract_path.with_name("loops.json")).exists():
+        yield check_turns(settings, loops_path.name, read_real_loops(loops_path), seed)
 
 
 def main(
     directory: Annotated[Path, typer.Argument(exists=True, file_okay=False)], seed: int = 0
 ) -> None:
-    """DIRECTORY holds one .osm.pbf extract, reference-legs.json and loops.json."""
+    """DIRECTORY holds one .osm.pbf extract, and optionally reference-legs.json and loops.json."""
     extract_path = next(directory.glob("*.osm.pbf"), None)
-    reference_path = directory / "reference-legs.json"
-    if extract_path is None or not reference_path.exists():
-        raise typer.BadParameter(f"{directory} must hold an .osm.pbf file and reference-legs.json")
+    if extract_path is None:
+        raise typer.BadParameter(f"{directory} must hold an .osm.pbf file")
     with TemporaryDirectory() as temporary_directory:
         settings = MapSettings(map_data_directory=Path(temporary_directory))
         import_region(settings, extract_path, list(directory.glob("*.hgt*")))
-        leg_results = check_legs(settings, reference_path)
-        loop_results = check_loops(settings, extract_path, seed)
-        are_turns_met = check_turns(settings, read_real_loops(directory))
-    target_results = [
-        are_turns_met,
-        report_results("Legs within 10% of the reference", leg_results, MIN_LEG_PASS_RATE),
-        report_results("Loops within 5% that repeat under 20%", loop_results, MIN_LOOP_PASS_RATE),
-    ]
+        target_results = list(check_targets(settings, extract_path, seed))
     raise typer.Exit(0 if all(target_results) else 1)
 
 

@@ -1,7 +1,9 @@
-"""Checks the spoken turns of real loops, by replaying them through the app's own follower."""
+"""Checks the spoken turns of loops, by replaying them through the app's own follower."""
 
 import json
+import random
 import subprocess
+from collections.abc import Iterator
 from pathlib import Path
 from typing import Any
 
@@ -24,6 +26,8 @@ CHORD_LENGTH_M = 30
 MIN_ANGLE_DEG = 50
 # Nothing can be spoken 20 m ahead of a turn that is this near the start or the finish.
 END_MARGIN_M = 60
+SPEED_RANGE_MPS = (2.2, 4.5)
+MAX_NOISE_OFFSET_S = 10_000
 
 
 def is_junction(region: Region, coordinate: FloatArray) -> bool:
@@ -59,20 +63,30 @@ def list_reference_turns(region: Region, coordinates: FloatArray) -> list[dict[s
     return turns
 
 
-def check_turns(settings: MapSettings, loops: list[FloatArray]) -> bool:
+def build_replay_cases(
+    settings: MapSettings, loops: list[FloatArray], seed: int
+) -> Iterator[dict[str, Any]]:
     [region] = load_regions(settings)
-    cases = [
-        {
-            "polyline": encode_polyline(loop),
-            "turns": find_route_turns(settings, encode_polyline(loop)).model_dump(by_alias=True),
-            "isReversed": is_reversed,
-            "referenceTurns": list_reference_turns(region, loop[::-1] if is_reversed else loop),
-        }
-        for loop in loops
-        for is_reversed in (False, True)
-    ]
-    command = ["npx", "tsx", "scripts/replayTurns.ts"]
+    generator = random.Random(seed)
+    for loop in loops:
+        turns = find_route_turns(settings, encode_polyline(loop)).model_dump(by_alias=True)
+        for is_reversed in (False, True):
+            yield {
+                "polyline": encode_polyline(loop),
+                "turns": turns,
+                "isReversed": is_reversed,
+                "speedMps": generator.uniform(*SPEED_RANGE_MPS),
+                "noiseOffsetS": generator.uniform(0, MAX_NOISE_OFFSET_S),
+                "referenceTurns": list_reference_turns(region, loop[::-1] if is_reversed else loop),
+            }
+
+
+def check_turns(settings: MapSettings, label: str, loops: list[FloatArray], seed: int) -> bool:
     result = subprocess.run(
-        command, cwd=APP_DIRECTORY, input=json.dumps(cases), text=True, check=False
+        ["npx", "tsx", "scripts/replayTurns.ts", label],
+        cwd=APP_DIRECTORY,
+        input=json.dumps(list(build_replay_cases(settings, loops, seed))),
+        text=True,
+        check=False,
     )
     return result.returncode == 0
