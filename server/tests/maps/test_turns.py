@@ -80,6 +80,31 @@ async def test_chooses_a_side_at_a_fork(client, import_ways):
     assert turns == [(300, "slight_right", None)]
 
 
+async def test_gives_the_side_of_a_hairpin_onto_a_parallel_way(client, import_ways):
+    import_ways(build_highway((0, 0), (0, 300), (0, 600)), build_highway((0, 300), (-40, 0)))
+
+    turns = await request_turns(client, (0, 0), (0, 300), (-40, 0))
+
+    assert turns == [(300, "sharp_left", None)]
+
+
+async def test_finds_the_far_end_of_a_noisy_out_and_back(client, import_ways):
+    import_ways(build_highway((0, 0), (0, 600)))
+
+    turns = await request_turns(client, (-4, 0), (-4, 280), (0, 300), (4, 280), (4, 0))
+
+    assert turns == [(300, "u_turn", None)]
+
+
+async def test_finds_a_turn_that_a_bend_to_the_other_side_follows(client, import_ways):
+    side_path = [(0, 300), (18, 308), (130, 600)]
+    import_ways(build_highway((0, 0), (0, 300), (0, 600)), build_highway(*side_path))
+
+    turns = await request_turns(client, (0, 0), *side_path)
+
+    assert [turn[:2] for turn in turns] == [(300, "right")]
+
+
 async def test_finds_the_far_end_of_an_out_and_back_without_a_map(client):
     assert await request_turns(client, (0, 0), (0, 500), (0, 0)) == [(500, "u_turn", None)]
 

@@ -34,6 +34,8 @@ class RoutedPath:
 
 @dataclass(frozen=True)
 class MatchedEdge:
+    way_id: int
+    is_forward: bool
     end_coordinate: FloatArray
     # Of the other ways that leave the edge's end.
     branch_bearings_deg: list[float]
@@ -121,6 +123,8 @@ class RoutingEngine:
         attributes = [
             "shape",
             "edge.end_shape_index",
+            "edge.way_id",
+            "edge.forward",
             "node.intersecting_edge.begin_heading",
         ]
         request = {
@@ -136,6 +140,8 @@ class RoutingEngine:
         shape = decode_shape(response["shape"])
         return [
             MatchedEdge(
+                way_id=edge["way_id"],
+                is_forward=edge["forward"],
                 end_coordinate=shape[edge["end_shape_index"]],
                 branch_bearings_deg=[
                     branch["begin_heading"]

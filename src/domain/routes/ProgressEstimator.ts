@@ -10,6 +10,8 @@ const OFFSET_COST_SCALE_M = 40;
 const PROGRESS_COST_SCALE_M = 20;
 /** Halfway along a route, both directions have the same progress. */
 const REVERSAL_COST = 2;
+/** Where both directions start along the same way, the route's own direction is assumed. */
+const INITIAL_REVERSAL_COST = 0.1;
 /** Between two steps, a match further than this from the expected progress is another pass. */
 const MAX_REFINEMENT_M = 20;
 
@@ -34,7 +36,7 @@ export class ProgressEstimator {
   private hypotheses: Hypothesis[] = [false, true].map(isReversed => ({
     progressM: 0,
     isReversed,
-    cost: 0,
+    cost: isReversed ? INITIAL_REVERSAL_COST : 0,
   }));
 
   get progressM(): number {

@@ -137,8 +137,11 @@ export class RouteFollower {
       this.progressM = this.estimator.refineProgressM(matches, movedM);
       return;
     }
-    const previousProgressM = this.estimator.progressM;
+    const {progressM: previousProgressM, isReversed: wasReversed} = this.estimator;
     this.estimator.addMatches(matches, movedM);
+    if (this.estimator.isReversed !== wasReversed) {
+      this.turnSchedule = new TurnSchedule();
+    }
     this.progressM = this.estimator.progressM;
     const advancedM = clamp(this.progressM - previousProgressM, 0, movedM);
     this.isAdvancing = advancedM > 0;

@@ -9,7 +9,7 @@ export type RouteTurns = Schemas['RouteTurns'];
 /** Rounded for speech, this is "in 50 metres". */
 const ANNOUNCEMENT_DISTANCE_M = 54;
 /** A turn that follows within this distance is spoken together with the one before it. */
-const MAX_JOINED_GAP_M = 36;
+const MAX_JOINED_GAP_M = 32;
 /** The second of two joined turns is at most this far away when they are spoken. */
 const MAX_JOINED_DISTANCE_M = 70;
 /** Speaking takes a few strides, so the next cue may start this far before the previous turn. */
