@@ -14,9 +14,10 @@ import numpy as np
 from waypace.maps.engine import Costing
 from waypace.maps.projection import project_coordinates, unproject_points
 from waypace.maps.regions import Region
-from waypace.maps.routing.loop_candidates import LoopCandidates
+from waypace.maps.routing.hairpins import remove_hairpins
+from waypace.maps.routing.loop_candidates import MAX_CYCLE_FRACTION, LoopCandidates
 from waypace.maps.routing.loop_scoring import SURROUNDINGS_SAMPLE_COUNT, LoopScorer
-from waypace.maps.routing.paths import offset_point
+from waypace.maps.routing.paths import offset_point, remove_spurs
 from waypace.maps.schemas import LoopRequest
 from waypace.tracks.geo import FloatArray
 
@@ -79,12 +80,15 @@ class LoopSearch:
         vias = unproject_points(build_circle(self._start, bearing_rad, radius_m, via_count + 2))[
             1:-1
         ]
-        path = self._region.engine.find_path(
-            np.vstack([self._start, vias, self._start]),
-            build_loop_costing(self._request),
-            via_radius_m=round(2 * radius_m),
+        engine, costing = self._region.engine, build_loop_costing(self._request)
+        path = engine.find_path(
+            np.vstack([self._start, vias, self._start]), costing, via_radius_m=round(2 * radius_m)
         )
-        return np.vstack([self._start, path.coordinates[1:-1], self._start]) if path else None
+        if path is None:
+            return None
+        max_spur_m = MAX_CYCLE_FRACTION * self._request.distance_m
+        coordinates = np.vstack([self._start, path.coordinates[1:-1], self._start])
+        return remove_hairpins(engine, remove_spurs(coordinates, max_spur_m), costing, max_spur_m)
 
 
 def rank_bearings(scorer: LoopScorer, start: FloatArray, request: LoopRequest) -> list[float]:
