@@ -12,13 +12,19 @@ from waypace.maps.schemas import Place, PlaceKind
 from waypace.tracks.geo import FloatArray
 
 MAX_RESULT_COUNT = 6
+# Bounds the work for a vague text in a country. The index lists larger kinds of place first.
+MAX_RANKED_COUNT = 20_000
 AREA_RADIUS_M = 15_000
 DISTRICT_RADIUS_M = 1_500
 # Whole names come before prefixes, then larger kinds of place, then the nearest.
-SEARCH_STATEMENT = """
+SEARCH_STATEMENT = f"""
     SELECT length(search_text) > :length, instr('town district park street', kind),
         (x - :x) * (x - :x) + (y - :y) * (y - :y), name, kind, x, y
-    FROM place_search WHERE place_search MATCH :expression ORDER BY 1, 2, 3 LIMIT :limit
+    FROM (
+        SELECT * FROM place_search WHERE place_search MATCH :expression
+        ORDER BY rowid LIMIT {MAX_RANKED_COUNT}
+    )
+    ORDER BY 1, 2, 3 LIMIT :limit
 """
 
 

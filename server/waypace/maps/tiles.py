@@ -27,7 +27,7 @@ CLIP_MARGIN_PX = 24
 MIN_POLYGON_SIZE_PX = 2
 SIMPLIFICATION_TOLERANCE_PX = 0.3
 # In projected units. A region fades into plain land over this distance inside its bounds.
-EDGE_FADE_WIDTH = 400
+EDGE_FADE_WIDTH = 240
 
 
 @lru_cache(maxsize=64)

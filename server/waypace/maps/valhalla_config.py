@@ -40,6 +40,11 @@ def build_config_json(directory: Path) -> str:
         config[key]["service"]["proxy"] = f"ipc://{directory / key}"
     for key in ("listen", "loopback", "interrupt"):
         config["httpd"]["service"][key] = f"ipc://{directory / key}"
+    # Each Actor keeps the memory of its largest search, up to this many labels.
+    config["thor"] |= {
+        "max_reserved_labels_count_astar": 20_000,
+        "max_reserved_labels_count_bidir_astar": 20_000,
+    }
     config["loki"]["use_connectivity"] = False
     return json.dumps(config)
 
