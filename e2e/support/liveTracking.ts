@@ -15,7 +15,7 @@ export async function prepareLiveRun(page: Page) {
 
 /** From Recording, and back to it. */
 export async function copyLiveLink(page: Page) {
-  await pressButton(page, 'Live tracking: Live');
+  await pressButton(page, /^Live tracking: (Live|No signal)$/);
   await pressButton(page, 'Copy link');
   await pressButton(page, 'Close');
   return page.evaluate(() => window.phone.adapters.sharing.store.getState().copiedText);
