@@ -57,3 +57,13 @@ async def test_multiplier_raises_the_limit_of_an_action(settings):
 
     with pytest.raises(RateLimitedError, match="limited to 2 per 1 minute"):
         await rate_limiter.enforce_limit("1/minute", action="snap_route", subject=1)
+
+
+async def test_redis_url_needs_no_port(settings):
+    settings.redis_url = "redis://localhost"
+    rate_limiter = rate_limit.RateLimiter(settings)
+
+    await rate_limiter.enforce_limit("1/minute", action="sign_in", subject="runner")
+
+    with pytest.raises(RateLimitedError):
+        await rate_limiter.enforce_limit("1/minute", action="sign_in", subject="runner")

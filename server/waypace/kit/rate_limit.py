@@ -4,7 +4,7 @@ import hashlib
 import logging
 import math
 from time import monotonic, time
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID
 
 from fastapi import Depends, Request
@@ -12,6 +12,7 @@ from limits import RateLimitItem, parse
 from limits.aio.storage import MemoryStorage, RedisStorage
 from limits.aio.strategies import FixedWindowRateLimiter
 from limits.errors import StorageError
+from redis.asyncio import ConnectionPool
 
 from waypace.kit.errors import RateLimitedError
 from waypace.kit.redis_options import build_timeout_options
@@ -29,12 +30,14 @@ class RateLimiter:
     """Each method raises RateLimitedError beyond its limit."""
 
     def __init__(self, settings: Settings) -> None:
+        # `limits` would refuse a URL without a port, which every other client here accepts.
+        pool: Any = ConnectionPool.from_url(settings.redis_url, **build_timeout_options())
         storage = RedisStorage(
-            f"async+{settings.redis_url}",
+            "async+redis://",
             implementation="redispy",
             key_prefix=f"{settings.redis_key_prefix}:limits",
             wrap_exceptions=True,
-            **build_timeout_options(),
+            connection_pool=pool,
         )
         self._redis_strategy = FixedWindowRateLimiter(storage)
         self._memory_strategy = FixedWindowRateLimiter(MemoryStorage())
