@@ -7,7 +7,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import {compact, memoize, reject} from 'lodash';
+import {compact, map, memoize, reject} from 'lodash';
 import {useCallback, useState} from 'react';
 import {v4 as generateUuid} from 'uuid';
 
@@ -32,6 +32,7 @@ import {
 import type {Schemas} from '../services/api/schemas';
 import {KEEP_OFFLINE} from './queryClient';
 import {enqueueRequest} from './requestQueue';
+import {removeExpiredRouteTurns} from './routing';
 
 const ROUTE_LISTS_QUERY_KEY = ['routes', 'lists'];
 const ROUTE_DETAILS_QUERY_KEY = ['routes', 'details'];
@@ -40,10 +41,16 @@ const SEARCH_CACHE_TIME_MS = 60_000;
 const ACCESS_CHECK_TIMEOUT_MS = 2_000;
 
 export function useRouteListQuery(listName: RouteListName): UseQueryResult<Route[]> {
-  const {api} = useServices();
+  const {api, queryClient} = useServices();
   return useQuery({
     queryKey: [...ROUTE_LISTS_QUERY_KEY, listName],
-    queryFn: () => fetchRouteList(api, listName),
+    queryFn: async () => {
+      const routes = await fetchRouteList(api, listName);
+      const otherListKey = [...ROUTE_LISTS_QUERY_KEY, listName === 'saved' ? 'mine' : 'saved'];
+      const otherRoutes = queryClient.getQueryData<Route[]>(otherListKey) ?? [];
+      removeExpiredRouteTurns(queryClient, map([...routes, ...otherRoutes], 'polyline'));
+      return routes;
+    },
     ...KEEP_OFFLINE,
   });
 }

@@ -9,6 +9,7 @@ import {round} from 'lodash';
 
 import {useServices} from '../core/contexts';
 import type {Coordinate} from '../domain/geo';
+import {reversePolyline} from '../domain/routes/followedRoute';
 import type {RouteTurns} from '../domain/routes/turns';
 import type {SnappedRoute} from '../domain/routes/waypoints';
 import type {ApiClient} from '../services/api/apiClient';
@@ -20,8 +21,9 @@ import {
   snapWaypoints,
 } from '../services/api/routes.api';
 import type {Schemas} from '../services/api/schemas';
-import {LOCAL_QUERY_KEY, TRANSIENT_QUERY_OPTIONS} from './queryClient';
+import {CACHE_TIME_MS, KEEP_OFFLINE, LOCAL_QUERY_KEY, TRANSIENT_QUERY_OPTIONS} from './queryClient';
 
+const TURNS_QUERY_KEY = 'routeTurns';
 const MIN_PLACE_TEXT_LENGTH = 2;
 /** Turns and coverage change only when the operator imports a map. */
 const MAP_STALE_TIME_MS = 3_600_000;
@@ -50,16 +52,30 @@ export function useSnapQuery(waypoints: Coordinate[]): UseQueryResult<SnappedRou
 }
 
 function buildTurnsQueryKey(polyline: string | null): string[] {
-  return ['routeTurns', polyline ?? ''];
+  return [TURNS_QUERY_KEY, polyline ?? ''];
 }
 
 /** The result is persisted, so a route that was loaded once has its turns offline. */
 export function useRouteTurnsQuery(polyline: string | null): UseQueryResult<RouteTurns> {
-  const {api} = useServices();
+  const {api, queryClient} = useServices();
   return useQuery({
     queryKey: buildTurnsQueryKey(polyline),
+    initialData: () => (polyline ? findCachedRouteTurns(queryClient, polyline) : undefined),
     queryFn: polyline ? () => fetchRouteTurns(api, polyline) : skipToken,
     staleTime: MAP_STALE_TIME_MS,
+    ...KEEP_OFFLINE,
+  });
+}
+
+/** Turns expire like any other response, except those of `keptPolylines`. */
+export function removeExpiredRouteTurns(queryClient: QueryClient, keptPolylines: string[]): void {
+  queryClient.removeQueries({
+    queryKey: [TURNS_QUERY_KEY],
+    type: 'inactive',
+    predicate: ({queryKey, state}) =>
+      state.data !== undefined &&
+      Date.now() - state.dataUpdatedAt > CACHE_TIME_MS &&
+      !keptPolylines.includes(queryKey[1] as string),
   });
 }
 
@@ -74,11 +90,18 @@ export function prefetchRouteTurns(
   });
 }
 
+/** The turns of a route also serve its reverse. */
 export function findCachedRouteTurns(
   queryClient: QueryClient,
   polyline: string,
 ): RouteTurns | undefined {
-  return queryClient.getQueryData(buildTurnsQueryKey(polyline));
+  const turns = queryClient.getQueryData<RouteTurns>(buildTurnsQueryKey(polyline));
+  if (turns) {
+    return turns;
+  }
+  const reverseKey = buildTurnsQueryKey(reversePolyline(polyline));
+  const reverseTurns = queryClient.getQueryData<RouteTurns>(reverseKey);
+  return reverseTurns && {forward: reverseTurns.backward, backward: reverseTurns.forward};
 }
 
 export function usePlacesQuery(

@@ -13,6 +13,7 @@ interface SaveAndUseButtonsProps {
   name: string;
   isSaved: boolean;
   isCompact?: boolean;
+  isSaveHidden?: boolean;
   onSave(): void;
   onUse(): void;
 }
@@ -21,12 +22,23 @@ export function SaveAndUseButtons({
   name,
   isSaved,
   isCompact,
+  isSaveHidden,
   onSave,
   onUse,
 }: SaveAndUseButtonsProps) {
   const {t} = useTranslation();
   const saveLabel = t(isSaved ? 'routes.saved' : 'common.save');
-  return (
+  const followButton = (
+    <Button
+      label={t('routes.use')}
+      accessibilityLabel={`${t('routes.use')}: ${name}`}
+      isCompact={isCompact}
+      onPress={onUse}
+    />
+  );
+  return isSaveHidden ? (
+    followButton
+  ) : (
     <Row gap={12}>
       <Column flex={1}>
         <Button
@@ -38,26 +50,18 @@ export function SaveAndUseButtons({
           onPress={onSave}
         />
       </Column>
-      <Column flex={1}>
-        <Button
-          label={t('routes.use')}
-          accessibilityLabel={`${t('routes.use')}: ${name}`}
-          isCompact={isCompact}
-          onPress={onUse}
-        />
-      </Column>
+      <Column flex={1}>{followButton}</Column>
     </Row>
   );
 }
 
-interface RouteButtonsProps {
+interface RouteButtonsProps extends Pick<SaveAndUseButtonsProps, 'isCompact' | 'isSaveHidden'> {
   route: Route;
   /** How the user reached the route, if that was through a link. */
   reference?: RouteReference;
-  isCompact?: boolean;
 }
 
-export function RouteButtons({route, reference, isCompact}: RouteButtonsProps) {
+export function RouteButtons({route, reference, ...layoutProps}: RouteButtonsProps) {
   const {isSaved, toggleSaved} = useSavedRoute(route, reference);
   const {t} = useTranslation();
   const followRoute = useFollowRoute();
@@ -78,7 +82,7 @@ export function RouteButtons({route, reference, isCompact}: RouteButtonsProps) {
     <SaveAndUseButtons
       name={route.name}
       isSaved={isSaved}
-      isCompact={isCompact}
+      {...layoutProps}
       onSave={toggleSaved}
       onUse={followLatestRoute}
     />

@@ -13,6 +13,10 @@ export interface DirectedMatch extends RouteMatch {
   isReversed: boolean;
 }
 
+export function isClosedPath(coordinates: Coordinate[]): boolean {
+  return calculateHaversineM(coordinates[0]!, coordinates.at(-1)!) <= MAX_LOOP_GAP_M;
+}
+
 /** A route as one runner covers it: in either direction, and on a loop from any point of it. */
 export class RouteCourse {
   readonly index: RouteIndex;
@@ -32,8 +36,7 @@ export class RouteCourse {
     const isOutAndBack = this.index
       .findMatches(this.index.interpolateCoordinate(MIRROR_TEST_FRACTION * this.lengthM))
       .some(match => Math.abs(match.progressM - mirroredM) <= MAX_LOOP_GAP_M);
-    const isClosed = calculateHaversineM(coordinates[0]!, coordinates.at(-1)!) <= MAX_LOOP_GAP_M;
-    this.isLoop = isClosed && !isOutAndBack && !isOneWay;
+    this.isLoop = isClosedPath(coordinates) && !isOutAndBack && !isOneWay;
   }
 
   get lengthM(): number {

@@ -8,7 +8,7 @@ import {Notice} from '../../components/Notice';
 import {PolylineThumbnail} from '../../components/PolylineThumbnail';
 import {QueryBoundary} from '../../components/QueryBoundary';
 import {ListSkeleton} from '../../components/Skeleton';
-import type {FollowedRoute} from '../../domain/routes/followedRoute';
+import {type FollowedRoute, reverseRoute} from '../../domain/routes/followedRoute';
 import {useAthlete} from '../../hooks/useAthlete';
 import {pickFollowedRoute} from '../../hooks/useFollowRoute';
 import {usePosition} from '../../hooks/usePosition';
@@ -42,6 +42,14 @@ export function RoutePicker({
 
   const header = (
     <>
+      {chosenRoute && (
+        <ListRow
+          icon="swap-horizontal"
+          title={t('routePicker.reverse')}
+          subtitle={chosenRoute.name}
+          onPress={() => selectRoute(reverseRoute(chosenRoute))}
+        />
+      )}
       <ListRow
         icon="auto-fix"
         title={t('makeLoop.title')}

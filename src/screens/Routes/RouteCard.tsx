@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
 import {PolylineThumbnail} from '../../components/PolylineThumbnail';
@@ -14,7 +13,6 @@ import {Touchable} from '../../components/Touchable';
 import {calculateHaversineM, type Coordinate} from '../../domain/geo';
 import {getRouteStart, type Route} from '../../domain/routes/route';
 import {useAthlete} from '../../hooks/useAthlete';
-import {useFollowRoute} from '../../hooks/useFollowRoute';
 import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {useRunningSpeed} from '../../hooks/useRunningSpeed';
 import {formatDistance, formatRoundedDuration} from '../../utils/format';
@@ -34,7 +32,6 @@ export const RouteCard = memo(function RouteSummaryCard({
 }: RouteCardProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const followRoute = useFollowRoute();
   const {units} = useAthlete();
   const thumbnailSize = useIsNarrowWindow() ? 40 : 62;
   const duration = formatRoundedDuration(route.distanceM / useRunningSpeed().speedMps).text;
@@ -75,16 +72,7 @@ export const RouteCard = memo(function RouteSummaryCard({
           </Column>
         </Row>
       </Touchable>
-      {isCompact ? (
-        <Button
-          label={t('routes.use')}
-          accessibilityLabel={`${t('routes.use')}: ${route.name}`}
-          isCompact
-          onPress={() => followRoute(route)}
-        />
-      ) : (
-        <RouteButtons route={route} isCompact />
-      )}
+      <RouteButtons route={route} isCompact isSaveHidden={isCompact} />
     </Card>
   );
 });
