@@ -24,11 +24,30 @@ it('moves the map to a place, although routes are near it', async () => {
   ]);
   await openRoutes(phone);
 
+  await pressControl('Search a place or route');
   await typeText('Search a place or route', 'kamppi');
   await screen.findByText('District · Helsinki');
   await pressControl(/^Kamppi/);
 
   expect(screen.getByTestId('map').props.fitCoordinates).toEqual([center]);
+});
+
+it('starts a loop at the area on the map when the user is somewhere else', async () => {
+  const phone = await startPhone();
+  const center = {lat: 60.168, lng: 24.931};
+  phone.server.setHandler('POST /routes/loops', () => ({
+    loops: [],
+    failureReason: 'no_way_nearby',
+    alternatives: [],
+  }));
+  await openRoutes(phone);
+  await moveMap(center);
+  await pressControl('Make a loop');
+  await act(() => phone.adapters.clock.advanceTime(1000));
+
+  await pressControl('Find loops');
+
+  expect(phone.server.listRequests('POST /routes/loops')).toMatchObject([{body: {start: center}}]);
 });
 
 it('names the covered regions outside them', async () => {

@@ -13,7 +13,7 @@ interface MakeLoopParams {
   distanceM?: number;
   /** Use opens Pre-record with these options and the loop. */
   recordingOptions?: Partial<RecordingOptions>;
-  /** Where the map opens while the user's position is unknown. */
+  /** Where the map opens. It is the loop's start if the user is somewhere else. */
   center?: Coordinate | null;
 }
 

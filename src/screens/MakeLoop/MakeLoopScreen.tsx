@@ -5,7 +5,7 @@ import {Button, IconButton} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {MapPanelLayout} from '../../components/routes/MapPanelLayout';
 import {RouteMap} from '../../components/routes/RouteMap';
-import type {Coordinate} from '../../domain/geo';
+import {calculateHaversineM, type Coordinate} from '../../domain/geo';
 import {type PositionState, usePosition} from '../../hooks/usePosition';
 import type {RootScreenProps} from '../../navigation/types';
 import {LoopButtons} from './LoopButtons';
@@ -15,6 +15,12 @@ import type {LoopOption} from './loopOption';
 import {useLoopSearch} from './useLoopSearch';
 
 const NO_LOOPS: LoopOption[] = [];
+/** A map that was centred further than this from the user shows a place that they plan to visit. */
+const MAX_LOCAL_DISTANCE_M = 500;
+
+function isRemoteCenter(center: Coordinate, position: Coordinate | null): boolean {
+  return position !== null && calculateHaversineM(center, position) > MAX_LOCAL_DISTANCE_M;
+}
 
 function getStartSource({position, isLocationOff}: PositionState): StartSource {
   if (position) {
@@ -28,7 +34,10 @@ export function MakeLoopScreen({route: {params}, navigation}: RootScreenProps<'M
   const location = usePosition();
   const [tappedStart, setTappedStart] = useState<Coordinate | null>(null);
   const [chosenIndex, setChosenIndex] = useState(0);
-  const start = tappedStart ?? location.position;
+  const remoteCenter =
+    params?.center && isRemoteCenter(params.center, location.position) ? params.center : null;
+  const chosenStart = tappedStart ?? remoteCenter;
+  const start = chosenStart ?? location.position;
   const center = start ?? params?.center ?? location.likelyPosition;
   const search = useLoopSearch(start, params?.distanceM);
   const result = search.query.data;
@@ -80,6 +89,7 @@ export function MakeLoopScreen({route: {params}, navigation}: RootScreenProps<'M
           variant="floating"
           onPress={() => {
             setTappedStart(null);
+            navigation.setParams({center: null});
             location.refreshPosition();
           }}
         />
@@ -95,7 +105,7 @@ export function MakeLoopScreen({route: {params}, navigation}: RootScreenProps<'M
       }>
       <LoopForm
         search={search}
-        startSource={tappedStart ? 'map' : getStartSource(location)}
+        startSource={chosenStart ? 'map' : getStartSource(location)}
         onDraw={() => navigation.replace('RouteBuilder', {center})}
       />
     </MapPanelLayout>

@@ -54,7 +54,7 @@ export function PrivacyZonesScreen({navigation}: RootScreenProps<'PrivacyZones'>
         <QueryBoundary query={zonesQuery} skeleton={<CardSkeleton />}>
           {() => (
             <EmptyState
-              icon="shield-home-outline"
+              illustration="privacy"
               {...t('privacyZones.empty', {returnObjects: true})}
             />
           )}

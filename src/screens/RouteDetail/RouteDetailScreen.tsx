@@ -36,7 +36,7 @@ export function RouteDetailScreen({
       <ElevationCard route={route} />
     </>
   ) : (
-    <EmptyState icon="map-marker-off" {...t('routeDetail.missing', {returnObjects: true})}>
+    <EmptyState illustration="missing" {...t('routeDetail.missing', {returnObjects: true})}>
       <Button
         label={t('routeDetail.findRoutes')}
         variant="secondary"

@@ -28,7 +28,7 @@ function WorkoutRouteForm({workout}: {workout: Workout}) {
       <Screen title={t('routeForm.saveAsRoute')}>
         <QueryBoundary query={trackQuery} skeleton={<CardSkeleton />}>
           {() => (
-            <EmptyState icon="map-marker-off" {...t('routeForm.noTrack', {returnObjects: true})} />
+            <EmptyState illustration="map" {...t('routeForm.noTrack', {returnObjects: true})} />
           )}
         </QueryBoundary>
       </Screen>

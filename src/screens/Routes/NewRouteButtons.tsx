@@ -8,11 +8,11 @@ import type {Coordinate} from '../../domain/geo';
 interface NewRouteButtonsProps {
   /** The place that the user is looking at, where both screens open their map. */
   center: Coordinate | null;
-  /** Icons in a column, which cover less of a small map. */
-  isStacked?: boolean;
+  /** Icons cover less of a small map. The parent lays them out. */
+  hasIconsOnly?: boolean;
 }
 
-export function NewRouteButtons({center, isStacked}: NewRouteButtonsProps) {
+export function NewRouteButtons({center, hasIconsOnly}: NewRouteButtonsProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const buttons = [
@@ -29,7 +29,7 @@ export function NewRouteButtons({center, isStacked}: NewRouteButtonsProps) {
       onPress: () => navigation.navigate('RouteBuilder', {center}),
     },
   ] as const;
-  return isStacked ? (
+  return hasIconsOnly ? (
     buttons.map(button => <IconButton key={button.icon} {...button} />)
   ) : (
     <Row gap={8}>

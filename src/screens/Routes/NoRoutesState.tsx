@@ -6,11 +6,13 @@ import {Button, type ButtonProps} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {IconBadge, type IconName} from '../../components/Icon';
+import type {IllustrationName} from '../../components/illustrations/Illustration';
 import {Column, Row} from '../../components/Layout';
 import {ListSkeleton} from '../../components/Skeleton';
 import {describeError} from '../../core/errorText';
 import type {Coordinate} from '../../domain/geo';
 import {useCoverage, useCoverageText} from '../../hooks/useCoverage';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import type {PositionState} from '../../hooks/usePosition';
 import type {RouteFilter, RouteResults} from '../../hooks/useRouteResults';
 
@@ -27,20 +29,21 @@ interface NoRoutesStateProps {
 
 interface Explanation {
   icon: IconName;
+  illustration: IllustrationName;
   title: string;
   message: string;
   action?: Pick<ButtonProps, 'label' | 'onPress'>;
 }
 
-const ICONS = {
-  locationOff: 'crosshairs-off',
-  locating: 'crosshairs-gps',
-  offline: 'cloud-off-outline',
-  noMatch: 'magnify',
-  nearby: 'map-marker-path',
-  saved: 'bookmark-outline',
-  mine: 'draw',
-} satisfies Record<string, IconName>;
+const PICTURES = {
+  locationOff: {icon: 'crosshairs-off', illustration: 'map'},
+  locating: {icon: 'crosshairs-gps', illustration: 'map'},
+  offline: {icon: 'cloud-off-outline', illustration: 'offline'},
+  noMatch: {icon: 'magnify', illustration: 'search'},
+  nearby: {icon: 'map-marker-path', illustration: 'map'},
+  saved: {icon: 'bookmark-outline', illustration: 'map'},
+  mine: {icon: 'draw', illustration: 'map'},
+} satisfies Record<string, Pick<Explanation, 'icon' | 'illustration'>>;
 
 /** Null while the routes are loading. */
 function useExplanation({
@@ -56,10 +59,10 @@ function useExplanation({
   const {isOutsideRegions, nearestRegion} = useCoverage(searchCenter);
 
   function buildExplanation(
-    reason: keyof typeof ICONS,
+    reason: keyof typeof PICTURES,
     action?: Explanation['action'],
   ): Explanation {
-    return {icon: ICONS[reason], ...t(`routes.empty.${reason}`, {returnObjects: true}), action};
+    return {...PICTURES[reason], ...t(`routes.empty.${reason}`, {returnObjects: true}), action};
   }
 
   if (!query.isEnabled) {
@@ -71,6 +74,7 @@ function useExplanation({
   if (query.data && isOutsideRegions && filter.listName === 'nearby' && filter.text === '') {
     return {
       icon: 'map-search-outline',
+      illustration: 'map',
       title: t('places.outsideTitle'),
       message: coverageText,
       action: nearestRegion && {
@@ -91,6 +95,7 @@ function useExplanation({
   return (
     query.error && {
       icon: 'alert-circle-outline',
+      illustration: 'error',
       title: t('errors.loadTitle'),
       message: describeError(query.error),
       action: {label: t('common.retry'), onPress: query.refetch},
@@ -101,10 +106,11 @@ function useExplanation({
 /** Says why there are no routes to show, and what to do next. */
 export function NoRoutesState(props: NoRoutesStateProps) {
   const explanation = useExplanation(props);
+  const isShortWindow = useIsShortWindow();
   if (!explanation) {
     return <ListSkeleton rowCount={props.isCompact ? 1 : 4} />;
   }
-  const {action, ...content} = explanation;
+  const {action, icon, ...content} = explanation;
   const button = action && <Button {...action} variant="secondary" isCompact={props.isCompact} />;
   if (!props.isCompact) {
     return <EmptyState {...content}>{button}</EmptyState>;
@@ -112,7 +118,7 @@ export function NoRoutesState(props: NoRoutesStateProps) {
   return (
     <Card>
       <Row gap={12}>
-        <IconBadge name={content.icon} size={48} />
+        {!isShortWindow && <IconBadge name={icon} size={48} />}
         <Column flex={1}>
           <AppText role="heading" variant="bodyStrong">
             {content.title}

@@ -1,12 +1,11 @@
-import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, ScrollView, useWindowDimensions, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 
 import {List, ListRow} from '../../components/ListRow';
 import type {Coordinate} from '../../domain/geo';
-import {usePlacesQuery} from '../../queries/routing';
 import {FLOATING_SHADOW, SIZES} from '../../theme/sizes';
 import {createThemedStyles} from '../../theme/useTheme';
+import type {PlaceSuggestions} from './usePlaceSuggestions';
 
 /** The list must end above the keyboard. */
 const MAX_HEIGHT_FRACTION = 0.34;
@@ -17,27 +16,21 @@ const PLACE_ICONS = {
   street: 'road-variant',
 } as const;
 
-interface PlaceResultsProps {
-  text: string;
-  center: Coordinate | null;
+interface PlaceResultsProps extends PlaceSuggestions {
   hasMatchingRoutes: boolean;
   onSelect(place: Coordinate): void;
 }
 
 export function PlaceResults({
   text,
-  center,
+  places,
+  dismissPlaces,
   hasMatchingRoutes,
   onSelect,
-}: PlaceResultsProps): ReactNode {
+}: PlaceResultsProps) {
   const {t} = useTranslation();
   const styles = useStyles();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_FRACTION;
-  const places = usePlacesQuery(text, center).data;
-  const [isDismissed, setIsDismissed] = useState(false);
-  if (!places?.length || isDismissed) {
-    return null;
-  }
   return (
     <View aria-label={t('places.title')} style={styles.panel}>
       <ScrollView
@@ -60,10 +53,7 @@ export function PlaceResults({
             <ListRow
               icon="map-marker-path"
               title={t('places.showRoutes', {text})}
-              onPress={() => {
-                Keyboard.dismiss();
-                setIsDismissed(true);
-              }}
+              onPress={dismissPlaces}
             />
           )}
         </List>
@@ -80,5 +70,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: SIZES.insetRadius,
     backgroundColor: colors.surface,
   },
-  content: {paddingHorizontal: 16},
+  content: {paddingHorizontal: 16, paddingVertical: 6},
 }));

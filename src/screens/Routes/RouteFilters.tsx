@@ -41,54 +41,68 @@ function formatDistanceRange({minDistanceM, maxDistanceM}: DistanceRange, units:
 interface RouteFiltersProps {
   filter: RouteFilter;
   onChange(changes: Partial<RouteFilter>): void;
-  /** Shown under the search field. */
-  children: ReactNode;
+  /** A field that the user has just opened takes the focus. */
+  searchField: 'shown' | 'opened' | 'hidden';
+  onSearchBlur(): void;
+  /** Shown in place of the chips. */
+  suggestions: ReactNode;
 }
 
-export function RouteFilters({filter, onChange, children}: RouteFiltersProps) {
+export function RouteFilters({
+  filter,
+  onChange,
+  searchField,
+  onSearchBlur,
+  suggestions,
+}: RouteFiltersProps) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasRange = !isEmpty(filter.distanceRange);
   return (
     <View style={styles.filters}>
-      <TextField
-        label={t('routes.searchLabel')}
-        isLabelHidden
-        icon="magnify"
-        inputMode="search"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        maxLength={MAX_SEARCH_LENGTH}
-        value={filter.text}
-        onChangeText={text => onChange({text})}
-        style={styles.search}
-      />
-      {children}
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}>
-        {LIST_NAMES.map(listName => (
-          <Chip
-            key={listName}
-            label={t(`routes.lists.${listName}`)}
-            isSelected={listName === filter.listName}
-            isFloating
-            onPress={() => onChange({listName})}
-          />
-        ))}
-        <Chip
-          label={
-            hasRange ? formatDistanceRange(filter.distanceRange, units) : t('metrics.distance')
-          }
-          actionIcon="chevron-down"
-          isSelected={hasRange}
-          isFloating
-          onPress={() => setIsSheetOpen(true)}
+      {searchField !== 'hidden' && (
+        <TextField
+          label={t('routes.searchLabel')}
+          isLabelHidden
+          icon="magnify"
+          inputMode="search"
+          autoFocus={searchField === 'opened'}
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          maxLength={MAX_SEARCH_LENGTH}
+          value={filter.text}
+          onChangeText={text => onChange({text})}
+          onBlur={onSearchBlur}
+          style={styles.search}
         />
-      </ScrollView>
+      )}
+      {suggestions || (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="handled"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}>
+          {LIST_NAMES.map(listName => (
+            <Chip
+              key={listName}
+              label={t(`routes.lists.${listName}`)}
+              isSelected={listName === filter.listName}
+              isFloating
+              onPress={() => onChange({listName})}
+            />
+          ))}
+          <Chip
+            label={
+              hasRange ? formatDistanceRange(filter.distanceRange, units) : t('metrics.distance')
+            }
+            actionIcon="chevron-down"
+            isSelected={hasRange}
+            isFloating
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </ScrollView>
+      )}
       <BottomSheet
         title={t('routes.range.title')}
         isVisible={isSheetOpen}

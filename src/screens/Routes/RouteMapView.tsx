@@ -16,7 +16,7 @@ import {RouteCarousel, type RouteCarouselHandle} from './RouteCarousel';
 
 /** Clears the filters above the map, and the buttons and the card below it. */
 const MAP_PADDING = {top: 156, right: 32, bottom: 256, left: 32};
-const SHORT_MAP_PADDING = {top: 96, right: 64, bottom: 112, left: 24};
+const SHORT_MAP_PADDING = {top: 84, right: 64, bottom: 112, left: 24};
 
 interface RouteMapViewProps {
   routes: Route[];
@@ -25,6 +25,7 @@ interface RouteMapViewProps {
   emptyState: ReactElement;
   /** A search result, which the map shows until a route is chosen. */
   place: Coordinate | null;
+  areControlsHidden: boolean;
   onPlaceLeave(): void;
   onSearchArea(center: Coordinate): void;
   onLocate(): void;
@@ -37,6 +38,7 @@ export function RouteMapView({
   searchCenter,
   emptyState,
   place,
+  areControlsHidden,
   onPlaceLeave,
   onSearchArea,
   onLocate,
@@ -112,7 +114,14 @@ export function RouteMapView({
           />
         )}
       </Column>
-      <View style={[styles.passThrough, styles.buttons, isShortWindow && styles.stackedButtons]}>
+      <View
+        style={[
+          styles.passThrough,
+          styles.buttons,
+          isShortWindow && styles.iconButtons,
+          isShortWindow && selectedRoute && styles.stackedButtons,
+          areControlsHidden && styles.hidden,
+        ]}>
         <IconButton
           icon="crosshairs-gps"
           label={t('routes.locate')}
@@ -123,10 +132,10 @@ export function RouteMapView({
           center={
             pannedCenter ?? searchCenter ?? (selectedRoute ? getRouteStart(selectedRoute) : null)
           }
-          isStacked={isShortWindow}
+          hasIconsOnly={isShortWindow}
         />
       </View>
-      <View style={styles.cards}>
+      <View style={[styles.cards, areControlsHidden && styles.hidden]}>
         {selectedRoute ? (
           <RouteCarousel
             ref={carouselRef}
@@ -155,7 +164,9 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: SIZES.cardMargin,
   },
-  stackedButtons: {flexDirection: 'column', alignSelf: 'flex-end', gap: 8},
+  iconButtons: {alignSelf: 'flex-end', gap: 8},
+  stackedButtons: {flexDirection: 'column'},
+  hidden: {display: 'none'},
   cards: {marginBottom: CORNER_OVERLAP},
   emptyState: {...FLOATING_SHADOW, margin: SIZES.cardMargin, borderRadius: SIZES.cardRadius},
 });

@@ -6,6 +6,7 @@ import {IconButton} from '../../components/Button';
 import {ScreenFrame} from '../../components/Screen';
 import type {Coordinate} from '../../domain/geo';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {usePosition} from '../../hooks/usePosition';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {NEARBY_FILTER, type RouteFilter, useRouteResults} from '../../hooks/useRouteResults';
@@ -14,6 +15,7 @@ import {PlaceResults} from './PlaceResults';
 import {RouteFilters} from './RouteFilters';
 import {RouteListView} from './RouteListView';
 import {RouteMapView} from './RouteMapView';
+import {usePlaceSuggestions} from './usePlaceSuggestions';
 
 export function RoutesScreen() {
   const {t} = useTranslation();
@@ -28,6 +30,13 @@ export function RoutesScreen() {
   const debouncedText = useDebouncedValue(filter.text.trim());
   const appliedFilter = {...filter, text: filter.text && debouncedText};
   const {routes, query} = useRouteResults(appliedFilter, searchCenter);
+  const placeText = filter.listName === 'nearby' ? appliedFilter.text : '';
+  const suggestions = usePlaceSuggestions(placeText, searchCenter);
+  const hasSuggestions = suggestions.places.length > 0;
+  // In a short window the search field would cover much of the map, so a button opens it.
+  const [isSearchOpened, setIsSearchOpened] = useState(false);
+  const idleSearchField = useIsShortWindow() && filter.text === '' ? 'hidden' : 'shown';
+  const searchField = isSearchOpened ? 'opened' : idleSearchField;
 
   function updateFilter(changes: Partial<RouteFilter>): void {
     setFilter({...filter, ...changes});
@@ -63,26 +72,43 @@ export function RoutesScreen() {
       kind="tab"
       title={t('tabs.RoutesTab')}
       actions={
-        <IconButton
-          icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}
-          label={t(isMapShown ? 'routes.showList' : 'routes.showMap')}
-          variant="onDark"
-          onPress={() => setIsMapShown(!isMapShown)}
-        />
+        <>
+          {searchField === 'hidden' && (
+            <IconButton
+              icon="magnify"
+              label={t('routes.searchLabel')}
+              variant="onDark"
+              onPress={() => setIsSearchOpened(true)}
+            />
+          )}
+          <IconButton
+            icon={isMapShown ? 'format-list-bulleted' : 'map-outline'}
+            label={t(isMapShown ? 'routes.showList' : 'routes.showMap')}
+            variant="onDark"
+            onPress={() => setIsMapShown(!isMapShown)}
+          />
+        </>
       }>
-      <RouteFilters filter={filter} onChange={updateFilter}>
-        <PlaceResults
-          key={appliedFilter.text}
-          text={filter.listName === 'nearby' ? appliedFilter.text : ''}
-          center={searchCenter}
-          hasMatchingRoutes={routes.length > 0}
-          onSelect={showPlace}
-        />
-      </RouteFilters>
+      <RouteFilters
+        filter={filter}
+        onChange={updateFilter}
+        searchField={searchField}
+        onSearchBlur={() => setIsSearchOpened(false)}
+        suggestions={
+          hasSuggestions && (
+            <PlaceResults
+              {...suggestions}
+              hasMatchingRoutes={routes.length > 0}
+              onSelect={showPlace}
+            />
+          )
+        }
+      />
       {isMapShown ? (
         <RouteMapView
           {...viewProps}
           place={shownPlace}
+          areControlsHidden={hasSuggestions}
           onPlaceLeave={hidePlace}
           onSearchArea={searchArea}
           onLocate={() => {
