@@ -99,4 +99,7 @@ export function ChallengeScreen({route}: RootScreenProps<'Challenge'>) {
   );
 }
 
-const styles = StyleSheet.create({commentsButton: {flex: 3}, inviteButton: {flex: 2}});
+const styles = StyleSheet.create({
+  commentsButton: {flexGrow: 1, flexShrink: 1},
+  inviteButton: {flexGrow: 1},
+});

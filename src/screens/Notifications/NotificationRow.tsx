@@ -44,14 +44,15 @@ export function NotificationRow({notification}: {notification: AppNotification})
           planAdjustment && <IconBadge name={getAdjustmentIcon(planAdjustment)} />
         )
       }
-      trailing={isRead ? null : <Tag label={t('notifications.unread')} />}
+      trailing={null}
       onPress={() => openNotification(notification)}>
       <AppText numberOfLines={commentText ? 3 : undefined}>{message}</AppText>
-      <Row gap={6}>
+      <Row isWrapping gap={6}>
         <Icon {...KIND_ICONS[kind]} size={14} />
         <AppText variant="caption" color="textMuted">
           {useRelativeTime(notification.createdAt)}
         </AppText>
+        {!isRead && <Tag label={t('notifications.unread')} />}
       </Row>
     </ListRow>
   );
