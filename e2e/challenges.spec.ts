@@ -124,6 +124,26 @@ test('a removed member no longer has the challenge', async ({page}) => {
   await expect(findText(page, 'Work towards a goal with friends.')).toBeVisible();
 });
 
+test('blocking a member takes them out of the standings', async ({page}) => {
+  const [creator, member] = [
+    await createAccount(),
+    await createAccount({displayName: 'Bo Friend'}),
+  ];
+  await joinChallenge(member, await createChallenge(creator));
+  await uploadWorkout(member);
+  await openApp(page, creator);
+  await pressButton(page, /^Harbour ten/);
+
+  await findStanding(page, '1. Bo Friend, 5 km').click();
+  await pressButton(page, 'More actions');
+  await pressButton(page, 'Block Bo Friend');
+  await pressButton(page, 'Block');
+  await pressButton(page, 'Go back');
+
+  await expect(findStanding(page, '1. You, 0 km')).toBeVisible();
+  await expect(findStanding(page, 'Bo Friend')).toBeHidden();
+});
+
 test("a friend link leads to its sender's profile", async ({page}) => {
   const sender = await createAccount({displayName: 'Bo Friend'});
   const {url} = (await sender.api.put('/me/friend-link')).data;

@@ -2,7 +2,16 @@ import {expect, type Page} from '@playwright/test';
 
 import {addDays} from '../src/domain/dates';
 import {listWeekSessions} from '../src/domain/plans/plan';
-import {findText, openApp, openTab, pressButton, test} from './support/phone';
+import {
+  findText,
+  openApp,
+  openSecondPhone,
+  openTab,
+  pressButton,
+  restartApp,
+  setOnline,
+  test,
+} from './support/phone';
 import {
   backdatePlan,
   chooseTargetDate,
@@ -58,6 +67,31 @@ test('ten days ill are followed by easy runs', async ({page}) => {
 
   await expect(findText(page, /^Time off until/)).toBeVisible();
   await expect(findText(page, 'Next: Easing back in')).toBeVisible();
+});
+
+test('time off that failed offline is sent again, and removed on a second phone', async ({
+  page,
+  browser,
+}) => {
+  const {account} = await openNewPlan(page);
+  await pressButton(page, 'Take time off');
+  await setOnline(page, false);
+  await pressButton(page, 'Update my plan');
+  await findText(page, /cannot reach Waypace/).waitFor();
+  await setOnline(page, true);
+  await pressButton(page, 'Update my plan');
+  await findText(page, /^Your time off lasts/).waitFor();
+
+  const secondPage = await openSecondPhone(browser, account);
+  await openTab(secondPage, 'Plans');
+  await pressButton(secondPage, /^Remove time off/);
+  await pressButton(secondPage, 'Remove');
+  await findText(secondPage, /^Your time off lasts/).waitFor({state: 'hidden'});
+  await restartApp(page);
+  await openTab(page, 'Plans');
+
+  await expect(findText(page, 'Fixed plan')).toBeVisible();
+  await expect(findText(page, /^Your time off lasts/)).toBeHidden();
 });
 
 test('a fixed plan offers a gentler way back after a gap', async ({page}) => {
