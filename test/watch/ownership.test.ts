@@ -1,3 +1,4 @@
+import {listDayTotals} from '../../src/services/database/workoutQueries';
 import {flushPromises} from '../support/flushPromises';
 import {interceptStatements} from '../support/interceptStatements';
 import {startPhone} from '../support/testPhone';
@@ -115,6 +116,38 @@ it('uploads both copies for deduplication when the phone was carried', async () 
   await reconnectWatch(devices);
 
   expect(devices.phone.server.workouts.size).toBe(2);
+});
+
+describe('a run that phone and watch both recorded offline', () => {
+  async function recordOffline() {
+    const devices = await runAfterLosingPhone({isPhoneCarried: true});
+    devices.networkStatus.store.setState({isOnline: false});
+    await reconnectWatch(devices);
+    return devices.phone;
+  }
+
+  it('is listed once', async () => {
+    const phone = await recordOffline();
+
+    expect(await phone.listWorkouts()).toHaveLength(1);
+  });
+
+  it('counts once in the totals', async () => {
+    const phone = await recordOffline();
+
+    expect(await listDayTotals(phone.services.database, {})).toMatchObject([
+      {workoutCount: 1, distanceM: expect.closeTo(400, -1.5)},
+    ]);
+  });
+
+  it('is deleted with both its copies', async () => {
+    const phone = await recordOffline();
+    const [workout] = await phone.listWorkouts();
+
+    await phone.services.workouts.deleteWorkout(workout.id);
+
+    expect(await phone.listWorkouts()).toEqual([]);
+  });
 });
 
 it('gives the watch the cue interval in metres, for a run without the phone', async () => {

@@ -6,6 +6,7 @@ import type {ShoeUsage} from '../../domain/shoes';
 import type {ColumnarTrack} from '../../domain/track/trackPoint';
 import type {Workout} from '../../domain/workout';
 import type {QueryRunner} from './database';
+import {IS_LISTED} from './duplicateCopies';
 import {tombstones, tracks, type WorkoutRow, workouts} from './schema';
 import {convertRowToWorkout} from './workoutRows';
 import {buildSearchCondition} from './workoutSearch';
@@ -78,6 +79,7 @@ function buildFilterCondition({
   searchText = '',
 }: WorkoutFilter): SQL | undefined {
   return and(
+    IS_LISTED,
     activityTypeIds && inArray(workouts.activityTypeId, activityTypeIds),
     dateRange && between(workouts.localDate, dateRange.firstDate, dateRange.lastDate),
     buildSearchCondition(searchText),
@@ -110,7 +112,7 @@ export async function listWorkoutsBetween(
   const rows = await queryRunner
     .select()
     .from(workouts)
-    .where(between(workouts.localDate, firstDate, lastDate))
+    .where(buildFilterCondition({dateRange: {firstDate, lastDate}}))
     .orderBy(desc(workouts.startAtMs));
   return rows.map(convertRowToWorkout);
 }
@@ -153,6 +155,7 @@ export async function listShoeUsages(queryRunner: QueryRunner): Promise<ShoeUsag
       lastUsedAtMs: sql<number>`max(${workouts.startAtMs})`,
     })
     .from(workouts)
+    .where(IS_LISTED)
     .groupBy(shoeId);
 }
 

@@ -6,6 +6,7 @@ import {decodeTrack, type Track} from '../../domain/track/trackPoint';
 import {affectsTotals, type WorkoutEdit} from '../../domain/workoutEdit';
 import {fetchTrack} from '../api/workouts.api';
 import type {QueryRunner} from '../database/database';
+import {listUnmergedCopyIds} from '../database/duplicateCopies';
 import {findMergedWorkoutRow, findTrack, hasTombstone} from '../database/workoutQueries';
 import {
   insertTrack,
@@ -60,7 +61,9 @@ export class WorkoutService {
   async deleteWorkout(workoutId: string, additionalWork?: TransactionWork): Promise<void> {
     await this.commitChange(async transaction => {
       await additionalWork?.(transaction);
-      await replaceWithTombstone(transaction, {workoutId, isSynced: false});
+      for (const id of [workoutId, ...(await listUnmergedCopyIds(transaction, workoutId))]) {
+        await replaceWithTombstone(transaction, {workoutId: id, isSynced: false});
+      }
     });
   }
 
