@@ -12,7 +12,11 @@ import type {
   WatchWorkout,
 } from '../../../src/domain/watch/watchMessages';
 import type {Clock} from '../../../src/platform/clock';
-import {formatSpokenDistance, formatSpokenDuration} from '../../../src/services/cues/spokenText';
+import {
+  formatSpokenDistance,
+  formatSpokenDuration,
+  formatSpokenSwimDistance,
+} from '../../../src/services/cues/spokenText';
 import {FakeWatchRecorder} from './FakeWatchRecorder';
 
 export const FAKE_WATCH_NAME = 'Preview watch';
@@ -61,7 +65,9 @@ export class FakeWatchSession {
     const recording = this.recorder.buildRecording(this.workoutId);
     return {
       ...recording,
+      activityTypeId: this.joinedRecording?.activityTypeId,
       isOnFoot: this.joinedRecording?.isOnFoot ?? true,
+      isSwim: this.joinedRecording?.isSwim,
       timerS: recording.timerS + (this.joinedRecording?.timerS ?? 0),
       distanceM: recording.distanceM + (this.joinedRecording?.distanceM ?? 0),
     };
@@ -149,7 +155,7 @@ export class FakeWatchSession {
 
   /** Returns the cue's text if a workout that the watch owns has crossed an interval boundary. */
   advanceCueProgress({cueIntervalKind, cueInterval, units}: WatchSettings): string | null {
-    const {distanceM, timerS} = this.watchRecording;
+    const {distanceM, timerS, isSwim} = this.watchRecording;
     const kind = this.usesGps ? cueIntervalKind : 'time';
     const interval = kind === cueIntervalKind ? cueInterval : INDOOR_CUE_INTERVAL_S;
     const previousCount = Math.floor(this.cueProgress[kind] / interval);
@@ -157,8 +163,9 @@ export class FakeWatchSession {
     if (this.owner === 'phone' || Math.floor(this.cueProgress[kind] / interval) <= previousCount) {
       return null;
     }
+    const formatDistance = isSwim ? formatSpokenSwimDistance : formatSpokenDistance;
     return [
-      i18n.t('cues.distance', {distance: formatSpokenDistance(distanceM, units)}),
+      i18n.t('cues.distance', {distance: formatDistance(distanceM, units)}),
       i18n.t('cues.duration', {duration: formatSpokenDuration(timerS)}),
     ].join(' ');
   }

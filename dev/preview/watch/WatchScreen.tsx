@@ -1,17 +1,17 @@
 import {useStore} from 'zustand';
 
 import logoUrl from '../../../assets/logo.svg';
+import {RUN_ACTIVITY_TYPE_ID} from '../../../src/domain/activityCatalog';
 import type {Units} from '../../../src/domain/units';
 import type {LiveRecording} from '../../../src/domain/watch/watchMessages';
 import {calculateAverageSpeedMps} from '../../../src/domain/workout';
 import {
   buildMeasurement,
-  formatDistance,
   formatDuration,
   formatHeartRate,
   formatNumber,
-  formatPace,
-  formatSpeed,
+  formatPaceOrSpeed,
+  formatWorkoutDistance,
   type Measurement,
 } from '../../../src/utils/format';
 import type {FakeWatch} from '../../fakes/watch/FakeWatch';
@@ -73,11 +73,10 @@ function WorkoutScreen(props: RecordingScreenProps) {
   const {watch, recording, units, owner, isPhoneReachable} = props;
   const isPaused = recording.status === 'paused' || recording.status === 'interrupted';
   const isLive = recording.status === 'recording' && (owner === 'watch' || isPhoneReachable);
-  const formatRate = recording.isOnFoot ? formatPace : formatSpeed;
-  const {step} = recording;
+  const {step, activityTypeId = RUN_ACTIVITY_TYPE_ID} = recording;
   const primaryMetric = step
     ? buildMeasurement(step.remainder, step.remainderUnit)
-    : formatDistance(recording.distanceM, units);
+    : formatWorkoutDistance(recording.distanceM, activityTypeId, units);
   return (
     <>
       <p className={isLive ? 'watch-success' : 'watch-warning'}>
@@ -88,7 +87,7 @@ function WorkoutScreen(props: RecordingScreenProps) {
       {step && <p>{step.target}</p>}
       <div className="watch-grid">
         <Metric {...buildMeasurement(formatDuration(Math.floor(recording.timerS)))} />
-        <Metric {...formatRate((step ?? recording).speedMps, units)} />
+        <Metric {...formatPaceOrSpeed((step ?? recording).speedMps, activityTypeId, units)} />
         <Metric {...formatHeartRate(recording.hr)} />
         <Metric {...buildMeasurement(formatNumber(recording.cadence), 'spm')} />
       </div>
@@ -116,15 +115,18 @@ function describeSave({owner, isSavedOnPhone}: RecordingScreenProps): string {
 
 function SummaryScreen(props: RecordingScreenProps) {
   const {watch, recording, units} = props;
-  const {distanceM, timerS, isOnFoot} = recording;
+  const {distanceM, timerS, activityTypeId = RUN_ACTIVITY_TYPE_ID} = recording;
   const speedMps = calculateAverageSpeedMps({distanceM, movingS: timerS});
   return (
     <>
       <h3 className="watch-success">Well done</h3>
-      <Metric {...formatDistance(distanceM, units)} className="watch-primary" />
+      <Metric
+        {...formatWorkoutDistance(distanceM, activityTypeId, units)}
+        className="watch-primary"
+      />
       <div className="watch-grid">
         <Metric {...buildMeasurement(formatDuration(timerS))} />
-        <Metric {...(isOnFoot ? formatPace : formatSpeed)(speedMps, units)} />
+        <Metric {...formatPaceOrSpeed(speedMps, activityTypeId, units)} />
       </div>
       <p>{describeSave(props)}</p>
       <button onClick={() => watch.store.setState({screen: 'start'})}>Done</button>

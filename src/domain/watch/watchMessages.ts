@@ -41,6 +41,7 @@ export interface LiveRecording {
   activityTypeId?: number;
   usesGps?: boolean;
   isOnFoot: boolean;
+  isSwim?: boolean;
   timerS: number;
   distanceM: number;
   speedMps: number | null;

@@ -24,7 +24,7 @@ import {
 import type {RecordingRow} from '../database/schema';
 import type {WorkoutService} from '../workouts/WorkoutService';
 import {BackgroundExecution} from './BackgroundExecution';
-import {buildRecordedWorkout, type WorkoutDetails} from './recordedWorkout';
+import {buildRecordedLaps, buildRecordedWorkout, type WorkoutDetails} from './recordedWorkout';
 import {Recording, type RecordingDependencies, type RecordingEvent} from './Recording';
 
 const TICK_INTERVAL_MS = 1000;
@@ -140,6 +140,16 @@ export class RecordingService {
     if (this.recording) {
       this.recording.isAutoPauseSuspended = isSuspended;
     }
+  }
+
+  /** The Unix time of each lap mark of the recording with `workoutId`. */
+  listLapMarkTimesMs(workoutId: string | undefined): number[] {
+    const {recording} = this;
+    if (!recording || recording.row.workoutId !== workoutId) {
+      return [];
+    }
+    const markCount = recording.row.options.lapMarks?.length ?? 0;
+    return (buildRecordedLaps(recording) ?? []).slice(0, markCount).map(lap => lap.endMs);
   }
 
   /** Turns the finished recording into a workout with the same id. */

@@ -1,5 +1,5 @@
 import type {Athlete} from '../../domain/athlete';
-import {buildLaps} from '../../domain/laps/lap';
+import {buildLaps, type Lap} from '../../domain/laps/lap';
 import {findLapStep} from '../../domain/steps/stepProgress';
 import {
   calculateWorkoutCalories,
@@ -17,6 +17,15 @@ export type WorkoutDetails = Pick<WorkoutFields, 'title'> & {isTitleEntered?: bo
       'notes' | 'effort' | 'privacy' | 'isMapHidden' | 'isMapWhole' | 'shoeId' | 'distanceM'
     >
   >;
+
+export function buildRecordedLaps({row: {options}, track}: Recording): Lap[] | null {
+  return buildLaps(
+    track.getTrack(),
+    options.activityTypeId,
+    options.lapMarks ?? [],
+    findLapStep(options.planSession),
+  );
+}
 
 export function buildRecordedWorkout(
   recording: Recording,
@@ -40,12 +49,7 @@ export function buildRecordedWorkout(
     utcOffsetMin: recording.row.utcOffsetMin,
     routeId: options.route?.id ?? null,
     goal: options.goal,
-    laps: buildLaps(
-      track,
-      options.activityTypeId,
-      options.lapMarks ?? [],
-      findLapStep(options.planSession),
-    ),
+    laps: buildRecordedLaps(recording),
     shoeId: options.shoeId,
     ...details,
     origins: {

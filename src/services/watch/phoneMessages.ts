@@ -1,4 +1,4 @@
-import {getActivityCategory, getActivityType} from '../../domain/activityCatalog';
+import {getActivityCategory, getActivityType, isSwim} from '../../domain/activityCatalog';
 import {type Athlete, getVoiceSettings} from '../../domain/athlete';
 import {calculateCueInterval} from '../../domain/recording/cueSchedule';
 import type {RecordingSnapshot} from '../../domain/recording/recording';
@@ -54,6 +54,7 @@ export function buildStateMessage(
       activityTypeId: snapshot.options.activityTypeId,
       usesGps: getActivityType(snapshot.options.activityTypeId).usesGps,
       isOnFoot: getActivityCategory(snapshot.options.activityTypeId).isOnFoot,
+      isSwim: isSwim(snapshot.options.activityTypeId),
       timerS: snapshot.timerS,
       distanceM: snapshot.distanceM,
       speedMps: snapshot.currentSpeedMps,

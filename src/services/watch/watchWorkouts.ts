@@ -1,3 +1,5 @@
+import {clamp, sortBy, sumBy} from 'lodash';
+
 import {RUN_ACTIVITY_TYPE_ID} from '../../domain/activityCatalog';
 import type {Athlete} from '../../domain/athlete';
 import {buildLaps} from '../../domain/laps/lap';
@@ -20,6 +22,20 @@ import {runUntilUploaded, saveFinishedRecording} from './watchCommands';
 
 /** A phone that measured less than this fraction of the watch's distance was not carried. */
 const MIN_CARRIED_DISTANCE_RATIO = 0.9;
+/** A press of Lap on the watch reaches the phone within this time, and marks a lap there too. */
+const LAP_RELAY_S = 5;
+
+/** The watch's lap times, with those of the laps that were marked on the phone alone. */
+function mergeLapTimesS({lapTimesS, segments}: WatchWorkout, phoneTimesMs: number[]): number[] {
+  const getMovingS = (timeMs: number): number =>
+    sumBy(segments, ({startMs, endMs}) => clamp(timeMs, startMs, endMs) - startMs) / 1000;
+  const watchTimesS = lapTimesS ?? [];
+  const knownTimesS = [0, ...watchTimesS, getMovingS(Infinity)];
+  const phoneTimesS = phoneTimesMs
+    .map(getMovingS)
+    .filter(timeS => knownTimesS.every(knownS => Math.abs(timeS - knownS) > LAP_RELAY_S));
+  return sortBy([...watchTimesS, ...phoneTimesS]);
+}
 
 function convertWatchWorkout(
   workout: WatchWorkout,
@@ -94,8 +110,10 @@ export async function storeWatchWorkout(
 ): Promise<void> {
   if (!(await isWorkoutIdUsed(services.database, workout.workoutId))) {
     const shoeId = workout.activityTypeId ? null : await findDefaultShoeId(services);
+    const phoneTimesMs = services.recorder.listLapMarkTimesMs(workout.replacesWorkoutId);
+    const lapTimesS = mergeLapTimesS(workout, phoneTimesMs);
     await services.workouts.createWorkout(
-      convertWatchWorkout(workout, services.getAthlete(), shoeId),
+      convertWatchWorkout({...workout, lapTimesS}, services.getAthlete(), shoeId),
     );
   }
   await endReplacedRecording(services, workout);

@@ -36,6 +36,22 @@ it('keeps the laps of a run without the phone', async () => {
   expect(await listLapDistances(devices)).toEqual([400, 200]);
 });
 
+it("keeps each device's laps once when the watch's run replaces the phone's", async () => {
+  const devices = await startRun('watch');
+  await devices.runMeters(200);
+  devices.phone.services.stepCoach.markLap();
+  await devices.runMeters(100);
+  devices.watch.markLap();
+  await flushPromises();
+  devices.leavePhone();
+  await runTwoLaps(devices);
+
+  devices.link.isUp = true;
+  await devices.waitSeconds(6);
+
+  expect(await listLapDistances(devices)).toEqual([200, 100, 400, 200]);
+});
+
 it("shows the session's step, and starts the next one on Lap", async () => {
   const devices = await startDevices();
   await devices.openWatch();

@@ -185,3 +185,15 @@ describe('the summary', () => {
     expect(getDisplay().screen).toBe('start');
   });
 });
+
+it('keeps showing a swim as a swim without the phone', async () => {
+  const devices = await startDevices();
+  await devices.openWatch();
+  await devices.phone.startRecording({activityTypeId: ACTIVITY_TYPE_IDS.openWaterSwim});
+  await devices.waitSeconds(2);
+
+  devices.leavePhone();
+  await devices.waitSeconds(35);
+
+  expect(devices.getDisplay()).toMatchObject({owner: 'watch', recording: {isSwim: true}});
+});
