@@ -60,6 +60,14 @@ describe('the step form', () => {
     expect(parseStepForm(single, STEP, 'metric').speedRange).toEqual(TARGET);
   });
 
+  it('keeps a metric distance that an imperial user leaves unchanged', () => {
+    const step = {kind: 'fast', distanceM: 400};
+
+    const editedStep = parseStepForm(buildStepFormValues(step, 'imperial'), step, 'imperial');
+
+    expect(editedStep.distanceM).toBe(400);
+  });
+
   it('shows miles to an imperial user', () => {
     expect(buildStepFormValues(STEP, 'imperial')).toMatchObject({
       distance: '1',

@@ -112,6 +112,36 @@ describe('the voice', () => {
     );
   });
 
+  it('spaces its alerts four minutes apart after the first five of a repeat', async () => {
+    const speedRange = {minMps: 5, maxMps: 5.2};
+    const phone = await startSession({kind: 'fast', durationS: 1200, speedRange}, COOL_DOWN);
+
+    await runNorth(phone, 2400);
+
+    expect(await listCues(phone, ALERT)).toHaveLength(7);
+  });
+
+  it("gives a long repeat's own average at each kilometre", async () => {
+    const phone = await startSession(RECOVERY, {...REPEAT, distanceM: 3000}, COOL_DOWN);
+
+    await runNorth(phone, 1100);
+
+    expect(await listCues(phone, /^Averaging/)).toEqual([
+      'Averaging 4 minutes 10 seconds per kilometre. 2.1 kilometres to go.',
+    ]);
+  });
+
+  it('rates a repeat that Lap ends just short by its stated distance, as the review does', async () => {
+    const phone = await startSession(RECOVERY, {...REPEAT, speedRange: TARGET}, COOL_DOWN);
+    await runNorth(phone, 504);
+
+    phone.services.stepCoach.markLap();
+
+    expect(await listCues(phone, /^That/)).toEqual([
+      expect.stringContaining('1 minute 37 seconds. Fast by 12 seconds'),
+    ]);
+  });
+
   it('tells a runner who stays above the heart-rate zone', async () => {
     const phone = await startSession({kind: 'fast', durationS: 300, hrZone: 2}, COOL_DOWN);
 

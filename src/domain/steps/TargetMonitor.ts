@@ -18,6 +18,8 @@ const OPENING_WINDOW = {...SHORT_WINDOW, marginM: 4.3};
 const HR_SETTLING_S = 60;
 const HR_CONFIRMATION_S = 15;
 const ALERT_INTERVAL_S = {repeat: 60, other: 240};
+/** From here on a repeat is a sustained run, in which a hill must not draw an alert each minute. */
+const SUSTAINED_RUN_S = 300;
 /** After a longer time without a position, the pace is unknown. */
 const MAX_SAMPLE_GAP_S = 10;
 
@@ -101,7 +103,8 @@ export class TargetMonitor {
     if (timerS < this.nextAlertS) {
       return null;
     }
-    this.nextAlertS = timerS + ALERT_INTERVAL_S[isRepeatStep(this.step) ? 'repeat' : 'other'];
+    const isRepeat = isRepeatStep(this.step) && timerS - this.startS < SUSTAINED_RUN_S;
+    this.nextAlertS = timerS + ALERT_INTERVAL_S[isRepeat ? 'repeat' : 'other'];
     return alert;
   }
 }

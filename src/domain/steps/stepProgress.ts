@@ -111,8 +111,8 @@ export function findStepEnd(
 }
 
 /** Whole-run averages mean nothing in a repeat or between two. */
-export function isInMainSet(session: CoachedSession | null, totals: LiveTotals): boolean {
-  if (!session || !hasStepLaps(session)) {
+export function isInMainSet(session: CoachedSession, totals: LiveTotals): boolean {
+  if (!hasStepLaps(session)) {
     return false;
   }
   const hasEnded = measureStep(session, totals)?.remaining === 0;

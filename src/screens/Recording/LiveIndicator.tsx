@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
+import {Icon} from '../../components/Icon';
 import {Tag} from '../../components/Tag';
 import {Touchable} from '../../components/Touchable';
 import {usePremium} from '../../hooks/usePremium';
@@ -27,7 +28,11 @@ export function LiveIndicator() {
         aria-label={t('liveTracking.indicatorLabel', {status: label})}
         onPress={() => setIsSheetOpen(true)}
         style={styles.target}>
-        <Tag label={label} {...LIVE_STATUS_STYLES[status]} />
+        {status === 'off' ? (
+          <Icon name={LIVE_STATUS_STYLES.off.icon} color="textMuted" />
+        ) : (
+          <Tag label={label} {...LIVE_STATUS_STYLES[status]} />
+        )}
       </Touchable>
       <LiveTrackingSheet isVisible={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </>
@@ -35,5 +40,10 @@ export function LiveIndicator() {
 }
 
 const styles = StyleSheet.create({
-  target: {minHeight: SIZES.minTouchTarget, justifyContent: 'center'},
+  target: {
+    minWidth: SIZES.minTouchTarget,
+    minHeight: SIZES.minTouchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

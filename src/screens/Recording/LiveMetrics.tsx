@@ -23,13 +23,18 @@ import {
 import {CurrentZoneLabel} from './CurrentZoneLabel';
 
 const COLUMN_COUNT = 3;
-const SCREEN_GUTTER = 64;
+export const SCREEN_GUTTER = 64;
 const SHORT_WINDOW_FONT_SIZE = 28;
-/** A plan step's card takes its height from the primary metric. */
 const PRIMARY_FONT_SIZES = {
-  tallWindow: {withoutSteps: TEXT_STYLES.heroMetric.fontSize, withSteps: 64},
-  shortWindow: {withoutSteps: 68, withSteps: 40},
+  tallWindow: {full: TEXT_STYLES.heroMetric.fontSize, compact: 76},
+  shortWindow: {full: 68, compact: 48},
 };
+
+/** `isCompact` leaves room for a route or a session's card. */
+export function usePrimaryFontSize(isCompact: boolean): number {
+  const fontSizes = PRIMARY_FONT_SIZES[useIsShortWindow() ? 'shortWindow' : 'tallWindow'];
+  return isCompact ? fontSizes.compact : fontSizes.full;
+}
 
 interface LiveMetricProps extends ComponentProps<typeof TickingNumber> {
   label: string;
@@ -69,11 +74,11 @@ function measuresDistance({gpsStatus, distanceM}: RecordingSnapshot): boolean {
 }
 
 /** The distance, or the time of an activity without one. */
-export function PrimaryMetric() {
+export function PrimaryMetric({isCompact}: {isCompact: boolean}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const {width} = useWindowDimensions();
-  const fontSizes = PRIMARY_FONT_SIZES[useIsShortWindow() ? 'shortWindow' : 'tallWindow'];
+  const fontSize = usePrimaryFontSize(isCompact);
   const snapshot = useRecording(current => current);
   if (!snapshot) {
     return null;
@@ -95,7 +100,7 @@ export function PrimaryMetric() {
         variant="heroMetric"
         color={isMoving ? 'text' : 'amber'}
         maxWidth={width - SCREEN_GUTTER}
-        maxFontSize={snapshot.options.planSession ? fontSizes.withSteps : fontSizes.withoutSteps}
+        maxFontSize={fontSize}
       />
     </Row>
   );

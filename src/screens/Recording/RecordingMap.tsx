@@ -110,6 +110,20 @@ export function RecordingMap() {
   );
 }
 
+/** A step needs the room, so the map appears only for a runner who has left the route. */
+export function StepRouteGuidance() {
+  const guidance = useVisibleStore(useServices().routeGuide.store);
+  if (guidance?.status === 'offRoute') {
+    return <RecordingMap />;
+  }
+  const hasBanner = Boolean(guidance?.offset ?? guidance?.turns[0]);
+  return (
+    <View style={[styles.frame, styles.fixedFrame]}>
+      {hasBanner ? <TurnBanner /> : <RouteProgress />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
@@ -118,5 +132,6 @@ const styles = StyleSheet.create({
     borderRadius: SIZES.cardRadius,
     backgroundColor: DARK_COLORS.surface,
   },
+  fixedFrame: {flexGrow: 0},
   map: {flexGrow: 1, minHeight: 72},
 });

@@ -19,7 +19,7 @@ import {GoalProgress} from './GoalProgress';
 import {LapProgress} from './LapProgress';
 import {PrimaryMetric, SecondaryMetrics} from './LiveMetrics';
 import {RecordingControls} from './RecordingControls';
-import {RecordingMap} from './RecordingMap';
+import {RecordingMap, StepRouteGuidance} from './RecordingMap';
 import {RecordingStatusBanner} from './RecordingStatusBanner';
 import {RecordingTopBar} from './RecordingTopBar';
 import {RecoveryControls} from './RecoveryControls';
@@ -42,6 +42,7 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
   const usesGps = useRecording(snapshot => snapshot.gpsStatus !== 'unused');
   const activityTypeId = useRecording(snapshot => snapshot.options.activityTypeId);
   const isInStep = useRecording(snapshot => findLapStep(snapshot.options.planSession) !== null);
+  const hasSession = useRecording(({options}) => options.planSession !== null);
   const hasRoute = useRecording(({options}) => Boolean(options.wayBack ?? options.route));
   const isShortWindow = useIsShortWindow();
   const canFitMap = !isShortWindow || status !== 'interrupted';
@@ -76,12 +77,15 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
             {!usesGps && !isShortWindow && !isInStep && activityTypeId !== null && (
               <ActivityBadge activityTypeId={activityTypeId} />
             )}
-            {usesGps && canFitMap && hasRoute && <RecordingMap />}
+            {usesGps &&
+              canFitMap &&
+              hasRoute &&
+              (isInStep ? <StepRouteGuidance /> : <RecordingMap />)}
             {isInStep ? (
-              <StepView />
+              <StepView isCompact={Boolean(hasRoute)} />
             ) : (
               <>
-                <PrimaryMetric />
+                <PrimaryMetric isCompact={Boolean(hasRoute || hasSession)} />
                 <StepProgress />
                 <LapProgress />
                 <GoalProgress />
@@ -111,6 +115,6 @@ const styles = StyleSheet.create({
   body: {flex: 1},
   locked: {pointerEvents: 'none'},
   content: {flexGrow: 1, justifyContent: 'center', gap: 12},
-  shortContent: {gap: 4},
+  shortContent: {gap: 8},
   indoorContent: {gap: 24},
 });

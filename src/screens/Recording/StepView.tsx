@@ -17,15 +17,19 @@ import {useRecording} from '../../hooks/useRecording';
 import {formatDistance, formatDuration, formatNumber, formatPace} from '../../utils/format';
 import {formatStepRemainder, formatStepSize, formatStepTitle} from '../../utils/stepText';
 import {CurrentZoneLabel} from './CurrentZoneLabel';
-import {LiveMetric} from './LiveMetrics';
+import {LiveMetric, SCREEN_GUTTER, usePrimaryFontSize} from './LiveMetrics';
 import {TargetGauge} from './TargetGauge';
 
-const SCREEN_GUTTER = 64;
+interface RemainderProps {
+  progress: StepProgress;
+  isMoving: boolean;
+  isCompact: boolean;
+}
 
-function Remainder({progress, isMoving}: {progress: StepProgress; isMoving: boolean}) {
+function Remainder({progress, isMoving, isCompact}: RemainderProps) {
   const {units} = useAthlete();
   const {width} = useWindowDimensions();
-  const isShortWindow = useIsShortWindow();
+  const fontSize = usePrimaryFontSize(isCompact);
   const {value, unit, text} = formatStepRemainder(progress, units);
   return (
     <Column accessible role="group" aria-label={text} align="center">
@@ -34,7 +38,7 @@ function Remainder({progress, isMoving}: {progress: StepProgress; isMoving: bool
         value={value}
         color={isMoving ? 'text' : 'amber'}
         maxWidth={width - SCREEN_GUTTER}
-        maxFontSize={isShortWindow ? 60 : undefined}
+        maxFontSize={fontSize}
       />
       <AppText color="textMuted" style={styles.unit}>
         {unit}
@@ -81,8 +85,8 @@ function NextStep({session}: {session: CoachedSession}) {
   );
 }
 
-/** Replaces the whole-run metrics while a session's step is being run. */
-export function StepView() {
+/** Replaces the whole-run metrics during a step. `isCompact` leaves room for a route. */
+export function StepView({isCompact}: {isCompact: boolean}) {
   const {t} = useTranslation();
   const {units} = useAthlete();
   const isShortWindow = useIsShortWindow();
@@ -96,17 +100,20 @@ export function StepView() {
   const distance = formatDistance(snapshot.distanceM, units);
   return (
     <>
-      <StepProfile
-        steps={session.steps}
-        currentIndex={session.stepIndex}
-        height={isShortWindow ? 16 : 32}
-      />
+      {!isCompact && (
+        <StepProfile
+          steps={session.steps}
+          currentIndex={session.stepIndex}
+          height={isShortWindow ? 16 : 32}
+        />
+      )}
       <Column>
         <AppText role="heading" variant={isShortWindow ? 'title' : 'metric'} align="center">
           {formatStepTitle(session, session.stepIndex)}
         </AppText>
         <Remainder
           progress={progress}
+          isCompact={isCompact}
           isMoving={snapshot.status === 'recording' && !snapshot.isAutoPaused}
         />
       </Column>
@@ -124,7 +131,7 @@ export function StepView() {
           value={distance.value}
         />
       </Row>
-      <NextStep session={session} />
+      {!isCompact && <NextStep session={session} />}
     </>
   );
 }

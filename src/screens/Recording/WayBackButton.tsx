@@ -2,11 +2,12 @@ import {type ReactNode, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 
-import {Button} from '../../components/Button';
+import {Button, IconButton} from '../../components/Button';
 import {useServices} from '../../core/contexts';
 import {showErrorToast} from '../../core/toast';
 import {calculateHaversineM} from '../../domain/geo';
 import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useRecording} from '../../hooks/useRecording';
 
 const MIN_START_DISTANCE_M = 150;
@@ -26,6 +27,8 @@ export function WayBackButton(): ReactNode {
   const {routeGuide} = useServices();
   const hasWayBack = useRecording(snapshot => Boolean(snapshot.options.wayBack));
   const isOffered = useRecording(isAwayFromStart);
+  const hasRoute = useRecording(({options}) => Boolean(options.wayBack ?? options.route));
+  const isShortWindow = useIsShortWindow();
   const [isLoading, setIsLoading] = useState(false);
 
   function toggleWayBack(): void {
@@ -35,19 +38,24 @@ export function WayBackButton(): ReactNode {
       .finally(() => setIsLoading(false));
   }
 
-  return hasWayBack || isOffered ? (
-    <Button
-      label={t(hasWayBack ? 'routeGuide.cancelWayBack' : 'routeGuide.takeMeBack')}
-      icon={hasWayBack ? 'close' : 'home-import-outline'}
-      variant="floating"
-      isCompact
-      isLoading={isLoading}
-      onPress={toggleWayBack}
-      style={styles.button}
-    />
-  ) : null;
+  if (!hasWayBack && !isOffered) {
+    return null;
+  }
+  const buttonProps = {
+    label: t(hasWayBack ? 'routeGuide.cancelWayBack' : 'routeGuide.takeMeBack'),
+    icon: hasWayBack ? 'close' : 'home-import-outline',
+    variant: 'floating',
+    onPress: toggleWayBack,
+  } as const;
+  // The label would cover most of the map that a route leaves on a small phone.
+  return isShortWindow && hasRoute && !isLoading ? (
+    <IconButton {...buttonProps} style={styles.button} />
+  ) : (
+    <Button {...buttonProps} isCompact isLoading={isLoading} style={[styles.button, styles.pill]} />
+  );
 }
 
 const styles = StyleSheet.create({
-  button: {position: 'absolute', right: 8, bottom: 8, paddingHorizontal: 14},
+  button: {position: 'absolute', right: 8, bottom: 8},
+  pill: {paddingHorizontal: 14},
 });

@@ -12,9 +12,11 @@ import {CardSkeleton} from '../../components/Skeleton';
 import {StepProfile} from '../../components/steps/StepProfile';
 import {Touchable} from '../../components/Touchable';
 import {expandBlocks} from '../../domain/steps/step';
+import {useAthlete} from '../../hooks/useAthlete';
 import {type ListedTemplate, useWorkoutTemplates} from '../../hooks/useWorkoutTemplates';
 import type {RootScreenProps} from '../../navigation/types';
 import {useWorkoutTemplatesQuery} from '../../queries/workoutTemplates';
+import {formatStepSummary} from '../../utils/stepText';
 import {useEstimateFormatter, useStartTemplate} from './useTemplateActions';
 
 interface TemplateListProps {
@@ -25,6 +27,7 @@ interface TemplateListProps {
 
 function TemplateList({title, templates, onEdit}: TemplateListProps) {
   const {t} = useTranslation();
+  const {units} = useAthlete();
   const startTemplate = useStartTemplate();
   const formatEstimate = useEstimateFormatter();
   return (
@@ -32,6 +35,7 @@ function TemplateList({title, templates, onEdit}: TemplateListProps) {
       {templates.map(template => {
         const {id, name, blocks} = template;
         const steps = expandBlocks(blocks);
+        const summary = formatStepSummary(steps, units);
         return (
           <Row key={id} gap={12}>
             <Touchable
@@ -41,6 +45,7 @@ function TemplateList({title, templates, onEdit}: TemplateListProps) {
               <Column>
                 <AppText variant="bodyStrong" numberOfLines={2}>
                   {name}
+                  {summary !== name && <AppText color="textMuted">{` · ${summary}`}</AppText>}
                 </AppText>
                 <AppText variant="caption" color="textMuted">
                   {formatEstimate(steps)}

@@ -115,7 +115,12 @@ export function parseStepForm(
   units: Units,
 ): WorkoutStep {
   const {kind, end, target} = values;
-  const distanceM = (parseOptionalNumber(values.distance) ?? 0) * DISTANCE_INPUTS[units].lengthM;
+  // The fields are rounded, so parsing an unchanged one would turn 400 m into 401 m by way of miles.
+  const previousValues = buildStepFormValues(previousStep, units);
+  const distanceM =
+    values.distance === previousValues.distance
+      ? (previousStep.distanceM ?? 0)
+      : (parseOptionalNumber(values.distance) ?? 0) * DISTANCE_INPUTS[units].lengthM;
   return {
     kind,
     intensity: kind === previousStep.kind ? previousStep.intensity : null,

@@ -20,6 +20,8 @@ const WARNING_DISTANCE_M: Record<Units, number> = {metric: 100, imperial: METERS
 const MIN_WARNING_RATIO = 3;
 /** A warning is no longer true below this fraction of its distance or time. */
 const MIN_WARNING_FRACTION = 0.8;
+/** A repeat's average is spoken only this long after its start and before its end. */
+const PROGRESS_MARGIN_S = 180;
 
 function formatSpokenStepDistance(distanceM: number, units: Units): string {
   return isDistanceInMeters(distanceM, units)
@@ -67,7 +69,7 @@ function buildRepeatCue({timerS, distanceM}: LapMark, step: WorkoutStep, units: 
   const isComplete = step.distanceM
     ? isSameSize(distanceM, step.distanceM)
     : isSameSize(timerS, step.durationS ?? timerS);
-  const speedMps = isComplete && timerS > 0 ? distanceM / timerS : 0;
+  const speedMps = isComplete && timerS > 0 ? (step.distanceM ?? distanceM) / timerS : 0;
   const result = speedMps && step.speedRange && comparePace(speedMps, step.speedRange, units);
   const hasPace = speedMps > 0 && !step.distanceM;
   return compact([
@@ -97,6 +99,24 @@ export function buildLapCue(lap: LapMark, lapNumber: number, units: Units): stri
     return buildRepeatCue(lap, step, units);
   }
   return step.durationS ? null : i18n.t('stepCues.repeatTime', {duration});
+}
+
+/** Replaces the cue at each kilometre during a long repeat, such as a tempo run. */
+export function findProgressCue(progress: StepProgress, units: Units): string | null {
+  const {step, remaining, speedMps, covered} = progress;
+  if (!isRepeatStep(step) || !remaining || !speedMps) {
+    return null;
+  }
+  const remainingS = step.distanceM ? remaining / speedMps : remaining;
+  if (Math.min(covered.timerS, remainingS) < PROGRESS_MARGIN_S) {
+    return null;
+  }
+  return i18n.t('stepCues.progress', {
+    pace: formatSpokenPace(speedMps, units),
+    size: step.distanceM
+      ? formatSpokenDistance(remaining, units, 1)
+      : formatSpokenDuration(Math.round(remaining / 60) * 60),
+  });
 }
 
 /** The cue for the part of the step that the runner is in, if that is near its end. */

@@ -8,9 +8,10 @@ import {
   selectCueSettings,
 } from '../../domain/recording/cueSchedule';
 import {isActiveStatus, type RecordingSnapshot} from '../../domain/recording/recording';
-import {isInMainSet} from '../../domain/steps/stepProgress';
+import {isInMainSet, measureStep} from '../../domain/steps/stepProgress';
 import type {Unsubscribe} from '../../platform/subscription';
 import {buildGoalStatusCue} from '../coaching/goalCues';
+import {findProgressCue} from '../coaching/stepCues';
 import type {CoreServices} from '../coreServices';
 import {buildIntervalCue} from './intervalCue';
 
@@ -87,8 +88,13 @@ export class RecordingAnnouncer {
     const settings = selectCueSettings(getVoiceSettings(athlete), hasDistance);
     const start = settings.intervalKind === 'distance' ? this.lastDistanceChange : previous;
     const boundary = findCueBoundary(start, current, settings, athlete.units);
-    if (!boundary || isInMainSet(current.options.planSession, current)) {
+    if (!boundary) {
       return null;
+    }
+    const session = current.options.planSession;
+    if (session && isInMainSet(session, current)) {
+      const progress = measureStep(session, current);
+      return progress && findProgressCue(progress, athlete.units);
     }
     const snapshot = {...current, ...boundary};
     return compact([

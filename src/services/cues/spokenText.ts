@@ -10,9 +10,9 @@ import {
 } from '../../domain/units';
 import {splitDuration} from '../../utils/format';
 
-export function formatSpokenDistance(distanceM: number, units: Units): string {
+export function formatSpokenDistance(distanceM: number, units: Units, precision = 2): string {
   return i18n.t(`spoken.distance.${units}`, {
-    count: round(distanceM / METERS_PER_DISTANCE_UNIT[units], 2),
+    count: round(distanceM / METERS_PER_DISTANCE_UNIT[units], precision),
   });
 }
 
