@@ -79,7 +79,8 @@ export function formatStepRemainder(progress: StepProgress, units: Units): Measu
   const {step, remaining, covered} = progress;
   if (remaining === null) {
     const time = formatDuration(Math.floor(covered.timerS));
-    return buildMeasurement(time, i18n.t('stepProgress.untilLap'));
+    const key = step.distanceM ? 'stepProgress.lapAfter' : 'stepProgress.untilLap';
+    return buildMeasurement(time, i18n.t(key, {size: formatStepSize(step, units)}));
   }
   const distance = isDistanceInMeters(Math.ceil(remaining), units)
     ? {value: String(Math.ceil(remaining)), unit: i18n.t('stepProgress.meters')}

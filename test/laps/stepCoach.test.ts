@@ -1,3 +1,7 @@
+import {analyzeLaps} from '../../src/domain/laps/lapAnalysis';
+import {measureStep} from '../../src/domain/steps/stepProgress';
+import {formatStepRemainder} from '../../src/utils/stepText';
+import {ACTIVITY_TYPE_IDS} from '../support/builders';
 import {getSnapshot, runNorth, saveRecording, startRecordingPhone} from '../support/recording';
 import {buildSession, listCues, startSession, TARGET} from './sessionSupport';
 
@@ -230,5 +234,33 @@ describe('a session', () => {
 
     expect(getStepIndex(phone)).toBe(0);
     expect(await listCues(phone, /^Lap/)).toHaveLength(1);
+  });
+});
+
+describe('a repeat by distance on a treadmill without a sensor', () => {
+  async function runRepeat() {
+    const planSession = buildSession(REPEAT, COOL_DOWN);
+    const activityTypeId = ACTIVITY_TYPE_IDS.treadmillRun;
+    const phone = await startRecordingPhone({planSession, activityTypeId});
+    await phone.adapters.clock.advanceTime(89_000);
+    return phone;
+  }
+
+  it('shows its time and asks for Lap', async () => {
+    const snapshot = getSnapshot(await runRepeat());
+
+    const progress = measureStep(snapshot.options.planSession, snapshot);
+
+    expect(formatStepRemainder(progress, 'metric').text).toBe('1:30 press Lap after 400 m');
+  });
+
+  it('is not reviewed as cut short', async () => {
+    const phone = await runRepeat();
+
+    phone.services.stepCoach.markLap();
+
+    expect(analyzeLaps(await saveRecording(phone), null)).toMatchObject([
+      {movingS: 90, speedMps: null, isComplete: true},
+    ]);
   });
 });

@@ -74,8 +74,9 @@ function describeLap(lap: Lap, isCut: boolean, profile: EffortProfile | null): A
   const hasStepDistance = Boolean(step?.distanceM && isSameSize(measuredM ?? 0, step.distanceM));
   // The pace of a 1 km repeat must equal its time, whichever device measured the workout.
   const distanceM = hasStepDistance ? step!.distanceM! : measuredM;
+  // A treadmill's distance is unknown, so there the runner's press of Lap is trusted.
   const isShort = step?.distanceM
-    ? !hasStepDistance
+    ? measuredM !== null && !hasStepDistance
     : movingS < (1 - SIZE_TOLERANCE) * (step?.durationS ?? 0);
   return {
     movingS,

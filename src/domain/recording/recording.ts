@@ -70,6 +70,14 @@ export function supportsAutoPause(activityTypeId: number): boolean {
   return usesGps && ['run', 'ride'].includes(activityFamily);
 }
 
+/** Indoors there is a distance only from a shoe sensor. */
+export function measuresDistance({
+  gpsStatus,
+  distanceM,
+}: Pick<RecordingSnapshot, 'gpsStatus' | 'distanceM'>): boolean {
+  return gpsStatus !== 'unused' || distanceM > 0;
+}
+
 /** Without the options that need GPS, if the activity has none. */
 export function removeUnusableOptions(options: RecordingOptions): RecordingOptions {
   return getActivityType(options.activityTypeId).usesGps

@@ -1,6 +1,7 @@
 import {interpolateLinear} from '../interpolation';
 import {type LapMark, type RecordingTotals, subtractTotals} from '../laps/lap';
 import {type CoachedSession, findSpeedRange, getIntensity} from '../plans/coachedSession';
+import {measuresDistance, type RecordingSnapshot} from '../recording/recording';
 import type {WorkoutStep} from './step';
 
 /** Before this, GPS error is a large part of the step's distance. */
@@ -15,7 +16,8 @@ export interface StepProgress {
   speedMps: number | null;
 }
 
-type LiveTotals = RecordingTotals & {lastPositionS: number; currentSpeedMps: number | null};
+type LiveTotals = RecordingTotals &
+  Pick<RecordingSnapshot, 'lastPositionS' | 'currentSpeedMps' | 'gpsStatus'>;
 
 /** A plan's single steady run is an ordinary run with a target: its step is not a lap. */
 export function hasStepLaps(session: CoachedSession): boolean {
@@ -46,7 +48,8 @@ export function measureStep(session: CoachedSession, totals: LiveTotals): StepPr
     return null;
   }
   const covered = subtractTotals(totals, session.stepStart);
-  const size = step.distanceM ?? step.durationS;
+  const needsLap = hasStepLaps(session) && step.distanceM && !measuresDistance(totals);
+  const size = needsLap ? null : (step.distanceM ?? step.durationS);
   const measuredS = totals.lastPositionS - session.stepStart.timerS;
   const hasPace = measuredS >= MIN_PACE_DURATION_S && covered.distanceM > 0;
   return {

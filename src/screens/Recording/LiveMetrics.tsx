@@ -6,7 +6,7 @@ import {AppText} from '../../components/AppText';
 import {Column, Row} from '../../components/Layout';
 import {TickingNumber} from '../../components/TickingNumber';
 import {getActivityCategory, isSwim, usesPace} from '../../domain/activityCatalog';
-import type {RecordingSnapshot} from '../../domain/recording/recording';
+import {measuresDistance, type RecordingSnapshot} from '../../domain/recording/recording';
 import {calculateAverageSpeedMps} from '../../domain/workout';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
@@ -67,10 +67,6 @@ export function LiveMetric({label, children, ...numberProps}: LiveMetricProps) {
       </AppText>
     </Column>
   );
-}
-
-function measuresDistance({gpsStatus, distanceM}: RecordingSnapshot): boolean {
-  return gpsStatus !== 'unused' || distanceM > 0;
 }
 
 /** The distance, or the time of an activity without one. */
