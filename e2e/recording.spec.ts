@@ -37,8 +37,8 @@ test('a new account reaches an empty Home with zero totals', async ({page}) => {
   await pressButton(page, /^Just track my workouts/);
 
   await expect(findText(page, 'Record your first workout.')).toBeVisible();
-  await expect(page.getByRole('button', {name: '0.0 km this week'})).toBeVisible();
-  await expect(findMetric(page, 'Time: 0m')).toBeVisible();
+  await expect(page.getByRole('button', {name: /^0 of 150 min/})).toBeVisible();
+  await expect(findMetric(page, 'Distance: 0.0 km')).toBeVisible();
   await expect(findMetric(page, 'Calories: 0')).toBeVisible();
 });
 

@@ -72,6 +72,7 @@ export function RecordingScreen({navigation}: RootScreenProps<'Recording'>) {
             contentContainerStyle={[
               styles.content,
               isShortWindow && styles.shortContent,
+              isInStep && styles.stepContent,
               !usesGps && styles.indoorContent,
             ]}>
             {!usesGps && !isShortWindow && !isInStep && activityTypeId !== null && (
@@ -116,5 +117,6 @@ const styles = StyleSheet.create({
   locked: {pointerEvents: 'none'},
   content: {flexGrow: 1, justifyContent: 'center', gap: 12},
   shortContent: {gap: 8},
+  stepContent: {justifyContent: 'space-evenly'},
   indoorContent: {gap: 24},
 });

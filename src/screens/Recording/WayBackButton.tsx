@@ -56,6 +56,6 @@ export function WayBackButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: {position: 'absolute', right: 8, bottom: 8},
+  button: {position: 'absolute', top: 8, right: 8},
   pill: {paddingHorizontal: 14},
 });
