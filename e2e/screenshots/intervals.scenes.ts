@@ -10,7 +10,14 @@ import {
   enterSixKilometers,
   openWorkouts,
 } from '../support/intervals';
-import {finishAndSave, openApp, pressButton, startRecording, test} from '../support/phone';
+import {
+  advanceTime,
+  finishAndSave,
+  openApp,
+  pressButton,
+  startRecording,
+  test,
+} from '../support/phone';
 import {grantPremium} from '../support/premium';
 import {createAccount} from '../support/server';
 import {DESKTOP_VIEWPORT, findPhone, findWatch, openPhoneAndWatch} from '../support/watch';
@@ -74,6 +81,32 @@ test('intervals: laps without a session, and the locked target', async ({page}) 
   await pressButton(page, 'Lap');
   await run(40, 300);
   await captureScreen(page, 'recording-lap');
+});
+
+test('intervals in miles, outdoors and on a treadmill', async ({page}) => {
+  const run = createRoadRunner(page);
+  await openApp(page, await createAccount({units: 'imperial'}));
+  await openWorkouts(page);
+  await pressButton(page, 'Use Long repeats');
+  await startRecording(page);
+  await run(20, 360);
+  await pressButton(page, 'Lap');
+  await run(260, 260);
+  await run(150, 400);
+  await run(250, 250);
+  await run(30, 400);
+  await captureScreen(page, 'recording-recovery-step');
+  await finishAndSave(page);
+  await captureScreen(page, 'repeats-miles', page.getByRole('button', {name: /^Repeat 1:/}));
+
+  await pressButton(page, 'Back');
+  await openWorkouts(page);
+  await pressButton(page, 'Use Long repeats');
+  await pressButton(page, 'Activity: Run');
+  await pressButton(page, /^Treadmill run/);
+  await startRecording(page);
+  await advanceTime(page, 700);
+  await captureScreen(page, 'recording-treadmill-repeat');
 });
 
 test('intervals on the watch', async ({page}) => {
