@@ -9,6 +9,7 @@ from sqlalchemy import delete, select
 
 from waypace.account.models import EmailCode
 from waypace.auth.models import DeletedSession, RefreshToken
+from waypace.challenges.service import transfer_challenges
 from waypace.kit.jobs.job import JobContext
 from waypace.users.models import User
 
@@ -18,6 +19,7 @@ logger = logging.getLogger(__name__)
 async def _purge_account(context: JobContext, user_id: UUID) -> None:
     """The commit comes last, so after a failure the row remains and the next run retries."""
     async with context.session_factory.begin() as db_session:
+        await transfer_challenges(db_session, user_id)
         # Every row of the user follows by ON DELETE CASCADE.
         await db_session.execute(delete(User).where(User.id == user_id))
         with suppress(FileNotFoundError):
