@@ -6,8 +6,8 @@ import {useToday} from '../../hooks/useToday';
 import {formatRelativeDate} from '../../utils/dateFormats';
 import {
   formatCalories,
-  formatDuration,
   formatPaceOrSpeed,
+  formatRoundedDuration,
   formatWorkoutDistance,
 } from '../../utils/format';
 import {AppText} from '../AppText';
@@ -34,7 +34,8 @@ export function WorkoutRow({workout}: {workout: Workout}) {
   const {units} = useAthlete();
   const {activityTypeId, distanceM} = workout;
   const date = formatRelativeDate(workout.localDate, useToday());
-  const duration = formatDuration(workout.movingS);
+  // Beside a day, "6:07" would read as a time of day.
+  const duration = formatRoundedDuration(workout.movingS).text;
   const secondaryMetric = distanceM
     ? formatPaceOrSpeed(calculateAverageSpeedMps(workout), activityTypeId, units)
     : formatCalories(workout.calories);

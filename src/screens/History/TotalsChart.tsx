@@ -16,6 +16,7 @@ import {DATE_FORMATS, formatDateRange} from '../../utils/dateFormats';
 import {formatDistance, formatHoursAndMinutes, formatNumber} from '../../utils/format';
 
 const WEEK_DAY_COUNT = 7;
+const YEAR_MONTH_COUNT = 12;
 const BUCKET_FORMATS = {month: DATE_FORMATS.shortMonthAndYear, year: 'YYYY'};
 
 function formatAxisLabel(
@@ -27,6 +28,10 @@ function formatAxisLabel(
   const date = moment(buckets[index]!.firstDate);
   if (unit === 'day' && buckets.length <= WEEK_DAY_COUNT) {
     return date.format(DATE_FORMATS.shortWeekday);
+  }
+  const isCalendarYear = buckets.length === YEAR_MONTH_COUNT && date.month() === index;
+  if (unit === 'month' && isCalendarYear) {
+    return date.format(DATE_FORMATS.shortMonth).charAt(0);
   }
   const lastIndex = buckets.length - 1;
   if (![0, Math.floor(lastIndex / 2), lastIndex].includes(index)) {
