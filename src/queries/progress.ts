@@ -20,22 +20,28 @@ import {KEEP_OFFLINE} from './queryClient';
 import {useRecordSourceFilter} from './records';
 import {WORKOUTS_QUERY_KEY} from './workouts';
 
-/** Leaves out the times of a workout that was deleted or excluded since the server's response. */
-export function useProgressQuery(): UseQueryResult<Progress> {
+export interface CurrentProgress extends Progress {
+  /** `fitness` is null because the run that it rested on no longer counts. */
+  isFitnessOutdated: boolean;
+}
+
+/** Leaves out what rests on a workout that was deleted or excluded since the server's response. */
+export function useProgressQuery(): UseQueryResult<CurrentProgress> {
   const {api} = useServices();
   const options = {queryKey: ['progress'], queryFn: () => fetchProgress(api), ...KEEP_OFFLINE};
   const {fitness, yearBests = []} = useQuery(options).data ?? {};
   const isIncluded = useRecordSourceFilter(fitness ? [fitness, ...yearBests] : yearBests);
   return useQuery({
     ...options,
-    select: progress => ({
-      ...progress,
-      fitness:
-        progress.fitness && !isIncluded(progress.fitness)
-          ? {...progress.fitness, predictions: [], speeds: null}
-          : progress.fitness,
-      yearBests: progress.yearBests.filter(isIncluded),
-    }),
+    select: progress => {
+      const isFitnessOutdated = progress.fitness !== null && !isIncluded(progress.fitness);
+      return {
+        ...progress,
+        isFitnessOutdated,
+        fitness: isFitnessOutdated ? null : progress.fitness,
+        yearBests: progress.yearBests.filter(isIncluded),
+      };
+    },
   });
 }
 

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
 import {ACTIVITY_TYPE_IDS} from '../support/builders';
 import {pressControl, renderApp, typeText} from '../support/renderApp';
@@ -133,4 +133,28 @@ it('keeps a goal in kilometres that is saved unchanged in miles', async () => {
   await pressControl('Save');
 
   expect(updateUser).not.toHaveBeenCalled();
+});
+
+it('withdraws the score of a run that is deleted offline', async () => {
+  const phone = await startPhoneWithProgress();
+  const workoutId = await phone.createWorkout();
+  phone.server.setHandler('GET /progress', () => buildProgress({workoutId}));
+  await openProgress(phone);
+  await screen.findByText(/rose from 42.0 to 45.0/);
+  await act(async () => phone.adapters.networkStatus.setOnline(false));
+
+  await act(() => phone.services.workouts.deleteWorkout(workoutId));
+
+  expect(await screen.findByText(/^The run behind your score no longer counts/)).toBeVisible();
+});
+
+it('says that a first run gives a score once it has synced', async () => {
+  const phone = await startPhone();
+  phone.server.setHandler('GET /progress', () => ({...buildProgress(), fitness: null}));
+  phone.server.setHandler('POST /workouts/sync', () => Promise.reject(new Error('unreachable')));
+  await phone.createWorkout();
+
+  await openProgress(phone);
+
+  expect(await screen.findByText(/entered by hand. A new run counts once/)).toBeVisible();
 });

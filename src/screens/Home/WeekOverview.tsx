@@ -54,7 +54,7 @@ export function WeekOverview({isHistoryEmpty, children}: WeekOverviewProps) {
   const chart = (hasPlan || !isHistoryEmpty) && (
     <>
       <WeekChart workouts={workouts} target={target} />
-      {!hasPlan && !weeklyGoalM && distanceM > 0 && (
+      {!hasPlan && !weeklyGoalM && !isLoading && (
         <Button
           {...goalAction}
           icon="flag-checkered"

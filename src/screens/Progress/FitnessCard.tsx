@@ -12,11 +12,13 @@ import {StatTiles} from '../../components/StatTiles';
 import {selectReachableRaces} from '../../domain/progress/races';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
+import type {CurrentProgress} from '../../queries/progress';
 import type {FitnessProgress} from '../../services/api/progress.api';
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatNumber, formatPace} from '../../utils/format';
 import {getFitnessVerdict} from '../../utils/progressText';
 import {useLongestRunM} from './useLongestRunM';
+import {useSyncHint} from './useSyncHint';
 import {useTrendPeriod} from './useTrendPeriod';
 
 const MIN_SCORE_SPAN = 6;
@@ -95,15 +97,19 @@ function FitnessContent({fitness}: {fitness: FitnessProgress}) {
   );
 }
 
-export function FitnessCard({fitness}: {fitness: FitnessProgress | null}) {
+export function FitnessCard({fitness, isFitnessOutdated}: CurrentProgress) {
   const {t} = useTranslation();
   const {units} = useAthlete();
+  const requirement = useSyncHint(t(`fitness.needsRun.${units}`));
   return (
     <Card>
       {fitness ? (
         <FitnessContent fitness={fitness} />
       ) : (
-        <ChartHeading title={t('fitness.title')} sentence={t(`fitness.needsRun.${units}`)} />
+        <ChartHeading
+          title={t('fitness.title')}
+          sentence={isFitnessOutdated ? t('fitness.outdated') : requirement}
+        />
       )}
     </Card>
   );

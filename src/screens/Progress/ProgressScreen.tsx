@@ -54,7 +54,7 @@ function ProgressCards() {
   return (
     <>
       <QueryBoundary query={progressQuery} skeleton={SKELETON}>
-        {({fitness}) => <FitnessCard fitness={fitness} />}
+        {data => <FitnessCard {...data} />}
       </QueryBoundary>
       <LoadCard />
       <TrophiesCard />

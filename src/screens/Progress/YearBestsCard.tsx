@@ -12,6 +12,7 @@ import {STANDARD_RACES} from '../../domain/progress/races';
 import {useAthlete} from '../../hooks/useAthlete';
 import type {Progress} from '../../services/api/progress.api';
 import {formatDuration} from '../../utils/format';
+import {useSyncHint} from './useSyncHint';
 
 const SHORT_DISTANCES = {metric: '1k', imperial: 'mile'} as const;
 
@@ -20,6 +21,7 @@ export function YearBestsCard({yearBests}: Pick<Progress, 'yearBests'>) {
   const navigation = useNavigation();
   const {units} = useAthlete();
   const [chosenDistance, setChosenDistance] = useState('5k');
+  const requirement = useSyncHint(t(`yearBests.needsRun.${units}`));
   const yearCounts = countBy(yearBests, 'raceDistance');
   const distances = [SHORT_DISTANCES[units], ...STANDARD_RACES.map(race => race.kind)].filter(
     kind => yearCounts[kind],
@@ -28,7 +30,7 @@ export function YearBestsCard({yearBests}: Pick<Progress, 'yearBests'>) {
   if (!distance) {
     return (
       <Card>
-        <ChartHeading title={t('yearBests.title')} sentence={t(`yearBests.needsRun.${units}`)} />
+        <ChartHeading title={t('yearBests.title')} sentence={requirement} />
       </Card>
     );
   }
