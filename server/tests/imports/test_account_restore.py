@@ -7,7 +7,9 @@ import pytest
 from tests.factories import build_straight_track, create_workout, list_workouts
 from tests.imports.activity_files import build_zip
 from tests.imports.uploads import import_file, list_items
+from tests.photos.uploads import upload_photo
 from tests.released.fixture_files import FIXTURE_DIRECTORY
+from tests.routes.factories import post_route
 from waypace.exports.account_tables import OWNER_COLUMNS_BY_TABLE
 from waypace.exports.tasks import build_account_export
 from waypace.imports.restoring.tables import RESTORED_TABLE_NAMES
@@ -117,6 +119,67 @@ async def test_another_account_gets_its_own_copies(client, other_client, job_con
 
     assert other_import["restoredCount"] == file_import["restoredCount"]
     assert (await get_plan(other_client))["id"] != (await get_plan(client))["id"]
+
+
+@pytest.mark.parametrize("url", ["/routes/mine", "/privacy-zones", "/workouts/newest?limit=50"])
+async def test_an_archive_that_returns_through_another_account_doubles_nothing(
+    client, other_client, job_context, file_import, url
+):
+    expected_rows = (await client.get(url)).raise_for_status().json()
+    await import_file(other_client, job_context, await export_account(client, job_context))
+
+    await import_file(client, job_context, await export_account(other_client, job_context))
+
+    assert (await client.get(url)).json() == expected_rows
+
+
+async def test_a_photo_that_returns_through_another_account_is_not_restored(
+    client, other_client, job_context, db_session, user
+):
+    await upload_photo(client, (await create_workout(db_session, user)).id)
+    await import_file(other_client, job_context, await export_account(client, job_context))
+
+    archive = await export_account(other_client, job_context)
+
+    assert (await import_file(client, job_context, archive))["restoredCount"] == 0
+
+
+async def test_two_manual_entries_at_the_same_time_are_both_restored(
+    client, other_client, job_context, db_session, user
+):
+    await create_workout(db_session, user, source="manual", title="Stretching")
+    await create_workout(db_session, user, source="manual", title="Core")
+
+    await import_file(other_client, job_context, await export_account(client, job_context))
+
+    assert len(await list_workouts(other_client)) == 2
+
+
+async def test_a_saved_route_of_ones_own_becomes_its_restored_copy(
+    client, other_client, job_context
+):
+    route = await post_route(client, privacy="public")
+    await client.post(f"/routes/{route['id']}/save")
+
+    await import_file(other_client, job_context, await export_account(client, job_context))
+
+    [saved_route] = (await other_client.get("/routes/saved")).json()
+    [own_route] = (await other_client.get("/routes/mine")).json()
+    assert saved_route["id"] == own_route["id"]
+
+
+async def test_a_later_archive_links_its_new_workouts_to_the_restored_route(
+    client, other_client, job_context, db_session, user
+):
+    route = await post_route(client)
+    await import_file(other_client, job_context, await export_account(client, job_context))
+    await create_workout(db_session, user, route_id=route["id"])
+
+    await import_file(other_client, job_context, await export_account(client, job_context))
+
+    [workout] = await list_workouts(other_client)
+    [own_route] = (await other_client.get("/routes/mine")).json()
+    assert workout["routeId"] == own_route["id"]
 
 
 @pytest.mark.parametrize(

@@ -5,7 +5,7 @@ from itertools import product
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.activities.catalog import ACTIVITY_TYPES_BY_ID
@@ -53,6 +53,21 @@ async def list_duplicate_ids(
     return [workout_id for _, workout_id in sorted(matches, key=lambda match: match[0])]
 
 
+async def find_identical_id(
+    db_session: AsyncSession, user_id: UUID, fields: WorkoutFields
+) -> UUID | None:
+    """Find the workout that `fields` is an exact copy of, such as one from another account.
+
+    A recording's start has milliseconds. A typed one does not, so a manual entry's text must agree.
+    """
+    timings = _list_timings(fields)
+    query = _select_workouts_near(user_id, timings).filter_by(source=fields.source)
+    if fields.source == "manual":
+        query = query.filter_by(title=fields.title, notes=fields.notes)
+    workouts = await db_session.scalars(query)
+    return next((item.id for item in workouts if _list_timings(item)[-1] == timings[-1]), None)
+
+
 async def _find_replaced_id(
     db_session: AsyncSession, user_id: UUID, fields: WorkoutFields, copy_id: UUID
 ) -> UUID | None:
@@ -66,19 +81,22 @@ async def _find_replaced_id(
     return await db_session.scalar(query.limit(1))
 
 
-async def _list_workout_candidates(
-    db_session: AsyncSession, user_id: UUID, incoming: IncomingWorkout, timings: list[Timing]
-) -> list[Candidate]:
+def _select_workouts_near(user_id: UUID, timings: list[Timing]) -> Select[Workout]:
     earliest_start, latest_start = _calculate_start_range(timings)
-    query = select(Workout).where(
+    return select(Workout).where(
         Workout.user_id == user_id,
         # A trim moves start_at later by up to the workout's length.
         Workout.start_at.between(earliest_start, latest_start + timedelta(seconds=MAX_DURATION_S)),
         (Workout.start_at <= latest_start) | Workout.trim.is_not(None),
     )
+
+
+async def _list_workout_candidates(
+    db_session: AsyncSession, user_id: UUID, incoming: IncomingWorkout, timings: list[Timing]
+) -> list[Candidate]:
     return [
         Candidate(workout.id, workout.activity_type_id, _list_timings(workout))
-        for workout in await db_session.scalars(query)
+        for workout in await db_session.scalars(_select_workouts_near(user_id, timings))
         if is_from_device(workout) or is_from_device(incoming.fields)
     ]
 

@@ -26,7 +26,7 @@ from waypace.kit.settings import Settings
 from waypace.profile.service import update_profile
 from waypace.routes import service as route_service
 from waypace.routes.models import Route, SavedRoute
-from waypace.routes.queries import get_visible_route
+from waypace.routes.queries import get_visible_route, select_own_routes
 from waypace.routes.redaction import redact_shared_routes
 from waypace.routes.schemas import RouteCreate
 from waypace.sync.workout_writes import update_workout
@@ -56,6 +56,19 @@ class ArchivedRoute(ApiModel):
     is_from_workout: bool = False
     is_generated_loop: bool = False
 
+    @property
+    def whole_polyline(self) -> str:
+        return self.workout_polyline or (self.whole_geometry or self).polyline
+
+    def build_request(self, route_id: UUID) -> RouteCreate:
+        return RouteCreate(
+            id=route_id,
+            name=self.name,
+            polyline=self.whole_polyline,
+            is_from_workout=self.is_from_workout or self.workout_polyline is not None,
+            is_generated_loop=self.is_generated_loop,
+        )
+
 
 class AccountRestorer:
     def __init__(
@@ -69,6 +82,7 @@ class AccountRestorer:
         self._user = user
         self._contents_by_table = contents_by_table
         self._settings = settings
+        self._route_ids_by_archived_id: dict[UUID, UUID] = {}
 
     async def restore_account(self) -> list[ImportItem]:
         """Return a report item for each group that gained rows or was refused."""
@@ -127,25 +141,23 @@ class AccountRestorer:
 
     async def _restore_routes(self, rows: RowRestorer) -> int:
         """Like workouts, routes come back private."""
+        own_ids_by_content = {
+            (route.name, route.get_geometry(self._user.id).polyline): route.id
+            for route in await self._db_session.scalars(select_own_routes(self._user.id))
+        }
         new_row_count = 0
         for row in self._read_rows("routes")[: route_service.MAX_ROUTE_COUNT]:
             route = ArchivedRoute.model_validate(row)
-            route_id = await rows.resolve_id(Base.metadata.tables["routes"], route.id)
-            if await self._db_session.get(Route, route_id) is not None:
-                continue
-            fields = RouteCreate(
-                id=route_id,
-                name=route.name,
-                polyline=route.workout_polyline or (route.whole_geometry or route).polyline,
-                is_from_workout=route.is_from_workout or route.workout_polyline is not None,
-                is_generated_loop=route.is_generated_loop,
-            )
-            await route_service.create_route(
-                self._db_session, self._user.id, fields, self._settings
-            )
+            route_id = own_ids_by_content.get((route.name, route.whole_polyline))
+            route_id = route_id or await rows.resolve_id(Base.metadata.tables["routes"], route.id)
+            if await self._db_session.get(Route, route_id) is None:
+                await route_service.create_route(
+                    self._db_session, self._user.id, route.build_request(route_id), self._settings
+                )
+                new_row_count += 1
             if route_id != route.id:
+                self._route_ids_by_archived_id[route.id] = route_id
                 await self._relink_workouts(route.id, route_id)
-            new_row_count += 1
         return new_row_count
 
     async def _relink_workouts(self, archived_id: UUID, route_id: UUID) -> None:
@@ -158,7 +170,8 @@ class AccountRestorer:
         """A route that this account may not see is left out."""
         user_id, new_row_count = self._user.id, 0
         for row in self._read_rows("saved_routes")[: route_service.MAX_ROUTE_COUNT]:
-            route_id = UUID(str(row.get("route_id")))
+            archived_id = UUID(str(row.get("route_id")))
+            route_id = self._route_ids_by_archived_id.get(archived_id, archived_id)
             if await self._db_session.get(SavedRoute, (user_id, route_id)) is None:
                 with suppress(NotFoundError):
                     await get_visible_route(self._db_session, route_id=route_id, viewer_id=user_id)

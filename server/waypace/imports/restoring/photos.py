@@ -56,8 +56,12 @@ async def restore_photo(
         if workout_id is None:
             return [ImportItem(name=ITEM_NAME, outcome="skipped", skip_reason="not_restored")]
     photo_id = uuid5(workout_id or user.id, str(photo.id))
-    known_photos = select(Photo.id).filter_by(user_id=user.id, workout_id=workout_id)
-    is_known = await db_session.scalar(known_photos.where(Photo.id.in_([photo.id, photo_id])))
+    query = select(Photo.id).filter_by(user_id=user.id, workout_id=workout_id)
+    known_ids = set(await db_session.scalars(query))
+    if photo.workout_id is not None:
+        # The ids that these photos got if the archive's account had restored them from this one.
+        known_ids |= {uuid5(photo.workout_id, str(known_id)) for known_id in known_ids}
+    is_known = photo.id in known_ids or photo_id in known_ids
     if is_known or (workout_id is None and user.photo_id is not None):
         return []
     try:
@@ -71,4 +75,4 @@ async def restore_photo(
         )
     except TooManyPhotosError:
         return [ImportItem(name=ITEM_NAME, outcome="skipped", skip_reason="not_restored")]
-    return [ImportItem(name=ITEM_NAME, outcome="restored")]
+    return [ImportItem(name=ITEM_NAME, outcome="restored", workout_id=workout_id)]

@@ -107,6 +107,12 @@ async def keep_workout_links(db_session: AsyncSession, _user: User, values: Valu
         values["workout_id"] = None
 
 
+async def reuse_equal_zone(db_session: AsyncSession, user: User, values: Values) -> None:
+    query = select(PrivacyZone.id).filter_by(user_id=user.id, lat=values["lat"], lng=values["lng"])
+    if zone_id := await db_session.scalar(query.filter_by(radius_m=values["radius_m"]).limit(1)):
+        values["id"] = zone_id
+
+
 # By the name that the report shows, under `imports.restored` in the app's text. A group is
 # restored whole or not at all, and lists a parent table before its children.
 RESTORED_GROUPS: dict[str, list[RestoredTable]] = {
@@ -118,7 +124,7 @@ RESTORED_GROUPS: dict[str, list[RestoredTable]] = {
         RestoredTable(WeightEntry, 10_000, WeightEntryLimits),
     ],
     "workoutTemplates": [RestoredTable(WorkoutTemplate, 2_000, WorkoutTemplateLimits)],
-    "privacyZones": [RestoredTable(PrivacyZone, 1_000, PrivacyZoneLimits)],
+    "privacyZones": [RestoredTable(PrivacyZone, 1_000, PrivacyZoneLimits, reuse_equal_zone)],
     "nutrition": [RestoredTable(NutritionDay, 20_000, NutritionDayFields)],
 }
 # `restoring/account.py` restores these through their services.

@@ -16,6 +16,7 @@ from waypace.imports.stages.stage4_personalize import ImportedWorkout, Personali
 from waypace.imports.text import sanitize_text
 from waypace.sync.deduplication import create_unique_workout, merge_into_duplicate
 from waypace.sync.incoming_workout import IncomingWorkout
+from waypace.sync.matching import find_identical_id
 from waypace.sync.models import WorkoutCopy
 from waypace.sync.storage_estimate import estimate_workout_bytes
 from waypace.sync.workout_writes import update_workout
@@ -24,6 +25,7 @@ from waypace.users.storage_quota import reserve_storage
 from waypace.workouts.assumed_origins import read_workout_fields
 from waypace.workouts.editing import reapply_edits
 from waypace.workouts.models import Workout, WorkoutTombstone
+from waypace.workouts.origin import is_from_device
 
 # The creator that a GPX file of Waypace names.
 OWN_GPX_DEVICE_NAME = "Waypace"
@@ -85,6 +87,13 @@ async def _store_workout(
                 return "merged", workout_id
             # It has other copies, which the merge below keeps. A miss there needs an unused id.
             workout_id = uuid4()
+    # Each account that restores an archive gives its workouts new ids.
+    if (
+        incoming.is_from_archive
+        and not is_from_device(incoming.fields)
+        and (identical_id := await find_identical_id(db_session, user.id, incoming.fields))
+    ):
+        return "skipped", identical_id
     duplicate = await merge_into_duplicate(db_session, user, incoming, copy_id=uuid4())
     # Unlike a device sync, a file import restores a deleted workout.
     if duplicate is not None and duplicate.workout_id is not None:
