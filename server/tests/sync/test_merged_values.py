@@ -48,6 +48,20 @@ async def test_each_copy_fills_the_others_gap(client, order_copies):
 
 
 @EITHER_ORDER
+@pytest.mark.parametrize("app_title", ["Helsinki Running", "Morning Run", "Evening Trail Run"])
+async def test_a_title_that_the_user_wrote_in_another_app_beats_a_default_one(
+    client, order_copies, app_title
+):
+    track, origins = build_straight_track(), {"title": "stated"}
+    copies = [
+        build_tracked_create(track, source="import", title=title, origins=origins)
+        for title in ("Club race", app_title)
+    ]
+
+    assert (await push_to_one_workout(client, *order_copies(copies)))["title"] == "Club race"
+
+
+@EITHER_ORDER
 async def test_a_stated_distance_beats_a_calculated_one(client, order_copies):
     track = build_straight_track()
     origins = {"distance_m": "stated"}

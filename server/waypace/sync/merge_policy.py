@@ -1,5 +1,6 @@
 """The rule by which each field of a workout is taken from its copies."""
 
+import re
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 from typing import Any, NamedTuple, get_args
@@ -14,6 +15,11 @@ from waypace.workouts.schemas import Origin, WorkoutFields, WorkoutMetrics
 # A stated average stays if its own copy has this fraction of the merged readings.
 MIN_STATED_COVERAGE = 0.9
 COLUMNS_BY_AVERAGE = {"avg_hr": "hr", "avg_cadence": "cadence", "avg_stride_m": "stride_m"}
+# Strava's "Morning Run" and Garmin's "Helsinki Running".
+APP_TITLE_PATTERN = re.compile(
+    r"^(Morning|Lunch|Afternoon|Evening|Night) (\w+ )?(Run|Ride|Walk|Hike|Swim|Workout|Activity)$"
+    r"|\b(Running|Cycling|Walking|Hiking|Swimming)$"
+)
 
 
 @dataclass(frozen=True)
@@ -52,6 +58,17 @@ def take_best_origin(name: str, merge: MergeInput) -> MergedValue:
         name, [copy for copy in merge.copies if getattr(copy.fields, name)] or merge.copies
     )
     return MergedValue(getattr(fields, name), fields.get_origin(name))
+
+
+def take_best_text(name: str, merge: MergeInput) -> MergedValue:
+    """Of the texts that files state, the longest that the user wrote rather than their app."""
+    best = take_best_origin(name, merge)
+    if best.origin != "stated":
+        return best
+    all_fields = [copy.fields for copy in merge.copies]
+    texts = [getattr(fields, name) for fields in all_fields if fields.get_origin(name) == "stated"]
+    text = max(texts, key=lambda text: (not APP_TITLE_PATTERN.search(text), len(text)))
+    return MergedValue(text, "stated")
 
 
 def take_timing(name: str, merge: MergeInput) -> MergedValue:
@@ -136,8 +153,8 @@ def _select_best_origin(name: str, copies: Iterable[IncomingWorkout]) -> Workout
 
 MERGE_POLICY: dict[str, MergeRule] = {
     "activity_type_id": take_best_origin,
-    "title": take_best_origin,
-    "notes": take_best_origin,
+    "title": take_best_text,
+    "notes": take_best_text,
     "start_at": take_timing,
     "duration_s": take_timing,
     "moving_s": take_timing,
