@@ -92,7 +92,7 @@ def test_a_rows_totals_win_over_its_files():
     assert workout.distance_m == 2500
 
 
-def test_a_cropped_activity_loses_the_rest_of_its_file():
+def test_a_cropped_activity_counts_only_its_part_of_the_file():
     [workout] = read_strava_row(
         build_gpx(extensions="<hr>150</hr>"),
         date="May 4, 2026, 7:01:00 AM",

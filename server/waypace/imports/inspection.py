@@ -12,6 +12,7 @@ from waypace.imports.stages.stage4_personalize import PersonalizedItem, personal
 from waypace.sync.incoming_workout import IncomingWorkout
 from waypace.tracks.measurement import measure_track
 from waypace.users.models import User
+from waypace.workouts.trim import apply_trim
 
 
 def iterate_file_items(
@@ -28,7 +29,8 @@ def iterate_file_items(
 
 
 def inspect_workout(workout: IncomingWorkout) -> InspectedWorkout:
-    fields, track = workout.fields, workout.track
+    fields = workout.fields
+    track = apply_trim(workout.track, fields) if workout.track else None
     measured = measure_track(track, fields.activity_type_id) if track else None
     elev_gain_m = measured.elev_gain_m if measured else None
     return InspectedWorkout(

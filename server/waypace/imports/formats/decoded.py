@@ -84,3 +84,5 @@ class DecodedActivity:
     file_error: RefusalReason | None = None
     # Set in a GPX file that Waypace wrote.
     exported_workout_id: str = ""
+    # The whole recording, if the user cropped this activity from it in another app.
+    uncropped: "DecodedActivity | None" = None

@@ -109,7 +109,13 @@ def _crop_activity(
     )
     if "distance_m" in totals and kept_error_m > whole_error_m:
         return activity
-    return replace(activity, samples=kept, start_time_s=row.start_time_s, stated_totals={})
+    return replace(
+        activity,
+        samples=kept,
+        start_time_s=row.start_time_s,
+        stated_totals={},
+        uncropped=_add_row_readings(activity, row),
+    )
 
 
 def _measure_distance_m(samples: Samples) -> float:

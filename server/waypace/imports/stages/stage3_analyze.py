@@ -41,6 +41,7 @@ class AnalyzedWorkout:
     dynamics: RunningDynamics
     track: Track | None
     laps: list[Lap] | None
+    uncropped: "AnalyzedWorkout | None" = None
 
 
 AnalyzedItem = AnalyzedWorkout | ArchivedWorkout | OfferedRoute | FileRefusedError
@@ -179,4 +180,13 @@ def _analyze_workout(activity: DecodedActivity) -> AnalyzedWorkout | FileRefused
         dynamics=RunningDynamics.model_validate(totals),
         track=track,
         laps=select_laps(activity.laps, start_time_s, duration_s),
+        uncropped=_analyze_uncropped(activity),
     )
+
+
+def _analyze_uncropped(activity: DecodedActivity) -> AnalyzedWorkout | None:
+    """None also if the whole recording is not one valid workout, as when it ran on for days."""
+    if activity.uncropped is None:
+        return None
+    item, *others = _analyze_activity(replace(activity.uncropped, sport_names=activity.sport_names))
+    return item if isinstance(item, AnalyzedWorkout) and not others else None

@@ -27,7 +27,9 @@ from waypace.workouts.schemas import (
     MIN_UTC_OFFSET_MIN,
     ValueOrigins,
     WorkoutFields,
+    WorkoutTrim,
 )
+from waypace.workouts.trim import get_metrics
 
 # A year, month and day, such as 2024-05-03, 3/5/24, 20240503, "3 May 2024" or "May 3, 2024".
 DATE = r"(\d{1,4}[-./]\d\d?[-./]\d{2,4}|\d{8}|\d\d?\.? \w+\.? \d{4}|\w+\.? \d\d?, \d{4})"
@@ -66,9 +68,13 @@ def personalize_item(item: AnalyzedItem, user: User) -> PersonalizedItem:
     if item.activity.is_start_local:
         item = _convert_local_times(item, user)
     is_on_foot = ACTIVITY_TYPES_BY_ID[item.activity_type_id].is_on_foot
+    fields, track = _build_fields(item, user), item.track
+    if item.uncropped is not None:
+        fields = _add_trim(fields, _build_fields(item.uncropped, user))
+        track = item.uncropped.track
     incoming = ImportedWorkout(
-        _build_fields(item, user),
-        item.track,
+        fields,
+        track,
         item.dynamics,
         is_damaged=item.activity.is_damaged,
         shoe_name=item.activity.gear_name if is_on_foot else "",
@@ -77,6 +83,18 @@ def personalize_item(item: AnalyzedItem, user: User) -> PersonalizedItem:
     with suppress(ValueError):
         incoming.exported_workout_id = UUID(item.activity.exported_workout_id)
     return incoming
+
+
+def _add_trim(cropped: WorkoutFields, uncropped: WorkoutFields) -> WorkoutFields:
+    """As a trim, a crop can be undone, and the workout matches the device's own whole copy."""
+    start_offset_s = max(round((cropped.start_at - uncropped.start_at).total_seconds()), 0)
+    trim = WorkoutTrim(
+        start_offset_s=start_offset_s,
+        end_offset_s=min(start_offset_s + cropped.duration_s, uncropped.duration_s),
+        original_metrics=get_metrics(uncropped),
+    )
+    start_at = uncropped.start_at + timedelta(seconds=start_offset_s)
+    return cropped.replace_values(start_at=start_at, trim=trim, laps=uncropped.laps)
 
 
 def _convert_local_times(workout: AnalyzedWorkout, user: User) -> AnalyzedWorkout:
