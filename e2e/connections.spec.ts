@@ -137,7 +137,7 @@ test.describe('files', () => {
 
     await chooseFile(page, archivePath);
 
-    await expect(findText(page, /^1 route to save · 4 skipped/)).toBeVisible();
+    await expect(findText(page, '3 already here · 1 route to save · 1 skipped')).toBeVisible();
     expect((await account.api.get('/workouts/newest')).data).toHaveLength(3);
   });
 

@@ -27,7 +27,7 @@ test('import and report', async ({page}) => {
   await pressButton(page, 'Strava');
   await captureAtText(page, /^You get every activity/, 'import-source');
   await chooseFile(page, archivePath);
-  await captureAtText(page, /2 added/, 'import-finished');
+  await captureAtText(page, /2\sadded/, 'import-finished');
   await pressButton(page, /^history.zip/);
   await captureAtText(page, 'Park tempo', 'import-report');
   await pressButton(page, 'Routes');
@@ -43,6 +43,18 @@ test('import and report', async ({page}) => {
   await stallRequests(page, '/imports');
   await pressButton(page, 'Retry');
   await captureAtText(page, /^Uploading/, 'import-uploading');
+});
+
+test('repeated import', async ({page}) => {
+  const [account, archivePath] = await Promise.all([createAccount(), writeSampleArchive()]);
+  await openApp(page, account);
+  await openImportScreen(page);
+  await chooseFile(page, archivePath);
+  await findText(page, '3 added').waitFor();
+  await chooseFile(page, archivePath);
+  await captureAtText(page, '3 already here', 'import-repeated');
+  await pressButton(page, /already here/);
+  await captureAtText(page, 'Park tempo', 'import-report-duplicates');
 });
 
 test('guessed sport and restored account', async ({page}) => {

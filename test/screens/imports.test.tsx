@@ -99,6 +99,23 @@ describe('Import workouts', () => {
     );
   });
 
+  it('lists a bad file apart from the workouts that were already there', async () => {
+    const {server} = await openImports();
+    const counts = {imported: 0, merged: 0, route: 0, skipped: 1200};
+    server.setHandler('POST /imports', () => {
+      server.setHandler('GET /imports', () => [{...FINISHED_IMPORT, counts, duplicateCount: 1199}]);
+    });
+    server.setHandler('GET /imports/:importId/items', ({params}) =>
+      params.isDuplicate ? [] : [{id: '1', name: 'old.fit', skipReason: 'no_date'}],
+    );
+    await pressControl('Choose files');
+    await pressControl(/1,199 already here · 1 skipped/);
+
+    await pressControl('Skipped');
+
+    expect(await screen.findByText('old.fit')).toBeVisible();
+  });
+
   it('gives the reason for a skipped file', async () => {
     const {server} = await openImports();
     server.setHandler('GET /imports/:importId/items', ({params}) =>

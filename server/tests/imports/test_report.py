@@ -1,3 +1,4 @@
+import pytest
 from sqlalchemy import select
 
 from tests.factories import build_mutation, list_workouts, push_mutations
@@ -39,6 +40,42 @@ async def test_other_files_are_listed(client, job_context):
     items = await list_items(client, await import_file(client, job_context, content), "other")
 
     assert [item["name"] for item in items] == ["photo.jpg"]
+
+
+@pytest.fixture
+async def repeated_import(client, job_context):
+    await import_file(client, job_context, build_gpx())
+    return await import_file(client, job_context, build_zip({"1.gpx": build_gpx(), "2.gpx": ""}))
+
+
+async def test_duplicates_are_counted_within_the_skipped_items(repeated_import):
+    assert (repeated_import["counts"]["skipped"], repeated_import["duplicateCount"]) == (2, 1)
+
+
+@pytest.mark.parametrize(("is_duplicate", "expected_name"), [(True, "1.gpx"), (False, "2.gpx")])
+async def test_duplicates_are_listed_apart_from_refusals(
+    client, repeated_import, is_duplicate, expected_name
+):
+    items = await list_items(client, repeated_import, "skipped", isDuplicate=is_duplicate)
+
+    assert [item["name"] for item in items] == [expected_name]
+
+
+@pytest.mark.parametrize("order_uploads", [list, reversed])
+async def test_a_cropped_activity_and_its_whole_file_give_one_trimmed_workout(
+    client, job_context, order_uploads
+):
+    row = build_strava_row(
+        date="May 4, 2026, 7:02:00 AM", elapsed_s=300, distance_m=1200, path="1.gpx"
+    )
+    archive = build_zip({"activities.csv": STRAVA_HEADER + row, "1.gpx": build_gpx()})
+
+    for content in order_uploads([archive, build_gpx()]):
+        await import_file(client, job_context, content)
+
+    [workout] = await list_workouts(client)
+    assert (workout["durationS"], round(workout["distanceM"])) == (300, 1200)
+    assert workout["trim"]["originalMetrics"]["durationS"] == 600
 
 
 async def test_a_single_empty_file_says_so(client, job_context):

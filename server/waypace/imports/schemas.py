@@ -42,11 +42,17 @@ class ImportResponse(ImportProgress):
     restored_count: int = Field(description="The kinds of account data that were restored.")
     other_file_count: int = Field(description="The archive's files that hold no workout.")
     guessed_sport_count: int
+    duplicate_count: int = Field(
+        default=0, description="The part of `counts.skipped` that the account already had."
+    )
     skip_reason: SkipReason | None = Field(description="Set if exactly one item was skipped.")
 
 
 class ImportItemsQuery(ApiModel):
     outcome: ImportOutcome
+    is_duplicate: bool | None = Field(
+        default=None, description="Whether `skipReason` is `already_imported`. Without it, both."
+    )
     after_position: int = Field(default=0, ge=0, le=2**53)
     limit: int = Field(default=50, ge=1, le=200)
 

@@ -26,6 +26,7 @@ from waypace.kit.settings import Settings
 from waypace.users.locking import lock_user
 
 LISTED_IMPORT_COUNT = 100
+IS_DUPLICATE = ImportItem.skip_reason.is_not_distinct_from("already_imported")
 
 
 async def create_import(
@@ -78,6 +79,7 @@ async def list_imports(db_session: AsyncSession, user_id: UUID) -> list[ImportRe
             ImportItem.outcome,
             func.count(),
             func.count().filter(ImportItem.is_sport_guessed),
+            func.count().filter(IS_DUPLICATE),
             func.min(ImportItem.skip_reason),
         )
         .where(ImportItem.import_id.in_([file_import.id for file_import in file_imports]))
@@ -85,10 +87,12 @@ async def list_imports(db_session: AsyncSession, user_id: UUID) -> list[ImportRe
     )
     counts = {item.id: dict.fromkeys(get_args(ImportOutcome), 0) for item in file_imports}
     guessed_counts: Counter[UUID] = Counter()
+    duplicate_counts: Counter[UUID] = Counter()
     skip_reasons: dict[UUID, SkipReason | None] = {}
-    for import_id, outcome, item_count, guessed_count, skip_reason in rows:
+    for import_id, outcome, item_count, guessed_count, duplicate_count, skip_reason in rows:
         counts[import_id][outcome] = item_count
         guessed_counts[import_id] += guessed_count
+        duplicate_counts[import_id] += duplicate_count
         if outcome == "skipped" and item_count == 1:
             skip_reasons[import_id] = skip_reason
     return [
@@ -100,6 +104,7 @@ async def list_imports(db_session: AsyncSession, user_id: UUID) -> list[ImportRe
             restored_count=counts[item.id]["restored"],
             other_file_count=counts[item.id]["other"],
             guessed_sport_count=guessed_counts[item.id],
+            duplicate_count=duplicate_counts[item.id],
             skip_reason=skip_reasons.get(item.id),
         )
         for item in file_imports
@@ -113,5 +118,7 @@ async def list_import_items(
     if file_import is None or file_import.user_id != user_id:
         raise NotFoundError(f"import {import_id} does not exist")
     query = select(ImportItem).filter_by(import_id=import_id, outcome=page.outcome)
+    if page.is_duplicate is not None:
+        query = query.where(IS_DUPLICATE if page.is_duplicate else ~IS_DUPLICATE)
     query = query.where(ImportItem.position > page.after_position).order_by(ImportItem.position)
     return list(await db_session.scalars(query.limit(page.limit)))

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
 import {List} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {QueryBoundary} from '../../components/QueryBoundary';
@@ -73,6 +74,7 @@ export function ImportFilesScreen({navigation, route}: RootScreenProps<'ImportFi
   const upload = useFileUpload();
   const fileUri = route.params?.fileUri;
   const openedFile = fileUri ? files.openFile(fileUri) : null;
+  const hasUpload = upload.progress !== null || upload.failures.length > 0;
   const dismissOpenedFile = () => navigation.setParams({fileUri: undefined});
 
   function startUpload(): void {
@@ -98,11 +100,24 @@ export function ImportFilesScreen({navigation, route}: RootScreenProps<'ImportFi
         />
       }>
       {openedFile && <OpenedFileCard file={openedFile} onDismiss={dismissOpenedFile} />}
-      {(upload.progress !== null || upload.failures.length > 0) && <UploadCard upload={upload} />}
+      {hasUpload && <UploadCard upload={upload} />}
       <QueryBoundary query={importsQuery} skeleton={<ListSkeleton rowCount={3} />}>
-        {imports => imports.length > 0 && <RecentImportsCard imports={imports} />}
+        {imports =>
+          imports.length > 0 ? (
+            <RecentImportsCard imports={imports} />
+          ) : (
+            !openedFile &&
+            !hasUpload && (
+              <EmptyState
+                illustration="archive"
+                title={t('imports.intro.title')}
+                message={t('imports.intro.message')}
+              />
+            )
+          )
+        }
       </QueryBoundary>
-      <SourceCard />
+      {!openedFile && <SourceCard />}
     </Screen>
   );
 }

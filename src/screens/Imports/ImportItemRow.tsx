@@ -18,6 +18,8 @@ import type {ImportItem} from '../../services/api/imports.api';
 import type {Schemas} from '../../services/api/schemas';
 import {formatDistance} from '../../utils/format';
 
+const RESTORED_BADGE = <IconBadge name="check" color="successText" background="successTint" />;
+
 function OfferedRouteRow({route: {name, polyline, distanceM}}: {route: Schemas['OfferedRoute']}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -89,6 +91,18 @@ function ImportedWorkoutRow({item, workoutId}: {item: ImportItem; workoutId: str
   );
 }
 
+function RestoredPhotoRow({workoutId}: {workoutId: string}) {
+  const {t} = useTranslation();
+  const workout = useWorkoutQuery(workoutId).data;
+  return (
+    <ListRow
+      title={t('imports.restored.photo')}
+      subtitle={workout?.title}
+      leading={RESTORED_BADGE}
+    />
+  );
+}
+
 /** A newer server may restore data that this app has no name for. */
 function getAccountDataName({name}: ImportItem): string {
   return i18n.t(`imports.restored.${name}`, {defaultValue: name});
@@ -96,13 +110,8 @@ function getAccountDataName({name}: ImportItem): string {
 
 export function ImportItemRow({item}: {item: ImportItem}) {
   const {t} = useTranslation();
-  if (item.skipReason) {
-    const badge =
-      item.skipReason === 'already_imported' ? (
-        <IconBadge name="check-all" color="textMuted" background="surfaceMuted" />
-      ) : (
-        <IconBadge name="alert-outline" color="warningText" background="warningTint" />
-      );
+  if (item.skipReason && item.skipReason !== 'already_imported') {
+    const badge = <IconBadge name="alert-outline" color="warningText" background="warningTint" />;
     return (
       <ListRow
         title={item.skipReason === 'not_restored' ? getAccountDataName(item) : item.name}
@@ -112,8 +121,11 @@ export function ImportItemRow({item}: {item: ImportItem}) {
     );
   }
   if (item.outcome === 'restored') {
-    const badge = <IconBadge name="check" color="successText" background="successTint" />;
-    return <ListRow title={getAccountDataName(item)} leading={badge} />;
+    return item.workoutId ? (
+      <RestoredPhotoRow workoutId={item.workoutId} />
+    ) : (
+      <ListRow title={getAccountDataName(item)} leading={RESTORED_BADGE} />
+    );
   }
   if (item.outcome === 'other') {
     const badge = <IconBadge name="file-outline" color="textMuted" background="surfaceMuted" />;

@@ -25,9 +25,7 @@ import {
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatNumber} from '../../utils/format';
 import {ImportItemRow} from './ImportItemRow';
-import {listOutcomes} from './ImportRow';
-
-const SUMMARY_OUTCOMES = ['imported', 'merged', 'skipped'] as const;
+import {countOutcomes, listOutcomes, WORKOUT_OUTCOMES} from './importOutcomes';
 
 interface SummaryCardProps {
   fileImport: FileImport;
@@ -37,7 +35,8 @@ interface SummaryCardProps {
 
 function SummaryCard({fileImport, outcome, onOutcomeChange}: SummaryCardProps) {
   const {t} = useTranslation();
-  const {fileName, createdAt, counts, failureReason} = fileImport;
+  const {fileName, createdAt, failureReason} = fileImport;
+  const counts = countOutcomes(fileImport);
   const outcomes = listOutcomes(fileImport);
   return (
     <Card>
@@ -50,10 +49,12 @@ function SummaryCard({fileImport, outcome, onOutcomeChange}: SummaryCardProps) {
         </AppText>
       </Column>
       <StatGrid
-        stats={SUMMARY_OUTCOMES.map(name => ({
-          label: t(`imports.outcomes.${name}.label`),
-          value: formatNumber(counts[name]),
-        }))}
+        stats={WORKOUT_OUTCOMES.filter(name => name === 'imported' || counts[name] > 0).map(
+          name => ({
+            label: t(`imports.outcomes.${name}.label`),
+            value: formatNumber(counts[name]),
+          }),
+        )}
       />
       {failureReason && (
         <Notice

@@ -1,34 +1,23 @@
 import {useNavigation} from '@react-navigation/native';
-import {compact, without} from 'lodash';
+import {compact} from 'lodash';
 import {useTranslation} from 'react-i18next';
 
 import {IconBadge, type IconName} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
 import {type Tone, TONES} from '../../components/Tag';
 import {i18n} from '../../core/i18n';
-import type {FileImport, ImportOutcome} from '../../services/api/imports.api';
+import type {FileImport} from '../../services/api/imports.api';
 import {formatNumber} from '../../utils/format';
+import {countOutcomes, findLoneSkipReason, listOutcomes, WORKOUT_OUTCOMES} from './importOutcomes';
 import {ProgressRow} from './ProgressRow';
 
-const WORKOUT_OUTCOMES = ['imported', 'merged', 'route', 'skipped'] as const;
-
-export function listOutcomes({counts, restoredCount, otherFileCount}: FileImport): ImportOutcome[] {
-  const allCounts = {...counts, restored: restoredCount, other: otherFileCount};
-  return [...WORKOUT_OUTCOMES, 'restored' as const, 'other' as const].filter(
-    outcome => allCounts[outcome] > 0,
-  );
-}
-
-/** The reason stands for the whole upload if its only item was skipped. */
-function findLoneSkipReason(fileImport: FileImport): FileImport['skipReason'] {
-  return without(listOutcomes(fileImport), 'other').length === 1 ? fileImport.skipReason : null;
-}
-
 function describeResult(fileImport: FileImport): string {
-  const {counts, failureReason, guessedSportCount, restoredCount} = fileImport;
+  const {failureReason, guessedSportCount, restoredCount} = fileImport;
+  const counts = countOutcomes(fileImport);
   const skipReason = findLoneSkipReason(fileImport);
+  // No line may break between a count and its word.
   const countTexts = WORKOUT_OUTCOMES.filter(outcome => counts[outcome] > 0).map(outcome =>
-    i18n.t(`imports.counts.${outcome}`, {count: counts[outcome]}),
+    i18n.t(`imports.counts.${outcome}`, {count: counts[outcome]}).replace(' ', '\u00a0'),
   );
   return compact([
     ...(skipReason ? [i18n.t(`imports.reasons.${skipReason}`)] : countTexts),
@@ -39,15 +28,18 @@ function describeResult(fileImport: FileImport): string {
 }
 
 function selectBadge(fileImport: FileImport): [IconName, Tone] {
-  const {counts, failureReason, restoredCount} = fileImport;
-  const skipReason = findLoneSkipReason(fileImport);
-  if (failureReason || (skipReason && skipReason !== 'already_imported')) {
+  const {imported, merged, restored, route, duplicate, skipped} = countOutcomes(fileImport);
+  const hasNewData = imported + merged + restored > 0;
+  if (fileImport.failureReason || (skipped > 0 && !hasNewData && route + duplicate === 0)) {
     return ['alert-outline', 'warning'];
   }
-  if (counts.imported + counts.merged > 0 || restoredCount > 0) {
+  if (hasNewData) {
     return ['check', 'success'];
   }
-  return counts.route > 0 ? ['map-marker-path', 'info'] : ['file-cancel-outline', 'neutral'];
+  if (route > 0) {
+    return ['map-marker-path', 'info'];
+  }
+  return [duplicate > 0 ? 'check-all' : 'file-cancel-outline', 'neutral'];
 }
 
 export function ImportRow({fileImport}: {fileImport: FileImport}) {

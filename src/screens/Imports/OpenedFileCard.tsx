@@ -16,7 +16,7 @@ export function OpenedFileCard({file, onDismiss}: OpenedFileCardProps) {
   return (
     <Card title={t('imports.opened.title')}>
       <ListRow icon="file-outline" title={file.name} subtitle={t('imports.opened.hint')} />
-      <Button label={t('imports.opened.dismiss')} variant="secondary" onPress={onDismiss} />
+      <Button label={t('imports.opened.dismiss')} variant="text" onPress={onDismiss} />
     </Card>
   );
 }

@@ -5,7 +5,8 @@ import type {Schemas} from './schemas';
 
 export type FileImport = Schemas['ImportResponse'];
 export type ImportItem = Schemas['ImportItemResponse'];
-export type ImportOutcome = ImportItem['outcome'];
+/** The server counts a duplicate as skipped. The report keeps the two apart. */
+export type ImportOutcome = ImportItem['outcome'] | 'duplicate';
 
 export const IMPORT_ITEM_PAGE_SIZE = 30;
 
@@ -34,8 +35,13 @@ export function fetchImports(api: ApiClient): Promise<FileImport[]> {
 export function fetchImportItems(
   api: ApiClient,
   importId: string,
-  page: {outcome: ImportOutcome; afterPosition: number},
+  {outcome, afterPosition}: {outcome: ImportOutcome; afterPosition: number},
 ): Promise<ImportItem[]> {
-  const query = {...page, limit: IMPORT_ITEM_PAGE_SIZE};
+  const query = {
+    outcome: outcome === 'duplicate' ? 'skipped' : outcome,
+    isDuplicate: outcome === 'duplicate',
+    afterPosition,
+    limit: IMPORT_ITEM_PAGE_SIZE,
+  };
   return sendRequest(api, 'GET /imports/{import_id}/items', {path: {import_id: importId}, query});
 }
