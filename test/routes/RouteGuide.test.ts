@@ -3,7 +3,7 @@ import {round} from 'lodash';
 
 import {encodePolyline} from '../../src/domain/polyline';
 import {runNorth, startRecordingPhone} from '../support/recording';
-import type {TestPhone} from '../support/testPhone';
+import {startPhone, type TestPhone} from '../support/testPhone';
 import {buildPath, buildRoute, type Offset} from './builders';
 
 function runStraight(phone: TestPhone, distanceM: number, from: Offset, towards: Offset) {
@@ -33,6 +33,18 @@ it('says where the route is on leaving it, again as the distance grows, and on r
     'You have left the route. It is 70 metres behind you.',
     'You are still off the route. It is 170 metres behind you.',
     'You are back on the route.',
+  ]);
+});
+
+it('says where the route is to a runner who starts away from it, and again as that grows', async () => {
+  const phone = await startPhone();
+  await phone.startRecording({route: buildRoute()});
+
+  await runStraight(phone, 200, [100, 200], [100, 900]);
+
+  expect(listRouteCues(phone)).toEqual([
+    'The route is 220 metres behind you.',
+    'The route is 330 metres behind you.',
   ]);
 });
 

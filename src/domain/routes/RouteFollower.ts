@@ -35,6 +35,7 @@ export interface RouteGuidance {
 export type RouteAlert =
   | {kind: 'turns'; turns: UpcomingTurn[]}
   | {kind: 'left' | 'further'; offset: RouteOffset | null}
+  | {kind: 'approaching'; offset: RouteOffset}
   | {kind: 'rejoined' | 'finished'};
 
 function calculateMedianPosition(positions: Coordinate[]): Coordinate {
@@ -62,6 +63,7 @@ export class RouteFollower {
   private followedM = 0;
   private nearFixCount = 0;
   private farFixCount = 0;
+  private hasAnnouncedApproach = false;
 
   constructor(coordinates: Coordinate[], {isOneWay = false} = {}) {
     this.course = new RouteCourse(coordinates, isOneWay);
@@ -194,6 +196,12 @@ export class RouteFollower {
     const {status, offset} = this;
     if (status === 'offRoute' && offset && this.offRouteMonitor.takeRepeatAlert(offset.distanceM)) {
       return {kind: 'further', offset};
+    }
+    if (status === 'approaching' && offset && this.farFixCount >= CONFIRMATION_FIX_COUNT) {
+      const isDue =
+        this.offRouteMonitor.takeRepeatAlert(offset.distanceM) || !this.hasAnnouncedApproach;
+      this.hasAnnouncedApproach = true;
+      return isDue ? {kind: 'approaching', offset} : null;
     }
     if (status !== 'onRoute' || !this.isAdvancing || this.nearFixCount === 0) {
       return null;

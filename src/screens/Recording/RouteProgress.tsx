@@ -10,7 +10,7 @@ import {useServices} from '../../core/contexts';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useRecording} from '../../hooks/useRecording';
 import {createThemedStyles} from '../../theme/useTheme';
-import {formatDistance} from '../../utils/format';
+import {formatGuidanceDistance} from '../../utils/routeText';
 
 const STATUS_STYLES = {
   approaching: {icon: 'navigation-variant-outline', color: 'textMuted'},
@@ -39,7 +39,7 @@ export function RouteProgress(): ReactNode {
         </AppText>
         {status !== 'finished' && (
           <AppText variant="bodyStrong">
-            {t('routeGuide.remaining', {distance: formatDistance(remainingM, units, 1).text})}
+            {t('routeGuide.remaining', {distance: formatGuidanceDistance(remainingM, units).text})}
           </AppText>
         )}
       </Row>

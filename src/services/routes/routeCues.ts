@@ -34,11 +34,9 @@ function buildTurnCue(turns: UpcomingTurn[], units: Units): string {
       });
 }
 
-function buildOffsetCue({distanceM, direction}: RouteOffset, units: Units): string {
-  return i18n.t('routeGuide.cue.offset', {
-    offset: i18n.t(`routeGuide.offset.${direction}`, {
-      distance: formatSpokenGuidanceDistance(distanceM, units),
-    }),
+function formatSpokenOffset({distanceM, direction}: RouteOffset, units: Units): string {
+  return i18n.t(`routeGuide.offset.${direction}`, {
+    distance: formatSpokenGuidanceDistance(distanceM, units),
   });
 }
 
@@ -46,11 +44,16 @@ export function buildRouteCue(alert: RouteAlert, units: Units, isWayBack: boolea
   switch (alert.kind) {
     case 'turns':
       return buildTurnCue(alert.turns, units);
+    case 'approaching':
+      return i18n.t('routeGuide.cue.approaching', {
+        offset: formatSpokenOffset(alert.offset, units),
+      });
     case 'left':
     case 'further':
       return compact([
         i18n.t(`routeGuide.cue.${alert.kind}`),
-        alert.offset && buildOffsetCue(alert.offset, units),
+        alert.offset &&
+          i18n.t('routeGuide.cue.offset', {offset: formatSpokenOffset(alert.offset, units)}),
       ]).join(' ');
     case 'rejoined':
       return i18n.t('routeGuide.cue.rejoined');
