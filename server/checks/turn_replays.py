@@ -4,6 +4,7 @@ import json
 import random
 import subprocess
 from collections.abc import Iterator
+from itertools import product
 from pathlib import Path
 from typing import Any
 
@@ -13,10 +14,11 @@ from waypace.kit.settings import MapSettings
 from waypace.maps.engine import build_location, decode_shape, encode_shape
 from waypace.maps.projection import unproject_points
 from waypace.maps.regions import Region, load_regions
+from waypace.maps.routing.loop_scoring import SAME_WAY_RADIUS_M
 from waypace.maps.routing.paths import MeasuredPath
 from waypace.maps.routing.turns import normalize_angle_deg
 from waypace.maps.service import find_route_turns
-from waypace.tracks.geo import FloatArray
+from waypace.tracks.geo import FloatArray, calculate_length_m
 from waypace.tracks.polyline_codec import encode_polyline
 
 APP_DIRECTORY = Path(__file__).parents[2]
@@ -63,22 +65,31 @@ def list_reference_turns(region: Region, coordinates: FloatArray) -> list[dict[s
     return turns
 
 
+def has_shared_start(loop: FloatArray) -> bool:
+    """True if both directions leave the start along the same street."""
+    path = MeasuredPath(loop)
+    ends = unproject_points(path.interpolate_points([END_MARGIN_M, path.length_m - END_MARGIN_M]))
+    return calculate_length_m(ends) <= SAME_WAY_RADIUS_M
+
+
 def build_replay_cases(
     settings: MapSettings, loops: list[FloatArray], seed: int
 ) -> Iterator[dict[str, Any]]:
     [region] = load_regions(settings)
     generator = random.Random(seed)
-    for loop in loops:
-        turns = find_route_turns(settings, encode_polyline(loop)).model_dump(by_alias=True)
-        for is_reversed in (False, True):
-            yield {
-                "polyline": encode_polyline(loop),
-                "turns": turns,
-                "isReversed": is_reversed,
-                "speedMps": generator.uniform(*SPEED_RANGE_MPS),
-                "noiseOffsetS": generator.uniform(0, MAX_NOISE_OFFSET_S),
-                "referenceTurns": list_reference_turns(region, loop[::-1] if is_reversed else loop),
-            }
+    for loop, is_backward in product(loops, (False, True)):
+        path = loop[::-1] if is_backward else loop
+        # Positions cannot show the direction before the fork, so the runner uses Reverse.
+        is_reversed = is_backward and not has_shared_start(loop)
+        route_polyline = encode_polyline(loop if is_reversed else path)
+        yield {
+            "polyline": route_polyline,
+            "turns": find_route_turns(settings, route_polyline).model_dump(by_alias=True),
+            "isReversed": is_reversed,
+            "speedMps": generator.uniform(*SPEED_RANGE_MPS),
+            "noiseOffsetS": generator.uniform(0, MAX_NOISE_OFFSET_S),
+            "referenceTurns": list_reference_turns(region, path),
+        }
 
 
 def check_turns(settings: MapSettings, label: str, loops: list[FloatArray], seed: int) -> bool:

@@ -109,6 +109,10 @@ async def test_finds_the_far_end_of_an_out_and_back_without_a_map(client):
     assert await request_turns(client, (0, 0), (0, 500), (0, 0)) == [(500, "u_turn", None)]
 
 
+async def test_counts_a_corner_as_a_turn_without_a_map(client):
+    assert await request_turns(client, (0, 0), (0, 500), (300, 500)) == [(500, "right", None)]
+
+
 async def test_a_polyline_of_zero_length_has_no_turns(client):
     assert await request_turns(client, (0, 0), (0, 0)) == []
 

@@ -132,14 +132,15 @@ def is_u_turn(corner: Corner, edges: list[MatchedEdge]) -> bool:
 
 
 def build_turn(regions: Regions, path: MeasuredPath, corner: Corner) -> Turn | None:
-    """Return None for a bend, and for a corner that no region's ways explain."""
+    """Return None for a bend. Away from known ways, every corner but a slight one is a turn."""
     point = path.interpolate_points(corner.distance_m)
     trace = unproject_points(path.interpolate_points(corner.distance_m + MATCH_OFFSETS_M))
     regions = select_covering_regions(regions, point)
     edges = max((region.engine.match_edges(trace) for region in regions), key=len, default=[])
     if is_u_turn(corner, edges):
         return Turn(distance_m=corner.distance_m, direction="u_turn", street_name=None)
-    if not has_competing_branch(corner, unproject_points(point), edges):
+    is_unmapped_turn = not edges and abs(corner.angle_deg) >= MIN_TURN_ANGLE_DEG
+    if not is_unmapped_turn and not has_competing_branch(corner, unproject_points(point), edges):
         return None
     street_points = path.interpolate_points(corner.distance_m + STREET_OFFSETS_M)
     return Turn(
