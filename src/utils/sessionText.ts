@@ -41,6 +41,12 @@ export function formatMainSet({steps}: SessionSteps, units: Units): string {
   return formatRepeats(repeats.length > 0 ? repeats : steps, units);
 }
 
+/** Null unless the session is one step by distance, which is then rounded as the session's size is. */
+export function formatSingleStepSize({steps}: SessionSteps, units: Units): string | null {
+  const distanceM = steps.length === 1 && steps[0]!.distanceM;
+  return distanceM ? formatShortDistance(distanceM, units).text : null;
+}
+
 export function formatSessionKind(kind: SessionKind): string {
   return i18n.t(`planSession.kinds.${kind}`);
 }
@@ -96,7 +102,8 @@ export function describeSession(
   units: Units,
 ): string {
   const mainStep = session.steps.find(isRepeatStep) ?? session.steps[0]!;
-  const mainSet = `${formatMainSet(session, units)} ${formatIntensity(session.kind, mainStep, speeds, units)}`;
+  const mainSize = formatSingleStepSize(session, units) ?? formatMainSet(session, units);
+  const mainSet = `${mainSize} ${formatIntensity(session.kind, mainStep, speeds, units)}`;
   // In a run that is mostly steady, the whole distance matters more than the faster part.
   const isMostlySteady = session.steps[0]!.kind === 'steady' && mainStep !== session.steps[0];
   if (!isMostlySteady || !session.steps.every(step => step.distanceM)) {

@@ -8,7 +8,7 @@ import {List, ListRow} from '../../components/ListRow';
 import {getIntensity, type Intensity} from '../../domain/plans/coachedSession';
 import type {PlanSession, TrainingSpeeds} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
-import {formatIntensity, formatRepeats} from '../../utils/sessionText';
+import {formatIntensity, formatRepeats, formatSingleStepSize} from '../../utils/sessionText';
 import {formatStepName} from '../../utils/stepText';
 
 const INTENSITY_ICONS: Record<Intensity, IconName> = {
@@ -48,7 +48,11 @@ export function SessionStepsCard({session, speeds}: SessionStepsCardProps) {
               icon={INTENSITY_ICONS[getIntensity(session.kind, step)]}
               title={formatStepName(step)}
               subtitle={upperFirst(formatIntensity(session.kind, step, speeds, units))}
-              trailing={<AppText variant="bodyStrong">{formatRepeats(steps, units)}</AppText>}
+              trailing={
+                <AppText variant="bodyStrong">
+                  {formatSingleStepSize(session, units) ?? formatRepeats(steps, units)}
+                </AppText>
+              }
             />
           );
         })}
