@@ -91,9 +91,9 @@ test('intervals in miles, outdoors and on a treadmill', async ({page}) => {
   await startRecording(page);
   await run(20, 360);
   await pressButton(page, 'Lap');
-  await run(260, 260);
-  await run(150, 400);
-  await run(250, 250);
+  await run(419, 260);
+  await run(180, 400);
+  await run(403, 250);
   await run(30, 400);
   await captureScreen(page, 'recording-recovery-step');
   await finishAndSave(page);

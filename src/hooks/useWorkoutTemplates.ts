@@ -1,8 +1,9 @@
 import {useTranslation} from 'react-i18next';
 
-import {CLASSIC_WORKOUTS} from '../domain/steps/classics';
+import {CLASSIC_WORKOUTS, IMPERIAL_CLASSIC_WORKOUTS} from '../domain/steps/classics';
 import type {WorkoutTemplate} from '../domain/steps/step';
 import {useWorkoutTemplatesQuery} from '../queries/workoutTemplates';
+import {useAthlete} from './useAthlete';
 
 export type ListedTemplate = Pick<WorkoutTemplate, 'id' | 'name' | 'blocks'>;
 
@@ -10,12 +11,13 @@ const CLASSIC_IDS = Object.keys(CLASSIC_WORKOUTS) as (keyof typeof CLASSIC_WORKO
 
 export function useWorkoutTemplates(): {saved: ListedTemplate[]; classics: ListedTemplate[]} {
   const {t} = useTranslation();
+  const classics = useAthlete().units === 'metric' ? CLASSIC_WORKOUTS : IMPERIAL_CLASSIC_WORKOUTS;
   return {
     saved: useWorkoutTemplatesQuery().data ?? [],
     classics: CLASSIC_IDS.map(id => ({
       id,
       name: t(`templates.classicNames.${id}`),
-      blocks: CLASSIC_WORKOUTS[id],
+      blocks: classics[id],
     })),
   };
 }

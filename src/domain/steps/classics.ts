@@ -1,3 +1,4 @@
+import {METERS_PER_MILE} from '../units';
 import type {StepBlock, WorkoutStep} from './step';
 
 function buildBlock(repeatCount: number, ...steps: WorkoutStep[]): StepBlock {
@@ -22,7 +23,7 @@ export const NEW_WORKOUT_BLOCKS = addWarmUpAndCoolDown(NEW_REPEAT_BLOCK);
 /** They have no paces, since those are personal. */
 export const CLASSIC_WORKOUTS = {
   fourHundreds: addWarmUpAndCoolDown(buildRepeats(8, {distanceM: 400}, 90)),
-  kilometers: addWarmUpAndCoolDown(buildRepeats(5, {distanceM: 1000}, 150)),
+  longRepeats: addWarmUpAndCoolDown(buildRepeats(5, {distanceM: 1000}, 150)),
   tempo: addWarmUpAndCoolDown(
     buildBlock(1, {kind: 'fast', durationS: 1200, intensity: 'threshold'}),
   ),
@@ -30,4 +31,10 @@ export const CLASSIC_WORKOUTS = {
   pyramid: addWarmUpAndCoolDown(
     ...[60, 120, 180, 120, 60].map(durationS => buildRepeats(1, {durationS}, 60)),
   ),
+};
+
+/** The long repeats are whole miles. */
+export const IMPERIAL_CLASSIC_WORKOUTS = {
+  ...CLASSIC_WORKOUTS,
+  longRepeats: addWarmUpAndCoolDown(buildRepeats(3, {distanceM: Math.round(METERS_PER_MILE)}, 180)),
 };

@@ -8,7 +8,7 @@ import {StepProfile} from '../../components/steps/StepProfile';
 import {TickingNumber} from '../../components/TickingNumber';
 import {measureMarkedLap} from '../../domain/laps/lap';
 import type {CoachedSession} from '../../domain/plans/coachedSession';
-import type {RecordingSnapshot} from '../../domain/recording/recording';
+import {measuresDistance, type RecordingSnapshot} from '../../domain/recording/recording';
 import {isRepeatStep} from '../../domain/steps/step';
 import {measureStep, type StepProgress} from '../../domain/steps/stepProgress';
 import {useAthlete} from '../../hooks/useAthlete';
@@ -125,11 +125,13 @@ export function StepView({isCompact}: {isCompact: boolean}) {
             <CurrentZoneLabel hr={hr} />
           </LiveMetric>
         )}
-        <LiveMetric
-          variant="metric"
-          label={t('stepProgress.totalDistance', {unit: distance.unit})}
-          value={distance.value}
-        />
+        {measuresDistance(snapshot) && (
+          <LiveMetric
+            variant="metric"
+            label={t('stepProgress.totalDistance', {unit: distance.unit})}
+            value={distance.value}
+          />
+        )}
       </Row>
       {!isCompact && <NextStep session={session} />}
     </>

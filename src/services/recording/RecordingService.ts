@@ -135,7 +135,7 @@ export class RecordingService {
     });
   }
 
-  /** For timed steps of a plan session, whose clock must run while the runner stands still. */
+  /** For a step without a distance, whose clock must run while the runner stands still. */
   setAutoPauseSuspended(isSuspended: boolean): void {
     if (this.recording) {
       this.recording.isAutoPauseSuspended = isSuspended;
