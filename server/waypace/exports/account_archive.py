@@ -1,4 +1,4 @@
-"""Writes all of an account's data as a zip archive. docs/imports.md describes its layout."""
+"""Writes all of an account's data as a zip archive. docs/archives.md describes its layout."""
 
 from contextlib import suppress
 from pathlib import Path
