@@ -25,7 +25,9 @@ import {
 import {DATE_FORMATS} from '../../utils/dateFormats';
 import {formatNumber} from '../../utils/format';
 import {ImportItemRow} from './ImportItemRow';
-import {countOutcomes, listOutcomes, WORKOUT_OUTCOMES} from './importOutcomes';
+import {countOutcomes, listOutcomes} from './importOutcomes';
+
+const SUMMARY_OUTCOMES = ['imported', 'merged', 'duplicate', 'skipped'] as const;
 
 interface SummaryCardProps {
   fileImport: FileImport;
@@ -49,7 +51,7 @@ function SummaryCard({fileImport, outcome, onOutcomeChange}: SummaryCardProps) {
         </AppText>
       </Column>
       <StatGrid
-        stats={WORKOUT_OUTCOMES.filter(name => name === 'imported' || counts[name] > 0).map(
+        stats={SUMMARY_OUTCOMES.filter(name => name === 'imported' || counts[name] > 0).map(
           name => ({
             label: t(`imports.outcomes.${name}.label`),
             value: formatNumber(counts[name]),

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
 import {ListRow} from '../../components/ListRow';
 import type {PickedFile} from '../../platform/files';
 
@@ -14,9 +14,12 @@ interface OpenedFileCardProps {
 export function OpenedFileCard({file, onDismiss}: OpenedFileCardProps) {
   const {t} = useTranslation();
   return (
-    <Card title={t('imports.opened.title')}>
-      <ListRow icon="file-outline" title={file.name} subtitle={t('imports.opened.hint')} />
+    <EmptyState
+      illustration="archive"
+      title={t('imports.opened.title')}
+      message={t('imports.opened.hint')}>
+      <ListRow icon="file-outline" title={file.name} />
       <Button label={t('imports.opened.dismiss')} variant="text" onPress={onDismiss} />
-    </Card>
+    </EmptyState>
   );
 }
