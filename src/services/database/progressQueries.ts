@@ -6,6 +6,7 @@ import {COURSE_LENGTH_TOLERANCE, createCourseMatcher} from '../../domain/progres
 import type {RunTotals} from '../../domain/progress/trophies';
 import type {Workout} from '../../domain/workout';
 import type {QueryRunner} from './database';
+import {IS_LISTED} from './duplicateCopies';
 import {workouts} from './schema';
 import {convertRowToWorkout} from './workoutRows';
 
@@ -32,7 +33,7 @@ export async function sumRunTotals(queryRunner: QueryRunner): Promise<RunTotals>
       longestUnsyncedM: sql<number>`coalesce(max(${workouts.distanceM}) filter (where ${IS_UNSYNCED_RECORD_SOURCE}), 0)`,
     })
     .from(workouts)
-    .where(IS_RUN);
+    .where(and(IS_RUN, IS_LISTED));
   return totals!;
 }
 
