@@ -1,23 +1,16 @@
 import {StyleSheet} from 'react-native';
 
 import {AppText} from './AppText';
-import type {IconName} from './Icon';
 import {Illustration, type IllustrationName} from './illustrations/Illustration';
 import {Column} from './Layout';
 
 export interface IllustratedHeadingProps {
-  illustration?: IllustrationName;
-  /** @deprecated Not drawn. Pass `illustration`. */
-  icon?: IconName;
+  illustration: IllustrationName;
   title: string;
   message: string;
 }
 
-export function IllustratedHeading({
-  illustration = 'missing',
-  title,
-  message,
-}: IllustratedHeadingProps) {
+export function IllustratedHeading({illustration, title, message}: IllustratedHeadingProps) {
   return (
     <>
       <Illustration name={illustration} />
