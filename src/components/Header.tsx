@@ -15,6 +15,8 @@ import {FocusedStatusBar} from './FocusedStatusBar';
 import {Row} from './Layout';
 import {Touchable} from './Touchable';
 
+const MAX_LARGE_TITLE_FONT_SCALE = 1.1;
+
 export interface HeaderProps {
   title: string | ReactElement;
   /** `stack` has a back button, `tab` has the avatar, and `plain` has neither. */
@@ -61,6 +63,7 @@ export function Header({title, kind = 'stack', actions}: HeaderProps) {
                 role="heading"
                 variant={kind === 'stack' ? 'title' : 'metric'}
                 color="white"
+                maxFontSizeMultiplier={kind === 'stack' ? undefined : MAX_LARGE_TITLE_FONT_SCALE}
                 numberOfLines={1}>
                 {title}
               </AppText>

@@ -51,8 +51,8 @@ export function RingCard({
     isCompact: useIsNarrowWindow(),
     align: 'center',
     maxFontSizeMultiplier: MAX_STAT_FONT_SCALE,
-    style: children ? styles.raisedStat : styles.stat,
-  } as const;
+    style: [styles.stat, children ? styles.raisedStat : null],
+  } satisfies Partial<StatValueProps>;
   const ring = (
     <View style={styles.ring}>
       <AnimatedCircularProgress
@@ -110,8 +110,8 @@ export function RingCard({
 const useStyles = createThemedStyles(colors => ({
   top: {zIndex: 1, marginHorizontal: -SIZES.cardMargin},
   overlapping: {marginBottom: -RING_OVERLAP},
-  stat: {flex: 1},
-  raisedStat: {flex: 1, marginBottom: RING_OVERLAP + 8},
+  stat: {flex: 1, paddingHorizontal: 4},
+  raisedStat: {marginBottom: RING_OVERLAP + 8},
   ring: {padding: 6, borderRadius: SIZES.pillRadius, backgroundColor: colors.surface},
   ringCenter: {width: 100, height: 100, borderRadius: 50, backgroundColor: colors.header},
   value: {...NUMERAL_STYLE, letterSpacing: 0},

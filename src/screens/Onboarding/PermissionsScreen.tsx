@@ -8,6 +8,7 @@ import {List, ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {Tag} from '../../components/Tag';
+import {useIsNarrowWindow} from '../../hooks/useIsNarrowWindow';
 import {usePreferences} from '../../hooks/usePreferences';
 import {usePermission} from '../../queries/permissions';
 
@@ -28,11 +29,12 @@ function PermissionRow({
 }) {
   const {t} = useTranslation();
   const {status, requestPermission} = usePermission(name);
+  const isNarrowWindow = useIsNarrowWindow();
   const title = t(`permissions.${name}.title`);
   const actionLabel = t(status === 'blocked' ? 'permissions.settings' : 'permissions.allow');
   return (
     <ListRow
-      icon={PERMISSION_ICONS[name]}
+      icon={isNarrowWindow ? undefined : PERMISSION_ICONS[name]}
       title={title}
       subtitle={t(`permissions.${name}.reason`)}
       trailing={

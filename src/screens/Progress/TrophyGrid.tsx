@@ -11,6 +11,8 @@ import type {Units} from '../../domain/units';
 import {useAthlete} from '../../hooks/useAthlete';
 import {formatElevation, formatShortDistance} from '../../utils/format';
 
+/** A larger name would not fit a quarter of a small phone. */
+const MAX_FONT_SCALE = 1.1;
 const MEDALS: Record<Trophy['kind'], ComponentProps<typeof Medal>> = {
   firstRun: {icon: 'run-fast', gradient: 'gold'},
   streak: {icon: 'fire', gradient: 'red'},
@@ -67,11 +69,19 @@ export function TrophyGrid({trophies}: {trophies: Trophy[]}) {
             align="center"
             style={styles.cell}>
             <Medal icon={medal.icon} gradient={isTrophyEarned ? medal.gradient : null} />
-            <AppText variant="captionStrong" align="center" style={styles.name}>
+            <AppText
+              variant="captionStrong"
+              align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={styles.name}>
               {name}
             </AppText>
             {!isTrophyEarned && (
-              <AppText variant="caption" color="textMuted" align="center">
+              <AppText
+                variant="caption"
+                color="textMuted"
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}>
                 {status}
               </AppText>
             )}
