@@ -26,4 +26,8 @@ export class FakeFiles implements Files {
   async shareDownloadedFile(file: SharedFile, download: FileDownload): Promise<void> {
     this.sharedFiles.push({...file, content: download});
   }
+
+  async deleteSharedFiles(): Promise<void> {
+    this.sharedFiles.length = 0;
+  }
 }

@@ -28,6 +28,8 @@ export interface Files {
   openFile(uri: string): PickedFile;
   shareTextFile(file: SharedFile, text: string): Promise<void>;
   shareDownloadedFile(file: SharedFile, download: FileDownload): Promise<void>;
+  /** Deletes the app's own copies of the files and images that it has shared. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 /** Android's main activity adds the display name as the fragment, since its URIs are often ids. */

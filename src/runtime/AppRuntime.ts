@@ -62,7 +62,7 @@ export class AppRuntime {
     });
   }
 
-  /** Signs out and removes the database and preferences of an account deleted on the server. */
+  /** Signs out and removes the phone's data of an account deleted on the server. */
   async eraseAccount(userId: string): Promise<void> {
     await this.adapters.keyValueStore.setItem(PENDING_ERASURE_KEY, userId);
     await this.loadServices();
@@ -98,7 +98,7 @@ export class AppRuntime {
   }
 
   private async completePendingErasure(): Promise<void> {
-    const {keyValueStore, sqlite} = this.adapters;
+    const {files, keyValueStore, sqlite} = this.adapters;
     const userId = await keyValueStore.getItem(PENDING_ERASURE_KEY);
     if (userId === null) {
       return;
@@ -111,6 +111,9 @@ export class AppRuntime {
     await database?.runTransaction(async () => {});
     await sqlite.deleteDatabase(getDatabaseName(userId));
     await keyValueStore.removeItem(getPreferencesKey(userId));
+    await files.deleteSharedFiles().catch(() => {
+      // The system clears the cache in time, and a failure here must not block the next sign-in.
+    });
     await keyValueStore.removeItem(PENDING_ERASURE_KEY);
   }
 

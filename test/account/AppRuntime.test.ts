@@ -134,6 +134,15 @@ describe('eraseAccount', () => {
     expect(phone.services.preferences.getState().lastPrivacy).toBe('private');
   });
 
+  it('removes the copy of an exported file', async () => {
+    const {phone, userId} = await startPhoneWithUnsyncedWorkout();
+    await phone.adapters.files.shareTextFile({name: 'run.gpx', mimeType: 'text/xml'}, '<gpx/>');
+
+    await phone.runtime.eraseAccount(userId);
+
+    expect(phone.adapters.files.sharedFiles).toEqual([]);
+  });
+
   it('finishes an interrupted erasure at the next launch', async () => {
     const {phone, userId} = await startPhoneWithUnsyncedWorkout();
     jest.spyOn(phone.adapters.sqlite, 'deleteDatabase').mockRejectedValueOnce(new Error('busy'));

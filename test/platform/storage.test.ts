@@ -67,6 +67,18 @@ describe('files', () => {
     expect(JSON.stringify(RNShare.open.mock.calls)).toContain('file:///caches/Evening%20run.gpx');
   });
 
+  it('deletes only the shared files from the cache', async () => {
+    const {adapters, ReactNativeFs} = loadNativeAdapters();
+    ReactNativeFs.readDir.mockResolvedValue([
+      {name: 'waypace-2026-05-04.zip'},
+      {name: 'http-cache'},
+    ]);
+
+    await adapters.files.deleteSharedFiles();
+
+    expect(ReactNativeFs.unlink.mock.calls).toEqual([['/caches/waypace-2026-05-04.zip']]);
+  });
+
   it('does not share an error page as a download', async () => {
     const {adapters, ReactNativeFs} = loadNativeAdapters();
     ReactNativeFs.downloadFile.mockResolvedValue({statusCode: 401});

@@ -54,4 +54,7 @@ export class BrowserFiles implements Files {
   async shareDownloadedFile(file: SharedFile, {url, headers}: FileDownload): Promise<void> {
     saveFile(file, (await axios.get<Blob>(url, {headers, responseType: 'blob'})).data);
   }
+
+  /** The page keeps no copy of a download. */
+  async deleteSharedFiles(): Promise<void> {}
 }

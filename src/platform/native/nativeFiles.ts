@@ -1,4 +1,10 @@
-import {CachesDirectoryPath, downloadFile, writeFile} from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  downloadFile,
+  readdir,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import {
   type DocumentPickerResponse,
   errorCodes,
@@ -10,6 +16,7 @@ import Share from 'react-native-share';
 import {type Files, getUriFileName, type PickedFile, type SharedFile} from '../files';
 
 const DOWNLOAD_READ_TIMEOUT_MS = 60_000;
+const SHARED_FILE_NAME_PATTERN = /\.(gpx|png|zip)$/;
 
 function convertToPickedFile({
   uri,
@@ -72,5 +79,12 @@ export const nativeFiles: Files = {
       throw new Error(`the download's statusCode must be 200, got ${statusCode}`);
     }
     await shareCachedFile(file);
+  },
+
+  async deleteSharedFiles() {
+    const names = await readdir(CachesDirectoryPath);
+    for (const name of names.filter(item => SHARED_FILE_NAME_PATTERN.test(item))) {
+      await unlink(`${CachesDirectoryPath}/${name}`);
+    }
   },
 };
