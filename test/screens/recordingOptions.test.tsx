@@ -67,6 +67,25 @@ describe('Pre-record', () => {
       isLiveTrackingEnabled: false,
     });
   });
+
+  it('drops a running session on a ride', () => {
+    const options = {activityTypeId: ACTIVITY_TYPE_IDS.ride, planSession: {kind: 'interval'}};
+
+    expect(removeUnusableOptions(options).planSession).toBeNull();
+  });
+
+  it('keeps a cross-training session on a ride', () => {
+    const options = {activityTypeId: ACTIVITY_TYPE_IDS.ride, planSession: {kind: 'cross'}};
+
+    expect(removeUnusableOptions(options).planSession).toEqual({kind: 'cross'});
+  });
+
+  it('offers no running workout for a ride', async () => {
+    await openPreRecord({preferences: {lastActivityTypeId: ACTIVITY_TYPE_IDS.ride}});
+
+    expect(screen.getByText('Route')).toBeOnTheScreen();
+    expect(screen.queryByText('Workout')).toBeNull();
+  });
 });
 
 it('shows a GPS swim in metres', async () => {

@@ -1,4 +1,4 @@
-import {getActivityType} from '../activityCatalog';
+import {getActivityCategory, getActivityType} from '../activityCatalog';
 import type {Coordinate} from '../geo';
 import type {LapMark} from '../laps/lap';
 import type {CoachedSession} from '../plans/coachedSession';
@@ -78,11 +78,19 @@ export function measuresDistance({
   return gpsStatus !== 'unused' || distanceM > 0;
 }
 
-/** Without the options that need GPS, if the activity has none. */
+/** The coach speaks of running and of pace, so only cross-training suits any activity. */
+export function canCoachSession(activityTypeId: number, kind?: CoachedSession['kind']): boolean {
+  return kind === 'cross' || getActivityCategory(activityTypeId).isOnFoot;
+}
+
+/** Without the options that need GPS, and without a session that the activity does not suit. */
 export function removeUnusableOptions(options: RecordingOptions): RecordingOptions {
-  return getActivityType(options.activityTypeId).usesGps
-    ? options
-    : {...options, route: null, isLiveTrackingEnabled: false};
+  const {activityTypeId, planSession} = options;
+  return {
+    ...options,
+    ...(!getActivityType(activityTypeId).usesGps && {route: null, isLiveTrackingEnabled: false}),
+    ...(!canCoachSession(activityTypeId, planSession?.kind) && {planSession: null}),
+  };
 }
 
 /** Saving such a recording needs the user's confirmation. */

@@ -7,7 +7,7 @@ import {CueIntervalPicker, formatCueInterval} from '../../components/CueInterval
 import {List, ListRow, SwitchRow} from '../../components/ListRow';
 import {getActivityType} from '../../domain/activityCatalog';
 import {selectCueSettings} from '../../domain/recording/cueSchedule';
-import {supportsAutoPause} from '../../domain/recording/recording';
+import {canCoachSession, supportsAutoPause} from '../../domain/recording/recording';
 import {useAthlete, useVoiceSettings} from '../../hooks/useAthlete';
 import {usePreferences} from '../../hooks/usePreferences';
 import {GoalOptionRow} from './GoalOptionRow';
@@ -63,7 +63,7 @@ export function OptionRows(optionProps: RecordingOptionProps) {
   return (
     <List>
       <PlanSessionOptionRow {...optionProps} />
-      <WorkoutOptionRow {...optionProps} />
+      {canCoachSession(activityTypeId) && <WorkoutOptionRow {...optionProps} />}
       {usesGps && <RouteOptionRow {...optionProps} />}
       <GoalOptionRow {...optionProps} />
       {usesGps && <LiveTrackingOptionRow {...optionProps} />}

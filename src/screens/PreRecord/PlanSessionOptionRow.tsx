@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {SwitchRow} from '../../components/ListRow';
 import {buildCoachedSession} from '../../domain/plans/coachedSession';
 import {findPlannedSession} from '../../domain/plans/plan';
+import {canCoachSession} from '../../domain/recording/recording';
 import {useAthlete} from '../../hooks/useAthlete';
 import {useToday} from '../../hooks/useToday';
 import {useActivePlan} from '../../queries/plans';
@@ -18,7 +19,7 @@ export function PlanSessionOptionRow({options, onChange}: RecordingOptionProps) 
   const todaySession = plan && findPlannedSession(plan, today);
   const chosenSession = options.planSession?.isOutsidePlan ? null : options.planSession;
   const session = chosenSession ?? (todaySession && buildCoachedSession(todaySession, plan.speeds));
-  return session ? (
+  return session && canCoachSession(options.activityTypeId, session.kind) ? (
     <SwitchRow
       icon="calendar-check"
       title={t('planSession.coachOption', {kind: formatSessionKind(session.kind)})}

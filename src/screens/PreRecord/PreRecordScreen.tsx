@@ -5,8 +5,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '../../components/Button';
 import {buildDefaultRecordingOptions} from '../../core/preferences';
-import {getActivityType} from '../../domain/activityCatalog';
-import {removeUnusableOptions} from '../../domain/recording/recording';
+import {getActivityType, RUN_ACTIVITY_TYPE_ID} from '../../domain/activityCatalog';
+import {canCoachSession, removeUnusableOptions} from '../../domain/recording/recording';
 import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {usePreferences} from '../../hooks/usePreferences';
 import {useRecording} from '../../hooks/useRecording';
@@ -29,8 +29,10 @@ export function PreRecordScreen({route, navigation}: RootScreenProps<'PreRecord'
   const isShortWindow = useIsShortWindow();
   const [preferences] = usePreferences();
   const hasRecording = useRecording(() => true);
+  const needsRun = route.params?.planSession && !canCoachSession(preferences.lastActivityTypeId);
   const options = removeUnusableOptions({
     ...buildDefaultRecordingOptions(preferences),
+    ...(needsRun && {activityTypeId: RUN_ACTIVITY_TYPE_ID}),
     ...route.params,
   });
   const {step, beginCountdown, startRecording, cancelStart} = useRecordingStart(options);
