@@ -1,3 +1,4 @@
+import {sumRunTotals} from '../../src/services/database/progressQueries';
 import {listDayTotals} from '../../src/services/database/workoutQueries';
 import {flushPromises} from '../support/flushPromises';
 import {interceptStatements} from '../support/interceptStatements';
@@ -138,6 +139,12 @@ describe('a run that phone and watch both recorded offline', () => {
     expect(await listDayTotals(phone.services.database, {})).toMatchObject([
       {workoutCount: 1, distanceM: expect.closeTo(400, -1.5)},
     ]);
+  });
+
+  it('counts once towards trophies', async () => {
+    const phone = await recordOffline();
+
+    expect(await sumRunTotals(phone.services.database)).toMatchObject({runCount: 1});
   });
 
   it('is deleted with both its copies', async () => {
