@@ -197,6 +197,19 @@ describe('a session', () => {
     expect((await saveRecording(phone)).laps[1].movingS).toBeCloseTo(101, -0.5);
   });
 
+  it('times a repeat whose end was not stored before a kill', async () => {
+    const phone = await startSession(REPEAT, COOL_DOWN);
+    const {options} = getSnapshot(phone);
+    await runNorth(phone, 480);
+    await phone.services.recorder.updateOptions({...options, lapMarks: []});
+
+    await phone.restartApp();
+    await phone.services.recorder.resumeRecording();
+    await runNorth(phone, 40);
+
+    expect((await saveRecording(phone)).laps[0].movingS).toBeCloseTo(101, -0.5);
+  });
+
   it('times a repeat that ends inside a gap in the signal', async () => {
     const phone = await startSession(RECOVERY, REPEAT, COOL_DOWN);
     await runNorth(phone, 480);

@@ -70,6 +70,10 @@ export class StepCoach {
     this.session = options.planSession;
     this.lapMarks = options.lapMarks ?? [];
     this.lastPosition = {timerS: lastPositionS, distanceM};
+    // A kill can follow the points that ended a step, and precede the write of the next step.
+    if (this.session && findStepEnd(this.session, snapshot, this.lastPosition)) {
+      this.lastPosition = this.session.stepStart;
+    }
     this.prepareStep(timerS);
     if (this.session && status === 'recording') {
       this.announce([buildStepCue(this.session, this.services.getAthlete().units)]);
