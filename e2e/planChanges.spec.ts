@@ -1,4 +1,5 @@
 import {expect, type Page} from '@playwright/test';
+import {map} from 'lodash';
 
 import {addDays} from '../src/domain/dates';
 import {listWeekSessions} from '../src/domain/plans/plan';
@@ -102,8 +103,9 @@ test('a fixed plan offers a gentler way back after a gap', async ({page}) => {
 
   await pressButton(page, 'Ease me back in');
 
-  await expect(findText(page, /Easing back in/)).toBeVisible();
+  await expect(findText(page, 'Your next runs are easy ones.')).toBeVisible();
   await expect(findText(page, 'Welcome back')).toBeHidden();
+  expect(map((await getPlan(account)).sessions, 'focus')).toContain('after_break');
 });
 
 test('a tune-up race is added, and the main race is moved', async ({page}) => {

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
+import {showSuccessMessage} from '../../core/toast';
 import type {Plan} from '../../domain/plans/plan';
 import {useAthlete} from '../../hooks/useAthlete';
 import {usePlanMutation} from '../../queries/plans';
@@ -19,10 +20,12 @@ export function ReturnOfferCard({plan}: {plan: Plan}) {
   if (!offer) {
     return null;
   }
+  const confirmReturn = () => showSuccessMessage(t('returnOffer.accepted'));
   const bindAnswer = (isAccepted: boolean) => ({
     isLoading: isPending && variables.isAccepted === isAccepted,
     isDisabled: isPending && variables.isAccepted !== isAccepted,
-    onPress: () => mutate({planId: plan.id, isAccepted}),
+    onPress: () =>
+      mutate({planId: plan.id, isAccepted}, {onSuccess: isAccepted ? confirmReturn : undefined}),
   });
   return (
     <Card title={t('returnOffer.title')}>
