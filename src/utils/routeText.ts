@@ -1,4 +1,4 @@
-import {compact} from 'lodash';
+import {compact, upperFirst} from 'lodash';
 
 import {i18n} from '../core/i18n';
 import type {FollowedRoute} from '../domain/routes/followedRoute';
@@ -42,10 +42,12 @@ export function formatGuidanceDistance(distanceM: number, units: Units): Measure
     : formatDistance(roundedM, units, 1);
 }
 
-/** "Left onto Bulevardi". */
+/** "Left onto Bulevardi", or without a street "Turn left". */
 export function formatTurnAction({direction, streetName}: UpcomingTurn): string {
   const action = i18n.t(`routeGuide.turn.${direction}`);
-  return streetName ? i18n.t('routeGuide.ontoStreet', {action, streetName}) : action;
+  return streetName
+    ? i18n.t('routeGuide.ontoStreet', {action, streetName})
+    : upperFirst(i18n.t(`routeGuide.spokenTurn.${direction}`));
 }
 
 /** "Route 120 m behind you", or null on the route. */

@@ -29,7 +29,7 @@ async def seed_routes(db_session: AsyncSession, accounts: SeedAccounts, settings
         return await service.create_route(db_session, owner.id, fields, settings)
 
     lunch_loop = await create_route(free_user, "Lunch break loop", 3_000)
-    park_tour = await create_route(premium_user, "Parks and boulevards", 4_200)
+    park_tour = await create_route(premium_user, "Parks and boulevards", 3_200)
     await create_route(free_user, "Easy first run", 2_000)
     await create_route(free_user, "City centre 5K", 5_000)
     await create_route(premium_user, "Before breakfast", 3_600)
