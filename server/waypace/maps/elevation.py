@@ -13,6 +13,7 @@ from waypace.maps.projection import (
     BoolArray,
     calculate_bounds,
     calculate_units_per_meter,
+    intersects_bounds,
     unproject_points,
 )
 from waypace.maps.regions import Regions
@@ -75,7 +76,8 @@ def detect_structures(
     bounds = calculate_bounds(points, tolerance)
     point_tree = shapely.STRtree(np.asarray(shapely.points(points)))
     is_on_structure = np.zeros(len(points), dtype=np.bool_)
-    for region, layer in product(regions, layers):
+    nearby_regions = [region for region in regions if intersects_bounds(region.bounds, bounds)]
+    for region, layer in product(nearby_regions, layers):
         _, structures = region.features.find_features(layer, bounds)
         _, point_indexes = point_tree.query(structures, "dwithin", tolerance)
         is_on_structure[point_indexes] = True

@@ -30,6 +30,8 @@ def build_config_json(directory: Path) -> str:
         # The default reserves memory for the node ids of the whole planet.
         "id_table_size": 1_000_000,
         "max_cache_size": 100_000_000,
+        # The default cache gives each Actor an 8 MB index of the planet's tiles.
+        "use_simple_mem_cache": True,
     }
     for key in ("traffic_extract", "admin", "landmarks", "timezone"):
         del config["mjolnir"][key]
