@@ -11,7 +11,11 @@ import {
 export type PrivacyZone = Schemas['PrivacyZoneResponse'];
 
 /** The south-west and north-east corners of the square around a zone. */
-export function calculateZoneBounds({lat, lng, radiusM}: PrivacyZone): Coordinate[] {
+export function calculateZoneBounds({
+  lat,
+  lng,
+  radiusM,
+}: Coordinate & {radiusM: number}): Coordinate[] {
   const latRadius = radiusM / METERS_PER_LATITUDE_DEGREE;
   const lngRadius = latRadius / Math.cos((lat * Math.PI) / 180);
   return [-1, 1].map(sign => ({lat: lat + sign * latRadius, lng: lng + sign * lngRadius}));

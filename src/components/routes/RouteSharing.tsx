@@ -38,7 +38,6 @@ export function RouteSharing({
   return onSharedWholeChange ? (
     <List>
       <SwitchRow
-        icon={icon}
         title={t('routeSharing.leaveOutEnds')}
         subtitle={message}
         isOn={!isSharedWhole}

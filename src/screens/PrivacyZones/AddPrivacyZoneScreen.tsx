@@ -11,13 +11,15 @@ import {buildPositionMarker} from '../../components/mapShapes';
 import {MapPanelLayout} from '../../components/routes/MapPanelLayout';
 import {showSuccessMessage} from '../../core/toast';
 import type {Coordinate} from '../../domain/geo';
-import type {PrivacyZone} from '../../domain/privacyZones';
+import {calculateZoneBounds, type PrivacyZone} from '../../domain/privacyZones';
 import {usePosition} from '../../hooks/usePosition';
 import type {RootScreenProps} from '../../navigation/types';
 import {useAddPrivacyZoneMutation, usePrivacyZonesQuery} from '../../queries/privacyZones';
 import {BRAND_COLORS} from '../../theme/colors';
 import {buildZoneCircle} from './zoneCircle';
 
+/** Shows a whole zone, wherever its centre is offset to. */
+const VIEW_RADIUS_M = 600;
 const PIN = {id: 'pin', size: 26, fillColor: BRAND_COLORS.violet, borderColor: BRAND_COLORS.white};
 
 export function AddPrivacyZoneScreen({navigation}: RootScreenProps<'AddPrivacyZone'>) {
@@ -26,7 +28,10 @@ export function AddPrivacyZoneScreen({navigation}: RootScreenProps<'AddPrivacyZo
   const {position, likelyPosition, refreshPosition} = usePosition();
   const [coordinate, setCoordinate] = useState<Coordinate | null>(null);
   const circles = useMemo(() => zones?.map(buildZoneCircle) ?? [], [zones]);
-  const fitCoordinates = useMemo(() => compact([likelyPosition]), [likelyPosition]);
+  const fitCoordinates = useMemo(
+    () => (likelyPosition ? calculateZoneBounds({...likelyPosition, radiusM: VIEW_RADIUS_M}) : []),
+    [likelyPosition],
+  );
   const markers = useMemo(
     () =>
       compact([
