@@ -14,6 +14,7 @@ from waypace.kit.jobs.catalog import JOBS
 SCIPY_SUBMODULES = {"scipy.ndimage", "scipy.sparse", "scipy.spatial"}
 HEAVY_PACKAGES = SCIPY_SUBMODULES | {"shapely", "valhalla", "osmium", "PIL", "tzfpy"}
 DECODER_PACKAGES = {"lxml", "fitdecode", "fitfast", "dateparser"}
+SCHEDULED_JOB_MODULES = [job.handler_path.partition(":")[0] for job in JOBS if job.interval]
 
 
 def list_imported_packages(*module_names):
@@ -32,13 +33,19 @@ def test_scheduler_imports_no_web_database_or_numeric_package():
 
 
 def test_scheduled_jobs_import_no_map_image_or_decoder_package():
-    module_names = [job.handler_path.partition(":")[0] for job in JOBS if job.interval]
+    forbidden = HEAVY_PACKAGES | DECODER_PACKAGES
 
-    assert list_imported_packages(*module_names) & (HEAVY_PACKAGES | DECODER_PACKAGES) == set()
+    assert list_imported_packages(*SCHEDULED_JOB_MODULES) & forbidden == set()
+
+
+def test_scheduled_jobs_import_no_web_framework():
+    packages = list_imported_packages("waypace.kit.jobs.runner", *SCHEDULED_JOB_MODULES)
+
+    assert "fastapi" not in packages
 
 
 def test_api_loads_routing_and_decoders_on_demand():
-    forbidden = SCIPY_SUBMODULES | {"valhalla", "osmium", "tzfpy", "fitfast", "dateparser"}
+    forbidden = SCIPY_SUBMODULES | {"valhalla", "osmium", "PIL", "tzfpy", "fitfast", "dateparser"}
 
     assert list_imported_packages("waypace.main") & forbidden == set()
 

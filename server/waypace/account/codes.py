@@ -14,11 +14,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from waypace.account.models import CodePurpose, EmailCode
-from waypace.auth.requesters import sign_text
-from waypace.kit.database import DbSession
+from waypace.auth.digests import sign_text
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.errors import InvalidFieldError, RateLimitedError
 from waypace.kit.rate_limit import AppRateLimiter
-from waypace.kit.settings import AppSettings
 from waypace.users.models import User
 
 CODE_LIFETIME = timedelta(minutes=15)

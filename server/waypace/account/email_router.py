@@ -22,7 +22,7 @@ from waypace.auth.requesters import identify_requester
 from waypace.auth.schemas import RegisterRequest, TokenResponse
 from waypace.auth.service import build_email_taken_error, find_active_user, register_user
 from waypace.auth.tokens import issue_tokens
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.errors import ConflictError
 from waypace.kit.rate_limit import enforce_address_limit
 from waypace.mail.outbox import AppMailOutbox, MailOutbox

@@ -6,7 +6,8 @@ from pathlib import Path
 from fastapi import APIRouter
 from fastapi.responses import HTMLResponse
 
-from waypace.kit.settings import AppSettings, Settings
+from waypace.kit.dependencies import AppSettings
+from waypace.kit.settings import Settings
 from waypace.web.pages import render_page
 
 # The app imports the same file.

@@ -18,7 +18,7 @@ from waypace.auth.requesters import identify_requester
 from waypace.auth.schemas import TokenResponse
 from waypace.auth.service import check_password, find_active_user
 from waypace.auth.tokens import issue_tokens
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.errors import InvalidFieldError
 from waypace.kit.jobs.catalog import PURGE_ACCOUNTS_JOB
 from waypace.kit.jobs.queue import AppJobQueue

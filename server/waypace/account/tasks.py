@@ -9,7 +9,7 @@ from sqlalchemy import delete, select
 
 from waypace.account.models import EmailCode
 from waypace.auth.models import DeletedSession, RefreshToken
-from waypace.challenges.service import transfer_challenges
+from waypace.challenges.transfer import transfer_challenges
 from waypace.kit.jobs.job import JobContext
 from waypace.users.models import User
 

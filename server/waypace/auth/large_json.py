@@ -11,7 +11,7 @@ from fastapi.security.utils import get_authorization_scheme_param
 from pydantic_core import from_json
 
 from waypace.auth.tokens import decode_access_token
-from waypace.kit.settings import get_settings
+from waypace.kit.dependencies import get_settings
 
 
 def _parse_json(body: bytes) -> Any:

@@ -11,7 +11,8 @@ from starlette.exceptions import HTTPException
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from waypace.auth.tokens import decode_access_token
-from waypace.kit.errors import RateLimitedError, UnauthorizedError, build_error_response
+from waypace.kit.error_handlers import build_error_response
+from waypace.kit.errors import RateLimitedError, UnauthorizedError
 from waypace.kit.middleware import HttpMiddleware, get_route_path
 
 DEFAULT_SLOT_COUNT = 4

@@ -8,6 +8,7 @@ from typing import NamedTuple
 
 from fastapi import Request
 
+from waypace.auth.digests import sign_text
 from waypace.kit.rate_limit import get_client_address
 from waypace.kit.settings import Settings
 from waypace.users.models import User
@@ -20,11 +21,6 @@ class Requester(NamedTuple):
     key: str
     # The request has a device token of this account.
     is_known_device: bool
-
-
-def sign_text(text: str, settings: Settings) -> str:
-    key = settings.signing_secret.get_secret_value().encode()
-    return hmac.digest(key, text.encode(errors="replace"), "sha256").hex()
 
 
 def create_device_token(user: User, settings: Settings, *, nonce: str | None = None) -> str:

@@ -3,9 +3,8 @@ from fastapi import APIRouter, Depends, Request, status
 from waypace.auth import service, tokens
 from waypace.auth.requesters import identify_requester
 from waypace.auth.schemas import RefreshRequest, SignInRequest, TokenResponse
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.rate_limit import AppRateLimiter, enforce_address_limit
-from waypace.kit.settings import AppSettings
 
 SIGN_IN_LIMITS_PER_REQUESTER = ("10/5 minutes", "20/hour")
 # Bounds a guesser with many network addresses. It takes 20 of them to reach it.

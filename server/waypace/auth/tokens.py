@@ -1,6 +1,5 @@
 """Short-lived signed access tokens and stored, revocable refresh tokens."""
 
-import hashlib
 import secrets
 from datetime import UTC, datetime, timedelta
 from typing import Any
@@ -11,6 +10,7 @@ from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from waypace.auth.digests import hash_token
 from waypace.auth.models import DeletedSession, RefreshToken
 from waypace.auth.requesters import create_device_token
 from waypace.auth.schemas import TokenResponse
@@ -21,10 +21,6 @@ from waypace.users.models import User
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
 SIGNING_ALGORITHM = "HS256"
-
-
-def hash_token(token: str) -> str:
-    return hashlib.sha256(token.encode()).hexdigest()
 
 
 def _load_signing_key(settings: Settings) -> jwt.Key:

@@ -10,9 +10,8 @@ from waypace.challenges.schemas import ChallengeResponse
 from waypace.community.dependencies import InteractingUser
 from waypace.community.friend_links import render_invalid_invitation_page
 from waypace.community.schemas import InviteToken
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.errors import NotFoundError
-from waypace.kit.settings import AppSettings
 from waypace.users.models import User
 
 router = APIRouter()

@@ -14,10 +14,9 @@ from waypace.community.dependencies import InteractingUser
 from waypace.community.friend_links import generate_invite_token
 from waypace.community.models import Comment
 from waypace.community.schemas import CommentCreate, CommentPage
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.pagination import PageCursor
 from waypace.kit.rate_limit import AppRateLimiter
-from waypace.kit.settings import AppSettings
 
 CREATION_RATE_LIMIT = "20/day"
 NO_CONTENT = status.HTTP_204_NO_CONTENT

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import delete, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -16,7 +16,6 @@ from waypace.kit.errors import ConflictError, ForbiddenError
 from waypace.notifications.models import Notification
 from waypace.notifications.service import NotificationEvent, add_notification
 from waypace.users.locking import lock_user
-from waypace.users.models import User
 
 MAX_MEMBER_COUNT = 2_000
 # Each saved workout updates the user's challenges that include its date.
@@ -114,25 +113,3 @@ async def remove_member(
         await db_session.execute(
             delete(model).filter_by(challenge_id=challenge.id, user_id=person_id)
         )
-
-
-async def transfer_challenges(db_session: AsyncSession, creator_id: UUID) -> None:
-    """Call before a deleted account is purged: each challenge passes to its earliest member.
-
-    The link is revoked, like every link of the account. A challenge without another member is
-    purged with the account.
-    """
-    successor_id = (
-        select(ChallengeMember.user_id)
-        .join(User)
-        .where(ChallengeMember.challenge_id == Challenge.id, ChallengeMember.status == "joined")
-        .where(User.deleted_at.is_(None))
-        .order_by(ChallengeMember.created_at)
-        .limit(1)
-        .scalar_subquery()
-    )
-    await db_session.execute(
-        update(Challenge)
-        .where(Challenge.creator_id == creator_id, successor_id.is_not(None))
-        .values(creator_id=successor_id, invite_token=None)
-    )

@@ -13,9 +13,8 @@ from waypace.community.dependencies import InteractingUser
 from waypace.community.models import FriendLink
 from waypace.community.people import get_visible_person
 from waypace.community.schemas import FriendLinkResponse, InviteToken, Person
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.errors import NotFoundError
-from waypace.kit.settings import AppSettings
 from waypace.users.models import User
 from waypace.web.pages import render_page
 

@@ -16,7 +16,7 @@ from waypace.community.schemas import (
     SharedWorkoutPage,
 )
 from waypace.community.shared_workouts import list_shared_workouts
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.pagination import PageCursor
 
 router = APIRouter()

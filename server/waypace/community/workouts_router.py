@@ -16,7 +16,7 @@ from waypace.community.schemas import (
     SharedWorkoutPage,
 )
 from waypace.community.shared_workouts import get_visible_workout
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.pagination import PageCursor
 
 router = APIRouter()

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from waypace.auth.dependencies import CurrentUser
 from waypace.devices.models import Device
 from waypace.devices.schemas import DeviceFields, DeviceResponse
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.users.equipment import upsert_equipment
 from waypace.users.premium_gate import require_premium
 

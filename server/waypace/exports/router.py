@@ -8,12 +8,11 @@ from waypace.auth.dependencies import CurrentUser
 from waypace.exports import service
 from waypace.exports.gpx import GPX_MEDIA_TYPE, build_route_gpx, build_workout_gpx
 from waypace.exports.schemas import AccountExportResponse
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.errors import NotFoundError
 from waypace.kit.jobs.catalog import BUILD_EXPORT_JOB
 from waypace.kit.jobs.queue import AppJobQueue
 from waypace.kit.rate_limit import AppRateLimiter
-from waypace.kit.settings import AppSettings
 from waypace.routes.queries import get_visible_route
 from waypace.tracks.storage import load_track
 from waypace.workouts.queries import get_own_workout

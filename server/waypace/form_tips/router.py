@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from waypace.auth.dependencies import CurrentUser
 from waypace.form_tips.schemas import RunningFormResponse
 from waypace.form_tips.service import analyze_running_form
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.workouts.queries import get_own_workout
 
 router = APIRouter(tags=["form_tips"])

@@ -8,10 +8,10 @@ from sqlalchemy import select
 from sqlalchemy.exc import SQLAlchemyError
 
 from waypace.kit.database import SessionFactory
+from waypace.kit.dependencies import AppSettings
 from waypace.kit.errors import ServiceUnavailableError
 from waypace.kit.redis_options import build_timeout_options
 from waypace.kit.schemas import ApiModel
-from waypace.kit.settings import AppSettings
 
 READINESS_TIMEOUT_S = 3
 

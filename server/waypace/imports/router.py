@@ -13,13 +13,12 @@ from waypace.imports.schemas import (
     ImportProgress,
     ImportResponse,
 )
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.errors import InvalidFieldError
 from waypace.kit.jobs.catalog import PROCESS_IMPORTS_JOB
 from waypace.kit.jobs.queue import AppJobQueue
 from waypace.kit.rate_limit import AppRateLimiter
 from waypace.kit.schemas import UserText
-from waypace.kit.settings import AppSettings
 from waypace.users.models import User
 
 UPLOAD_BODY_SCHEMA = {

@@ -3,7 +3,7 @@ from fastapi import APIRouter, status
 from waypace.auth.dependencies import CurrentUser
 from waypace.inbox import service
 from waypace.inbox.schemas import NotificationPage, NotificationsRead, UnreadNotifications
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.pagination import PageCursor
 
 router = APIRouter(prefix="/notifications", tags=["notifications"])

@@ -1,4 +1,4 @@
-"""The settings that the scheduler needs. Unlike `kit.settings`, this does not import FastAPI."""
+"""The only settings that the scheduler needs."""
 
 from typing import Literal
 

@@ -1,11 +1,10 @@
-"""The engine, the declarative base and the per-request transaction."""
+"""The engine, its sessions and the declarative base."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Literal
 
-from fastapi import Depends, Request
 from sqlalchemy import URL, DateTime, Double, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -96,15 +95,3 @@ async def open_session_factory(database_url: str) -> AsyncIterator[SessionFactor
 async def open_transaction(database_url: str) -> AsyncIterator[AsyncSession]:
     async with open_session_factory(database_url) as factory, factory.begin() as db_session:
         yield db_session
-
-
-async def get_db_session(request: Request) -> AsyncIterator[AsyncSession]:
-    """A handler may commit early, to return its connection to the pool before a long wait."""
-    session_factory: SessionFactory = request.app.state.session_factory
-    async with session_factory() as db_session:
-        yield db_session
-        await db_session.commit()
-
-
-# scope="function" commits before the response is sent, so a failed commit is not reported as 200.
-DbSession = Annotated[AsyncSession, Depends(get_db_session, scope="function")]

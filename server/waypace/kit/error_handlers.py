@@ -20,12 +20,17 @@ from waypace.kit.errors import (
     InvalidFieldError,
     InvalidRequestError,
     ServiceUnavailableError,
-    build_error_response,
     build_field_errors,
 )
 from waypace.kit.logs import REQUEST_ID_HEADER, current_request_id, describe_exception
+from waypace.kit.schemas import ErrorResponse
 
 logger = logging.getLogger(__name__)
+
+
+def build_error_response(error: DomainError) -> JSONResponse:
+    body = ErrorResponse(code=error.code, message=str(error), field_errors=list(error.field_errors))
+    return JSONResponse(body.model_dump(by_alias=True), error.status_code, error.headers)
 
 
 def _convert_http_error(error: HTTPException) -> DomainError:

@@ -1,11 +1,9 @@
-"""Domain errors, and their responses."""
+"""Domain errors. `error_handlers` turns them into responses."""
 
 from collections.abc import Iterable, Mapping, Sequence
 from typing import Any
 
-from fastapi.responses import JSONResponse
-
-from waypace.kit.schemas import ErrorResponse, FieldError
+from waypace.kit.schemas import FieldError
 
 
 class DomainError(Exception):
@@ -94,8 +92,3 @@ def build_field_errors(details: Iterable[Mapping[str, Any]]) -> list[FieldError]
                 field=field, code=detail["type"], message=detail["msg"]
             )
     return list(errors_by_field.values())
-
-
-def build_error_response(error: DomainError) -> JSONResponse:
-    body = ErrorResponse(code=error.code, message=str(error), field_errors=list(error.field_errors))
-    return JSONResponse(body.model_dump(by_alias=True), error.status_code, error.headers)

@@ -14,12 +14,8 @@ from starlette.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from waypace.kit.errors import (
-    ContentTooLargeError,
-    InternalError,
-    RateLimitedError,
-    build_error_response,
-)
+from waypace.kit.error_handlers import build_error_response
+from waypace.kit.errors import ContentTooLargeError, InternalError, RateLimitedError
 from waypace.kit.logs import REQUEST_ID_HEADER, current_request_id
 from waypace.kit.rate_limit import get_client_address, get_rate_limiter
 from waypace.kit.settings import Settings

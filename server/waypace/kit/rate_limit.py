@@ -14,9 +14,10 @@ from limits.aio.strategies import FixedWindowRateLimiter
 from limits.errors import StorageError
 from redis.asyncio import ConnectionPool
 
+from waypace.kit.dependencies import AppSettings
 from waypace.kit.errors import RateLimitedError
 from waypace.kit.redis_options import build_timeout_options
-from waypace.kit.settings import AppSettings, Settings
+from waypace.kit.settings import Settings
 
 USER_REQUEST_LIMIT = "1200/minute"
 # A mobile carrier puts many phones behind one address.

@@ -4,7 +4,6 @@ from pathlib import Path
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends, Request
 from pydantic import AfterValidator, Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
@@ -52,11 +51,3 @@ class Settings(MapSettings, BrokerSettings, DatabaseSettings):
     def get_user_directory(self, user_id: UUID) -> Path:
         """All files of a user are stored here, so that the account purge removes them."""
         return self.upload_directory / str(user_id)
-
-
-async def get_settings(request: Request) -> Settings:
-    settings: Settings = request.app.state.settings
-    return settings
-
-
-AppSettings = Annotated[Settings, Depends(get_settings)]

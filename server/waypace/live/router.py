@@ -5,8 +5,7 @@ from fastapi import APIRouter, status
 from fastapi.responses import HTMLResponse
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
-from waypace.kit.settings import AppSettings
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.live import service
 from waypace.live.models import LiveSession
 from waypace.live.schemas import LiveSessionRequest, LiveSessionResponse

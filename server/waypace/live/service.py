@@ -20,7 +20,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.auth.tokens import hash_token
+from waypace.auth.digests import hash_token
 from waypace.kit.errors import ConflictError, RateLimitedError
 from waypace.live.models import LiveSession, LiveTrailPoint
 from waypace.users.models import User

@@ -6,7 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.auth.tokens import hash_token
+from waypace.auth.digests import hash_token
 from waypace.live.models import LiveSession, LiveTrailPoint
 from waypace.live.schemas import LivePosition, LiveStatus, StoredStatePayload, UpdatePayload
 from waypace.live.service import HAS_ACTIVE_OWNER, IS_OPEN

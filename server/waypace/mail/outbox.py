@@ -7,7 +7,7 @@ from uuid import UUID
 from fastapi import Depends
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.jobs.catalog import SEND_MAIL_JOB
 from waypace.kit.jobs.queue import AppJobQueue, JobQueue
 from waypace.mail.models import OutboxMail

@@ -5,9 +5,8 @@ from typing import Annotated
 from fastapi import APIRouter, Depends, Path, Query, Request, Response
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.rate_limit import AppRateLimiter, get_client_address
-from waypace.kit.settings import AppSettings
 from waypace.maps import service
 from waypace.maps.basemap_style import MapTheme
 from waypace.maps.regions import load_regions

@@ -2,9 +2,8 @@ from fastapi import APIRouter, status
 
 from waypace.auth.dependencies import CurrentUser
 from waypace.community.schemas import ReportCreate
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.rate_limit import AppRateLimiter
-from waypace.kit.settings import AppSettings
 from waypace.mail.outbox import AppMailOutbox
 from waypace.moderation.reports import submit_report
 

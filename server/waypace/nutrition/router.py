@@ -3,7 +3,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.nutrition.models import NutritionDay
 from waypace.nutrition.schemas import MAX_DAY_COUNT, NutritionDayFields, NutritionUpload
 

@@ -7,12 +7,10 @@ from fastapi.responses import FileResponse
 
 from waypace.auth.dependencies import CurrentUser
 from waypace.auth.large_json import LargeJsonRoute
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.errors import NotFoundError
 from waypace.kit.rate_limit import AppRateLimiter
-from waypace.kit.settings import AppSettings
 from waypace.photos import service
-from waypace.photos.encoding import encode_photo
 from waypace.photos.files import get_photo_path
 from waypace.photos.models import Photo, PhotoSize
 from waypace.photos.schemas import PHOTO_UPLOAD_PATH, PhotoUpload
@@ -27,6 +25,13 @@ router = APIRouter(prefix=PHOTO_UPLOAD_PATH, tags=["photos"], route_class=LargeJ
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photos")
 
 
+def _encode_photo(content: bytes) -> dict[PhotoSize, bytes]:
+    # Pillow is imported on demand, so that an idle process stays small.
+    from waypace.photos.encoding import encode_photo
+
+    return encode_photo(content)
+
+
 @router.post("", status_code=status.HTTP_204_NO_CONTENT)
 async def upload_photo(
     body: PhotoUpload,
@@ -38,7 +43,7 @@ async def upload_photo(
     await rate_limiter.enforce_limit(UPLOAD_RATE_LIMIT, action="upload_photo", subject=user.id)
     # The connection returns to the pool before the wait for the encoder.
     await db_session.commit()
-    jpegs_by_size = await asyncio.wrap_future(_executor.submit(encode_photo, body.data))
+    jpegs_by_size = await asyncio.wrap_future(_executor.submit(_encode_photo, body.data))
     await service.add_photo(
         db_session,
         settings,

@@ -7,7 +7,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.errors import ConflictError
 from waypace.plans import breaks, editing, request_schemas, rescheduling
 from waypace.plans.adjustments import reevaluate_week

@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import Depends
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.errors import NotFoundError
 from waypace.kit.rate_limit import AppRateLimiter
 from waypace.plans.adjustments import advance_plan

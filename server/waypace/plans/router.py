@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, status
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.plans import change_router, editing, service, weights
 from waypace.plans.adjustments import reevaluate_week
 from waypace.plans.dependencies import OwnPlan, RequestedPlan, RequestTime

@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 from fastapi import APIRouter
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.errors import InvalidFieldError
 from waypace.kit.rate_limit import AppRateLimiter
 from waypace.premium import service

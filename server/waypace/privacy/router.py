@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from sqlalchemy import select
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.rate_limit import AppRateLimiter
 from waypace.privacy.schemas import PrivacyZoneCreate, PrivacyZoneResponse
 from waypace.routes.redaction import protect_positions

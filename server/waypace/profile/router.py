@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from waypace.auth.dependencies import CurrentUser
 from waypace.kit.client_clock import RequestClock
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.profile.service import update_profile
 from waypace.users.premium_gate import require_premium
 from waypace.users.schemas import UserResponse, UserUpdate

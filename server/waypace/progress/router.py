@@ -3,7 +3,7 @@ from datetime import UTC, datetime
 from fastapi import APIRouter
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.progress.run_map import list_map_workout_ids
 from waypace.progress.schemas import ProgressResponse, RunMapResponse
 from waypace.progress.service import build_progress

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 
 from waypace.auth.dependencies import CurrentUser
 from waypace.fitness.service import get_fitness
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.records import service
 from waypace.records.predictions import predict_races
 from waypace.records.schemas import RecordsResponse

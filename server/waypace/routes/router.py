@@ -4,9 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter, Query, status
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.rate_limit import AppRateLimiter
-from waypace.kit.settings import AppSettings
 from waypace.routes import queries, search, service
 from waypace.routes.responses import get_route_response, list_route_responses
 from waypace.routes.schemas import (

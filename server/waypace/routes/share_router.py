@@ -6,9 +6,8 @@ from fastapi import APIRouter, status
 from fastapi.responses import HTMLResponse
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.errors import NotFoundError
-from waypace.kit.settings import AppSettings
 from waypace.routes import page, queries, service
 from waypace.routes.responses import get_route_response
 from waypace.routes.schemas import RouteResponse, ShareToken

@@ -4,7 +4,7 @@ from fastapi import APIRouter, status
 from sqlalchemy import delete, select
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.shoes.models import Shoe
 from waypace.shoes.schemas import ShoeFields, ShoeResponse
 from waypace.users.equipment import upsert_equipment

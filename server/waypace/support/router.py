@@ -1,9 +1,8 @@
 from fastapi import APIRouter, status
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import AppSettings, DbSession
 from waypace.kit.rate_limit import AppRateLimiter
-from waypace.kit.settings import AppSettings
 from waypace.mail.outbox import AppMailOutbox
 from waypace.support.schemas import SupportMessageRequest
 from waypace.users.models import User

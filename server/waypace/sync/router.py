@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from waypace.auth.dependencies import CurrentUser
 from waypace.auth.large_json import LargeJsonRoute
 from waypace.kit.client_clock import RequestClock
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.sync import pull, push
 from waypace.sync.schemas import SyncRequest, SyncResponse, WorkoutChanges
 from waypace.users.locking import lock_user

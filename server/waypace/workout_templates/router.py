@@ -4,7 +4,7 @@ from fastapi import APIRouter, status
 
 from waypace.auth.dependencies import CurrentUser
 from waypace.kit.client_clock import RequestClock
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.workout_templates import service
 from waypace.workout_templates.schemas import WorkoutTemplateFields, WorkoutTemplateResponse
 

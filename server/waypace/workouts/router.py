@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Request, Response
 
 from waypace.auth.dependencies import CurrentUser
-from waypace.kit.database import DbSession
+from waypace.kit.dependencies import DbSession
 from waypace.kit.errors import NotFoundError
 from waypace.tracks.schemas import Track
 from waypace.tracks.storage import load_gzipped_track
