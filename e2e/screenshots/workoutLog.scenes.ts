@@ -104,7 +104,8 @@ test('records without content', async ({page}) => {
 test('workout detail', async ({page}) => {
   await openHistory(page);
   await openWorkout(page, 'Five fast repeats');
-  await page.getByRole('list', {name: 'Splits'}).waitFor();
+  await page.getByRole('list', {name: 'Repeats'}).waitFor();
+  await page.getByRole('heading', {name: 'Elevation'}).waitFor();
   await captureScreen(page, 'workout');
   await pressButton(page, 'Open the map');
   await captureScreen(page, 'workout-map');

@@ -11,6 +11,7 @@ from dev.seed.streets import build_street_path
 from waypace.kit.settings import Settings
 from waypace.tracks.geo import FloatArray, calculate_cumulative_distances_m
 from waypace.tracks.schemas import Track
+from waypace.workouts.steps import StepKind
 
 POINT_SPACING_M = 10
 HR_RESPONSE_POINT_COUNT = 14
@@ -25,6 +26,8 @@ class TrackProfile:
     hr: int | None = None
     # The speed of each of the equal parts of the distance, relative to `pace_s_per_km`.
     speed_factors: tuple[float, ...] = (1,)
+    # The step that each of those parts belongs to. Without them the run has no laps.
+    step_kinds: tuple[StepKind, ...] = ()
 
 
 def _generate_drift(generator: np.random.Generator, point_count: int) -> FloatArray:

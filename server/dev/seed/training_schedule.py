@@ -5,6 +5,7 @@ from datetime import date, time, timedelta
 from typing import Any
 
 from dev.seed.tracks import TrackProfile
+from waypace.workouts.steps import StepKind
 
 WEEK_COUNT = 12
 # Before those weeks, the premium login ran three times a week.
@@ -27,6 +28,9 @@ RECOVERY_TITLES = ("Recovery jog", "Shake-out", "Evening run", "Slow and chatty"
 LONG_RUN_TITLES = ("Long run", "City tour", "Töölönlahti loops")
 LONG_RUN_NOTES = ("Felt strong in the last two kilometres.", "", "Windy by the bay.", "")
 INTERVAL_SPEED_FACTORS = (0.92, 0.96, 0.96, *(1.24, 0.84) * 5, 0.94, 0.9)
+INTERVAL_STEP_KINDS: tuple[StepKind, ...] = (
+    ("warm_up",) * 3 + ("fast", "recovery") * 5 + ("cool_down",) * 2
+)
 TEMPO_SPEED_FACTORS = (0.92, 1.06, 1.07, 1.08, 0.9)
 MORNING, WEEKEND_MORNING, EVENING = time(7), time(9, 30), time(17, 45)
 
@@ -64,7 +68,9 @@ def _build_hard_run(week_index: int, easy_pace_s_per_km: float) -> WorkoutTempla
         profile = TrackProfile(5_300, 298, hr=175, speed_factors=(1.02, 1, 0.98, 0.99, 1.04))
         return WorkoutTemplate("Club 5K time trial", EVENING, 9, profile, {"privacy": "public"})
     if week_index % 2 == 1:
-        profile = TrackProfile(6_200, easy_pace_s_per_km - 12, 154, INTERVAL_SPEED_FACTORS)
+        profile = TrackProfile(
+            6_200, easy_pace_s_per_km - 12, 154, INTERVAL_SPEED_FACTORS, INTERVAL_STEP_KINDS
+        )
         return WorkoutTemplate("Five fast repeats", EVENING, 7, profile, {"privacy": "friends"})
     profile = TrackProfile(6_800, easy_pace_s_per_km - 25, 158, TEMPO_SPEED_FACTORS)
     return WorkoutTemplate("Tempo run", EVENING, 6, profile, {"privacy": "friends"})

@@ -10,6 +10,7 @@ import numpy as np
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.seed.accounts import SeedAccounts
+from dev.seed.laps import build_laps
 from dev.seed.streets import build_street_path
 from dev.seed.tracks import build_path_track
 from dev.seed.training_schedule import list_beginner_workouts, list_training_workouts
@@ -71,15 +72,18 @@ async def seed_workouts(
         for index, (local_date, template) in enumerate(scheduled_workouts):
             start_at = datetime.combine(local_date, template.start_time).astimezone()
             start_at = min(start_at + timedelta(minutes=index * 7 % 30), latest_start_at)
-            track = None
+            track = laps = None
             if template.profile is not None:
                 course = get_course(template.profile.distance_m)
                 track = build_path_track(course, template.profile, start_at=start_at, seed=index)
+                if template.profile.step_kinds:
+                    laps = build_laps(track, template.profile.step_kinds)
             await create_seed_workout(
                 db_session,
                 user,
                 start_at=start_at,
                 track=track,
+                laps=laps,
                 title=template.title,
                 effort=template.effort,
                 **template.fields,
