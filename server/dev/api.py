@@ -36,6 +36,8 @@ def main(host: str = "127.0.0.1", reload: bool = False) -> None:
         factory=True,
         host=host,
         port=DevSettings().api_port,
+        # Node closes an idle connection after 5 s, as uvicorn would, and a request can meet both.
+        timeout_keep_alive=60,
         reload=reload,
         reload_dirs=["waypace", "dev"] if reload else None,
     )
