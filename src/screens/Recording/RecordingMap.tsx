@@ -14,6 +14,7 @@ import {calculateHaversineM, type Coordinate} from '../../domain/geo';
 import {decodePolyline} from '../../domain/polyline';
 import {listDirectionArrows} from '../../domain/routes/directionArrows';
 import {RouteIndex} from '../../domain/routes/RouteIndex';
+import {useIsShortWindow} from '../../hooks/useIsShortWindow';
 import {useRecording} from '../../hooks/useRecording';
 import {useVisibleStore} from '../../hooks/useVisibleStore';
 import type {MapMarker} from '../../platform/mapView';
@@ -28,6 +29,8 @@ const ARROW_SPACING_M = 120;
 const ARROW_RADIUS_M = 400;
 /** Wide enough that the runner stays in view between two camera steps. */
 const MAP_PADDING = {top: 28, right: 28, bottom: 28, left: 28};
+/** Also keeps the runner clear of Take me back, which is only an icon in a short window. */
+const TALL_MAP_PADDING = {...MAP_PADDING, top: 72};
 
 /** Moving the camera redraws the whole map, so it moves in steps instead of at each fix. */
 function useFitCoordinates(
@@ -71,6 +74,7 @@ function useArrowMarkers(
 
 /** Subscribes to positions only, so a tick of the clock does not re-render it. */
 function TraceMap() {
+  const isShortWindow = useIsShortWindow();
   const trace = useRecording(snapshot => snapshot.polylines) ?? [];
   const position = useRecording(snapshot => snapshot.position);
   const routePolyline = useRecording(({options}) => (options.wayBack ?? options.route)?.polyline);
@@ -88,7 +92,7 @@ function TraceMap() {
       ]}
       markers={position ? [...arrowMarkers, buildPositionMarker(position)] : []}
       fitCoordinates={fitCoordinates}
-      padding={MAP_PADDING}
+      padding={isShortWindow ? MAP_PADDING : TALL_MAP_PADDING}
       isInteractive={false}
       style={StyleSheet.absoluteFill}
     />

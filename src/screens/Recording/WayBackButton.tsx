@@ -27,7 +27,6 @@ export function WayBackButton(): ReactNode {
   const {routeGuide} = useServices();
   const hasWayBack = useRecording(snapshot => Boolean(snapshot.options.wayBack));
   const isOffered = useRecording(isAwayFromStart);
-  const hasRoute = useRecording(({options}) => Boolean(options.wayBack ?? options.route));
   const isShortWindow = useIsShortWindow();
   const [isLoading, setIsLoading] = useState(false);
 
@@ -47,8 +46,8 @@ export function WayBackButton(): ReactNode {
     variant: 'floating',
     onPress: toggleWayBack,
   } as const;
-  // The label would cover most of the map that a route leaves on a small phone.
-  return isShortWindow && hasRoute && !isLoading ? (
+  // The label would cover much of a small phone's map.
+  return isShortWindow && !isLoading ? (
     <IconButton {...buttonProps} style={styles.button} />
   ) : (
     <Button {...buttonProps} isCompact isLoading={isLoading} style={[styles.button, styles.pill]} />
