@@ -1,7 +1,7 @@
 """Reads GPX and TCX incrementally, turning each point into a row so that the tree stays small."""
 
 from collections import defaultdict
-from collections.abc import Iterable
+from collections.abc import Iterable, Iterator
 from datetime import UTC, datetime
 from functools import lru_cache
 from itertools import chain
@@ -15,7 +15,10 @@ from waypace.imports.formats.decoded import SAMPLE_COLUMNS, Samples, build_sampl
 
 Element = etree._Element
 
+# The root must start within one chunk, and the nodes are counted after each.
 CHUNK_BYTES = 1024**2
+# Points are freed after each feed, and a small tree is built faster.
+FEED_BYTES = 16 * 1024
 # Counts the nodes outside points, and one per point.
 MAX_RETAINED_NODE_COUNT = 400_000
 # Some exporters write whitespace before the XML declaration, with or without a byte order mark.
@@ -47,6 +50,12 @@ def _find_column_index(tag: str) -> int | None:
     return COLUMN_INDEXES_BY_ELEMENT_NAME.get(tag.replace("}", ":").rpartition(":")[2].lower())
 
 
+def _iterate_events(parser: Any, chunk: bytes) -> Iterator[tuple[str, Any]]:
+    for offset in range(0, len(chunk), FEED_BYTES):
+        parser.feed(chunk[offset : offset + FEED_BYTES])
+        yield from parser.read_events()
+
+
 class XmlDocument:
     """Entities stay unresolved. After a syntax error, the readable part is kept."""
 
@@ -69,8 +78,9 @@ class XmlDocument:
         root = None
         for offset in range(0, len(content), CHUNK_BYTES):
             chunk = content[offset : offset + CHUNK_BYTES]
-            parser.feed(chunk if offset else chunk.lstrip(LEADING_BYTES))
-            for event, element in parser.read_events():
+            if offset == 0:
+                chunk = chunk.lstrip(LEADING_BYTES)
+            for event, element in _iterate_events(parser, chunk):
                 if root is None:
                     root = element
                 elif event == "end" and element is not root:
