@@ -44,6 +44,10 @@ def test_scheduled_jobs_import_no_web_framework():
     assert "fastapi" not in packages
 
 
+def test_api_loads_celery_on_demand():
+    assert "celery" not in list_imported_packages("waypace.main")
+
+
 def test_api_loads_routing_and_decoders_on_demand():
     forbidden = SCIPY_SUBMODULES | {"valhalla", "osmium", "PIL", "tzfpy", "fitfast", "dateparser"}
 

@@ -3,7 +3,7 @@ from typing import Any
 from celery.bootsteps import ConsumerStep
 from kombu import Consumer, Queue
 
-from waypace.kit.jobs.celery_app import BULK_QUEUE_NAME
+from waypace.kit.jobs.job import BULK_QUEUE_NAME
 
 
 class BulkConsumer(ConsumerStep):

@@ -3,7 +3,6 @@ from celery import Celery
 from waypace.kit.broker_settings import BrokerSettings
 from waypace.kit.redis_options import REDIS_TIMEOUT_S, build_timeout_options
 
-BULK_QUEUE_NAME = "bulk"
 # A process that has passed this peak is replaced after its job, which returns the memory.
 MAX_WORKER_PROCESS_MEMORY_KIB = 320 * 1024
 

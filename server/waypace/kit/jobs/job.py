@@ -6,6 +6,7 @@ if TYPE_CHECKING:
     from waypace.kit.database import SessionFactory
     from waypace.kit.settings import Settings
 
+BULK_QUEUE_NAME = "bulk"
 TIME_SLICE_S = 10
 
 

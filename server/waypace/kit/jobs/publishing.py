@@ -2,14 +2,18 @@
 
 from collections.abc import Iterable, Sequence
 from contextlib import closing
+from functools import cached_property
+from typing import TYPE_CHECKING
 from uuid import uuid4
 
 from redis import Redis
 
 from waypace.kit.broker_settings import BrokerSettings
-from waypace.kit.jobs.celery_app import BULK_QUEUE_NAME, create_celery_app
-from waypace.kit.jobs.job import Job
+from waypace.kit.jobs.job import BULK_QUEUE_NAME, Job
 from waypace.kit.redis_options import build_timeout_options
+
+if TYPE_CHECKING:
+    from celery import Celery
 
 # Frees a job whose message was lost while its marker was not.
 WAITING_MARKER_LIFETIME_S = 300
@@ -19,9 +23,16 @@ class JobPublisher:
     """Marks each waiting bulk job with a Redis key, which is lost together with the queue."""
 
     def __init__(self, settings: BrokerSettings) -> None:
-        self._celery_app = create_celery_app(settings)
+        self._settings = settings
         self._redis = Redis.from_url(settings.redis_url, **build_timeout_options())
         self._key_prefix = f"{settings.redis_key_prefix}:jobs:waiting"
+
+    @cached_property
+    def _celery_app(self) -> "Celery":
+        # Imported on demand, so that an idle API process stays small.
+        from waypace.kit.jobs.celery_app import create_celery_app
+
+        return create_celery_app(self._settings)
 
     def publish_job(self, job: Job, *arguments: str) -> None:
         """Does nothing for a bulk job that already waits with the same `arguments`."""

@@ -3,8 +3,8 @@
 import logging
 from typing import Annotated
 
-from celery.exceptions import OperationalError
 from fastapi import BackgroundTasks, Depends, Request
+from kombu.exceptions import OperationalError
 from redis import RedisError
 
 from waypace.kit.jobs.job import Job
